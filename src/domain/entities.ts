@@ -1,0 +1,68 @@
+// A team as the app reads it, derived from the change log. Times are milliseconds since 1970; measures are metric.
+import type { Change } from '@shared/change';
+import type { Role, Row, Van } from '@shared/tables';
+import type { Standing } from '@shared/winner';
+
+export type { HandoffKind, Patch, Role, Van } from '@shared/tables';
+
+export type Race = Row<'race'>;
+export type RaceStatus = 'planning' | 'live' | 'finished';
+
+export type Effort = Row<'fitness'>;
+
+export interface Fitness extends Effort {
+  updatedBy: string | null;
+  updatedAt: number;
+}
+
+export interface Member {
+  id: string;
+  /** Empty until the change that holds it arrives. */
+  name: string;
+  role: Role;
+  van: Van;
+  hasAccount: boolean;
+  /** The roster entry that this member claimed. It is folded into the member and not listed itself. */
+  claimedEntry: { id: string; name: string } | null;
+  fitness: Fitness | null;
+}
+
+/** `runnerId` is a listed member or null: claims are followed, and a removed member's legs have no runner. */
+export interface Leg extends Omit<Row<'legs'>, 'deleted'> {
+  id: string;
+  /** From 1. The leg ends at the exchange of the same number. */
+  number: number;
+}
+
+export interface Handoff extends Pick<Row<'handoffs'>, 'legId' | 'at' | 'kind'> {
+  id: string;
+  /** 0 is the start, and the last is the finish. */
+  exchangeNumber: number;
+  standing: Standing;
+  device: number;
+  /** When the record was entered, by its author's clock. */
+  madeAt: number;
+}
+
+export interface Device extends Row<'devices'> {
+  number: number;
+}
+
+export interface Team {
+  name: string;
+  inviteCode: string;
+  race: Race;
+  /** Current members and unclaimed roster entries, oldest first. */
+  members: readonly Member[];
+  /** The same people. An id that is missing here is a former member's. */
+  membersById: ReadonlyMap<string, Member>;
+  /** In running order: leg n is at index n - 1. */
+  legs: readonly Leg[];
+  /** The record that counts for each exchange, by exchange number. It may be an estimate. */
+  handoffs: readonly (Handoff | null)[];
+  /** Every record, whatever its standing, in exchange order. */
+  records: readonly Handoff[];
+  devices: ReadonlyMap<number, Device>;
+  /** The changes that have effect, in stamp order. */
+  changes: readonly Change[];
+}

@@ -1,0 +1,64 @@
+// Facts about a race that follow from its plan and its handoffs.
+import type { Handoff, Leg, Member, Race, RaceStatus, Team } from './entities';
+
+export const teamStartAt = (race: Race): number => race.teamStartAt ?? race.startAt;
+
+/** The time that counts at an exchange, unless it is only an estimate. */
+export function realHandoff(team: Team, exchangeNumber: number): Handoff | null {
+  const handoff = team.handoffs[exchangeNumber];
+  return handoff && handoff.kind !== 'estimate' ? handoff : null;
+}
+
+/** The real handoff furthest along the course. */
+export function latestRealHandoff(team: Team): Handoff | null {
+  for (let number = team.legs.length; number >= 0; number--) {
+    const handoff = realHandoff(team, number);
+    if (handoff) return handoff;
+  }
+  return null;
+}
+
+/** The exchange that ends the race: that of the last leg which is not skipped, or 0 with no such leg. */
+export const finishNumber = (team: Team): number => team.legs.findLast((leg) => !leg.skipped)?.number ?? 0;
+
+export function raceStatus(team: Team, now: number): RaceStatus {
+  const finish = finishNumber(team);
+  if (finish > 0 && realHandoff(team, finish)) return 'finished';
+  return now >= teamStartAt(team.race) || latestRealHandoff(team) ? 'live' : 'planning';
+}
+
+export const runnerOf = (team: Team, leg: Leg | null | undefined): Member | null =>
+  (leg?.runnerId && team.membersById.get(leg.runnerId)) || null;
+
+/** Null for the server, and for a former member's phone. */
+export function ownerOfDevice(team: Team, device: number): Member | null {
+  const memberId = team.devices.get(device)?.memberId;
+  return (memberId && team.membersById.get(memberId)) || null;
+}
+
+/** A typed temperature wins over the forecast. */
+export const legTempC = (leg: Leg): number | null => leg.typedTempC ?? leg.forecastTempC;
+
+export interface Exchange {
+  number: number;
+  name: string;
+  lat: number | null;
+  lon: number | null;
+  /** The leg that ends here; null at the start. */
+  incoming: Leg | null;
+  /** The next leg that is run; null at the finish. */
+  outgoing: Leg | null;
+}
+
+/** Exchange n is the end of leg n, so its place is stored on leg n + 1, or on the race for the last one. */
+export function exchangeAt({ legs, race }: Team, number: number): Exchange {
+  const next = legs[number];
+  return {
+    number,
+    name: next ? next.exchangeName : race.finishName,
+    lat: next ? next.startLat : race.finishLat,
+    lon: next ? next.startLon : race.finishLon,
+    incoming: legs[number - 1] ?? null,
+    outgoing: (next?.skipped ? legs.find((leg) => leg.number > number && !leg.skipped) : next) ?? null,
+  };
+}

@@ -1,0 +1,49 @@
+import { alarms } from './alarms';
+import { auth } from './auth';
+import { cloud } from './cloud';
+import { common } from './common';
+import { course } from './course';
+import { fitness } from './fitness';
+import { format } from './format';
+import { forms } from './forms';
+import { handoff } from './handoff';
+import { imports } from './imports';
+import { log } from './log';
+import { mishaps } from './mishaps';
+import { pace } from './pace';
+import { practice } from './practice';
+import { race } from './race';
+import { results } from './results';
+import { roster } from './roster';
+import { settings } from './settings';
+import { storage } from './storage';
+import { sync } from './sync';
+import { tabs } from './tabs';
+import { teams } from './teams';
+import { updates } from './updates';
+
+export const en = {
+  alarms,
+  auth,
+  cloud,
+  common,
+  course,
+  fitness,
+  format,
+  forms,
+  handoff,
+  imports,
+  log,
+  mishaps,
+  pace,
+  practice,
+  race,
+  results,
+  roster,
+  settings,
+  storage,
+  sync,
+  tabs,
+  teams,
+  updates,
+} as const;

@@ -1,0 +1,85 @@
+// One user action as signed bytes. Storage, Bluetooth, text messages and the cloud all carry the same ones:
+// MessagePack [format, device, seq, stamp, stamp - madeAt, ...patches], then 64 bytes of Ed25519 signature.
+import { Decoder, Encoder } from '@msgpack/msgpack';
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { decimal, demand, instant, isCount, type Origin } from './fields.ts';
+import { changeId } from './ids.ts';
+import { bounds, limits } from './limits.ts';
+import { packPatch, unpackPatches } from './patches.ts';
+import type { Patch } from './tables.ts';
+
+export const FORMAT = 1;
+export const SIGNATURE_BYTES = 64;
+export const SECRET_KEY_BYTES = 32;
+
+/** `madeAt` is what the author's clock read. `stamp` orders edits, and runs ahead of a slow clock. */
+export interface Draft extends Origin {
+  stamp: number;
+  patches: readonly Patch[];
+}
+
+export interface Change extends Draft {
+  id: string;
+  bytes: Uint8Array;
+  /** A faulty change has no patches, but it is still stored and passed on. */
+  fault: 'newerFormat' | 'invalid' | null;
+}
+
+const encoder = new Encoder();
+const decoder = new Decoder({ maxArrayLength: 4096, maxMapLength: 4096 });
+const stampField = decimal(bounds.instant);
+
+/** A hybrid logical clock in one number: the time, unless that would not be after every stamp seen. */
+export const nextStamp = (now: number, latestSeen: number): number =>
+  Math.min(Math.max(Math.round(now), latestSeen + 1), bounds.instant.max);
+
+/** The one order in which edits merge, on every phone and on the server. */
+export const byStamp = (a: Draft, b: Draft): number =>
+  a.stamp - b.stamp || a.device - b.device || a.seq - b.seq;
+
+export const publicKeyOf = (secretKey: Uint8Array): Uint8Array => ed25519.getPublicKey(secretKey);
+
+const signedText = (teamId: string, body: Uint8Array) =>
+  concatBytes(utf8ToBytes(`legwork change ${teamId} `), body);
+
+/** Null for bytes that are not a change at all. Every format starts with the same four values. */
+export function readChange(bytes: Uint8Array): Change | null {
+  let change: Change | null = null;
+  try {
+    demand(bytes.length <= limits.changeBytes);
+    const body = decoder.decode(bytes.subarray(0, -SIGNATURE_BYTES));
+    demand(Array.isArray(body));
+    const [format, device, seq, rawStamp, lead, ...patches]: unknown[] = body;
+    demand(isCount(format) && format > 0 && isCount(device) && isCount(seq) && seq > 0);
+    const stamp = stampField.unpack(rawStamp, { device, seq, madeAt: 0 });
+    const id = changeId({ device, seq });
+    const fault = format > FORMAT ? 'newerFormat' : 'invalid';
+    change = { id, device, seq, stamp, madeAt: stamp, patches: [], bytes, fault };
+    demand(format === FORMAT && typeof lead === 'number');
+    change.madeAt = instant.unpack(-lead, change);
+    change.patches = unpackPatches(patches, change);
+    change.fault = null;
+  } catch {
+    // What was read up to the fault is the answer.
+  }
+  return change;
+}
+
+/** Throws if the draft holds a value that its readers would refuse. */
+export function signChange(draft: Draft, teamId: string, secretKey: Uint8Array): Change {
+  const { device, seq, stamp } = draft;
+  const origin = { device, seq, madeAt: Math.round(draft.madeAt) };
+  const patches = draft.patches.map((patch) => packPatch(patch, origin));
+  const body = encoder.encode([FORMAT, device, seq, stamp, stamp - origin.madeAt, ...patches]);
+  const change = readChange(concatBytes(body, ed25519.sign(signedText(teamId, body), secretKey)));
+  demand(change !== null && change.fault === null);
+  return change;
+}
+
+export function isSignedBy({ bytes }: Change, teamId: string, publicKey: Uint8Array): boolean {
+  const body = bytes.subarray(0, -SIGNATURE_BYTES);
+  return ed25519.verify(bytes.subarray(-SIGNATURE_BYTES), signedText(teamId, body), publicKey, {
+    zip215: false,
+  });
+}

@@ -1,0 +1,106 @@
+// The kinds of value that a change can hold: how each is packed small, and checked as it is unpacked.
+import { type ChangeNumber, isNewRow, rowId } from './ids.ts';
+import { type Bounds, bounds } from './limits.ts';
+
+export interface Origin extends ChangeNumber {
+  madeAt: number;
+}
+
+export interface Field<T> {
+  pack(value: T, origin: Origin): unknown;
+  /** Throws if the value is not one that the field allows. */
+  unpack(raw: unknown, origin: Origin): T;
+}
+
+export function demand(holds: boolean): asserts holds {
+  if (!holds) throw new RangeError('A change holds a value that its field does not allow');
+}
+
+export const isCount = (raw: unknown): raw is number =>
+  typeof raw === 'number' && Number.isInteger(raw) && raw >= 0 && raw < 2 ** 31;
+
+export const isWithin = (value: number, { min, max }: Bounds): boolean => value >= min && value <= max;
+
+function whole(raw: unknown): number {
+  demand(typeof raw === 'number' && Number.isSafeInteger(raw));
+  return raw;
+}
+
+function within(value: number, range: Bounds): number {
+  demand(isWithin(value, range));
+  return value;
+}
+
+const verbatim = <T>(allows: (raw: unknown) => raw is T): Field<T> => ({
+  pack: (value) => value,
+  unpack(raw) {
+    demand(allows(raw));
+    return raw;
+  },
+});
+
+export const flag = verbatim((raw) => typeof raw === 'boolean');
+
+export const publicKey = verbatim((raw): raw is Uint8Array => raw instanceof Uint8Array && raw.length === 32);
+
+export const textThat = (passes: (text: string) => boolean): Field<string> =>
+  verbatim((raw): raw is string => typeof raw === 'string' && passes(raw));
+
+/** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
+export const text = (maxChars: number): Field<string> =>
+  textThat((value) => value.length <= maxChars && !/[\0\ud800-\udfff]/u.test(value));
+
+/** A calendar day that exists, as yyyy-mm-dd. */
+export const day = textThat(
+  (value) => /^[12]\d{3}-\d\d-\d\d$/.test(value) && !!new Date(value).toJSON()?.startsWith(value),
+);
+
+/** Travels as a whole number, which takes a third to a half of the room of a float. */
+export const decimal = (range: Bounds, places = 0): Field<number> => ({
+  pack: (value) => Math.round(value * 10 ** places),
+  unpack: (raw) => within(whole(raw) / 10 ** places, range),
+});
+
+/** Travels as its distance from the moment the change was made, so a tap's time takes one byte. */
+export const instant: Field<number> = {
+  pack: (value, { madeAt }) => Math.round(value) - madeAt,
+  unpack: (raw, { madeAt }) => within(whole(raw) + madeAt, bounds.instant),
+};
+
+export const oneOf = <const T>(...values: T[]): Field<T> => ({
+  pack: (value) => values.indexOf(value),
+  unpack(raw) {
+    const value = values[whole(raw)];
+    demand(value !== undefined);
+    return value;
+  },
+});
+
+export const listOf = <T>(item: Field<T>, maxLength: number): Field<readonly T[]> => ({
+  pack: (values, origin) => values.map((value) => item.pack(value, origin)),
+  unpack(raw, origin) {
+    demand(Array.isArray(raw) && raw.length <= maxLength);
+    return raw.map((value) => item.unpack(value, origin));
+  },
+});
+
+export const orNull = <T>(field: Field<T>): Field<T | null> => ({
+  pack: (value, origin) => (value === null ? null : field.pack(value, origin)),
+  unpack: (raw, origin) => (raw === null ? null : field.unpack(raw, origin)),
+});
+
+export const dottedId = (parts: number): Field<string> => ({
+  pack: (id) => (id ? id.split('.').map(Number) : []),
+  unpack(raw) {
+    demand(Array.isArray(raw) && raw.length === parts && raw.every(isCount));
+    return raw.join('.');
+  },
+});
+
+const existingRow = dottedId(3);
+
+/** A row that the change itself creates travels as its index alone. */
+export const row: Field<string> = {
+  pack: (id, origin) => (isNewRow(id) ? Number(id) : existingRow.pack(id, origin)),
+  unpack: (raw, origin) => (isCount(raw) ? rowId(origin, raw) : existingRow.unpack(raw, origin)),
+};
