@@ -40,7 +40,7 @@ const notOnHermes = (what) => ({ ...what, message: 'Phones do not have this, tho
 const frameworks = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@supabase/*'];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.cache', '**/.expo', 'ios', 'android', 'test-results', 'supabase/.temp'] },
+  { ignores: ['dist', '**/.cache', '**/.expo', 'ios', 'android', 'test-results', 'supabase/.temp'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

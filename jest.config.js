@@ -11,7 +11,7 @@ const native = [
 const allBut = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 
 const common = {
-  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+  modulePathIgnorePatterns: ['/\\.cache/', '<rootDir>/dist'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@shared/(.*)$': '<rootDir>/supabase/functions/_shared/$1',

@@ -52,11 +52,15 @@ const needs: { [T in Table]: { rest: Need } & Partial<Record<keyof Row<T>, Need>
   voids: { rest: 'server' },
 };
 
+/** Only leads type times, and only a captain brings back a deleted record. */
+function neededForValues({ set }: Patch<'handoffs'>): Capability {
+  if (set.deleted === false) return 'editLog';
+  return set.kind === 'correction' || set.kind === 'heard' ? 'correctTimes' : 'recordHandoff';
+}
+
 /** `isOwn` says whether a row is the author's: their name, their fitness, a leg they run or a record they made. */
 export function mayWrite(role: Role, patch: Patch, isOwn: (patch: Patch) => boolean): boolean {
-  const isTypedTime =
-    patch.table === 'handoffs' && (patch.set.kind === 'correction' || patch.set.kind === 'heard');
-  if (isTypedTime && !can(role, 'correctTimes')) return false;
+  if (patch.table === 'handoffs' && !can(role, neededForValues(patch))) return false;
   const table: { rest: Need } & Partial<Record<string, Need>> = needs[patch.table];
   return Object.keys(patch.set).every((field) => {
     const need = table[field] ?? table.rest;

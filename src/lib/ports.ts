@@ -12,6 +12,7 @@ export type RandomBytes = (length: number) => Uint8Array;
 /** A write of several entries may be cut short between any two of them, but never inside one. */
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
+  keys(prefix: string): Promise<string[]>;
   entries(prefix: string): Promise<[key: string, value: string][]>;
   set(entries: [key: string, value: string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;

@@ -1,0 +1,6 @@
+import type { Screens } from '../screenTypes';
+import { SignInScreen } from './SignInScreen';
+
+export type AuthRoutes = { SignIn: undefined };
+
+export const authScreens: Partial<Screens<AuthRoutes>> = { SignIn: { screen: SignInScreen } };

@@ -1,0 +1,9 @@
+import type { Screens } from '../screenTypes';
+
+export type HandoffRoutes = {
+  Recorder: { exchangeNumber: number } | undefined;
+  CorrectTime: { exchangeNumber: number };
+  TextUpdate: { token: string } | undefined;
+};
+
+export const handoffScreens: Partial<Screens<HandoffRoutes>> = {};

@@ -1,0 +1,6 @@
+import type { Screens } from '../screenTypes';
+
+export type SettingsRoutes = { RaceSetup: undefined };
+
+export const settingsScreens: Partial<Screens<SettingsRoutes>> = {};
+export const SettingsScreen = () => null;

@@ -1,0 +1,5 @@
+export type AlarmService = object;
+
+export function createAlarmService(): AlarmService | null {
+  return null;
+}

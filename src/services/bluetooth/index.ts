@@ -1,0 +1,5 @@
+export type BluetoothService = object;
+
+export function createBluetoothService(): BluetoothService | null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { getRandomValues } from 'expo-crypto';
+import { AppState, Platform } from 'react-native';
+import type { Clock, Foreground, Host } from '@/lib/ports';
+import { storage } from './storage';
+import { vault } from './vault';
+
+/** A longer delay overflows, and the timer then fires at once. */
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+const clock: Clock = {
+  now: () => Date.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, Math.min(ms, LONGEST_TIMER_MS));
+    return () => clearTimeout(timer);
+  },
+};
+
+const foreground: Foreground = {
+  isInFront: () => AppState.currentState !== 'background',
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+    return () => subscription.remove();
+  },
+};
+
+/** Android stops timers in the background, so leaving the screen also ends the wait. */
+async function breathe(): Promise<void> {
+  if (!foreground.isInFront()) return;
+  await new Promise<void>((resolve) => {
+    const stops = [clock.after(0, done), foreground.subscribe(done)];
+    function done() {
+      stops.forEach((stop) => stop());
+      resolve();
+    }
+  });
+}
+
+export const host: Host = {
+  platform: Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web',
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  clock,
+  storage,
+  vault,
+  foreground,
+  breathe,
+};

@@ -1,0 +1,26 @@
+// Everything that the stores need from the device and the outside world.
+import { getCalendars, getLocales } from 'expo-localization';
+import type { ServerSettings } from '@/config/server';
+import type { Host } from '@/lib/ports';
+import { type AlarmService, createAlarmService } from './alarms';
+import { type BluetoothService, createBluetoothService } from './bluetooth';
+import { type CloudService, createCloudService } from './cloud';
+import { host } from './device/host';
+
+export interface Services extends Host {
+  localUnits: 'metric' | 'imperial';
+  localTimeZone: string;
+  /** Each of these is null where the build or the platform has none. */
+  cloud: CloudService | null;
+  bluetooth: BluetoothService | null;
+  alarms: AlarmService | null;
+}
+
+export const createServices = (server: ServerSettings | null): Services => ({
+  ...host,
+  localUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
+  localTimeZone: getCalendars()[0].timeZone ?? 'UTC',
+  cloud: server && createCloudService(server),
+  bluetooth: createBluetoothService(),
+  alarms: createAlarmService(),
+});

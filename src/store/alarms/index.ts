@@ -1,0 +1,6 @@
+import type { Services } from '@/services';
+import type { CoreStores } from '../coreStores';
+
+export function createAlarmStores(_services: Services, _core: CoreStores) {
+  return {};
+}

@@ -1,0 +1,50 @@
+// The practice race: the real machinery on a made-up team, whose every key this phone holds.
+import { base64 } from '@scure/base';
+import { i18n } from '@/i18n';
+import type { Services } from '@/services';
+import { teamPrefix } from '@/sync/logStorage';
+import type { CoreStores } from '../coreStores';
+import { PRACTICE_TEAM_ID } from '../teamStore';
+import { writePracticeHistory } from './history';
+
+const keyOf = (device: number) => `${teamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
+
+export function createPractice(
+  { storage, clock, randomBytes, breathe, localTimeZone }: Services,
+  { team, notices }: CoreStores,
+) {
+  const { open, enter, forget } = team.getState();
+  const complain = () => notices.getState().show({ text: i18n.t('storage.fault.storage'), isProblem: true });
+
+  async function begin(): Promise<void> {
+    await breathe();
+    const { changes, people, captain } = writePracticeHistory(clock.now(), localTimeZone, randomBytes);
+    await forget(PRACTICE_TEAM_ID);
+    await storage.set(people.map(({ device, secretKey }) => [keyOf(device), base64.encode(secretKey)]));
+    await enter(
+      captain,
+      changes.map(({ bytes }) => bytes),
+    );
+  }
+
+  async function become(memberId: string): Promise<void> {
+    const { replica } = team.getState();
+    const device = [...(replica?.team.devices.values() ?? [])].find(
+      (phone) => phone.memberId === memberId,
+    )?.number;
+    const key = device && (await storage.get(keyOf(device)));
+    if (replica && device && key)
+      await enter({ ...replica.credentials, memberId, device, secretKey: base64.decode(key) }, []);
+  }
+
+  return {
+    /** Carries on where the practice was left, or begins it. */
+    start: (): Promise<void> =>
+      open(PRACTICE_TEAM_ID)
+        .then((resumed) => (resumed ? undefined : begin()))
+        .catch(complain),
+    reset: (): Promise<void> => begin().catch(complain),
+    /** Takes over one teammate's phone, with their role and van. */
+    viewAs: (memberId: string): Promise<void> => become(memberId).catch(complain),
+  };
+}

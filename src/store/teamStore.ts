@@ -1,0 +1,160 @@
+// The team that is open, and the one way in which screens change it.
+import { createStore } from 'zustand/vanilla';
+import { type Change, publicKeyOf } from '@shared/change';
+import { limits } from '@shared/limits';
+import { blankMember } from '@/domain/blanks';
+import type { Member, Patch, Team } from '@/domain/entities';
+import { undoPatches } from '@/domain/undo';
+import { i18n } from '@/i18n';
+import type { Host, Stop } from '@/lib/ports';
+import { createQueue } from '@/lib/queue';
+import { createKeyring, type Credentials } from '@/sync/credentials';
+import { SaveError } from '@/sync/drafting';
+import { STORAGE_ROOT } from '@/sync/logStorage';
+import { deriveTeam } from '@/sync/merge';
+import { openReplica, type Replica } from '@/sync/replica';
+import type { NoticeStore } from './noticeStore';
+
+export const PRACTICE_TEAM_ID = 'practice';
+
+const LAST_TEAM_KEY = `${STORAGE_ROOT}lastTeam`;
+const WARM_UP_AFTER_MS = 300;
+
+/** How the user came to the team, which decides the tab that it opens on. */
+type Arrival = 'returned' | 'created' | 'joined';
+
+interface TeamState {
+  /** Null while no team is open. `team` and `me` are then blank, so that a closing screen needs no guard. */
+  replica: Replica | null;
+  team: Team;
+  me: Member;
+  isPractice: boolean;
+  arrival: Arrival;
+  /** Opens a team from storage alone. False where this phone has yet to be admitted to it. */
+  open(teamId: string): Promise<boolean>;
+  openLast(): Promise<boolean>;
+  /** Keeps a new admission and the server's changes that came with it, then opens the team. */
+  enter(credentials: Credentials, changes: readonly Uint8Array[], arrival?: Arrival): Promise<void>;
+  close(): Promise<void>;
+  /** Clears a team from this phone, unsent changes included. */
+  forget(teamId: string): Promise<void>;
+  /**
+   * Saves one user action. False means that it failed and the user has been told. With `undoText`, a notice
+   * offers to undo it.
+   */
+  save(patches: readonly Patch[], undoText?: string): Promise<false | { change: Change | null }>;
+}
+
+export type TeamStore = ReturnType<typeof createTeamStore>;
+
+function view(replica: Replica | null) {
+  const team = replica?.team ?? deriveTeam([]);
+  const id = replica?.credentials.memberId ?? '';
+  const me = team.membersById.get(id) ?? { ...blankMember, id, name: '', claimedEntry: null, fitness: null };
+  return { replica, team, me, isPractice: replica?.credentials.teamId === PRACTICE_TEAM_ID };
+}
+
+export function createTeamStore(host: Host, notices: NoticeStore) {
+  const keyring = createKeyring(host);
+  const { show } = notices.getState();
+  // Two replicas of one team must never write at once.
+  const inTurn = createQueue();
+
+  return createStore<TeamState>()((set, get) => {
+    async function shut(): Promise<void> {
+      const { replica } = get();
+      set(view(null));
+      await replica?.close();
+    }
+
+    async function present(
+      credentials: Credentials,
+      arrival: Arrival,
+      prepare?: (replica: Replica) => Promise<void>,
+    ): Promise<void> {
+      await get().replica?.close();
+      try {
+        const replica = await openReplica(credentials, host);
+        await prepare?.(replica);
+        replica.subscribe(() => get().replica === replica && set(view(replica)));
+        // A full phone still opens the race; it only fails to remember which one was open.
+        await host.storage.set([[LAST_TEAM_KEY, credentials.teamId]]).catch(() => {});
+        set({ ...view(replica), arrival });
+        const count = replica.damagedCount();
+        if (count > 0) show({ text: i18n.t('storage.damaged', { count }), isProblem: true });
+      } catch (error) {
+        await shut();
+        throw error;
+      }
+      // The signer's first use takes a quarter of a second on Hermes. Spend that now, not on the first tap.
+      host.clock.after(WARM_UP_AFTER_MS, () => publicKeyOf(credentials.secretKey));
+    }
+
+    async function close(): Promise<void> {
+      await shut();
+      await host.storage.remove([LAST_TEAM_KEY]);
+    }
+
+    return {
+      ...view(null),
+      arrival: 'returned',
+
+      open: (teamId) =>
+        inTurn(async () => {
+          const credentials = await keyring.load(teamId);
+          if (credentials) await present(credentials, 'returned');
+          return credentials !== null;
+        }),
+
+      async openLast() {
+        const teamId = await host.storage.get(LAST_TEAM_KEY);
+        return teamId !== null && get().open(teamId);
+      },
+
+      enter: (credentials, changes, arrival = 'returned') =>
+        inTurn(async () => {
+          // The key is kept last, so that a team never reopens with only part of its first download.
+          await present(credentials, arrival, async (replica) => {
+            await replica.receiveFromServer(changes);
+            await keyring.save(credentials);
+          });
+        }),
+
+      close: () => inTurn(close),
+
+      forget: (teamId) =>
+        inTurn(async () => {
+          if (get().replica?.credentials.teamId === teamId) await close();
+          await keyring.erase(teamId);
+        }),
+
+      async save(patches, undoText) {
+        const { replica, team: before } = get();
+        if (!replica) return false;
+        try {
+          const change = await replica.commit(patches);
+          if (change && undoText) {
+            const run = () =>
+              get().replica === replica && void get().save(undoPatches(before, change.patches));
+            show({ text: undoText, action: { label: i18n.t('storage.undo'), run } });
+          }
+          return { change };
+        } catch (error) {
+          if (!(error instanceof SaveError)) throw error;
+          show({ text: i18n.t(`storage.fault.${error.fault}`, limits), isProblem: true });
+          return false;
+        }
+      },
+    };
+  });
+}
+
+/** Runs `start` for each real team while it is open. The practice race never reaches a radio or a server. */
+export function whileRealTeamOpen(store: TeamStore, start: (replica: Replica) => Stop): void {
+  let stop: Stop | null = null;
+  store.subscribe(({ replica, isPractice }, previous) => {
+    if (replica === previous.replica) return;
+    stop?.();
+    stop = replica && !isPractice ? start(replica) : null;
+  });
+}

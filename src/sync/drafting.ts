@@ -1,0 +1,49 @@
+// What a phone checks before it signs a change of its own.
+import { isNewRow, originOf } from '@shared/ids';
+import { limits } from '@shared/limits';
+import type { Patch, Team } from '@/domain/entities';
+import { mayWrite } from '@/domain/roles';
+
+export type SaveFault = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
+
+/** Nothing was saved, shown or sent. */
+export class SaveError extends Error {
+  constructor(
+    readonly fault: SaveFault,
+    cause?: unknown,
+  ) {
+    super(`The change was not saved: ${fault}`, { cause });
+  }
+}
+
+function isOwn(team: Team, memberId: string, { table, id }: Patch): boolean {
+  if (table === 'handoffs')
+    return isNewRow(id) || team.devices.get(originOf(id).device)?.memberId === memberId;
+  return memberId === (table === 'legs' ? team.legs.find((leg) => leg.id === id)?.runnerId : id);
+}
+
+function overflows(team: Team, patches: readonly Patch[], table: 'legs' | 'members'): boolean {
+  let growth = 0;
+  for (const patch of patches) {
+    if (patch.table !== table) continue;
+    if (patch.set.deleted) growth--;
+    else if (isNewRow(patch.id) || patch.set.deleted === false) growth++;
+  }
+  return growth > 0 && team[table].length + growth > limits[table];
+}
+
+export function faultInDraft(team: Team, memberId: string, patches: readonly Patch[]): SaveFault | null {
+  const role = team.membersById.get(memberId)?.role ?? 'runner';
+  if (!patches.every((patch) => mayWrite(role, patch, () => isOwn(team, memberId, patch)))) return 'role';
+  if (patches.every(({ table }) => table === 'handoffs')) return null;
+  if (team.changes.length >= limits.changes) return 'tooManyChanges';
+  if (overflows(team, patches, 'legs')) return 'tooManyLegs';
+  return overflows(team, patches, 'members') ? 'tooManyMembers' : null;
+}
+
+/** Drops fields that are undefined, and then patches that set nothing. */
+export const withoutBlanks = (patches: readonly Patch[]): Patch[] =>
+  patches.flatMap((patch) => {
+    const fields = Object.entries(patch.set).filter(([, value]) => value !== undefined);
+    return fields.length > 0 ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
+  });

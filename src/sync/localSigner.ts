@@ -1,0 +1,56 @@
+// Writes a team's history with no server: the practice race signs in the server's place with a key of its own.
+import { type Change, nextStamp, publicKeyOf, SECRET_KEY_BYTES, signChange } from '@shared/change';
+import { newRow, rowId, SERVER_DEVICE } from '@shared/ids';
+import type { DevicePlatform, Patch, Role, Van } from '@shared/tables';
+import type { RandomBytes } from '@/lib/ports';
+import type { Credentials } from './credentials';
+
+type Author = Pick<Credentials, 'device' | 'secretKey'>;
+
+export interface Newcomer {
+  name: string;
+  role: Role;
+  van: Van;
+  platform: DevicePlatform;
+}
+
+export type LocalSigner = ReturnType<typeof createLocalSigner>;
+
+export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now: () => number) {
+  const server: Author = { device: SERVER_DEVICE, secretKey: randomBytes(SECRET_KEY_BYTES) };
+  const shared = {
+    teamId,
+    serverKey: publicKeyOf(server.secretKey),
+    teamSecret: randomBytes(SECRET_KEY_BYTES),
+  };
+  const changes: Change[] = [];
+  const lastSeqs = [0];
+
+  function sign(patches: readonly Patch[], { device, secretKey } = server): Change {
+    const seq = (lastSeqs[device] = (lastSeqs[device] ?? 0) + 1);
+    const madeAt = now();
+    const stamp = nextStamp(madeAt, changes.at(-1)?.stamp ?? 0);
+    const change = signChange({ device, seq, stamp, madeAt, patches }, teamId, secretKey);
+    changes.push(change);
+    return change;
+  }
+
+  /** Adds a member together with their phone. */
+  function admit({ name, role, van, platform }: Newcomer): Credentials {
+    const device = lastSeqs.push(0) - 1;
+    const secretKey = randomBytes(SECRET_KEY_BYTES);
+    const admission = sign([
+      { table: 'members', id: newRow(), set: { role, van, hasAccount: true } },
+      {
+        table: 'devices',
+        id: String(device),
+        set: { memberId: newRow(), publicKey: publicKeyOf(secretKey), platform },
+      },
+    ]);
+    const memberId = rowId(admission);
+    sign([{ table: 'names', id: memberId, set: { name } }]);
+    return { ...shared, memberId, device, secretKey };
+  }
+
+  return { changes: changes as readonly Change[], sign, admit };
+}

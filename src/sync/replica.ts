@@ -1,0 +1,182 @@
+// One phone's copy of a team. Its own changes, and those from Bluetooth, texts and the cloud, all go through
+// `apply`: store first, then show, then send.
+import { equalBytes } from '@noble/curves/utils.js';
+import { byStamp, type Change, isSignedBy, nextStamp, readChange, signChange } from '@shared/change';
+import { isCreatedBy, newRow, originOf, SERVER_DEVICE } from '@shared/ids';
+import type { Patch, VoidReason } from '@shared/tables';
+import type { Team } from '@/domain/entities';
+import type { Host } from '@/lib/ports';
+import { createQueue } from '@/lib/queue';
+import { createSignal } from '@/lib/signal';
+import { ChangeLog, type ReadonlyLog, serverPatches } from './changeLog';
+import type { Credentials } from './credentials';
+import { faultInDraft, SaveError, withoutBlanks } from './drafting';
+import { createLogStorage, type Entry } from './logStorage';
+import { deriveTeam } from './merge';
+import { createVerifier, type Verify } from './verifier';
+
+export type Source = 'local' | 'peer' | 'server';
+
+/** `known` covers a voided number too. An `unknownDevice` change is tried again when its admission arrives. */
+export type Receipt = 'added' | 'known' | 'unreadable' | 'forged' | 'unknownDevice';
+
+export interface Update {
+  source: Source;
+  added: readonly Change[];
+  /** The changes that a void just took away, with their bodies for the last time. */
+  dropped: readonly { change: Change; reason: VoidReason }[];
+}
+
+export type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'breathe'> & { verify?: Verify };
+
+export type Replica = Awaited<ReturnType<typeof openReplica>>;
+
+/** The same edit as a fresh draft, in which the rows that it created are new again. */
+const redraft = (change: Change): Patch[] =>
+  change.patches.map((patch) =>
+    isCreatedBy(patch.id, change) ? { ...patch, id: newRow(Number(patch.id.split('.')[2])) } : patch,
+  );
+
+export async function openReplica(credentials: Credentials, host: ReplicaHost) {
+  const { teamId, device, memberId, secretKey } = credentials;
+  const disk = createLogStorage(host.storage, teamId);
+  const verifier = createVerifier(credentials, host.verify ?? isSignedBy, host.breathe);
+  const log = new ChangeLog();
+  const updates = createSignal<Update>();
+  const writing = createQueue();
+  const verifying = createQueue();
+  let closed = false;
+
+  function remember(entries: Entry[]): void {
+    for (const { change, confirmed } of entries.sort((a, b) => byStamp(a.change, b.change))) {
+      log.put(change, confirmed);
+      verifier.learnFrom(change);
+    }
+  }
+
+  /** A voided body is ignored wherever it lies, so a failure here only leaves the erasing to the next start. */
+  const eraseVoided = (ids: string[]) => disk.erase(ids.filter((id) => log.voids.has(id))).catch(() => {});
+
+  const { entries: stored, damagedIds } = await disk.load();
+  remember(stored);
+  await eraseVoided([...stored.map(({ change }) => change.id), ...damagedIds]);
+  let team = deriveTeam(log.changes);
+  // A damaged entry's number may be known to other phones, so it is not used again either.
+  const lastDamagedSeq = damagedIds
+    .map(originOf)
+    .reduce((last, id) => (id.device === device && id.seq > last ? id.seq : last), 0);
+
+  /** Where two changes share a number, only the server's word displaces the one that is held. */
+  function isNews(change: Change, source: Source): boolean {
+    const held = log.get(change.id);
+    return held ? source === 'server' && !equalBytes(held.bytes, change.bytes) : !log.voids.has(change.id);
+  }
+
+  /** Call only inside the `writing` queue. */
+  async function apply(changes: readonly Change[], source: Source): Promise<void> {
+    const news = changes.filter((change) => isNews(change, source));
+    const answered = source === 'server' ? changes.filter(({ id }) => log.unconfirmed.has(id)) : [];
+    const entries = [...new Set([...news, ...answered])].map((change) => ({
+      change,
+      confirmed: source === 'server' || change.device === SERVER_DEVICE,
+    }));
+    if (entries.length === 0) return;
+    if (closed) throw new SaveError('storage');
+    await disk.save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
+
+    const voids = news.flatMap((change) => serverPatches(change, 'voids'));
+    const dropped = voids.flatMap(({ id, set: { reason } }) => {
+      const change = log.get(id);
+      return change && reason ? [{ change, reason }] : [];
+    });
+    remember(entries);
+    if (news.length > 0) team = deriveTeam(log.changes);
+    updates.emit({ source, added: news.filter(({ id }) => log.get(id)), dropped });
+    await eraseVoided(voids.map(({ id }) => id));
+  }
+
+  async function issue(patches: readonly Patch[], afterSeq = 0): Promise<Change> {
+    const madeAt = host.clock.now();
+    const seq = Math.max(log.lastSeq(device), lastDamagedSeq, afterSeq) + 1;
+    const stamp = nextStamp(madeAt, log.changes.at(-1)?.stamp ?? 0);
+    let change: Change;
+    try {
+      change = signChange({ device, seq, stamp, madeAt, patches }, teamId, secretKey);
+    } catch (cause) {
+      throw new SaveError('invalid', cause);
+    }
+    await apply([change], 'local');
+    return change;
+  }
+
+  /** The server's changes go first, since they admit the authors of the rest. */
+  async function verifyAndApply(changes: readonly Change[]): Promise<Map<Change, Receipt>> {
+    const receipts = new Map<Change, Receipt>();
+    const signed = new Map<string, Change>();
+    async function examine(change: Change): Promise<void> {
+      const verdict =
+        signed.has(change.id) || !isNews(change, 'peer') ? 'known' : await verifier.check(change);
+      receipts.set(change, verdict === 'signed' ? 'added' : verdict);
+      if (verdict !== 'signed') return;
+      signed.set(change.id, change);
+      verifier.learnFrom(change);
+    }
+    for (const change of changes) if (change.device === SERVER_DEVICE) await examine(change);
+    for (const change of [...changes, ...verifier.release()])
+      if (!receipts.has(change)) await examine(change);
+    if (signed.size > 0) await writing(() => apply([...signed.values()], 'peer'));
+    return receipts;
+  }
+
+  return {
+    credentials,
+    log: log as ReadonlyLog,
+    subscribe: updates.subscribe,
+    get team(): Team {
+      return team;
+    },
+
+    /** How many stored changes could not be read and have not come back from a teammate or the server. */
+    damagedCount: (): number => damagedIds.filter((id) => !log.get(id) && !log.voids.has(id)).length,
+
+    /** The cloud's queue: what has effect here and the server has not answered for, whoever wrote it. */
+    pending: (): Change[] =>
+      log.unconfirmed.size > 0 ? team.changes.filter(({ id }) => log.unconfirmed.has(id)) : [],
+
+    /** Signs and stores one user action. Null if it sets nothing. Rejects with a SaveError. */
+    commit: (draft: readonly Patch[]): Promise<Change | null> =>
+      writing(async () => {
+        const patches = withoutBlanks(draft);
+        if (patches.length === 0) return null;
+        const fault = faultInDraft(team, memberId, patches);
+        if (fault) throw new SaveError(fault);
+        return issue(patches);
+      }),
+
+    /** For bytes from Bluetooth or a text. Gives a receipt for each. Rejects with a SaveError. */
+    async receiveFromPeer(batch: readonly Uint8Array[]): Promise<Receipt[]> {
+      const changes = batch.map(readChange);
+      const receipts = await verifying(() => verifyAndApply(changes.filter((change) => change !== null)));
+      return changes.map((change) => (change && receipts.get(change)) ?? 'unreadable');
+    },
+
+    /** For changes that the server holds: pulled ones, and pushed ones that it applied. They leave the queue. */
+    async receiveFromServer(batch: readonly Uint8Array[]): Promise<void> {
+      const changes = batch.map(readChange).filter((change) => change !== null);
+      await writing(async () => {
+        const mine = changes.filter((change) => change.device === device);
+        const lastSeq = mine.reduce((last, { seq }) => Math.max(last, seq), 0);
+        // What is about to be displaced is issued again first, so that a kill between the two loses nothing.
+        for (const change of mine) {
+          const held = log.get(change.id);
+          if (held && isNews(change, 'server')) await issue(redraft(held), lastSeq);
+        }
+        await apply(changes, 'server');
+      });
+      await verifying(() => verifyAndApply([]));
+    },
+
+    /** Resolves once the last write is done. Nothing is written after. */
+    close: (): Promise<void> => writing(async () => void (closed = true)),
+  };
+}
