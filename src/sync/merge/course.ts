@@ -1,6 +1,7 @@
 // The legs in running order, and the standing of every handoff record along them.
 import { judgeExchange } from '@shared/winner';
 import type { Handoff, Leg, Team } from '@/domain/entities';
+import { isWithdrawn } from '@/domain/handoffs';
 import { addTo } from '@/lib/collections';
 import { resolveRunner } from './roster';
 import type { Rows } from './rows';
@@ -17,9 +18,7 @@ function recordsByLeg(rows: Rows): Map<string | null, Judged[]> {
 
 /** The stamp at which a leg was first known to be over, or Infinity while it is not. */
 function finishedAtStamp(records: Judged[] = []): number {
-  const real = records.filter(
-    ({ kind, standing }) => kind !== 'estimate' && standing !== 'deleted' && standing !== 'reopened',
-  );
+  const real = records.filter((record) => record.kind !== 'estimate' && !isWithdrawn(record));
   return real.reduce((first, { stamp }) => Math.min(first, stamp), Infinity);
 }
 

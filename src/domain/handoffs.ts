@@ -1,0 +1,90 @@
+// What recording, correcting and withdrawing a handoff writes to the log, and the checks that forms make first.
+import { newRow } from '@shared/ids';
+import type { Handoff, HandoffKind, Patch, Team } from './entities';
+import { finishNumber, realHandoff } from './race';
+
+/** Taps further apart than this are more likely one mistake than two thumbs. */
+const RIVAL_TAP_MS = 2 * 60_000;
+
+const legIdAt = (team: Team, exchangeNumber: number) => team.legs[exchangeNumber - 1]?.id ?? null;
+
+/** `index` tells apart several records that one change creates. */
+export const recordPatch = (
+  team: Team,
+  exchangeNumber: number,
+  at: number,
+  kind: HandoffKind,
+  index = 0,
+): Patch => ({
+  table: 'handoffs',
+  id: newRow(index),
+  set: { legId: legIdAt(team, exchangeNumber), at, kind },
+});
+
+export const deleteRecordPatch = (recordId: string, deleted = true): Patch => ({
+  table: 'handoffs',
+  id: recordId,
+  set: { deleted },
+});
+
+/** Files a record at another exchange. Its time stays as it was. */
+export const moveRecordPatch = (team: Team, recordId: string, exchangeNumber: number): Patch => ({
+  table: 'handoffs',
+  id: recordId,
+  set: { legId: legIdAt(team, exchangeNumber) },
+});
+
+export const isWithdrawn = ({ standing }: Pick<Handoff, 'standing'>): boolean =>
+  standing === 'deleted' || standing === 'reopened';
+
+export const recordsAt = (team: Team, exchangeNumber: number): Handoff[] =>
+  team.records.filter((record) => record.exchangeNumber === exchangeNumber && !isWithdrawn(record));
+
+/** Names every finish record that this phone knows of. A later one finishes the race again. */
+export const reopenPatches = (team: Team): Patch[] =>
+  recordsAt(team, finishNumber(team)).map(({ id }) => ({ table: 'handoffs', id, set: { reopened: true } }));
+
+/** The nearest real handoff before (-1) or after (1) an exchange, unless a restart lies between the two. */
+function chainedNeighbour(team: Team, exchangeNumber: number, step: -1 | 1): Handoff | null {
+  for (let number = exchangeNumber + step; number >= 0 && number <= team.legs.length; number += step) {
+    const legBetween = team.legs[step === 1 ? number - 1 : number];
+    if (legBetween?.leftAt != null) return null;
+    const handoff = realHandoff(team, number);
+    if (handoff) return handoff;
+  }
+  return null;
+}
+
+/**
+ * The real handoff that a time at this exchange would be out of order with, if any. Across a restart there is
+ * no order to keep, as the next runner may set off before the last one is in.
+ */
+export function orderClash(team: Team, exchangeNumber: number, at: number): Handoff | null {
+  const before = chainedNeighbour(team, exchangeNumber, -1);
+  if (before && at <= before.at) return before;
+  const after = chainedNeighbour(team, exchangeNumber, 1);
+  return after && at >= after.at ? after : null;
+}
+
+/** A losing tap so far from the winner that a lead should choose between them. */
+export function rivalTap(team: Team, exchangeNumber: number): Handoff | null {
+  const winner = team.handoffs[exchangeNumber];
+  if (winner?.kind !== 'tap') return null;
+  return (
+    recordsAt(team, exchangeNumber).find(
+      ({ standing, at }) => standing === 'duplicate' && at - winner.at > RIVAL_TAP_MS,
+    ) ?? null
+  );
+}
+
+/** The exchanges that can be recorded, in order: the start, then the end of each leg that is run. */
+export const recordableExchanges = (team: Team): number[] =>
+  team.legs.length === 0
+    ? []
+    : [0, ...team.legs.filter(({ skipped }) => !skipped).map(({ number }) => number)];
+
+/** The run of exchanges with no time at all that ends just before this one. The start is never asked for. */
+export function missingBefore(team: Team, exchangeNumber: number): number[] {
+  const earlier = recordableExchanges(team).filter((number) => number < exchangeNumber);
+  return earlier.slice(earlier.findLastIndex((number) => number === 0 || team.handoffs[number]) + 1);
+}
