@@ -1,1 +1,5 @@
-export const cloud = {} as const;
+export const cloud = {
+  fault: {
+    practice: 'That needs a real team. The practice race never reaches a server.',
+  },
+} as const;

@@ -1,0 +1,32 @@
+// How the open team stands with the server.
+import { createStore } from 'zustand/vanilla';
+
+export interface CloudStatus {
+  /** A sync lately succeeded. What the phone says about its network does not count. */
+  isOnline: boolean;
+  /** The last success, or else when the team was opened. Null while online, and with no real team open. */
+  offlineSince: number | null;
+  lastSyncAt: number | null;
+  /** Changes that the server has not answered for, teammates' included. */
+  pendingCount: number;
+  /** True for the first sync after opening and for one that the user asked for, but not for routine pulls. */
+  isSyncing: boolean;
+  /** The server has ended the sign-in. Everything else works, and the queue waits for the same account. */
+  needsSignIn: boolean;
+  /** Whom the operator credits for the forecast's data. */
+  forecastCredit: string | null;
+}
+
+export const idleStatus: CloudStatus = {
+  isOnline: false,
+  offlineSince: null,
+  lastSyncAt: null,
+  pendingCount: 0,
+  isSyncing: false,
+  needsSignIn: false,
+  forecastCredit: null,
+};
+
+export type StatusStore = ReturnType<typeof createStatusStore>;
+
+export const createStatusStore = () => createStore<CloudStatus>()(() => idleStatus);
