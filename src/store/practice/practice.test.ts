@@ -1,0 +1,44 @@
+import { latestRealHandoff, raceStatus } from '@/domain/race';
+import { createMemoryHost } from '@dev/testing/memoryHost';
+import { bootPhone, RACE_START } from '@dev/testing/testTeam';
+import { createVirtualClock } from '@dev/testing/virtualClock';
+import { whileRealTeamOpen } from '../teamStore';
+
+async function practising() {
+  const phone = await bootPhone(createMemoryHost(createVirtualClock(RACE_START), 1));
+  const startSync = jest.fn();
+  whileRealTeamOpen(phone.stores.team, startSync);
+  await phone.stores.practice.start();
+  return {
+    phone,
+    startSync,
+    lengthen: () => phone.save([{ table: 'legs', id: phone.team.legs[4].id, set: { distanceKm: 9 } }]),
+  };
+}
+
+test('it opens under way, fully planned, and starts no sync', async () => {
+  const { phone, startSync } = await practising();
+  expect(raceStatus(phone.team, RACE_START)).toBe('live');
+  expect(latestRealHandoff(phone.team).at).toBeLessThan(RACE_START);
+  expect(phone.team.legs.filter(({ runnerId }) => phone.team.membersById.get(runnerId).fitness)).toHaveLength(
+    36,
+  );
+  expect(startSync).not.toHaveBeenCalled();
+});
+
+test("viewing it as a runner brings a runner's rights, also after a restart", async () => {
+  const { phone, lengthen } = await practising();
+  await phone.stores.practice.viewAs(phone.team.members.find(({ role }) => role === 'runner').id);
+  expect(await lengthen()).toBe(false);
+  expect((await bootPhone(phone.host)).stores.team.getState().me.role).toBe('runner');
+});
+
+test('it keeps edits until it is reset', async () => {
+  const { phone, lengthen } = await practising();
+  await lengthen();
+  await phone.stores.team.getState().close();
+  await phone.stores.practice.start();
+  expect(phone.team.legs[4].distanceKm).toBe(9);
+  await phone.stores.practice.reset();
+  expect(phone.team.legs[4].distanceKm).toBe(8);
+});
