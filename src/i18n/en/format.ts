@@ -1,1 +1,15 @@
-export const format = {} as const;
+export const format = {
+  metric: { distance: 'km', height: 'm', temperature: '°C', pace: '/km' },
+  imperial: { distance: 'mi', height: 'ft', temperature: '°F', pace: '/mi' },
+  role: { captain: 'Captain', vanLead: 'Van lead', runner: 'Runner' },
+  van: 'Van {{van}}',
+  formerMember: 'former member',
+  unnamed: 'New teammate',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  days: '{{days}} days',
+  justNow: 'just now',
+  ago: '{{span}} ago',
+  and: '{{most}} and {{last}}',
+} as const;

@@ -1,0 +1,131 @@
+// Every figure as the user reads it: in their units and the race's time zone, with a dash for what is not known.
+import type { Member, Role, Van } from '@/domain/entities';
+import { formatClock, formatDuration } from '@/lib/duration';
+import { roundTo } from '@/lib/number';
+import { dayWriter, MINUTE_MS, SECOND_MS, toWallTime } from '@/lib/time';
+import { fromMetric, type Measure, type Units } from '@/lib/units';
+import { i18n } from '.';
+
+export const DASH = '—';
+
+type Figure = number | null | undefined;
+
+interface MeasureOptions {
+  /** Leaves the unit off, for a table that has it in the heading. */
+  bare?: boolean;
+  places?: number;
+}
+
+interface ClockOptions {
+  seconds?: boolean;
+  weekday?: boolean;
+}
+
+const weekdayOf = dayWriter('EEE');
+const shortDateOf = dayWriter('EEE d MMM');
+const dateOf = dayWriter('EEE d MMM yyyy');
+
+const isKnown = (figure: Figure): figure is number => Number.isFinite(figure);
+
+const orDash =
+  <Rest extends unknown[]>(write: (figure: number, ...rest: Rest) => string) =>
+  (figure: Figure, ...rest: Rest): string =>
+    isKnown(figure) ? write(figure, ...rest) : DASH;
+
+function digits(value: number, places: number): string {
+  const text = roundTo(value, places).toFixed(places).replace('-', '−');
+  return Math.abs(value) < 999
+    ? text
+    : text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+function span(seconds: number): string {
+  const total = Math.round(Math.abs(seconds) / 60);
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours >= 48) return i18n.t('format.days', { days: Math.round(hours / 24) });
+  if (hours === 0) return i18n.t('format.minutes', { minutes });
+  return i18n.t(minutes === 0 ? 'format.hours' : 'format.hoursAndMinutes', { hours, minutes });
+}
+
+/** The part that depends on neither units nor zone. */
+const plain = {
+  /** From seconds: "39:28", "26:04:10". */
+  duration: orDash((seconds) => formatDuration(seconds)),
+  /** From seconds, always with hours: "0:39:28". */
+  elapsed: orDash((seconds) => formatDuration(Math.max(0, Math.floor(seconds)), true)),
+  /** From seconds: "+1:05", "−0:42". */
+  variance: orDash((seconds) => {
+    const sign = Math.abs(seconds) < 0.5 ? '±' : seconds > 0 ? '+' : '−';
+    return sign + formatDuration(seconds);
+  }),
+  /** From seconds, to the minute: "12 min", "5 h 20 min", "3 days". */
+  span: orDash(span),
+  /** "just now", "12 min ago". */
+  ago: orDash((at, now: number) => {
+    const minutes = Math.floor((now - at) / MINUTE_MS);
+    if (minutes < 1) return i18n.t('format.justNow');
+    return i18n.t('format.ago', { span: span((minutes * MINUTE_MS) / SECOND_MS) });
+  }),
+  /** Someone missing from the roster is a former member. */
+  name: (member: Pick<Member, 'name'> | null | undefined): string =>
+    member ? member.name || i18n.t('format.unnamed') : i18n.t('format.formerMember'),
+  role: (role: Role): string => i18n.t(`format.role.${role}`),
+  van: (van: Van): string => i18n.t('format.van', { van }),
+  /** "8, 20 and 32". */
+  list: (items: readonly (string | number)[]): string =>
+    items.length < 2
+      ? items.join('')
+      : i18n.t('format.and', { most: items.slice(0, -1).join(', '), last: `${items.at(-1)}` }),
+};
+
+export function createFormat(units: Units, timeZone: string) {
+  const unit: Record<Measure, string> = i18n.t(`format.${units}`, { returnObjects: true });
+
+  const measure = (kind: Measure, usualPlaces: number) =>
+    orDash((value, { bare, places = usualPlaces }: MeasureOptions = {}) => {
+      const text = digits(fromMetric(kind, value, units), places);
+      return bare ? text : `${text} ${unit[kind]}`;
+    });
+
+  const dayAt = (at: number) => toWallTime(at, timeZone).day;
+
+  const clock = orDash((at, { seconds, weekday }: ClockOptions = {}) => {
+    const { day, secondOfDay } = toWallTime(at, timeZone);
+    const time = formatClock(secondOfDay, seconds);
+    return weekday ? `${weekdayOf(day)} ${time}` : time;
+  });
+
+  return {
+    ...plain,
+    units,
+    timeZone,
+    unit,
+    /** From kilometres: "8.0 km". */
+    distance: measure('distance', 1),
+    /** From metres: "1,250 ft". */
+    height: measure('height', 0),
+    /** From degrees Celsius: "25 °C". */
+    temperature: measure('temperature', 0),
+    /** From seconds per kilometre: "4:56/km". */
+    pace: orDash(
+      (secPerKm, { bare }: Pick<MeasureOptions, 'bare'> = {}) =>
+        formatDuration(fromMetric('pace', secPerKm, units)) + (bare ? '' : unit.pace),
+    ),
+    /** "03:12", or up to "Sat 03:12:40". */
+    clock,
+    /** "03:05–03:20". With `weekday`, the end names its own only where that differs. */
+    range(from: Figure, to: Figure, { weekday }: Pick<ClockOptions, 'weekday'> = {}): string {
+      if (!isKnown(from) || !isKnown(to)) return DASH;
+      return `${clock(from, { weekday })}–${clock(to, { weekday: weekday && dayAt(from) !== dayAt(to) })}`;
+    },
+    /** "Sat". */
+    weekday: orDash((at) => weekdayOf(dayAt(at))),
+    /** "Sat 18 Sep 2027". */
+    date: orDash((at, { year = true }: { year?: boolean } = {}) => (year ? dateOf : shortDateOf)(dayAt(at))),
+    /** The same for a yyyy-mm-dd, which belongs to no zone. */
+    day: (day: string | null | undefined): string => (day ? dateOf(day) : DASH),
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
