@@ -154,7 +154,6 @@ test.each([
   ['a 31 km leg', { distanceKm: 31 }],
   ['NaN', { gainM: NaN }],
   ['a NUL', { note: 'a\0b' }],
-  ['half an emoji', { exchangeName: '🏃'.slice(0, 1) }],
 ])('%s is never signed', async (_, set) => {
   const { world, captain } = await twoPhones();
   expect(await captain.save([{ table: 'legs', id: world.legId(1), set }])).toBe(false);
@@ -167,4 +166,10 @@ test('the 401st leg is refused, and a handoff is not', async () => {
   expect(await captain.save([{ table: 'legs', id: newRow(), set: { position: 401 } }])).toBe(false);
   expect(captain.noticeTexts()).toEqual(['Not saved: a course holds at most 400 legs.']);
   expect(await captain.save([world.record(1, RACE_START)])).toBeTruthy();
+});
+
+test('half an emoji is saved as text that any database can hold', async () => {
+  const { world, captain } = await twoPhones();
+  await captain.save([{ table: 'legs', id: world.legId(1), set: { exchangeName: 'Mill 🏃'.slice(0, -1) } }]);
+  expect(captain.team.legs[0].exchangeName).toMatch(/^Mill \ufffd+$/);
 });
