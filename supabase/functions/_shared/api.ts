@@ -1,0 +1,177 @@
+// What the app and the server say to each other: four Edge Functions and three selects. Bytes travel as base64.
+// Every call is safe to repeat, so a lost reply is answered by sending the same request again.
+import type { SupabaseClient } from '@supabase/supabase-js';
+import type { DevicePlatform, Role, Row, Van, VoidReason } from './tables.ts';
+
+export const INVITE_CODE_LENGTH = 6;
+export const MOST_CHANGES_IN_PUSH = 50;
+/** A shorter page is the last. */
+export const PULL_PAGE_SIZE = 500;
+
+/** Letter case, spaces and dashes do not matter in a typed code. */
+export const tidyInviteCode = (typed: string): string => typed.replace(/[\s-]/g, '').toUpperCase();
+
+/** A function that fails answers `{ error }` with this status. Any other failure is the network's. */
+export const errorStatuses = {
+  badRequest: 400,
+  signedOut: 401,
+  /** Also for a team that no longer exists. */
+  notMember: 403,
+  notCaptain: 403,
+  wrongCode: 404,
+  /** The roster entry, or the member to link it to, is not on the server's roster. */
+  notOnRoster: 404,
+  /** Someone else claimed the entry first. */
+  entryTaken: 409,
+  /** The member has already claimed another entry. */
+  alreadyLinked: 409,
+  lastCaptain: 409,
+  teamFull: 409,
+  logFull: 409,
+  tooManyTeams: 409,
+  /** Ten wrong codes within an hour. */
+  tooManyGuesses: 429,
+  serverFault: 500,
+  /** The operator has set no forecast source. */
+  noForecastSource: 501,
+  forecastFailed: 502,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+/** Make a new key for each admission and keep it until the reply comes: it is how a repeat is recognised. */
+export interface NewPhone {
+  publicKey: string;
+  platform: DevicePlatform;
+}
+
+/** With the phone's secret key, these are its credentials. The team itself arrives by a pull from 0. */
+export interface Admission {
+  teamId: string;
+  serverKey: string;
+  teamSecret: string;
+  memberId: string;
+  device: number;
+}
+
+export type NewRace = Pick<Row<'race'>, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'>;
+
+/** What was done is in the team's log by the time this arrives. */
+export type Done = Record<string, never>;
+
+interface Call<Request, Reply = Done> {
+  request: Request;
+  reply: Reply;
+}
+
+export interface JoinActions {
+  /** The caller becomes captain of a team with `legCount` draft legs. `displayName` is kept for the account. */
+  create: Call<
+    { teamName: string; race: NewRace; legCount: number; displayName: string; phone: NewPhone },
+    Admission
+  >;
+  /** The caller becomes a runner in van 1. For someone who is already a member it only admits the phone. */
+  join: Call<{ code: string; displayName: string; phone: NewPhone }, Admission>;
+  /** A member's new phone. */
+  admit: Call<{ teamId: string; phone: NewPhone }, Admission>;
+  /** Without `memberId` the caller claims the entry. A captain may link it to any member with an account. */
+  claim: Call<{ teamId: string; entryId: string; memberId?: string }>;
+  /** Captains only. */
+  unclaim: Call<{ teamId: string; entryId: string }>;
+  /** Captains only. Does nothing unless `oldCode` is still the team's. */
+  replaceCode: Call<{ teamId: string; oldCode: string }, { inviteCode: string }>;
+  /** The last captain must hand over first, unless nobody else has an account: then the team is deleted. */
+  leave: Call<{ teamId: string }>;
+  /** Changes the account's display name, and the caller's name in each of their teams. */
+  rename: Call<{ displayName: string }>;
+}
+
+export type JoinAction = keyof JoinActions;
+export type JoinRequest<A extends JoinAction = JoinAction> = {
+  [K in A]: { action: K } & JoinActions[K]['request'];
+}[A];
+export type JoinReply<A extends JoinAction = JoinAction> = JoinActions[A]['reply'];
+
+export type Verdict =
+  /** The server holds these very bytes. */
+  | { verdict: 'applied' }
+  /** Its void is in the log, and the next pull brings it. */
+  | { verdict: 'refused'; reason: VoidReason }
+  /** A row that it edits has not arrived, its format is newer, or a fault got in the way. Send it again later. */
+  | { verdict: 'notYet' }
+  /** Another change already has its number. `held` stands, and this one's author issues it again. */
+  | { verdict: 'displaced'; held: string }
+  /** Unreadable, or not signed by an admitted phone. Nothing is stored and nothing is voided. */
+  | { verdict: 'discarded' };
+
+/** Changes in stamp order. With none, a push only asks whether the caller is still a member. */
+export interface PushRequest {
+  teamId: string;
+  changes: string[];
+}
+
+export interface PushReply {
+  /** One for each change, in the order sent. */
+  verdicts: Verdict[];
+  /** False once the caller has left or been removed. What they deliver is judged all the same. */
+  isMember: boolean;
+}
+
+/** `at` is when the leg is expected to be run. Its place is its start, as the server has it. */
+export interface ForecastRequest {
+  teamId: string;
+  legs: { id: string; at: number }[];
+}
+
+export interface ForecastReply {
+  /** To be shown beside forecast temperatures. */
+  credit: string | null;
+  /** Temperatures travel in the log, so pull if this is above 0. */
+  legsUpdated: number;
+}
+
+/** By the name to invoke. */
+export interface Functions {
+  join: Call<JoinRequest, JoinReply>;
+  push: Call<PushRequest, PushReply>;
+  forecast: Call<ForecastRequest, ForecastReply>;
+  /** The sign-in goes last, so a repeat that is answered `signedOut` found nothing left to delete. */
+  'delete-account': Call<Record<string, never>>;
+}
+
+export interface TeamSummary {
+  teamId: string;
+  teamName: string;
+  raceName: string;
+  /** The team's own start, or else the race's. */
+  startAt: number;
+  timeZone: string;
+  /** Someone who leaves and joins again is a new member, and their old credentials are of no use. */
+  memberId: string;
+  role: Role;
+  van: Van;
+  memberCount: number;
+  legCount: number;
+}
+
+/** No row until the account has created or joined a team, or been renamed. */
+export const selectProfile = (client: SupabaseClient) =>
+  client.from('users').select('displayName:display_name').maybeSingle<{ displayName: string }>();
+
+/** The caller's current teams, the latest race first. */
+export const selectTeams = (client: SupabaseClient) =>
+  client.from('my_teams').select<'*', TeamSummary>('*').order('startAt', { ascending: false });
+
+/**
+ * One page of the log. `after` is the last position held, or 0. Positions have gaps where a change was erased.
+ * A former member is shown only the change that revoked their phones, so a phone that learns it was revoked and
+ * then finds its member restored must pull from 0 again.
+ */
+export const selectChanges = (client: SupabaseClient, teamId: string, after: number) =>
+  client
+    .from('changes')
+    .select<'position,bytes', { position: number; bytes: string }>('position,bytes')
+    .eq('team_id', teamId)
+    .gt('position', after)
+    .order('position')
+    .limit(PULL_PAGE_SIZE);
