@@ -1,0 +1,123 @@
+// Projects a whole race in one pass along the course, chaining arrivals from the last known time.
+import { type Form, formAfter, FRESH_FORM } from './form';
+import { breakDown } from './legTime';
+import { marginSec, NO_STRETCH, SPREADS, type Stretch, stretchedBy } from './likely';
+import type { FormUse, Gap, GapCause, LegInput, LegProjection, Projection, RaceInput, Span } from './types';
+
+function gapOf(leg: LegInput): GapCause | null {
+  if (leg.skipped) return null;
+  if (leg.runnerId === null) return 'noRunner';
+  if (!leg.distanceKm) return 'noDistance';
+  return leg.effort || leg.paceSecPerKm ? null : 'noFitness';
+}
+
+function timeLeg(leg: LegInput, form: Form) {
+  const { distanceKm: km, effort, paceSecPerKm } = leg;
+  if (leg.skipped || leg.runnerId === null || !km) return null;
+  if (paceSecPerKm) return { sec: paceSecPerKm * km, km, breakdown: null };
+  const breakdown = effort && breakDown(effort, km, leg, form.factor);
+  return breakdown && { sec: breakdown.unadjustedSec * form.factor, km, breakdown };
+}
+
+/** Where a real time is not after the one before it, either may be the wrong one. Gives their exchanges. */
+function doubtedExchanges({ startAt, legs }: RaceInput): Set<number | null> {
+  const doubted = new Set<number | null>();
+  let last: { at: number; exchange: number | null } = { at: startAt, exchange: 0 };
+  legs.forEach(({ leftAt = null, arrivedAt }, index) => {
+    // A restart may send a runner off before the last one is in, so nothing before it is compared.
+    if (leftAt !== null) last = { at: leftAt, exchange: null };
+    if (arrivedAt === null) return;
+    if (arrivedAt <= last.at) doubted.add(last.exchange).add(index + 1);
+    last = { at: arrivedAt, exchange: index + 1 };
+  });
+  return doubted;
+}
+
+/** The last known time. `trust` says whether the leg that starts next can be timed from it. */
+interface Anchor {
+  at: number;
+  trust: 'counted' | 'noRealStart' | 'outOfOrder';
+}
+
+function formUseOf(leg: LegInput, { trust }: Anchor, isEndDoubted: boolean, unadjustedSec = 0): FormUse {
+  if (isEndDoubted) return 'outOfOrder';
+  if (trust !== 'counted') return trust;
+  if (leg.paceSecPerKm) return 'setPace';
+  if (unadjustedSec === 0) return 'noProjection';
+  return leg.outOfForm ? 'leftOut' : 'counted';
+}
+
+const after = ({ at }: Anchor, stretch: Stretch | null, share = 1) => stretch && at + stretch.sec * share * 1000;
+
+const likelyAfter = ({ at }: Anchor, stretch: Stretch): Span => ({
+  from: at + (stretch.sec - marginSec(stretch, SPREADS.sooner)) * 1000,
+  to: at + (stretch.sec + marginSec(stretch, SPREADS.later)) * 1000,
+});
+
+export function project(race: RaceInput): Projection {
+  const earlyShare = 1 - race.bufferPct / 100;
+  const doubted = doubtedExchanges(race);
+  const forms = new Map<string, Form>();
+  let gaps: Gap[] = [];
+  let anchor: Anchor = { at: race.startAt, trust: 'counted' };
+  // Null once a gap has broken the chain.
+  let stretch: Stretch | null = NO_STRETCH;
+
+  const legs = race.legs.map((leg, index): LegProjection => {
+    const { runnerId, arrivedAt, leftAt = null, skipped = false, driveMin = 0 } = leg;
+    const number = index + 1;
+    if (leftAt !== null) {
+      anchor = { at: leftAt, trust: 'counted' };
+      stretch = NO_STRETCH;
+    }
+    const gap = gapOf(leg);
+    const form = (runnerId !== null && forms.get(runnerId)) || FRESH_FORM;
+    const time = timeLeg(leg, form);
+    const isStartKnown = stretch === NO_STRETCH;
+    const toEnd = stretch && time && stretchedBy(stretch, time.sec, !time.breakdown || form.legsCounted === 0);
+    const earlyArrivalAt = after(anchor, toEnd, earlyShare);
+    const isFinished = arrivedAt !== null && !skipped;
+    const actualSec = isFinished && isStartKnown && arrivedAt > anchor.at ? (arrivedAt - anchor.at) / 1000 : null;
+    const unadjustedSec = time?.breakdown?.unadjustedSec;
+    const projected: LegProjection = {
+      number,
+      skipped,
+      gap,
+      bestSec: time && time.sec,
+      earlySec: time && time.sec * earlyShare,
+      bestPaceSecPerKm: time && time.sec / time.km,
+      earlyPaceSecPerKm: time && (time.sec * earlyShare) / time.km,
+      breakdown: time && time.breakdown,
+      form,
+      startAt: after(anchor, stretch),
+      earlyStartAt: after(anchor, stretch, earlyShare),
+      isStartKnown,
+      earlyArrivalAt,
+      bestArrivalAt: after(anchor, toEnd),
+      likely: toEnd && likelyAfter(anchor, toEnd),
+      leaveByAt: earlyArrivalAt === null ? null : earlyArrivalAt - driveMin * 60_000,
+      actualArrivalAt: arrivedAt,
+      actualSec,
+      varianceSec: actualSec !== null && time ? actualSec - time.sec : null,
+      formUse: isFinished ? formUseOf(leg, anchor, doubted.has(number), unadjustedSec) : null,
+    };
+
+    if (projected.formUse === 'counted' && runnerId !== null && actualSec && unadjustedSec)
+      forms.set(runnerId, formAfter(form, actualSec / unadjustedSec));
+    if (arrivedAt !== null) {
+      anchor = { at: arrivedAt, trust: doubted.has(number) ? 'outOfOrder' : 'counted' };
+      stretch = NO_STRETCH;
+      gaps = [];
+    } else {
+      // After a skipped leg too: the drive round it is no part of the next runner's form.
+      anchor = { at: anchor.at, trust: 'noRealStart' };
+      if (!skipped) stretch = toEnd;
+      if (gap) gaps.push({ legNumber: number, cause: gap, runnerId });
+    }
+    return projected;
+  });
+
+  const reached = legs.findLast(({ actualArrivalAt }) => actualArrivalAt !== null)?.number ?? 0;
+  const finish = legs.findLast(({ skipped }) => !skipped) ?? null;
+  return { startAt: race.startAt, legs, reached, finish, forms, gaps };
+}

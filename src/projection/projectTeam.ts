@@ -1,0 +1,37 @@
+// Feeds a team to the engine.
+import type { Team } from '@/domain/entities';
+import { legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
+import { project } from './engine';
+import type { RecentEffort } from './legTime';
+import { perTeam } from './perTeam';
+import type { Projection, RaceInput } from './types';
+
+const inputOf = (team: Team): RaceInput => ({
+  startAt: realHandoff(team, 0)?.at ?? teamStartAt(team.race),
+  bufferPct: team.race.bufferPct,
+  legs: team.legs.map((leg) => ({
+    runnerId: leg.runnerId,
+    effort: runnerOf(team, leg)?.fitness ?? null,
+    distanceKm: leg.distanceKm,
+    gainM: leg.gainM,
+    lossM: leg.lossM,
+    tempC: legTempC(leg),
+    arrivedAt: realHandoff(team, leg.number)?.at ?? null,
+    leftAt: leg.leftAt,
+    paceSecPerKm: leg.paceSecPerKm,
+    driveMin: leg.driveMin,
+    outOfForm: leg.outOfForm,
+    skipped: leg.skipped,
+  })),
+});
+
+export const projectTeam = perTeam((team) => project(inputOf(team)));
+
+/** The projection as it would be if one runner's effort were changed. */
+export function projectWithEffort(team: Team, runnerId: string, effort: RecentEffort): Projection {
+  const input = inputOf(team);
+  return project({
+    ...input,
+    legs: input.legs.map((leg) => (leg.runnerId === runnerId ? { ...leg, effort } : leg)),
+  });
+}

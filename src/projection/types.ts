@@ -1,0 +1,84 @@
+// What the engine takes and gives. Instants (`…At`) are milliseconds, nothing is rounded, and null is unknown.
+import type { Form } from './form';
+import type { Breakdown, RecentEffort, Terrain } from './legTime';
+
+export interface LegInput extends Terrain {
+  runnerId: string | null;
+  effort: RecentEffort | null;
+  distanceKm: number | null;
+  /** The real time at the leg's end. An estimate is not one. */
+  arrivedAt: number | null;
+  leftAt?: number | null;
+  paceSecPerKm?: number | null;
+  driveMin?: number;
+  outOfForm?: boolean;
+  skipped?: boolean;
+}
+
+export interface RaceInput {
+  startAt: number;
+  bufferPct: number;
+  legs: readonly LegInput[];
+}
+
+export interface Span {
+  from: number;
+  to: number;
+}
+
+export type GapCause = 'noRunner' | 'noDistance' | 'noFitness';
+
+export interface Gap {
+  legNumber: number;
+  cause: GapCause;
+  runnerId: string | null;
+}
+
+/** Whether a finished leg counts toward its runner's form, or else why not. */
+export type FormUse = 'counted' | 'leftOut' | 'setPace' | 'noRealStart' | 'outOfOrder' | 'noProjection';
+
+export interface LegProjection {
+  /** From 1. The leg ends at the exchange of the same number. */
+  number: number;
+  skipped: boolean;
+  gap: GapCause | null;
+  /** A finished leg keeps the figures it had when its runner set off. */
+  bestSec: number | null;
+  earlySec: number | null;
+  bestPaceSecPerKm: number | null;
+  earlyPaceSecPerKm: number | null;
+  /** Null too where a set pace replaces the formula. */
+  breakdown: Breakdown | null;
+  /** The runner's form going into this leg. */
+  form: Form;
+  startAt: number | null;
+  earlyStartAt: number | null;
+  /** The start is the team's start, a real handoff or a "left at" time, and not a projection. */
+  isStartKnown: boolean;
+  earlyArrivalAt: number | null;
+  bestArrivalAt: number | null;
+  likely: Span | null;
+  leaveByAt: number | null;
+  actualArrivalAt: number | null;
+  /** Needs a known start, and an arrival after it. */
+  actualSec: number | null;
+  /** Actual less best, so above 0 is slower. */
+  varianceSec: number | null;
+  /** Null until the leg is finished. */
+  formUse: FormUse | null;
+}
+
+export interface Projection {
+  /** The actual start if one was recorded, else the team's start time. */
+  startAt: number;
+  /** Leg n is at index n - 1. */
+  legs: readonly LegProjection[];
+  /** The exchange of the latest real handoff, or 0. */
+  reached: number;
+  /** The last leg that is run. */
+  finish: LegProjection | null;
+  /** By runner, for those with a leg that counts. */
+  forms: ReadonlyMap<string, Form>;
+  /** The gaps past the latest real handoff, in course order. Earlier ones block nothing any more. */
+  gaps: readonly Gap[];
+}

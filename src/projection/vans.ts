@@ -1,0 +1,84 @@
+// Where a van has to be and when, and whether it can sleep until then.
+import type { Team, Van } from '@/domain/entities';
+import { type Exchange, exchangeAt, runnerOf } from '@/domain/race';
+import { isOverdue } from './news';
+import { perTeam } from './perTeam';
+import { projectTeam } from './projectTeam';
+import type { LegProjection } from './types';
+
+const MINUTE_MS = 60_000;
+/** Less running than this by the other van is a wait, not a rest. */
+const SHORTEST_REST_SEC = 90 * 60;
+/** Long enough that an unheard-of hold or injury never sends a waiting van away from its exchange. */
+const GIVE_UP_AFTER_MS = 120 * MINUTE_MS;
+
+export interface VanStop {
+  exchange: Exchange;
+  /** The leg that ends here, with its leave-by, arrivals and likely range. */
+  arrival: LegProjection;
+  collects: boolean;
+  drops: boolean;
+  /** The van comes to this stop from a rest, so it needs waking. */
+  endsRest: boolean;
+}
+
+function stopsOf(team: Team, van: Van): VanStop[] {
+  let idleSec = 0;
+  return projectTeam(team).legs.flatMap((arrival) => {
+    if (arrival.skipped) return [];
+    const exchange = exchangeAt(team, arrival.number);
+    const collects = runnerOf(team, exchange.incoming)?.van === van;
+    const drops = runnerOf(team, exchange.outgoing)?.van === van;
+    idleSec = collects ? 0 : idleSec + (arrival.bestSec ?? 0);
+    return collects || drops ? { exchange, arrival, collects, drops, endsRest: idleSec >= SHORTEST_REST_SEC } : [];
+  });
+}
+
+const stopsByVan = perTeam((team) => ({ 1: stopsOf(team, 1), 2: stopsOf(team, 2) }));
+
+/** Every exchange after the start where the van collects or drops a runner, in course order. */
+export const vanStops = (team: Team, van: Van): readonly VanStop[] => stopsByVan(team)[van];
+
+/** The van's stops past the latest real handoff. The first is its next exchange. */
+export function comingStops(team: Team, van: Van): VanStop[] {
+  const { reached } = projectTeam(team);
+  return vanStops(team, van).filter(({ exchange }) => exchange.number > reached);
+}
+
+/** Null unless the stop ends a rest and has a leave-by time. */
+export const wakeAt = ({ endsRest, arrival }: VanStop, wakeLeadMin: number): number | null =>
+  endsRest && arrival.leaveByAt !== null ? arrival.leaveByAt - wakeLeadMin * MINUTE_MS : null;
+
+export interface VanOutlook {
+  stop: VanStop;
+  /** The van's next exchange by the records, where that is hours overdue and `stop` is a later one. */
+  presumedPassed: VanStop | null;
+  /** None of the van's runners is out, and it is not yet time to leave. */
+  isResting: boolean;
+  /** Null once it is time to be up. */
+  sleepUntil: number | null;
+  /** "Leave by" has passed. */
+  shouldLeaveNow: boolean;
+  /** The runner is past the likely range. */
+  isOverdue: boolean;
+}
+
+/** The stop to show a van now, or null once it has none left. */
+export function vanOutlook(team: Team, van: Van, now: number, wakeLeadMin: number): VanOutlook | null {
+  const coming = comingStops(team, van);
+  const [next] = coming;
+  if (!next) return null;
+  const isLongGone = isOverdue(next.arrival, now - GIVE_UP_AFTER_MS);
+  const stop = (isLongGone && coming.find(({ arrival }) => arrival.likely && arrival.likely.to >= now)) || next;
+  const { leaveByAt } = stop.arrival;
+  const shouldLeaveNow = leaveByAt !== null && leaveByAt <= now;
+  const wake = wakeAt(stop, wakeLeadMin);
+  return {
+    stop,
+    presumedPassed: stop === next ? null : next,
+    isResting: stop.endsRest && !shouldLeaveNow,
+    sleepUntil: wake !== null && wake > now ? wake : null,
+    shouldLeaveNow,
+    isOverdue: isOverdue(stop.arrival, now),
+  };
+}
