@@ -1,4 +1,5 @@
 // Projects a whole race in one pass along the course, chaining arrivals from the last known time.
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { type Form, formAfter, FRESH_FORM } from './form';
 import { breakDown } from './legTime';
 import { marginSec, NO_STRETCH, SPREADS, type Stretch, stretchedBy } from './likely';
@@ -47,11 +48,12 @@ function formUseOf(leg: LegInput, { trust }: Anchor, isEndDoubted: boolean, unad
   return leg.outOfForm ? 'leftOut' : 'counted';
 }
 
-const after = ({ at }: Anchor, stretch: Stretch | null, share = 1) => stretch && at + stretch.sec * share * 1000;
+const after = ({ at }: Anchor, stretch: Stretch | null, share = 1) =>
+  stretch && at + stretch.sec * share * SECOND_MS;
 
 const likelyAfter = ({ at }: Anchor, stretch: Stretch): Span => ({
-  from: at + (stretch.sec - marginSec(stretch, SPREADS.sooner)) * 1000,
-  to: at + (stretch.sec + marginSec(stretch, SPREADS.later)) * 1000,
+  from: at + (stretch.sec - marginSec(stretch, SPREADS.sooner)) * SECOND_MS,
+  to: at + (stretch.sec + marginSec(stretch, SPREADS.later)) * SECOND_MS,
 });
 
 export function project(race: RaceInput): Projection {
@@ -74,10 +76,12 @@ export function project(race: RaceInput): Projection {
     const form = (runnerId !== null && forms.get(runnerId)) || FRESH_FORM;
     const time = timeLeg(leg, form);
     const isStartKnown = stretch === NO_STRETCH;
-    const toEnd = stretch && time && stretchedBy(stretch, time.sec, !time.breakdown || form.legsCounted === 0);
+    const toEnd =
+      stretch && time && stretchedBy(stretch, time.sec, !time.breakdown || form.legsCounted === 0);
     const earlyArrivalAt = after(anchor, toEnd, earlyShare);
     const isFinished = arrivedAt !== null && !skipped;
-    const actualSec = isFinished && isStartKnown && arrivedAt > anchor.at ? (arrivedAt - anchor.at) / 1000 : null;
+    const actualSec =
+      isFinished && isStartKnown && arrivedAt > anchor.at ? (arrivedAt - anchor.at) / SECOND_MS : null;
     const unadjustedSec = time?.breakdown?.unadjustedSec;
     const projected: LegProjection = {
       number,
@@ -95,7 +99,7 @@ export function project(race: RaceInput): Projection {
       earlyArrivalAt,
       bestArrivalAt: after(anchor, toEnd),
       likely: toEnd && likelyAfter(anchor, toEnd),
-      leaveByAt: earlyArrivalAt === null ? null : earlyArrivalAt - driveMin * 60_000,
+      leaveByAt: earlyArrivalAt === null ? null : earlyArrivalAt - driveMin * MINUTE_MS,
       actualArrivalAt: arrivedAt,
       actualSec,
       varianceSec: actualSec !== null && time ? actualSec - time.sec : null,

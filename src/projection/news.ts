@@ -1,10 +1,11 @@
 // What a phone can say about the race at this moment, given how old its knowledge is.
 import type { Leg, Team } from '@/domain/entities';
 import { latestRealHandoff } from '@/domain/race';
+import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from './projectTeam';
 import type { LegProjection } from './types';
 
-const FORECAST_FRESH_MS = 6 * 3_600_000;
+const FORECAST_FRESH_MS = 6 * HOUR_MS;
 
 /** Past the likely range with no real handoff. */
 export const isOverdue = ({ likely, actualArrivalAt }: LegProjection, now: number): boolean =>

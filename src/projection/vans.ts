@@ -1,12 +1,12 @@
 // Where a van has to be and when, and whether it can sleep until then.
 import type { Team, Van } from '@/domain/entities';
 import { type Exchange, exchangeAt, runnerOf } from '@/domain/race';
+import { MINUTE_MS } from '@/lib/time';
 import { isOverdue } from './news';
 import { perTeam } from './perTeam';
 import { projectTeam } from './projectTeam';
 import type { LegProjection } from './types';
 
-const MINUTE_MS = 60_000;
 /** Less running than this by the other van is a wait, not a rest. */
 const SHORTEST_REST_SEC = 90 * 60;
 /** Long enough that an unheard-of hold or injury never sends a waiting van away from its exchange. */
@@ -30,7 +30,9 @@ function stopsOf(team: Team, van: Van): VanStop[] {
     const collects = runnerOf(team, exchange.incoming)?.van === van;
     const drops = runnerOf(team, exchange.outgoing)?.van === van;
     idleSec = collects ? 0 : idleSec + (arrival.bestSec ?? 0);
-    return collects || drops ? { exchange, arrival, collects, drops, endsRest: idleSec >= SHORTEST_REST_SEC } : [];
+    return collects || drops
+      ? { exchange, arrival, collects, drops, endsRest: idleSec >= SHORTEST_REST_SEC }
+      : [];
   });
 }
 
@@ -69,7 +71,8 @@ export function vanOutlook(team: Team, van: Van, now: number, wakeLeadMin: numbe
   const [next] = coming;
   if (!next) return null;
   const isLongGone = isOverdue(next.arrival, now - GIVE_UP_AFTER_MS);
-  const stop = (isLongGone && coming.find(({ arrival }) => arrival.likely && arrival.likely.to >= now)) || next;
+  const stop =
+    (isLongGone && coming.find(({ arrival }) => arrival.likely && arrival.likely.to >= now)) || next;
   const { leaveByAt } = stop.arrival;
   const shouldLeaveNow = leaveByAt !== null && leaveByAt <= now;
   const wake = wakeAt(stop, wakeLeadMin);
