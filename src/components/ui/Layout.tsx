@@ -1,0 +1,26 @@
+// Rows and columns with a gap from the spacing scale.
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { type Space, space } from '@/theme';
+
+interface Props extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the spare room of its parent. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: Props) {
+  const arrangement = { gap: space[gap], alignItems: align, justifyContent: justify };
+  return <View style={[arrangement, grow && styles.grow, style]} {...rest} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }: Props & { wrap?: boolean }) {
+  return <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

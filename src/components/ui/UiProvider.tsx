@@ -1,0 +1,52 @@
+// All that the kit needs above it: fonts, the theme, Paper, the status bar, questions and the crash screen.
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentProps, type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import type { Stores } from '@/store';
+import { themes, ThemeScope, useFontsSettled } from '@/theme';
+import { ConfirmProvider } from './Confirm';
+import { CrashBoundary } from './Fallbacks';
+import type { IconName } from './Icon';
+
+// Paper's own icons reach a browser's screen reader as pictures with no name.
+const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => (
+    <MaterialDesignIcons aria-hidden name={name as IconName} color={color} size={size} />
+  ),
+};
+
+const neverChanges = () => () => {};
+
+/** Until there are `settings`, the theme follows the system. */
+export function UiProvider({ settings, children }: { settings?: Stores['settings']; children: ReactNode }) {
+  const areFontsSettled = useFontsSettled();
+  const appearance = useSyncExternalStore(
+    settings?.subscribe ?? neverChanges,
+    () => settings?.getState().appearance ?? 'system',
+  );
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = themes[appearance === 'system' ? system : appearance];
+
+  // The phone's own pickers and share sheets follow the setting too.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  return (
+    <PaperProvider theme={theme.paper} settings={paperSettings}>
+      <ThemeScope name={theme.name}>
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        <View style={[styles.page, { backgroundColor: theme.colors.page }]}>
+          <CrashBoundary>
+            <ConfirmProvider>{areFontsSettled && children}</ConfirmProvider>
+          </CrashBoundary>
+        </View>
+      </ThemeScope>
+    </PaperProvider>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });
