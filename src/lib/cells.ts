@@ -1,0 +1,49 @@
+// Pasted or saved text, as the rows and cells that a spreadsheet would show.
+import Papa from 'papaparse';
+
+export interface CellRow {
+  /** From 1, counting empty rows, so that a message can name the row that the user sees. */
+  number: number;
+  cells: string[];
+}
+
+/** Commas also turn up in decimals and addresses, so one of a rarer separator outweighs several of them. */
+const separatorWeights = { '\t': 8, ';': 3, '|': 3, ',': 1 };
+const SAMPLE_CHARS = 20_000;
+
+const UNSEEN = /[\0-\x08\x0e-\x1f\u200b\u200e\u200f\u2060\ufeff\ud800-\udfff]/gu;
+/** Rules drawn with dashes or equals signs hold nothing. */
+const CONTENT = /[^\s:=+_|-]/;
+/** The apostrophe that keeps a spreadsheet from reading text as a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@])/;
+
+function separatorOf(text: string): string {
+  const sample = text.slice(0, SAMPLE_CHARS).replace(/"[^"]*"/g, '');
+  const scored = Object.entries(separatorWeights).map(([separator, weight]) => ({
+    separator,
+    score: (sample.split(separator).length - 1) * weight,
+  }));
+  return scored.reduce((best, next) => (next.score > best.score ? next : best)).separator;
+}
+
+function split(text: string, delimiter: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  if (errors.length === 0) return data;
+  // A stray quotation mark would swallow the rows after it. It is only a character of its own line.
+  const lines = text.split('\n');
+  return lines.length === 1 ? [text.split(delimiter)] : lines.map((line) => split(line, delimiter)[0] ?? []);
+}
+
+/** Cells are trimmed and empty rows are left out. Text with no separator gives one cell a row. */
+export function splitCells(text: string): CellRow[] {
+  const lines = text.replace(UNSEEN, '').replace(/\r\n?/g, '\n');
+  const separator = separatorOf(lines);
+  // People who type a table put a space after the separator, also before a quoted cell.
+  const spacedQuote = new RegExp(`[${separator}] +"(?=[^"\\n${separator}])`, 'g');
+  return split(lines.replace(spacedQuote, `${separator}"`), separator)
+    .map((cells, index) => ({
+      number: index + 1,
+      cells: cells.map((cell) => cell.trim().replace(FORMULA_GUARD, '')),
+    }))
+    .filter(({ cells }) => cells.some((cell) => CONTENT.test(cell)));
+}

@@ -1,0 +1,7 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+
+/** False if the text could not be copied. */
+export const copyText = (text: string): Promise<boolean> => setStringAsync(text).catch(() => false);
+
+/** Empty if the clipboard holds no text, or the user does not let the app read it. iOS does not say which. */
+export const pasteText = (): Promise<string> => getStringAsync().catch(() => '');
