@@ -1,0 +1,4 @@
+import { exchangeText } from '@/i18n/exchange';
+import { useTeam } from './useTeam';
+
+export const useExchangeText = (exchangeNumber: number) => exchangeText(useTeam(), exchangeNumber);
