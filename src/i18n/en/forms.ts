@@ -1,1 +1,12 @@
-export const forms = {} as const;
+export const forms = {
+  required: 'Fill this in.',
+  invalid: 'Check this value.',
+  number: 'Type a number, with no other characters.',
+  pace: 'Type minutes and seconds, like 6:30.',
+  duration: 'Type it with seconds, like 50:00 or 1:45:30.',
+  durationShape: 'h:mm:ss',
+  clock: 'Type a 24-hour time, like 02:15 or 14:05:30.',
+  clockShape: 'hh:mm:ss',
+  dateOf: '{{label}}, date',
+  timeOf: '{{label}}, time',
+} as const;
