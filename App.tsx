@@ -1,8 +1,11 @@
 // Builds the stores from the services, and mounts the providers around the navigator.
-import { useEffect, useState } from 'react';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { CrashScreen, NoticeHost, OtherTabScreen, UiProvider } from '@/components/ui';
 import { StoresContext } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -10,21 +13,53 @@ import type { Services } from '@/services';
 import { becomeSoleWriter } from '@/services/device/soleWriter';
 import { createStores, type Stores } from '@/store';
 
+interface Launch {
+  stores?: Stores;
+  error?: Error;
+  isOpenElsewhere?: boolean;
+}
+
+function Content({ stores, error, isOpenElsewhere, onRetry }: Launch & { onRetry(): void }) {
+  const hasContent = !!(stores || error || isOpenElsewhere);
+  useEffect(() => {
+    if (hasContent) hideSplash();
+  }, [hasContent]);
+
+  if (error) return <CrashScreen error={error} onRetry={onRetry} />;
+  if (!stores) return isOpenElsewhere && <OtherTabScreen />;
+  return (
+    <StoresContext value={stores}>
+      <RootNavigator />
+      <NoticeHost />
+    </StoresContext>
+  );
+}
+
+/** The stores are built outside React: Android remounts the app with each new activity, and sync outlives those. */
 export function createApp(services: Services) {
+  const useLaunch = create<Launch>(() => ({}));
+  const show = (launch: Launch) => useLaunch.setState(launch, true);
+  const alone = becomeSoleWriter(() => show({ isOpenElsewhere: true }));
+  const start = () =>
+    alone
+      .then(() => createStores(services))
+      .then(
+        (stores) => show({ stores }),
+        (error: Error) => show({ error }),
+      );
+
+  void preventAutoHideAsync();
+  void start();
+
   return function App() {
-    const [stores, setStores] = useState<Stores | null>(null);
-    useEffect(
-      () =>
-        void becomeSoleWriter(() => {})
-          .then(() => createStores(services))
-          .then(setStores),
-      [],
-    );
+    const launch = useLaunch();
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <I18nextProvider i18n={i18n}>
-            <StoresContext value={stores}>{stores && <RootNavigator />}</StoresContext>
+            <UiProvider settings={launch.stores?.settings}>
+              <Content {...launch} onRetry={start} />
+            </UiProvider>
           </I18nextProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

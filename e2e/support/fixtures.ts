@@ -4,6 +4,9 @@ import { copyStorage, phoneContext } from '@dev/web/chromium';
 
 export { expect };
 
+/** Chromium's own report of a request that failed. */
+const NOT_OURS = /^Failed to load resource/;
+
 export const test = base.extend({
   /**
    * phone: a headless phone from createTestTeam, whose storage the page starts with.
@@ -24,8 +27,8 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => complaints.push(error.stack));
       page.on('console', (message) => {
-        const isNetworkNoise = message.text().startsWith('Failed to load resource');
-        if (['error', 'warning'].includes(message.type()) && !isNetworkNoise) complaints.push(message.text());
+        if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
+          complaints.push(message.text());
       });
       await page.goto(path);
       return page;

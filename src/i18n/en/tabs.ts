@@ -1,1 +1,7 @@
-export const tabs = {} as const;
+export const tabs = {
+  Race: 'Race',
+  Pace: 'Pace',
+  Course: 'Course',
+  Roster: 'Roster',
+  Settings: 'Settings',
+} as const;

@@ -3,7 +3,7 @@ import type { Screens } from '../screenTypes';
 export type HandoffRoutes = {
   Recorder: { exchangeNumber: number } | undefined;
   CorrectTime: { exchangeNumber: number };
-  TextUpdate: { token: string } | undefined;
+  TextUpdate: { link: string } | undefined;
 };
 
 export const handoffScreens: Partial<Screens<HandoffRoutes>> = {};

@@ -72,6 +72,7 @@ export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] 
       patch.table === 'handoffs' &&
       originOf(patch.id).device === change.device &&
       patch.set.reopened === undefined &&
+      patch.set.deleted !== false &&
       (patch.set.kind === 'tap' || (patch.set.deleted === true && patch.set.legId === undefined)),
   );
 
