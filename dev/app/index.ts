@@ -2,8 +2,11 @@
 import { registerRootComponent } from 'expo';
 import { createServices } from '@/services';
 import { createApp } from '../../App';
+import { createFakeAlarms } from '../alarms/fakeNotifier';
 import type { DevSettings } from './settings';
 
-const { server }: DevSettings = globalThis.legworkDev ?? {};
+const { server, alarmObstacles }: DevSettings = globalThis.legworkDev ?? {};
+const services = createServices(server ?? null);
+globalThis.legworkAlarms = createFakeAlarms(services.clock, alarmObstacles);
 
-registerRootComponent(createApp({ ...createServices(server ?? null) }));
+registerRootComponent(createApp({ ...services, alarms: globalThis.legworkAlarms }));

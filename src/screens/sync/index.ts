@@ -1,5 +1,6 @@
 import type { Screens } from '../screenTypes';
+import { SyncScreen } from './SyncScreen';
 
 export type SyncRoutes = { Sync: undefined };
 
-export const syncScreens: Partial<Screens<SyncRoutes>> = {};
+export const syncScreens: Screens<SyncRoutes> = { Sync: { screen: SyncScreen } };

@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import type { CoreStores } from '../coreStores';
+import { createAlarmStore } from './alarmStore';
 
-export function createAlarmStores(_services: Services, _core: CoreStores) {
-  return {};
-}
+export const createAlarmStores = (services: Services, core: CoreStores) => ({
+  alarms: createAlarmStore(services, core),
+});

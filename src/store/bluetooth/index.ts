@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import type { CoreStores } from '../coreStores';
+import { createBluetoothStore } from './bluetoothStore';
 
-export function createBluetoothStores(_services: Services, _core: CoreStores) {
-  return {};
-}
+export const createBluetoothStores = (services: Services, core: CoreStores) => ({
+  bluetooth: createBluetoothStore(services, core),
+});

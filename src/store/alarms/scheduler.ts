@@ -1,0 +1,119 @@
+// Keeps the system's scheduled alarms equal to a plan that keeps moving. The system rings while the app is not
+// running and tells no one, so a stored ledger of the times it was given is how a rung alarm is known.
+import { z } from 'zod';
+import type { Host } from '@/lib/ports';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
+import type { PushNotifier } from '@/services/alarms';
+import { STORAGE_ROOT } from '@/sync/logStorage';
+
+const LEDGER_KEY = `${STORAGE_ROOT}alarms`;
+/** iOS keeps only 64. Later alarms are added as earlier ones ring. */
+const MOST_SCHEDULED = 60;
+/** Longer than a tap's undo, so that a slip of the thumb wakes no one. */
+const OVERDUE_DELAY_MS = 10 * SECOND_MS;
+/** Longer than the wake-up sound, which the next alarm would cut short. */
+const OVERDUE_SPACING_MS = 30 * SECOND_MS;
+const TOO_LATE_MS = 2 * HOUR_MS;
+/** An alarm that has moved this far since it rang went off by mistake, as for a wrong date, and is still owed. */
+const FALSE_ALARM_MS = 90 * MINUTE_MS;
+
+export interface PlannedAlarm {
+  id: string;
+  kind: string;
+  at: number;
+  text: string;
+}
+
+/** The time that each alarm was set for. One that has passed has rung. It holds no text, and so no name. */
+type Ledger = Map<string, number>;
+
+async function loadLedger(storage: Host['storage']): Promise<Ledger> {
+  try {
+    return new Map(
+      z.array(z.tuple([z.string(), z.number()])).parse(JSON.parse((await storage.get(LEDGER_KEY)) ?? '[]')),
+    );
+  } catch {
+    return new Map();
+  }
+}
+
+export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick<Host, 'storage' | 'clock'>) {
+  const loading = loadLedger(storage);
+  let saved = '';
+  /** What the system was given since the app started. A force-stop clears alarms, so each start gives all again. */
+  const given = new Map<string, PlannedAlarm>();
+  /** Overdue alarms that were not worth ringing. They count again if their time moves back into the future. */
+  let passedOver = new Set<string>();
+
+  /** Of the alarms that have jumped into the past, the first of each kind rings shortly. */
+  function stillToRing(plan: readonly PlannedAlarm[], ledger: Ledger, now: number, isFresh: boolean) {
+    const overdueKinds = new Set<string>();
+    const passedOverBefore = passedOver;
+    passedOver = new Set();
+    return plan.flatMap((alarm) => {
+      const setFor = ledger.get(alarm.id);
+      if (setFor !== undefined && setFor <= now && alarm.at <= Math.max(now, setFor + FALSE_ALARM_MS))
+        return [];
+      if (alarm.at > now) return alarm;
+      const isOldNews = passedOverBefore.has(alarm.id) || (isFresh && setFor === undefined);
+      if (isOldNews || now - alarm.at > TOO_LATE_MS || overdueKinds.has(alarm.kind)) {
+        passedOver.add(alarm.id);
+        return [];
+      }
+      const soon = now + OVERDUE_DELAY_MS + overdueKinds.size * OVERDUE_SPACING_MS;
+      overdueKinds.add(alarm.kind);
+      return { ...alarm, at: Math.min(setFor ?? soon, soon) };
+    });
+  }
+
+  /** A full disk must not stop an alarm: the ledger then lasts only until the next start. */
+  async function save(ledger: Ledger): Promise<void> {
+    const text = JSON.stringify([...ledger]);
+    if (text === saved) return;
+    saved = text;
+    const write = ledger.size > 0 ? storage.set([[LEDGER_KEY, text]]) : storage.remove([LEDGER_KEY]);
+    await write.catch(() => (saved = ''));
+  }
+
+  async function give(alarm: PlannedAlarm, ledger: Ledger): Promise<boolean> {
+    const before = given.get(alarm.id);
+    if (before?.at === alarm.at && before.text === alarm.text) return true;
+    try {
+      await notifier.schedule(alarm.id, alarm.at, alarm.text);
+      given.set(alarm.id, alarm);
+      return true;
+    } catch {
+      if (before) ledger.set(alarm.id, before.at);
+      else ledger.delete(alarm.id);
+      return false;
+    }
+  }
+
+  return {
+    /**
+     * Takes a plan, soonest first, one call at a time. `isFresh` means that the user has just opened the team or
+     * turned alarms on, and so can see what is overdue. False if the system refused any alarm.
+     */
+    async follow(plan: readonly PlannedAlarm[], isFresh: boolean): Promise<boolean> {
+      const ledger = await loading;
+      const now = clock.now();
+      const wanted = stillToRing(plan, ledger, now, isFresh).slice(0, MOST_SCHEDULED);
+      for (const [id, at] of ledger) {
+        const isListed = (at > now ? wanted : plan).some((alarm) => alarm.id === id);
+        if (isListed) continue;
+        // Android may be running late with one whose time has passed.
+        if (given.delete(id) || at > now) await notifier.cancel(id);
+        if (at > now || at < now - DAY_MS) ledger.delete(id);
+      }
+      // The ledger is written first, so that a kill never leaves an alarm that nothing would cancel.
+      for (const { id, at } of wanted) ledger.set(id, at);
+      await save(ledger);
+      const results = await Promise.all(wanted.map((alarm) => give(alarm, ledger)));
+      await save(ledger);
+      return results.every(Boolean);
+    },
+
+    /** Has every alarm given to the system again, as when it has begun to allow exact times. */
+    giveAgain: (): void => given.clear(),
+  };
+}
