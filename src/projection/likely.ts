@@ -5,7 +5,7 @@ export interface Stretch {
   sec: number;
   /** The sum of each leg's time squared. */
   squares: number;
-  /** The same two, over only the legs of runners with no finished leg to go by. */
+  /** The same two, over only the legs with no finished leg of their runner's to go by. */
   untriedSec: number;
   untriedSquares: number;
 }
@@ -25,20 +25,22 @@ export interface Spread {
   leg: number;
   /** What the whole team shares, such as tiring, which never cancels. */
   team: number;
-  untriedLeg: number;
-  untriedTeam: number;
+  /** Doubt about efforts that the race has not yet tested, both one by one and all together. */
+  untried: number;
 }
 
-export const SPREADS: Record<'sooner' | 'later', Spread> = {
-  sooner: { leg: 0.11, team: 0.01, untriedLeg: 0.1, untriedTeam: 0.1 },
-  later: { leg: 0.15, team: 0.07, untriedLeg: 0.1, untriedTeam: 0.1 },
+export type Spreads = Record<'sooner' | 'later', Spread>;
+
+/** From `npm run -s backtest -- --fit`. */
+export const SPREADS: Spreads = {
+  sooner: { leg: 0.105, team: 0.02, untried: 0.095 },
+  later: { leg: 0.195, team: 0.07, untried: 0.095 },
 };
 
 /** Independent errors add as squares. */
-export const marginSec = (stretch: Stretch, spread: Spread): number =>
+export const marginSec = (stretch: Stretch, { leg, team, untried }: Spread): number =>
   Math.sqrt(
-    spread.leg ** 2 * stretch.squares +
-      (spread.team * stretch.sec) ** 2 +
-      spread.untriedLeg ** 2 * stretch.untriedSquares +
-      (spread.untriedTeam * stretch.untriedSec) ** 2,
+    leg * leg * stretch.squares +
+      team * team * stretch.sec * stretch.sec +
+      untried * untried * (stretch.untriedSquares + stretch.untriedSec * stretch.untriedSec),
   );

@@ -6,7 +6,7 @@ import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
 import type { Projection, RaceInput } from './types';
 
-const inputOf = (team: Team): RaceInput => ({
+export const raceInputOf = (team: Team): RaceInput => ({
   startAt: realHandoff(team, 0)?.at ?? teamStartAt(team.race),
   bufferPct: team.race.bufferPct,
   legs: team.legs.map((leg) => ({
@@ -25,11 +25,11 @@ const inputOf = (team: Team): RaceInput => ({
   })),
 });
 
-export const projectTeam = perTeam((team) => project(inputOf(team)));
+export const projectTeam = perTeam((team) => project(raceInputOf(team)));
 
 /** The projection as it would be if one runner's effort were changed. */
 export function projectWithEffort(team: Team, runnerId: string, effort: RecentEffort): Projection {
-  const input = inputOf(team);
+  const input = raceInputOf(team);
   return project({
     ...input,
     legs: input.legs.map((leg) => (leg.runnerId === runnerId ? { ...leg, effort } : leg)),

@@ -1,0 +1,84 @@
+// Reads races of leg times, one JSON object a line, and feeds them to the app's engine.
+import { readFileSync } from 'node:fs';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { z } from 'zod';
+import { blankRace } from '@/domain/blanks';
+import { SECOND_MS } from '@/lib/time';
+import { project } from '@/projection/engine';
+import type { LegInput, RaceInput } from '@/projection/types';
+
+const id = z.union([z.string(), z.number()], 'Expected a name or a number').transform(String);
+const amount = z.number().min(0).max(1e9).nullish();
+
+const raceSchema = z.object({
+  race: z.string().nullish(),
+  runners: z.array(z.object({ id, effortKm: amount, effortSec: amount })),
+  legs: z
+    .array(
+      z.object({
+        number: z.int(),
+        runner: id.nullish(),
+        km: amount,
+        gainM: amount,
+        lossM: amount,
+        tempC: z.number().nullish(),
+        actualSec: amount,
+      }),
+    )
+    .refine(
+      (legs) => new Set(legs.map(({ number }) => number)).size === legs.length,
+      'Two legs share a number',
+    )
+    .transform((legs) => legs.sort((a, b) => a.number - b.number)),
+});
+
+export type SplitRace = z.infer<typeof raceSchema>;
+
+function readLine(line: string, number: number): SplitRace | { error: string } {
+  try {
+    return raceSchema.parse(JSON.parse(line));
+  } catch (error) {
+    const issue = error instanceof z.ZodError && error.issues[0];
+    if (!issue) return { error: `Line ${number} is not JSON. Put one whole race on each line.` };
+    const place = issue.path.length > 0 ? `, at ${z.core.toDotPath(issue.path)}` : '';
+    return { error: `Line ${number} is not a race${place}. ${issue.message}.` };
+  }
+}
+
+/** One race or one refusal for each line that is not blank. */
+export function readRaces(file: string): (SplitRace | { error: string })[] {
+  const races = legacyHookDecode(readFileSync(file))
+    .split(/\r\n?|\n/)
+    .flatMap((line, index) => (line.trim() ? readLine(line, index + 1) : []));
+  return races.length > 0 ? races : [{ error: 'The file holds no races.' }];
+}
+
+/** A leg with a time ended in a real tap. After a leg with none, the clock goes on from its best arrival. */
+export function inputOf({ runners, legs }: SplitRace): RaceInput {
+  const efforts = new Map(
+    runners.map(({ id, effortKm: distanceKm, effortSec: durationSec }) => [
+      id,
+      distanceKm && durationSec ? { distanceKm, durationSec } : null,
+    ]),
+  );
+  const input = { startAt: 0, bufferPct: blankRace.bufferPct, legs: [] as LegInput[] };
+  for (const { runner = null, km = null, gainM, lossM, tempC = null, actualSec = null } of legs) {
+    input.legs.push({
+      runnerId: runner,
+      effort: (runner !== null && efforts.get(runner)) || null,
+      distanceKm: km,
+      gainM: gainM ?? 0,
+      lossM: lossM ?? 0,
+      tempC,
+      arrivedAt: actualSec === null ? null : lastKnownAt(input) + actualSec * SECOND_MS,
+    });
+  }
+  return input;
+}
+
+const lastKnownAt = (input: RaceInput): number =>
+  input.legs.at(-1)?.arrivedAt ??
+  project(input)
+    .legs.map((leg) => leg.actualArrivalAt ?? leg.bestArrivalAt)
+    .findLast((at) => at !== null) ??
+  input.startAt;
