@@ -30,6 +30,10 @@ export function raceStatus(team: Team, now: number): RaceStatus {
 export const runnerOf = (team: Team, leg: Leg | null | undefined): Member | null =>
   (leg?.runnerId && team.membersById.get(leg.runnerId)) || null;
 
+/** The member that an id in an old change means today: themselves, or whoever has claimed that roster entry. */
+export const personOf = (team: Team, id: string): Member | null =>
+  team.membersById.get(id) ?? team.members.find(({ claimedEntry }) => claimedEntry?.id === id) ?? null;
+
 /** Null for the server, and for a former member's phone. */
 export function ownerOfDevice(team: Team, device: number): Member | null {
   const memberId = team.devices.get(device)?.memberId;

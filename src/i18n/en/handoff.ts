@@ -1,1 +1,67 @@
-export const handoff = {} as const;
+export const handoff = {
+  title: 'Handoff recorder',
+  previous: 'Previous exchange',
+  next: 'Next exchange',
+  incoming: 'Coming in',
+  outgoing: 'Going out',
+  nobody: 'No runner',
+  endOfLeg: 'End of leg {{number}}',
+  startOfRace: 'Start of leg 1',
+  button: { start: 'Start now', exchange: 'Handoff now', finish: 'Finish now' },
+  expected: 'Expected {{time}}',
+  planned: 'Planned for {{time}}',
+  kind: {
+    tap: 'Recorded {{time}}',
+    estimate: 'Estimated {{time}}',
+    correction: 'Corrected to {{time}}',
+    heard: 'Heard as {{time}}',
+  },
+  by: '{{what}} by {{name}}',
+  saved: '{{exchange}} recorded at {{time}}',
+  passedOver:
+    'Opened here because your van’s exchange is due about now. There is no news of exchange {{number}} yet.',
+  noCourse: { title: 'No course yet', text: 'Handoffs can be recorded once the captain has added the legs.' },
+  rival: {
+    text: 'Another phone recorded {{time}}.',
+    use: 'Use {{time}}',
+    used: '{{exchange}} is now {{time}}.',
+  },
+  missing: {
+    title_one: 'Exchange {{first}} has no time',
+    title_other: 'Exchanges {{first}} to {{last}} have no times',
+    text_one:
+      'Your tap is saved. Record exchange {{first}} too, estimated at {{time}}? A real time replaces it when one arrives.',
+    text_other:
+      'Your tap is saved. Record those {{count}} exchanges too, as estimates? Real times replace them as they arrive.',
+    confirm_one: 'Record both',
+    confirm_other: 'Estimate them',
+    decline: 'No, wrong exchange',
+  },
+  where: {
+    title: 'Which exchange was the tap at {{time}} for?',
+    doubt: 'Is this the right exchange?',
+    tooSoon:
+      'Your tap is saved at {{exchange}}, but that would be less than half the time expected for the leg.',
+    outOfOrder: 'Your tap is saved at {{exchange}}, but that puts it out of order with the times around it.',
+    longRecorded: 'Your tap is saved at {{exchange}}, but that was recorded a good while ago.',
+    choose: 'Choose the exchange',
+    keep: 'Keep it here',
+    undo: 'Undo the tap',
+  },
+  correct: {
+    button: 'Correct time',
+    title: 'Correct time',
+    heardTitle: 'Type a time',
+    field: 'Time',
+    hint: 'In race time, such as 14:05 or 14:05:30.',
+    falls: 'That is {{time}}.',
+    unreadable: 'Type a time such as 14:05 or 14:05:30.',
+    future: 'That time has not come yet.',
+    mustFollow: 'It must be after {{exchange}}, at {{time}}.',
+    mustPrecede: 'It must be before {{exchange}}, at {{time}}.',
+    hasTap: 'This exchange already has a time from the spot, which a time heard does not replace.',
+    explain: 'A correction counts over every tap, even one that arrives later.',
+    records: 'Recorded so far',
+    saved: '{{exchange}} is now {{time}}.',
+  },
+} as const;

@@ -1,0 +1,92 @@
+// The judgements behind the recorder: where it opens, whether a tap can be right, and the times of missed exchanges.
+import type { Patch, Team, Van } from '@/domain/entities';
+import { missingBefore, orderClash, recordableExchanges, recordPatch } from '@/domain/handoffs';
+import { finishNumber, realHandoff } from '@/domain/race';
+import { projectTeam } from './projectTeam';
+import type { LegProjection } from './types';
+import { comingStops } from './vans';
+
+/** Nobody runs a leg in less than this share of its projected time. */
+const IMPOSSIBLY_FAST = 0.5;
+
+const distanceFrom = ({ bestArrivalAt }: LegProjection, now: number) =>
+  Math.abs((bestArrivalAt ?? Infinity) - now);
+
+export interface Opening {
+  exchangeNumber: number;
+  /** The next unrecorded exchange, where the recorder has gone past it to one of the van's own. */
+  passedOver: number | null;
+}
+
+/**
+ * The next unrecorded exchange, unless a later one of this van's is due nearer to now. An exchange whose runner is
+ * still within the likely range is never passed over.
+ */
+export function recorderOpening(team: Team, van: Van, now: number): Opening {
+  const { legs, reached } = projectTeam(team);
+  const next = legs.find(({ number, skipped }) => number > reached && !skipped);
+  if (!next) return { exchangeNumber: finishNumber(team), passedOver: null };
+  let chosen = next;
+  for (const { arrival } of comingStops(team, van)) {
+    if (chosen.likely && now <= chosen.likely.to) break;
+    if (distanceFrom(arrival, now) < distanceFrom(chosen, now)) chosen = arrival;
+  }
+  return { exchangeNumber: chosen.number, passedOver: chosen === next ? null : next.number };
+}
+
+/** What to ask once a tap is saved: to estimate the exchanges before it, or where it belongs. */
+export type TapQuestion =
+  { ask: 'estimate'; missing: number[] } | { ask: 'where'; why: 'tooSoon' | 'outOfOrder' | 'longRecorded' };
+
+/** `team` is as it stood before the tap. */
+export function questionAfterTap(team: Team, exchangeNumber: number, at: number): TapQuestion | null {
+  if (orderClash(team, exchangeNumber, at)) return { ask: 'where', why: 'outOfOrder' };
+  const missing = missingBefore(team, exchangeNumber);
+  if (missing.length > 0) return { ask: 'estimate', missing };
+  const { legs } = projectTeam(team);
+  const couldEnd = (leg?: LegProjection) =>
+    !!leg?.isStartKnown && leg.startAt !== null && leg.bestSec !== null
+      ? at - leg.startAt >= leg.bestSec * 1000 * IMPOSSIBLY_FAST
+      : null;
+  if (realHandoff(team, exchangeNumber))
+    return couldEnd(legs[exchangeNumber]) ? { ask: 'where', why: 'longRecorded' } : null;
+  return couldEnd(legs[exchangeNumber - 1]) === false ? { ask: 'where', why: 'tooSoon' } : null;
+}
+
+/** Each missing exchange at its best arrival, unless that is out of order; then the time is spread in proportion. */
+export function estimatesBefore(
+  team: Team,
+  exchangeNumber: number,
+): { exchangeNumber: number; at: number }[] {
+  const missing = missingBefore(team, exchangeNumber);
+  const [first] = missing;
+  const end = team.handoffs[exchangeNumber]?.at;
+  if (first === undefined || end === undefined) return [];
+  const { legs, startAt } = projectTeam(team);
+  const start = Math.min(
+    team.handoffs.slice(0, first).findLast(Boolean)?.at ?? startAt,
+    end - 1000 * (missing.length + 1),
+  );
+
+  const best = missing.map((number) => legs[number - 1]?.bestArrivalAt ?? NaN);
+  const isInOrder = [...best, end].every((at, index) => at > (best[index - 1] ?? start));
+
+  const run = [...missing, exchangeNumber];
+  const weights =
+    [
+      run.map((number) => legs[number - 1]?.bestSec),
+      run.map((number) => team.legs[number - 1]?.distanceKm),
+    ].find((figures): figures is number[] => figures.every(Boolean)) ?? run.map(() => 1);
+  const sumTo = (count: number) => weights.slice(0, count).reduce((sum, weight) => sum + weight, 0);
+  const spread = (index: number) => start + ((end - start) * sumTo(index + 1)) / sumTo(run.length);
+
+  return missing.map((number, index) => ({
+    exchangeNumber: number,
+    at: (isInOrder ? best[index] : null) ?? spread(index),
+  }));
+}
+
+export const estimatePatches = (team: Team, exchangeNumber: number): Patch[] =>
+  estimatesBefore(team, exchangeNumber).map((estimate, index) =>
+    recordPatch(team, estimate.exchangeNumber, estimate.at, 'estimate', index),
+  );
