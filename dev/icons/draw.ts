@@ -29,12 +29,14 @@ function drawing({ share, groundRadius, isMonochrome }: Picture): string {
     groundRadius === undefined
       ? ''
       : `<rect width="100" height="100" rx="${groundRadius}" fill="${light.primary}"/>`;
+  const ink = isMonochrome ? header.text : light.page;
   const margin = 50 * (1 - share);
   return `<svg viewBox="0 0 100 100" style="position: fixed; inset: 0">${ground}
     <g transform="translate(${margin} ${margin}) scale(${share})" fill="none"
       stroke-width="${markShape.strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
-      <path d="${markShape.leg}" stroke="${isMonochrome ? header.text : light.page}"/>
-      <path d="${markShape.baton}" stroke="${isMonochrome ? header.text : header.glow}"/>
+      <path d="${markShape.moon}" fill="${ink}"/>
+      <path d="${markShape.road}" stroke="${ink}"/>
+      <path d="${markShape.nextLeg}" stroke="${isMonochrome ? ink : header.glow}"/>
     </g></svg>`;
 }
 

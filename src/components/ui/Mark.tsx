@@ -6,9 +6,10 @@ export function Mark({ size = 64 }: { size?: number }) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <G fill="none" strokeWidth={markShape.strokeWidth} strokeLinecap="round" strokeLinejoin="round">
-        <Path d={markShape.leg} stroke={colors.text} />
-        <Path d={markShape.baton} stroke={colors.glow} />
+      <Path d={markShape.moon} fill={colors.text} />
+      <G fill="none" strokeWidth={markShape.strokeWidth} strokeLinecap="round">
+        <Path d={markShape.road} stroke={colors.text} />
+        <Path d={markShape.nextLeg} stroke={colors.glow} />
       </G>
     </Svg>
   );

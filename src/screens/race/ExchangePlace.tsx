@@ -1,0 +1,53 @@
+// Where to go: the exchange said whole, its note, and the way to the phone's maps app.
+import { useTranslation } from 'react-i18next';
+import { Fact, IconButton, Row, Stack, Text } from '@/components/ui';
+import { exchangeAt } from '@/domain/race';
+import { useExchangeText } from '@/hooks/useExchangeText';
+import { useStores } from '@/hooks/useStores';
+import { useTeam } from '@/hooks/useTeam';
+import { copyText } from '@/services/device/clipboard';
+import { openInMaps } from '@/services/device/maps';
+
+export function ExchangePlace({ number }: { number: number }) {
+  const { t } = useTranslation();
+  const { notices } = useStores();
+  const { lat, lon, incoming } = exchangeAt(useTeam(), number);
+  const { short, title, place, runners } = useExchangeText(number);
+
+  async function showOnMap(latitude: number, longitude: number) {
+    if (await openInMaps(latitude, longitude, place || short)) return;
+    const point = `${latitude}, ${longitude}`;
+    const isCopied = await copyText(point);
+    notices
+      .getState()
+      .show({
+        text: t(isCopied ? 'race.maps.copied' : 'race.maps.missing', { point }),
+        isProblem: !isCopied,
+      });
+  }
+
+  return (
+    <Stack gap="sm">
+      <Row>
+        <Stack accessible gap="none" grow>
+          <Text variant={place ? 'smallStrong' : 'subheading'} tone={place ? 'primary' : 'text'}>
+            {title}
+          </Text>
+          {!!place && <Text variant="heading">{place}</Text>}
+          <Text tone="secondary">{runners}</Text>
+        </Stack>
+        {lat !== null && lon !== null && (
+          <IconButton
+            icon="directions"
+            variant="tonal"
+            tone="primary"
+            size={48}
+            label={t('race.maps.open', { exchange: short })}
+            onPress={() => showOnMap(lat, lon)}
+          />
+        )}
+      </Row>
+      {!!incoming?.note && <Fact icon="note-text-outline" tone="accent" text={incoming.note} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,92 @@
+// The answer to "when do we leave, and for where?".
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Divider, Icon, Row, Text, VanTag } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useTeam';
+import type { VanOutlook } from '@/projection';
+import { space } from '@/theme';
+import { ExchangePlace } from './ExchangePlace';
+import { Figure, HeroFigure } from './Figures';
+import { useCountdown } from './useCountdown';
+
+function RestNote({ sleepUntil }: Pick<VanOutlook, 'sleepUntil'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tone = sleepUntil === null ? 'warning' : 'info';
+  return (
+    <Card tone={tone} style={styles.rest}>
+      <Icon name={sleepUntil === null ? 'alarm' : 'power-sleep'} size={22} tone={tone} />
+      <Text variant="subheading" tone={tone}>
+        {sleepUntil === null ? t('race.stop.wake') : t('race.stop.sleep', { time: format.clock(sleepUntil) })}
+      </Text>
+    </Card>
+  );
+}
+
+interface Props {
+  outlook: VanOutlook;
+  now: number;
+  isLive: boolean;
+  /** It follows the card for the start. */
+  isSecond?: boolean;
+}
+
+export function NextStopCard({ outlook, now, isLive, isSecond }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { van } = useMe();
+  const { exchange, arrival } = outlook.stop;
+  const countdown = useCountdown(arrival.leaveByAt, now);
+  const leaving = outlook.shouldLeaveNow
+    ? {
+        name: t('race.stop.leaveByWas', { time: format.clock(arrival.leaveByAt, { weekday: true }) }),
+        value: t('race.stop.leaveNow'),
+      }
+    : { name: t('race.stop.leaveBy'), value: format.clock(arrival.leaveByAt), notes: countdown };
+  return (
+    <Card raised={!isSecond} gap="md" accessibilityLabel={t('race.stop.name')}>
+      {isLive && outlook.isResting && arrival.leaveByAt !== null && (
+        <RestNote sleepUntil={outlook.sleepUntil} />
+      )}
+      <HeroFigure
+        {...leaving}
+        tone="urgent"
+        tag={<VanTag van={van} />}
+        isModest={isSecond}
+        testID="leave-by"
+      />
+      <ExchangePlace number={exchange.number} />
+      <Divider />
+      <Row wrap align="flex-start">
+        <Figure
+          name={t('race.stop.expected')}
+          value={format.clock(arrival.bestArrivalAt, { weekday: true })}
+          testID="expected"
+        />
+        <Figure
+          name={t('race.stop.likely')}
+          value={format.range(arrival.likely?.from, arrival.likely?.to)}
+          testID="likely"
+        />
+      </Row>
+      {arrival.earlyArrivalAt !== null && (
+        <Text variant="small" tone="secondary">
+          {t('race.stop.basis', {
+            minutes: exchange.incoming?.driveMin,
+            time: format.clock(arrival.earlyArrivalAt),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rest: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+  },
+});

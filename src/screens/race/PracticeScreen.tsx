@@ -1,0 +1,96 @@
+// The practice race's own controls: take a teammate's phone, start again, or leave.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Banner,
+  DetailScreen,
+  Field,
+  ListGroup,
+  ListRow,
+  Loading,
+  Section,
+  Text,
+  useConfirm,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useStores } from '@/hooks/useStores';
+import { useMe, useTeam } from '@/hooks/useTeam';
+import { vanTone } from '@/theme';
+
+export function PracticeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const stores = useStores();
+  const { members } = useTeam();
+  const me = useMe();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function thenShowRace(work: () => Promise<void>) {
+    setIsBusy(true);
+    await work();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function reset() {
+    const question = {
+      title: t('practice.reset.question'),
+      text: t('practice.reset.text'),
+      confirmLabel: t('practice.reset.confirm'),
+    };
+    if (await confirm({ ...question, destructive: true })) await thenShowRace(stores.practice.reset);
+  }
+
+  if (isBusy) {
+    return (
+      <DetailScreen title={t('practice.title')}>
+        <Loading />
+      </DetailScreen>
+    );
+  }
+  return (
+    <DetailScreen title={t('practice.title')}>
+      <Banner text={t('practice.about')} />
+      <ListGroup>
+        <ListRow
+          icon="restart"
+          tone="accent"
+          title={t('practice.reset.title')}
+          detail={t('practice.reset.detail')}
+          onPress={reset}
+        />
+        <ListRow
+          icon="exit-to-app"
+          tone="accent"
+          title={t('practice.leave.title')}
+          detail={t('practice.leave.detail')}
+          onPress={stores.team.getState().close}
+        />
+      </ListGroup>
+      <Section title={t('practice.viewAs.title')}>
+        <Text tone="secondary">{t('practice.viewAs.text')}</Text>
+        {([1, 2] as const).map((van) => (
+          <Field key={van} label={format.van(van)}>
+            <ListGroup>
+              {members
+                .filter((member) => member.van === van && member.hasAccount)
+                .map((member) => (
+                  <ListRow
+                    key={member.id}
+                    left={<Avatar name={member.name} tone={vanTone(van)} size={36} />}
+                    title={format.name(member)}
+                    detail={format.role(member.role)}
+                    checked={member.id === me.id}
+                    onPress={() => thenShowRace(() => stores.practice.viewAs(member.id))}
+                  />
+                ))}
+            </ListGroup>
+          </Field>
+        ))}
+      </Section>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,41 @@
+// The app's face. One glance answers "when do we leave, and for where?"; everything else lies beneath that.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, HeroScreen } from '@/components/ui';
+import { useProjection } from '@/hooks/useProjection';
+import { GetReadyPrompt } from '../sync/GetReadyPrompt';
+import { Checklist } from './Checklist';
+import { GapBanner } from './GapBanner';
+import { LateBanner } from './LateBanner';
+import { LeadCard } from './LeadCard';
+import { MyLegs } from './MyLegs';
+import { RaceHeader } from './RaceHeader';
+import { RaceLinks } from './RaceLinks';
+import { useRaceNow } from './useRaceNow';
+import { WholeRace } from './WholeRace';
+
+export function RaceHomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { finish } = useProjection();
+  const race = useRaceNow();
+  const { status } = race;
+  const recorder = {
+    label: t('race.record'),
+    icon: 'gesture-tap',
+    onPress: () => navigation.navigate('Recorder'),
+  } as const;
+  return (
+    <HeroScreen header={<RaceHeader {...race} />}>
+      <LeadCard {...race} />
+      {status === 'live' && finish && <Button {...recorder} tone="urgent" size="large" />}
+      <LateBanner {...race} />
+      {status === 'planning' || !finish ? <Checklist /> : <GapBanner />}
+      {status !== 'finished' && <GetReadyPrompt />}
+      <WholeRace {...race} />
+      {status === 'planning' && finish && <Button {...recorder} variant="tonal" />}
+      <MyLegs runningNumber={race.news?.known.number} />
+      <RaceLinks status={status} />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,41 @@
+// Quiet ways in to everything else on race day.
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow, Section } from '@/components/ui';
+import type { RaceStatus } from '@/domain/entities';
+
+const looks = {
+  TextUpdate: { icon: 'message-text-outline', tone: 'info' },
+  Mishaps: { icon: 'lifebuoy', tone: 'warning' },
+  Fitness: { icon: 'run-fast', tone: 'primary' },
+  RaceLog: { icon: 'format-list-bulleted', tone: 'accent' },
+  VanSheet: { icon: 'printer-outline', tone: 'accent' },
+  Results: { icon: 'trophy-outline', tone: 'accent' },
+} as const;
+
+const routesWhen: Record<RaceStatus, (keyof typeof looks)[]> = {
+  planning: ['Fitness', 'VanSheet', 'Mishaps', 'RaceLog'],
+  live: ['TextUpdate', 'Mishaps', 'Fitness', 'RaceLog', 'VanSheet', 'Results'],
+  finished: ['TextUpdate', 'RaceLog', 'Mishaps', 'Fitness', 'VanSheet'],
+};
+
+export const RaceLinks = memo(function RaceLinks({ status }: { status: RaceStatus }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('race.links.title')}>
+      <ListGroup>
+        {routesWhen[status].map((route) => (
+          <ListRow
+            key={route}
+            {...looks[route]}
+            title={t(`race.links.${route}.title`)}
+            detail={t(`race.links.${route}.detail`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+});

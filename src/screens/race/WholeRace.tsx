@@ -1,0 +1,83 @@
+// The ribbon, the projected finish and how much is left.
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Ribbon } from '@/components/race/Ribbon';
+import { placeOnLeg, ribbonShape } from '@/components/race/ribbonShape';
+import { Card, Fact, Row, Stack, StatTile, StatTiles } from '@/components/ui';
+import type { Leg } from '@/domain/entities';
+import { useFormat } from '@/hooks/useFormat';
+import { useProjection } from '@/hooks/useProjection';
+import { useTeam } from '@/hooks/useTeam';
+import { SECOND_MS } from '@/lib/time';
+import { isForecastStale, isNightLeg } from '@/projection';
+import { Figure } from './Figures';
+import type { RaceNow } from './useRaceNow';
+
+const totalKm = (legs: Leg[]) => legs.reduce((sum, leg) => sum + (leg.distanceKm ?? 0), 0);
+
+export function WholeRace({ now, status, current }: RaceNow) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const { startAt, reached, finish } = useProjection();
+  const shape = useMemo(() => ribbonShape(team), [team]);
+  const legs = team.legs.filter(({ skipped }) => !skipped);
+  if (!finish || totalKm(legs) === 0) return null;
+
+  const left = legs.filter(({ number }) => number > reached);
+  const counts = {
+    done: legs.length - left.length,
+    total: legs.length,
+    night: legs.filter(({ number }) => isNightLeg(team, number)).length,
+  };
+  const running = shape.legs.find(({ number }) => number === current?.number);
+  const endAt = finish.actualArrivalAt ?? finish.bestArrivalAt;
+  const totalSec = endAt === null ? null : (endAt - startAt) / SECOND_MS;
+  const clock = (at: number | null) => format.clock(at, { weekday: true });
+  return (
+    <Stack gap="sm">
+      <Card gap="md">
+        <Ribbon
+          shape={shape}
+          mark={running ? placeOnLeg(running, now) : null}
+          label={t('race.whole.ribbon', counts)}
+        />
+        {status === 'finished' ? (
+          <Row wrap>
+            <Figure name={t('race.whole.started')} value={clock(startAt)} />
+            <Figure name={t('race.whole.ended')} value={clock(endAt)} />
+          </Row>
+        ) : (
+          <Row wrap>
+            <Figure name={t('race.whole.finish')} value={clock(endAt)} testID="projected-finish" />
+            <Figure
+              name={t('race.whole.likely')}
+              value={format.range(finish.likely?.from, finish.likely?.to)}
+            />
+          </Row>
+        )}
+        {left.some((leg) => isForecastStale(team, leg, now)) && (
+          <Fact icon="weather-cloudy-clock" tone="warning" text={t('race.whole.stale')} />
+        )}
+      </Card>
+      <StatTiles>
+        {status === 'live' ? (
+          <>
+            <StatTile value={t('race.whole.doneOf', counts)} label={t('race.whole.legsDone')} />
+            <StatTile value={format.distance(totalKm(left))} label={t('race.whole.toGo')} />
+          </>
+        ) : (
+          <>
+            <StatTile value={`${counts.total}`} label={t('race.whole.legs', { count: counts.total })} />
+            <StatTile value={format.distance(totalKm(legs))} label={t('race.whole.inAll')} />
+          </>
+        )}
+        {status === 'finished' ? (
+          <StatTile value={`${counts.night}`} label={t('race.whole.atNight')} />
+        ) : (
+          <StatTile value={format.span(totalSec)} label={t('race.whole.time')} />
+        )}
+      </StatTiles>
+    </Stack>
+  );
+}
