@@ -46,10 +46,9 @@ function paperTheme(colors: Colors, isDark: boolean): MD3Theme {
       onSurfaceDisabled: colors.faint,
       outline: colors.outline,
       outlineVariant: colors.divider,
-      // Snackbars are dark in every theme: a pale one would dazzle at night.
-      inverseSurface: palettes.dark.divider,
-      inverseOnSurface: palettes.recorder.text,
-      inversePrimary: palettes.recorder.warning,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.page,
+      inversePrimary: colors.page,
       shadow: palettes.recorder.page,
       scrim: palettes.recorder.page,
       backdrop: colors.backdrop,

@@ -1,5 +1,4 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { layout, radius, space, tint, type Tone, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -57,7 +56,7 @@ export function Button({
     >
       <View style={[styles.pill, styles[size], surface]}>
         {loading ? (
-          <ActivityIndicator aria-hidden size={iconSize} color={colors[ink]} />
+          <ActivityIndicator aria-hidden color={colors[ink]} />
         ) : (
           icon && <Icon name={icon} size={iconSize} tone={ink} />
         )}

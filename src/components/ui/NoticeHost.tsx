@@ -2,11 +2,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { create, useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
-import { layout, radius, space } from '@/theme';
+import { layout, palettes, radius, space, ThemeScope } from '@/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 const SHOWN_MS = 5000;
 
@@ -32,34 +36,53 @@ export function NoticeHost() {
   }, [notice, dismiss, stores.clock]);
 
   if (!notice) return null;
+  const { text, action, isProblem } = notice;
   const close = () => dismiss(notice.id);
+  function act() {
+    close();
+    action?.run();
+  }
+  // Dark in every theme, as a pale bar would dazzle at night. Paper's own Snackbar logs a warning in browsers.
   return (
-    <Snackbar
-      key={notice.id}
-      visible
-      role={notice.isProblem ? 'alert' : 'status'}
-      duration={Infinity}
-      onDismiss={close}
-      action={
-        notice.action && {
-          label: notice.action.label,
-          onPress: notice.action.run,
-          contentStyle: styles.action,
-        }
-      }
-      icon="close"
-      iconAccessibilityLabel={t('common.dismiss')}
-      onIconPress={notice.isProblem ? close : undefined}
-      wrapperStyle={[styles.place, { bottom }]}
-      style={styles.bar}
-    >
-      {notice.text}
-    </Snackbar>
+    <ThemeScope name="recorder">
+      <View style={[styles.place, { bottom }]}>
+        <Surface
+          key={notice.id}
+          elevation={3}
+          role={isProblem ? 'alert' : 'status'}
+          aria-live="polite"
+          style={styles.bar}
+        >
+          {isProblem && <Icon name="alert-circle-outline" tone="error" />}
+          <Text grow style={styles.text}>
+            {text}
+          </Text>
+          {action && <Button label={action.label} variant="text" tone="warning" onPress={act} />}
+          {isProblem && <IconButton icon="close" label={t('common.dismiss')} onPress={close} />}
+        </Surface>
+      </View>
+    </ThemeScope>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { alignSelf: 'center', maxWidth: layout.maxWidth, paddingBottom: 0 },
-  bar: { marginHorizontal: space.md, borderRadius: radius.lg },
-  action: { minHeight: layout.touch },
+  place: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: layout.maxWidth,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: palettes.recorder.divider,
+  },
+  text: { paddingVertical: space.md },
 });

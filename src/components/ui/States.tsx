@@ -1,8 +1,7 @@
 // What a screen shows while it has nothing else: empty, loading, or part of the way there.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, ProgressBar as PaperProgressBar } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, space, type Tone, useTheme } from '@/theme';
 import { IconDisc } from './Disc';
 import type { IconName } from './Icon';
@@ -37,7 +36,7 @@ export function Loading({ label }: { label?: string }) {
   const { t } = useTranslation();
   return (
     <Stack role="status" align="center" justify="center" style={styles.state}>
-      <ActivityIndicator aria-hidden size={32} />
+      <ActivityIndicator aria-hidden size="large" color={useTheme().colors.primary} />
       <Text tone="secondary" align="center">
         {label ?? t('common.loading')}
       </Text>
@@ -56,15 +55,18 @@ export function ProgressBar({
   tone?: Tone;
 }) {
   const { colors } = useTheme();
+  const percent = Math.round(100 * Math.min(1, Math.max(0, progress)));
   return (
-    <View style={styles.bar}>
-      <PaperProgressBar
-        aria-label={label}
-        aria-valuenow={Math.round(progress * 100)}
-        animatedValue={progress}
-        color={colors[tone]}
-        style={styles.bar}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.inset }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
   );
 }

@@ -18,12 +18,10 @@ export function ExchangePlace({ number }: { number: number }) {
     if (await openInMaps(latitude, longitude, place || short)) return;
     const point = `${latitude}, ${longitude}`;
     const isCopied = await copyText(point);
-    notices
-      .getState()
-      .show({
-        text: t(isCopied ? 'race.maps.copied' : 'race.maps.missing', { point }),
-        isProblem: !isCopied,
-      });
+    notices.getState().show({
+      text: t(isCopied ? 'race.maps.copied' : 'race.maps.missing', { point }),
+      isProblem: !isCopied,
+    });
   }
 
   return (

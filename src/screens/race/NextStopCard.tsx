@@ -70,10 +70,10 @@ export function NextStopCard({ outlook, now, isLive, isSecond }: Props) {
           testID="likely"
         />
       </Row>
-      {arrival.earlyArrivalAt !== null && (
+      {exchange.incoming && arrival.earlyArrivalAt !== null && (
         <Text variant="small" tone="secondary">
           {t('race.stop.basis', {
-            minutes: exchange.incoming?.driveMin,
+            minutes: exchange.incoming.driveMin,
             time: format.clock(arrival.earlyArrivalAt),
           })}
         </Text>
