@@ -1,18 +1,142 @@
-// Phone-to-phone sync for one open team.
-import type { Host } from '@/lib/ports';
+// Phone-to-phone sync for one open team. Timers stop on a phone in a pocket, so nothing here waits on one: every
+// rule is a deadline that `tick` checks, and a frame, a sighting or a tap runs it just as the timer does.
+import { raceStatus } from '@/domain/race';
+import type { Clock, Host, Stop } from '@/lib/ports';
 import type { Replica } from '../replica';
-import type { Radio } from './radio';
+import { createContacts } from './contacts';
+import { type Curves, nobleCurves } from './curves';
+import { createMesh } from './mesh';
+import type { AdvertisingState, Radio, RadioState } from './radio';
+import { createScanner } from './scanner';
 import { type BluetoothStatus, startingStatus } from './status';
+import { teamKeys } from './teamKeys';
+
+const TICK_MS = 1000;
 
 export interface SyncOptions {
   replica: Replica;
   radio: Radio;
-  host: Pick<Host, 'clock' | 'randomBytes' | 'foreground' | 'storage' | 'breathe'>;
+  host: Omit<Host, 'vault'>;
   /** Called whenever the status differs from the last one, which at first is `startingStatus`. */
   onStatus(status: BluetoothStatus): void;
+  curves?: Curves;
 }
 
-export function startBluetoothSync({ radio, onStatus }: SyncOptions) {
-  const stop = radio.central.watch((state) => onStatus({ ...startingStatus, radio: state }));
-  return { stop, searchNow(): void {} };
+/** Setting the phone's clock back must not put off every deadline. Setting it forward only brings them early. */
+function createStopwatch(clock: Clock): () => number {
+  let last = clock.now();
+  let total = 0;
+  return () => {
+    const now = clock.now();
+    total += Math.max(0, now - last);
+    last = now;
+    return total;
+  };
+}
+
+export function startBluetoothSync({ replica, radio, host, onStatus, curves = nobleCurves }: SyncOptions) {
+  const { central, peripheral } = radio;
+  const keys = teamKeys(replica.credentials);
+  const elapsed = createStopwatch(host.clock);
+  const contacts = createContacts(replica, host, elapsed);
+  const mesh = createMesh({ replica, central, keys, curves, host, elapsed, onEvent: wake, onLoss });
+  const scanner = createScanner(central, keys.service, elapsed, (address) => {
+    if (mesh.sight(address) || elapsed() - tickedAt >= TICK_MS) wake();
+  });
+  let state: RadioState = 'starting';
+  let advertising: AdvertisingState = peripheral ? 'starting' : 'unsupported';
+  let reported = JSON.stringify(startingStatus);
+  let tickedAt = 0;
+  let stopTimer: Stop | null = null;
+  let isAwake = false;
+  let isStopped = false;
+
+  function wake(): void {
+    if (isAwake) return;
+    isAwake = true;
+    void Promise.resolve().then(tick);
+  }
+
+  function searchNow(): void {
+    scanner.renew();
+    wake();
+  }
+
+  /** Unless it is scanning hard in front, an iPhone reports each phone once, and must start again to hear of it. */
+  function onLoss(): void {
+    if (host.platform === 'ios' && !(scanner.pace() === 'hard' && host.foreground.isInFront()))
+      scanner.renew();
+    wake();
+  }
+
+  function tick(): void {
+    isAwake = false;
+    if (isStopped) return;
+    tickedAt = elapsed();
+    const isSeeking =
+      state === 'on' &&
+      (host.foreground.isInFront() || raceStatus(replica.team, host.clock.now()) === 'live');
+    mesh.tick(isSeeking);
+    const pace = mesh.proved().length > 0 ? 'gentle' : 'hard';
+    scanner.tick(isSeeking ? pace : 'off');
+    report();
+    if (state !== 'on') return;
+    stopTimer ??= host.clock.after(TICK_MS, () => {
+      stopTimer = null;
+      wake();
+    });
+  }
+
+  function report(): void {
+    const links = mesh.proved();
+    contacts.observe(links);
+    const status: BluetoothStatus = {
+      radio: state,
+      advertising,
+      scan: scanner.pace(),
+      scanFault: scanner.fault(),
+      ...contacts.status(links, state === 'on'),
+    };
+    const text = JSON.stringify(status);
+    if (text === reported) return;
+    reported = text;
+    onStatus(status);
+  }
+
+  const stops = [
+    replica.subscribe((update) => {
+      mesh.follow(update);
+      contacts.follow(update);
+      // The screen shows a tap before any time goes on sending it.
+      void host.breathe().then(wake);
+    }),
+    host.foreground.subscribe((isInFront) => (isInFront ? searchNow() : wake())),
+    central.watch((next) => {
+      state = next;
+      if (state !== 'on') mesh.closeAll('lost');
+      if (state !== 'on') scanner.tick('off');
+      wake();
+    }),
+    peripheral?.serve(keys.service, {
+      accept: mesh.accept,
+      onTick: wake,
+      onState(next) {
+        advertising = next;
+        wake();
+      },
+    }),
+  ];
+  void contacts.loaded.then(wake);
+
+  return {
+    searchNow,
+    stop(): void {
+      if (isStopped) return;
+      isStopped = true;
+      stopTimer?.();
+      scanner.tick('off');
+      mesh.closeAll('leaving');
+      stops.forEach((stop) => stop?.());
+    },
+  };
 }

@@ -1,0 +1,75 @@
+// Changes on the air: a count, their signatures, then their bodies deflated together. Signatures are noise to a
+// compressor, and keeping them out lets it find what the bodies share.
+import { decodeMulti, Encoder } from '@msgpack/msgpack';
+import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
+import { deflateSync, Inflate } from 'fflate';
+import { SIGNATURE_BYTES } from '@shared/change';
+import { limits } from '@shared/limits';
+import { insist } from './breach';
+
+/** Verifying this many takes a phone under half a second, which is the longest that a new tap waits its turn. */
+export const MOST_BATCH_CHANGES = 16;
+/** The largest change, with room for its headers and for bytes that do not deflate. */
+export const MOST_PACKED_BYTES = limits.changeBytes + 1024;
+
+/** Deflate can swell a thousandfold, so a slice overshoots the limit by a megabyte at most. */
+const INFLATE_SLICE_BYTES = 1024;
+
+/** The bytes that handoffs, admissions and efforts have in common, so that a lone tap shrinks too. Part of version 1. */
+const dictionary = hexToBytes(
+  [
+    '960200 0b',
+    '96079100 0700c420',
+    '960493 00',
+    '0007cd2710cd',
+    'aa32303237 2d30',
+    '01cf000001',
+    '009606000793 01',
+  ]
+    .join('')
+    .replaceAll(' ', ''),
+);
+
+const encoder = new Encoder();
+
+export function packBatch(changes: readonly Uint8Array[]): Uint8Array {
+  const bodies = concatBytes(...changes.map((bytes) => encoder.encode(bytes.subarray(0, -SIGNATURE_BYTES))));
+  return concatBytes(
+    Uint8Array.of(changes.length),
+    ...changes.map((bytes) => bytes.subarray(-SIGNATURE_BYTES)),
+    deflateSync(bodies, { dictionary }),
+  );
+}
+
+function inflate(deflated: Uint8Array): Uint8Array {
+  const parts: Uint8Array[] = [];
+  let length = 0;
+  const stream = new Inflate({ dictionary }, (part) => {
+    length += part.length;
+    insist(length <= MOST_PACKED_BYTES, 'a batch inflates within the limit');
+    parts.push(part);
+  });
+  for (let from = 0; from < deflated.length; from += INFLATE_SLICE_BYTES) {
+    const to = from + INFLATE_SLICE_BYTES;
+    stream.push(deflated.subarray(from, to), to >= deflated.length);
+  }
+  return concatBytes(...parts);
+}
+
+/** Gives back the very bytes that were packed, or throws. */
+export function unpackBatch(packed: Uint8Array): Uint8Array[] {
+  const [count = 0] = packed;
+  insist(count > 0 && count <= MOST_BATCH_CHANGES, 'a batch is small');
+  const signatureAt = (index: number) => 1 + index * SIGNATURE_BYTES;
+  const changes: Uint8Array[] = [];
+  for (const body of decodeMulti(inflate(packed.subarray(signatureAt(count))), {
+    maxArrayLength: 0,
+    maxMapLength: 0,
+  })) {
+    const index = changes.length;
+    insist(body instanceof Uint8Array && index < count, 'each body has a signature');
+    changes.push(concatBytes(body, packed.subarray(signatureAt(index), signatureAt(index + 1))));
+  }
+  insist(changes.length === count, 'each signature has a body');
+  return changes;
+}

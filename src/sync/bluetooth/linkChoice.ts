@@ -1,0 +1,26 @@
+// Which links to give up. With three links each, no van of up to seven phones can split into islands.
+import { HEARTBEAT_MS, type Link } from './link';
+
+/** Android holds seven, and one is left free so that a newcomer can always get in. */
+export const LINKS = { least: 3, usual: 4, most: 6 };
+
+/** Long enough for news from the rest of each van to have crossed it. */
+const SETTLED_MS = 5000;
+
+/**
+ * Of two links to one phone, the one to close. Only the leader is asked, so the two ends never close one each. The
+ * older stays unless it has gone quiet, as it does when the peer's app restarts and the radio does not say so.
+ */
+export const spareTwin = (older: Link, newer: Link, now: number): Link =>
+  now - older.peer.heardAt > HEARTBEAT_MS.follower ? older : newer;
+
+/** The oldest link that is done with and that its peer can do without, if this phone has too many. */
+export function spareLink(oldestFirst: readonly Link[], isHidden: boolean, now: number): Link | undefined {
+  if (oldestFirst.length <= LINKS.usual) return undefined;
+  const done = oldestFirst.filter(
+    ({ openedAt, exchange }) => now - openedAt >= SETTLED_MS && !exchange.isWaiting(),
+  );
+  const replaceable = done.filter(({ peer }) => !(isHidden && peer.isHidden));
+  const unneeded = replaceable.find(({ peer }) => peer.links > LINKS.least);
+  return unneeded ?? (oldestFirst.length > LINKS.most ? (replaceable[0] ?? done[0]) : undefined);
+}
