@@ -1,1 +1,3 @@
-export default function jestTeardown(): void {}
+export default async function jestTeardown(): Promise<void> {
+  await globalThis.legworkSupabase?.stop();
+}

@@ -152,6 +152,7 @@ export interface TeamSummary {
   van: Van;
   memberCount: number;
   legCount: number;
+  isFinished: boolean;
 }
 
 /** No row until the account has created or joined a team, or been renamed. */

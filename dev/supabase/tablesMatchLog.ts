@@ -1,0 +1,92 @@
+// The check that the server's tables say what its log says, when the log is folded by the app's own code.
+import assert from 'node:assert/strict';
+import { base64 } from '@scure/base';
+import type { Row as SqlRow, Sql } from 'postgres';
+import { judgeExchange } from '@shared/winner';
+import type { Team } from '@/domain/entities';
+import { ChangeLog } from '@/sync/changeLog';
+import { deriveTeam } from '@/sync/merge';
+import { foldRows } from '@/sync/merge/rows';
+import { putRows } from './barePhone';
+
+type Expected = [id: string | number, row: object][];
+
+const columnOf = (field: string) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** Each table's key column and rows, with fields named as in the app. */
+function expectedTables(teamId: string, team: Team): Record<string, [key: string, rows: Expected]> {
+  const rows = foldRows(team.changes);
+  const memberOf = (device: number) => rows.devices.get(device)?.memberId ?? null;
+  const records = [...rows.handoffs].map(([id, row]) => ({ ...row, id }));
+  const judged = [...new Set(records.map(({ legId }) => legId))].flatMap((legId) =>
+    judgeExchange(records.filter((record) => record.legId === legId)),
+  );
+  return {
+    teams: ['id', [[teamId, rows.team]]],
+    races: ['team_id', [[teamId, rows.race]]],
+    memberships: [
+      'id',
+      [...rows.members].map(([id, row]) => [id, { ...row, name: rows.names.get(id) ?? '' }]),
+    ],
+    fitness: [
+      'member_id',
+      [...rows.fitness]
+        .filter(([id]) => rows.members.has(id))
+        .map(([id, { device, madeAt, stamp, ...effort }]) => [
+          id,
+          { ...effort, updatedBy: memberOf(device), updatedAt: madeAt },
+        ]),
+    ],
+    legs: ['id', [...rows.legs]],
+    handoffs: [
+      'id',
+      judged.map(({ id, at, standing, madeAt, stamp, ...row }) => [
+        id,
+        { ...row, recordedAt: at, recordedBy: memberOf(row.device), duplicate: standing === 'duplicate' },
+      ]),
+    ],
+    devices: [
+      'number',
+      [...rows.devices].map(([number, row]) => [number, { ...row, publicKey: base64.encode(row.publicKey) }]),
+    ],
+  };
+}
+
+/** The driver gives instants and days as dates, and decimals as text. */
+function readLike(expected: object, stored: SqlRow): object {
+  const fields = Object.entries(expected).map(([field, like]) => {
+    const value = stored[columnOf(field)];
+    if (field === 'runDate') return [field, value.toJSON().slice(0, 10)];
+    return [field, typeof like === 'number' && value !== null ? Number(value) : value];
+  });
+  return Object.fromEntries(fields);
+}
+
+/** Throws at the first difference. Resolves with the team that the log gives, to compare with a phone's. */
+export async function assertTablesMatchLog(sql: Sql, teamId: string): Promise<Team> {
+  const log = new ChangeLog();
+  putRows(
+    log,
+    await sql<{ bytes: string }[]>`
+      select bytes from changes where team_id = ${teamId} and bytes is not null order by position`,
+  );
+  const team = deriveTeam(log.changes);
+  assert.equal(
+    team.changes.length,
+    log.changes.length,
+    'The server applied a change that phones give no effect',
+  );
+
+  const voided =
+    await sql`select device, seq, void_reason from changes where team_id = ${teamId} and bytes is null`;
+  assert.deepEqual(new Map(voided.map((row) => [`${row.device}.${row.seq}`, row.void_reason])), log.voids);
+
+  for (const [table, [key, rows]] of Object.entries(expectedTables(teamId, team))) {
+    const expected = new Map(rows);
+    const stored =
+      await sql`select * from ${sql(table)} where ${sql(table === 'teams' ? 'id' : 'team_id')} = ${teamId}`;
+    const actual = new Map(stored.map((row) => [row[key], readLike(expected.get(row[key]) ?? {}, row)]));
+    assert.deepEqual({ [table]: actual }, { [table]: expected });
+  }
+  return team;
+}

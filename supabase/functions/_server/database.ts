@@ -1,0 +1,72 @@
+// The functions' own client, and the SQL functions that it may call. Each call is one transaction.
+import { createClient } from '@supabase/supabase-js';
+import type { Admission, NewPhone, NewRace, PushReply } from '../_shared/api.ts';
+import type { Change, Draft } from '../_shared/change.ts';
+import type { Candidate } from '../_shared/winner.ts';
+import { isErrorCode, Refusal } from './refusal.ts';
+import { requiredSetting } from './runtime.ts';
+
+export const admin = createClient(
+  requiredSetting('SUPABASE_URL'),
+  JSON.parse(requiredSetting('SUPABASE_SECRET_KEYS')).default,
+  { auth: { persistSession: false, autoRefreshToken: false } },
+);
+
+export interface Delivered extends Omit<Change, 'bytes'> {
+  bytes: string;
+  subject: string | null;
+  isTapOrUndo: boolean;
+}
+
+export interface Pushed extends PushReply {
+  hasDrafts: boolean;
+  pushNumber: number;
+  contested: (Candidate & { duplicate: boolean })[][];
+}
+
+/** Degrees Celsius by the hour, in seconds since 1970. */
+export type Temperatures = Record<number, number>;
+
+type Person = { id: string; email?: string; displayName: string };
+type InTeam = { caller: string; team: string };
+type LegHours = InTeam & { hours: Record<string, number> };
+
+interface Procedures {
+  unsigned_changes(args: { team?: string }): {
+    teams: { teamId: string; signingKey: string; drafts: Draft[] }[];
+  };
+  publish_signed(args: { team: string; signed: Record<number, string> }): void;
+  device_keys(args: InTeam): Record<number, string>;
+  push_changes(args: InTeam & { batch: { changes: Delivered[] } }): Pushed;
+  mark_duplicates(args: { team: string; push_number: number; marks: Record<string, boolean> }): void;
+  create_team(args: {
+    person: Person;
+    phone: NewPhone;
+    plan: { teamName: string; race: NewRace; legCount: number };
+    keys: Record<'signingKey' | 'serverKey' | 'teamSecret', string>;
+  }): Admission;
+  join_team(args: { person: Person; phone: NewPhone; code: string }): Admission | { error: 'wrongCode' };
+  admit_phone(args: InTeam & { phone: NewPhone }): Admission;
+  replace_invite_code(args: InTeam & { old_code: string }): { inviteCode: string };
+  rename_person(args: { person: Person }): void;
+  claim_entry(args: InTeam & { entry_id: string; member_id?: string }): void;
+  unclaim_entry(args: InTeam & { entry_id: string }): void;
+  leave_team(args: InTeam): void;
+  erase_account(args: { caller: string }): void;
+  erase_audit_trail(args: { caller: string }): void;
+  places_to_fetch(args: LegHours): { places: string[] };
+  cache_forecasts(args: { by_place: Record<string, Temperatures> }): void;
+  record_forecast(args: LegHours): { legsUpdated: number };
+}
+
+export async function call<Name extends keyof Procedures>(
+  name: Name,
+  args: Parameters<Procedures[Name]>[0],
+): Promise<ReturnType<Procedures[Name]>> {
+  const { data, error } = await admin.rpc<string, object>(name, args);
+  if (!error) return data;
+  // The error's details can quote a row, and so a name. They stay out of the function's log.
+  throw isErrorCode(error.message)
+    ? new Refusal(error.message)
+    : new Error(`${name} failed with ${error.code}: ${error.message}`);
+}
