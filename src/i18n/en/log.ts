@@ -16,7 +16,6 @@ export const log = {
   kind: { tap: 'Handoff', estimate: 'Estimate', correction: 'Correction', heard: 'Heard' },
   standing: { duplicate: 'duplicate', replaced: 'replaced', deleted: 'deleted', reopened: 'reopened' },
   actions: {
-    open: 'Edit or delete: {{entry}}',
     correct: 'Edit the time',
     delete: 'Delete this record',
     restore: 'Bring this record back',

@@ -1,9 +1,17 @@
 import type { Screens } from '../screenTypes';
+import { CorrectTimeScreen } from './CorrectTimeScreen';
+import { RecorderScreen } from './RecorderScreen';
+import { TextUpdateScreen } from './TextUpdateScreen';
 
 export type HandoffRoutes = {
   Recorder: { exchangeNumber: number } | undefined;
-  CorrectTime: { exchangeNumber: number };
+  CorrectTime: { exchangeNumber: number; wasHeard?: boolean };
   TextUpdate: { link: string } | undefined;
 };
 
-export const handoffScreens: Partial<Screens<HandoffRoutes>> = {};
+export const handoffScreens: Screens<HandoffRoutes> = {
+  // A swipe here moves between exchanges, so it must not also close the screen.
+  Recorder: { screen: RecorderScreen, options: { animation: 'fade', gestureEnabled: false } },
+  CorrectTime: { screen: CorrectTimeScreen, options: { animation: 'slide_from_bottom' } },
+  TextUpdate: { screen: TextUpdateScreen },
+};

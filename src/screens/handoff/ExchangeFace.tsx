@@ -1,0 +1,85 @@
+// The exchange on show in the recorder, said whole, with arrows to its neighbours.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, IconButton, Row, Stack, Text } from '@/components/ui';
+import type { Leg } from '@/domain/entities';
+import { exchangeAt, runnerOf } from '@/domain/race';
+import { useExchangeText } from '@/hooks/useExchangeText';
+import { useFormat } from '@/hooks/useFormat';
+import { useTeam } from '@/hooks/useTeam';
+
+function Runner({ label, leg }: { label: string; leg: Leg }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const runner = runnerOf(useTeam(), leg);
+  return (
+    <Stack gap="none" align="center" grow>
+      <Text variant="fieldName" tone="faint">
+        {label}
+      </Text>
+      <Text variant="heading" align="center" numberOfLines={2}>
+        {runner ? format.name(runner) : t('handoff.nobody')}
+      </Text>
+    </Stack>
+  );
+}
+
+interface Props {
+  exchangeNumber: number;
+  canStep(step: -1 | 1): boolean;
+  onStep(step: -1 | 1): void;
+}
+
+export function ExchangeFace({ exchangeNumber, canStep, onStep }: Props) {
+  const { t } = useTranslation();
+  const { incoming, outgoing } = exchangeAt(useTeam(), exchangeNumber);
+  const { short, place } = useExchangeText(exchangeNumber);
+  const where = [incoming && t('handoff.endOfLeg', { number: exchangeNumber }), place]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Stack gap="lg">
+      <Row gap="xs">
+        <IconButton
+          icon="chevron-left"
+          label={t('handoff.previous')}
+          variant="tonal"
+          size={48}
+          disabled={!canStep(-1)}
+          onPress={() => onStep(-1)}
+        />
+        <Stack gap="none" align="center" grow aria-live="polite">
+          <Text
+            role="heading"
+            variant="title"
+            align="center"
+            maxFontSizeMultiplier={1.15}
+            style={styles.name}
+          >
+            {short}
+          </Text>
+          {!!where && (
+            <Text tone="secondary" align="center" numberOfLines={2}>
+              {where}
+            </Text>
+          )}
+        </Stack>
+        <IconButton
+          icon="chevron-right"
+          label={t('handoff.next')}
+          variant="tonal"
+          size={48}
+          disabled={!canStep(1)}
+          onPress={() => onStep(1)}
+        />
+      </Row>
+      <Row>
+        {incoming && <Runner label={t('handoff.incoming')} leg={incoming} />}
+        {incoming && outgoing && <Icon name="arrow-right" size={24} tone="urgent" />}
+        {outgoing && <Runner label={t('handoff.outgoing')} leg={outgoing} />}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ name: { fontSize: 32, lineHeight: 40 } });

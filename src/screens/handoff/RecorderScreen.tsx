@@ -1,0 +1,112 @@
+// The handoff recorder: always dark, kept awake, with one button across its lower half.
+import { type RouteProp, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { HandoffButton } from '@/components/handoff/HandoffButton';
+import { Button, EmptyState, IconButton, LightStatusBar, Row, useNoticeClearance } from '@/components/ui';
+import { recordableExchanges } from '@/domain/handoffs';
+import { finishNumber } from '@/domain/race';
+import { useStayAwake } from '@/hooks/useStayAwake';
+import { useCan, useTeam } from '@/hooks/useTeam';
+import { layout, palettes, space, ThemeScope } from '@/theme';
+import type { HandoffRoutes } from '.';
+import { ExchangeFace } from './ExchangeFace';
+import { ExchangeStatus } from './ExchangeStatus';
+import { TapQuestions } from './TapQuestions';
+import { UndoToast } from './UndoToast';
+import { useRecorder } from './useRecorder';
+
+/** Only the upper half takes swipes, so that a thumb which slips on the button still records. */
+const SWIPE_DISTANCE = 20;
+
+export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Recorder'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const team = useTeam();
+  const recorder = useRecorder(route.params?.exchangeNumber);
+  const { exchangeNumber, tap } = recorder;
+  useStayAwake();
+  useNoticeClearance(useWindowDimensions().height / 2);
+
+  const exchanges = recordableExchanges(team);
+  const neighbour = (step: -1 | 1) =>
+    step === 1
+      ? exchanges.find((other) => other > exchangeNumber)
+      : exchanges.findLast((other) => other < exchangeNumber);
+  const stepBy = (step: -1 | 1) => recorder.show(neighbour(step) ?? exchangeNumber);
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(
+      ({ translationX }) => Math.abs(translationX) > SWIPE_DISTANCE && stepBy(translationX < 0 ? 1 : -1),
+    );
+
+  const mayCorrect = useCan('correctTimes') && exchanges.length > 0;
+  const correct = mayCorrect ? () => navigation.navigate('CorrectTime', { exchangeNumber }) : undefined;
+  const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
+
+  return (
+    <ThemeScope name="recorder">
+      <LightStatusBar />
+      <SafeAreaView style={styles.page}>
+        <View style={styles.column}>
+          <Row justify="space-between">
+            <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+            {correct && (
+              <Button
+                label={t('handoff.correct.button')}
+                icon="clock-edit-outline"
+                variant="text"
+                tone="secondary"
+                onPress={correct}
+              />
+            )}
+          </Row>
+          {exchanges.length === 0 ? (
+            <EmptyState
+              icon="map-outline"
+              title={t('handoff.noCourse.title')}
+              text={t('handoff.noCourse.text')}
+            />
+          ) : (
+            <>
+              <GestureDetector gesture={swipe} touchAction="pan-y">
+                <View testID="exchange-face" collapsable={false} style={styles.face}>
+                  <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.faceContent}>
+                    <ExchangeFace
+                      exchangeNumber={exchangeNumber}
+                      canStep={(step) => neighbour(step) !== undefined}
+                      onStep={stepBy}
+                    />
+                    <ExchangeStatus exchangeNumber={exchangeNumber} passedOver={recorder.passedOver} />
+                  </ScrollView>
+                  {tap && !tap.question && <UndoToast tap={tap} onUndo={recorder.undo} />}
+                </View>
+              </GestureDetector>
+              <View style={styles.button}>
+                <HandoffButton
+                  label={t(`handoff.button.${kind}`)}
+                  onPress={recorder.record}
+                  onLongPress={correct}
+                />
+              </View>
+            </>
+          )}
+        </View>
+      </SafeAreaView>
+      {tap?.question && (
+        <TapQuestions key={tap.exchangeNumber} tap={tap} question={tap.question} recorder={recorder} />
+      )}
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palettes.recorder.page },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: layout.maxWidth, padding: space.md },
+  face: { flex: 1, marginBottom: space.md },
+  faceContent: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.sm },
+  button: { height: '48%' },
+});

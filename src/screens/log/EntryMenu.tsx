@@ -1,0 +1,81 @@
+// What a captain can do with one entry of the log.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { type IconName, PickerSheet } from '@/components/ui';
+import type { Handoff } from '@/domain/entities';
+import { deleteRecordPatch, isWithdrawn } from '@/domain/handoffs';
+import type { LogEntry } from '@/domain/raceLog';
+import { useFormat } from '@/hooks/useFormat';
+import { useStores } from '@/hooks/useStores';
+import { useSave, useTeam } from '@/hooks/useTeam';
+import { describeChange } from '@/i18n/describeChange';
+import { exchangeText } from '@/i18n/exchange';
+import { revertPatches } from '@/sync/revert';
+
+interface MenuItem {
+  label: string;
+  icon: IconName;
+  detail?: string;
+  tone?: 'error';
+  run(): unknown;
+}
+
+export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEntry; onClose(): void }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { notices } = useStores();
+  const team = useTeam();
+  const save = useSave();
+  const format = useFormat();
+
+  function recordItems({ id, exchangeNumber, standing }: Handoff): MenuItem[] {
+    const restore = () =>
+      save([{ table: 'handoffs', id, set: { [standing]: false } }], t('log.actions.restored'));
+    return [
+      {
+        label: t('log.actions.correct'),
+        icon: 'clock-edit-outline',
+        run: () => navigate('CorrectTime', { exchangeNumber }),
+      },
+      isWithdrawn({ standing })
+        ? { label: t('log.actions.restore'), icon: 'restore', run: restore }
+        : {
+            label: t('log.actions.delete'),
+            icon: 'trash-can-outline',
+            tone: 'error',
+            run: () => save([deleteRecordPatch(id)], t('log.actions.deleted')),
+          },
+    ];
+  }
+
+  function editItems(): MenuItem[] {
+    function revert() {
+      const patches = revertPatches(team, change);
+      if (patches.length > 0) return save(patches, t('log.actions.reverted'));
+      notices.getState().show({ text: t('log.actions.nothingToRevert') });
+    }
+    const items: MenuItem[] = [
+      { label: t('log.actions.revert'), detail: t('log.actions.revertDetail'), icon: 'undo', run: revert },
+    ];
+    const edit = (run: () => void) =>
+      items.unshift({ label: t('log.actions.edit'), icon: 'pencil-outline', run });
+    const [only, another] = change.patches;
+    if (!only || another) return items;
+    if (only.table === 'race' || only.table === 'team') edit(() => navigate('RaceSetup'));
+    if (only.table === 'fitness' && team.membersById.has(only.id))
+      edit(() => navigate('Fitness', { memberId: only.id }));
+    if (only.table === 'legs' && team.legs.some(({ id }) => id === only.id))
+      edit(() => navigate('LegForm', { legId: only.id }));
+    return items;
+  }
+
+  const items = record ? recordItems(record) : editItems();
+  return (
+    <PickerSheet
+      title={record ? exchangeText(team, record.exchangeNumber).title : describeChange(change, team, format)}
+      options={items.map(({ run, ...item }, value) => ({ ...item, value }))}
+      onPick={(index) => items[index]?.run()}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Fact, Icon, Row, Tag, Text, TimelineItem } from '@/components/ui';
+import type { Handoff } from '@/domain/entities';
+import type { LogEntry } from '@/domain/raceLog';
+import { useExchangeText } from '@/hooks/useExchangeText';
+import { useFormat } from '@/hooks/useFormat';
+import { useTeam } from '@/hooks/useTeam';
+import { describeAuthor, describeChange } from '@/i18n/describeChange';
+import type { Tone } from '@/theme';
+
+const kindTones = { tap: 'primary', estimate: 'accent', correction: 'info', heard: 'info' } satisfies Record<
+  string,
+  Tone
+>;
+
+const toneOf = ({ kind, standing }: Handoff): Tone => (standing === 'winner' ? kindTones[kind] : 'faint');
+
+function RecordSummary({ record }: { record: Handoff }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { title, runners } = useExchangeText(record.exchangeNumber);
+  const { standing } = record;
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Row gap="xs">
+          <Tag label={t(`log.kind.${record.kind}`)} tone={toneOf(record)} />
+          {standing !== 'winner' && (
+            <Tag label={t(`log.standing.${standing}`)} tone={standing === 'deleted' ? 'error' : 'warning'} />
+          )}
+        </Row>
+        <Text variant="subheading" tone={toneOf(record)}>
+          {format.clock(record.at, { seconds: true, weekday: true })}
+        </Text>
+      </Row>
+      <Text variant="strong">{title}</Text>
+      <Text variant="small" tone="secondary">
+        {runners}
+      </Text>
+    </>
+  );
+}
+
+interface Props {
+  entry: LogEntry;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress?(): void;
+}
+
+export function LogCard({ entry: { change, record }, onPress, ...rail }: Props) {
+  const team = useTeam();
+  const format = useFormat();
+  return (
+    <TimelineItem tone={record ? toneOf(record) : 'accent'} icon={record ? 'run-fast' : 'pencil'} {...rail}>
+      <Card gap="xs" onPress={onPress}>
+        {record ? (
+          <RecordSummary record={record} />
+        ) : (
+          <>
+            <Text
+              variant="small"
+              tone="secondary"
+            >{`${format.date(change.madeAt, { year: false })}, ${format.clock(change.madeAt)}`}</Text>
+            <Text variant="strong">{describeChange(change, team, format)}</Text>
+          </>
+        )}
+        <Row justify="space-between">
+          <Fact icon="cellphone" text={describeAuthor(change.device, team, format)} />
+          {onPress && <Icon name="dots-horizontal" size={20} tone="secondary" />}
+        </Row>
+      </Card>
+    </TimelineItem>
+  );
+}
