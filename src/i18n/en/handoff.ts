@@ -49,7 +49,11 @@ export const handoff = {
     hint: 'In race time, such as 14:05 or 14:05:30.',
     falls: 'That is {{time}}.',
     unreadable: 'Type a time such as 14:05 or 14:05:30.',
-    future: 'That time has not come yet.',
+    future: {
+      title: '{{time}} has not come yet',
+      text: 'Every later time is worked out from this one.',
+      confirm: 'Save it anyway',
+    },
     mustFollow: 'It must be after {{exchange}}, at {{time}}.',
     mustPrecede: 'It must be before {{exchange}}, at {{time}}.',
     hasTap: 'This exchange already has a time from the spot, which a time heard does not replace.',

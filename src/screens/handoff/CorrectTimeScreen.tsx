@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormClock, useSchemaForm } from '@/components/forms';
-import { Card, FormScreen, ListGroup, ListRow, Section, Text } from '@/components/ui';
+import { Card, FormScreen, ListGroup, ListRow, Section, Text, useConfirm } from '@/components/ui';
 import { orderClash, recordPatch, recordsAt } from '@/domain/handoffs';
 import { teamStartAt } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
@@ -28,6 +28,7 @@ export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, '
   const team = useTeam();
   const save = useSave();
   const format = useFormat();
+  const confirm = useConfirm();
   const isPractice = useIsPractice();
   const { legs } = useProjection();
   const exchange = useExchangeText(exchangeNumber);
@@ -51,8 +52,7 @@ export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, '
         words,
       );
     }
-    // A rehearsal may run ahead of the clock.
-    return !isPractice && at > clock.now() + FURTHEST_AHEAD_MS ? t('handoff.correct.future') : null;
+    return null;
   }
 
   const time = z.number({ error: t('handoff.correct.unreadable') }).superRefine((at, context) => {
@@ -65,6 +65,14 @@ export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, '
   const typed = useWatch({ control: form.control, name: 'at' });
 
   const submit = form.handleSubmit(async ({ at }) => {
+    // A rehearsal may run ahead of the clock.
+    const isAhead = !isPractice && at > clock.now() + FURTHEST_AHEAD_MS;
+    const question = {
+      title: t('handoff.correct.future.title', { time: exactly(at) }),
+      text: t('handoff.correct.future.text'),
+    };
+    if (isAhead && !(await confirm({ ...question, confirmLabel: t('handoff.correct.future.confirm') })))
+      return;
     const patch = recordPatch(team, exchangeNumber, at, wasHeard ? 'heard' : 'correction');
     if (await save([patch], t('handoff.correct.saved', { exchange: exchange.short, time: exactly(at) })))
       navigation.goBack();

@@ -10,7 +10,7 @@ type Judged = Omit<Handoff, 'exchangeNumber'> & { stamp: number };
 type Weather = Partial<Pick<Leg, 'typedTempC' | 'forecastTempC' | 'forecastFetchedAt'>>;
 
 function recordsByLeg(rows: Rows): Map<string | null, Judged[]> {
-  const records = [...rows.handoffs].map(([id, row]) => ({ ...row, id }));
+  const records = [...rows.handoffs].map(([id, row]) => ({ id, ...row }));
   const groups = new Map<string | null, typeof records>();
   for (const record of records) addTo(groups, record.legId, record);
   return new Map([...groups].map(([legId, group]) => [legId, judgeExchange(group)]));
@@ -42,7 +42,8 @@ export function deriveCourse(rows: Rows): Pick<Team, 'legs' | 'handoffs' | 'reco
     .map(([id, { deleted, ...row }], index): Leg => {
       const { typedTempC = null, forecastTempC = null, forecastFetchedAt = null } = weather.get(id) ?? {};
       const runnerId = resolveRunner(rows, row.runnerId);
-      return { ...row, id, number: index + 1, runnerId, typedTempC, forecastTempC, forecastFetchedAt };
+      // The id comes first: V8 gives a literal that opens with a spread a shape of its own, which slows every reader.
+      return { id, number: index + 1, ...row, runnerId, typedTempC, forecastTempC, forecastFetchedAt };
     });
 
   const byExchange = [null, ...legs.map(({ id }) => id)].map((legId, exchangeNumber) =>
