@@ -1,6 +1,57 @@
-import { Button } from 'react-native-paper';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, Card, HeroScreen, Mark, Stack, Text } from '@/components/ui';
+import { useAccountActions } from '@/hooks/useAccount';
+import { useBusy } from '@/hooks/useBusy';
 import { useStores } from '@/hooks/useStores';
+import { space } from '@/theme';
+import { SignInSteps } from './SignInSteps';
+import { StepHeading } from './StepHeading';
+
+/** On a shorter screen the header shrinks, so that the field stays above the keyboard. */
+const TALL_SCREEN = 760;
 
 export function SignInScreen() {
-  return <Button onPress={useStores().practice.start}>Try a practice race</Button>;
+  const { t } = useTranslation();
+  const { hasServer } = useAccountActions();
+  const [isStarting, startPractice] = useBusy(useStores().practice.start);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const practice = { label: t('auth.practice'), loading: isStarting, onPress: startPractice };
+
+  const header = (
+    <Stack gap="xs" align="center" style={isTall && styles.tall}>
+      <Mark size={isTall ? 88 : 48} />
+      <Text role="heading" variant="display">
+        {t('common.appName')}
+      </Text>
+      <Text tone="secondary" align="center">
+        {t('auth.tagline')}
+      </Text>
+    </Stack>
+  );
+
+  return (
+    <HeroScreen header={header}>
+      <Card raised gap="lg">
+        {hasServer ? (
+          <SignInSteps />
+        ) : (
+          <>
+            <StepHeading title={t('auth.noServer.title')} body={t('auth.noServer.body')} />
+            <Button {...practice} icon="run-fast" size="large" />
+          </>
+        )}
+      </Card>
+      {hasServer && (
+        <Stack gap="none">
+          <Button {...practice} variant="text" />
+          <Text variant="small" tone="secondary" align="center">
+            {t('auth.practiceHint')}
+          </Text>
+        </Stack>
+      )}
+    </HeroScreen>
+  );
 }
+
+const styles = StyleSheet.create({ tall: { paddingTop: space.xxl, paddingBottom: space.lg } });

@@ -3,4 +3,4 @@ import { SignInScreen } from './SignInScreen';
 
 export type AuthRoutes = { SignIn: undefined };
 
-export const authScreens: Partial<Screens<AuthRoutes>> = { SignIn: { screen: SignInScreen } };
+export const authScreens: Screens<AuthRoutes> = { SignIn: { screen: SignInScreen } };

@@ -1,6 +1,12 @@
 import type { Screens } from '../screenTypes';
+import { RaceSetupScreen } from '../teams/RaceSetupScreen';
+import { type AccountRoutes, accountScreens } from './accountRoutes';
 
-export type SettingsRoutes = { RaceSetup: undefined; SignInAgain: undefined };
+export { SettingsScreen } from './SettingsScreen';
 
-export const settingsScreens: Partial<Screens<SettingsRoutes>> = {};
-export const SettingsScreen = () => null;
+export type SettingsRoutes = AccountRoutes & { RaceSetup: undefined };
+
+export const settingsScreens: Screens<SettingsRoutes> = {
+  RaceSetup: { screen: RaceSetupScreen, options: { animation: 'slide_from_bottom' } },
+  ...accountScreens,
+};

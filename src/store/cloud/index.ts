@@ -1,22 +1,43 @@
-import { i18n } from '@/i18n';
+// The account and the cloud sync. Building them reads storage, and never waits on a network.
+import { SECOND_MS } from '@/lib/time';
 import type { Services } from '@/services';
 import type { CoreStores } from '../coreStores';
-import { createStatusStore } from './statusStore';
+import { createAccountActions } from './accountActions';
+import { createAccountSync } from './accountSync';
+import { createClosedTeams } from './closedTeams';
+import { createCloudContext } from './context';
+import { createMembership } from './membership';
+import { createOnlineActions } from './onlineActions';
+import { followOpenTeam } from './openTeam';
 
-export async function createCloudStores(_services: Services, core: CoreStores) {
-  async function refuse(): Promise<boolean> {
-    core.notices.getState().show({ text: i18n.t('cloud.fault.practice') });
-    return false;
+/** The last team opens and syncs before the account's other business begins. */
+const SETTLE_MS = 5 * SECOND_MS;
+
+export async function createCloudStores(services: Services, core: CoreStores) {
+  const context = await createCloudContext(services, core);
+  const closed = createClosedTeams(context);
+  const { onOusted, actions: membership } = createMembership(context, closed);
+  const open = followOpenTeam(context, onOusted);
+  const accountSync = createAccountSync(context, open, closed, onOusted);
+
+  function wake(): void {
+    open.current?.wake();
+    accountSync.nudge();
   }
+  if (services.cloud) {
+    services.cloud.onNetworkChange(wake);
+    services.foreground.subscribe((isInFront) => isInFront && wake());
+    services.clock.after(SETTLE_MS, accountSync.nudge);
+  }
+
   return {
-    cloudStatus: createStatusStore(),
-    online: {
-      syncNow: refuse,
-      claim: (_entryId: string) => refuse(),
-      link: (_entryId: string, _memberId: string) => refuse(),
-      unclaim: (_entryId: string) => refuse(),
-      replaceInviteCode: refuse,
-      refreshForecast: refuse,
+    account: context.account,
+    accountActions: {
+      hasServer: services.cloud !== null,
+      ...membership,
+      ...createAccountActions(context, open, closed, accountSync),
     },
+    cloudStatus: context.status,
+    online: createOnlineActions(context, open, closed),
   };
 }

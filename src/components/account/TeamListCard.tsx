@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Card, Fact, Facts, Icon, Row, Stack, Tag, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
+import type { TeamCard } from '@/store/cloud/accountStore';
+import { radius, space, tint, useTheme } from '@/theme';
+
+const statusTones = { planning: 'accent', live: 'success', finished: 'info' } as const;
+
+function countdown(ms: number) {
+  if (ms >= 2 * DAY_MS) return { count: Math.round(ms / DAY_MS), unit: 'days' } as const;
+  if (ms >= HOUR_MS) return { count: Math.floor(ms / HOUR_MS), unit: 'hours' } as const;
+  return { count: Math.ceil(ms / MINUTE_MS), unit: 'minutes' } as const;
+}
+
+function Countdown({ ms }: { ms: number }) {
+  const { t } = useTranslation();
+  const { count, unit } = countdown(ms);
+  return (
+    <>
+      <Text variant="clock" tone="primary">
+        {count}
+      </Text>
+      <Text variant="small" tone="primary">
+        {t(`teams.card.${unit}`, { count })}
+      </Text>
+    </>
+  );
+}
+
+interface Props {
+  card: TeamCard;
+  now: number;
+  isOpening: boolean;
+  onPress(): unknown;
+}
+
+export function TeamListCard({ card, now, isOpening, onPress }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat(card.timeZone);
+  const backgroundColor = tint(useTheme().colors.primary);
+  const status = card.isFinished ? 'finished' : now >= card.startAt ? 'live' : 'planning';
+  const when = t('teams.card.when', { date: format.date(card.startAt), time: format.clock(card.startAt) });
+  const tiles = {
+    planning: <Countdown ms={card.startAt - now} />,
+    live: <Icon name="run-fast" size={28} tone="primary" />,
+    finished: <Icon name="flag-checkered" size={28} tone="primary" />,
+  };
+
+  return (
+    <Card gap="md" onPress={onPress}>
+      <Row gap="md" align="flex-start">
+        <Stack gap="xs" grow>
+          <Tag label={t(`teams.card.status.${status}`)} tone={statusTones[status]} />
+          <Text variant="subheading">{card.teamName}</Text>
+          <Fact icon="flag-outline" text={card.raceName} />
+          <Fact icon="calendar-outline" text={when} />
+        </Stack>
+        <Stack gap="none" align="center" justify="center" style={[styles.tile, { backgroundColor }]}>
+          {isOpening ? <ActivityIndicator aria-label={t('teams.card.opening')} /> : tiles[status]}
+        </Stack>
+      </Row>
+      <Facts>
+        <Fact icon="account-outline" text={format.role(card.role)} />
+        <Fact icon="account-group-outline" text={t('teams.card.people', { count: card.memberCount })} />
+        <Fact icon="map-marker-path" text={t('teams.card.legs', { count: card.legCount })} />
+      </Facts>
+      {card.unsentCount > 0 && (
+        <Fact
+          icon="cloud-upload-outline"
+          tone="warning"
+          text={t('teams.card.unsent', { count: card.unsentCount })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { minWidth: 64, minHeight: 64, padding: space.sm, borderRadius: radius.md },
+});

@@ -1,0 +1,42 @@
+// What Race setup edits, and the patches that follow from it.
+import { newRow, ONLY_ROW } from '@shared/ids';
+import type { Patch, Race, Team } from './entities';
+
+export interface RaceSetup extends Pick<Race, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'> {
+  teamName: string;
+  legCount: number;
+}
+
+/** The number of the last leg that holds anything worth keeping, or 0. Only the drafts after it may be dropped. */
+export const lastFilledLeg = ({ legs, handoffs }: Team): number =>
+  legs.findLast(
+    (leg) =>
+      leg.distanceKm !== null ||
+      leg.exchangeName ||
+      leg.note ||
+      leg.startLat !== null ||
+      handoffs[leg.number],
+  )?.number ?? 0;
+
+function legCountPatches(team: Team, count: number): Patch[] {
+  const lastPosition = Math.floor(team.legs.at(-1)?.position ?? 0);
+  const added = Array.from({ length: Math.max(0, count - team.legs.length) }, (_, index): Patch => ({
+    table: 'legs',
+    id: newRow(index),
+    set: { position: lastPosition + index + 1 },
+  }));
+  const dropped = team.legs
+    .slice(Math.max(count, lastFilledLeg(team)))
+    .map(({ id }): Patch => ({ table: 'legs', id, set: { deleted: true } }));
+  return [...added, ...dropped];
+}
+
+/** Pass only what the captain changed. */
+export const raceSetupPatches = (
+  team: Team,
+  { teamName, legCount, ...race }: Partial<RaceSetup>,
+): Patch[] => [
+  { table: 'team', id: ONLY_ROW, set: { name: teamName } },
+  { table: 'race', id: ONLY_ROW, set: race },
+  ...(legCount === undefined ? [] : legCountPatches(team, legCount)),
+];

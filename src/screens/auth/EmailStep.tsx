@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormText, useSchemaForm } from '@/components/forms';
+import { Banner, Button, Text } from '@/components/ui';
+import { useAccountActions } from '@/hooks/useAccount';
+import { i18n } from '@/i18n';
+import { faultText } from '@/i18n/faultText';
+import type { Fault } from '@/sync/cloud/server';
+import { StepHeading } from './StepHeading';
+
+const schema = z.object({
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.email({ pattern: /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, error: i18n.t('auth.email.invalid') })),
+});
+
+interface Props {
+  email: string;
+  isFixed: boolean;
+  onSent(email: string): void;
+}
+
+export function EmailStep({ email: known, isFixed, onSent }: Props) {
+  const { t } = useTranslation();
+  const { sendCode } = useAccountActions();
+  const { control, handleSubmit, setError, formState } = useSchemaForm(schema, { email: known });
+  const [fault, setFault] = useState<Fault | null>(null);
+
+  const send = handleSubmit(async ({ email }) => {
+    setFault(null);
+    const failure = await sendCode(email);
+    if (failure === 'badEmail') setError('email', { message: faultText(failure) });
+    else if (failure) setFault(failure);
+    else onSent(email);
+  });
+
+  return (
+    <>
+      {isFixed ? (
+        <Text>{t('auth.again.sendTo', { email: known })}</Text>
+      ) : (
+        <>
+          <StepHeading title={t('auth.email.title')} body={t('auth.email.body')} />
+          <FormText
+            control={control}
+            name="email"
+            label={t('auth.email.label')}
+            placeholder={t('auth.email.placeholder')}
+            icon="email-outline"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={() => formState.isSubmitting || send()}
+          />
+        </>
+      )}
+      {fault && <Banner tone="error" text={faultText(fault)} />}
+      <Button label={t('auth.email.send')} loading={formState.isSubmitting} onPress={() => send()} />
+      {fault === 'tooManyTries' && (
+        <Button
+          label={t('auth.email.haveCode')}
+          variant="text"
+          onPress={() => handleSubmit(({ email }) => onSent(email))()}
+        />
+      )}
+    </>
+  );
+}

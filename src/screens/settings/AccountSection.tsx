@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+import { type IconName, ListGroup, ListRow, Section } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { type Farewell, useFarewells } from './useFarewells';
+
+const icons: Record<Farewell, IconName> = {
+  signOut: 'logout',
+  leaveTeam: 'account-minus-outline',
+  deleteAccount: 'trash-can-outline',
+};
+
+export function AccountSection({ farewells }: { farewells: readonly Farewell[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { identity } = useAccount();
+  const { busyWith, begin } = useFarewells();
+  return (
+    <Section title={t(farewells.length > 0 ? 'settings.account.title' : 'settings.account.privacyTitle')}>
+      <ListGroup>
+        <ListRow
+          icon="shield-lock-outline"
+          tone="info"
+          title={t('settings.data.title')}
+          detail={t('settings.data.detail')}
+          onPress={() => navigation.navigate('YourData')}
+        />
+        {farewells.map((kind) => (
+          <ListRow
+            key={kind}
+            icon={icons[kind]}
+            tone="error"
+            title={t(`settings.${kind}.label`)}
+            detail={kind === 'signOut' ? identity?.email : undefined}
+            right={busyWith === kind ? <ActivityIndicator aria-label={t('settings.account.busy')} /> : null}
+            disabled={busyWith !== null}
+            onPress={begin[kind]}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

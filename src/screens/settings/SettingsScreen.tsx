@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card, HeroScreen, Icon, IconButton, IconDisc, Row, Stack, Tag, Text, VanTag } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsPractice, useMe } from '@/hooks/useTeam';
+import { AlarmSettings } from '../alarms/AlarmSettings';
+import { SignInEndedBanner } from '../auth/SignInEndedBanner';
+import { AccountSection } from './AccountSection';
+import { Preferences } from './Preferences';
+import { TeamSection } from './TeamSection';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const me = useMe();
+  const isPractice = useIsPractice();
+  const effort = me.fitness
+    ? t('settings.fitness.effort', {
+        distance: format.distance(me.fitness.distanceKm),
+        time: format.duration(me.fitness.durationSec),
+      })
+    : t('settings.fitness.none');
+
+  const header = (
+    <>
+      <Row gap="md">
+        <Stack gap="none" grow>
+          <Text role="heading" variant="fieldName" tone="secondary">
+            {t('settings.title')}
+          </Text>
+          <Text variant="title">{format.name(me)}</Text>
+        </Stack>
+        <IconButton
+          icon="pencil-outline"
+          variant="tonal"
+          label={t('settings.editName')}
+          onPress={() => navigate('DisplayName')}
+        />
+      </Row>
+      <Row wrap>
+        <Tag label={format.role(me.role)} tone="text" />
+        <VanTag van={me.van} />
+      </Row>
+    </>
+  );
+
+  return (
+    <HeroScreen header={header}>
+      <Card raised onPress={() => navigate('Fitness')}>
+        <Row gap="md">
+          <IconDisc icon="heart-pulse" size={48} />
+          <Stack gap="none" grow>
+            <Text variant="fieldName" tone="secondary">
+              {t('settings.fitness.title')}
+            </Text>
+            <Text variant="subheading">{effort}</Text>
+          </Stack>
+          <Icon name="chevron-right" size={22} tone="faint" />
+        </Row>
+      </Card>
+      {!isPractice && <SignInEndedBanner />}
+      <TeamSection />
+      <AlarmSettings />
+      <Preferences />
+      <AccountSection farewells={isPractice ? [] : ['signOut', 'leaveTeam', 'deleteAccount']} />
+    </HeroScreen>
+  );
+}

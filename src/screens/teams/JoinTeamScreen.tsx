@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { codeBox } from '@/components/account/codeBox';
+import { DisplayNameField } from '@/components/account/DisplayNameField';
+import { FormText, useSchemaForm } from '@/components/forms';
+import { Banner, Card, FormScreen, IconDisc, Row, Text } from '@/components/ui';
+import { useAccount, useAccountActions } from '@/hooks/useAccount';
+import { faultText } from '@/i18n/faultText';
+import { joinSchema } from './schemas';
+
+export function JoinTeamScreen() {
+  const { t } = useTranslation();
+  const { joinTeam } = useAccountActions();
+  const [knownName] = useState(useAccount().displayName);
+  const { control, handleSubmit, setError, formState } = useSchemaForm(joinSchema, {
+    code: '',
+    displayName: knownName,
+  });
+  const problem = formState.errors.root?.message;
+
+  const join = handleSubmit(async ({ code, displayName }) => {
+    const fault = await joinTeam(code, displayName);
+    if (fault) setError(fault === 'wrongCode' ? 'code' : 'root', { message: faultText(fault) });
+  });
+
+  return (
+    <FormScreen
+      title={t('teams.join')}
+      saveLabel={t('teams.joining.save')}
+      isDirty={formState.isDirty}
+      onSave={join}
+    >
+      {!!problem && <Banner tone="error" text={problem} />}
+      <FormText
+        control={control}
+        name="code"
+        label={t('teams.joining.code')}
+        hint={t('teams.joining.codeHint')}
+        {...codeBox}
+        autoCapitalize="characters"
+        autoComplete="off"
+      />
+      {!knownName && <DisplayNameField control={control} name="displayName" />}
+      <Card>
+        <Row gap="md" align="flex-start">
+          <IconDisc icon="account-group-outline" tone="accent" />
+          <Text tone="secondary" grow>
+            {t('teams.joining.body')}
+          </Text>
+        </Row>
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import zones from '@vvo/tzdb/raw-time-zones.json';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type PickerOption, PickerSheet, SelectField } from '@/components/ui';
+
+const spaced = (id: string) => id.replaceAll('_', ' ');
+
+interface Props {
+  value: string;
+  onChange(zone: string): void;
+}
+
+export function TimeZoneField({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('teams.setup.timeZone');
+
+  const options = useMemo((): PickerOption<string>[] => {
+    const listed = zones.map(({ name, alternativeName, countryName, mainCities, abbreviation, group }) => ({
+      value: name,
+      label: `${spaced(name.slice(name.lastIndexOf('/') + 1))} · ${alternativeName}`,
+      detail: [countryName, mainCities.join(', ')].filter(Boolean).join(': '),
+      keywords: [abbreviation, ...group, ...group.map(spaced)].join(' '),
+    }));
+    const all = [...listed, { value: 'UTC', label: t('teams.setup.universal') }];
+    return all.sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  }, [t, value]);
+
+  return (
+    <>
+      <SelectField
+        label={label}
+        hint={t('teams.setup.timeZoneHint')}
+        icon="earth"
+        value={options.find((option) => option.value === value)?.label ?? spaced(value)}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        visible={isOpen}
+        title={label}
+        searchLabel={t('teams.setup.timeZoneSearch')}
+        options={options}
+        value={value}
+        onPick={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+// The rules of the forms that name a person, a team and a race. The bounds are those that the server holds too.
+import { z } from 'zod';
+import { INVITE_CODE_LENGTH, tidyInviteCode } from '@shared/api';
+import { bounds, limits } from '@shared/limits';
+import { i18n } from '@/i18n';
+
+const name = z.string().trim().min(1).max(limits.nameChars, i18n.t('teams.name.tooLong', limits));
+
+export const displayNameSchema = z.object({ displayName: name });
+
+export const joinSchema = displayNameSchema.extend({
+  code: z
+    .string()
+    .overwrite(tidyInviteCode)
+    .regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), i18n.t('teams.joining.codeInvalid')),
+});
+
+export interface SetupRules {
+  asksName: boolean;
+  /** The last leg that may not be dropped. */
+  lastFilledLeg: number;
+}
+
+export const setupSchema = ({ asksName, lastFilledLeg }: SetupRules) =>
+  z
+    .object({
+      displayName: asksName ? name : z.string(),
+      teamName: name,
+      name,
+      timeZone: z.string(),
+      startAt: z.number().min(bounds.instant.min).max(bounds.instant.max),
+      teamStartAt: z.number().max(bounds.instant.max).nullable(),
+      legCount: z
+        .int(i18n.t('teams.setup.legCountInvalid', limits))
+        .min(1)
+        .max(limits.legs)
+        .min(lastFilledLeg, i18n.t('teams.setup.legCountTooFew', { number: lastFilledLeg })),
+      bufferPct: z
+        .number(i18n.t('teams.setup.bufferInvalid', bounds.bufferPct))
+        .min(bounds.bufferPct.min)
+        .max(bounds.bufferPct.max),
+    })
+    .refine(({ startAt, teamStartAt }) => teamStartAt === null || teamStartAt >= startAt, {
+      path: ['teamStartAt'],
+      error: i18n.t('teams.setup.beforeRace'),
+    });
+
+export type SetupValues = z.output<ReturnType<typeof setupSchema>>;

@@ -1,0 +1,35 @@
+// Reads the SDK's failures as the app's own.
+import type { AuthError } from '@supabase/supabase-js';
+import { type ErrorCode, errorStatuses } from '@shared/api';
+import { CloudError, type CloudFault } from '@/sync/cloud/server';
+import { OUTAGE_STATUS } from './guardedFetch';
+
+const TOO_MANY_REQUESTS = 429;
+
+const isErrorCode = (code: unknown): code is ErrorCode => typeof code === 'string' && code in errorStatuses;
+
+export function statusError(status = OUTAGE_STATUS): CloudError {
+  if (status === errorStatuses.signedOut) return new CloudError('signedOut');
+  return new CloudError(status === 0 || status === OUTAGE_STATUS ? 'offline' : 'serverFault');
+}
+
+export async function functionError(response: Response | undefined): Promise<CloudError> {
+  const body: { error?: unknown } | null | undefined = await response?.json();
+  return isErrorCode(body?.error) ? new CloudError(body.error) : statusError(response?.status);
+}
+
+function authFault({ status = 0 }: AuthError): CloudFault | null {
+  if (status === 0 || status === OUTAGE_STATUS) return 'offline';
+  return status === TOO_MANY_REQUESTS ? 'tooManyTries' : null;
+}
+
+export function sendingError(error: AuthError): CloudError {
+  const isBadAddress = error.code === 'email_address_invalid' || error.code === 'validation_failed';
+  return new CloudError(authFault(error) ?? (isBadAddress ? 'badEmail' : 'codeNotSent'));
+}
+
+/** Auth gives one answer for a code that is wrong, used, replaced or expired. */
+export function signInError(error: AuthError): CloudError {
+  const isServers = (error.status ?? 0) >= errorStatuses.serverFault;
+  return new CloudError(authFault(error) ?? (isServers ? 'serverFault' : 'badSignInCode'));
+}

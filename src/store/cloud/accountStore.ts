@@ -1,0 +1,84 @@
+// Who is signed in and their teams, kept on the phone so that nothing ever waits for Auth or a network.
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { raceStatus, teamStartAt } from '@/domain/race';
+import type { KeyValueStore } from '@/lib/ports';
+import { storedValue } from '@/lib/storedValue';
+import type { Fault } from '@/sync/cloud/server';
+import { STORAGE_ROOT } from '@/sync/logStorage';
+import type { Replica } from '@/sync/replica';
+
+const teamCardShape = z.object({
+  teamId: z.string(),
+  teamName: z.string(),
+  raceName: z.string(),
+  startAt: z.number(),
+  timeZone: z.string(),
+  role: z.enum(['runner', 'vanLead', 'captain']),
+  memberCount: z.number(),
+  legCount: z.number(),
+  isFinished: z.boolean(),
+  unsentCount: z.number(),
+});
+
+const accountShape = z.object({
+  identity: z.object({ userId: z.string(), email: z.string() }).nullable(),
+  displayName: z.string(),
+  /** The name was changed here, and the server has yet to hear of it. */
+  isNameUnsent: z.boolean(),
+  /** Null until the server has first listed them. */
+  teams: z.array(teamCardShape).nullable(),
+});
+
+export type TeamCard = z.infer<typeof teamCardShape>;
+type Account = z.infer<typeof accountShape>;
+
+interface AccountState extends Account {
+  /** Why the list of teams could not be refreshed, the last time that was tried. */
+  listFault: Fault | null;
+  update(changes: Partial<Account>): Promise<void>;
+  /** The phone's own copy of a team may be ahead of the server's list. */
+  noteTeam(replica: Replica): Promise<void>;
+  dropTeam(teamId: string): Promise<void>;
+}
+
+export const noAccount: Account = { identity: null, displayName: '', isNameUnsent: false, teams: null };
+
+export type AccountStore = Awaited<ReturnType<typeof createAccountStore>>;
+
+const cardOf = ({ team, credentials, pending }: Replica): TeamCard => ({
+  teamId: credentials.teamId,
+  teamName: team.name,
+  raceName: team.race.name,
+  startAt: teamStartAt(team.race),
+  timeZone: team.race.timeZone,
+  role: team.membersById.get(credentials.memberId)?.role ?? 'runner',
+  memberCount: team.members.length,
+  legCount: team.legs.length,
+  isFinished: raceStatus(team, 0) === 'finished',
+  unsentCount: pending().length,
+});
+
+export async function createAccountStore(storage: KeyValueStore) {
+  const stored = storedValue(storage, `${STORAGE_ROOT}account`, accountShape);
+  const account = (await stored.read()) ?? noAccount;
+  return createStore<AccountState>()((set, get) => {
+    const otherTeams = (teamId: string) => get().teams?.filter((card) => card.teamId !== teamId) ?? [];
+    return {
+      ...account,
+      listFault: null,
+      async update(changes) {
+        set(changes);
+        // On a full phone the account still works until the app is closed.
+        await stored.write(accountShape.parse(get())).catch(() => {});
+      },
+      async noteTeam(replica) {
+        if (get().identity)
+          await get().update({ teams: [cardOf(replica), ...otherTeams(replica.credentials.teamId)] });
+      },
+      async dropTeam(teamId) {
+        if (get().teams) await get().update({ teams: otherTeams(teamId) });
+      },
+    };
+  });
+}

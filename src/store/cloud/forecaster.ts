@@ -1,0 +1,64 @@
+// Asks the server for each coming leg's temperature at the hour it is projected to be run.
+import { z } from 'zod';
+import type { Team } from '@/domain/entities';
+import { storedValue } from '@/lib/storedValue';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
+import { teamPrefix } from '@/sync/logStorage';
+import type { Replica } from '@/sync/replica';
+import type { CloudContext } from './context';
+
+const FORECAST_REACH_MS = 16 * DAY_MS;
+/** A captain who is editing the course moves every later leg with each save. */
+const LEAST_GAP_MS = MINUTE_MS / 2;
+const RETRY_MS = 10 * MINUTE_MS;
+
+function comingLegs(team: Team, now: number) {
+  const projection = projectTeam(team);
+  return team.legs.slice(projection.reached).flatMap(({ id, number, startLat, startLon }) => {
+    const { startAt = null, bestArrivalAt = null } = projection.legs[number - 1] ?? {};
+    if (startLat === null || startLon === null || startAt === null) return [];
+    const at = Math.round((startAt + (bestArrivalAt ?? startAt)) / 2);
+    return at > now - DAY_MS && at < now + FORECAST_REACH_MS
+      ? [{ id, at, place: `${id} ${startLat} ${startLon}` }]
+      : [];
+  });
+}
+
+export function createForecaster({ host, status, team, server }: CloudContext, replica: Replica) {
+  const { teamId } = replica.credentials;
+  const storedCredit = storedValue(host.storage, `${teamPrefix(teamId)}credit`, z.string().nullable());
+  const isStillOpen = () => team.getState().replica === replica;
+  let last = { at: -Infinity, goodForMs: 0, hours: new Map<string, number>() };
+
+  void storedCredit.read().then((forecastCredit) => isStillOpen() && status.setState({ forecastCredit }));
+
+  return {
+    /** Hourly, and when a leg has moved on the map or by over half an hour. */
+    isDue(): boolean {
+      const now = host.clock.now();
+      const age = Math.abs(now - last.at);
+      if (age < LEAST_GAP_MS) return false;
+      return comingLegs(replica.team, now).some(
+        ({ place, at }) => age >= last.goodForMs || Math.abs(at - (last.hours.get(place) ?? 0)) > HOUR_MS / 2,
+      );
+    },
+
+    /** Says whether new temperatures wait in the server's log. */
+    async refresh(): Promise<boolean> {
+      const now = host.clock.now();
+      const legs = comingLegs(replica.team, now);
+      last = { at: now, goodForMs: RETRY_MS, hours: new Map(legs.map(({ place, at }) => [place, at])) };
+      const { credit, legsUpdated } = await server().forecast({
+        teamId,
+        legs: legs.map(({ id, at }) => ({ id, at })),
+      });
+      last.goodForMs = HOUR_MS;
+      if (isStillOpen() && credit !== status.getState().forecastCredit) {
+        status.setState({ forecastCredit: credit });
+        await storedCredit.write(credit);
+      }
+      return legsUpdated > 0;
+    },
+  };
+}

@@ -1,0 +1,33 @@
+// Says what was rolled back and why, whether the server's refusal came by internet or from a teammate's phone.
+import { ownerOfDevice } from '@/domain/race';
+import { i18n } from '@/i18n';
+import { describeChange } from '@/i18n/describeChange';
+import { createFormat } from '@/i18n/format';
+import type { Stop } from '@/lib/ports';
+import type { Replica } from '@/sync/replica';
+import type { CloudContext } from './context';
+
+export function announceRefusals({ tell, settings }: CloudContext, replica: Replica): Stop {
+  let latest = replica.team;
+  return replica.subscribe(({ dropped }) => {
+    // A change is described against the team that still had it.
+    const team = latest;
+    latest = replica.team;
+    const refused = dropped.flatMap(({ change, reason }) =>
+      reason === 'erased' || !team.changes.includes(change)
+        ? []
+        : [{ change, reason, author: ownerOfDevice(team, change.device) }],
+    );
+    const mine = refused.find(({ author }) => author?.id === replica.credentials.memberId);
+    const told = mine ?? refused[0];
+    if (!told) return;
+    const format = createFormat(settings.getState().units, team.race.timeZone);
+    const text = i18n.t(mine ? 'cloud.refusal.mine' : 'cloud.refusal.theirs', {
+      name: format.name(told.author),
+      what: describeChange(told.change, team, format),
+      why: i18n.t(`cloud.refusal.why.${told.reason}`),
+    });
+    const count = refused.length - 1;
+    tell({ text: count > 0 ? `${text} ${i18n.t('cloud.refusal.more', { count })}` : text, isProblem: true });
+  });
+}

@@ -1,0 +1,56 @@
+// The server, as the headless code sees it. Every call rejects with a CloudError.
+import type {
+  ErrorCode,
+  ForecastReply,
+  ForecastRequest,
+  JoinAction,
+  JoinActions,
+  JoinReply,
+  PushReply,
+  PushRequest,
+  TeamSummary,
+} from '@shared/api';
+
+/** `offline` is any failure that is not the server's own word: no signal, a timeout, a captive portal. */
+export type CloudFault =
+  | ErrorCode
+  | 'offline'
+  | 'noServer'
+  | 'practice'
+  | 'badEmail'
+  | 'codeNotSent'
+  | 'badSignInCode'
+  | 'tooManyTries';
+
+/** Why something that needs the server failed. */
+export type Fault = CloudFault | 'storage';
+
+export class CloudError extends Error {
+  constructor(readonly fault: CloudFault) {
+    super(`The server did not do it: ${fault}`);
+  }
+}
+
+export const isFault = (error: unknown, fault: CloudFault): boolean =>
+  error instanceof CloudError && error.fault === fault;
+
+export interface Identity {
+  userId: string;
+  email: string;
+}
+
+export interface Server {
+  sendCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<Identity>;
+  /** Works with no signal too. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Empty until the account has one. */
+  displayName(): Promise<string>;
+  teams(): Promise<TeamSummary[]>;
+  ask<A extends JoinAction>(action: A, request: JoinActions[A]['request']): Promise<JoinReply<A>>;
+  push(request: PushRequest): Promise<PushReply>;
+  /** Up to `limit` changes of the log, after a position. */
+  pull(teamId: string, after: number, limit: number): Promise<{ position: number; bytes: string }[]>;
+  forecast(request: ForecastRequest): Promise<ForecastReply>;
+}
