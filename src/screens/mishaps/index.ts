@@ -1,5 +1,5 @@
 import type { Screens } from '../screenTypes';
 
-export type MishapsRoutes = { Mishaps: undefined };
+export type MishapsRoutes = { Mishaps: undefined; LegPace: { legId: string } };
 
 export const mishapsScreens: Partial<Screens<MishapsRoutes>> = {};

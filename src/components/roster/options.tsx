@@ -1,0 +1,38 @@
+// People and legs as the rows of a list or a picker.
+import { Avatar, type PickerOption, TextDisc } from '@/components/ui';
+import type { Leg, Member, Team } from '@/domain/entities';
+import { runnerOf } from '@/domain/race';
+import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { i18n } from '@/i18n';
+import type { Format } from '@/i18n/format';
+import { dotted, legsText, runnerText, terrainText } from '@/i18n/roster';
+import { vanTone } from '@/theme';
+
+export function memberOption(team: Team, member: Member, format: Format): PickerOption<string> {
+  const legs = legsOf(team, member.id);
+  return {
+    value: member.id,
+    label: format.name(member),
+    detail: dotted(
+      format.van(member.van),
+      legsText(legs, format),
+      legs.length > 0 && format.distance(totalKm(legs)),
+    ),
+    left: <Avatar name={member.name} tone={vanTone(member.van)} size={40} />,
+  };
+}
+
+export function legOption(team: Team, leg: Leg, format: Format): PickerOption<string> {
+  const runner = runnerOf(team, leg);
+  return {
+    value: leg.id,
+    label: dotted(i18n.t('roster.leg', { number: leg.number }), runnerText(team, leg, format)),
+    detail: terrainText([leg], format),
+    left: (
+      <TextDisc square text={`${leg.number}`} tone={runner ? vanTone(runner.van) : 'warning'} size={40} />
+    ),
+  };
+}
+
+/** The same option as the props of a `ListRow`. */
+export const asRow = ({ label, detail, left }: PickerOption<string>) => ({ title: label, detail, left });

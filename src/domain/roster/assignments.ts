@@ -1,0 +1,22 @@
+// Who runs which leg.
+import type { Leg, Patch, Team } from '../entities';
+import { latestRealHandoff } from '../race';
+
+export const legsOf = (team: Team, runnerId: string | null): Leg[] =>
+  team.legs.filter((leg) => leg.runnerId === runnerId && !leg.skipped);
+
+/** The legs past the latest real handoff, the one under way included. */
+export const legsToRun = (team: Team): Leg[] =>
+  team.legs.slice(latestRealHandoff(team)?.exchangeNumber ?? 0).filter(({ skipped }) => !skipped);
+
+export const totalKm = (legs: readonly Leg[]): number =>
+  legs.reduce((sum, leg) => sum + (leg.distanceKm ?? 0), 0);
+
+export const totalGainM = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.gainM, 0);
+
+/** A pace that was set for the leg belonged to its last runner, so it goes with them. */
+export function assignPatches(leg: Leg, runnerId: string | null): Patch[] {
+  if (leg.runnerId === runnerId) return [];
+  const set = leg.paceSecPerKm === null ? { runnerId } : { runnerId, paceSecPerKm: null };
+  return [{ table: 'legs', id: leg.id, set }];
+}

@@ -1,0 +1,11 @@
+// The rules for the people on a roster.
+import type { Member, Team } from '../entities';
+
+export const isLastCaptain = (team: Team, member: Member): boolean =>
+  member.role === 'captain' && !team.members.some(({ id, role }) => role === 'captain' && id !== member.id);
+
+export const unclaimedEntries = (team: Team): Member[] =>
+  team.members.filter(({ hasAccount }) => !hasAccount);
+
+/** Each member can turn out to be one roster entry at most. */
+export const mayClaim = (member: Member): boolean => member.hasAccount && member.claimedEntry === null;

@@ -1,0 +1,150 @@
+import fc from 'fast-check';
+import { createTestTeam } from '@dev/testing/testTeam';
+import { effortProblem } from '../effort';
+import { readRunnerList } from '.';
+
+const TODAY = '2027-08-01';
+const team = createTestTeam({ people: [{ name: 'Jo Lindqvist' }], legs: 0 }).derive();
+const read = (text, units = null) => readRunnerList(text, team, TODAY, units);
+const brief = ({ name, effort, refusal }) =>
+  effort ? [name, effort.distanceKm, effort.durationSec] : [name, ...(refusal ? [refusal] : [])];
+const runners = (text, units = null) => read(text, units).runners.map(brief);
+
+test.each([
+  'Ana Silva 10k 48:30',
+  'Ana Silva, 10 km, 48:30',
+  'Ana Silva,10km,0:48:30',
+  'Ana Silva\t10 KM\t48:30',
+  'Ana\tSilva\t48:30\t10K\tlikes hills',
+  'Ana Silva; 10,0 km; 48:30',
+  'Ana Silva 10,0 km 48:30',
+  '3. Ana Silva – 10k in 48:30',
+  '3) Ana Silva: 48:30 (10k)',
+  '3\tAna Silva\t10k\t48:30',
+  '• Ana Silva ran a 10k in 48m30s',
+  '- Ana  Silva - 10000m - 48\'30"',
+  'Runner 3: Ana Silva 10k 48:30',
+  'Ana Silva 10k 48:30 4:51/km',
+  'Ana Silva 10k @ 4:51/km',
+  'Ana Silva, ana@example.com, (503) 555-0142, 10k, 48:30',
+  '| Ana Silva | 10 km | 48:30 |',
+])('"%s" is Ana’s 10 km', (line) => expect(runners(line)).toEqual([['Ana Silva', 10, 2910]]));
+
+test.each([
+  ['Chloé half marathon 1:52:10', ['Chloé', 21.098, 6730]],
+  ['Chloé half 1:52', ['Chloé', 21.098, 6720]],
+  ['Chloé, 21,1 km, 1h52', ['Chloé', 21.1, 6720]],
+  ['Miles O’Neil 3.1 miles 25 min', ['Miles O’Neil', 4.989, 1500]],
+  ['Runner 1,10 km,50:00', ['Runner 1', 10, 3000]],
+  ['Runner 12 10k 50:00', ['Runner 12', 10, 3000]],
+  ['Kim van Dijk 5k 24:00', ['Kim van Dijk', 5, 1440]],
+  ['<b>Ben</b> 🏃, 5k, 24:00', ['<b>Ben</b> 🏃', 5, 1440]],
+  ['=Eve, 5k, 24:00', ['=Eve', 5, 1440]],
+  ['李娜 5k 24:00', ['李娜', 5, 1440]],
+  ['Dev (driver)', ['Dev (driver)']],
+])('"%s" is read', (line, runner) => expect(runners(line)).toEqual([runner]));
+
+test.each([
+  ['Dev 2 km 4:00', 'tooFast'],
+  ['Dev 5k 1:30:00', 'tooSlow'],
+  ['Dev 100 km 10:00:00', 'distance'],
+  ['Dev 48:30', 'noDistance'],
+  ['Dev 8:30/mi', 'noDistance'],
+  ['Dev 10k', 'noTime'],
+  ['Dev 10k 48:75', 'noTime'],
+  ['Dev 5k 23:00 10k 48:00', 'several'],
+  ['Dev 10k 48:00 2027-09-01', 'future'],
+  ['Dev 10k 48:00 3/4/2027', 'date'],
+])('the effort in "%s" is refused as %s, and the runner is kept', (line, refusal) =>
+  expect(read(`\n${line}`).runners).toMatchObject([{ row: 2, name: 'Dev', effort: null, refusal }]),
+);
+
+test.each(['Ana, 6.2, 50:00', 'Ana 6.2 50:00', 'Ana 6.2m 50:00', 'Name,Distance,Time\nAna,6.2,50:00'])(
+  'the unit in "%s" is asked for, not guessed',
+  (text) => {
+    expect(read(text)).toMatchObject({ asksUnits: true, runners: [{ refusal: 'noUnits' }] });
+    expect(runners(text, 'imperial')).toEqual([['Ana', 9.978, 3000]]);
+    expect(runners(text, 'metric')).toEqual([['Ana', 6.2, 3000]]);
+  },
+);
+
+test('a spreadsheet is read by its headings, whatever else it holds', () => {
+  const list = read(
+    [
+      'Night Owls 2027',
+      '',
+      '#\tFirst name\tLast name\tVan\tPhone\tTime\tDistance (mi)\tDate run',
+      '1\tAna\tSilva\t1\t555 0142\t25:00\t3.1\t6/13/2027',
+      '2\tBen\tOkafor\tVan 2\t\t48:00\t10k\t3/4/2027',
+      '3\tCy\t\t2\t\t\t\t',
+    ].join('\n'),
+  );
+  expect(list).toMatchObject({
+    asksUnits: false,
+    leftOut: [{ row: 1, cause: 'title' }],
+    runners: [
+      { row: 4, name: 'Ana Silva', van: 1, effort: { distanceKm: 4.989, runDate: '2027-06-13' } },
+      { row: 5, name: 'Ben Okafor', van: 2, effort: { distanceKm: 10, runDate: '2027-03-04' } },
+      { row: 6, name: 'Cy', effort: null, refusal: null },
+    ],
+  });
+});
+
+test('a heading may give the distance, and a pace its own unit', () => {
+  expect(runners('Runner,10K time\nAna,50:00\nBen,')).toEqual([['Ana', 10, 3000], ['Ben']]);
+  expect(runners('Name,10K pace (min/mi)\nAna,8:00')).toEqual([['Ana', 10, 2983]]);
+  expect(runners('Name,10K pace\nAna,8:00')).toEqual([['Ana', 'noUnits']]);
+});
+
+test.each(['2027-06-05', '5 June 2027', 'Jun 5, 2027', '05.06.2027', '5-Jun-27'])('%s is a date', (date) =>
+  expect(read(`Ana, 10k, 50:00, ${date}`).runners[0].effort.runDate).toBe('2027-06-05'),
+);
+
+test('vans come from headings, and names may share a line', () => {
+  const vans = (text) => read(text).runners.map(({ name, van }) => `${name} ${van}`);
+  expect(vans('Our team:\nVan 1:\nAna\nBen\n\nVAN 2\nCy')).toEqual(['Ana 1', 'Ben 1', 'Cy 2']);
+  expect(vans('Van 2: Ana, Ben, Cy')).toEqual(['Ana 2', 'Ben 2', 'Cy 2']);
+});
+
+test('a name on the roster is matched, unless it could be someone else’s', () => {
+  const matches = (text) => read(text).runners.map(({ member }) => member !== null);
+  expect(matches('JO LINDQVÍST\nJo')).toEqual([true, false]);
+  expect(matches('Jo\nAna')).toEqual([true, false]);
+  expect(matches('Jo Park')).toEqual([false]);
+});
+
+test('rows that name nobody new are left out, with the cause', () => {
+  expect(read(`Ana\nana\n10k 50:00\n${'x'.repeat(81)}`).leftOut).toEqual([
+    { row: 2, cause: 'repeated' },
+    { row: 3, cause: 'noName' },
+    { row: 4, cause: 'longName' },
+  ]);
+});
+
+test('a list past a limit is refused whole', () => {
+  const names = (count) => Array.from({ length: count }, (_, index) => `Person ${index}`).join('\n');
+  expect([59, 60, 2000, 20_000].map((count) => read(names(count)).fault)).toEqual([
+    null,
+    'tooMany',
+    'tooMany',
+    'tooLong',
+  ]);
+});
+
+test('no text gives an effort that the form would refuse', () => {
+  const pieces = 'Ana|Name|Time|Pace|van 2|10k|5|3,1|mi|half|50:00|1:45|2027-02-30|@|"|,|;|\t| |\n'.split(
+    '|',
+  );
+  const text = fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'binary' })), {
+    size: 'medium',
+  });
+  fc.assert(
+    fc.property(text, (parts) => {
+      for (const { name, effort } of read(parts.join(' '), 'metric').runners) {
+        expect(name.trim()).not.toBe('');
+        expect(effort && effortProblem(effort, TODAY)).toBeNull();
+      }
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { limits } from '@shared/limits';
+import { Banner, ListGroup, ListRow, Section, Tag, TextDisc } from '@/components/ui';
+import type { EffortRefusal, ListedRunner, RunnerList } from '@/domain/runnerList';
+import { useFormat } from '@/hooks/useFormat';
+import { effortProblemText } from '@/i18n/effort';
+import { dotted, effortText } from '@/i18n/roster';
+
+export function PastePreview({ runners, leftOut }: RunnerList) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const refusedCount = runners.filter(({ refusal }) => refusal && refusal !== 'noUnits').length;
+
+  function causeOf(refusal: EffortRefusal): string {
+    switch (refusal) {
+      case 'distance':
+      case 'tooFast':
+      case 'tooSlow':
+      case 'future':
+        return effortProblemText(refusal, format);
+      default:
+        return t(`roster.paste.refusal.${refusal}`);
+    }
+  }
+
+  const detailOf = ({ row, van, effort, refusal }: ListedRunner) =>
+    refusal
+      ? t('roster.paste.row', { row, cause: causeOf(refusal) })
+      : dotted(van && format.van(van), effort ? effortText(effort, format) : t('roster.noEffort'));
+
+  const leftOutLines = leftOut.map(({ row, cause }) =>
+    t('roster.paste.row', { row, cause: t(`roster.paste.cause.${cause}`, limits) }),
+  );
+
+  return (
+    <>
+      {leftOut.length > 0 && <Banner title={t('roster.paste.leftOut')} text={leftOutLines.join('\n')} />}
+      {refusedCount > 0 && (
+        <Banner tone="warning" text={t('roster.paste.refused', { count: refusedCount })} />
+      )}
+      {runners.length > 0 && (
+        <Section title={t('roster.paste.preview', { count: runners.length })}>
+          <ListGroup>
+            {runners.map((runner, index) => {
+              const tone = runner.refusal ? 'error' : 'primary';
+              return (
+                <ListRow
+                  key={runner.name}
+                  tone={tone}
+                  left={<TextDisc text={`${index + 1}`} tone={tone} size={36} />}
+                  title={runner.member?.name || runner.name}
+                  detail={detailOf(runner)}
+                  right={runner.member && <Tag label={t('roster.paste.known')} tone="info" />}
+                />
+              );
+            })}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+// Adds a whole list of runners, showing how each row was read before anything is saved.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { limits } from '@shared/limits';
+import { Unavailable } from '@/components/roster/Unavailable';
+import { Banner, Button, Field, FormScreen, Segmented, TextField } from '@/components/ui';
+import { readRunnerList } from '@/domain/runnerList';
+import { useNow } from '@/hooks/useNow';
+import { useStores } from '@/hooks/useStores';
+import { useCan, useTeam } from '@/hooks/useTeam';
+import { localDay, MINUTE_MS } from '@/lib/time';
+import type { Units } from '@/lib/units';
+import { pasteText } from '@/services/device/clipboard';
+import { addRunners } from '@/store/addRunners';
+import { PastePreview } from './PastePreview';
+
+export function PasteRunnersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stores = useStores();
+  const team = useTeam();
+  const canEdit = useCan('editRoster');
+  const today = localDay(useNow(MINUTE_MS));
+  const [text, setText] = useState('');
+  const [units, setUnits] = useState<Units | null>(null);
+  if (!canEdit) return <Unavailable title={t('roster.paste.title')} lost="role" />;
+  const list = readRunnerList(text, team, today, units);
+  const { runners, asksUnits, fault } = list;
+
+  async function paste() {
+    const pasted = await pasteText();
+    if (pasted) setText(pasted);
+    else stores.notices.getState().show({ text: t('roster.paste.emptyClipboard') });
+  }
+
+  async function add() {
+    if (await addRunners(stores, runners, t('roster.paste.done', { count: runners.length })))
+      navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('roster.paste.title')}
+      saveLabel={t('roster.paste.save')}
+      saveDisabled={runners.length === 0 || !!fault || (asksUnits && !units)}
+      isDirty={text.trim() !== ''}
+      onSave={add}
+    >
+      <TextField
+        multiline
+        label={t('roster.paste.label')}
+        hint={t('roster.paste.hint')}
+        placeholder={t('roster.paste.example')}
+        numberOfLines={7}
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
+      {!text && (
+        <Button
+          variant="tonal"
+          icon="content-paste"
+          label={t('roster.paste.fromClipboard')}
+          onPress={paste}
+        />
+      )}
+      {fault && <Banner tone="error" text={t(`roster.paste.fault.${fault}`, limits)} />}
+      {!fault && asksUnits && (
+        <Field label={t('roster.paste.units')}>
+          <Segmented
+            label={t('roster.paste.units')}
+            options={(['metric', 'imperial'] as const).map((value) => ({
+              value,
+              label: t(`roster.paste.${value}`),
+            }))}
+            value={units}
+            onChange={setUnits}
+          />
+        </Field>
+      )}
+      {!fault && <PastePreview {...list} />}
+    </FormScreen>
+  );
+}

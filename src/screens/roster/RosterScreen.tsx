@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type Choice, EmptyState, FilterChips, TabScreen, Text } from '@/components/ui';
+import type { Van } from '@/domain/entities';
+import { runningOrder } from '@/domain/roster/rotation';
+import { useFormat } from '@/hooks/useFormat';
+import { useCan, useTeam } from '@/hooks/useTeam';
+import { ClaimBanner } from './ClaimBanner';
+import { DragArea } from './drag/DragArea';
+import { MemberCard } from './MemberCard';
+import { SummaryCard } from './SummaryCard';
+import { UnassignedLegs } from './UnassignedLegs';
+import { vanChoices } from './choices';
+
+export function RosterScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const canEdit = useCan('editRoster');
+  const [van, setVan] = useState<Van | 'all'>('all');
+  const isPlanned = team.legs.some(({ runnerId }) => runnerId !== null);
+  const isAlone = canEdit && team.members.length === 1 && !isPlanned;
+  const members = runningOrder(team).filter((member) => isAlone || van === 'all' || member.van === van);
+  const filters: Choice<Van | 'all'>[] = [
+    { value: 'all', label: t('roster.filter.all') },
+    ...vanChoices(format),
+  ];
+  const paste = { icon: 'content-paste', onPress: () => navigation.navigate('PasteRunners') } as const;
+
+  const actions = canEdit && (
+    <>
+      {!isAlone && (
+        <Button
+          {...paste}
+          size="small"
+          variant="tonal"
+          label={t('roster.pasteShort')}
+          accessibilityLabel={t('roster.pasteList')}
+        />
+      )}
+      <Button
+        size="small"
+        icon="plus"
+        label={t('roster.add')}
+        accessibilityLabel={t('roster.addRunner')}
+        onPress={() => navigation.navigate('Member')}
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title={t('roster.title')} action={actions} scroll={false}>
+      <DragArea>
+        <SummaryCard />
+        <ClaimBanner />
+        {!isAlone && <UnassignedLegs />}
+        {!isAlone && (
+          <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />
+        )}
+        {canEdit && isPlanned && members.length > 0 && (
+          <Text variant="small" tone="secondary">
+            {t('roster.drag.hint')}
+          </Text>
+        )}
+        {members.map((member) => (
+          <MemberCard key={member.id} member={member} />
+        ))}
+        {members.length === 0 && (
+          <Text tone="secondary" align="center">
+            {t('roster.filter.emptyVan')}
+          </Text>
+        )}
+        {isAlone && (
+          <EmptyState
+            icon="account-group-outline"
+            title={t('roster.alone.title')}
+            text={t('roster.alone.text')}
+          >
+            <Button {...paste} label={t('roster.pasteList')} />
+          </EmptyState>
+        )}
+        {canEdit && isPlanned && (
+          <Button
+            variant="outline"
+            icon="format-list-numbered"
+            label={t('roster.order.open')}
+            onPress={() => navigation.navigate('RunningOrder')}
+          />
+        )}
+      </DragArea>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,67 @@
+// The warning that lists the legs with no runner, and the quickest ways to give them one.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Icon, Row, Text } from '@/components/ui';
+import { legsOf } from '@/domain/roster/assignments';
+import { rotationPatches, usualRunners } from '@/domain/roster/rotation';
+import { useFormat } from '@/hooks/useFormat';
+import { useCan, useSave, useTeam } from '@/hooks/useTeam';
+import { legNumbersText } from '@/i18n/roster';
+import { LegChips } from './LegChips';
+
+export function UnassignedLegs() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const canEdit = useCan('editRoster');
+  const legs = legsOf(team, null);
+  if (legs.length === 0) return null;
+
+  const isUnplanned = team.legs.every(({ runnerId }) => runnerId === null);
+  const numbers = legNumbersText(legs, format);
+  return (
+    <Card tone="warning">
+      <Row role="alert">
+        <Icon name="alert-outline" size={22} tone="warning" />
+        <Text variant="strong" tone="warning" grow>
+          {isUnplanned
+            ? t('roster.unassigned.all')
+            : t('roster.unassigned.title', { count: legs.length, numbers })}
+        </Text>
+      </Row>
+      {canEdit && isUnplanned ? (
+        <RotationOffer />
+      ) : (
+        <Text>{t(`roster.unassigned.${canEdit ? 'drag' : 'ask'}`)}</Text>
+      )}
+      {!isUnplanned && <LegChips legs={legs} tone="warning" />}
+    </Card>
+  );
+}
+
+function RotationOffer() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const save = useSave();
+  const runners = usualRunners(team);
+  const ends = { first: format.name(runners[0]), last: format.name(runners.at(-1)) };
+  return (
+    <>
+      <Text>{t('roster.unassigned.rotation', { count: runners.length, ...ends })}</Text>
+      <Button
+        icon="autorenew"
+        haptic="commit"
+        label={t('roster.unassigned.fill')}
+        onPress={() => save(rotationPatches(team, runners), t('roster.order.done'))}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label={t('roster.order.open')}
+        onPress={() => navigation.navigate('RunningOrder')}
+      />
+    </>
+  );
+}

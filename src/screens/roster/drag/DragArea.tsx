@@ -1,0 +1,95 @@
+// A scrolling list in which legs can be dragged onto runners.
+import { type ReactNode, use, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text, useContentStyle } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useTeam } from '@/hooks/useTeam';
+import { layout, radius, space, useTheme } from '@/theme';
+import { useAssign } from '../useAssign';
+import { createLegDrag, LegDragContext } from './legDrag';
+
+/** Clear of the finger that holds it. */
+const GHOST_ABOVE = 68;
+
+export function DragArea({ children }: { children: ReactNode }) {
+  const assign = useAssign();
+  const [drag] = useState(() => createLegDrag(assign));
+  useEffect(() => () => drag.release(false), [drag]);
+  return (
+    <LegDragContext value={drag}>
+      <View ref={(view) => drag.attachFrame(view)} collapsable={false} style={styles.frame}>
+        <ScrollView
+          ref={(view) => drag.attachScroller(view)}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y)}
+          onContentSizeChange={(_, height) => drag.resized(height)}
+          contentContainerStyle={[useContentStyle(), styles.content]}
+        >
+          {children}
+        </ScrollView>
+        <Ghost />
+      </View>
+    </LegDragContext>
+  );
+}
+
+function Ghost() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const team = useTeam();
+  const { leg, overId, x, y } = useStore(use(LegDragContext).store);
+  if (!leg) return null;
+  const { number } = leg;
+  const taker = overId && overId !== leg.runnerId && team.membersById.get(overId);
+  // The spacer gives way first, which keeps the pill on the screen at either side.
+  return (
+    <View style={[styles.track, { transform: [{ translateY: Math.max(0, y - GHOST_ABOVE) }] }]}>
+      <View style={[styles.spacer, { width: Math.max(0, x - layout.touch) }]} />
+      <View
+        style={[styles.ghost, { backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.shadow}` }]}
+      >
+        <Text variant="strong" tone="onFill" numberOfLines={1}>
+          {taker ? t('roster.drag.onto', { number, name: format.name(taker) }) : t('roster.leg', { number })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Takes legs for one runner, and is ringed while one hovers over it. */
+export function DropTarget({ runnerId, children }: { runnerId: string; children: ReactNode }) {
+  const { colors } = useTheme();
+  const drag = use(LegDragContext);
+  const isOver = useStore(drag.store, ({ leg, overId }) => overId === runnerId && leg?.runnerId !== runnerId);
+  return (
+    <View ref={(view) => drag.attachTarget(runnerId, view)} collapsable={false}>
+      {children}
+      {isOver && <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor: colors.primary }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  content: { gap: space.md },
+  track: {
+    position: 'absolute',
+    top: 0,
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  spacer: { flexShrink: 1 },
+  ghost: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: layout.touch,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+  },
+  ring: { borderWidth: 2, borderRadius: radius.lg, pointerEvents: 'none' },
+});

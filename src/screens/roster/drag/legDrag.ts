@@ -1,0 +1,108 @@
+// One leg on its way to another runner: where it is, who is beneath it, and the scrolling near the list's edges.
+import { createContext } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import type { Leg } from '@/domain/entities';
+import { haptics } from '@/services/device/haptics';
+
+const EDGE = 72;
+const FASTEST_STEP = 16;
+/** A leg that is lifted near an edge must not set the list moving before the finger does. */
+const SCROLL_AFTER = 16;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface DragState extends Point {
+  leg: Leg | null;
+  overId: string | null;
+}
+
+/** Points come in as the window's, and `x` and `y` are kept as the list frame's. */
+export function createLegDrag(onDrop: (legId: string, runnerId: string) => unknown) {
+  const store = createStore<DragState>(() => ({ leg: null, overId: null, x: 0, y: 0 }));
+  const targets = new Map<string, View>();
+  /** From the top of the list's content, so they hold while it scrolls. */
+  const spans = new Map<string, { top: number; bottom: number }>();
+  let frameView: View | null = null;
+  let scroller: ScrollView | null = null;
+  let frame = { x: 0, y: 0, height: 0 };
+  let contentHeight = 0;
+  let scrollY = 0;
+  let liftedAtY = 0;
+  let pointer: Point = { x: 0, y: 0 };
+  let nextFrame = 0;
+  let isHeld = false;
+
+  function scrollNearEdge(y: number): void {
+    const depth = Math.min(0, y - EDGE) + Math.max(0, y - (frame.height - EDGE));
+    if (depth === 0 || Math.abs(pointer.y - liftedAtY) < SCROLL_AFTER) return;
+    const step = Math.max(-1, Math.min(1, depth / EDGE)) * FASTEST_STEP;
+    scrollY = Math.max(0, Math.min(contentHeight - frame.height, scrollY + step));
+    scroller?.scrollTo({ y: scrollY, animated: false });
+  }
+
+  function follow(): void {
+    const y = pointer.y - frame.y;
+    const along = y >= 0 && y <= frame.height ? y + scrollY : NaN;
+    const [overId = null] = [...spans].find(([, { top, bottom }]) => along >= top && along <= bottom) ?? [];
+    if (overId && overId !== store.getState().overId) haptics.tap();
+    store.setState({ overId, x: pointer.x - frame.x, y });
+  }
+
+  function onFrame(): void {
+    scrollNearEdge(pointer.y - frame.y);
+    follow();
+    nextFrame = requestAnimationFrame(onFrame);
+  }
+
+  return {
+    store,
+    attachFrame: (view: View | null) => void (frameView = view),
+    attachScroller: (view: ScrollView | null) => void (scroller = view),
+    attachTarget: (id: string, view: View | null) => void (view ? targets.set(id, view) : targets.delete(id)),
+    resized: (height: number) => void (contentHeight = height),
+    /** During a drag these reports lag behind the scrolling that it does itself. */
+    scrolled: (y: number) => void (scrollY = store.getState().leg ? scrollY : y),
+    /** Stays true through the click with which a browser ends a drag. */
+    isHeld: () => isHeld,
+
+    lift(leg: Leg, at: Point): void {
+      isHeld = true;
+      pointer = at;
+      liftedAtY = at.y;
+      spans.clear();
+      frameView?.measure((_x, _y, _width, height, x, y) => {
+        frame = { x, y, height };
+        for (const [id, view] of targets) {
+          view.measure((_left, _top, _cardWidth, cardHeight, _pageX, pageY) => {
+            const top = pageY - y + scrollY;
+            spans.set(id, { top, bottom: top + cardHeight });
+          });
+        }
+      });
+      haptics.commit();
+      nextFrame = requestAnimationFrame(() => {
+        store.setState({ leg, overId: leg.runnerId });
+        onFrame();
+      });
+    },
+
+    move: (to: Point) => void (pointer = to),
+
+    release(isDropped: boolean): void {
+      cancelAnimationFrame(nextFrame);
+      if (isDropped) follow();
+      const { leg, overId } = store.getState();
+      store.setState({ leg: null, overId: null });
+      setTimeout(() => (isHeld = false));
+      if (isDropped && leg && overId) onDrop(leg.id, overId);
+    },
+  };
+}
+
+export type LegDrag = ReturnType<typeof createLegDrag>;
+
+export const LegDragContext = createContext<LegDrag>(createLegDrag(() => {}));
