@@ -1,0 +1,77 @@
+// xmldom parses a whole document at once, which would freeze a phone and fill its memory on a long track.
+// So the text is cut between points, and each slice is closed and reopened into a small document of its own.
+import { DOMParser } from '@xmldom/xmldom';
+
+const SLICE_CHARS = 16_384;
+
+const ROOT = /<([\w.-]+:)?(gpx)[\s/>]/g;
+const POINT = /<([\w.-]+:)?(trkpt|rtept|wpt)[\s/>]/g;
+const ancestors: Record<string, string[]> = {
+  trkpt: ['gpx', 'trk', 'trkseg'],
+  rtept: ['gpx', 'rte'],
+  wpt: ['gpx'],
+};
+
+/** Most of a recorded track is times, heart rates and indentation, none of which needs a node. */
+const UNUSED =
+  /(<!\[CDATA\[[^]*?(?:\]\]>|$))|<!--[^]*?(?:-->|$)|<((?:[\w.-]+:)?(?:time|extensions|name|desc|cmt))>[^]*?(?:<\/\2\s*>|$)\s*|(>)\s+/g;
+
+/** The first match after `earliest` that is real markup. `from` must be outside any comment or CDATA section. */
+function findTag(text: string, tag: RegExp, from: number, earliest: number): RegExpExecArray | null {
+  let match: RegExpExecArray | null = null;
+  for (let at = from; at >= 0;) {
+    if (!match || match.index < at) {
+      tag.lastIndex = Math.max(at, earliest);
+      match = tag.exec(text);
+    }
+    const opening = match && /<!(?:(--)|\[CDATA\[)/.exec(text.slice(at, match.index));
+    if (!opening) return match;
+    at = text.indexOf(opening[1] ? '-->' : ']]>', at + opening.index + opening[0].length);
+  }
+  return null;
+}
+
+const parser = new DOMParser({
+  errorHandler(_level, message) {
+    // A stray "&nbsp;" in a label harms no figure.
+    if (!String(message).includes('entity not found')) throw new SyntaxError(message);
+  },
+});
+
+/** xmldom passes over a missing end tag in silence. A marker that ends up nested gives it away. */
+function parse(xml: string): Element | null {
+  try {
+    const wrapped = `<slice>${xml.replace(UNUSED, '$1$3')}<end/></slice>`;
+    const root = parser.parseFromString(wrapped, 'text/xml').documentElement;
+    return root.lastChild?.nodeName === 'end' ? root : null;
+  } catch {
+    return null;
+  }
+}
+
+export interface Slice {
+  /** Holds the gpx element. Null where the text is damaged or cut short. */
+  root: Element | null;
+  /** Whether the first track or route carries on from the slice before. */
+  isResumed: boolean;
+  /** The share of the text that has been read. */
+  progress: number;
+}
+
+/** Gives nothing for text that has no gpx element. */
+export function* slicesOf(text: string): Generator<Slice> {
+  let from = findTag(text, ROOT, 0, 0)?.index ?? text.length;
+  let open: string[] = [];
+  while (from < text.length) {
+    const cut = findTag(text, POINT, from, from + SLICE_CHARS);
+    const to = cut?.index ?? text.length;
+    const [, prefix = '', point = ''] = cut ?? [];
+    const leftOpen = (ancestors[point] ?? []).map((name) => prefix + name);
+    const opening = open.map((name) => `<${name}>`).join('');
+    const closing = leftOpen.reduce((tags, name) => `</${name}>${tags}`, '');
+    const root = parse(opening + text.slice(from, to) + closing);
+    yield { root, isResumed: open.length > 1, progress: to / text.length };
+    from = to;
+    open = leftOpen;
+  }
+}

@@ -1,0 +1,134 @@
+// Tells the legs from the titles, totals and remarks around them, and puts them in order.
+import { bounds, limits } from '@shared/limits';
+import type { CellRow } from '@/lib/cells';
+import type { CellReader } from './cells';
+import { figureIn, isBlank, legNumberIn } from './figures';
+import { Refused, refuseRow, type Sheet } from './types';
+import { isSummaryLabel, namesLandmark } from './words';
+
+export interface LegRow {
+  row: CellRow;
+  number: number;
+  distanceKm: number;
+}
+
+export interface SortedRows {
+  legs: LegRow[];
+  /** A row for the start or the finish itself, which has a place and no length. */
+  start?: CellRow;
+  finish?: CellRow;
+  skipped: number[];
+}
+
+const SUM_TOLERANCE = 0.005;
+
+const labelOf = ({ cells }: CellRow) => cells.find((cell) => cell && !figureIn(cell)) ?? '';
+
+/** Whether the distance is that of the last few legs together. */
+function sumsUp(legs: readonly LegRow[], distanceKm: number, fewest: number): boolean {
+  let sumKm = 0;
+  return [...legs].reverse().some((leg, index) => {
+    sumKm += leg.distanceKm;
+    return index + 1 >= Math.max(2, fewest) && Math.abs(sumKm - distanceKm) <= distanceKm * SUM_TOLERANCE;
+  });
+}
+
+function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
+  const sorted: SortedRows = { legs: [], skipped: [] };
+  const { legs } = sorted;
+  const isNumbered = read.has('number');
+  let isBelowTotal = false;
+
+  function kindOf(
+    row: CellRow,
+    number: number | null,
+    km: number | null,
+  ): 'leg' | 'start' | 'finish' | 'other' {
+    const text = read.distanceText(row);
+    const isEmpty = km === 0 || isBlank(text);
+    const names = (side: 'start' | 'end') => row.cells.some((cell) => namesLandmark(cell, side));
+    if (number) return km !== null && isSummaryLabel(labelOf(row)) && sumsUp(legs, km, 2) ? 'other' : 'leg';
+    if (legs.length === 0 && isEmpty && (number === 0 || km === 0 || names('start'))) return 'start';
+    if (isSummaryLabel(labelOf(row))) return 'other';
+    if (names('end') && (isEmpty || (read.isRunningTotal && isNumbered))) return 'finish';
+    if (km === null) {
+      const hasOtherFigures = row.cells.some(figureIn) && (legs.length > 0 || headingCount !== null);
+      const isAmongCells =
+        row.cells.filter(Boolean).length > 1 && headingCount !== null && !read.isHeading(row);
+      return !isNumbered && (hasOtherFigures || isAmongCells || (legs.length > 0 && /^\d/.test(text)))
+        ? 'leg'
+        : 'other';
+    }
+    if (!isNumbered) {
+      const isBareTotal =
+        row === rows.at(-1) &&
+        !labelOf(row) &&
+        !read.isRunningTotal &&
+        sumsUp(legs, km, Math.max(3, legs.length));
+      return isBareTotal ? 'other' : 'leg';
+    }
+    if (isBelowTotal || km <= 0 || km > bounds.legKm.max || sumsUp(legs, km, 2)) return 'other';
+    return refuseRow('noNumber', row, text);
+  }
+
+  for (const row of rows) {
+    const number = legNumberIn(read.text(row, 'number'));
+    const km = read.distanceKm(row);
+    const kind = kindOf(row, number, km);
+    isBelowTotal = kind !== 'leg' && (isBelowTotal || isSummaryLabel(labelOf(row)));
+    if (kind === 'other') sorted.skipped.push(row.number);
+    else if (kind !== 'leg') sorted[kind] = row;
+    else {
+      // A comma inside a cell that has no quotes moves every cell after it.
+      const extra = headingCount !== null && row.cells.slice(headingCount).find(Boolean);
+      if (extra) refuseRow('extraCells', row, extra);
+      const text = read.distanceText(row);
+      if (km === null) refuseRow(text ? 'notDistance' : 'noDistance', row, text);
+      if (legs.push({ row, number: number ?? legs.length + 1, distanceKm: km }) > limits.legs)
+        throw new Refused({ cause: 'tooManyLegs' });
+    }
+  }
+  return sorted;
+}
+
+/** A running total stands at each leg's end, unless leg 1 has 0: then it stands at each leg's start. */
+function lengthsFromTotals({ legs, start, finish }: SortedRows, read: CellReader): LegRow[] {
+  const [first, last] = [legs[0], legs.at(-1)];
+  if (!first || !last) return [];
+  const finishKm = finish ? read.distanceKm(finish) : null;
+  const marks = legs.map(({ distanceKm }) => distanceKm);
+  const all = [...legs];
+  if (first.distanceKm > 0) {
+    if (first.number > 1 && !start) refuseRow('missingNumber', first.row, first.number - 1);
+    marks.unshift(0);
+    // Where the rows are exchanges, the finish ends one more leg.
+    if (finish && finishKm && finishKm > last.distanceKm)
+      all.push({ ...last, row: finish, number: last.number + 1 });
+  }
+  if (finishKm) marks.push(finishKm);
+  return all.map((leg, index) => {
+    const [fromKm = 0, toKm] = marks.slice(index, index + 2);
+    if (toKm === undefined) refuseRow('totalEndsEarly', leg.row);
+    if (toKm <= fromKm) refuseRow('totalFalls', leg.row, read.distanceText(leg.row));
+    return { ...leg, distanceKm: toKm - fromKm };
+  });
+}
+
+export function sortRows(sheet: Sheet, read: CellReader): SortedRows {
+  const sorted = pickRows(sheet, read);
+  // A sheet is often sorted by runner.
+  sorted.legs.sort((a, b) => a.number - b.number);
+  sorted.legs.forEach(({ row, number }, index) => {
+    const expected = (sorted.legs[index - 1]?.number ?? number - 1) + 1;
+    if (number < expected) refuseRow('repeatedNumber', row, number);
+    if (number > expected) refuseRow('missingNumber', row, expected);
+  });
+  const legs = read.isRunningTotal ? lengthsFromTotals(sorted, read) : sorted.legs;
+  if (legs.length === 0) throw new Refused({ cause: 'noLegs' });
+  for (const { row, number, distanceKm } of legs) {
+    if (number > limits.legs) throw new Refused({ cause: 'tooManyLegs' });
+    if (distanceKm < bounds.legKm.min) refuseRow('tooShort', row, read.distanceText(row));
+    if (distanceKm >= bounds.legKm.max + 0.0005) refuseRow('tooLong', row, read.distanceText(row));
+  }
+  return { ...sorted, legs };
+}

@@ -1,0 +1,142 @@
+// The words that head a leg table, in English, Czech, Slovak, Polish, German, Dutch, the Nordic languages,
+// French, Spanish, Italian and Portuguese. They are matched without case or accents; * stands for any ending.
+import type { Meaning, PlacePart, Side, Unit } from './types';
+
+const LONGEST_HEADING_CHARS = 80;
+const GLUED =
+  /\b(alt|elev|start|end|leg|exchange)?(gain|loss|up|down|net|lat|lon|lng|name|dist(?:ance)?)(k?m|mi|ft)?\b/g;
+
+function plain(text: string): string {
+  return text
+    .slice(0, LONGEST_HEADING_CHARS)
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ł/g, 'l')
+    .replace(/ø/g, 'o')
+    .replace(/_/g, ' ')
+    .replace(/[−–]/g, '-')
+    .replace(GLUED, '$1 $2 $3')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+const anyOf = (words: string, ...patterns: RegExp[]) =>
+  new RegExp(
+    [
+      `\\b(?:${words.replace(/\*/g, '[a-z]*').replace(/\s+/g, '|')})\\b`,
+      ...patterns.map(({ source }) => source),
+    ].join('|'),
+  );
+
+const unitWords: [Unit, RegExp][] = [
+  ['km', anyOf('km kms k kilomet* quilomet* chilomet*')],
+  ['mi', anyOf('mi mile miles mileage meilen millas')],
+  ['ft', anyOf('ft feet foot', /^['′’]$/)],
+  ['m', anyOf('m meter* metr* hm hohenmeter hoogtemeter* hojdmeter')],
+];
+
+const words = {
+  leg: anyOf(
+    'leg legs stage* section segment etap* usek* odcin* abschnitt tramo tappa frazione osuus trecho',
+  ),
+  count: anyOf('number num no nr cislo nummer numero poradi*', /#|^n ?°$/),
+  distance: anyOf(
+    'dist distan* length dlzka delka vzdal* vzdial* dystans dlugosc strecke* lange entfernung afstand lengte langd lengde matka pituus longueur lunghezza',
+  ),
+  total: anyOf(
+    'total* subtotal* sum summe suma summa somme spolu celkem celkom razem gesamt* totaal yhteensa',
+  ),
+  average: anyOf('average avg mean median min max longest shortest priemer prumer durchschnitt moyenne'),
+  soFar: anyOf('cum cumul* kumul* acumul* accum* running overall marker', /so far|to date/),
+  gain: anyOf(
+    'gain* ascent* climb* up uphill rise vert prevys* stoupani stupanie nastoup* przewyz* podejsc* aufstieg anstieg* steigung bergauf stijg* stigning nousu montee* subida* ascenso salita positi*',
+    /\+|[↑↗▲]/,
+  ),
+  loss: anyOf(
+    'loss* lost descen* down downhill drop fall klesani* spadek zejsc* abstieg* gefalle bergab daling lasku bajada* descida discesa negati*',
+    /(?:^|\bd ?|[ (/])-(?: ?[()[/]|$| (?:m|ft)$)|[↓↘▼]/,
+  ),
+  net: anyOf('net netto change difference bilanc*'),
+  height: anyOf('elev* alt altitude height hills hohe* hm hoogte* hojd* denivel* desnivel dislivello vysk*'),
+  start: anyOf(
+    'start* from begin* origin depart* od odkud odkial z von fran fra lahto salida inicio desde partenza partida',
+  ),
+  end: anyOf(
+    'end ends ending to finish* dest* arriv* do kam ciel cil meta koniec konec nach bis ziel* naar till til mal maali llegada fin hasta chegada',
+  ),
+  place: anyOf(
+    'exchange* exch handoff handover changeover transition checkpoint location place address venue site town predav* odovzd* misto miesto miejsce wechsel* ort adres* wissel* plaats lieu lugar luogo',
+  ),
+  lat: anyOf('lat latitud* sirka breite* breedte* szerokosc'),
+  lon: anyOf('lon lng long longitud* langengrad lengtegraad', /zemepisna d|dlugosc geo/),
+  point: anyOf('gps coord* koordin* souradnice suradnice latlon* latlng'),
+  drive: anyOf(
+    'drive driving travel fahrt* fahrzeit prejezd presun dojazd rijtijd trajet',
+    /\bvan (?:time|min|mil|km|dist)/,
+  ),
+  note: anyOf(
+    'note* comment* remark* description parking poznamk* uwagi notiz* bemerk* hinweis* opmerk* remarque* nota notas',
+  ),
+  // Columns that share a word with one that we read: "start time", "pace per km", "leg rating", "runner number".
+  other: anyOf(
+    'time* eta date day pace tempo speed per grade gradient rating difficult* rank runner* bezec laufer* coureur team phone remaining cas zeit* startzeit uhrzeit heure hora trvan* duration',
+    /%|\/ ?(?:h|hr)\b|\b(?:min|ft|m) ?\/ ?(?:km|mi)|to go/,
+  ),
+};
+
+/** The first unit that the text names. */
+export function unitIn(text: string): Unit | null {
+  const said = plain(text);
+  const found = unitWords.map(([unit, pattern]) => ({ unit, at: said.search(pattern) }));
+  return found.filter(({ at }) => at >= 0).sort((a, b) => a.at - b.at)[0]?.unit ?? null;
+}
+
+export function sideIn(text: string): Side | null {
+  const said = plain(text);
+  const isStart = words.start.test(said);
+  return isStart === words.end.test(said) ? null : isStart ? 'start' : 'end';
+}
+
+/** `height` is a heading such as "Elevation", whose cells have to say more. */
+export function meaningOf(heading: string, group = ''): Meaning | 'height' | null {
+  const said = plain(heading);
+  const has = (word: keyof typeof words) => words[word].test(said);
+  const unit = unitIn(heading);
+  const isLength = has('distance') || unit === 'km' || unit === 'mi';
+  const side = sideIn(heading);
+  const placed = (part: PlacePart): Meaning => `${side ?? sideIn(group) ?? ''}${part}`;
+
+  if (has('note')) return 'note';
+  if (has('drive')) return isLength ? null : 'drive';
+  if (has('other')) return null;
+  if (has('lat') !== has('lon')) return placed(has('lat') ? 'Lat' : 'Lon');
+  if (has('net')) return 'net';
+  if (has('gain') && !isLength) return has('loss') ? 'hills' : 'gain';
+  if (has('loss') && !isLength) return 'loss';
+  if (isLength) return has('soFar') || has('total') || side ? 'runningTotal' : 'distance';
+  if (has('point') || has('lat')) return placed('Point');
+  if (has('height')) return side || has('average') ? null : 'height';
+  if (has('soFar') || has('total')) return 'runningTotal';
+  if (has('place') || side) return has('count') ? 'number' : placed('Name');
+  return has('leg') || (has('count') && !/\bvan\b/.test(said)) ? 'number' : null;
+}
+
+const SUMMARY_FILLER = /^(?:\d*|van|grand|race|course|all|of|per|for)$/;
+
+/** "Total", "Van 1 total" and "Average distance" sum up other rows. "Total Wine car park" is a place. */
+export function isSummaryLabel(text: string): boolean {
+  const said = plain(text).split(/[^a-z\d]+/);
+  const sumsUp = (word: string) => words.total.test(word) || words.average.test(word);
+  const fits = (word: string) => SUMMARY_FILLER.test(word) || sumsUp(word) || meaningOf(word) !== null;
+  return said.some(sumsUp) && said.every(fits);
+}
+
+const landmarks: Record<Side, RegExp> = {
+  start: anyOf('start depart salida partenza'),
+  end: anyOf('finish ziel cil ciel meta arrivee'),
+};
+
+/** Whether a cell names the race's own start or finish. */
+export const namesLandmark = (text: string, side: Side): boolean => landmarks[side].test(plain(text));
