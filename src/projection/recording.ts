@@ -34,23 +34,19 @@ export function recorderOpening(team: Team, van: Van, now: number): Opening {
   return { exchangeNumber: chosen.number, passedOver: chosen === next ? null : next.number };
 }
 
-/** What to ask once a tap is saved: to estimate the exchanges before it, or where it belongs. */
-export type TapQuestion =
-  { ask: 'estimate'; missing: number[] } | { ask: 'where'; why: 'tooSoon' | 'outOfOrder' | 'longRecorded' };
+export type Doubt = 'tooSoon' | 'outOfOrder' | 'longRecorded';
 
-/** `team` is as it stood before the tap. */
-export function questionAfterTap(team: Team, exchangeNumber: number, at: number): TapQuestion | null {
-  if (orderClash(team, exchangeNumber, at)) return { ask: 'where', why: 'outOfOrder' };
-  const missing = missingBefore(team, exchangeNumber);
-  if (missing.length > 0) return { ask: 'estimate', missing };
+/** How much of a leg's projected time has passed, where its start is known. */
+const shareRun = (leg: LegProjection | undefined, at: number): number =>
+  leg?.isStartKnown ? (at - (leg.startAt ?? NaN)) / ((leg.bestSec ?? NaN) * 1000) : NaN;
+
+/** Why a tap may have been filed at the wrong exchange. `team` is as it stood before the tap. */
+export function doubtAboutTap(team: Team, exchangeNumber: number, at: number): Doubt | null {
+  if (orderClash(team, exchangeNumber, at)) return 'outOfOrder';
   const { legs } = projectTeam(team);
-  const couldEnd = (leg?: LegProjection) =>
-    !!leg?.isStartKnown && leg.startAt !== null && leg.bestSec !== null
-      ? at - leg.startAt >= leg.bestSec * 1000 * IMPOSSIBLY_FAST
-      : null;
   if (realHandoff(team, exchangeNumber))
-    return couldEnd(legs[exchangeNumber]) ? { ask: 'where', why: 'longRecorded' } : null;
-  return couldEnd(legs[exchangeNumber - 1]) === false ? { ask: 'where', why: 'tooSoon' } : null;
+    return shareRun(legs[exchangeNumber], at) >= IMPOSSIBLY_FAST ? 'longRecorded' : null;
+  return shareRun(legs[exchangeNumber - 1], at) < IMPOSSIBLY_FAST ? 'tooSoon' : null;
 }
 
 /** Each missing exchange at its best arrival, unless that is out of order; then the time is spread in proportion. */

@@ -29,17 +29,14 @@ export const handoff = {
     confirm_one: 'Record both',
     confirm_other: 'Estimate them',
     decline: 'No, wrong exchange',
-  },
-  where: {
-    title: 'Which exchange was the tap at {{time}} for?',
-    doubt: 'Is this the right exchange?',
-    tooSoon:
-      'Your tap is saved at {{exchange}}, but that would be less than half the time expected for the leg.',
-    outOfOrder: 'Your tap is saved at {{exchange}}, but that puts it out of order with the times around it.',
-    longRecorded: 'Your tap is saved at {{exchange}}, but that was recorded a good while ago.',
-    choose: 'Choose the exchange',
-    keep: 'Keep it here',
     undo: 'Undo the tap',
+  },
+  where: 'Which exchange was the tap at {{time}} for?',
+  doubt: {
+    tooSoon: 'Your tap at {{time}} is very early for {{exchange}}.',
+    outOfOrder: 'Your tap at {{time}} puts {{exchange}} out of order.',
+    longRecorded: 'Your tap at {{time}} went to {{exchange}}, which was recorded long before.',
+    move: 'Move it',
   },
   correct: {
     button: 'Correct time',

@@ -14,6 +14,7 @@ import { layout, palettes, space, ThemeScope } from '@/theme';
 import type { HandoffRoutes } from '.';
 import { ExchangeFace } from './ExchangeFace';
 import { ExchangeStatus } from './ExchangeStatus';
+import { TapDoubt } from './TapDoubt';
 import { TapQuestions } from './TapQuestions';
 import { UndoToast } from './UndoToast';
 import { useRecorder } from './useRecorder';
@@ -81,8 +82,9 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                       onStep={stepBy}
                     />
                     <ExchangeStatus exchangeNumber={exchangeNumber} passedOver={recorder.passedOver} />
+                    {tap && <TapDoubt tap={tap} onMove={() => recorder.goTo('askWhere')} />}
                   </ScrollView>
-                  {tap && !tap.question && <UndoToast tap={tap} onUndo={recorder.undo} />}
+                  {tap?.step === 'undoable' && <UndoToast tap={tap} onUndo={recorder.undo} />}
                 </View>
               </GestureDetector>
               <View style={styles.button}>
@@ -96,9 +98,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
           )}
         </View>
       </SafeAreaView>
-      {tap?.question && (
-        <TapQuestions key={tap.exchangeNumber} tap={tap} question={tap.question} recorder={recorder} />
-      )}
+      {tap && <TapQuestions tap={tap} recorder={recorder} />}
     </ThemeScope>
   );
 }

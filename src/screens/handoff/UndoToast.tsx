@@ -31,10 +31,7 @@ export function UndoToast({ tap, onUndo }: { tap: Tap; onUndo(): unknown }) {
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
+    marginTop: space.sm,
     padding: space.sm,
     paddingLeft: space.lg,
     borderWidth: 1,

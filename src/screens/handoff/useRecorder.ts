@@ -6,7 +6,7 @@ import { realHandoff } from '@/domain/race';
 import { useStores } from '@/hooks/useStores';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { projectTeam } from '@/projection';
-import { estimatePatches, questionAfterTap, recorderOpening, type TapQuestion } from '@/projection/recording';
+import { type Doubt, doubtAboutTap, estimatePatches, recorderOpening } from '@/projection/recording';
 import { haptics } from '@/services/device/haptics';
 
 const DOUBLE_TAP_MS = 2000;
@@ -20,7 +20,9 @@ export interface Tap {
   exchangeNumber: number;
   at: number;
   estimateIds: string[];
-  question: TapQuestion | null;
+  doubt: Doubt | null;
+  /** The five seconds of undo start once any question is answered. */
+  step: 'askToEstimate' | 'askWhere' | 'undoable' | 'settled';
 }
 
 export function useRecorder(openAt: number | undefined) {
@@ -36,10 +38,14 @@ export function useRecorder(openAt: number | undefined) {
   const [tap, setTap] = useState<Tap | null>(null);
   const lastPressAt = useRef(-Infinity);
 
+  // The vans meet at an exchange, so the missing times often arrive while the question about them is open.
+  if (tap?.step === 'askToEstimate' && missingBefore(team, tap.exchangeNumber).length === 0)
+    setTap({ ...tap, step: 'undoable' });
+
   useEffect(() => {
-    if (!tap || tap.question) return;
+    if (tap?.step !== 'undoable') return;
     return clock.after(UNDO_MS, () => {
-      setTap(null);
+      setTap({ ...tap, step: 'settled' });
       setShown((current) => (current.exchangeNumber === tap.exchangeNumber ? opening() : current));
     });
   }, [tap, clock, opening]);
@@ -48,7 +54,8 @@ export function useRecorder(openAt: number | undefined) {
   const isPassed =
     !!realHandoff(team, shown.exchangeNumber) || projectTeam(team).reached > shown.exchangeNumber;
   useEffect(() => {
-    if (isPassed && !tap) return clock.after(LINGER_MS, () => setShown(opening()));
+    if (isPassed && (!tap || tap.step === 'settled'))
+      return clock.after(LINGER_MS, () => setShown(opening()));
   }, [isPassed, shown, tap, clock, opening]);
 
   // A phone that slept with the recorder open wakes as if it had just been opened.
@@ -59,6 +66,9 @@ export function useRecorder(openAt: number | undefined) {
       leftAt = isInFront ? Infinity : clock.now();
     });
   }, [foreground, clock, opening]);
+
+  const stepAt = (exchangeNumber: number) =>
+    missingBefore(store.getState().team, exchangeNumber).length > 0 ? 'askToEstimate' : 'undoable';
 
   return {
     ...shown,
@@ -78,7 +88,8 @@ export function useRecorder(openAt: number | undefined) {
         exchangeNumber,
         at,
         estimateIds: [],
-        question: questionAfterTap(team, exchangeNumber, at),
+        doubt: doubtAboutTap(team, exchangeNumber, at),
+        step: stepAt(exchangeNumber),
       });
     },
 
@@ -87,19 +98,22 @@ export function useRecorder(openAt: number | undefined) {
         setTap(null);
     },
 
-    keep: () => setTap((current) => current && { ...current, question: null }),
+    goTo: (step: Tap['step']) => setTap((current) => current && { ...current, step }),
 
     async estimate() {
       const saved = tap && (await save(estimatePatches(team, tap.exchangeNumber)));
       if (saved)
-        setTap({ ...tap, question: null, estimateIds: saved.change?.patches.map(({ id }) => id) ?? [] });
+        setTap({ ...tap, step: 'undoable', estimateIds: saved.change?.patches.map(({ id }) => id) ?? [] });
     },
 
     async move(exchangeNumber: number) {
-      if (!tap || exchangeNumber === tap.exchangeNumber) return;
-      if (!(await save([moveRecordPatch(team, tap.recordId, exchangeNumber)]))) return;
-      const missing = missingBefore(store.getState().team, exchangeNumber);
-      setTap({ ...tap, exchangeNumber, question: missing.length > 0 ? { ask: 'estimate', missing } : null });
+      if (!tap) return;
+      const patches = [
+        moveRecordPatch(team, tap.recordId, exchangeNumber),
+        ...tap.estimateIds.map((id) => deleteRecordPatch(id)),
+      ];
+      if (exchangeNumber !== tap.exchangeNumber && !(await save(patches))) return;
+      setTap({ ...tap, exchangeNumber, doubt: null, step: stepAt(exchangeNumber) });
       setShown(chosen(exchangeNumber));
     },
   };

@@ -2,13 +2,12 @@
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 import type { Patch } from '@/domain/entities';
 import type { RandomBytes } from '@/lib/ports';
+import { DAY_MS, MINUTE_MS } from '@/lib/time';
 import { createLocalSigner } from '@/sync/localSigner';
 import { PRACTICE_TEAM_ID } from '../teamStore';
 import { sampleLegs, sampleNames, sampleRunners, sampleSplitsSec } from './sampleTeam';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
-const INTO_CURRENT_LEG_MS = 8 * MINUTE_MS;
+const INTO_CURRENT_LEG_MS = 36 * MINUTE_MS;
 const USUAL_LEG_MS = 44 * MINUTE_MS;
 const PROFILE_POINTS = 24;
 

@@ -27,7 +27,7 @@ export const sampleLegs: [start: string, km: number, gainM: number, lossM: numbe
   ['Summit Lodge', 8.7, 15, 410, 15],
   ['Marmot Bend', 9.2, 30, 320, 15],
   ['Larch Campground', 6.4, 25, 190, 10],
-  ['Tin Cup Bridge', 11.3, 45, 160, 15],
+  ['Tin Cup Bridge', 11.3, 45, 160, 10],
   ['Alder Creek School', 8, 0, 0, 15],
   ['Orchard Grange', 10.9, 70, 150, 20],
   ['Millbrook Fairground', 8.4, 60, 85, 15],
