@@ -11,7 +11,7 @@ const light = {
   headerTop: '#1C3D29',
   headerBottom: '#2D5A3D',
   /** Shades the hours of darkness behind charts. */
-  nightShade: '#2B335726',
+  nightShade: '#33479B26',
   /** Decoration only: too pale for text. */
   glow: '#E07B4C',
   /** Text and icons on a fill of any tone. */

@@ -66,7 +66,7 @@ export function Chip({
 
 export function FilterChips<Value>({ label, options, value, onChange, style }: Props<Value>) {
   return (
-    <Row wrap role="radiogroup" aria-label={label} style={[styles.chips, style]}>
+    <Row wrap role="radiogroup" aria-label={label} lineGap="none" style={style}>
       {options.map(({ value: own, ...option }) => (
         <Chip
           key={String(own)}
@@ -147,7 +147,6 @@ export function Segmented<Value>({ label, options, value, onChange, style }: Pro
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
   chipTarget: {
     minHeight: layout.touch,
     minWidth: layout.touch,

@@ -4,14 +4,21 @@ import { type Space, space } from '@/theme';
 
 interface Props extends ViewProps {
   gap?: Space;
+  /** Between the lines of a row that wraps, where that differs from `gap`. */
+  lineGap?: Space;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Takes the spare room of its parent. */
   grow?: boolean;
 }
 
-export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: Props) {
-  const arrangement = { gap: space[gap], alignItems: align, justifyContent: justify };
+export function Stack({ gap = 'md', lineGap = gap, align, justify, grow, style, ...rest }: Props) {
+  const arrangement = {
+    columnGap: space[gap],
+    rowGap: space[lineGap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[arrangement, grow && styles.grow, style]} {...rest} />;
 }
 

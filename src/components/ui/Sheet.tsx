@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal as PaperModal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { foldText } from '@/lib/text';
 import { layout, radius, space, useTheme } from '@/theme';
 import type { Choice } from './Choices';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { ListRow } from './List';
 import { Overlay } from './Overlay';
+import { SearchField } from './SearchField';
 import { Text } from './Text';
-import { SearchField } from './TextField';
 
 interface Props {
   visible?: boolean;
@@ -78,18 +79,12 @@ export function PickerSheet<Value>({ visible = true, ...picker }: PickerProps<Va
   return visible ? <OpenPicker {...picker} /> : null;
 }
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 function OpenPicker<Value>({ options, value, onPick, searchLabel, ...panel }: PickerProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const words = fold(search).split(/\s+/);
+  const words = foldText(search).split(/\s+/);
   const matches = options.filter(({ label, detail, keywords }) => {
-    const known = fold([label, detail, keywords].join(' '));
+    const known = foldText([label, detail, keywords].join(' '));
     return words.every((word) => known.includes(word));
   });
   return (

@@ -1,11 +1,13 @@
 // Figures with their names: as tiles, or as a line of small facts.
-import type { ReactNode } from 'react';
+import { Children, createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+
+const TileCountContext = createContext(4);
 
 interface TileProps {
   value: string;
@@ -16,8 +18,10 @@ interface TileProps {
 }
 
 export function StatTile({ value, label, icon, tone, onPress }: TileProps) {
+  // Just under an equal share, so that tiles are alike unless one needs more room.
+  const minWidth = `${84 / Math.min(4, use(TileCountContext))}%` as const;
   return (
-    <Card gap="none" onPress={onPress} style={styles.tile}>
+    <Card gap="none" onPress={onPress} style={[styles.tile, { minWidth }]}>
       {icon && <Icon name={icon} tone={tone ?? 'primary'} />}
       <Text variant="subheading" tone={icon ? 'text' : tone} align="center">
         {value}
@@ -33,7 +37,7 @@ export function StatTile({ value, label, icon, tone, onPress }: TileProps) {
 export function StatTiles({ children }: { children: ReactNode }) {
   return (
     <Row wrap align="stretch">
-      {children}
+      <TileCountContext value={Children.toArray(children).length}>{children}</TileCountContext>
     </Row>
   );
 }
@@ -51,7 +55,7 @@ export function Fact({ icon, text, tone = 'secondary' }: { icon: IconName; text:
 
 export function Facts({ children }: { children: ReactNode }) {
   return (
-    <Row wrap gap="xs" style={styles.facts}>
+    <Row wrap gap="md" lineGap="xs">
       {children}
     </Row>
   );
@@ -60,7 +64,6 @@ export function Facts({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '21%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
@@ -68,5 +71,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   fact: { flexShrink: 1, maxWidth: '100%' },
-  facts: { columnGap: space.md },
 });

@@ -1,19 +1,24 @@
-import { type ComponentProps, type Ref, useImperativeHandle, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { TextInput as PaperTextInput, Searchbar } from 'react-native-paper';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, space, useTheme } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const HEIGHT = 50;
+const HEIGHT = 48;
 
-type InputProps = Pick<ComponentProps<typeof PaperTextInput>, Exclude<keyof TextInputProps, 'style'>>;
+function useBoxStyle(error: string | undefined, isFocused: boolean) {
+  const { colors } = useTheme();
+  const borderColor = colors[error ? 'error' : isFocused ? 'primary' : 'outline'];
+  return [
+    styles.box,
+    { backgroundColor: colors.raised, borderColor },
+    isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+  ];
+}
 
-export interface TextFieldProps extends FieldProps, InputProps {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** A unit, shown at the right of the box. */
   suffix?: string;
   icon?: IconName;
@@ -23,6 +28,7 @@ export interface TextFieldProps extends FieldProps, InputProps {
   ref?: Ref<Pick<TextInput, 'focus' | 'blur'>>;
 }
 
+/** Its name stands above the box, so it has no use for the floating label that Paper's input is built around. */
 export function TextField({
   label,
   hint,
@@ -36,6 +42,8 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useBoxStyle(error, isFocused);
   const box = useRef<TextInput>(null);
   useImperativeHandle(
     ref,
@@ -44,34 +52,35 @@ export function TextField({
   );
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
-      <PaperTextInput
-        ref={box}
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={!!error}
-        accessibilityHint={error ?? hint ?? suffix}
-        error={!!error}
-        placeholderTextColor={colors.faint}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        outlineStyle={styles.outline}
-        style={[!input.multiline && styles.line, { backgroundColor: colors.raised }]}
-        contentStyle={[
-          styles.input,
-          input.multiline && styles.lines,
-          icon && styles.afterIcon,
-          !!suffix && styles.beforeSuffix,
-          mono && styles.mono,
-          inputStyle,
-        ]}
-        render={(props) => (
-          <Row gap="none" style={[icon && styles.withIcon, !!suffix && styles.withSuffix]}>
-            {icon && <Icon name={icon} />}
-            <TextInput {...props} />
-            {!!suffix && <Text tone="secondary">{suffix}</Text>}
-          </Row>
-        )}
-        {...input}
-      />
+      <Pressable accessible={false} tabIndex={-1} onPress={() => box.current?.focus()} style={boxStyle}>
+        {icon && <Icon name={icon} />}
+        <TextInput
+          ref={box}
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint ?? suffix}
+          placeholderTextColor={colors.faint}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          style={[
+            styles.input,
+            input.multiline && styles.lines,
+            mono && styles.mono,
+            { color: colors.text },
+            inputStyle,
+          ]}
+          {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            input.onBlur?.(event);
+          }}
+        />
+        {!!suffix && <Text tone="secondary">{suffix}</Text>}
+      </Pressable>
     </Field>
   );
 }
@@ -85,15 +94,10 @@ interface SelectProps extends FieldProps {
 
 /** Looks like a text field, and opens a picker. */
 export function SelectField({ value, placeholder = '', icon, onPress, ...field }: SelectProps) {
-  const { colors } = useTheme();
-  const look = { backgroundColor: colors.raised, borderColor: field.error ? colors.error : colors.outline };
+  const boxStyle = useBoxStyle(field.error, false);
   return (
     <Field {...field}>
-      <Tappable
-        aria-label={`${field.label}, ${value || placeholder}`}
-        onPress={onPress}
-        style={[styles.outline, styles.select, look]}
-      >
+      <Tappable aria-label={`${field.label}, ${value || placeholder}`} onPress={onPress} style={boxStyle}>
         {icon && <Icon name={icon} />}
         <Text tone={value ? 'text' : 'faint'} grow>
           {value || placeholder}
@@ -104,48 +108,34 @@ export function SelectField({ value, placeholder = '', icon, onPress, ...field }
   );
 }
 
-interface SearchProps {
-  label: string;
-  value: string;
-  onChangeText(text: string): void;
-}
-
-export function SearchField({ label, ...input }: SearchProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Searchbar
-      placeholder={label}
-      aria-label={label}
-      clearAccessibilityLabel={t('common.clearSearch')}
-      autoCapitalize="none"
-      autoCorrect={false}
-      placeholderTextColor={colors.secondary}
-      style={{ backgroundColor: colors.inset }}
-      inputStyle={[styles.search, { color: colors.text }]}
-      {...input}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  outline: { borderRadius: radius.md },
-  line: { height: HEIGHT },
-  input: { flex: 1, minWidth: 0 },
-  lines: { minHeight: 112, maxHeight: 220, paddingTop: space.md, paddingBottom: space.md },
-  mono: { fontFamily: fonts.mono },
-  withIcon: { paddingLeft: space.lg },
-  afterIcon: { paddingLeft: space.sm },
-  withSuffix: { paddingRight: space.md },
-  beforeSuffix: { paddingRight: space.xs },
-  select: {
+  box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: HEIGHT,
+    minHeight: HEIGHT + 2,
     paddingLeft: space.lg,
     paddingRight: space.md,
     borderWidth: 1,
+    borderRadius: radius.md,
   },
-  search: { minHeight: HEIGHT },
+  // The box shows the focus, in place of the browser's own ring.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: HEIGHT,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: {
+    minHeight: 112,
+    maxHeight: 220,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    textAlignVertical: 'top',
+  },
+  mono: { fontFamily: fonts.mono },
 });

@@ -13,7 +13,7 @@ export const race = {
     noRunner: 'No runner',
     elapsed: 'Elapsed',
     lastNews: 'Last news {{time}} · {{ago}}',
-    raceTime: 'Times are race time, where it is {{time}}',
+    raceTime: 'All times are race time, now {{time}}',
   },
   stop: {
     name: 'Your van’s next exchange',
@@ -24,6 +24,7 @@ export const race = {
     likely: 'Runner likely',
     basis: 'Allows a {{minutes}} min drive and an early arrival at {{time}}.',
     sleep: 'Sleep until {{time}}',
+    overdue: 'Runner overdue',
     wake: 'Time to get up',
   },
   noStops: {
@@ -46,7 +47,7 @@ export const race = {
   },
   result: {
     time: 'Your team’s time',
-    text: 'You crossed the line at {{time}}. Well run!',
+    text: 'Over the line {{time}}. Well run!',
     see: 'See the results',
   },
   reopen: {
@@ -118,7 +119,7 @@ export const race = {
   },
   links: {
     title: 'In the glovebox',
-    TextUpdate: { title: 'Text update', detail: 'Swap news with the other van, with no data' },
+    TextUpdate: { title: 'Text update', detail: 'News for the other van, by SMS' },
     Mishaps: { title: 'Something went wrong', detail: 'An injury, a hold or a wrong time' },
     Fitness: { title: 'My fitness', detail: 'The effort behind your paces' },
     RaceLog: { title: 'Race log', detail: 'Who recorded and changed what' },

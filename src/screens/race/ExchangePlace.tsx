@@ -25,26 +25,25 @@ export function ExchangePlace({ number }: { number: number }) {
   }
 
   return (
-    <Stack gap="sm">
+    <Stack gap="xs">
       <Row>
         <Stack accessible gap="none" grow>
           <Text variant={place ? 'smallStrong' : 'subheading'} tone={place ? 'primary' : 'text'}>
             {title}
           </Text>
           {!!place && <Text variant="heading">{place}</Text>}
-          <Text tone="secondary">{runners}</Text>
         </Stack>
         {lat !== null && lon !== null && (
           <IconButton
             icon="directions"
             variant="tonal"
             tone="primary"
-            size={48}
             label={t('race.maps.open', { exchange: short })}
             onPress={() => showOnMap(lat, lon)}
           />
         )}
       </Row>
+      <Text tone="secondary">{runners}</Text>
       {!!incoming?.note && <Fact icon="note-text-outline" tone="accent" text={incoming.note} />}
     </Stack>
   );

@@ -32,7 +32,7 @@ export function HeroFigure({ name, value, tone, notes = [], tag, isModest, testI
         </Text>
         {tag}
       </Row>
-      <Row wrap gap="none" style={styles.line}>
+      <Row wrap gap="md" lineGap="none">
         <Text
           testID={testID}
           variant={isModest ? 'display' : 'hero'}
@@ -71,8 +71,7 @@ export function Figure({ name, value, testID }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: space.md },
   long: { fontSize: 46, lineHeight: 64 },
-  notes: { maxWidth: '100%', paddingTop: space.xs },
+  notes: { maxWidth: '100%', paddingTop: space.sm },
   figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

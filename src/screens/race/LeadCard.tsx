@@ -60,7 +60,7 @@ export function LeadCard({ now, status, outlook }: RaceNow) {
   const { t } = useTranslation();
   const team = useTeam();
   const { van } = useMe();
-  const { startAt, finish } = useProjection();
+  const { startAt, finish, gaps } = useProjection();
   if (status === 'finished') return <ResultCard />;
 
   // The van with the first runner goes to the start, and must not take its first Leave by for that.
@@ -70,7 +70,7 @@ export function LeadCard({ now, status, outlook }: RaceNow) {
     return (
       <>
         <MeetingCard name={t('race.teamStarts')} at={startAt} exchangeNumber={0} now={now} />
-        {isTimed && <NextStopCard outlook={outlook} now={now} isLive={false} isSecond />}
+        {isTimed && gaps.length === 0 && <NextStopCard outlook={outlook} now={now} isLive={false} isSecond />}
       </>
     );
   }

@@ -1,26 +1,35 @@
 // The answer to "when do we leave, and for where?".
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Divider, Icon, Row, Text, VanTag } from '@/components/ui';
+import { Card, Divider, Icon, type IconName, Row, Text, VanTag } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import type { VanOutlook } from '@/projection';
-import { space } from '@/theme';
+import { space, type Tone } from '@/theme';
 import { ExchangePlace } from './ExchangePlace';
 import { Figure, HeroFigure } from './Figures';
 import { useCountdown } from './useCountdown';
 
-function RestNote({ sleepUntil }: Pick<VanOutlook, 'sleepUntil'>) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const tone = sleepUntil === null ? 'warning' : 'info';
+function Strip({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }) {
   return (
-    <Card tone={tone} style={styles.rest}>
-      <Icon name={sleepUntil === null ? 'alarm' : 'power-sleep'} size={22} tone={tone} />
+    <Card tone={tone} style={styles.strip}>
+      <Icon name={icon} size={22} tone={tone} />
       <Text variant="subheading" tone={tone}>
-        {sleepUntil === null ? t('race.stop.wake') : t('race.stop.sleep', { time: format.clock(sleepUntil) })}
+        {text}
       </Text>
     </Card>
+  );
+}
+
+/** What matters even more than the time: that the van may sleep, must wake, or is missing its runner. */
+function VanState({ stop, isOverdue, isResting, sleepUntil }: VanOutlook) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (isOverdue) return <Strip icon="clock-alert-outline" tone="error" text={t('race.stop.overdue')} />;
+  if (!isResting || stop.arrival.leaveByAt === null) return null;
+  if (sleepUntil === null) return <Strip icon="alarm" tone="warning" text={t('race.stop.wake')} />;
+  return (
+    <Strip icon="power-sleep" tone="info" text={t('race.stop.sleep', { time: format.clock(sleepUntil) })} />
   );
 }
 
@@ -46,9 +55,7 @@ export function NextStopCard({ outlook, now, isLive, isSecond }: Props) {
     : { name: t('race.stop.leaveBy'), value: format.clock(arrival.leaveByAt), notes: countdown };
   return (
     <Card raised={!isSecond} gap="md" accessibilityLabel={t('race.stop.name')}>
-      {isLive && outlook.isResting && arrival.leaveByAt !== null && (
-        <RestNote sleepUntil={outlook.sleepUntil} />
-      )}
+      {isLive && <VanState {...outlook} />}
       <HeroFigure
         {...leaving}
         tone="urgent"
@@ -83,7 +90,7 @@ export function NextStopCard({ outlook, now, isLive, isSecond }: Props) {
 }
 
 const styles = StyleSheet.create({
-  rest: {
+  strip: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: space.sm,

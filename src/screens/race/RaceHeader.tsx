@@ -73,7 +73,7 @@ export function RaceHeader({ now, status, news, current, outlook }: RaceNow) {
   const isPhoneElsewhere = toWallTime(now, timeZone).secondOfDay !== toWallTime(now, phoneZone()).secondOfDay;
   return (
     <>
-      <Row wrap justify="space-between" style={styles.top}>
+      <Row wrap lineGap="none" justify="space-between" style={styles.top}>
         <TeamName />
         <SyncBadge />
       </Row>
@@ -108,7 +108,7 @@ export function RaceHeader({ now, status, news, current, outlook }: RaceNow) {
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: layout.touch, rowGap: 0 },
+  top: { minHeight: layout.touch },
   name: { flexGrow: 1, flexBasis: 80 },
   practice: { minHeight: layout.touch, justifyContent: 'center', borderRadius: radius.sm },
 });

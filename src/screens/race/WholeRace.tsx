@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Ribbon } from '@/components/race/Ribbon';
 import { placeOnLeg, ribbonShape } from '@/components/race/ribbonShape';
 import { Card, Fact, Row, Stack, StatTile, StatTiles } from '@/components/ui';
-import type { Leg } from '@/domain/entities';
+import { totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useTeam } from '@/hooks/useTeam';
@@ -13,7 +13,11 @@ import { isForecastStale, isNightLeg } from '@/projection';
 import { Figure } from './Figures';
 import type { RaceNow } from './useRaceNow';
 
-const totalKm = (legs: Leg[]) => legs.reduce((sum, leg) => sum + (leg.distanceKm ?? 0), 0);
+const tilesWhen = {
+  planning: ['legs', 'inAll', 'time'],
+  live: ['legsDone', 'toGo', 'time'],
+  finished: ['legs', 'inAll', 'atNight'],
+} as const;
 
 export function WholeRace({ now, status, current }: RaceNow) {
   const { t } = useTranslation();
@@ -32,7 +36,14 @@ export function WholeRace({ now, status, current }: RaceNow) {
   };
   const running = shape.legs.find(({ number }) => number === current?.number);
   const endAt = finish.actualArrivalAt ?? finish.bestArrivalAt;
-  const totalSec = endAt === null ? null : (endAt - startAt) / SECOND_MS;
+  const figures = {
+    legs: `${counts.total}`,
+    legsDone: t('race.whole.doneOf', counts),
+    atNight: `${counts.night}`,
+    inAll: format.distance(totalKm(legs)),
+    toGo: format.distance(totalKm(left)),
+    time: format.span(endAt === null ? null : (endAt - startAt) / SECOND_MS),
+  };
   const clock = (at: number | null) => format.clock(at, { weekday: true });
   return (
     <Stack gap="sm">
@@ -61,22 +72,13 @@ export function WholeRace({ now, status, current }: RaceNow) {
         )}
       </Card>
       <StatTiles>
-        {status === 'live' ? (
-          <>
-            <StatTile value={t('race.whole.doneOf', counts)} label={t('race.whole.legsDone')} />
-            <StatTile value={format.distance(totalKm(left))} label={t('race.whole.toGo')} />
-          </>
-        ) : (
-          <>
-            <StatTile value={`${counts.total}`} label={t('race.whole.legs', { count: counts.total })} />
-            <StatTile value={format.distance(totalKm(legs))} label={t('race.whole.inAll')} />
-          </>
-        )}
-        {status === 'finished' ? (
-          <StatTile value={`${counts.night}`} label={t('race.whole.atNight')} />
-        ) : (
-          <StatTile value={format.span(totalSec)} label={t('race.whole.time')} />
-        )}
+        {tilesWhen[status].map((tile) => (
+          <StatTile
+            key={tile}
+            value={figures[tile]}
+            label={t(`race.whole.${tile}`, { count: counts.total })}
+          />
+        ))}
       </StatTiles>
     </Stack>
   );

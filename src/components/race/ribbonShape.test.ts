@@ -1,0 +1,26 @@
+import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { HOUR_MS } from '@/lib/time';
+import { placeOnLeg, ribbonShape } from './ribbonShape';
+
+const hourLong = { distanceKm: 10, paceSecPerKm: 360 };
+
+test('legs share the ribbon by distance, each in its van’s lane, without the skipped ones', () => {
+  const legs = [{ distanceKm: 5 }, { distanceKm: 10 }, { skipped: true }, { distanceKm: 5, runner: null }];
+  expect(ribbonShape(createTestTeam({ people: 2, legs }).derive()).legs).toMatchObject([
+    { number: 1, from: 0, to: 0.25, van: 1 },
+    { number: 2, from: 0.25, to: 0.75, van: 2 },
+    { number: 4, from: 0.75, to: 1, van: null },
+  ]);
+});
+
+test('the night covers the legs run between 19:00 and 06:00', () => {
+  const { nights } = ribbonShape(createTestTeam({ people: 2, legs: Array(26).fill(hourLong) }).derive());
+  expect(nights).toEqual([{ from: expect.closeTo(13 / 26), to: expect.closeTo(24 / 26) }]);
+});
+
+test('the mark moves along a leg, and waits at its end for an overdue runner', () => {
+  const [first] = ribbonShape(createTestTeam({ people: 2, legs: [hourLong, hourLong] }).derive()).legs;
+  expect([-1, 0.5, 3].map((hours) => placeOnLeg(first, RACE_START + hours * HOUR_MS))).toEqual([
+    0, 0.25, 0.5,
+  ]);
+});

@@ -1,0 +1,31 @@
+import { createTestTeam } from '@dev/testing/testTeam';
+import { readiness } from './readiness';
+
+const check = (plan) => readiness(createTestTeam(plan).derive());
+const legNumbers = (gaps) => gaps.map(({ legNumber }) => legNumber);
+
+test('a leg is listed for everything it lacks, and a skipped one for nothing', () => {
+  const blank = { distanceKm: null, runner: null };
+  const { noDistance, noRunner } = check({
+    people: 2,
+    legs: [{}, blank, { ...blank, skipped: true }, { runner: null }],
+  });
+  expect(legNumbers(noDistance)).toEqual([2]);
+  expect(legNumbers(noRunner)).toEqual([2, 4]);
+});
+
+test('an effort is asked for once a runner, and not of a driver or of someone with a set pace', () => {
+  const team = createTestTeam({
+    people: Array(3).fill({ effort: null }),
+    legs: [{ runner: 0 }, { runner: 1, paceSecPerKm: 360 }, { runner: 0 }],
+  });
+  expect(readiness(team.derive()).noFitness.map(({ runnerId }) => runnerId)).toEqual([
+    team.credentials[0].memberId,
+  ]);
+});
+
+test('an exchange takes its place from the leg that starts there, and the finish from the race', () => {
+  const legs = [{ exchangeName: 'Lodge' }, {}, { startLat: 0, startLon: 0 }];
+  expect(check({ people: 1, legs }).noPlace).toEqual([1, 3]);
+  expect(check({ people: 1, legs, race: { finishName: 'Pier' } }).noPlace).toEqual([1]);
+});
