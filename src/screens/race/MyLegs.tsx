@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, Fact, Facts, Icon, Row, Section, Stack, Text, TextDisc } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
+import { legsToRun } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useMe, useTeam } from '@/hooks/useTeam';
@@ -50,8 +51,7 @@ function MyLeg({ leg, isUnderWay }: { leg: Leg; isUnderWay: boolean }) {
 export function MyLegs({ runningNumber }: { runningNumber: number | undefined }) {
   const { t } = useTranslation();
   const { id } = useMe();
-  const { reached } = useProjection();
-  const legs = useTeam().legs.filter((leg) => leg.runnerId === id && leg.number > reached && !leg.skipped);
+  const legs = legsToRun(useTeam()).filter(({ runnerId }) => runnerId === id);
   if (legs.length === 0) return null;
   return (
     <Section title={t('race.mine.title')}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Ribbon } from '@/components/race/Ribbon';
 import { placeOnLeg, ribbonShape } from '@/components/race/ribbonShape';
 import { Card, Fact, Row, Stack, StatTile, StatTiles } from '@/components/ui';
-import { totalKm } from '@/domain/roster/assignments';
+import { legsToRun, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useTeam } from '@/hooks/useTeam';
@@ -23,12 +23,12 @@ export function WholeRace({ now, status, current }: RaceNow) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
-  const { startAt, reached, finish } = useProjection();
+  const { startAt, finish } = useProjection();
   const shape = useMemo(() => ribbonShape(team), [team]);
   const legs = team.legs.filter(({ skipped }) => !skipped);
   if (!finish || totalKm(legs) === 0) return null;
 
-  const left = legs.filter(({ number }) => number > reached);
+  const left = legsToRun(team);
   const counts = {
     done: legs.length - left.length,
     total: legs.length,
