@@ -1,0 +1,132 @@
+// What can be known of the native modules without a compiler: they parse, they link, and their names agree.
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { extname, join } from 'node:path';
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+
+registerDynamicLanguage({ kotlin, swift });
+
+const languages = { '.kt': 'kotlin', '.swift': 'swift', '.ts': 'TypeScript' };
+const read = (file) => readFileSync(file, 'utf8');
+const flatten = (node) => [node, ...node.children().flatMap(flatten)];
+const nodesOf = (file, text = read(file)) => flatten(parse(languages[extname(file)], text).root());
+const sourcesIn = (folder, extension) =>
+  readdirSync(folder, { recursive: true })
+    .filter((file) => file.endsWith(extension) && !file.includes('build'))
+    .map((file) => join(folder, file));
+
+/** The parser marks what it could not read, and fills in a missing token with an empty one. */
+const faultsIn = (file, text) =>
+  nodesOf(file, text)
+    .filter((node) => node.kind() === 'ERROR' || node.text() === '')
+    .map((node) => `line ${node.range().start.line + 1}: ${node.kind()}`);
+
+test.each([...sourcesIn('modules', '.swift'), ...sourcesIn('modules', '.kt')])('%s parses', (file) => {
+  expect(faultsIn(file)).toEqual([]);
+  expect(faultsIn(file, read(file).replace(/(func? \w+\([^)]*)\)/, '$1'))).not.toEqual([]);
+});
+
+const quoted = (text) => [...text.matchAll(/["'](\w+)["']/g)].map((match) => match[1]);
+const unique = (items) => [...new Set(items)].sort();
+const signature = (name, parameters) =>
+  `${name}(${[...parameters.matchAll(/(\w+): (\w+)/g)].filter((match) => match[2] !== 'Promise').map((match) => `${match[1]}: ${match[2].toLowerCase()}`)})`;
+
+function nativeSurface(folder, extension) {
+  const text = sourcesIn(folder, extension).map(read).join('\n');
+  const all = (pattern) => [...text.matchAll(pattern)].map((match) => match.slice(1));
+  return {
+    name: text.match(/\bName\("(\w+)"\)/)[1],
+    functions: unique(
+      all(/AsyncFunction(?:<\w+>)?\("(\w+)"\) \{(?: (.*?) (?:->|in\b))?/g).map(([name, parameters = '']) =>
+        signature(name, parameters),
+      ),
+    ),
+    events: unique(
+      all(/\bEvents\((.*)\)/g)
+        .flat()
+        .flatMap(quoted),
+    ),
+    sent: unique(all(/\bemit\((.*)\)/g).map(([call]) => quoted(call).join(' '))),
+    states: unique(
+      all(/\breport\((.*)\)/g)
+        .flat()
+        .flatMap(quoted),
+    ),
+  };
+}
+
+function scriptSurface(...files) {
+  const nodes = files.flatMap((file) => nodesOf(file));
+  const methodsOf = (typeName) =>
+    nodes
+      .filter((node) => node.kind() === 'method_signature')
+      .filter((node) => typeName.test(node.parent().parent().field('name')?.text()))
+      .map((node) => [node.field('name').text(), node.field('parameters').text()]);
+  const events = methodsOf(/Events$/);
+  return {
+    name: read(files[0]).match(/NativeModule<\w+>\('(\w+)'\)/)[1],
+    functions: unique(
+      methodsOf(/Module$/)
+        .filter(([name]) => name !== 'addListener')
+        .map(([name, parameters]) => signature(name, parameters)),
+    ),
+    events: unique(events.map(([name]) => name)),
+    sent: unique(events.map(([name, body]) => [name, ...(body.match(/\w+(?=: \w)/g) ?? [])].join(' '))),
+  };
+}
+
+describe('the peripheral', () => {
+  const script = scriptSurface(
+    'src/services/bluetooth/nativeModule.ts',
+    'src/services/bluetooth/peripheral.ts',
+  );
+  const states = unique(
+    quoted(
+      read('src/sync/bluetooth/radio.ts')
+        .match(/type (Radio|Advertising)State.*/g)
+        .join(),
+    ),
+  );
+
+  test('has the functions, events, fields and states in Kotlin that TypeScript declares', () => {
+    expect(script.functions).toContain('notify(centralId: string,value: string)');
+    expect(nativeSurface('modules/ble-peripheral', '.kt')).toEqual({ ...script, states });
+  });
+
+  test('has the same in Swift, which never ticks', () => {
+    const sent = script.sent.filter((event) => event !== 'onTick');
+    expect(nativeSurface('modules/ble-peripheral', '.swift')).toEqual({ ...script, sent, states });
+  });
+});
+
+test('exact alarms have the functions in Kotlin that TypeScript declares', () => {
+  const script = scriptSurface('src/services/alarms/nativeModule.ts');
+  expect(nativeSurface('modules/exact-alarms', '.kt')).toEqual({ ...script, states: [] });
+});
+
+function autolinked(platform) {
+  const args = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  const { modules } = JSON.parse(execFileSync('npx', args, { encoding: 'utf8' }));
+  return modules.filter(({ packageName }) => readdirSync('modules').includes(packageName));
+}
+
+test('iOS links the peripheral, by a class that exists', () => {
+  const [{ pods, modules }, ...others] = autolinked('apple');
+  expect(others).toEqual([]);
+  expect(pods).toMatchObject([{ podName: 'BlePeripheral' }]);
+  const [{ class: name }] = modules;
+  expect(read(join(pods[0].podspecDir, `${name}.swift`))).toContain(`public final class ${name}: Module`);
+});
+
+test('Android links both modules, by classes that exist', () => {
+  const projects = autolinked('android').flatMap((module) => module.projects);
+  expect(projects.map(({ name }) => name).sort()).toEqual(['ble-peripheral', 'exact-alarms']);
+  for (const { sourceDir, modules } of projects) {
+    const path = modules[0].classifier.split('.');
+    const source = read(`${join(sourceDir, 'src/main/java', ...path)}.kt`);
+    expect(source).toContain(`class ${path.pop()} : Module()`);
+    expect(source).toContain(`package ${path.join('.')}\n`);
+  }
+});

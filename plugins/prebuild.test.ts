@@ -1,0 +1,154 @@
+// Generates both native projects in a temporary folder, and reads what the stores and the systems would.
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { DOMParser } from '@xmldom/xmldom';
+
+const folder = mkdtempSync(join(tmpdir(), 'legwork-prebuild-'));
+
+beforeAll(() => {
+  for (const path of ['app.json', 'package.json', 'plugins', 'assets'])
+    cpSync(path, join(folder, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
+  const template = resolve('node_modules/expo/template.tgz');
+  execFileSync('npx', ['expo', 'prebuild', '--no-install', '--template', template], {
+    cwd: folder,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_GIT_STATUS: '1' },
+    stdio: 'pipe',
+  });
+}, 300_000);
+
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const xml = (path) =>
+  new DOMParser().parseFromString(readFileSync(resolve(folder, path), 'utf8')).documentElement;
+const children = (node) => Array.from(node.childNodes).filter((child) => child.tagName);
+const attributes = (node) =>
+  Object.fromEntries(Array.from(node.attributes, (one) => [one.localName, one.value]));
+const tagged = (path, tag) => Array.from(xml(path).getElementsByTagName(tag), attributes);
+
+function plistValue(node) {
+  const values = children(node).map(plistValue);
+  if (node.tagName === 'dict')
+    return Object.fromEntries(values.flatMap((key, i) => (i % 2 ? [] : [[key, values[i + 1]]])));
+  return { plist: values[0], array: values, true: true, false: false }[node.tagName] ?? node.textContent;
+}
+
+describe('Android', () => {
+  const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+  const permissions = () =>
+    tagged(MANIFEST, 'uses-permission')
+      .filter(({ node }) => node !== 'remove')
+      .map(({ name, maxSdkVersion, usesPermissionFlags }) =>
+        [
+          name.replace('android.permission.', ''),
+          maxSdkVersion && `until ${maxSdkVersion}`,
+          usesPermissionFlags,
+        ]
+          .filter(Boolean)
+          .join(' '),
+      );
+
+  test('asks for what both Bluetooth roles and the alarms need, and no more', () => {
+    expect(permissions().sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'BLUETOOTH until 30',
+      'BLUETOOTH_ADMIN until 30',
+      'BLUETOOTH_ADVERTISE',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN neverForLocation',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+    ]);
+  });
+
+  test('does not repeat the location permissions with a cap, which Google Play rejects', () => {
+    expect(tagged(MANIFEST, 'uses-permission-sdk-23')).toEqual([]);
+  });
+
+  test('has a private foreground service for connected devices', () => {
+    const services = tagged(
+      resolve('modules/ble-peripheral/android/src/main/AndroidManifest.xml'),
+      'service',
+    );
+    expect(services).toMatchObject([
+      { name: '.RaceService', exported: 'false', foregroundServiceType: 'connectedDevice' },
+    ]);
+  });
+
+  test('keeps the log and its key out of backups and transfers', () => {
+    expect(tagged(MANIFEST, 'application')).toMatchObject([
+      { allowBackup: 'false', dataExtractionRules: '@xml/secure_store_data_extraction_rules' },
+    ]);
+  });
+
+  test('opens update links and holds the wake-up sound', () => {
+    expect(tagged(MANIFEST, 'data')).toContainEqual({ scheme: 'legwork' });
+    expect(existsSync(join(folder, 'android/app/src/main/res/raw/wake.wav'))).toBe(true);
+  });
+});
+
+describe('iOS', () => {
+  const plist = (name) => plistValue(xml(`ios/Legwork/${name}`));
+
+  test('keeps both Bluetooth roles running in the background, and nothing else', () => {
+    expect(plist('Info.plist').UIBackgroundModes).toEqual(['bluetooth-central', 'bluetooth-peripheral']);
+  });
+
+  test('explains Bluetooth and location in its own words, and asks for nothing else', () => {
+    // The development launcher adds the local network's text, and strips it from release builds.
+    const texts = Object.entries(plist('Info.plist')).filter(([key]) =>
+      /(?<!LocalNetwork)UsageDescription$/.test(key),
+    );
+    expect(Object.fromEntries(texts)).toEqual({
+      NSBluetoothAlwaysUsageDescription: expect.stringContaining('handoffs'),
+      NSLocationWhenInUseUsageDescription: expect.stringContaining('coordinates'),
+    });
+  });
+
+  test('may break through a Focus, and has no push entitlement', () => {
+    expect(plist('Legwork.entitlements')).toEqual({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  });
+
+  test('declares the data that it collects, none of it for tracking', () => {
+    const { NSPrivacyTracking, NSPrivacyCollectedDataTypes: collected } = plist('PrivacyInfo.xcprivacy');
+    const kinds = [
+      'Name',
+      'EmailAddress',
+      'Health',
+      'Fitness',
+      'PreciseLocation',
+      'UserID',
+      'DeviceID',
+      'OtherUserContent',
+    ];
+    expect(NSPrivacyTracking).toBe(false);
+    expect(collected).toMatchObject(
+      kinds.map((kind) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+      })),
+    );
+  });
+
+  test('opens update links, declares its encryption, and holds the icon font and the wake-up sound', () => {
+    const info = plist('Info.plist');
+    expect(info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain('legwork');
+    expect(info).toMatchObject({
+      ITSAppUsesNonExemptEncryption: true,
+      RCTAsyncStorageExcludeFromBackup: true,
+      UIAppFonts: ['MaterialDesignIcons.ttf'],
+    });
+    expect(readFileSync(join(folder, 'ios/Legwork.xcodeproj/project.pbxproj'), 'utf8')).toContain(
+      'wake.wav in Resources',
+    );
+  });
+});
