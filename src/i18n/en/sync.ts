@@ -13,7 +13,7 @@ export const sync = {
   summary: {
     online: 'Your changes reach every teammate who has signal.',
     bluetooth: 'No internet, but the phones near you share everything they know.',
-    offline: 'Everything still works. Your changes are kept on this phone and sent as soon as they can be.',
+    offline: 'Everything still works. Your changes are safe here, and will send themselves.',
   },
   practice: {
     title: 'Practice stays on this phone',
@@ -98,8 +98,8 @@ export const sync = {
     pending_other: '{{count}} changes waiting to be sent',
     nothingPending: 'Nothing waiting to be sent',
     kept: 'Kept safe on this phone until there’s signal.',
-    unshared_one: '{{count}} is only on this phone so far.',
-    unshared_other: '{{count}} are only on this phone so far.',
+    unshared_one: 'One change is only on this phone so far.',
+    unshared_other: '{{count}} changes are only on this phone so far.',
     shared: 'Also safe on a teammate’s phone. Whoever gets signal first delivers.',
   },
   texting: {
@@ -118,7 +118,7 @@ export const sync = {
       ahead: '{{names}}’s clock is {{span}} ahead of yours.',
       behind: '{{names}}’s clock is {{span}} behind yours.',
       several: 'Your clock differs from those of {{names}}, by up to {{span}}.',
-      fix: 'Handoffs use the phone’s own time, so set date and time to automatic on each phone.',
+      fix: 'Handoffs take the phone’s time, so set each clock to automatic.',
     },
     newer: {
       title: 'Update Legwork',
@@ -136,8 +136,8 @@ export const sync = {
     title: 'Get this phone ready',
     bluetooth: 'Hear of handoffs with no signal',
     alarms: { title: 'Turn on alarms', detail: 'Be woken in time to leave' },
-    internetOnly: 'Only internet sync is available.',
-    clock: 'A teammate’s phone is over a minute apart from yours.',
+    internetOnly: 'Only internet sync is available',
+    clock: 'Yours and a teammate’s are over a minute apart',
     hide: 'Later',
   },
 } as const;

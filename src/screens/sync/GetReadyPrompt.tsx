@@ -4,12 +4,11 @@ import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ListGroup, ListRow, Section } from '@/components/ui';
-import { raceStatus } from '@/domain/race';
 import { useAlarms } from '@/hooks/useAlarms';
 import { useBluetoothCondition } from '@/hooks/useBluetooth';
 import { useSettings } from '@/hooks/useSettings';
 import { useStores } from '@/hooks/useStores';
-import { useIsPractice, useTeam } from '@/hooks/useTeam';
+import { useIsPractice } from '@/hooks/useTeam';
 import { hasWrongClock } from '@/store/bluetooth/condition';
 
 type Step = ComponentProps<typeof ListRow> | null;
@@ -18,9 +17,8 @@ export function GetReadyPrompt() {
   const { t } = useTranslation();
   const [isHidden, setHidden] = useState(false);
   const isPractice = useIsPractice();
-  const isFinished = raceStatus(useTeam(), useStores().clock.now()) === 'finished';
   const steps = [useBluetoothStep(), useAlarmStep()].filter((step) => step !== null);
-  if (isHidden || isPractice || isFinished || steps.length === 0) return null;
+  if (isHidden || isPractice || steps.length === 0) return null;
   return (
     <Section
       title={t('sync.ready.title')}

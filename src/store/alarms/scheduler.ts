@@ -62,7 +62,8 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
       }
       const soon = now + OVERDUE_DELAY_MS + overdueKinds.size * OVERDUE_SPACING_MS;
       overdueKinds.add(alarm.kind);
-      return { ...alarm, at: Math.min(setFor ?? soon, soon) };
+      // One that is about to ring is left alone, or a stream of news would keep putting it off.
+      return { ...alarm, at: setFor !== undefined && setFor <= soon + MINUTE_MS ? setFor : soon };
     });
   }
 

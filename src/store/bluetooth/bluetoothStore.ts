@@ -104,11 +104,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     };
   });
   // The user may be back from the system's settings.
-  foreground.subscribe((isInFront) => {
-    if (!isInFront) return;
-    if (store.getState().status.scanFault) running?.searchNow();
-    void inTurn(review);
-  });
+  foreground.subscribe((isInFront) => isInFront && void inTurn(review));
   void inTurn(review);
 
   return store;

@@ -1,0 +1,195 @@
+import { createFakeAlarms } from '@dev/alarms/fakeNotifier';
+import { createMemoryHost } from '@dev/testing/memoryHost';
+import { seeded } from '@dev/testing/seeded';
+import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { createVirtualClock } from '@dev/testing/virtualClock';
+import { ONLY_ROW } from '@shared/ids';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
+
+/** By default the phone of van 2's second runner, who sleeps until exchange 6. */
+async function setUp({ plan, person = 7, obstacles } = {}) {
+  const test = createTestTeam(plan);
+  const alarms = createFakeAlarms(test.clock, obstacles);
+  const phone = await test.phone(person, { alarms });
+  const settle = () => test.clock.advance(0);
+  await settle();
+  /** A change by the captain, as Bluetooth would bring it. */
+  async function hear(patch, to = phone) {
+    const change = test.signer.sign([patch], test.credentials[0]);
+    await to.replica.receiveFromPeer([change.bytes]);
+    await settle();
+    return change;
+  }
+  const wakeUps = () => alarms.rung().filter(({ id }) => id.startsWith('wake/'));
+  return { ...test, alarms, phone, settle, hear, wakeUps };
+}
+
+test('alarms say where to be, and move with the projection and the lead time', async () => {
+  const legs = Array.from({ length: 36 }, (_, index) => ({ exchangeName: `Mill ${index}` }));
+  const { alarms, phone, hear, record, settle } = await setUp({ plan: { legs } });
+  const [first] = alarms.pending();
+  expect(first.text).toBe(
+    'Wake up: leave by 09:17\nExchange 6 · end of leg 6, Mill 6. Runner 6 is expected at 09:56.',
+  );
+
+  await hear(record(1, RACE_START + 50 * MINUTE_MS));
+  await phone.stores.settings.getState().change({ wakeLeadMin: 45 });
+  await settle();
+  const at = Math.floor(projectTeam(phone.team).legs[5].leaveByAt) - 45 * MINUTE_MS;
+  expect(alarms.pending()[0]).toEqual({ id: first.id, at, text: expect.stringContaining('leave by 09:31') });
+});
+
+test('a change that moves nothing does not trouble the system', async () => {
+  const { alarms, hear } = await setUp();
+  alarms.calls.length = 0;
+  await hear({ table: 'team', id: ONLY_ROW, set: { name: 'Larks' } });
+  expect(alarms.calls).toEqual([]);
+});
+
+test('an alarm that has rung stays silent when it moves later, even after a restart', async () => {
+  const { alarms, phone, clock, hear, record, wakeUps } = await setUp();
+  await clock.advance(alarms.pending()[0].at - clock.now() + 1000);
+  await hear(record(4, clock.now()), await bootPhone(phone.host));
+  await clock.advance(3 * HOUR_MS);
+  expect(wakeUps()).toHaveLength(1);
+});
+
+test('an alarm whose time jumps into the past rings shortly, however often news keeps coming', async () => {
+  const { alarms, clock, hear, record } = await setUp();
+  await clock.advance(170 * MINUTE_MS);
+  const heardAt = clock.now();
+  await hear(record(5, heardAt - 20 * MINUTE_MS));
+  for (let edit = 0; edit < 10; edit++) {
+    await clock.advance(6000);
+    await hear({ table: 'team', id: ONLY_ROW, set: { name: `Owls ${edit}` } });
+  }
+  expect(alarms.rung().map(({ id, at }) => [id.split('/')[0], at - heardAt])).toEqual([
+    ['wake', 10_000],
+    ['leave', 40_000],
+  ]);
+});
+
+test('a stray tap that is undone wakes no one, and leaves the alarms as they were', async () => {
+  const { alarms, clock, hear, record } = await setUp();
+  const before = alarms.pending();
+  const tap = await hear(record(6, clock.now()));
+  await clock.advance(5000);
+  await hear({ table: 'handoffs', id: tap.patches[0].id, set: { deleted: true } });
+  await clock.advance(MINUTE_MS);
+  expect(alarms.rung()).toEqual([]);
+  expect(alarms.pending()).toEqual(before);
+});
+
+test('alarms that rang for a wrong date ring on the right one', async () => {
+  const { alarms, clock, hear, wakeUps } = await setUp();
+  const [first] = alarms.pending();
+  await clock.advance(4 * HOUR_MS);
+  expect(wakeUps()).toHaveLength(1);
+  await hear({ table: 'race', id: ONLY_ROW, set: { startAt: RACE_START + DAY_MS } });
+  expect(alarms.pending()[0]).toEqual({ ...first, at: first.at + DAY_MS });
+});
+
+test('opening the team does not ring what was already overdue', async () => {
+  const { alarms, clock, hear } = await setUp({ plan: { legs: [{ driveMin: 60 }] }, person: 1 });
+  await hear({ table: 'team', id: ONLY_ROW, set: { name: 'Larks' } });
+  await clock.advance(HOUR_MS);
+  expect(alarms.calls).toEqual([]);
+});
+
+test.each([1, 2, 3])(
+  'through a whole race of late news and restarts, each wake-up rings once (seed %i)',
+  async (seed) => {
+    const { alarms, phone: first, clock, hear, record, wakeUps } = await setUp();
+    const bytes = seeded(seed).bytes(108);
+    let phone = first;
+    for (let exchange = 1; exchange <= 36; exchange++) {
+      const [pace, news, restart] = bytes.subarray(exchange * 3 - 3);
+      await clock.advance((30 + (pace % 16)) * MINUTE_MS);
+      if (restart < 50) phone = await bootPhone(phone.host);
+      if (news < 180 || exchange === 36) await hear(record(exchange, clock.now()), phone);
+    }
+    expect(wakeUps()).toHaveLength(3);
+    expect(new Set(alarms.rung().map(({ id }) => id)).size).toBe(alarms.rung().length);
+    expect(alarms.pending()).toEqual([]);
+  },
+);
+
+test.each([
+  ['the toggle', ({ phone }) => phone.stores.alarms.getState().turnOff()],
+  ['the finish', ({ hear, record }) => hear(record(36, RACE_START + DAY_MS))],
+  ['switching team', ({ phone }) => phone.stores.team.getState().close()],
+  [
+    'leaving or signing out',
+    ({ phone }) => phone.stores.team.getState().forget(phone.replica.credentials.teamId),
+  ],
+])('alarms stop on %s', async (_, act) => {
+  const test = await setUp();
+  expect(test.alarms.pending()).toHaveLength(24);
+  await act(test);
+  await test.settle();
+  expect(test.alarms.pending()).toEqual([]);
+});
+
+test('alarms left by an app killed while signing out are cleared at the next start', async () => {
+  const { alarms, phone, clock } = await setUp();
+  phone.host.secrets.clear();
+  await bootPhone(phone.host);
+  await clock.advance(MINUTE_MS);
+  expect(alarms.pending()).toEqual([]);
+});
+
+test('a long race stays under the iOS limit, and is topped up as it goes', async () => {
+  const { alarms, phone, clock, settle } = await setUp({ plan: { legs: 360 } });
+  expect(alarms.pending()).toHaveLength(60);
+  await clock.advance(DAY_MS);
+  phone.host.setInFront(true);
+  await settle();
+  expect(alarms.rung().length).toBeGreaterThan(20);
+  expect(alarms.pending()).toHaveLength(60);
+});
+
+test('the system is not asked until the user says so, and alarms are set anew once they may be exact', async () => {
+  const { alarms, phone, settle } = await setUp({ obstacles: ['unasked', 'late'] });
+  const { remove } = phone.stores.alarms.getState();
+  expect(alarms.calls).toEqual([]);
+  await remove('unasked');
+  await remove('late');
+  await settle();
+  expect(alarms.settingsOpened).toEqual(['late']);
+  expect(alarms.calls).toHaveLength(1 + 24);
+
+  alarms.obstacles = [];
+  phone.host.setInFront(true);
+  await settle();
+  expect(alarms.calls).toHaveLength(1 + 24 + 24);
+});
+
+test('a refused alarm is reported once and tried again, and a full disk stops none', async () => {
+  const { alarms, phone, settle } = await setUp();
+  const [{ at }] = alarms.pending();
+  const refusal = jest.spyOn(alarms.notifier, 'schedule').mockRejectedValue(new Error('refused'));
+  await phone.stores.settings.getState().change({ wakeLeadMin: 30 });
+  await settle();
+  expect(phone.noticeTexts()).toEqual([expect.stringContaining('wouldn’t set an alarm')]);
+
+  refusal.mockRestore();
+  phone.host.storage.writesLeft = 0;
+  phone.host.setInFront(false);
+  await settle();
+  expect(alarms.pending()[0].at).toBe(at - 10 * MINUTE_MS);
+});
+
+test('the practice race rings while it is on screen, and sets nothing for the night', async () => {
+  const clock = createVirtualClock(RACE_START);
+  const alarms = createFakeAlarms(clock);
+  const phone = await bootPhone({ ...createMemoryHost(clock, 1), alarms });
+  await phone.stores.practice.start();
+  expect(await clock.advanceUntil(() => alarms.pending().length > 0, DAY_MS)).toBe(true);
+  expect(alarms.pending()[0].text).toMatch(/^Practice · /);
+  expect(alarms.pending().at(-1).at).toBeLessThanOrEqual(clock.now() + 10 * MINUTE_MS);
+
+  phone.host.setInFront(false);
+  await clock.advance(DAY_MS);
+  expect(alarms.rung()).toEqual([]);
+});
