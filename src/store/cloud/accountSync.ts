@@ -34,7 +34,6 @@ export function createAccountSync(
     const isServersName = !isNameUnsent && account().displayName === before.displayName;
     await update({
       teams: listed.map((summary) => ({
-        isFinished: false,
         ...summary,
         unsentCount: unsentIn(summary.teamId),
       })),

@@ -13,15 +13,16 @@ const FORECAST_REACH_MS = 16 * DAY_MS;
 const LEAST_GAP_MS = MINUTE_MS / 2;
 const RETRY_MS = 10 * MINUTE_MS;
 
+/** A leg that holds a forecast is asked about even where it can no longer have one, so that the server blanks it. */
 function comingLegs(team: Team, now: number) {
   const projection = projectTeam(team);
-  return team.legs.slice(projection.reached).flatMap(({ id, number, startLat, startLon }) => {
+  return team.legs.slice(projection.reached).flatMap(({ id, number, startLat, startLon, forecastTempC }) => {
     const { startAt = null, bestArrivalAt = null } = projection.legs[number - 1] ?? {};
-    if (startLat === null || startLon === null || startAt === null) return [];
+    if (startAt === null) return [];
     const at = Math.round((startAt + (bestArrivalAt ?? startAt)) / 2);
-    return at > now - DAY_MS && at < now + FORECAST_REACH_MS
-      ? [{ id, at, place: `${id} ${startLat} ${startLon}` }]
-      : [];
+    const canHaveOne = startLat !== null && startLon !== null && at < now + FORECAST_REACH_MS;
+    const isWanted = at > now - DAY_MS && (canHaveOne || forecastTempC !== null);
+    return isWanted ? [{ id, at, place: `${id} ${startLat} ${startLon}` }] : [];
   });
 }
 

@@ -1,0 +1,188 @@
+import { newRow, ONLY_ROW, rowId } from '@shared/ids';
+import { createCloudTeam } from '@dev/cloud/cloudTeam';
+import { passOn, storedBytes } from '@dev/cloud/peers';
+import { searchDatabase } from '@dev/supabase/searchDatabase';
+import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
+import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
+import { ownerOfDevice } from '@/domain/race';
+
+const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
+const teamState = (phone) => phone.stores.team.getState();
+const race = { name: 'Second Relay', startAt: Date.UTC(2031, 0), teamStartAt: null, timeZone: 'UTC', bufferPct: 8 };
+const earlyBirds = { teamName: 'Early Birds', displayName: 'Sam', legCount: 3, race };
+
+function loseOneReply(phone, path) {
+  let isLost = false;
+  phone.network.mishap = (request) => (!isLost && request.path.includes(path) && (isLost = true) ? 'lostReply' : null);
+}
+
+describeWithSupabase('teams and accounts', () => {
+  test('a create whose reply is lost makes one team when it is tried again', async () => {
+    const phone = await (await createCloudTeam(supabase, { people: 1 })).newPhone();
+    loseOneReply(phone, '/join');
+    expect(await phone.actions.createTeam(earlyBirds)).toBe('offline');
+    expect(await phone.actions.createTeam(earlyBirds)).toBeNull();
+    expect(teamState(phone)).toMatchObject({ arrival: 'created', me: { name: 'Sam', role: 'captain' } });
+    phone.actions.refreshTeams();
+    await phone.network.quiet();
+    expect(phone.account().teams).toMatchObject([{ teamName: 'Early Birds', legCount: 3, role: 'captain' }]);
+  });
+
+  test('a replaced invite code stops working, and joining twice is harmless', async () => {
+    const { captain, phones } = await createCloudTeam(supabase);
+    const old = captain.team.inviteCode;
+    expect(await captain.stores.online.replaceInviteCode()).toBe(true);
+    await teamState(phones[1]).close();
+    expect(await phones[1].actions.joinTeam(old, 'Runner 2')).toBe('wrongCode');
+    expect(await phones[1].actions.joinTeam(captain.team.inviteCode, 'Runner 2')).toBeNull();
+    expect(phones[1].team.members).toMatchObject([{ role: 'captain' }, { role: 'runner', van: 1 }]);
+  });
+
+  test('the first claim wins, the second is told why, and the captain can move it', async () => {
+    const { captain, phones, memberIds } = await createCloudTeam(supabase, { people: 3 });
+    const entryId = rowId((await captain.save([{ table: 'members', id: newRow(), set: { van: 2 } }])).change);
+    await captain.sync();
+    expect(await phones[1].stores.online.claim(entryId)).toBe(true);
+    expect(teamState(phones[1]).me).toMatchObject({ van: 2, claimedEntry: { id: entryId } });
+    expect(await phones[2].stores.online.claim(entryId)).toBe(false);
+    expect(phones[2].noticeTexts()).toEqual([expect.stringContaining('already claimed')]);
+
+    await captain.stores.online.unclaim(entryId);
+    await captain.stores.online.link(entryId, memberIds[2]);
+    expect(captain.team.members.map(({ claimedEntry }) => claimedEntry?.id)).toEqual([undefined, undefined, entryId]);
+  });
+
+  test('a phone restored without its key is admitted again, and still delivers what it had not sent', async () => {
+    const world = await createCloudTeam(supabase, { people: 1 });
+    const { device } = world.captain.replica.credentials;
+    world.captain.network.setSignal(false);
+    await world.captain.save([world.record(1, world.clock.now())]);
+    world.captain.host.secrets.clear();
+
+    const phone = await world.captain.restart(false);
+    expect(teamState(phone).replica).toBeNull();
+    expect(await phone.actions.countUnsent()).toBe(1);
+    expect(await phone.actions.openTeam(world.teamId)).toBe('offline');
+    phone.network.setSignal(true);
+    expect(await phone.actions.openTeam(world.teamId)).toBeNull();
+    expect(phone.replica.credentials.device).toBeGreaterThan(device);
+    expect((await onServer(world)).handoffs[1].device).toBe(device);
+    await phone.network.quiet();
+  });
+
+  test('a team that is not open shows its unsent changes, and delivers them when the signal returns', async () => {
+    const world = await createCloudTeam(supabase, { people: 1 });
+    const phone = world.captain;
+    phone.network.setSignal(false);
+    await phone.save([world.record(1, world.clock.now())]);
+    await phone.save([{ table: 'team', id: ONLY_ROW, set: { name: 'Larks' } }]);
+    await phone.stores.practice.start();
+    expect(phone.account().teams).toMatchObject([{ teamName: 'Larks', unsentCount: 2 }]);
+
+    phone.network.setSignal(true);
+    await phone.network.quiet();
+    expect(phone.account().teams).toMatchObject([{ teamName: 'Larks', unsentCount: 0 }]);
+    expect(await onServer(world)).toMatchObject({ name: 'Larks', records: [{ exchangeNumber: 1 }] });
+  });
+
+  test('the practice race reaches no server, even for someone who is signed in', async () => {
+    const { captain: phone } = await createCloudTeam(supabase, { people: 1 });
+    await phone.stores.practice.start();
+    await phone.network.quiet();
+    phone.network.requests.length = 0;
+    await phone.save([{ table: 'team', id: ONLY_ROW, set: { name: 'Rehearsal' } }]);
+    await phone.actions.rename('Understudy');
+    expect(await phone.stores.online.syncNow()).toBe(false);
+    await phone.network.quiet();
+    expect(phone.network.requests).toEqual([]);
+    expect(await phone.actions.countUnsent()).toBe(0);
+    expect(phone.account().displayName).toBe('Runner 1');
+  });
+
+  test('a name changed offline shows at once, and later reaches the account and its other teams', async () => {
+    const world = await createCloudTeam(supabase, { people: 1 });
+    await teamState(world.captain).close();
+    await world.captain.actions.createTeam(earlyBirds);
+    world.captain.network.setSignal(false);
+    await world.captain.actions.rename('Zoë');
+    expect(teamState(world.captain).me.name).toBe('Zoë');
+
+    const phone = await world.captain.restart();
+    phone.host.setInFront(true);
+    await phone.network.quiet();
+    expect((await onServer(world)).members[0].name).toBe('Zoë');
+    expect((await world.newPhone(undefined, phone.account().identity.email)).account().displayName).toBe('Zoë');
+  });
+
+  test('leaving needs a signal and a captain to stay, sends what is waiting, and clears the team', async () => {
+    const world = await createCloudTeam(supabase);
+    const [captain, runner] = world.phones;
+    expect(await captain.stores.online.leaveTeam()).toBe(false);
+    expect(captain.noticeTexts()).toEqual([expect.stringContaining('needs a captain')]);
+
+    runner.network.setSignal(false);
+    await runner.save([world.record(1, world.clock.now())]);
+    expect(await runner.stores.online.leaveTeam()).toBe(false);
+    runner.network.setSignal(true, false);
+    expect(await runner.stores.online.leaveTeam()).toBe(true);
+    expect(storedBytes(runner).includes(world.teamId)).toBe(false);
+    expect(await onServer(world)).toMatchObject({ members: [{ role: 'captain' }], records: [{ exchangeNumber: 1 }] });
+  });
+
+  test('a team deleted from one phone goes from the same person’s other phone', async () => {
+    const { captain, newPhone, teamId } = await createCloudTeam(supabase, { people: 1 });
+    const tablet = await newPhone(undefined, captain.account().identity.email);
+    await tablet.actions.openTeam(teamId);
+    await captain.stores.online.leaveTeam();
+    tablet.host.setInFront(true);
+    await tablet.network.quiet();
+    expect(teamState(tablet).replica).toBeNull();
+    expect(storedBytes(tablet).includes(teamId)).toBe(false);
+  });
+
+  test('someone who left and joined again gets a working key on their old phone', async () => {
+    const world = await createCloudTeam(supabase);
+    const [captain, old] = world.phones;
+    const other = await world.newPhone(undefined, old.account().identity.email);
+    await other.actions.openTeam(world.teamId);
+    await other.stores.online.leaveTeam();
+    await other.actions.joinTeam(captain.team.inviteCode, 'Runner 2');
+
+    await old.sync();
+    expect(teamState(old).me.id).toBe(teamState(other).me.id);
+    await old.actions.rename('Back Again');
+    await old.network.quiet();
+    expect((await onServer(world)).members[1].name).toBe('Back Again');
+  });
+
+  test('a deleted account is gone from the database and from teammates’ phones, even after a lost reply', async () => {
+    const world = await createCloudTeam(supabase, { people: 4 });
+    const [captain, leaver, offline, elsewhere] = world.phones;
+    const { email, userId } = leaver.account().identity;
+    const name = `Wilhelmina ${userId.slice(0, 8)}`;
+    await leaver.actions.rename(name);
+    const effort = { distanceKm: 21.097, durationSec: 6543, runDate: '1987-03-09' };
+    await captain.save([{ table: 'fitness', id: world.memberIds[1], set: effort }]);
+    await leaver.save([world.record(1, world.clock.now())]);
+    await leaver.network.quiet();
+    for (const phone of [...world.phones, captain]) await phone.sync();
+    await teamState(elsewhere).close();
+    for (const trace of [name, effort.runDate]) expect(storedBytes(offline).includes(trace)).toBe(true);
+
+    loseOneReply(leaver, '/delete-account');
+    expect(await leaver.actions.deleteAccount()).toBe('offline');
+    expect(await leaver.actions.deleteAccount()).toBeNull();
+    await captain.sync();
+    offline.network.setSignal(false);
+    await passOn(captain, offline);
+    elsewhere.actions.refreshTeams();
+    await elsewhere.network.quiet();
+
+    for (const trace of [name, email, userId, effort.runDate]) {
+      expect(await searchDatabase(supabase.sql, trace)).toEqual([]);
+      expect(world.phones.map((phone) => storedBytes(phone).includes(trace))).not.toContain(true);
+    }
+    expect(ownerOfDevice(offline.team, offline.team.handoffs[1].device)).toBeNull();
+    expect(offline.noticeTexts()).toEqual([]);
+  });
+});

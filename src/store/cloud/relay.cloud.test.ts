@@ -1,0 +1,129 @@
+import { signChange } from '@shared/change';
+import { createCloudTeam } from '@dev/cloud/cloudTeam';
+import { passOn, storedBytes } from '@dev/cloud/peers';
+import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
+import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
+
+/** Three phones, none of which has a signal. */
+async function inTheHills() {
+  const world = await createCloudTeam(supabase, { people: 3 });
+  for (const { network } of world.phones) network.setSignal(false);
+  return {
+    ...world,
+    onServer: () => assertTablesMatchLog(supabase.sql, world.teamId),
+    distance: (number, distanceKm) => [{ table: 'legs', id: world.legId(number), set: { distanceKm } }],
+    member: (person, set) => [{ table: 'members', id: world.memberIds[person], set }],
+  };
+}
+
+async function findSignal({ network }) {
+  network.setSignal(true);
+  await network.quiet();
+}
+
+describeWithSupabase('one phone with a signal', () => {
+  test('a runner’s phone delivers a captain’s edit and a dead phone’s handoff', async () => {
+    const { phones, distance, record, clock, onServer } = await inTheHills();
+    const [captain, runner, dead] = phones;
+    await captain.save(distance(2, 11.5));
+    await dead.save([record(1, clock.now())]);
+    await passOn(dead, captain);
+    dead.switchOff();
+    await passOn(captain, runner);
+    expect(runner.status().pendingCount).toBe(2);
+
+    await findSignal(runner);
+    const team = await onServer();
+    expect(team.legs[1].distanceKm).toBe(11.5);
+    expect(team.handoffs[1].device).toBe(dead.replica.credentials.device);
+    await findSignal(captain);
+    expect([runner, captain].map(({ status }) => status().pendingCount)).toEqual([0, 0]);
+  });
+
+  test('what arrives from a teammate is pushed at once, with no timer', async () => {
+    const { phones, record, clock, onServer } = await inTheHills();
+    await findSignal(phones[1]);
+    await phones[2].save([record(1, clock.now())]);
+    await passOn(phones[2], phones[1]);
+    await phones[1].network.quiet();
+    expect((await onServer()).handoffs[1].at).toBe(clock.now());
+  });
+
+  test('a forged edit is discarded, and the real one with its number still lands', async () => {
+    const { phones, distance, teamId, onServer } = await inTheHills();
+    const [captain, runner] = phones;
+    const { change } = await captain.save(distance(1, 9));
+    const forged = signChange({ ...change, patches: distance(1, 1) }, teamId, runner.replica.credentials.secretKey);
+    await findSignal(runner);
+    const reply = await runner.host.cloud.push({ teamId, changes: [Buffer.from(forged.bytes).toString('base64')] });
+    expect(reply.verdicts).toEqual([{ verdict: 'discarded' }]);
+
+    await findSignal(captain);
+    expect((await onServer()).legs[0].distanceKm).toBe(9);
+    expect(captain.noticeTexts()).toEqual([]);
+  });
+
+  test('a removed member’s phone delivers its tap, then wipes the team', async () => {
+    const { phones, member, record, clock, teamId, onServer } = await inTheHills();
+    const [captain, runner] = phones;
+    await runner.save([record(1, clock.now())]);
+    await captain.save(member(1, { deleted: true }));
+    await findSignal(captain);
+
+    await findSignal(runner);
+    expect((await onServer()).handoffs[1].at).toBe(clock.now());
+    expect(runner.noticeTexts()).toEqual(['You are no longer on Night Owls, so it has been cleared from this phone.']);
+    expect(runner.account().teams).toEqual([]);
+    expect(storedBytes(runner).includes(teamId)).toBe(false);
+  });
+
+  test('a removal that is undone before the phone has wiped the team costs it nothing', async () => {
+    const { phones, member, distance } = await inTheHills();
+    const [captain, runner] = phones;
+    await captain.save(distance(1, 12));
+    await captain.save(member(1, { deleted: true }));
+    await findSignal(captain);
+    runner.network.mishap = ({ path }) => (path.endsWith('/push') ? 'lostRequest' : null);
+    await findSignal(runner);
+    expect(runner.team.devices.get(runner.replica.credentials.device).revoked).toBe(true);
+
+    await captain.save(member(1, { deleted: false }));
+    await captain.sync();
+    const restarted = await runner.restart();
+    await restarted.sync();
+    expect(restarted.team).toEqual(captain.team);
+  });
+
+  test('an offline promotion and the edits made under it all land', async () => {
+    const { phones, member, distance, record, clock, onServer } = await inTheHills();
+    const [captain, deputy, runner] = phones;
+    await captain.save(member(1, { role: 'captain' }));
+    await passOn(captain, deputy);
+    await deputy.save(distance(3, 4.2));
+    await deputy.save([record(1, clock.now(), 'correction')]);
+    await passOn(deputy, runner);
+
+    await findSignal(runner);
+    const team = await onServer();
+    expect([team.members[1].role, team.legs[2].distanceKm, team.handoffs[1].kind]).toEqual(['captain', 4.2, 'correction']);
+  });
+
+  test('a refusal reaches an offline phone through a teammate, says what and why, and rolls back nothing else', async () => {
+    const { phones, member, distance, record, clock } = await inTheHills();
+    const [captain, demoted, runner] = phones;
+    await captain.save(member(1, { role: 'captain' }));
+    await passOn(captain, demoted);
+    await captain.save(member(1, { role: 'runner' }));
+    await findSignal(captain);
+    await demoted.save(distance(3, 4.2));
+    await demoted.save([record(1, clock.now())]);
+    await passOn(demoted, runner);
+    await findSignal(runner);
+
+    await passOn(runner, demoted);
+    expect(demoted.team.legs[2].distanceKm).toBe(8);
+    expect(demoted.team.handoffs[1].at).toBe(clock.now());
+    expect(demoted.noticeTexts()).toEqual([expect.stringMatching(/^Your change was rolled back: .*leg 3.*role did not allow it/)]);
+    expect(runner.noticeTexts()).toEqual([expect.stringMatching(/^A change by Runner 2 was rolled back/)]);
+  });
+});

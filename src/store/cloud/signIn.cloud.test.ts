@@ -1,0 +1,135 @@
+import { freshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
+import { createCloudTeam } from '@dev/cloud/cloudTeam';
+import { storedBytes } from '@dev/cloud/peers';
+import { newEmail } from '@dev/supabase/connect';
+import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
+import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
+import { createVirtualClock } from '@dev/testing/virtualClock';
+import { SESSION_KEY } from '@/services/cloud/connection';
+
+const isRefresh = ({ path }) => path.includes('grant_type=refresh_token');
+const sentAsAnon = ({ network }) =>
+  network.requests.filter(({ path, token }) => !path.startsWith('/auth') && token === supabase.settings.publishableKey);
+const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
+
+/** As when the operator ends a session: neither of the phone's tokens is good any more. */
+function endSession(phone) {
+  phone.expireToken(false);
+  const session = JSON.parse(phone.host.storage.data.get(SESSION_KEY));
+  phone.host.storage.data.set(SESSION_KEY, JSON.stringify({ ...session, refresh_token: 'nolongergood' }));
+}
+
+describeWithSupabase('signing in', () => {
+  test('a wrong, replaced or used code is refused, and the newest one works', async () => {
+    const phone = await startCloudPhone(supabase, freshHost(createVirtualClock(Date.now())), false);
+    const email = newEmail();
+    expect(await phone.actions.sendCode(email)).toBe('offline');
+    phone.network.setSignal(true);
+    await phone.actions.sendCode(email);
+    const first = await supabase.readCode(email);
+    while (await phone.actions.sendCode(email)) await new Promise((resolve) => setTimeout(resolve, 500));
+    const second = await supabase.readCode(email);
+
+    expect(await phone.actions.signIn(email, '0000000')).toBe('badSignInCode');
+    expect(await phone.actions.signIn(email, first)).toBe('badSignInCode');
+    expect(phone.account().identity).toBeNull();
+    expect(await phone.actions.signIn(email, second)).toBeNull();
+    await phone.network.quiet();
+    expect(phone.account()).toMatchObject({ identity: { email }, teams: [], displayName: '' });
+    expect(await phone.actions.signIn(email, second)).toBe('badSignInCode');
+  });
+
+  test('offline with a token that expired hours ago, the last team opens, records, and later syncs', async () => {
+    const world = await createCloudTeam(supabase, { people: 1 });
+    const lastSyncAt = world.clock.now();
+    world.captain.expireToken();
+    world.captain.switchOff();
+    await world.clock.advance(10 * 3600_000);
+
+    const phone = await world.captain.restart(false);
+    expect(phone.team.name).toBe('Night Owls');
+    await phone.save([world.record(1, world.clock.now())]);
+    await world.clock.advance(120_000);
+    expect(phone.status()).toMatchObject({ isOnline: false, offlineSince: lastSyncAt, pendingCount: 1, needsSignIn: false });
+
+    phone.network.setSignal(true);
+    await phone.network.quiet();
+    expect(phone.status()).toMatchObject({ isOnline: true, offlineSince: null, pendingCount: 0 });
+    expect((await onServer(world)).handoffs[1].at).toBe(phone.team.handoffs[1].at);
+    expect(sentAsAnon(phone)).toEqual([]);
+    expect(phone.noticeTexts()).toEqual([]);
+  });
+
+  test.each(['rateLimit', 'portal', 'serverError', 'lostRequest', 'lostReply', 'silence'])(
+    'a refresh that meets %s keeps the sign-in and the queue, and the next try works at once',
+    async (mishap) => {
+      const { captain: phone, record, clock } = await createCloudTeam(supabase, { people: 1 });
+      phone.expireToken();
+      phone.network.mishap = (request) => (isRefresh(request) ? mishap : null);
+      await phone.save([record(1, clock.now())]);
+      await phone.network.quiet();
+      expect(phone.network.requests.filter(isRefresh)).toHaveLength(1);
+      expect(phone.status()).toMatchObject({ isOnline: false, pendingCount: 1, needsSignIn: false });
+
+      phone.network.mishap = () => null;
+      await phone.sync();
+      expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0 });
+      expect(sentAsAnon(phone)).toEqual([]);
+    },
+  );
+
+  test('a phone whose slow clock hides the expiry refreshes when the server objects', async () => {
+    const { captain: phone, record, clock } = await createCloudTeam(supabase, { people: 1 });
+    phone.expireToken(false);
+    await phone.sync();
+    phone.expireToken(false);
+    await phone.save([record(1, clock.now())]);
+    await phone.network.quiet();
+    expect(phone.network.requests.filter(isRefresh)).toHaveLength(2);
+    expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0, needsSignIn: false });
+  });
+
+  test('a session that the server ends leaves the race open, and its queue goes after signing in again', async () => {
+    const world = await createCloudTeam(supabase, { people: 1 });
+    endSession(world.captain);
+    await world.captain.save([world.record(1, world.clock.now())]);
+    await world.captain.network.quiet();
+    expect(world.captain.status()).toMatchObject({ isOnline: false, needsSignIn: true, pendingCount: 1 });
+
+    const phone = await world.captain.restart();
+    await phone.network.quiet();
+    const { replica } = phone;
+    expect(phone.status()).toMatchObject({ needsSignIn: true, pendingCount: 1 });
+    await phone.signIn(phone.account().identity.email);
+    expect(phone.replica).toBe(replica);
+    expect(phone.status()).toMatchObject({ isOnline: true, needsSignIn: false, pendingCount: 0 });
+    expect((await onServer(world)).handoffs[1]).not.toBeNull();
+  });
+
+  test('another account that then signs in finds nothing of the first', async () => {
+    const { captain: phone, teamId } = await createCloudTeam(supabase, { people: 1 });
+    const { email } = phone.account().identity;
+    endSession(phone);
+    await expect(phone.sync()).rejects.toThrow('Your sign-in has ended');
+    await phone.signIn();
+    expect(phone.stores.team.getState().replica).toBeNull();
+    expect(phone.account()).toMatchObject({ teams: [], displayName: '' });
+    for (const trace of [teamId, email, 'Night Owls', 'Runner 1']) expect(storedBytes(phone).includes(trace)).toBe(false);
+  });
+
+  test.each([true, false])('signing out (signal: %s) counts unsent changes, then clears the phone', async (hasSignal) => {
+    const { captain, record, clock } = await createCloudTeam(supabase, { people: 1 });
+    captain.network.setSignal(hasSignal);
+    await captain.save([record(1, clock.now())]);
+    await captain.network.quiet();
+    expect(await captain.actions.countUnsent()).toBe(hasSignal ? 0 : 1);
+
+    expect(await captain.actions.signOut()).toBeNull();
+    const phone = await captain.restart();
+    expect(phone.account().identity).toBeNull();
+    expect(phone.stores.team.getState().replica).toBeNull();
+    expect(phone.host.secrets.size).toBe(0);
+    expect([...phone.host.storage.data.keys()].filter((key) => /session|teams/.test(key))).toEqual([]);
+    expect(storedBytes(phone).includes('@example.com')).toBe(false);
+  });
+});
