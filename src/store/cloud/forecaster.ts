@@ -1,5 +1,6 @@
 // Asks the server for each coming leg's temperature at the hour it is projected to be run.
 import { z } from 'zod';
+import type { Change } from '@shared/change';
 import type { Team } from '@/domain/entities';
 import { storedValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
@@ -12,6 +13,8 @@ const FORECAST_REACH_MS = 16 * DAY_MS;
 /** A captain who is editing the course moves every later leg with each save. */
 const LEAST_GAP_MS = MINUTE_MS / 2;
 const RETRY_MS = 10 * MINUTE_MS;
+
+const movesALeg = ({ patches }: Change) => patches.some(({ set }) => 'startLat' in set || 'startLon' in set);
 
 /** A leg that holds a forecast is asked about even where it can no longer have one, so that the server blanks it. */
 function comingLegs(team: Team, now: number) {
@@ -39,7 +42,8 @@ export function createForecaster({ host, status, team, server }: CloudContext, r
     isDue(): boolean {
       const now = host.clock.now();
       const age = Math.abs(now - last.at);
-      if (age < LEAST_GAP_MS) return false;
+      // The server takes each leg's place from its own tables.
+      if (age < LEAST_GAP_MS || replica.pending().some(movesALeg)) return false;
       return comingLegs(replica.team, now).some(
         ({ place, at }) => age >= last.goodForMs || Math.abs(at - (last.hours.get(place) ?? 0)) > HOUR_MS / 2,
       );
