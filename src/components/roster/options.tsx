@@ -1,15 +1,20 @@
-// People and legs as the rows of a list or a picker.
+// People, legs and exchanges as the rows of a list or a picker.
 import { Avatar, type PickerOption, TextDisc } from '@/components/ui';
 import type { Leg, Member, Team } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { i18n } from '@/i18n';
+import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { dotted, legsText, runnerText, terrainText } from '@/i18n/roster';
 import { vanTone } from '@/theme';
 
-export function memberOption(team: Team, member: Member, format: Format): PickerOption<string> {
-  const legs = legsOf(team, member.id);
+export function memberOption(
+  team: Team,
+  member: Member,
+  format: Format,
+  legs = legsOf(team, member.id),
+): PickerOption<string> {
   return {
     value: member.id,
     label: format.name(member),
@@ -32,6 +37,11 @@ export function legOption(team: Team, leg: Leg, format: Format): PickerOption<st
       <TextDisc square text={`${leg.number}`} tone={runner ? vanTone(runner.van) : 'warning'} size={40} />
     ),
   };
+}
+
+export function exchangeOption(team: Team, value: number): PickerOption<number> {
+  const { title, place, runners } = exchangeText(team, value);
+  return { value, label: title, detail: dotted(place, runners) };
 }
 
 /** The same option as the props of a `ListRow`. */

@@ -15,7 +15,7 @@ export const totalKm = (legs: readonly Leg[]): number =>
 export const totalGainM = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.gainM, 0);
 
 /** A pace that was set for the leg belonged to its last runner, so it goes with them. */
-export function assignPatches(leg: Leg, runnerId: string | null): Patch[] {
+export function assignPatches(leg: Leg, runnerId: string | null): Patch<'legs'>[] {
   if (leg.runnerId === runnerId) return [];
   const set = leg.paceSecPerKm === null ? { runnerId } : { runnerId, paceSecPerKm: null };
   return [{ table: 'legs', id: leg.id, set }];

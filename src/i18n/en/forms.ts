@@ -3,6 +3,7 @@ export const forms = {
   invalid: 'Check this value.',
   number: 'Type a number, with no other characters.',
   pace: 'Type minutes and seconds, like 6:30.',
+  paceShape: 'm:ss',
   duration: 'Type it with seconds, like 50:00 or 1:45:30.',
   durationShape: 'h:mm:ss',
   clock: 'Type a 24-hour time, like 02:15 or 14:05:30.',

@@ -1,0 +1,35 @@
+// What can be set on one leg during the race, and taken off it again.
+import { blankLeg } from '../blanks';
+import type { Handoff, Leg, Member, Patch, Team } from '../entities';
+import { realHandoff } from '../race';
+import { mayWrite } from '../roles';
+import { assignPatches } from '../roster/assignments';
+
+const adjustments = ['skipped', 'leftAt', 'paceSecPerKm', 'outOfForm'] as const;
+
+export type Adjustment = (typeof adjustments)[number];
+
+export const adjustPatches = <Kind extends Adjustment>(leg: Leg, kind: Kind, value: Leg[Kind]): Patch[] =>
+  leg[kind] === value ? [] : [{ table: 'legs', id: leg.id, set: { [kind]: value } }];
+
+export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] => adjustPatches(leg, kind, blankLeg[kind]);
+
+export const mayAdjust = ({ id, role }: Member, leg: Leg, kind: Adjustment): boolean =>
+  mayWrite(role, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } }, () => leg.runnerId === id);
+
+/** In course order. */
+export const adjustmentsInEffect = (team: Team): { leg: Leg; kind: Adjustment }[] =>
+  team.legs.flatMap((leg) =>
+    adjustments.filter((kind) => leg[kind] !== blankLeg[kind]).map((kind) => ({ leg, kind })),
+  );
+
+export const swapPatches = (one: Leg, other: Leg): Patch[] => [
+  ...assignPatches(one, other.runnerId),
+  ...assignPatches(other, one.runnerId),
+];
+
+/** A runner may set off before the last one is in, but not after their own leg's end. */
+export function holdClash(team: Team, leg: Leg, leftAt: number): Handoff | null {
+  const end = realHandoff(team, leg.number);
+  return end && end.at <= leftAt ? end : null;
+}

@@ -1,0 +1,167 @@
+import fc from 'fast-check';
+import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { effectOf } from '@/projection/effect';
+import { exchangeJustPassed, likeliestExchange } from '@/projection/misfiled';
+import { workloadOf } from '@/projection/workload';
+import { previewTeam } from '@/sync/preview';
+import { deleteRecordPatch, recordPatch } from '../handoffs';
+import { undoPatches } from '../undo';
+import {
+  adjustmentsInEffect,
+  adjustPatches,
+  clearPatches,
+  holdClash,
+  mayAdjust,
+  swapPatches,
+} from './adjustments';
+import { coverPatches, shareOut, shiftRotation } from './runnerOut';
+
+const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
+const after = (legs) => Math.round(RACE_START + legs * LEG_MS);
+const apply = (team, patches) => previewTeam(team, patches, after(20));
+
+function raceAt(reached, plan, stray) {
+  const world = createTestTeam(plan);
+  for (let exchange = 1; exchange <= reached; exchange++)
+    world.signer.sign([world.record(exchange, after(exchange))]);
+  if (stray) world.signer.sign([world.record(stray.exchange, stray.at)]);
+  return world.derive();
+}
+
+const team = raceAt(19);
+const runner = (number) => team.members[number - 1];
+const numberOf = (id) => team.members.findIndex((member) => member.id === id) + 1;
+const takers = (cover) => Object.fromEntries([...cover].map(([leg, id]) => [leg.number, numberOf(id)]));
+
+describe('a runner is out', () => {
+  test('their legs go to their own van, least distance first', () => {
+    const short = { 3: 2, 9: 5, 11: 4 };
+    const uneven = raceAt(19, {
+      legs: Array.from({ length: 36 }, (_, at) => ({ distanceKm: short[at + 1] ?? 8 })),
+    });
+    expect(takers(shareOut(uneven, runner(8), 20))).toEqual({ 20: 11, 32: 9 });
+    expect(takers(shareOut(uneven, runner(8), 32))).toEqual({ 32: 11 });
+  });
+
+  test('of equals, the best rested goes first', () => {
+    expect(takers(shareOut(team, runner(8), 20))).toEqual({ 20: 12, 32: 11 });
+  });
+
+  test('a shift moves everyone up, and the first two run again at the end', () => {
+    expect(Object.values(takers(shiftRotation(team, runner(8), 20))).join(' ')).toBe(
+      '9 10 11 12 1 2 3 4 5 6 7 9 10 11 12 1 2',
+    );
+  });
+
+  test('the leg under way counts toward nobody’s form, and loses a pace that was set for the hurt runner', () => {
+    const limping = apply(team, adjustPatches(team.legs[19], 'paceSecPerKm', 600));
+    const covered = apply(limping, coverPatches(shareOut(limping, runner(8), 20), limping.legs[19]));
+    expect(adjustmentsInEffect(covered)).toMatchObject([{ leg: { number: 20 }, kind: 'outOfForm' }]);
+  });
+
+  test('whoever drops out is never given a leg again, no run leg changes, and undo restores the plan', () => {
+    const dropouts = fc.uniqueArray(
+      fc.tuple(fc.integer({ min: 1, max: 12 }), fc.constantFrom(shareOut, shiftRotation)),
+      {
+        selector: ([number]) => number,
+        maxLength: 5,
+      },
+    );
+    fc.assert(
+      fc.property(dropouts, (steps) => {
+        let current = team;
+        steps.forEach(([number, cover], step) => {
+          const patches = coverPatches(cover(current, runner(number), 20), null);
+          const next = apply(current, patches);
+          const gone = [0, ...steps.slice(0, step + 1).map(([out]) => out)];
+          expect(next.legs.slice(19).filter(({ runnerId }) => gone.includes(numberOf(runnerId)))).toEqual([]);
+          expect(next.legs.slice(0, 19)).toEqual(team.legs.slice(0, 19));
+          expect(apply(next, undoPatches(current, patches)).legs).toEqual(current.legs);
+          current = next;
+        });
+      }),
+      { seed: 1, numRuns: 50 },
+    );
+  });
+
+  test('after an undo, the same people are proposed again', () => {
+    const patches = coverPatches(shareOut(team, runner(8), 20), null);
+    const undone = apply(apply(team, patches), undoPatches(team, patches));
+    for (const out of [runner(8), runner(12)])
+      expect(takers(shareOut(undone, out, 20))).toEqual(takers(shareOut(team, out, 20)));
+  });
+});
+
+describe('the effect', () => {
+  const effect = (patches, before = team) => effectOf(before, apply(before, patches), 2);
+  const movedMs = ({ from, to }) => Math.round(to - from);
+
+  test('of an hour’s hold is an hour on every time, and nothing else', () => {
+    const { next, leaveBy, finish, forms, runners } = effect(
+      adjustPatches(team.legs[19], 'leftAt', after(19) + 3_600_000),
+    );
+    expect([next, leaveBy, finish].map(movedMs)).toEqual([3_600_000, 3_600_000, 3_600_000]);
+    expect([forms, runners]).toEqual([[], []]);
+  });
+
+  test('of a skip is the next exchange along, and a finish one leg sooner', () => {
+    const { next, finish } = effect(adjustPatches(team.legs[19], 'skipped', true));
+    expect(next.exchangeNumber).toBe(21);
+    expect(movedMs(finish)).toBeCloseTo(-LEG_MS, -1);
+  });
+
+  test('of a swap is two legs changing hands', () => {
+    const { runners } = effect(swapPatches(team.legs[19], team.legs[21]));
+    expect(runners.map(({ to }) => [to.number, numberOf(to.runnerId)])).toEqual([
+      [20, 10],
+      [22, 8],
+    ]);
+  });
+
+  test('of a late start is on the first runner’s form', () => {
+    const { forms } = effect([recordPatch(team, 0, after(0.1), 'correction')], raceAt(1));
+    expect(forms).toMatchObject([{ member: { name: 'Runner 1' }, to: expect.closeTo(0.9) }]);
+  });
+});
+
+test('each role may set what the role table allows, and whatever is set can be cleared', () => {
+  const kinds = ['skipped', 'leftAt', 'paceSecPerKm', 'outOfForm'];
+  const allowed = (number) => kinds.filter((kind) => mayAdjust(runner(number), team.legs[19], kind));
+  expect([1, 7, 8, 9].map(allowed)).toEqual([kinds, kinds.slice(1), kinds.slice(2), []]);
+
+  const set = raceAt(0, { legs: [{ skipped: true, leftAt: after(1), paceSecPerKm: 400, outOfForm: true }] });
+  expect(adjustmentsInEffect(set).map(({ kind }) => kind)).toEqual(kinds);
+  expect(
+    adjustmentsInEffect(
+      apply(
+        set,
+        kinds.flatMap((kind) => clearPatches(set.legs[0], kind)),
+      ),
+    ),
+  ).toEqual([]);
+});
+
+test('a restart may come before the last handoff, but not after the leg’s own end', () => {
+  expect(holdClash(team, team.legs[18], after(17.5))).toBeNull();
+  expect(holdClash(team, team.legs[18], after(19.1)).exchangeNumber).toBe(19);
+});
+
+test('a tap filed one exchange on, or one back, is offered its right place', () => {
+  for (const wrong of [19, 21]) {
+    const misfiled = raceAt(19, {}, { exchange: wrong, at: after(20.1) });
+    const tap = misfiled.records.at(-1);
+    expect(likeliestExchange(apply(misfiled, [deleteRecordPatch(tap.id)]), tap)).toBe(20);
+  }
+});
+
+test('"two minutes ago" means the last tap just after it, and the awaited exchange once that is due', () => {
+  expect([19.1, 20.05].map((legs) => exchangeJustPassed(team, 2, after(legs)))).toEqual([19, 20]);
+});
+
+test('a runner’s load shows what covering costs them', () => {
+  const covered = apply(team, coverPatches(shareOut(team, runner(8), 20), null));
+  expect([team, covered].map((plan) => workloadOf(plan, runner(12).id))).toMatchObject([
+    { distanceKm: 24, nightLegCount: 2, shortestRestSec: expect.closeTo((11 * LEG_MS) / 1000, 0) },
+    { distanceKm: 32, nightLegCount: 3, shortestRestSec: expect.closeTo((3 * LEG_MS) / 1000, 0) },
+  ]);
+});

@@ -1,0 +1,59 @@
+// Asks when something that was due at one time really happened.
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormClock, useSchemaForm } from '@/components/forms';
+import { FilterChips } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useStores } from '@/hooks/useStores';
+import { MINUTE_MS } from '@/lib/time';
+import { MishapFrame, type MishapFrameProps } from './MishapFrame';
+
+interface Props {
+  mishap: 'Hold' | 'LateStart';
+  dueAt: number | null;
+  /** What is set already. */
+  setAt: number | null;
+  delaysMin: readonly number[];
+  remedy(at: number): Pick<MishapFrameProps, 'patches' | 'problem' | 'doneText'>;
+  children?: ReactNode;
+}
+
+export function DelayForm({ mishap, dueAt, setAt, delaysMin, remedy, children }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { clock } = useStores();
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(z.object({ at: z.number() }), {
+    at: setAt ?? undefined,
+  });
+  const at = useWatch({ control, name: 'at' });
+  const delays = delaysMin.flatMap((minutes) =>
+    dueAt
+      ? { label: t('mishaps.delay', { span: format.span(minutes * 60) }), value: dueAt + minutes * MINUTE_MS }
+      : [],
+  );
+  return (
+    <MishapFrame
+      mishap={mishap}
+      intro={t(`mishaps.${mishap}.intro`)}
+      form={{ handleSubmit, isDirty: formState.isDirty }}
+      {...(at ? remedy(at) : { patches: [], doneText: '' })}
+    >
+      {children}
+      <FormClock
+        control={control}
+        name="at"
+        reference={dueAt ?? clock.now()}
+        label={t(`mishaps.${mishap}.field`)}
+        hint={t(`mishaps.${mishap}.hint`, { time: format.clock(dueAt, { weekday: true }) })}
+      />
+      <FilterChips<number | 'now'>
+        label={t('mishaps.suggestions')}
+        options={[{ label: t('mishaps.now'), value: 'now' }, ...delays]}
+        value={at}
+        onChange={(value) => setValue('at', value === 'now' ? clock.now() : value, { shouldValidate: true })}
+      />
+    </MishapFrame>
+  );
+}

@@ -1,0 +1,140 @@
+// Who would run what, and how the next exchange and the finish would move.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { legOption } from '@/components/roster/options';
+import { Button, ListGroup, ListRow, Section, Stack, Text } from '@/components/ui';
+import type { Leg, Patch, Team } from '@/domain/entities';
+import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useTeam';
+import { exchangeText } from '@/i18n/exchange';
+import { dotted, runnerText } from '@/i18n/roster';
+import { MINUTE_MS } from '@/lib/time';
+import { effectOf, type Shift } from '@/projection/effect';
+import { usePreview, useRemedyTeam } from './useRemedyTeam';
+
+const FIRST_LEGS_SHOWN = 4;
+
+interface Props {
+  patches: readonly Patch[];
+  onPressLeg?(leg: Leg): void;
+}
+
+export function EffectPreview({ patches, onPressLeg }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const { van } = useMe();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const after = usePreview(patches);
+  const { runners, forms, next, leaveBy, finish } = effectOf(team, after, van);
+  const shown = isUnfolded ? runners : runners.slice(0, FIRST_LEGS_SHOWN);
+
+  function placeOf({ exchangeNumber }: { exchangeNumber: number }) {
+    const { short, place } = exchangeText(after, exchangeNumber);
+    return dotted(short, place);
+  }
+
+  return (
+    <Section title={t('mishaps.effect.title')}>
+      {runners.length > 0 && (
+        <ListGroup>
+          {shown.map((shift) => (
+            <RunnerShift
+              key={shift.to.id}
+              after={after}
+              {...shift}
+              onPress={onPressLeg && (() => onPressLeg(shift.from))}
+            />
+          ))}
+          {shown.length < runners.length && (
+            <Button
+              variant="text"
+              label={t('mishaps.effect.showAll', { count: runners.length })}
+              onPress={() => setIsUnfolded(true)}
+            />
+          )}
+        </ListGroup>
+      )}
+      <ListGroup>
+        {forms.map(({ member, from, to }) => (
+          <ListRow
+            key={member.id}
+            title={t('mishaps.effect.form', { name: format.name(member) })}
+            right={
+              <Outcome
+                value={`×${to.toFixed(2)}`}
+                note={t('mishaps.effect.was', { value: `×${from.toFixed(2)}` })}
+              />
+            }
+          />
+        ))}
+        {leaveBy && (
+          <ListRow
+            title={t('mishaps.effect.leaveBy', { van })}
+            detail={placeOf(leaveBy)}
+            right={<TimeShift {...leaveBy} />}
+          />
+        )}
+        {next && (
+          <ListRow title={t('mishaps.effect.next')} detail={placeOf(next)} right={<TimeShift {...next} />} />
+        )}
+        <ListRow
+          title={t('mishaps.effect.finish')}
+          detail={after.race.finishName}
+          right={<TimeShift {...finish} />}
+        />
+      </ListGroup>
+    </Section>
+  );
+}
+
+function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; onPress?(): void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const legs = to.runnerId ? legsOf(after, to.runnerId) : [];
+  const isBackToBack = legs.some(({ number }) => Math.abs(number - to.number) === 1);
+  const lines = [
+    from.runnerId &&
+      t('mishaps.effect.takesOver', { number: to.number, name: runnerText(after, from, format) }),
+    dotted(
+      to.runnerId && t('mishaps.effect.total', { distance: format.distance(totalKm(legs)) }),
+      isBackToBack && t('roster.noRest'),
+    ),
+  ];
+  return (
+    <ListRow
+      left={legOption(after, to, format).left}
+      title={runnerText(after, to, format)}
+      detail={lines.filter(Boolean).join('\n')}
+      onPress={onPress}
+    />
+  );
+}
+
+function TimeShift({ from, to }: Shift) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const value = format.clock(to, { weekday: true });
+  if (from === null || to === null)
+    return <Outcome value={value} note={t('mishaps.effect.was', { value: format.clock(from) })} />;
+  // Counted on the clock's minutes, so that it agrees with the two times as they are shown.
+  const minutes = Math.floor(to / MINUTE_MS) - Math.floor(from / MINUTE_MS);
+  const way = minutes === 0 ? 'same' : minutes > 0 ? 'later' : 'sooner';
+  return (
+    <Outcome value={value} note={t(`mishaps.effect.${way}`, { span: format.span(minutes * 60) })} way={way} />
+  );
+}
+
+const tones = { same: 'secondary', later: 'warning', sooner: 'success' } as const;
+
+function Outcome({ value, note, way = 'same' }: { value: string; note: string; way?: keyof typeof tones }) {
+  return (
+    <Stack gap="none" align="flex-end">
+      <Text variant="subheading">{value}</Text>
+      <Text variant={way === 'same' ? 'small' : 'smallStrong'} tone={tones[way]}>
+        {note}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,19 @@
+import { exchangeOption } from '@/components/roster/options';
+import { recordableExchanges } from '@/domain/handoffs';
+import { useTeam } from '@/hooks/useTeam';
+import { PickField } from './PickField';
+
+interface Props {
+  label: string;
+  /** The list begins a little before this exchange. Earlier ones follow the finish. */
+  near: number;
+  value: number | undefined;
+  onChange(exchangeNumber: number): void;
+}
+
+export function ExchangeField({ near, ...field }: Props) {
+  const team = useTeam();
+  const isEarlier = (number: number) => Number(number < near - 2);
+  const numbers = recordableExchanges(team).sort((a, b) => isEarlier(a) - isEarlier(b) || a - b);
+  return <PickField options={numbers.map((number) => exchangeOption(team, number))} {...field} />;
+}

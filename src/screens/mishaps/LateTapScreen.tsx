@@ -1,0 +1,67 @@
+// Sets a handoff back by a few minutes: from its tap, or from now if nobody tapped.
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Field, FilterChips } from '@/components/ui';
+import { orderClash, recordPatch } from '@/domain/handoffs';
+import { realHandoff } from '@/domain/race';
+import { useFormat } from '@/hooks/useFormat';
+import { useStores } from '@/hooks/useStores';
+import { useMe } from '@/hooks/useTeam';
+import { exchangeText } from '@/i18n/exchange';
+import { MINUTE_MS } from '@/lib/time';
+import { exchangeJustPassed } from '@/projection/misfiled';
+import { clashText } from './clashText';
+import { ExchangeField } from './ExchangeField';
+import { MishapFrame } from './MishapFrame';
+import { useRemedyTeam } from './useRemedyTeam';
+
+const MINUTES = [1, 2, 3, 5, 10];
+
+export function LateTapScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const { van } = useMe();
+  const [openedAt] = useState(useStores().clock.now);
+  const [exchangeNumber, setExchangeNumber] = useState(() => exchangeJustPassed(team, van, openedAt));
+  const [minutes, setMinutes] = useState(2);
+  const recorded = realHandoff(team, exchangeNumber);
+  const at = (recorded?.at ?? openedAt) - minutes * MINUTE_MS;
+  const time = format.clock(at, { weekday: true, seconds: true });
+  const question = recorded
+    ? t('mishaps.LateTap.recorded', { time: format.clock(recorded.at, { seconds: true }) })
+    : t('mishaps.LateTap.unrecorded');
+  return (
+    <MishapFrame
+      mishap="LateTap"
+      patches={[recordPatch(team, exchangeNumber, at, 'correction')]}
+      problem={clashText(team, orderClash(team, exchangeNumber, at), format)}
+      doneText={t('handoff.correct.saved', { exchange: exchangeText(team, exchangeNumber).short, time })}
+    >
+      <ExchangeField
+        label={t('mishaps.exchange')}
+        near={exchangeNumber}
+        value={exchangeNumber}
+        onChange={setExchangeNumber}
+      />
+      <Field label={question} hint={t('mishaps.LateTap.result', { time })}>
+        <FilterChips
+          label={question}
+          options={MINUTES.map((value) => ({
+            value,
+            label: t(recorded ? 'mishaps.LateTap.earlier' : 'format.ago', { span: format.span(value * 60) }),
+          }))}
+          value={minutes}
+          onChange={setMinutes}
+        />
+      </Field>
+      <Button
+        variant="tonal"
+        label={t('mishaps.LateTap.exact')}
+        onPress={() => navigation.dispatch(StackActions.replace('CorrectTime', { exchangeNumber }))}
+      />
+    </MishapFrame>
+  );
+}

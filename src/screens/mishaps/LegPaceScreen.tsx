@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { isWithin } from '@shared/fields';
+import { bounds } from '@shared/limits';
+import { FormMeasure, useSchemaForm } from '@/components/forms';
+import { Unavailable } from '@/components/roster/Unavailable';
+import { FilterChips } from '@/components/ui';
+import type { Leg } from '@/domain/entities';
+import { adjustPatches, clearPatches, mayAdjust } from '@/domain/mishaps/adjustments';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useTeam';
+import { dotted, runnerText, terrainText } from '@/i18n/roster';
+import { projectTeam } from '@/projection';
+import { MishapFrame } from './MishapFrame';
+import { usePreview, useRemedyTeam } from './useRemedyTeam';
+
+const SLOWER_PERCENTS = [10, 25];
+const WALK_SEC_PER_KM = 690;
+const allowed = bounds.legPaceSecPerKm;
+
+export function LegPaceScreen({ route: { params } }: { route: { params: { legId: string } } }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const leg = useRemedyTeam().legs.find(({ id }) => id === params.legId);
+  if (leg && mayAdjust(me, leg, 'paceSecPerKm')) return <PaceForm leg={leg} />;
+  return <Unavailable title={t('mishaps.LegPace.title')} lost={leg ? 'role' : 'leg'} />;
+}
+
+function PaceForm({ leg }: { leg: Leg }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const { number } = leg;
+  const projected = projectTeam(usePreview(clearPatches(leg, 'paceSecPerKm'))).legs[number - 1]
+    ?.bestPaceSecPerKm;
+  const error = t('mishaps.LegPace.bounds', {
+    fastest: format.pace(allowed.min),
+    slowest: format.pace(allowed.max),
+  });
+  // Leaving it blank takes off a pace that was set before.
+  const isAllowed = (pace: number | null) =>
+    pace === null ? leg.paceSecPerKm !== null : isWithin(pace, allowed);
+  const schema = z.object({ pace: z.number().nullable().refine(isAllowed, error) });
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, { pace: leg.paceSecPerKm });
+  const pace = useWatch({ control, name: 'pace' });
+
+  const suggestions = [
+    ...(leg.paceSecPerKm === null ? [] : [{ label: t('mishaps.LegPace.clear'), value: null }]),
+    ...SLOWER_PERCENTS.flatMap((percent) =>
+      projected
+        ? {
+            label: t('mishaps.LegPace.slower', { percent }),
+            value: Math.round(projected * (1 + percent / 100)),
+          }
+        : [],
+    ),
+    { label: t('mishaps.LegPace.walk'), value: WALK_SEC_PER_KM },
+  ];
+
+  return (
+    <MishapFrame
+      mishap="LegPace"
+      title={t('mishaps.LegPace.heading', { number })}
+      subtitle={dotted(runnerText(team, leg, format), terrainText([leg], format))}
+      intro={t('mishaps.LegPace.intro')}
+      patches={isAllowed(pace) ? adjustPatches(leg, 'paceSecPerKm', pace) : []}
+      doneText={t(pace ? 'mishaps.LegPace.done' : 'mishaps.inEffect.removed.paceSecPerKm', {
+        number,
+        pace: format.pace(pace),
+      })}
+      form={{ handleSubmit, isDirty: formState.isDirty }}
+      onDone={navigation.goBack}
+    >
+      <FormMeasure
+        control={control}
+        name="pace"
+        measure="pace"
+        label={t('mishaps.LegPace.field')}
+        placeholder={t('forms.paceShape')}
+        hint={t('mishaps.LegPace.projected', { pace: format.pace(projected) })}
+      />
+      <FilterChips
+        label={t('mishaps.suggestions')}
+        options={suggestions}
+        value={pace}
+        onChange={(value) => setValue('pace', value, { shouldValidate: true })}
+      />
+    </MishapFrame>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { memberOption } from '@/components/roster/options';
+import { Unavailable } from '@/components/roster/Unavailable';
+import { Field, FilterChips, PickerSheet, Segmented } from '@/components/ui';
+import type { Leg } from '@/domain/entities';
+import { type Cover, coverPatches, legsLeftFor, shareOut, shiftRotation } from '@/domain/mishaps/runnerOut';
+import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { MINUTE_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
+import { MishapFrame, NothingToMend } from './MishapFrame';
+import { useRemedyTeam } from './useRemedyTeam';
+
+const ways = ['share', 'shift'] as const;
+const MOST_FIRST_LEGS = 6;
+
+export function RunnerOutScreen({ route: { params } }: { route: { params: { memberId: string } } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const now = useNow(MINUTE_MS);
+  const [way, setWay] = useState<(typeof ways)[number]>('share');
+  const [firstId, setFirstId] = useState<string>();
+  const [chosen, setChosen] = useState<Record<string, string>>({});
+  const [choosingFor, setChoosingFor] = useState<Leg>();
+  const out = team.membersById.get(params.memberId);
+  if (!out) return <Unavailable title={t('mishaps.RunnerOut.title')} lost="member" />;
+
+  const name = format.name(out);
+  const title = t('mishaps.RunnerOut.heading', { name });
+  const legs = legsLeftFor(team, out.id);
+  const first = legs.find(({ id }) => id === firstId) ?? legs[0];
+  if (!first) return <NothingToMend title={title} lacking="legsToRun" />;
+
+  const withChoices = (cover: Cover) => new Map([...cover].map(([leg, id]) => [leg, chosen[leg.id] ?? id]));
+  const cover =
+    way === 'share' ? withChoices(shareOut(team, out, first.number)) : shiftRotation(team, out, first.number);
+  const isUnderWay = (projectTeam(team).legs[first.number - 1]?.startAt ?? Infinity) <= now + MINUTE_MS;
+  const others = team.members
+    .filter(({ id }) => id !== out.id)
+    .sort(
+      (a, b) =>
+        Number(a.van !== out.van) - Number(b.van !== out.van) ||
+        totalKm(legsOf(team, a.id)) - totalKm(legsOf(team, b.id)),
+    );
+
+  return (
+    <MishapFrame
+      mishap="RunnerOut"
+      title={title}
+      patches={coverPatches(cover, isUnderWay ? first : null)}
+      doneText={t('mishaps.RunnerOut.done', { name })}
+      onPressLeg={way === 'share' && others.length > 0 ? setChoosingFor : undefined}
+    >
+      {legs.length > 1 && (
+        <Field label={t('mishaps.RunnerOut.from')}>
+          <FilterChips
+            label={t('mishaps.RunnerOut.from')}
+            options={legs
+              .slice(0, MOST_FIRST_LEGS)
+              .map(({ id, number }) => ({ value: id, label: t('roster.leg', { number }) }))}
+            value={first.id}
+            onChange={setFirstId}
+          />
+        </Field>
+      )}
+      <Field label={t('mishaps.RunnerOut.how')} hint={t(`mishaps.RunnerOut.${way}Hint`)}>
+        <Segmented
+          label={t('mishaps.RunnerOut.how')}
+          options={ways.map((value) => ({ value, label: t(`mishaps.RunnerOut.${value}`) }))}
+          value={way}
+          onChange={setWay}
+        />
+      </Field>
+      {choosingFor && (
+        <PickerSheet
+          title={t('roster.assign.title', { number: choosingFor.number })}
+          options={others.map((member) => memberOption(team, member, format))}
+          value={cover.get(choosingFor) ?? ''}
+          onPick={(id) => setChosen({ ...chosen, [choosingFor.id]: id })}
+          onClose={() => setChoosingFor(undefined)}
+        />
+      )}
+    </MishapFrame>
+  );
+}
