@@ -8,14 +8,16 @@ import type { Effort, Member, Patch } from './entities';
 export type EffortProblem = 'distance' | 'tooFast' | 'tooSlow' | 'future';
 
 /** Judged as it will be stored, in whole metres and seconds. Both ends of each bound are allowed. */
-export function effortProblem(effort: Effort, today: string): EffortProblem | null {
-  const distanceKm = roundTo(effort.distanceKm, 3);
-  const durationSec = Math.round(effort.durationSec);
+export function runProblem(run: Omit<Effort, 'runDate'>): EffortProblem | null {
+  const distanceKm = roundTo(run.distanceKm, 3);
+  const durationSec = Math.round(run.durationSec);
   if (!isWithin(distanceKm, bounds.effortKm)) return 'distance';
-  if (!isPlausibleEffort(distanceKm, durationSec))
-    return durationSec / distanceKm < bounds.effortPaceSecPerKm.min ? 'tooFast' : 'tooSlow';
-  return effort.runDate > today ? 'future' : null;
+  if (isPlausibleEffort(distanceKm, durationSec)) return null;
+  return durationSec / distanceKm < bounds.effortPaceSecPerKm.min ? 'tooFast' : 'tooSlow';
 }
+
+export const effortProblem = (effort: Effort, today: string): EffortProblem | null =>
+  runProblem(effort) ?? (effort.runDate > today ? 'future' : null);
 
 /** Distance, time and date always change together, in a change of their own. Empty when nothing differs. */
 export function effortPatches(

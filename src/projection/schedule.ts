@@ -1,0 +1,26 @@
+import type { Leg, Member } from '@/domain/entities';
+import { runnerOf } from '@/domain/race';
+import { isNightLeg } from './night';
+import { perTeam } from './perTeam';
+import { projectTeam } from './projectTeam';
+import type { LegProjection } from './types';
+
+/** A leg with all that a table says of it. */
+export interface ScheduledLeg {
+  leg: Leg;
+  runner: Member | null;
+  times: LegProjection;
+  isNight: boolean;
+  /** The estimate that stands at the leg's end, for want of a real time. */
+  estimatedAt: number | null;
+}
+
+export const scheduleOf = perTeam((team): readonly ScheduledLeg[] =>
+  projectTeam(team).legs.flatMap((times) => {
+    const leg = team.legs[times.number - 1];
+    if (!leg) return [];
+    const handoff = team.handoffs[leg.number];
+    const estimatedAt = handoff?.kind === 'estimate' ? handoff.at : null;
+    return { leg, runner: runnerOf(team, leg), times, isNight: isNightLeg(team, leg.number), estimatedAt };
+  }),
+);

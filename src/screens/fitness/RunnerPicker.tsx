@@ -1,0 +1,54 @@
+// Lets a lead choose anyone, with their own van listed first.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, PickerSheet, SelectField } from '@/components/ui';
+import type { Member } from '@/domain/entities';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe, useTeam } from '@/hooks/useTeam';
+import { vanTone } from '@/theme';
+
+export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(memberId: string): unknown }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { members } = useTeam();
+  const me = useMe();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const nameOf = (member: Member) =>
+    member.id === me.id ? t('fitness.you', { name: format.name(member) }) : format.name(member);
+  const effortOf = ({ fitness }: Member) =>
+    fitness
+      ? t('fitness.effort', {
+          distance: format.distance(fitness.distanceKm),
+          time: format.duration(fitness.durationSec),
+        })
+      : t('fitness.noEffort');
+  const options = [
+    ...members.filter(({ van }) => van === me.van),
+    ...members.filter(({ van }) => van !== me.van),
+  ].map((member) => ({
+    value: member.id,
+    label: nameOf(member),
+    detail: `${format.van(member.van)} · ${effortOf(member)}`,
+    left: <Avatar name={member.name} tone={vanTone(member.van)} size={36} />,
+  }));
+
+  return (
+    <>
+      <SelectField
+        label={t('fitness.runner')}
+        icon="account-outline"
+        value={nameOf(runner)}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        visible={isOpen}
+        title={t('fitness.pick')}
+        options={options}
+        value={runner.id}
+        onPick={(id) => id !== runner.id && onPick(id)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

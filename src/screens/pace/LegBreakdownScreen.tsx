@@ -1,0 +1,93 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ElevationProfile } from '@/components/course/ElevationProfile';
+import { Waterfall } from '@/components/pace/Waterfall';
+import { Banner, Card, DetailScreen, EmptyState, IconButton, Row, Section } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useTeam } from '@/hooks/useTeam';
+import { type ScheduledLeg, scheduleOf } from '@/projection';
+import { useGapFix } from '../race/useGapFix';
+import { explainLeg } from './explainLeg';
+import { ForecastCredit } from './ForecastNotes';
+import { LegAdjustments } from './LegAdjustments';
+import { LegClock } from './LegClock';
+import { runnerName } from './legLook';
+import { LegSummary } from './LegSummary';
+
+/** Says why a leg has no projection, or why its result is kept out of form. */
+function LegNotice({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fixFor = useGapFix();
+  const { gap: cause, formUse } = times;
+  if (leg.skipped) return <Banner text={t('pace.why.skipped')} />;
+  if (cause) {
+    const fix = fixFor({ cause, legNumber: leg.number, runnerId: leg.runnerId });
+    return (
+      <Banner
+        tone="warning"
+        text={t(`pace.why.gap.${cause}`, { name: format.name(runner) })}
+        action={fix && { label: t(`race.gap.${cause}.fix`), onPress: fix }}
+      />
+    );
+  }
+  if (!formUse || formUse === 'counted' || formUse === 'leftOut') return null;
+  return <Banner text={t(`pace.why.formUse.${formUse}`)} />;
+}
+
+export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const row = scheduleOf(team).find(({ leg }) => leg.id === route.params.legId);
+  if (!row)
+    return (
+      <DetailScreen title={t('pace.why.title')}>
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={t('pace.why.gone.title')}
+          text={t('pace.why.gone.text')}
+        />
+      </DetailScreen>
+    );
+
+  const { leg, runner } = row;
+  const steps = explainLeg(row, team.race.bufferPct, format);
+  const turnTo = (number: number) => {
+    const legId = team.legs[number - 1]?.id;
+    return { disabled: !legId, onPress: () => legId && navigation.navigate('LegBreakdown', { legId }) };
+  };
+  return (
+    <DetailScreen
+      title={t('pace.why.title')}
+      subtitle={t('pace.why.subtitle', { number: leg.number, runner: runnerName(runner, format) })}
+      action={
+        <Row gap="none">
+          <IconButton icon="chevron-left" label={t('pace.why.previous')} {...turnTo(leg.number - 1)} />
+          <IconButton icon="chevron-right" label={t('pace.why.next')} {...turnTo(leg.number + 1)} />
+        </Row>
+      }
+    >
+      <LegSummary row={row} />
+      <LegNotice row={row} />
+      {steps.length > 0 && (
+        <Section title={t('pace.why.sum')}>
+          <Card gap="lg">
+            <Waterfall steps={steps} />
+          </Card>
+          <ForecastCredit legs={[leg]} />
+        </Section>
+      )}
+      {leg.profile && leg.distanceKm !== null && (
+        <Section title={t('pace.why.profile')}>
+          <Card>
+            <ElevationProfile heightsM={leg.profile} distanceKm={leg.distanceKm} />
+          </Card>
+        </Section>
+      )}
+      {!leg.skipped && <LegClock row={row} />}
+      {!leg.skipped && <LegAdjustments row={row} />}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,163 @@
+// A page that ends in the table. Headings stick, the first column is pinned, and only rows near the window are drawn.
+// A FlatList cannot do this: the rows' right halves must share one sideways scroller, inside the vertical one.
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, type NativeScrollEvent, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Segmented, Stack, Text, useContentStyle } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import type { ScheduledLeg } from '@/projection';
+import { radius, space, useTheme } from '@/theme';
+import { COLUMNS, type Group, GROUPS } from './columns';
+import { PinnedHalf, SlidingHalf } from './PaceRow';
+import { type TableSizes, useTableSizes } from './useTableSizes';
+
+/** Rows come and go this many at a time, with as many again drawn past each edge of the window. */
+const BATCH = 8;
+
+export interface PaceTableHandle {
+  scrollToLeg(number: number): void;
+}
+
+interface Props {
+  ref: Ref<PaceTableHandle>;
+  rows: readonly ScheduledLeg[];
+  currentNumber: number | undefined;
+  isStale(row: ScheduledLeg): boolean;
+  above: ReactNode;
+  below: ReactNode;
+}
+
+function Headings({ sizes, slid }: { sizes: TableSizes; slid: Animated.Value }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.headings, { backgroundColor: colors.inset }]}>
+      <Text variant="caption" tone="secondary" style={[styles.corner, { width: sizes.pinned }]}>
+        {t('pace.table.corner')}
+      </Text>
+      <View style={styles.clip}>
+        <Animated.View style={[styles.line, { transform: [{ translateX: Animated.multiply(slid, -1) }] }]}>
+          {COLUMNS.map(({ key }) => (
+            <View key={key} style={{ width: sizes.column }}>
+              <Text variant="caption" tone="secondary" align="center">
+                {t(`pace.table.column.${key}`).replace(' ', '\n')}
+              </Text>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const sizes = useTableSizes();
+  const page = useRef<ScrollView>(null);
+  const slider = useRef<ScrollView>(null);
+  const aboveHeight = useRef(0);
+  const [slid] = useState(() => new Animated.Value(0));
+  const [group, setGroup] = useState<Group>('arrivals');
+  const [batch, setBatch] = useState(0);
+
+  useImperativeHandle(ref, () => ({
+    scrollToLeg(number) {
+      const rowsBefore = rows.filter(({ leg }) => leg.number < number).length;
+      page.current?.scrollTo({ y: aboveHeight.current + Math.max(0, rowsBefore - 1) * sizes.row });
+    },
+  }));
+
+  const onSlide = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: slid } } }], {
+    useNativeDriver: Platform.OS !== 'web',
+    listener: ({ nativeEvent }) =>
+      setGroup(GROUPS[Math.round(nativeEvent.contentOffset.x / sizes.group)] ?? group),
+  });
+
+  const first = Math.max(0, Math.min(batch * BATCH, rows.length - sizes.rowsInView) - BATCH);
+  const drawn = rows.slice(first, (batch + 2) * BATCH + sizes.rowsInView);
+  const halves = (Half: typeof PinnedHalf) => (
+    <View style={{ height: rows.length * sizes.row, paddingTop: first * sizes.row }}>
+      {drawn.map((row) => (
+        <Half
+          key={row.leg.id}
+          row={row}
+          format={format}
+          sizes={sizes}
+          isCurrent={row.leg.number === currentNumber}
+          isStale={isStale(row)}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <ScrollView
+      ref={page}
+      testID="pace-page"
+      contentContainerStyle={useContentStyle()}
+      stickyHeaderIndices={[1]}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        setBatch(
+          Math.max(0, Math.floor((nativeEvent.contentOffset.y - aboveHeight.current) / sizes.row / BATCH)),
+        )
+      }
+    >
+      <Stack onLayout={({ nativeEvent }) => (aboveHeight.current = nativeEvent.layout.height)}>{above}</Stack>
+      <View>
+        <Stack gap="sm" style={[styles.sticky, { backgroundColor: colors.page }]}>
+          <Segmented
+            label={t('pace.table.groups')}
+            options={GROUPS.map((value) => ({ value, label: t(`pace.table.group.${value}`) }))}
+            value={group}
+            onChange={(chosen) => slider.current?.scrollTo({ x: GROUPS.indexOf(chosen) * sizes.group })}
+          />
+          <Headings sizes={sizes} slid={slid} />
+        </Stack>
+      </View>
+      <View style={[styles.body, { backgroundColor: colors.card }]}>
+        <View style={[styles.pinned, { width: sizes.pinned, borderColor: colors.divider }]}>
+          {halves(PinnedHalf)}
+        </View>
+        <Animated.ScrollView
+          ref={slider}
+          horizontal
+          role="group"
+          aria-label={t('pace.table.label')}
+          tabIndex={0}
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={onSlide}
+        >
+          {halves(SlidingHalf)}
+        </Animated.ScrollView>
+      </View>
+      <Stack gap="sm">{below}</Stack>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  sticky: { paddingTop: space.md },
+  headings: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  corner: { paddingLeft: space.md },
+  clip: { flex: 1, overflow: 'hidden' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flexDirection: 'row',
+    marginBottom: space.lg,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  pinned: { borderRightWidth: StyleSheet.hairlineWidth },
+});
