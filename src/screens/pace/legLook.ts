@@ -2,7 +2,7 @@
 import type { Member } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { type Tone, vanTone } from '@/theme';
+import { type Tone, vanTone } from '@/theme/colors';
 
 export const runnerName = (runner: Member | null, format: Format): string =>
   runner ? format.name(runner) : i18n.t('pace.noRunner');

@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  DetailScreen,
+  EmptyState,
+  HeroScreen,
+  IconButton,
+  IconDisc,
+  Row,
+  Section,
+  StatTile,
+  StatTiles,
+  Tag,
+  Text,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useStores } from '@/hooks/useStores';
+import { useTeam } from '@/hooks/useTeam';
+import { resultsOf } from '@/projection';
+import { type ShareOutcome, shareText, shareTextFile } from '@/services/device/share';
+import { space } from '@/theme';
+import { varianceTone } from '../pace/legLook';
+import { resultsCsv } from './resultsCsv';
+import { againstText, progressText, resultsText } from './resultsText';
+import { RunnerCard } from './RunnerCard';
+
+function ShareButtons() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const { notices } = useStores();
+  function report(outcome: ShareOutcome) {
+    if (outcome !== 'offered')
+      notices.getState().show({ text: t(`results.${outcome}`), isProblem: outcome === 'failed' });
+  }
+  const asText = () => shareText(resultsText(team, format)).then(report);
+  const asCsv = () =>
+    shareTextFile(t('results.fileName', { team: team.name }), 'csv', resultsCsv(team, format)).then(report);
+  return (
+    <Row wrap>
+      <Button
+        label={t('results.shareText')}
+        icon="share-variant-outline"
+        onPress={asText}
+        style={styles.share}
+      />
+      <Button
+        label={t('results.shareCsv')}
+        icon="table-arrow-down"
+        variant="tonal"
+        onPress={asCsv}
+        style={styles.share}
+      />
+    </Row>
+  );
+}
+
+export function ResultsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const { isFinal, elapsedSec, againstPlanSec, distanceKm, paceSecPerKm, runners } = resultsOf(team);
+  if (runners.length === 0)
+    return (
+      <DetailScreen title={t('results.title')}>
+        <EmptyState icon="flag-checkered" title={t('results.empty.title')} text={t('results.empty.text')} />
+      </DetailScreen>
+    );
+
+  const header = (
+    <>
+      <Row gap="xs" style={styles.back}>
+        <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+        <Text role="heading" variant="subheading">
+          {t(isFinal ? 'results.title' : 'results.soFar')}
+        </Text>
+      </Row>
+      <Text variant="title">{team.name}</Text>
+      <Text tone="secondary">
+        {[team.race.name, format.date(team.race.startAt)].filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  );
+  return (
+    <HeroScreen header={header}>
+      <Card raised gap="xs" style={styles.total}>
+        {isFinal && <IconDisc icon="flag-checkered" size={52} />}
+        <Text
+          variant="hero"
+          tone="primary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.time}
+          testID="team-time"
+        >
+          {format.duration(elapsedSec)}
+        </Text>
+        <Text tone="secondary">{progressText(team, format)}</Text>
+        {againstPlanSec !== null && (
+          <Tag tone={varianceTone(againstPlanSec)} label={againstText(againstPlanSec, format)} />
+        )}
+      </Card>
+      <StatTiles>
+        <StatTile
+          icon="map-marker-distance"
+          value={format.distance(distanceKm)}
+          label={t('results.distance')}
+        />
+        <StatTile icon="speedometer" value={format.pace(paceSecPerKm)} label={t('results.pace')} />
+        <StatTile
+          icon="run"
+          value={`${runners.flatMap(({ legs }) => legs).length}`}
+          label={t('results.legs')}
+        />
+      </StatTiles>
+      <ShareButtons />
+      <Section title={t('results.runners')}>
+        {runners.map((result) => (
+          <RunnerCard key={result.runner?.id ?? ''} result={result} />
+        ))}
+        <Text variant="small" tone="secondary">
+          {t('results.key')}
+        </Text>
+      </Section>
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { marginLeft: -space.md },
+  total: { alignItems: 'center' },
+  time: { fontSize: 52, lineHeight: 64 },
+  share: { flexGrow: 1 },
+});

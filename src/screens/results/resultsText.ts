@@ -1,0 +1,49 @@
+// The results in words, for the screen and for a group chat.
+import type { Team } from '@/domain/entities';
+import { i18n } from '@/i18n';
+import type { Format } from '@/i18n/format';
+import { projectTeam, resultsOf, type RunnerResult } from '@/projection';
+import { runnerName } from '../pace/legLook';
+
+const { t } = i18n;
+
+export function progressText(team: Team, format: Format): string {
+  const { finish, reached } = projectTeam(team);
+  return resultsOf(team).isFinal
+    ? t('results.finishedAt', { time: format.clock(finish?.actualArrivalAt, { weekday: true }) })
+    : t('results.afterLeg', { number: reached, total: team.legs.length });
+}
+
+export const againstText = (sec: number, format: Format): string =>
+  t(`results.against.${Math.round(sec) === 0 ? 'level' : sec > 0 ? 'slower' : 'faster'}`, {
+    time: format.duration(sec),
+  });
+
+function runnerLine(result: RunnerResult, format: Format): string {
+  const { runner, distanceKm, actualSec, paceSecPerKm, varianceSec, untimedLegs } = result;
+  const figures = [
+    format.distance(distanceKm),
+    actualSec !== null && `${format.duration(actualSec)} (${format.pace(paceSecPerKm)})`,
+    varianceSec !== null && againstText(varianceSec, format).toLowerCase(),
+    untimedLegs > 0 && t('results.untimed', { count: untimedLegs }),
+  ];
+  return t('results.text.runner', {
+    name: runnerName(runner, format),
+    figures: figures.filter(Boolean).join(', '),
+  });
+}
+
+export function resultsText(team: Team, format: Format): string {
+  const { elapsedSec, distanceKm, againstPlanSec, runners } = resultsOf(team);
+  return [
+    [team.name, team.race.name].filter(Boolean).join(' · '),
+    t('results.text.team', {
+      status: progressText(team, format),
+      time: format.duration(elapsedSec),
+      distance: format.distance(distanceKm),
+    }),
+    ...(againstPlanSec === null ? [] : [againstText(againstPlanSec, format)]),
+    '',
+    ...runners.map((result) => runnerLine(result, format)),
+  ].join('\n');
+}

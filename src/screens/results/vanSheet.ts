@@ -1,0 +1,99 @@
+// What the van sheet says, as plain text, for both the page and its preview.
+import type { Team, Van } from '@/domain/entities';
+import { i18n } from '@/i18n';
+import { type ExchangeText, exchangeText } from '@/i18n/exchange';
+import { exchangeAt } from '@/domain/race';
+import type { Format } from '@/i18n/format';
+import { projectTeam, type ScheduledLeg, scheduleOf, vanStops } from '@/projection';
+import { runnerName } from '../pace/legLook';
+
+const { t } = i18n;
+
+export type SheetScope = Van | 'team';
+
+/** Whatever is unknown or does not apply is empty. */
+export interface SheetRow {
+  number: number;
+  isNight: boolean;
+  van: Van | null;
+  runner: string;
+  vanName: string;
+  terrain: string;
+  exchange: ExchangeText;
+  coordinates: string;
+  note: string;
+  leaveBy: string;
+  drive: string;
+  expected: string;
+  likely: string;
+  actual: string;
+}
+
+export interface VanSheet {
+  fileName: string;
+  scopeName: string;
+  teamName: string;
+  raceLine: string;
+  stats: { value: string; label: string }[];
+  rows: SheetRow[];
+  key: string;
+  printed: string;
+}
+
+function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format: Format): SheetRow {
+  const { lat, lon } = exchangeAt(team, leg.number);
+  return {
+    number: leg.number,
+    isNight,
+    van: runner && runner.van,
+    runner: runnerName(runner, format),
+    vanName: runner ? format.van(runner.van) : '',
+    terrain: `${format.distance(leg.distanceKm)} · +${format.height(leg.gainM, { bare: true })} −${format.height(leg.lossM)}`,
+    exchange: exchangeText(team, leg.number),
+    coordinates: lat === null || lon === null ? '' : `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
+    note: leg.note,
+    leaveBy: format.clock(times.leaveByAt, { weekday: true }),
+    drive: t('results.sheet.drive', { minutes: leg.driveMin }),
+    expected: format.clock(times.bestArrivalAt, { weekday: true }),
+    likely: times.likely ? format.range(times.likely.from, times.likely.to) : '',
+    actual: times.actualArrivalAt === null ? '' : format.clock(times.actualArrivalAt),
+  };
+}
+
+/** A van's sheet has every leg at whose end it collects or drops a runner. */
+export function vanSheet(team: Team, scope: SheetScope, format: Format, now: number): VanSheet {
+  const { startAt, finish } = projectTeam(team);
+  const stops =
+    scope === 'team' ? null : new Set(vanStops(team, scope).map(({ exchange }) => exchange.number));
+  const legs = scheduleOf(team).filter(({ leg }) => stops?.has(leg.number) ?? !leg.skipped);
+  const own = legs.filter(({ runner }) => scope === 'team' || runner?.van === scope);
+  const scopeName = scope === 'team' ? t('results.sheet.team') : format.van(scope);
+  const { place } = exchangeText(team, 0);
+  const sentences = [
+    place && t('results.sheet.startsAt', { place }),
+    t('results.sheet.key', { percent: team.race.bufferPct }),
+    t('results.sheet.zone', { zone: team.race.timeZone.replace(/.*\//, '').replaceAll('_', ' ') }),
+  ];
+  return {
+    fileName: t('results.sheet.fileName', { team: team.name, scope: scopeName }),
+    scopeName,
+    teamName: team.name,
+    raceLine: [team.race.name, format.date(startAt)].filter(Boolean).join(' · '),
+    stats: [
+      { value: format.clock(startAt, { weekday: true }), label: t('results.sheet.start') },
+      {
+        value: format.clock(finish?.actualArrivalAt ?? finish?.bestArrivalAt, { weekday: true }),
+        label: t(finish?.actualArrivalAt ? 'results.sheet.finished' : 'results.sheet.finish'),
+      },
+      {
+        value: format.distance(own.reduce((km, { leg }) => km + (leg.distanceKm ?? 0), 0)),
+        label: t('results.distance'),
+      },
+      { value: `${own.length}`, label: t('results.legs') },
+      { value: `${own.filter(({ isNight }) => isNight).length}`, label: t('results.sheet.nightLegs') },
+    ],
+    rows: legs.map((leg) => rowOf(team, leg, format)),
+    key: sentences.filter(Boolean).join(' '),
+    printed: t('results.sheet.printed', { date: format.date(now), time: format.clock(now) }),
+  };
+}
