@@ -1,8 +1,8 @@
-// A time built up step by step. Each bar runs from the total before its step to the total after, on one scale.
+// A time built up step by step. Each bar is the running total, with the step's own part coloured at its end.
 import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
 import { Divider, IconDisc, type IconName, Row, Stack, Text } from '@/components/ui';
-import { radius, type Tone, useTheme } from '@/theme';
+import { tint, type Tone, useTheme } from '@/theme';
 
 export interface Step {
   key: string;
@@ -16,21 +16,18 @@ export interface Step {
   isTotal?: boolean;
 }
 
-const KNOB = 12;
-const TRACK = 6;
-/** The scale spans at least this share of the time, so that a few seconds look like a few seconds. */
-const LEAST_SPAN = 0.12;
+/** The scale starts short of the least total by this share of the time, since steps are small beside the whole. */
+const LEAD_IN = 0.06;
 
 export function Waterfall({ steps }: { steps: readonly Step[] }) {
   const { colors } = useTheme();
   const totals = steps.map(({ toSec }) => toSec);
   const [least, most] = [Math.min(...totals), Math.max(...totals)];
-  const spare = Math.max(0, most * LEAST_SPAN - (most - least)) / 2;
-  const percent = scaleLinear([least - spare, most + spare], [0, 100]);
+  const percent = scaleLinear([least - most * LEAD_IN, most], [0, 100]);
 
   return steps.map(({ key, icon, tone, title, text, figure, fromSec, toSec, isTotal }) => {
     const [from, to] = [percent(fromSec), percent(toSec)];
-    const backgroundColor = colors[tone];
+    const color = colors[tone];
     return (
       <Stack key={key} gap="lg">
         {isTotal && <Divider />}
@@ -45,19 +42,23 @@ export function Waterfall({ steps }: { steps: readonly Step[] }) {
                 {figure}
               </Text>
             </Row>
-            {!isTotal && (
-              <View style={[styles.track, { backgroundColor: colors.divider }]}>
-                <View style={styles.scale}>
-                  <View
-                    style={[
-                      styles.bar,
-                      { backgroundColor, left: `${Math.min(from, to)}%`, width: `${Math.abs(to - from)}%` },
-                    ]}
-                  />
-                  <View style={[styles.knob, { backgroundColor, left: `${to}%` }]} />
-                </View>
-              </View>
-            )}
+            <View style={styles.bar}>
+              <View
+                style={{ width: `${Math.min(from, to)}%`, backgroundColor: isTotal ? color : colors.divider }}
+              />
+              {from !== to && (
+                <View
+                  style={[
+                    styles.part,
+                    {
+                      width: `${Math.abs(to - from)}%`,
+                      borderColor: color,
+                      backgroundColor: to > from ? color : tint(color),
+                    },
+                  ]}
+                />
+              )}
+            </View>
             <Text variant="small" tone="secondary">
               {text}
             </Text>
@@ -69,15 +70,6 @@ export function Waterfall({ steps }: { steps: readonly Step[] }) {
 }
 
 const styles = StyleSheet.create({
-  track: { marginVertical: (KNOB - TRACK) / 2, paddingHorizontal: KNOB / 2, borderRadius: radius.pill },
-  scale: { height: TRACK },
-  bar: { position: 'absolute', height: TRACK, borderRadius: radius.pill },
-  knob: {
-    position: 'absolute',
-    top: (TRACK - KNOB) / 2,
-    width: KNOB,
-    height: KNOB,
-    marginLeft: -KNOB / 2,
-    borderRadius: radius.pill,
-  },
+  bar: { flexDirection: 'row', height: 10, marginBottom: 2 },
+  part: { borderWidth: 1 },
 });

@@ -4,9 +4,9 @@ export const fitness = {
   runner: 'Runner',
   pick: 'Whose fitness?',
   you: '{{name}} (you)',
-  effort: '{{distance}} in {{time}}',
   noEffort: 'No effort yet',
-  intro: 'Enter one recent hard effort, such as a race or a time trial. An easy run makes the van late.',
+  intro:
+    'Enter one recent hard effort, such as a race or a time trial. With an easy run, the van would arrive late.',
   distance: 'Distance',
   time: 'Time',
   date: 'Date run',
@@ -21,7 +21,7 @@ export const fitness = {
   legDetail: '{{distance}} · {{pace}}',
   finish: 'Team finish',
   alreadyRun:
-    'Finished legs already steer these times, so a new effort changes them little. For a hurt runner, open the leg in the pace chart and set its pace.',
+    'Finished legs already steer these times, so a new effort changes them little. For a hurt runner, set a pace on the leg itself.',
   locked: {
     title: 'You can’t edit this',
     text: 'This runner has left the team, or only they and the leads may change their fitness.',

@@ -23,6 +23,7 @@ import { useCan, useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { localDay, MINUTE_MS } from '@/lib/time';
 import { EffortEffect } from './EffortEffect';
 import { effortSchema } from './effortSchema';
+import { PaceCard } from './PaceCard';
 import { RunnerPicker } from './RunnerPicker';
 
 const USUAL_KM = [
@@ -51,6 +52,7 @@ function EffortForm({ runner }: { runner: Member }) {
   });
   const { isDirty, isSubmitted } = formState;
   const { distanceKm, durationSec } = useWatch({ control });
+  const typed = distanceKm && durationSec ? { distanceKm, durationSec } : null;
 
   // The pace error sits under the time, and a new distance may mend it.
   useEffect(() => {
@@ -104,8 +106,9 @@ function EffortForm({ runner }: { runner: Member }) {
           onChange={(km) => setValue('distanceKm', km, { shouldDirty: true })}
         />
       </Stack>
+      <PaceCard typed={typed} />
       <FormDay control={control} name="runDate" label={t('fitness.date')} max={today} />
-      <EffortEffect runner={runner} distanceKm={distanceKm} durationSec={durationSec} />
+      <EffortEffect runner={runner} typed={typed} />
       {fitness && (
         <Text variant="small" tone="faint">
           {t('fitness.updated', {

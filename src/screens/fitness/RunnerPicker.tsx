@@ -5,6 +5,7 @@ import { Avatar, PickerSheet, SelectField } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
+import { dotted, effortText } from '@/i18n/roster';
 import { vanTone } from '@/theme';
 
 export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(memberId: string): unknown }) {
@@ -16,20 +17,16 @@ export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(member
 
   const nameOf = (member: Member) =>
     member.id === me.id ? t('fitness.you', { name: format.name(member) }) : format.name(member);
-  const effortOf = ({ fitness }: Member) =>
-    fitness
-      ? t('fitness.effort', {
-          distance: format.distance(fitness.distanceKm),
-          time: format.duration(fitness.durationSec),
-        })
-      : t('fitness.noEffort');
   const options = [
     ...members.filter(({ van }) => van === me.van),
     ...members.filter(({ van }) => van !== me.van),
   ].map((member) => ({
     value: member.id,
     label: nameOf(member),
-    detail: `${format.van(member.van)} · ${effortOf(member)}`,
+    detail: dotted(
+      format.van(member.van),
+      member.fitness ? effortText(member.fitness, format) : t('fitness.noEffort'),
+    ),
     left: <Avatar name={member.name} tone={vanTone(member.van)} size={36} />,
   }));
 

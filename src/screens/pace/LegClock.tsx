@@ -24,7 +24,7 @@ export function LegClock({ row: { leg, times } }: { row: ScheduledLeg }) {
         <ListRow
           icon="map-marker-outline"
           title={title}
-          detail={[place, runners].filter(Boolean).join(' · ')}
+          detail={[place, runners].filter(Boolean).join('\n')}
         />
         <ListRow title={t('pace.why.start')} right={clock(times.startAt)} />
         {isAhead && (

@@ -40,7 +40,6 @@ function useLegFilter(schedule: readonly ScheduledLeg[]) {
   const van = (value: Van): Choice<Filter> => ({
     value,
     label: format.van(value),
-    icon: 'circle',
     tone: vanTone(value),
   });
   const filters: Choice<Filter>[] = [

@@ -76,12 +76,10 @@ export function explainLeg(row: ScheduledLeg, bufferPct: number, format: Format)
   function moving(key: keyof typeof icons, sec: number, text: string): Step {
     const before = standing(key, text);
     totalSec += sec;
-    return {
-      ...before,
-      toSec: totalSec,
-      figure: format.variance(sec),
-      tone: key === 'buffer' ? 'info' : varianceTone(sec),
-    };
+    // The step between the rounded totals, so that the figures shown add up.
+    const shownSec = Math.round(totalSec) - Math.round(before.fromSec);
+    const tone = key === 'buffer' ? 'info' : varianceTone(shownSec);
+    return { ...before, toSec: totalSec, figure: format.variance(shownSec), tone };
   }
 
   const upToBest =

@@ -13,7 +13,7 @@ export function useTableSizes() {
   return useMemo(() => {
     const scale = Math.min(2, Math.max(1, fontScale));
     const table = Math.min(width, layout.maxWidth) - 2 * layout.gutter;
-    const pinned = Math.round(Math.min(0.4, 0.29 * scale) * table);
+    const pinned = Math.round(Math.min(table / 2, Math.max(96 * scale, 0.29 * table)));
     const column = Math.max(58 * scale, (table - pinned) / PER_GROUP);
     const row = Math.round(52 * scale);
     return { pinned, column, group: column * PER_GROUP, row, rowsInView: Math.ceil(height / row) };

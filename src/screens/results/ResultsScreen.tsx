@@ -19,6 +19,7 @@ import {
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
+import { dotted } from '@/i18n/roster';
 import { resultsOf } from '@/projection';
 import { type ShareOutcome, shareText, shareTextFile } from '@/services/device/share';
 import { space } from '@/theme';
@@ -80,9 +81,7 @@ export function ResultsScreen() {
         </Text>
       </Row>
       <Text variant="title">{team.name}</Text>
-      <Text tone="secondary">
-        {[team.race.name, format.date(team.race.startAt)].filter(Boolean).join(' · ')}
-      </Text>
+      <Text tone="secondary">{dotted(team.race.name, format.date(team.race.startAt))}</Text>
     </>
   );
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Divider, Row, Stack, Tappable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/i18n/roster';
 import type { RunnerResult, ScheduledLeg } from '@/projection';
 import { layout, radius, space, useTheme } from '@/theme';
 import { runnerName, runnerTone, varianceTone } from '../pace/legLook';
@@ -62,7 +63,7 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
   const facts = [
     runner && format.van(runner.van),
     format.distance(distanceKm),
-    paceSecPerKm && format.pace(paceSecPerKm),
+    paceSecPerKm !== null && format.pace(paceSecPerKm),
   ];
   return (
     <Card gap="none" accessibilityLabel={name} style={styles.card}>
@@ -71,7 +72,7 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
         <Stack gap="none" grow>
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="secondary">
-            {facts.filter(Boolean).join(' · ')}
+            {dotted(...facts)}
           </Text>
         </Stack>
         <Stack gap="none" align="flex-end">

@@ -2,6 +2,7 @@
 import type { Team } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
+import { dotted } from '@/i18n/roster';
 import { projectTeam, resultsOf, type RunnerResult } from '@/projection';
 import { runnerName } from '../pace/legLook';
 
@@ -36,7 +37,7 @@ function runnerLine(result: RunnerResult, format: Format): string {
 export function resultsText(team: Team, format: Format): string {
   const { elapsedSec, distanceKm, againstPlanSec, runners } = resultsOf(team);
   return [
-    [team.name, team.race.name].filter(Boolean).join(' · '),
+    dotted(team.name, team.race.name),
     t('results.text.team', {
       status: progressText(team, format),
       time: format.duration(elapsedSec),

@@ -1,9 +1,11 @@
 // What the van sheet says, as plain text, for both the page and its preview.
 import type { Team, Van } from '@/domain/entities';
+import { exchangeAt } from '@/domain/race';
+import { totalKm } from '@/domain/roster/assignments';
 import { i18n } from '@/i18n';
 import { type ExchangeText, exchangeText } from '@/i18n/exchange';
-import { exchangeAt } from '@/domain/race';
 import type { Format } from '@/i18n/format';
+import { dotted } from '@/i18n/roster';
 import { projectTeam, type ScheduledLeg, scheduleOf, vanStops } from '@/projection';
 import { runnerName } from '../pace/legLook';
 
@@ -78,7 +80,7 @@ export function vanSheet(team: Team, scope: SheetScope, format: Format, now: num
     fileName: t('results.sheet.fileName', { team: team.name, scope: scopeName }),
     scopeName,
     teamName: team.name,
-    raceLine: [team.race.name, format.date(startAt)].filter(Boolean).join(' · '),
+    raceLine: dotted(team.race.name, format.date(startAt)),
     stats: [
       { value: format.clock(startAt, { weekday: true }), label: t('results.sheet.start') },
       {
@@ -86,7 +88,7 @@ export function vanSheet(team: Team, scope: SheetScope, format: Format, now: num
         label: t(finish?.actualArrivalAt ? 'results.sheet.finished' : 'results.sheet.finish'),
       },
       {
-        value: format.distance(own.reduce((km, { leg }) => km + (leg.distanceKm ?? 0), 0)),
+        value: format.distance(totalKm(own.map(({ leg }) => leg))),
         label: t('results.distance'),
       },
       { value: `${own.length}`, label: t('results.legs') },

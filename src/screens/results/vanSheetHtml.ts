@@ -65,7 +65,8 @@ const COLUMN_WIDTHS = [
 ] as const;
 
 const mark = safe`<svg width="16" height="16" viewBox="0 0 100 100" fill="none" stroke-width="${markShape.strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
-<path d="${markShape.leg}" stroke="${ink.onFill}"/><path d="${markShape.baton}" stroke="${ink.glow}"/></svg>`;
+<path d="${markShape.moon}" fill="${ink.onFill}"/><path d="${markShape.road}" stroke="${ink.onFill}"/>
+<path d="${markShape.nextLeg}" stroke="${ink.glow}"/></svg>`;
 
 const tableRow = ({ exchange, ...row }: SheetRow) => safe`
 <tr class="${row.isNight && 'dark'}">
