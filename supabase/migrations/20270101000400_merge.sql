@@ -70,7 +70,7 @@ language plpgsql set search_path = '' as $$
 declare
   team uuid := change.team_id;
   row_id text := patch->>'id';
-  place record := private.locate(team, patch);
+  place record;
   -- Arrays of one length compare item by item, which is the order that phones merge in.
   stamp jsonb := jsonb_build_array(change.stamp, change.device, change.seq);
   stamps jsonb;
@@ -79,6 +79,7 @@ declare
   column_list text;
   row_count integer;
 begin
+  select * into place from private.locate(team, patch);
   if place.relation is null then
     raise insufficient_privilege;
   end if;

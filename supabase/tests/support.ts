@@ -2,9 +2,52 @@
 import { createTeam, joinTeam } from '@dev/supabase/barePhone';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { supabase } from '@dev/supabase/testWithSupabase';
-import { newRow } from '@shared/ids';
+import { MOST_CHANGES_IN_PUSH } from '@shared/api';
+import { newRow, rowId } from '@shared/ids';
 
 export const EFFORT = { distanceKm: 10, durationSec: 3000, runDate: '2026-12-01' };
+
+/** A value for every field of the format, many of them on a bound. */
+export const SAMPLES = {
+  team: { name: '🦉'.repeat(40), inviteCode: 'AAAAAA' },
+  race: {
+    name: 'Rélais',
+    startAt: 253_402_300_799_999,
+    teamStartAt: 1,
+    timeZone: 'Pacific/Chatham',
+    bufferPct: 12.5,
+    finishName: 'x'.repeat(160),
+    finishLat: -90,
+    finishLon: 0.000001,
+  },
+  members: { role: 'captain', van: 2, deleted: false, hasAccount: true, claimedBy: null },
+  names: { name: 'Zoë' },
+  fitness: EFFORT,
+  legs: {
+    position: -0.001,
+    distanceKm: 30,
+    gainM: 10_000,
+    lossM: 0.1,
+    exchangeName: 'Mist',
+    startLat: 45.996123,
+    startLon: -180,
+    runnerId: null,
+    driveMin: 600,
+    note: 'Park "left"\n\\',
+    profile: [-1000, 0, 9000],
+    typedTempC: -60,
+    forecastTempC: 20,
+    forecastFetchedAt: 1_800_000_000_001,
+    paceSecPerKm: 150,
+    outOfForm: true,
+    leftAt: 1_800_000_000_999,
+    skipped: true,
+    deleted: true,
+  },
+  handoffs: { legId: null, at: 0, kind: 'tap', deleted: true, reopened: true },
+  devices: { memberId: '0.2.0', publicKey: new Uint8Array(32), platform: 'web', revoked: true },
+  voids: { reason: 'role' },
+};
 
 export const patch = (table, id, set) => ({ table, id, set });
 
@@ -34,4 +77,21 @@ export async function teamWith(roles = [], plan = {}) {
     /** The team as phones derive it, once the tables are seen to agree. */
     settled: () => assertTablesMatchLog(supabase.sql, teamId),
   };
+}
+
+/** In as many batches as it takes. */
+export async function pushAll(phone, changes) {
+  const outcomes = [];
+  while (outcomes.length < changes.length)
+    outcomes.push(
+      ...(await phone.push(...changes.slice(outcomes.length, outcomes.length + MOST_CHANGES_IN_PUSH))),
+    );
+  return outcomes;
+}
+
+/** Adds a roster entry by name, and resolves with its id. */
+export async function addEntry(captain, name, set = {}) {
+  const entryId = rowId(await captain.save([patch('members', newRow(), { van: 1, ...set })]));
+  await captain.save([patch('names', entryId, { name })]);
+  return entryId;
 }
