@@ -8,7 +8,9 @@ import type { Format } from './format';
 
 const QUOTED_CHARS = 60;
 
-const quoted = (text: string) => (text.length > QUOTED_CHARS ? `${text.slice(0, QUOTED_CHARS)}…` : text);
+/** A cell, cut short enough to stand in a sentence. */
+export const quoted = (text: string) =>
+  text.length > QUOTED_CHARS ? `${text.slice(0, QUOTED_CHARS)}…` : text;
 
 export const refusalText = (refusal: LegRefusal | TableRefusal, format: Format): string =>
   i18n.t(`imports.refusal.${refusal.cause}`, {

@@ -10,7 +10,7 @@ import { positionAfterLast } from './order';
 /** Coordinates are held as they were typed. */
 export type PlaceValues = { name: string; point: string };
 
-export interface LegValues extends Pick<Leg, 'distanceKm' | 'driveMin' | 'note' | 'typedTempC' | 'profile'> {
+export interface LegValues extends Pick<Leg, 'distanceKm' | 'driveMin' | 'note' | 'typedTempC'> {
   gainM: number | null;
   lossM: number | null;
   startName: string;
@@ -26,7 +26,7 @@ export function placeValues(team: Team, exchangeNumber: number): PlaceValues {
 
 /** A new leg carries on from where the course ends so far. */
 export function legValues(team: Team, leg: Leg | undefined): LegValues {
-  const { distanceKm, gainM, lossM, driveMin, note, typedTempC, profile } = leg ?? blankLeg;
+  const { distanceKm, gainM, lossM, driveMin, note, typedTempC } = leg ?? blankLeg;
   const start = placeValues(team, leg ? leg.number - 1 : team.legs.length);
   const end = leg ? placeValues(team, leg.number) : { name: '', point: '' };
   return {
@@ -36,7 +36,6 @@ export function legValues(team: Team, leg: Leg | undefined): LegValues {
     driveMin,
     note,
     typedTempC,
-    profile,
     startName: start.name,
     startPoint: start.point,
     endName: end.name,
@@ -62,7 +61,11 @@ export function placePatch(team: Team, exchangeNumber: number, changed: Partial<
 }
 
 /** With no `leg`, adds one at the end. */
-export function legPatches(team: Team, leg: Leg | undefined, changed: Partial<LegValues>): Patch[] {
+export function legPatches(
+  team: Team,
+  leg: Leg | undefined,
+  changed: Partial<LegValues & Pick<Leg, 'profile'>>,
+): Patch[] {
   const { startName, startPoint, endName, endPoint, gainM, lossM, ...rest } = leg
     ? changed
     : { ...legValues(team, leg), ...changed };

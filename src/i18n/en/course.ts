@@ -11,11 +11,12 @@ export const course = {
     loss: '{{height}} down',
     drive: '{{minutes}} min drive',
     noDistance: 'No distance yet',
-    noRunner: 'No runner',
+    runner: '{{name}} · {{van}}',
     skipped: 'Skipped',
-    run: 'Run',
+    run: 'Done',
     finish: 'Finish · end of leg {{number}}',
     noFinish: 'No place yet',
+    setFinish: 'Say where the race ends',
   },
   empty: {
     title: 'Set out the course',
@@ -25,12 +26,18 @@ export const course = {
     waitingTitle: 'No course yet',
     waitingText: 'The legs will show here once your captain has set them out.',
   },
+  captainOnly: {
+    title: 'Only a captain can change the course',
+    text: 'You can still see every leg on the Course tab.',
+  },
   next: {
     title: 'The course is in',
     text: 'Now say who runs each leg, and the times will follow.',
-    action: 'Add your runners',
+    add: 'Add your runners',
+    assign: 'Assign the legs',
   },
   tools: {
+    short: 'Tools',
     open: 'Course tools',
     table: 'Paste it, or choose a CSV file',
     gpx: 'Distance, hills and coordinates',
@@ -43,12 +50,12 @@ export const course = {
     exportDraft: 'Leg {{number}} needs a distance before the course can be exported.',
   },
   form: {
-    route: 'Route',
+    newLeg: 'New leg {{number}}',
     distance: 'Distance',
     gain: 'Gain',
     loss: 'Loss',
     gpx: 'Fill in from a GPX file',
-    gpxFilled: 'Filled in from {{name}}. You can still change anything.',
+    gpxFilled: 'Filled in from {{name}}.',
     removeProfile: 'Remove the profile',
     start: {
       title: 'Starts at exchange {{number}}',
@@ -73,6 +80,7 @@ export const course = {
       point: 'Finish coordinates',
       locate: 'Use my location for the finish',
     },
+    locate: 'Use my location',
     namePlaceholder: 'A name or an address',
     pointPlaceholder: 'Latitude, longitude',
     location: {
@@ -89,7 +97,7 @@ export const course = {
     temperature: 'Temperature',
     temperatureHint: 'Heat slows the projection. Leave this blank if you don’t know.',
     forecastHint: 'The forecast is {{temperature}}. What you type here wins.',
-    temperatureKept: 'A finished leg keeps the temperature it had: {{temperature}}.',
+
     delete: 'Delete this leg',
     locked: 'The race has got this far, so this leg can’t be moved or deleted.',
     added: 'Added leg {{number}}',
@@ -106,11 +114,13 @@ export const course = {
   },
   reorder: {
     title: 'Reorder legs',
-    hint: 'Drag a leg by its handle, or use the arrows. It takes its runner and its start place with it.',
+    hint: 'Drag a handle or use the arrows. A leg keeps its runner and its start place.',
+    detail: '{{distance}} · {{runner}}',
+    noRunner: 'No runner',
     up: 'Move leg {{number}} up',
     down: 'Move leg {{number}} down',
     moved: 'Leg {{from}} is now leg {{to}}',
-    locked: 'Already run',
+    locked: 'Leg {{number}} has been run, and can’t be moved',
   },
   temperatures: {
     title: 'Temperatures',
@@ -122,7 +132,8 @@ export const course = {
     chart: 'Temperatures over the race, from {{least}} to {{most}}',
     coolest: 'Coolest, leg {{number}}',
     warmest: 'Warmest, leg {{number}}',
-    finish: 'Finish moves',
+    spread: 'Over the race',
+    typed: 'Typed so far',
     rough:
       'Some legs have no projected time yet, so their hours are rough. Save this again once every leg has a runner.',
     finished: 'Finished legs keep the temperature they had.',

@@ -1,10 +1,29 @@
 import type { Screens } from '../screenTypes';
+import { captainOnly } from './captainOnly';
+import { FinishFormScreen } from './form/FinishFormScreen';
+import { LegFormScreen } from './form/LegFormScreen';
+import { ImportGpxScreen } from './gpx/ImportGpxScreen';
+import { ReorderScreen } from './reorder/ReorderScreen';
+import { ImportTableScreen } from './table/ImportTableScreen';
+import { TemperaturesScreen } from './TemperaturesScreen';
+
+export { CourseScreen } from './CourseScreen';
 
 export type CourseRoutes = {
+  /** With no leg, it adds one. */
   LegForm: { legId: string } | undefined;
+  FinishForm: undefined;
+  ReorderLegs: undefined;
   ImportTable: undefined;
+  ImportGpx: undefined;
   Temperatures: undefined;
 };
 
-export const courseScreens: Partial<Screens<CourseRoutes>> = {};
-export const CourseScreen = () => null;
+export const courseScreens: Screens<CourseRoutes> = {
+  LegForm: captainOnly(LegFormScreen),
+  FinishForm: captainOnly(FinishFormScreen),
+  ReorderLegs: captainOnly(ReorderScreen),
+  ImportTable: captainOnly(ImportTableScreen),
+  ImportGpx: captainOnly(ImportGpxScreen),
+  Temperatures: captainOnly(TemperaturesScreen),
+};

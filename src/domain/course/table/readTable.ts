@@ -77,6 +77,15 @@ function assignRoles(
   return columns;
 }
 
+/** Gives a column a role, and leaves out the column that the user gave that role before. */
+export function withRole(answers: Answers | undefined, index: number, role: Role | null): Answers {
+  const others = Object.entries(answers?.roles ?? {}).map(([other, held]) => [
+    other,
+    held === role ? null : held,
+  ]);
+  return { roles: { ...Object.fromEntries(others), [index]: role } };
+}
+
 function distanceUnitsOf(column: SheetColumn): { stated: DistanceUnit | null; choices: DistanceUnit[] } {
   const isLarge = (value: number) => value >= FEWEST_METRES;
   const unit = statedUnit(column);

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StatTile, StatTiles } from '@/components/ui';
+import { courseTotals } from '@/domain/course/totals';
+import { useFormat } from '@/hooks/useFormat';
+
+export function CourseTotals({ legs }: { legs: Parameters<typeof courseTotals>[0] }) {
+  const { t } = useTranslation();
+  const { distance, height, unit } = useFormat();
+  const { distanceKm, gainM, lossM } = courseTotals(legs);
+  const bare = { bare: true };
+  return (
+    <StatTiles>
+      <StatTile
+        tone="primary"
+        value={`${legs.length}`}
+        label={t('course.totals.legs', { count: legs.length })}
+      />
+      <StatTile tone="primary" value={distance(distanceKm, bare)} label={unit.distance} />
+      <StatTile
+        tone="accent"
+        value={height(gainM, bare)}
+        label={t('course.totals.gain', { unit: unit.height })}
+      />
+      <StatTile
+        tone="info"
+        value={height(lossM, bare)}
+        label={t('course.totals.loss', { unit: unit.height })}
+      />
+    </StatTiles>
+  );
+}

@@ -1,0 +1,83 @@
+// What a card says about a leg, on the course and in the preview of an import.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Fact, Facts, Row, Stack, Text } from '@/components/ui';
+import type { Leg } from '@/domain/entities';
+import { useFormat } from '@/hooks/useFormat';
+import { ElevationProfile } from './ElevationProfile';
+
+interface Props {
+  leg: Pick<Leg, 'number' | 'distanceKm'> &
+    Partial<Pick<Leg, 'gainM' | 'lossM' | 'profile' | 'driveMin' | 'note'>>;
+  from?: string;
+  to?: string;
+  tempC?: number | null;
+  /** Tags, shown beside the title. */
+  children?: ReactNode;
+}
+
+function Place({ side, name }: { side: 'from' | 'to'; name?: string }) {
+  const { t } = useTranslation();
+  if (!name) return null;
+  return (
+    <Row align="baseline">
+      <Text variant="small" tone="secondary" style={styles.side}>
+        {t(`course.card.${side}`)}
+      </Text>
+      <Text variant={side === 'to' ? 'strong' : 'body'} tone={side === 'to' ? 'text' : 'secondary'} grow>
+        {name}
+      </Text>
+    </Row>
+  );
+}
+
+export function LegSummary({ leg, from, to, tempC = null, children }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { number, distanceKm, gainM, lossM, profile, driveMin, note } = leg;
+  const hasFacts = distanceKm !== null && (gainM ?? lossM ?? driveMin) !== undefined;
+  return (
+    <>
+      <Row align="flex-start">
+        <Row wrap grow style={styles.title}>
+          <Text variant="subheading">{t('course.leg', { number })}</Text>
+          {children}
+        </Row>
+        <Text variant="heading" tone={distanceKm === null ? 'faint' : 'primary'}>
+          {format.distance(distanceKm, { bare: true })}
+          <Text variant="small" tone="secondary">{` ${format.unit.distance}`}</Text>
+        </Text>
+      </Row>
+      {!!(from || to) && (
+        <Stack gap="none">
+          <Place side="from" name={from} />
+          <Place side="to" name={to} />
+        </Stack>
+      )}
+      {!!profile && distanceKm !== null && (
+        <ElevationProfile sketch heightsM={profile} distanceKm={distanceKm} />
+      )}
+      {hasFacts && (
+        <Facts>
+          {gainM !== undefined && (
+            <Fact icon="trending-up" text={t('course.card.gain', { height: format.height(gainM) })} />
+          )}
+          {lossM !== undefined && (
+            <Fact icon="trending-down" text={t('course.card.loss', { height: format.height(lossM) })} />
+          )}
+          {driveMin !== undefined && (
+            <Fact icon="van-passenger" text={t('course.card.drive', { minutes: driveMin })} />
+          )}
+          {tempC !== null && <Fact icon="thermometer" text={format.temperature(tempC)} />}
+        </Facts>
+      )}
+      {!!note && <Fact icon="note-text-outline" tone="accent" text={note} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { minHeight: 28, rowGap: 2 },
+  side: { minWidth: 32 },
+});

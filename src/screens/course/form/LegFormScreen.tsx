@@ -1,0 +1,135 @@
+// Adds or edits a leg. Its fields are grouped by the exchange that they are about.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changedValues, FormMeasure, FormNumber, FormText, useSchemaForm } from '@/components/forms';
+import { Button, DetailScreen, EmptyState, Fact, FormScreen, Section, Text } from '@/components/ui';
+import { legPatches, legValues } from '@/domain/course/edits';
+import { deletePatches, lockedLegs } from '@/domain/course/order';
+import type { Leg } from '@/domain/entities';
+import { realHandoff } from '@/domain/race';
+import { useFormat } from '@/hooks/useFormat';
+import { useSave, useTeam } from '@/hooks/useTeam';
+import { ExchangeSection } from './ExchangeSection';
+import { PlaceFields } from './PlaceFields';
+import { RouteFields } from './RouteFields';
+import { legSchema } from './schemas';
+
+export function LegFormScreen({ route: { params } }: { route: { params?: { legId: string } } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const team = useTeam();
+  const save = useSave();
+  // Kept on show while the screen closes.
+  const [leaving, setLeaving] = useState<Leg>();
+  const leg = leaving ?? team.legs.find(({ id }) => id === params?.legId);
+
+  async function remove(target: Leg) {
+    setLeaving(target);
+    if (await save(deletePatches(team, target), t('course.form.deleted', { number: target.number })))
+      navigation.goBack();
+    else setLeaving(undefined);
+  }
+
+  if (!params || leg) return <LegForm leg={leg} isDeleting={!!leaving} onDelete={remove} />;
+  return (
+    <DetailScreen exit="close" title={t('course.title')}>
+      <EmptyState
+        icon="map-marker-off-outline"
+        title={t('course.form.goneTitle')}
+        text={t('course.form.goneText')}
+      />
+    </DetailScreen>
+  );
+}
+
+function LegForm({
+  leg,
+  isDeleting,
+  onDelete,
+}: {
+  leg?: Leg;
+  isDeleting: boolean;
+  onDelete(leg: Leg): unknown;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const save = useSave();
+  const [{ distanceKm, ...opened }] = useState(() => legValues(team, leg));
+  const form = useSchemaForm(legSchema(format), { ...opened, distanceKm: distanceKm ?? undefined });
+  const { control } = form;
+  const [newProfile, setNewProfile] = useState<Leg['profile']>();
+  const [newNumber] = useState(team.legs.length + 1);
+  const number = leg?.number ?? newNumber;
+
+  const submit = form.handleSubmit(async (values) => {
+    const patches = legPatches(team, leg, { ...changedValues(form, values), profile: newProfile });
+    if (await save(patches, leg ? undefined : t('course.form.added', { number }))) navigation.goBack();
+  });
+
+  const forecastC = leg?.forecastTempC ?? null;
+  return (
+    <FormScreen
+      title={t(leg ? 'course.leg' : 'course.form.newLeg', { number })}
+      isDirty={(form.formState.isDirty || newProfile !== undefined) && !isDeleting}
+      onSave={submit}
+    >
+      <RouteFields
+        form={form}
+        profile={newProfile === undefined ? (leg?.profile ?? null) : newProfile}
+        onProfile={setNewProfile}
+      />
+      <ExchangeSection side="start" legNumber={number} isAtEdge={number === 1}>
+        <PlaceFields control={control} place="start" name="startName" point="startPoint" />
+      </ExchangeSection>
+      <ExchangeSection side="end" legNumber={number} isAtEdge={number >= team.legs.length}>
+        <PlaceFields control={control} place="end" name="endName" point="endPoint" />
+        <FormNumber
+          control={control}
+          name="driveMin"
+          places={0}
+          unit={t('course.form.minutes')}
+          label={t('course.form.drive')}
+          hint={t('course.form.driveHint')}
+        />
+        <FormText
+          multiline
+          control={control}
+          name="note"
+          label={t('course.form.note')}
+          placeholder={t('course.form.notePlaceholder')}
+        />
+      </ExchangeSection>
+      <Section title={t('course.form.weather')}>
+        {leg && realHandoff(team, number) ? (
+          <Text tone="secondary">{t('course.temperatures.finished')}</Text>
+        ) : (
+          <FormMeasure
+            control={control}
+            name="typedTempC"
+            measure="temperature"
+            label={t('course.form.temperature')}
+            hint={
+              forecastC === null
+                ? t('course.form.temperatureHint')
+                : t('course.form.forecastHint', { temperature: format.temperature(forecastC) })
+            }
+          />
+        )}
+      </Section>
+      {leg && number <= lockedLegs(team) && <Fact icon="lock-outline" text={t('course.form.locked')} />}
+      {leg && number > lockedLegs(team) && (
+        <Button
+          variant="outline"
+          tone="error"
+          icon="trash-can-outline"
+          label={t('course.form.delete')}
+          loading={isDeleting}
+          onPress={() => onDelete(leg)}
+        />
+      )}
+    </FormScreen>
+  );
+}
