@@ -29,7 +29,7 @@ function tryOut(spread: Spread, arrivals: { stretch: Stretch; offSec: number }[]
   for (const { stretch, offSec } of arrivals) {
     const margin = marginSec(stretch, spread);
     width += margin / stretch.sec;
-    miss += Math.max(0, offSec - margin) / stretch.sec;
+    if (offSec > margin) miss += (offSec - margin) / stretch.sec;
   }
   return { width: width / arrivals.length, miss: miss / arrivals.length };
 }

@@ -63,6 +63,7 @@ export function inputOf({ runners, legs }: SplitRace): RaceInput {
   );
   const input = { startAt: 0, bufferPct: blankRace.bufferPct, legs: [] as LegInput[] };
   for (const { runner = null, km = null, gainM, lossM, tempC = null, actualSec = null } of legs) {
+    const startAt = actualSec === null ? null : endOf(input);
     input.legs.push({
       runnerId: runner,
       effort: (runner !== null && efforts.get(runner)) || null,
@@ -70,15 +71,13 @@ export function inputOf({ runners, legs }: SplitRace): RaceInput {
       gainM: gainM ?? 0,
       lossM: lossM ?? 0,
       tempC,
-      arrivedAt: actualSec === null ? null : lastKnownAt(input) + actualSec * SECOND_MS,
+      arrivedAt: actualSec === null || startAt === null ? null : startAt + actualSec * SECOND_MS,
     });
   }
   return input;
 }
 
-const lastKnownAt = (input: RaceInput): number =>
-  input.legs.at(-1)?.arrivedAt ??
-  project(input)
-    .legs.map((leg) => leg.actualArrivalAt ?? leg.bestArrivalAt)
-    .findLast((at) => at !== null) ??
-  input.startAt;
+function endOf(input: RaceInput): number | null {
+  const last = input.legs.at(-1);
+  return last ? (last.arrivedAt ?? project(input).finish?.bestArrivalAt ?? null) : input.startAt;
+}

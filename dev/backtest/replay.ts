@@ -19,7 +19,7 @@ export interface Sample {
   earlySec: number;
   likelyFromSec: number;
   likelyToSec: number;
-  /** The effort's pace × distance. */
+  /** The pace of the effort, or else of the runner's first leg, × distance. */
   flatSec: number;
   /** The runner's average pace so far × distance. */
   updatedSec: number;
@@ -42,25 +42,39 @@ function withSolvedEfforts(race: SplitRace): SplitRace {
 const legsUntilAllRun = ({ legs }: SplitRace, runners: SplitRace['runners']): number =>
   Math.max(0, ...runners.map(({ id }) => legs.findIndex(({ runner }) => runner === id) + 1));
 
+/** As a spreadsheet would have them, with nothing taken out for hills. */
+const flatPaces = ({ runners, legs }: SplitRace) =>
+  new Map<string | null, number>(
+    runners.map(({ id, effortKm, effortSec }) => {
+      const first = legs.find(({ runner }) => runner === id);
+      return [id, effortKm && effortSec ? effortSec / effortKm : (first?.actualSec ?? 0) / (first?.km ?? 1)];
+    }),
+  );
+
 type Answer = Omit<Sample, 'horizon' | 'hasEveryoneRun'>;
 
 /** One answer for each leg still to run, or null where its arrival is unknown or cannot be projected. */
-function answersAfter(input: RaceInput, done: number, fromAt: number): (Answer | null)[] {
+function answersAfter(
+  input: RaceInput,
+  paces: Map<string | null, number>,
+  done: number,
+  fromAt: number,
+): (Answer | null)[] {
   const legs = input.legs.map((leg, index) => (index < done ? leg : { ...leg, arrivedAt: null }));
   const projected = project({ ...input, legs }).legs;
   const soFar = new Map<string | null, { sec: number; km: number }>();
   const since = (at: number) => (at - fromAt) / SECOND_MS;
   let [flatSec, updatedSec, stretch] = [0, 0, NO_STRETCH];
 
-  function answer({ runnerId, effort, distanceKm, arrivedAt }: LegInput, leg?: LegProjection): Answer | null {
-    if (!leg || !effort || !distanceKm || leg.bestSec === null) return null;
+  function answer({ runnerId, distanceKm, arrivedAt }: LegInput, leg?: LegProjection): Answer | null {
+    if (!leg || !distanceKm || leg.bestSec === null) return null;
     const run = soFar.get(runnerId);
     if (leg.number <= done) {
       if (leg.actualSec)
         soFar.set(runnerId, { sec: (run?.sec ?? 0) + leg.actualSec, km: (run?.km ?? 0) + distanceKm });
       return null;
     }
-    const effortPace = effort.durationSec / effort.distanceKm;
+    const effortPace = paces.get(runnerId) ?? 0;
     flatSec += effortPace * distanceKm;
     updatedSec += (run ? run.sec / run.km : effortPace) * distanceKm;
     stretch = stretchedBy(stretch, leg.bestSec, leg.form.legsCounted === 0);
@@ -82,6 +96,7 @@ function answersAfter(input: RaceInput, done: number, fromAt: number): (Answer |
 
 export function replay(race: SplitRace): Sample[] {
   const input = inputOf(withSolvedEfforts(race));
+  const paces = flatPaces(race);
   const allRun = legsUntilAllRun(race, race.runners);
   // A solved effort gives its leg away, so nothing is asked until the last such leg is over.
   const firstAsked = legsUntilAllRun(
@@ -92,7 +107,10 @@ export function replay(race: SplitRace): Sample[] {
   for (let done = firstAsked; done < input.legs.length; done++) {
     const fromAt = done === 0 ? input.startAt : (input.legs[done - 1]?.arrivedAt ?? null);
     if (fromAt === null) continue;
-    const answers = answersAfter(input, done, fromAt);
+    // Past a leg with no time, the clock is partly projected and so proves nothing.
+    const untimed = race.legs.slice(done).findIndex(({ actualSec }) => !actualSec);
+    const answers = answersAfter(input, paces, done, fromAt);
+    if (untimed >= 0) answers.fill(null, untimed);
     const asked: Record<Horizon, Answer | null | undefined> = {
       next: answers[0],
       sixAhead: answers[5],

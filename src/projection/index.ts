@@ -1,6 +1,6 @@
 // The pace engine, and the race-day rules that rest on it.
 export type { Form } from './form';
-export { type Breakdown, CLIMB_SEC_PER_M, HEAT_FROM_C } from './legTime';
+export { type Breakdown, CLIMB_SEC_PER_M, HEAT_FROM_C, type RecentEffort } from './legTime';
 export { isForecastStale, isOverdue, type Whereabouts, whereabouts } from './news';
 export { isNightLeg, nightSpans } from './night';
 export { projectTeam, projectWithEffort } from './projectTeam';

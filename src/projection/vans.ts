@@ -75,11 +75,13 @@ export function vanOutlook(team: Team, van: Van, now: number, wakeLeadMin: numbe
     (isLongGone && coming.find(({ arrival }) => arrival.likely && arrival.likely.to >= now)) || next;
   const { leaveByAt } = stop.arrival;
   const shouldLeaveNow = leaveByAt !== null && leaveByAt <= now;
-  const wake = wakeAt(stop, wakeLeadMin);
+  // A stop that is only presumed passed may still have a runner out, so nobody is sent to sleep.
+  const isResting = stop === next && stop.endsRest && !shouldLeaveNow;
+  const wake = isResting ? wakeAt(stop, wakeLeadMin) : null;
   return {
     stop,
     presumedPassed: stop === next ? null : next,
-    isResting: stop.endsRest && !shouldLeaveNow,
+    isResting,
     sleepUntil: wake !== null && wake > now ? wake : null,
     shouldLeaveNow,
     isOverdue: isOverdue(stop.arrival, now),
