@@ -108,6 +108,8 @@ describe('iOS', () => {
     expect(Object.fromEntries(texts)).toEqual({
       NSBluetoothAlwaysUsageDescription: expect.stringContaining('handoffs'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('coordinates'),
+      // expo-location links Core Motion, so Apple refuses an upload that lacks this.
+      NSMotionUsageDescription: expect.stringContaining('never'),
     });
   });
 

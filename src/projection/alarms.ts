@@ -37,7 +37,7 @@ function alarmFor(
 
 /** A van cannot leave while it may still be waiting for its runner at the stop before. */
 function leaveAt({ arrival }: VanStop, before: VanStop | undefined): number | null {
-  return arrival.leaveByAt === null ? null : Math.max(arrival.leaveByAt, before?.arrival.bestArrivalAt ?? 0);
+  return arrival.leaveByAt === null ? null : Math.max(arrival.leaveByAt, before?.arrival.likely?.to ?? 0);
 }
 
 /** The other van has recorded the handoff that ends this van's rest, and this van has yet to show that it is up. */

@@ -10,7 +10,7 @@ export const alarms = {
   channel: { wake: 'Wake-up alarms', prompt: 'Leave now and up next' },
   failed: 'Your phone wouldn’t set an alarm. Legwork will keep trying, but set one in your clock app too.',
   title: 'Alarms',
-  toggle: { title: 'Notifications', detail: 'Wake up, leave now and you’re up next' },
+  toggle: { title: 'Notifications', detail: 'Wake up, leave now, up next' },
   lead: {
     label: 'Minutes to get up',
     hint: 'A resting van is woken {{minutes}} minutes before it has to leave.',
@@ -24,7 +24,7 @@ export const alarms = {
   },
   test: {
     title: 'Ring a test alarm',
-    detail: 'Try it with the phone as you’ll have it at night',
+    detail: 'Try it with your phone locked',
     set: 'Lock your phone. It rings in {{seconds}} seconds.',
   },
   note: {

@@ -7,7 +7,7 @@ export const sync = {
     bluetooth_one: 'Bluetooth ({{count}} peer)',
     bluetooth_other: 'Bluetooth ({{count}} peers)',
     offline: 'Offline since {{time}}',
-    practice: 'Practice: not synced',
+    practice: 'Not synced',
     label: 'Sync: {{state}}',
   },
   summary: {

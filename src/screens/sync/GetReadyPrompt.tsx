@@ -15,14 +15,15 @@ type Step = ComponentProps<typeof ListRow> | null;
 
 export function GetReadyPrompt() {
   const { t } = useTranslation();
-  const [isHidden, setHidden] = useState(false);
+  const [putOff, setPutOff] = useState<string[]>([]);
   const isPractice = useIsPractice();
   const steps = [useBluetoothStep(), useAlarmStep()].filter((step) => step !== null);
-  if (isHidden || isPractice || steps.length === 0) return null;
+  // Putting one step off must not hide a different problem later in the race.
+  if (isPractice || steps.every(({ title }) => putOff.includes(title))) return null;
   return (
     <Section
       title={t('sync.ready.title')}
-      action={{ label: t('sync.ready.hide'), onPress: () => setHidden(true) }}
+      action={{ label: t('sync.ready.hide'), onPress: () => setPutOff(steps.map(({ title }) => title)) }}
     >
       <ListGroup>
         {steps.map((step) => (

@@ -6,7 +6,7 @@ import { createFormat } from '@/i18n/format';
 import type { Stop } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { type Alarm, planAlarms } from '@/projection/alarms';
+import { planAlarms } from '@/projection/alarms';
 import type { Services } from '@/services';
 import type { AlarmObstacle } from '@/services/alarms';
 import type { CoreStores } from '../coreStores';
@@ -93,15 +93,14 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     const { units, wakeLeadMin } = settings.getState();
     const format = createFormat(units, open.race.timeZone);
     const horizon = isPractice ? clock.now() + PRACTICE_HORIZON_MS : Infinity;
-    const word = (alarm: Alarm) =>
-      (isPractice ? i18n.t('alarms.practice') : '') + alarmText(alarm, open, format);
+    const prefix = isPractice ? i18n.t('alarms.practice') : '';
     return planAlarms(open, me, wakeLeadMin, clock.now())
       .filter(({ at }) => at <= horizon)
       .map((alarm) => ({
         id: `${alarm.id}/${owner}`,
         kind: alarm.kind,
         at: Math.floor(alarm.at),
-        text: word(alarm),
+        word: () => prefix + alarmText(alarm, open, format),
       }));
   }
 

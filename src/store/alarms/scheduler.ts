@@ -21,7 +21,7 @@ export interface PlannedAlarm {
   id: string;
   kind: string;
   at: number;
-  text: string;
+  word(): string;
 }
 
 /** The time that each alarm was set for. One that has passed has rung. It holds no text, and so no name. */
@@ -41,7 +41,7 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
   const loading = loadLedger(storage);
   let saved = '';
   /** What the system was given since the app started. A force-stop clears alarms, so each start gives all again. */
-  const given = new Map<string, PlannedAlarm>();
+  const given = new Map<string, { at: number; text: string }>();
   /** Overdue alarms that were not worth ringing. They count again if their time moves back into the future. */
   let passedOver = new Set<string>();
 
@@ -76,16 +76,17 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
     await write.catch(() => (saved = ''));
   }
 
-  async function give(alarm: PlannedAlarm, ledger: Ledger): Promise<boolean> {
-    const before = given.get(alarm.id);
-    if (before?.at === alarm.at && before.text === alarm.text) return true;
+  async function give({ id, at, word }: PlannedAlarm, ledger: Ledger): Promise<boolean> {
+    const before = given.get(id);
+    const text = word();
+    if (before?.at === at && before.text === text) return true;
     try {
-      await notifier.schedule(alarm.id, alarm.at, alarm.text);
-      given.set(alarm.id, alarm);
+      await notifier.schedule(id, at, text);
+      given.set(id, { at, text });
       return true;
     } catch {
-      if (before) ledger.set(alarm.id, before.at);
-      else ledger.delete(alarm.id);
+      if (before) ledger.set(id, before.at);
+      else ledger.delete(id);
       return false;
     }
   }
