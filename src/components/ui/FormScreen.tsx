@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from './Button';
 import { useConfirm } from './Confirm';
 import { DetailScreen, type TitledProps } from './Screens';
@@ -54,8 +53,6 @@ export function FormScreen({ onSave, saveLabel, saveDisabled, isDirty, ...frame 
   const [isSaving, setIsSaving] = useState(false);
 
   function save() {
-    // The keyboard would hide the notice of a failure.
-    Keyboard.dismiss();
     setIsSaving(true);
     return unguarded(onSave).finally(() => setIsSaving(false));
   }

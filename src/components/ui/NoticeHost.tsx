@@ -2,7 +2,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { create, useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
@@ -33,6 +33,8 @@ export function NoticeHost() {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
     if (!notice.isProblem) return stores.clock.after(SHOWN_MS, () => dismiss(notice.id));
+    // The keyboard would hide the problem.
+    Keyboard.dismiss();
   }, [notice, dismiss, stores.clock]);
 
   if (!notice) return null;

@@ -18,7 +18,7 @@ export function Section({
   return (
     <Stack style={styles.section}>
       <Row>
-        <Text role="heading" variant="heading" grow>
+        <Text role="heading" aria-level={2} variant="heading" grow>
           {title}
         </Text>
         {action && <Button {...action} variant="text" size="small" style={styles.action} />}

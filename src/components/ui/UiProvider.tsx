@@ -1,6 +1,7 @@
 // All that the kit needs above it: fonts, the theme, Paper, the status bar, questions and the crash screen.
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentProps, type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -34,6 +35,9 @@ export function UiProvider({ settings, children }: { settings?: Stores['settings
     if (Platform.OS !== 'web')
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
+
+  // What shows behind the app as the keyboard or a screen slides: white would flash at night.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.page).catch(() => {}), [theme]);
 
   return (
     <PaperProvider theme={theme.paper} settings={paperSettings}>

@@ -1,6 +1,7 @@
 export const race = {
   record: 'Record a handoff',
   within: 'in {{span}}',
+  notKnown: 'Not known yet',
   thisMinute: 'this minute',
   teamStarts: 'Your team starts',
   vanDone: 'Be at the finish by',
@@ -13,6 +14,7 @@ export const race = {
     noRunner: 'No runner',
     elapsed: 'Elapsed',
     lastNews: 'Last news {{time}} · {{ago}}',
+    held: 'Held: sets off {{time}}',
     raceTime: 'All times are race time, now {{time}}',
   },
   stop: {
@@ -24,6 +26,7 @@ export const race = {
     likely: 'Runner likely',
     basis: 'Allows a {{minutes}} min drive and an early arrival at {{time}}.',
     sleep: 'Sleep until {{time}}',
+    clocksChange: 'The clocks change before then.',
     overdue: 'Runner overdue',
     wake: 'Time to get up',
   },

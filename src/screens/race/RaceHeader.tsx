@@ -62,7 +62,7 @@ function Headline({ above, title, children }: { above: string; title: string; ch
   );
 }
 
-export function RaceHeader({ now, status, news, current, outlook }: RaceNow) {
+export function RaceHeader({ now, status, news, current, outlook, heldUntil }: RaceNow) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
@@ -89,6 +89,13 @@ export function RaceHeader({ now, status, news, current, outlook }: RaceNow) {
         </Headline>
       ) : (
         <Headline above={t(`race.header.${status}`)} title={team.race.name || team.name} />
+      )}
+      {heldUntil !== null && (
+        <Fact
+          icon="pause-circle-outline"
+          tone="warning"
+          text={t('race.header.held', { time: format.clock(heldUntil, { weekday: true }) })}
+        />
       )}
       {newsAt !== null && (
         <Fact

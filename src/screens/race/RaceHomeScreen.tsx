@@ -34,7 +34,7 @@ export function RaceHomeScreen() {
       {status !== 'finished' && <GetReadyPrompt />}
       <WholeRace {...race} />
       {status === 'planning' && finish && <Button {...recorder} variant="tonal" />}
-      <MyLegs runningNumber={race.news?.known.number} />
+      <MyLegs runningNumber={race.heldUntil === null ? race.news?.known.number : undefined} />
       <RaceLinks status={status} />
     </HeroScreen>
   );

@@ -6,7 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@/lib/time';
 export function useCountdown(at: number | null, now: number): string[] {
   const { t } = useTranslation();
   const format = useFormat();
-  if (at === null) return [];
+  if (at === null) return [t('race.notKnown')];
   const day = at - now > 2 * DAY_MS ? format.date(at, { year: false }) : format.weekday(at);
   // Whole clock minutes, so that it agrees with the time shown and the phone's own clock.
   const minutes = Math.floor(at / MINUTE_MS) - Math.floor(now / MINUTE_MS);
