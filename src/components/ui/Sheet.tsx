@@ -79,14 +79,20 @@ export function PickerSheet<Value>({ visible = true, ...picker }: PickerProps<Va
   return visible ? <OpenPicker {...picker} /> : null;
 }
 
+/** The options that hold every word of the search, those whose label begins with it first. */
+function matching<Value>(options: readonly PickerOption<Value>[], search: string) {
+  const wanted = foldText(search);
+  if (!wanted) return options;
+  const found = options.filter(({ label, detail, keywords }) => {
+    const known = foldText([label, detail, keywords].join(' '));
+    return wanted.split(' ').every((word) => known.includes(word));
+  });
+  return [...new Set([...found.filter(({ label }) => foldText(label).startsWith(wanted)), ...found])];
+}
+
 function OpenPicker<Value>({ options, value, onPick, searchLabel, ...panel }: PickerProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const words = foldText(search).split(/\s+/);
-  const matches = options.filter(({ label, detail, keywords }) => {
-    const known = foldText([label, detail, keywords].join(' '));
-    return words.every((word) => known.includes(word));
-  });
   return (
     <Panel {...panel} isTall={!!searchLabel}>
       {!!searchLabel && (
@@ -95,7 +101,7 @@ function OpenPicker<Value>({ options, value, onPick, searchLabel, ...panel }: Pi
         </View>
       )}
       <FlatList
-        data={matches}
+        data={matching(options, search)}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"

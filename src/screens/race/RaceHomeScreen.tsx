@@ -2,7 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, HeroScreen } from '@/components/ui';
+import { totalKm } from '@/domain/roster/assignments';
 import { useProjection } from '@/hooks/useProjection';
+import { useTeam } from '@/hooks/useTeam';
 import { GetReadyPrompt } from '../sync/GetReadyPrompt';
 import { Checklist } from './Checklist';
 import { GapBanner } from './GapBanner';
@@ -18,6 +20,7 @@ export function RaceHomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { finish } = useProjection();
+  const hasCourse = totalKm(useTeam().legs) > 0;
   const race = useRaceNow();
   const { status } = race;
   const recorder = {
@@ -30,10 +33,10 @@ export function RaceHomeScreen() {
       <LeadCard {...race} />
       {status === 'live' && finish && <Button {...recorder} tone="urgent" size="large" />}
       <LateBanner {...race} />
-      {status === 'planning' || !finish ? <Checklist /> : <GapBanner />}
+      {status === 'planning' || !hasCourse ? <Checklist /> : <GapBanner />}
       {status !== 'finished' && <GetReadyPrompt />}
-      <WholeRace {...race} />
-      {status === 'planning' && finish && <Button {...recorder} variant="tonal" />}
+      {hasCourse && <WholeRace {...race} />}
+      {status === 'planning' && hasCourse && <Button {...recorder} variant="tonal" />}
       <MyLegs runningNumber={race.heldUntil === null ? race.news?.known.number : undefined} />
       <RaceLinks status={status} />
     </HeroScreen>

@@ -26,7 +26,7 @@ export function WholeRace({ now, status, current }: RaceNow) {
   const { startAt, finish } = useProjection();
   const shape = useMemo(() => ribbonShape(team), [team]);
   const legs = team.legs.filter(({ skipped }) => !skipped);
-  if (!finish || totalKm(legs) === 0) return null;
+  if (!finish) return null;
 
   const left = legsToRun(team);
   const counts = {
@@ -36,6 +36,7 @@ export function WholeRace({ now, status, current }: RaceNow) {
   };
   const running = shape.legs.find(({ number }) => number === current?.number);
   const endAt = finish.actualArrivalAt ?? finish.bestArrivalAt;
+  const { from, to } = finish.likely ?? {};
   const figures = {
     legs: `${counts.total}`,
     legsDone: t('race.whole.doneOf', counts),
@@ -63,7 +64,7 @@ export function WholeRace({ now, status, current }: RaceNow) {
             <Figure name={t('race.whole.finish')} value={clock(endAt)} testID="projected-finish" />
             <Figure
               name={t('race.whole.likely')}
-              value={format.range(finish.likely?.from, finish.likely?.to)}
+              value={format.range(from, to, { weekday: format.weekday(from) !== format.weekday(to) })}
             />
           </Row>
         )}
