@@ -1,6 +1,6 @@
 // The judgements behind the recorder: where it opens, whether a tap can be right, and the times of missed exchanges.
 import type { Patch, Team, Van } from '@/domain/entities';
-import { missingBefore, orderClash, recordableExchanges, recordPatch } from '@/domain/handoffs';
+import { missingBefore, orderClash, recordPatch } from '@/domain/handoffs';
 import { finishNumber, realHandoff } from '@/domain/race';
 import { projectTeam } from './projectTeam';
 import type { LegProjection } from './types';
