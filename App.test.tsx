@@ -47,14 +47,14 @@ afterEach(() => expect(complaints.filter((text) => !text.includes('not wrapped i
 async function launch(host, firstText) {
   const App = createApp(host);
   render(<App />);
-  await screen.findByText(firstText, {}, { timeout: 60_000 });
+  await screen.findByText(firstText, {}, { timeout: 15_000 });
 }
 
 const emptyPhone = () => createMemoryHost(createVirtualClock(RACE_START), 1);
 
 const launchers = {
   signedOut: () => launch(emptyPhone(), 'Try a practice race'),
-  choosingTeam: () => (mockIsSignedIn = true) && launch(emptyPhone(), 'Create a team'),
+  choosingTeam: () => (mockIsSignedIn = true) && launch(emptyPhone(), 'Your teams'),
   inTeam: async () => launch((await world.phone(0)).host, 'Record a handoff'),
 };
 
@@ -78,7 +78,7 @@ test.each(['Pace', 'Course', 'Roster', 'Settings'])('the %s tab renders', async 
 test('a tap in the practice race is recorded with a haptic, on a screen that is kept awake', async () => {
   await launchers.signedOut();
   fireEvent.press(screen.getByText('Try a practice race'));
-  fireEvent.press(await screen.findByText('Record a handoff', {}, { timeout: 60_000 }));
+  fireEvent.press(await screen.findByText('Record a handoff', {}, { timeout: 15_000 }));
   fireEvent.press(await screen.findByText('Handoff now'));
   await screen.findByText(/Exchange 4 recorded at/);
   expect(notificationAsync).toHaveBeenCalledWith('success');

@@ -5,7 +5,7 @@ import { copyStorage, phoneContext } from '@dev/web/chromium';
 export { expect };
 
 /** Chromium's own report of a request that failed. */
-const NOT_OURS = /^Failed to load resource|useNativeDriver/;
+const NOT_OURS = /^Failed to load resource/;
 
 export const test = base.extend({
   /**
