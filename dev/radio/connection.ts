@@ -43,6 +43,10 @@ export class Connection {
     });
   }
 
+  frameBytes(): number {
+    return frameLimit(this.mtu);
+  }
+
   isSubscribed(): boolean {
     return this.subscriber !== null && this.discovered === this.peripheral.served;
   }
@@ -56,7 +60,7 @@ export class Connection {
     if (this.central.platform === 'ios') return this.mtu;
     await this.operate(2 * INTERVAL_MS);
     this.mtu = Math.min(wanted, this.bestMtu());
-    this.peripheral.served?.emit('onMtu', { centralId: this.centralId, frameBytes: frameLimit(this.mtu) });
+    this.peripheral.served?.emit('onMtu', { centralId: this.centralId, frameBytes: this.frameBytes() });
     return this.mtu;
   }
 
@@ -65,7 +69,7 @@ export class Connection {
     if (served?.uuid !== service || served.notifyUuid !== characteristic) throw radioError('serviceNotFound');
     await this.request(served, () => {
       this.subscriber = onValue;
-      served.emit('onSubscribe', { centralId: this.centralId, frameBytes: frameLimit(this.mtu) });
+      served.emit('onSubscribe', { centralId: this.centralId, frameBytes: this.frameBytes() });
     });
   }
 
@@ -73,7 +77,7 @@ export class Connection {
     const served = this.discovered;
     const bytes = base64.decode(value);
     if (served?.uuid !== service || served.writeUuid !== characteristic) throw radioError('serviceNotFound');
-    if (bytes.length > frameLimit(this.mtu)) {
+    if (bytes.length > this.frameBytes()) {
       this.medium.misuses.push('a write larger than a frame');
       throw radioError('writeFailed');
     }
@@ -86,7 +90,7 @@ export class Connection {
   /** Resolves when the frame has left. Nothing says whether it arrived, or that an oversize one was cut short. */
   notify(value: string): Promise<void> {
     const { clock } = this.medium;
-    const bytes = base64.decode(value).subarray(0, frameLimit(this.mtu));
+    const bytes = base64.decode(value).subarray(0, this.frameBytes());
     this.notificationsEndAt = Math.max(this.notificationsEndAt, clock.now()) + INTERVAL_MS;
     return new Promise((resolve) =>
       clock.after(this.notificationsEndAt - clock.now(), () => {

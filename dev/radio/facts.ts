@@ -1,6 +1,7 @@
 // The figures that the simulated radio runs on. The timings are a model, not measurements.
 
-export type Platform = 'ios' | 'android';
+export const PLATFORMS = ['ios', 'android'] as const;
+export type Platform = (typeof PLATFORMS)[number];
 
 export const MTUS = [23, 185, 293, 517] as const;
 export const LEAST_MTU = 23;
@@ -12,6 +13,9 @@ export const SERVICE_DISCOVERY_MS = 900;
 /** How long a phone takes to notice that the other end has gone. */
 export const SUPERVISION_MS = 4000;
 export const ADDRESS_LIFE_MS = { least: 5 * 60_000, most: 15 * 60_000 };
+
+/** What one signature check or key agreement costs on Hermes. */
+export const CURVE_OPERATION_MS = 24;
 
 export const android = {
   links: 7,

@@ -1,7 +1,8 @@
 // Curve arithmetic is nearly all the cost of a simulated run, so runs by the thousand do without most of it.
 import { createHash } from 'node:crypto';
-import { isSignedBy, publicKeyOf } from '@shared/change';
+import { type Change, isSignedBy, publicKeyOf } from '@shared/change';
 import type { Curves } from '@/sync/bluetooth/curves';
+import type { Credentials } from '@/sync/credentials';
 import type { Verify } from '@/sync/verifier';
 
 const MOST_REMEMBERED = 5000;
@@ -22,6 +23,12 @@ function remembering<T>() {
 const verdict = remembering<boolean>();
 const deviceKey = remembering<Uint8Array>();
 
+const keyOf = (secret: Uint8Array) => deviceKey([secret], () => publicKeyOf(secret));
+
+/** Spares the check of bytes that were just seen being signed. */
+export const vouchFor = ({ bytes }: Change, { teamId, secretKey }: Credentials): boolean =>
+  verdict([keyOf(secretKey), bytes, Buffer.from(teamId)], () => true);
+
 /** The shipped check, made once for all the phones in a run. */
 export const sharedVerify: Verify = (change, teamId, key) =>
   verdict([key, change.bytes, Buffer.from(teamId)], () => isSignedBy(change, teamId, key));
@@ -30,12 +37,6 @@ export const sharedVerify: Verify = (change, teamId, key) =>
 export const toyCurves: Curves = {
   publicKey: (secret) => secret,
   agree: (secret, theirs) => secret.map((byte, index) => byte ^ (theirs[index] ?? 0)),
-  sign: (text, secret) =>
-    Uint8Array.from(
-      hashOf(
-        deviceKey([secret], () => publicKeyOf(secret)),
-        text,
-      ),
-    ),
+  sign: (text, secret) => Uint8Array.from(hashOf(keyOf(secret), text)),
   verify: (signature, text, key) => hashOf(key, text).equals(signature),
 };

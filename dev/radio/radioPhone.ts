@@ -7,8 +7,9 @@ import { startingStatus } from '@/sync/bluetooth/status';
 import type { Credentials } from '@/sync/credentials';
 import { openReplica } from '@/sync/replica';
 import { createMemoryHost } from '../testing/memoryHost';
+import { CURVE_OPERATION_MS } from './facts';
 import type { Handset } from './handset';
-import { sharedVerify, toyCurves } from './quickCrypto';
+import { sharedVerify, toyCurves, vouchFor } from './quickCrypto';
 
 interface PhonePlan {
   credentials: Credentials;
@@ -17,11 +18,16 @@ interface PhonePlan {
   seed: string;
   /** Stands in for the curve arithmetic, for runs by the hundred. */
   quick: boolean;
+  /** Spends virtual time on each curve operation, as a phone would. */
+  slow: boolean;
 }
 
 export type RadioPhone = Awaited<ReturnType<typeof createRadioPhone>>;
 
-export async function createRadioPhone(handset: Handset, { credentials, download, seed, quick }: PhonePlan) {
+export async function createRadioPhone(
+  handset: Handset,
+  { credentials, download, seed, quick, slow }: PhonePlan,
+) {
   const memory = createMemoryHost(handset.host.clock, seed);
 
   async function launch(changes: readonly Change[]) {
@@ -30,7 +36,11 @@ export async function createRadioPhone(handset: Handset, { credentials, download
       ...memory.storage,
       set: (entries) => (app.isRunning() ? memory.storage.set(entries) : new Promise(() => {})),
     };
-    const host = { ...memory, ...handset.host, storage, verify: quick ? sharedVerify : undefined };
+    // The app takes a breath before each costly step, so that is where the time is charged.
+    const breathe = slow
+      ? () => new Promise<void>((resolve) => app.nativeClock.after(CURVE_OPERATION_MS, resolve))
+      : memory.breathe;
+    const host = { ...memory, ...handset.host, storage, breathe, verify: quick ? sharedVerify : undefined };
     const replica = await openReplica(credentials, host);
     await replica.receiveFromServer(changes.map(({ bytes }) => bytes));
     const seen = { status: startingStatus };
@@ -56,6 +66,7 @@ export async function createRadioPhone(handset: Handset, { credentials, download
     async save(...patches: Patch[]): Promise<Change> {
       const change = await phone.replica.commit(patches);
       if (!change) throw new Error('The patches set nothing');
+      if (quick) vouchFor(change, credentials);
       return change;
     },
 

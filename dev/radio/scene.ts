@@ -16,6 +16,7 @@ interface ScenePlan {
   seed?: number | string;
   hostile?: boolean;
   quick?: boolean;
+  slow?: boolean;
 }
 
 type PhoneOptions = Partial<HandsetOptions> & { credentials?: Credentials; download?: readonly Change[] };
@@ -28,6 +29,7 @@ export function createScene({
   seed = 1,
   hostile,
   quick = false,
+  slow = false,
 }: ScenePlan = {}) {
   const clock = createVirtualClock(team.clock.now());
   const air = createAir({ clock, seed, hostile });
@@ -38,7 +40,13 @@ export function createScene({
     const { credentials = team.credentials[person], download = team.signer.changes } = options;
     if (!credentials) throw new Error(`The team has no person ${person}`);
     const handset = air.addHandset({ platform: person % 2 ? 'android' : 'ios', ...options });
-    return createRadioPhone(handset, { credentials, download, quick, seed: `${seed} phone ${count++}` });
+    return createRadioPhone(handset, {
+      credentials,
+      download,
+      quick,
+      slow,
+      seed: `${seed} phone ${count++}`,
+    });
   }
 
   return {

@@ -8,7 +8,8 @@ const FORGET_MS = 70_000;
 /** Most failures pass at once, and a sleeping phone has no timer to wait on. */
 const FREE_RETRIES = 4;
 const BACKOFF_MS = { first: 1000, most: 20_000 };
-const REST_MS: Partial<Record<Ending, number>> = { crowded: 20_000, refused: 60_000 };
+/** Twin links may share one radio connection and fall together. The rest lets the other phone redial alone. */
+const REST_MS: Partial<Record<Ending, number>> = { duplicate: 5000, crowded: 20_000, refused: 60_000 };
 
 export interface Entry {
   address: string;
@@ -58,7 +59,7 @@ export function createAddressBook(elapsed: () => number, jittered: (ms: number) 
       for (const entry of entries.values()) {
         if (entry.device !== device || restMs > 0) continue;
         Object.assign(entry, { seenAt: elapsed(), presence: ending === 'leaving' ? 'gone' : 'guess' });
-        if (ending === 'lost') Object.assign(entry, { failures: 0, notBefore: 0 });
+        if (ending === 'lost') entry.failures = 0;
       }
     },
 

@@ -15,20 +15,8 @@ export const MOST_PACKED_BYTES = limits.changeBytes + 1024;
 /** Deflate can swell a thousandfold, so a slice overshoots the limit by a megabyte at most. */
 const INFLATE_SLICE_BYTES = 1024;
 
-/** The bytes that handoffs, admissions and efforts have in common, so that a lone tap shrinks too. Part of version 1. */
-const dictionary = hexToBytes(
-  [
-    '960200 0b',
-    '96079100 0700c420',
-    '960493 00',
-    '0007cd2710cd',
-    'aa32303237 2d30',
-    '01cf000001',
-    '009606000793 01',
-  ]
-    .join('')
-    .replaceAll(' ', ''),
-);
+/** A tap's body, less its device, number, leg and most of its time, so that a lone tap shrinks too. Part of version 1. */
+const dictionary = hexToBytes('c4189601cf00000100960600079301');
 
 const encoder = new Encoder();
 

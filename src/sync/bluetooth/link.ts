@@ -92,7 +92,7 @@ export function openLink(pipe: Pipe, isPeripheral: boolean, setting: LinkSetting
     else if (message.kind === 'digest' && peer.device === null) earlyDigest = message;
     else if (message.kind !== 'about')
       await (peer.device === null ? greet(message) : exchange.hear(message, peer.device));
-    if (isOpen && peer.device !== null) listener.onHeard();
+    listener.onHeard();
   }
 
   return {

@@ -1,6 +1,7 @@
-// Everything that phones say once a link is encrypted. A message is the MessagePack array [kind, ...values].
+// Everything that phones say once a link is encrypted. A message is its kind, then its fields, in MessagePack.
 // The order of the kinds and of their fields is part of version 1.
-import { Decoder, Encoder } from '@msgpack/msgpack';
+import { decodeMulti, Encoder } from '@msgpack/msgpack';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { SIGNATURE_BYTES } from '@shared/change';
 import { limits } from '@shared/limits';
@@ -44,20 +45,19 @@ export type About = z.output<typeof shapes.about>;
 
 const kinds = Object.keys(shapes) as Kind[];
 const encoder = new Encoder();
-const decoder = new Decoder({ maxArrayLength: 4 * limits.changes, maxMapLength: 0 });
 
 export function encodeMessage(message: Message): Uint8Array {
   const values: Record<string, unknown> = message;
   const fields = Object.keys(shapes[message.kind].shape);
-  return encoder.encode([kinds.indexOf(message.kind), ...fields.map((field) => values[field])]);
+  const sequence = [kinds.indexOf(message.kind), ...fields.map((field) => values[field])];
+  return concatBytes(...sequence.map((value) => encoder.encode(value)));
 }
 
 /** Throws on anything but a well-formed message. */
 export function decodeMessage(encoded: Uint8Array): Message {
-  const values = decoder.decode(encoded);
-  insist(Array.isArray(values) && typeof values[0] === 'number', 'a message starts with its kind');
-  const kind = kinds[values[0]];
+  const [number, ...values] = decodeMulti(encoded, { maxArrayLength: 4 * limits.changes, maxMapLength: 0 });
+  const kind = kinds.find((_, index) => index === number);
   insist(kind !== undefined, 'a message is of a known kind');
-  const fields = Object.keys(shapes[kind].shape).map((field, index) => [field, values[index + 1]]);
+  const fields = Object.keys(shapes[kind].shape).map((field, index) => [field, values[index]]);
   return { ...shapes[kind].parse(Object.fromEntries(fields)), kind } as Message;
 }

@@ -24,12 +24,21 @@ const mostUrgentLast = (changes: Change[]): Change[] =>
     .sort((a, b) => a.urgency - b.urgency || byStamp(b.change, a.change))
     .map(({ change }) => change);
 
+/** A tap goes down every link, and a course goes in many pieces. Either is deflated once. */
+const packedAlone = new WeakMap<Change, Uint8Array>();
+
+function packAlone(change: Change): Uint8Array {
+  const packed = packedAlone.get(change) ?? packBatch([change.bytes]);
+  packedAlone.set(change, packed);
+  return packed;
+}
+
 export function createOutbox(holdings: Holdings, send: Send, frameBytes: () => number) {
   /** What the peer is known to have stored. Null until it has said. */
   let theirs: Ranges | null = null;
   let backlog: { changes: Change[]; of: Ranges } | null = null;
   let unanswered: Change[] | null = null;
-  let large: { change: Change; packed: Uint8Array; offset: number } | null = null;
+  let large: { change: Change; offset: number } | null = null;
   /** The peer could not store the last batch. The next comparison tries again. */
   let isPaused = false;
 
@@ -57,10 +66,9 @@ export function createOutbox(holdings: Holdings, send: Send, frameBytes: () => n
     const [change] = batch;
     if (!change) return;
     unanswered = batch;
-    const begun = batch.length === 1 && large?.change === change ? large : null;
-    const packed = begun?.packed ?? packBatch(batch.map(({ bytes }) => bytes));
+    const packed = batch.length > 1 ? packBatch(batch.map(({ bytes }) => bytes)) : packAlone(change);
     if (batch.length > 1 || packed.length <= mostBytes) return send({ kind: 'batch', packed });
-    large = begun ?? { change, packed, offset: 0 };
+    if (large?.change !== change) large = { change, offset: 0 };
     const { offset } = large;
     const part = packed.subarray(offset, offset + mostBytes);
     send({ kind: 'piece', id: change.id, total: packed.length, offset, part });

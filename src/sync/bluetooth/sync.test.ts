@@ -1,10 +1,10 @@
 import { MTUS } from '@dev/radio/facts';
 import { allAgree, createScene } from '@dev/radio/scene';
+import { bytesIn } from '@dev/radio/wireCounts';
 import { seeded } from '@dev/testing/seeded';
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 
 const inStep = (...phones) => phones.every((phone) => phone.status().peers.some(({ isInStep }) => isInStep));
-const bytesIn = (frames) => frames.reduce((sum, { bytes }) => sum + bytes.length, 0);
 const note = (scene, leg, text) => ({ table: 'legs', id: scene.team.legId(leg), set: { note: text } });
 
 /** One change of some 20 KB that deflates badly. */

@@ -1,0 +1,74 @@
+// One seeded history of 2 to 12 phones. It throws unless, once they are all together, each holds exactly the
+// changes that were confirmed to anyone, and shows what the plain merge of them does.
+import { equal } from 'node:assert/strict';
+import type { Change } from '@shared/change';
+import type { Team } from '@/domain/entities';
+import { memoize } from '@/lib/memoize';
+import { seeded } from '../../testing/seeded';
+import { createTestTeam } from '../../testing/testTeam';
+import { MTUS, PLATFORMS } from '../facts';
+import { allAgree, createScene } from '../scene';
+import { createEvents, LEGS, PLACES } from './events';
+import { plainMerge } from './plainMerge';
+
+const SETTLE_LIMIT_SEC = 180;
+
+/** The server's last change erases a name, and only one phone has had it. Nobody taps the finish, so the race stays live. */
+const teamOf = memoize((size: number) => {
+  const team = createTestTeam({ people: Array.from({ length: size }, () => ({ effort: null })), legs: LEGS });
+  const erased = team.signer.changes.find(({ patches }) => patches[0]?.table === 'names');
+  team.signer.sign([{ table: 'voids', id: erased?.id ?? '', set: { reason: 'erased' } }]);
+  return { team, lasting: team.signer.changes.filter((change) => change !== erased) };
+});
+
+const contentOf = (changes: readonly Change[]) =>
+  changes
+    .map(({ id, bytes }) => `${id} ${Buffer.from(bytes).toString('base64')}`)
+    .sort()
+    .join('\n');
+
+const cellsOf = ({ members, legs }: Team) =>
+  new Map<string, unknown>([
+    ...members.map(({ id, fitness }) => [`effort ${id}`, fitness?.durationSec] as const),
+    ...legs.map(({ id, note }) => [`note ${id}`, note] as const),
+  ]);
+
+export async function runHistory(seed: number) {
+  const random = seeded(`history ${seed}`);
+  // A history's cost grows with the square of its size, so small ones are the commoner.
+  const size = 2 + Math.floor(11 * random.fraction() ** 4);
+  const { team, lasting } = teamOf(size);
+  const scene = createScene({ team, seed, hostile: random.below(4) === 0, quick: seed % 50 !== 0 });
+  const informed = random.below(size);
+  const phones = await scene.phones((person) => ({
+    platform: random.pick(PLATFORMS),
+    mtu: random.pick(MTUS),
+    place: random.pick(PLACES),
+    download: team.signer.changes.slice(0, person === informed ? undefined : -1),
+  }));
+
+  const { confirmed, mishaps, befall } = createEvents(scene, random);
+  for (let steps = 12 + size + random.below(12); steps > 0; steps--) {
+    await befall(random.pick(phones));
+    await scene.clock.advance(random.below(random.pick([100, 1000, 4000])));
+  }
+
+  for (const { handset } of phones) {
+    handset.moveTo('finish');
+    handset.setBluetooth(true);
+    if (handset.station.platform === 'ios') handset.setLocked(false);
+  }
+  const settleSec = await scene.until(() => allAgree(phones), SETTLE_LIMIT_SEC);
+  await random.pick(phones).restart();
+
+  const content = contentOf([...lasting, ...confirmed]);
+  const { handoffs, cells } = plainMerge(confirmed, LEGS + 1);
+  for (const { replica } of phones) {
+    equal(contentOf(replica.log.changes), content);
+    equal(replica.team.handoffs.map((handoff) => handoff?.at).join(), handoffs.join());
+    const shown = cellsOf(replica.team);
+    for (const [cell, value] of Object.entries(cells)) equal(shown.get(cell), value);
+  }
+  equal(scene.air.misuses.join(), '');
+  return { size, settleSec, changes: confirmed.length, ...mishaps };
+}

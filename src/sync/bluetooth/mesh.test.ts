@@ -1,0 +1,186 @@
+import { PLATFORMS } from '@dev/radio/facts';
+import { allAgree, createScene } from '@dev/radio/scene';
+import { teamOf } from '@dev/radio/trials';
+import { DAY_MS, MINUTE_MS } from '@/lib/time';
+
+const sceneOf = (people, seed = 1) => createScene({ team: teamOf(people), seed, quick: true });
+const callsIn = (frames) => new Set(frames.map(({ connection }) => connection)).size;
+
+describe('choosing links', () => {
+  test.each([6, 12])(
+    '%i phones together keep about four links each, rotate them slowly, and never split',
+    async (people) => {
+      const scene = sceneOf(people);
+      const phones = await scene.phones();
+      await scene.clock.advance(MINUTE_MS);
+      const frames = scene.air.capture();
+      const linkCounts = [];
+      for (let round = 0; round < 12; round++) {
+        await scene.clock.advance(20_000);
+        const tap = await scene.tap(phones[round % people], round + 1);
+        await scene.until(() => phones.every((phone) => phone.holds(tap)), 1);
+        linkCounts.push((2 * scene.air.connections.size) / people);
+      }
+      expect(Math.min(...linkCounts)).toBeGreaterThanOrEqual(3);
+      expect(Math.max(...linkCounts)).toBeLessThanOrEqual(5);
+      const callsEachMinute = (callsIn(frames) - 2 * people) / people / 4;
+      expect(callsEachMinute).toBeGreaterThan(0.3);
+      expect(callsEachMinute).toBeLessThan(2);
+      expect(scene.air.misuses).toEqual([]);
+    },
+  );
+
+  test('two vans that part for a minute, too briefly to forget each other, join up again', async () => {
+    const scene = sceneOf(12);
+    const phones = await scene.phones();
+    await scene.clock.advance(MINUTE_MS);
+    phones.slice(6).forEach(({ handset }) => handset.moveTo('road'));
+    await scene.tap(phones[11], 1);
+    await scene.clock.advance(45_000);
+    phones.forEach(({ handset }) => handset.moveTo('van'));
+    expect(await scene.until(() => allAgree(phones))).toBeLessThan(15);
+  });
+
+  test.each([0, 1])('two phones link when only phone %i can advertise', async (visible) => {
+    const scene = sceneOf(2);
+    const phones = await scene.phones((person) => ({
+      platform: 'android',
+      canAdvertise: person === visible,
+    }));
+    await scene.tap(phones[visible], 1);
+    await scene.until(() => allAgree(phones), 5);
+    expect(phones[1 - visible].status().advertising).toBe('unsupported');
+  });
+
+  test('where hanging up a duplicate takes its twin down too, the phones settle on one link', async () => {
+    const scene = sceneOf(2);
+    const phones = await scene.phones();
+    for (const { handset } of phones) {
+      const hangUp = handset.manager.cancelDeviceConnection;
+      handset.manager.cancelDeviceConnection = (id) =>
+        hangUp(id).then(() => scene.air.connections.forEach((connection) => connection.cut()));
+    }
+    await scene.clock.advance(15_000);
+    const frames = scene.air.capture();
+    await scene.clock.advance(MINUTE_MS);
+    expect(callsIn(frames)).toBe(1);
+  });
+
+  test('a phone that never answers is dialled less and less, and linked soon after it does', async () => {
+    const scene = sceneOf(2);
+    const phones = await scene.phones((person) => ({ canAdvertise: person === 0 }));
+    const dial = jest
+      .spyOn(phones[1].handset.manager, 'connectToDevice')
+      .mockRejectedValue({ errorCode: 200 });
+    await scene.clock.advance(2 * MINUTE_MS);
+    expect(dial.mock.calls.length).toBeLessThan(18);
+    dial.mockRestore();
+    await scene.until(() => phones[0].near().length === 1);
+  });
+});
+
+describe('in a pocket, with timers stopped', () => {
+  test.each(PLATFORMS)('a locked %s phone answers, stays listed and passes news on', async (platform) => {
+    const scene = sceneOf(3);
+    const [ana, pocket, cat] = await scene.phones((person) => ({ platform, place: `${person}` }));
+    pocket.handset.moveTo('0', '2');
+    await scene.clock.advance(10_000);
+    pocket.handset.setLocked(true);
+    const links = [...scene.air.connections];
+    await scene.clock.advance(4 * MINUTE_MS);
+    const tap = await scene.tap(ana, 1);
+    await scene.until(() => cat.holds(tap), 0.5);
+    expect(ana.near()).toEqual([pocket.device]);
+    expect(links.filter((link) => scene.air.connections.has(link))).toHaveLength(2);
+  });
+
+  test('a link between two locked iPhones lasts an hour of silence', async () => {
+    const scene = sceneOf(2);
+    const [ana, ben] = await scene.phones(() => ({ platform: 'ios' }));
+    await scene.clock.advance(10_000);
+    for (const { handset } of [ana, ben]) handset.setLocked(true);
+    await scene.clock.advance(60 * MINUTE_MS);
+    ana.handset.setLocked(false);
+    const tap = await scene.tap(ana, 1);
+    expect(await scene.until(() => ben.holds(tap))).toBeLessThan(0.5);
+  });
+
+  test('a locked iPhone, which Android cannot see, makes the call, and again after a parting or a toggle', async () => {
+    const scene = sceneOf(2);
+    const [iphone, android] = await scene.phones();
+    iphone.handset.setLocked(true);
+    for (const awaySec of [0, 6, 40, 200, 1200]) {
+      for (const setAway of [
+        (away) => android.handset.moveTo(away ? 'road' : 'van'),
+        (away) => android.handset.setBluetooth(!away),
+      ]) {
+        setAway(true);
+        const tap = await scene.tap(android, 1);
+        await scene.clock.advance(awaySec * 1000);
+        setAway(false);
+        expect(await scene.until(() => iphone.holds(tap))).toBeLessThan(12);
+      }
+    }
+  });
+
+  test('two locked iPhones cannot meet until one is opened', async () => {
+    const scene = sceneOf(2);
+    const [ana, ben] = await scene.phones(() => ({ platform: 'ios' }));
+    for (const { handset } of [ana, ben]) handset.setLocked(true);
+    const tap = await scene.tap(ana, 1);
+    await scene.clock.advance(5 * MINUTE_MS);
+    expect(ben.holds(tap)).toBe(false);
+    ben.handset.setLocked(false);
+    await scene.until(() => ben.holds(tap), 5);
+  });
+
+  test('two Android phones meet after half an hour in pockets, when a single scan would have gone quiet', async () => {
+    const scene = sceneOf(2);
+    const [ana, ben] = await scene.phones((person) => ({ platform: 'android', place: `${person}` }));
+    const tap = await scene.tap(ana, 1);
+    for (const { handset } of [ana, ben]) handset.setLocked(true);
+    await scene.clock.advance(30 * MINUTE_MS);
+    ben.handset.moveTo('0');
+    expect(await scene.until(() => ben.holds(tap))).toBeLessThan(5);
+  });
+
+  test('one open iPhone takes turns to keep eleven locked ones current', async () => {
+    const scene = sceneOf(12);
+    const phones = await scene.phones(() => ({ platform: 'ios' }));
+    phones.slice(1).forEach(({ handset }) => handset.setLocked(true));
+    for (const waitSec of [90, 17, 43]) {
+      await scene.clock.advance(waitSec * 1000);
+      await scene.tap(phones[0], 1);
+      expect(await scene.until(() => allAgree(phones), 60)).toBeLessThan(30);
+    }
+  });
+});
+
+describe('scanning', () => {
+  test('is hard when alone, gentle once linked, and off in the background unless the race is live', async () => {
+    const scene = sceneOf(2);
+    const [ana, ben] = await scene.phones((person) => ({ platform: 'android', place: `${person}` }));
+    const paceAfter = async (seconds, change) => {
+      change();
+      await scene.clock.advance(seconds * 1000);
+      return ana.status().scan;
+    };
+    expect(await paceAfter(1, () => ana.handset.setClockError(-DAY_MS))).toBe('hard');
+    expect(await paceAfter(31, () => ben.handset.moveTo('0'))).toBe('gentle');
+    expect(await paceAfter(5, () => ben.handset.moveTo())).toBe('hard');
+    expect(await paceAfter(0, () => ana.handset.setLocked(true))).toBe('off');
+    expect(await paceAfter(15, () => ana.handset.setClockError(0))).toBe('hard');
+  });
+
+  test('stays within Android’s five starts in 30 seconds, however often it is asked', async () => {
+    const scene = sceneOf(2);
+    const phone = await scene.phone(1);
+    const start = jest.spyOn(phone.handset.manager, 'startDeviceScan');
+    for (let second = 0; second < 90; second++) {
+      phone.sync.searchNow();
+      await scene.clock.advance(1000);
+    }
+    expect(start.mock.calls.length).toBeGreaterThan(9);
+    expect(scene.air.misuses).toEqual([]);
+  });
+});
