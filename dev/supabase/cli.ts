@@ -17,17 +17,14 @@ export const runsWithSupabase = hasSupabase || process.env.REQUIRE_ALL === '1';
 
 /** Functions that run in Docker know this machine as host.docker.internal. */
 const forecastHost = process.env.LEGWORK_FORECAST_HOST ?? '127.0.0.1';
-const env = {
-  ...process.env,
-  FORECAST_URL: `http://${forecastHost}:${FORECAST_PORT}/v1/forecast`,
-  FORECAST_CREDIT,
-};
+const LOOPBACK_FORECAST = `http://${forecastHost}:${FORECAST_PORT}/v1/forecast`;
 
-/** Resolves with what the command printed. */
-export async function runSupabase(...args: string[]): Promise<string> {
+/** Resolves with what the command printed. A server that it starts never uses this shell's forecast source. */
+export async function runSupabase(command: string, { hasForecast = true } = {}): Promise<string> {
   if (!hasSupabase) throw new Error('The supabase command is not on PATH. Install the Supabase CLI.');
-  const port = chosenPort ? ['--port', chosenPort] : [];
-  const { stdout } = await promisify(execFile)('supabase', [...args, ...port], { env }).catch((fault) => {
+  const args = [...command.split(' '), ...(chosenPort ? ['--port', chosenPort] : [])];
+  const env = { ...process.env, FORECAST_URL: hasForecast ? LOOPBACK_FORECAST : '', FORECAST_CREDIT };
+  const { stdout } = await promisify(execFile)('supabase', args, { env }).catch((fault) => {
     throw new Error(`${fault.message}\n${fault.stdout}`);
   });
   return stdout;
@@ -43,7 +40,7 @@ export interface Status {
 }
 
 export async function readStatus(): Promise<Status> {
-  const values = JSON.parse(await runSupabase('status', '-o', 'json'));
+  const values = JSON.parse(await runSupabase('status -o json'));
   return {
     url: values.API_URL,
     publishableKey: values.PUBLISHABLE_KEY,

@@ -40,7 +40,7 @@ export function connect(status: Status) {
       for (const sent of await sentCodes(status)) if (sent.email === email) read.add(sent.id);
       return signInWithCode(settings, email, readCode);
     },
-    restart: () => restartSupabase(status),
+    restart: restartSupabase.bind(null, status),
     close: () => sql.end(),
   };
 }

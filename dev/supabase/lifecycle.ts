@@ -49,8 +49,8 @@ export async function startSupabase(): Promise<Running> {
 }
 
 /** The data survives, and requests in flight do not. */
-export async function restartSupabase(status: Status): Promise<void> {
+export async function restartSupabase(status: Status, options?: { hasForecast: boolean }): Promise<void> {
   await runSupabase('stop');
-  await runSupabase('start');
+  await runSupabase('start', options);
   await warmUp(status);
 }

@@ -129,4 +129,14 @@ describeWithForecast('the forecast', () => {
     ).toBe(outcome);
     expect(await settled()).toEqual(before);
   });
+
+  test('says so where the operator has set no source', async () => {
+    const { ask } = await teamOnTheRoad();
+    await supabase.restart({ hasForecast: false });
+    try {
+      await expect(ask()).rejects.toThrow('noForecastSource');
+    } finally {
+      await supabase.restart();
+    }
+  });
 });

@@ -12,6 +12,6 @@ test('the functions run the same versions of their libraries as the app', () => 
 
 describeWithSupabase('the schema', () => {
   test('passes its pgTAP tests', async () => {
-    expect(await runSupabase('test', 'db')).toContain('Result: PASS');
+    expect(await runSupabase('test db')).toContain('Result: PASS');
   });
 });
