@@ -5,7 +5,7 @@ import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { isSignedBy, signChange } from '@shared/change';
 import { newRow, rowId } from '@shared/ids';
 import { packPatch } from '@shared/patches';
-import { EFFORT, patch, tap, teamWith, times } from './support';
+import { EFFORT, patch, pushInSql, tap, teamWith, times } from './support';
 
 /** Well signed, but past the checks that the app makes before it signs. */
 function signUnchecked({ device, teamId, secretKey }, seq, patches, format = 1) {
@@ -153,6 +153,29 @@ describeWithSupabase('push', () => {
     const { verdicts } = await captain.account.call('push', { teamId, changes: [base64.encode(twin.bytes)] });
     expect(verdicts).toEqual([{ verdict: 'displaced', held: base64.encode(first.bytes) }]);
     expect((await settled()).records).toMatchObject([{ exchangeNumber: 1 }]);
+  });
+
+  test('a number that was voided stays void, whatever is sent under it', async () => {
+    const { others, settled } = await teamWith(['runner']);
+    const [runner] = others;
+    const refused = runner.sign([patch('team', '', { name: 'Mine' })]);
+    const twin = runner.sign([patch('names', runner.memberId, { name: 'Twin' })], { seq: refused.seq });
+    expect(await runner.push(refused, twin)).toEqual(['role', 'role']);
+    expect(await runner.pull()).toEqual(await settled());
+  });
+
+  test('a passing fault puts off the one change that met it, and voids nothing', async () => {
+    const { teamId, captain, legIds, settled } = await teamWith();
+    const edits = legIds.slice(0, 2).map((id) => captain.sign([patch('legs', id, { driveMin: 5 })]));
+    await supabase.sql.begin(async (holder) => {
+      await holder`select from legs where team_id = ${teamId} and id = ${legIds[0]} for update`;
+      await supabase.sql.begin(async (sql) => {
+        await sql`set local lock_timeout = '50ms'`;
+        expect(await pushInSql(sql, captain, edits)).toEqual([{ verdict: 'notYet' }, { verdict: 'applied' }]);
+      });
+    });
+    expect(await captain.push(...edits)).toEqual(['applied', 'applied']);
+    await settled();
   });
 
   test('the later of two taps is marked duplicate until the earlier is undone or moved', async () => {

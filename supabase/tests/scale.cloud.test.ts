@@ -1,11 +1,11 @@
-import { admitPhone, joinTeam } from '@dev/supabase/barePhone';
+import { admitPhone, createTeam, joinTeam } from '@dev/supabase/barePhone';
 import { addBulkTeams, removeBulkTeams } from '@dev/supabase/bulkTeams';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { seeded } from '@dev/testing/seeded';
 import { PULL_PAGE_SIZE } from '@shared/api';
 import { newRow, rowId } from '@shared/ids';
 import { limits } from '@shared/limits';
-import { EFFORT, patch, pushAll, tap, teamWith, times } from './support';
+import { EFFORT, patch, pushAll, pushInSql, tap, teamWith, times } from './support';
 
 describeWithSupabase('many at once', () => {
   test('twelve phones with tied and backward stamps end equal to each other and to the tables', async () => {
@@ -71,12 +71,11 @@ describeWithSupabase('many at once', () => {
   });
 
   test('a push waits behind a slow commit, so a pull in between passes nothing', async () => {
-    const { teamId, captain, settled } = await teamWith();
+    const { captain, settled } = await teamWith();
     const slow = captain.sign([tap(null)]);
     let pushed;
     await supabase.sql.begin(async (sql) => {
-      const batch = { changes: [{ ...slow, bytes: Buffer.from(slow.bytes).toString('base64') }] };
-      await sql`select push_changes(${captain.account.id}, ${teamId}, ${sql.json(batch)})`;
+      await pushInSql(sql, captain, [slow]);
       pushed = captain.save([tap(null)]);
       const waiting = () =>
         sql`select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))`;
@@ -150,6 +149,16 @@ describeWithSupabase('limits', () => {
     await expect(joinTeam(await supabase.signIn(), inviteCode)).rejects.toThrow('teamFull');
     await expect(captain.account.act('unclaim', { teamId, entryId })).rejects.toThrow('teamFull');
     expect((await settled()).members).toHaveLength(limits.members);
+  });
+
+  test('an account is on 100 teams at most, so its list fits one reply', async () => {
+    const { account } = (await teamWith()).captain;
+    await supabase.sql`
+      with more as (insert into teams select from generate_series(1, 98) returning id)
+      insert into memberships (team_id, id, user_id) select id, '0.1.0', ${account.id} from more`;
+    await createTeam(account);
+    await expect(createTeam(account)).rejects.toThrow('tooManyTeams');
+    await account.call('delete-account', {});
   });
 
   test('a full log refuses edits and newcomers, but never a handoff, a new phone or a deletion', async () => {

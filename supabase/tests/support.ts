@@ -95,3 +95,14 @@ export async function addEntry(captain, name, set = {}) {
   await captain.save([patch('names', entryId, { name })]);
   return entryId;
 }
+
+/** Pushes inside a transaction that the test controls. Resolves with the verdicts. */
+export async function pushInSql(sql, { account, teamId }, changes) {
+  const delivered = changes.map((change) => ({
+    ...change,
+    bytes: Buffer.from(change.bytes).toString('base64'),
+  }));
+  const [{ reply }] =
+    await sql`select push_changes(${account.id}, ${teamId}, ${sql.json({ changes: delivered })}) as reply`;
+  return reply.verdicts;
+}
