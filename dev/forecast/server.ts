@@ -4,7 +4,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 import { FORECAST_PORT } from '../supabase/cli';
 
-export type ForecastMode = 'working' | 'nulls' | 'tooManyRequests' | 'rubbish' | 'missingPlace' | 'silent';
+type ForecastMode = 'working' | 'nulls' | 'tooManyRequests' | 'rubbish' | 'missingPlace' | 'silent';
 
 /** Warmest at three in the afternoon by the sun, and cooler towards the poles. */
 export function madeUpTempC(lat: number, lon: number, at: number): number {

@@ -30,7 +30,7 @@ export function putRows(log: ChangeLog, rows: readonly { bytes: string }[]): voi
   }
 }
 
-export type BarePhone = Awaited<ReturnType<typeof admitted>>;
+type BarePhone = Awaited<ReturnType<typeof admitted>>;
 
 async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Admission>) {
   const { secretKey, phone } = newKey();

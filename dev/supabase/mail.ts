@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Status } from './cli';
 
-export interface SentCode {
+interface SentCode {
   id: string;
   email: string;
   code: string;
