@@ -44,14 +44,21 @@ function expireToken({ storage }: MemoryHost, isKnown: boolean): void {
   storage.data.set(SESSION_KEY, JSON.stringify(session));
 }
 
-export async function startCloudPhone(supabase: LocalSupabase, host: MemoryHost, hasSignal = true): Promise<CloudPhone> {
+export async function startCloudPhone(
+  supabase: LocalSupabase,
+  host: MemoryHost,
+  hasSignal = true,
+): Promise<CloudPhone> {
   const network = createNetwork();
   network.setSignal(hasSignal);
   let isOn = true;
   const phone = await bootPhone({
     ...host,
     clock: { now: host.clock.now, after: (ms, run) => host.clock.after(ms, () => isOn && run()) },
-    cloud: { ...createSupabaseServer(supabase.settings, host.storage, network.fetch), onNetworkChange: network.onChange },
+    cloud: {
+      ...createSupabaseServer(supabase.settings, host.storage, network.fetch),
+      onNetworkChange: network.onChange,
+    },
   });
   const { accountActions: actions, account, cloudStatus, online } = phone.stores;
 

@@ -30,8 +30,21 @@ export async function createCloudTeam(supabase: LocalSupabase, plan: CloudPlan =
   }
 
   const captain = await newPhone(plan.hostFor?.(0));
-  const race = { name: 'Test Relay', startAt, teamStartAt: null, timeZone: 'America/Los_Angeles', bufferPct: 8 };
-  await succeed(captain.actions.createTeam({ teamName: 'Night Owls', displayName: 'Runner 1', legCount: course.length, race }));
+  const race = {
+    name: 'Test Relay',
+    startAt,
+    teamStartAt: null,
+    timeZone: 'America/Los_Angeles',
+    bufferPct: 8,
+  };
+  await succeed(
+    captain.actions.createTeam({
+      teamName: 'Night Owls',
+      displayName: 'Runner 1',
+      legCount: course.length,
+      race,
+    }),
+  );
 
   const phones = [captain];
   while (phones.length < people) {
@@ -42,10 +55,16 @@ export async function createCloudTeam(supabase: LocalSupabase, plan: CloudPlan =
   const memberIds = phones.map(({ replica }) => replica.credentials.memberId);
   const legIds = captain.team.legs.map(({ id }) => id);
   await captain.save(
-    legIds.map((id, index) => ({ table: 'legs', id, set: { distanceKm: 8, runnerId: memberIds[index % people], ...course[index] } })),
+    legIds.map((id, index) => ({
+      table: 'legs',
+      id,
+      set: { distanceKm: 8, runnerId: memberIds[index % people], ...course[index] },
+    })),
   );
   for (const id of memberIds)
-    await captain.save([{ table: 'fitness', id, set: { distanceKm: 10, durationSec: 3000, runDate: '2026-12-01' } }]);
+    await captain.save([
+      { table: 'fitness', id, set: { distanceKm: 10, durationSec: 3000, runDate: '2026-12-01' } },
+    ]);
   for (const phone of phones) await phone.sync();
 
   const legId = (number: number) => legIds[number - 1] ?? null;

@@ -8,5 +8,8 @@ export const passOn = (from: TestPhone, to: TestPhone) =>
 /** All that a phone stores, with the log's entries decoded. */
 export const storedBytes = ({ host }: TestPhone): Buffer =>
   Buffer.concat(
-    [...host.storage.data, ...host.secrets].flatMap(([key, value]) => [Buffer.from(key + value), Buffer.from(value, 'base64')]),
+    [...host.storage.data, ...host.secrets].flatMap(([key, value]) => [
+      Buffer.from(key + value),
+      Buffer.from(value, 'base64'),
+    ]),
   );

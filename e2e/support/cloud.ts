@@ -50,5 +50,7 @@ export async function joinTeam(page, code, name) {
 /** Cuts or restores the way to the server. The page itself still loads, as an installed app would. */
 export function setSignal(page, { settings }, hasSignal) {
   const server = `${settings.url}/**`;
-  return hasSignal ? page.unroute(server) : page.route(server, (route) => route.abort('internetdisconnected'));
+  return hasSignal
+    ? page.unroute(server)
+    : page.route(server, (route) => route.abort('internetdisconnected'));
 }

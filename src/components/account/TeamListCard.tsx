@@ -55,7 +55,7 @@ export function TeamListCard({ card, now, isOpening, onPress }: Props) {
         <Stack gap="xs" grow>
           <Tag label={t(`teams.card.status.${status}`)} tone={statusTones[status]} />
           <Text variant="subheading">{card.teamName}</Text>
-          <Fact icon="flag-outline" text={card.raceName} />
+          <Text tone="secondary">{card.raceName}</Text>
           <Fact icon="calendar-outline" text={when} />
         </Stack>
         <Stack gap="none" align="center" justify="center" style={[styles.tile, { backgroundColor }]}>

@@ -1,7 +1,6 @@
 export const auth = {
-  tagline: 'Know when to leave, all night, with no signal.',
+  tagline: 'Know when to leave, signal or not.',
   practice: 'Try a practice race',
-  practiceHint: 'No account needed',
   noServer: {
     title: 'No server is set',
     body: 'This build of Legwork has no server to sign in to, so it can’t hold a real team. The practice race has everything else, and it is already under way.',

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   editName: 'Change your name',
   noName: 'No name yet',
-  fitness: { title: 'My fitness', effort: '{{distance}} in {{time}}', none: 'Add a recent hard effort' },
+  fitness: { title: 'My fitness', none: 'Add a recent hard effort' },
   team: {
     title: 'Team',
     setup: 'Race setup',

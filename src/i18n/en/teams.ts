@@ -12,7 +12,7 @@ export const teams = {
   unlisted: 'Can’t list your teams',
   stale: 'You’re offline. Teams that you have opened on this phone still work.',
   notOnPhone: 'This team isn’t on this phone yet. Opening it the first time needs a signal.',
-  practice: { title: 'Try a practice race', detail: 'Rehearse the night with a made-up team' },
+  practice: { title: 'Try a practice race', detail: 'Rehearse with a made-up team' },
   card: {
     status: { planning: 'Planning', live: 'Live', finished: 'Finished' },
     when: '{{date}} · {{time}}',
@@ -39,7 +39,7 @@ export const teams = {
     save: 'Join',
     body: 'Your captain finds the code at the top of the Roster tab. You join as a runner in van 1, and they can move you later.',
     code: 'Invite code',
-    codeHint: '6 letters and digits. Capitals and spaces don’t matter.',
+    codeHint: '6 letters and digits, or paste the whole invitation.',
     codeInvalid: 'An invite code has 6 letters and digits.',
   },
   setup: {
@@ -52,7 +52,7 @@ export const teams = {
     racePlaceholder: 'e.g. Summit to Sea Relay',
     start: 'The start',
     timeZone: 'Time zone',
-    timeZoneHint: 'Where the race is. Every phone shows its clock times in this zone.',
+    timeZoneHint: 'Where the race is. Every phone shows this time.',
     timeZoneSearch: 'Search by city, country or zone',
     universal: 'UTC · Coordinated Universal Time',
     raceStart: 'Race start',

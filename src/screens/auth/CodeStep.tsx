@@ -77,6 +77,7 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
         {...codeBox}
         inputMode="numeric"
         autoComplete="one-time-code"
+        enterKeyHint="done"
         onSubmitEditing={() => formState.isSubmitting || submit()}
       />
       {fault && <Banner tone="error" text={faultText(fault)} />}

@@ -16,7 +16,12 @@ export function SignInScreen() {
   const { hasServer } = useAccountActions();
   const [isStarting, startPractice] = useBusy(useStores().practice.start);
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
-  const practice = { label: t('auth.practice'), loading: isStarting, onPress: startPractice };
+  const practice = {
+    label: t('auth.practice'),
+    icon: 'run-fast',
+    loading: isStarting,
+    onPress: startPractice,
+  } as const;
 
   const header = (
     <Stack gap="xs" align="center" style={isTall && styles.tall}>
@@ -38,18 +43,11 @@ export function SignInScreen() {
         ) : (
           <>
             <StepHeading title={t('auth.noServer.title')} body={t('auth.noServer.body')} />
-            <Button {...practice} icon="run-fast" size="large" />
+            <Button {...practice} size="large" />
           </>
         )}
       </Card>
-      {hasServer && (
-        <Stack gap="none">
-          <Button {...practice} variant="text" />
-          <Text variant="small" tone="secondary" align="center">
-            {t('auth.practiceHint')}
-          </Text>
-        </Stack>
-      )}
+      {hasServer && <Button {...practice} variant="text" />}
     </HeroScreen>
   );
 }

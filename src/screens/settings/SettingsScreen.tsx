@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Card, HeroScreen, Icon, IconButton, IconDisc, Row, Stack, Tag, Text, VanTag } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsPractice, useMe } from '@/hooks/useTeam';
+import { effortText } from '@/i18n/roster';
 import { AlarmSettings } from '../alarms/AlarmSettings';
 import { SignInEndedBanner } from '../auth/SignInEndedBanner';
 import { AccountSection } from './AccountSection';
 import { Preferences } from './Preferences';
 import { TeamSection } from './TeamSection';
+
+const LONG_NAME = 20;
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -15,12 +18,7 @@ export function SettingsScreen() {
   const format = useFormat();
   const me = useMe();
   const isPractice = useIsPractice();
-  const effort = me.fitness
-    ? t('settings.fitness.effort', {
-        distance: format.distance(me.fitness.distanceKm),
-        time: format.duration(me.fitness.durationSec),
-      })
-    : t('settings.fitness.none');
+  const effort = me.fitness ? effortText(me.fitness, format) : t('settings.fitness.none');
 
   const header = (
     <>
@@ -29,7 +27,7 @@ export function SettingsScreen() {
           <Text role="heading" variant="fieldName" tone="secondary">
             {t('settings.title')}
           </Text>
-          <Text variant="title">{format.name(me)}</Text>
+          <Text variant={me.name.length > LONG_NAME ? 'heading' : 'title'}>{format.name(me)}</Text>
         </Stack>
         <IconButton
           icon="pencil-outline"
@@ -54,7 +52,7 @@ export function SettingsScreen() {
             <Text variant="fieldName" tone="secondary">
               {t('settings.fitness.title')}
             </Text>
-            <Text variant="subheading">{effort}</Text>
+            <Text variant="strong">{effort}</Text>
           </Stack>
           <Icon name="chevron-right" size={22} tone="faint" />
         </Row>

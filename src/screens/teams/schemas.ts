@@ -8,11 +8,17 @@ const name = z.string().trim().min(1).max(limits.nameChars, i18n.t('teams.name.t
 
 export const displayNameSchema = z.object({ displayName: name });
 
+const CODE = `[A-Z0-9]{${INVITE_CODE_LENGTH}}`;
+
+/** Messaging apps copy a whole message, so the invitation may be pasted with its code near the end. */
+const codeIn = (typed: string) =>
+  typed.match(new RegExp(`\\b${CODE}\\b`, 'g'))?.at(-1) ?? tidyInviteCode(typed);
+
 export const joinSchema = displayNameSchema.extend({
   code: z
     .string()
-    .overwrite(tidyInviteCode)
-    .regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), i18n.t('teams.joining.codeInvalid')),
+    .overwrite(codeIn)
+    .regex(new RegExp(`^${CODE}$`), i18n.t('teams.joining.codeInvalid')),
 });
 
 export interface SetupRules {

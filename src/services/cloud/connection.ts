@@ -1,10 +1,16 @@
 // The SDK's client and its stored session. When a token refresh meets a bad network, the SDK retries for 25 s,
 // then sends requests as anon for a minute, or on some replies wipes the session. So such a client is never told:
 // it is abandoned, its callers fail at once, and the next call starts a fresh one from the stored session.
-import { createClient, type SupabaseClient, type WebSocketLikeConstructor } from '@supabase/supabase-js';
+import {
+  createClient,
+  type Session,
+  type SupabaseClient,
+  type WebSocketLikeConstructor,
+} from '@supabase/supabase-js';
 import type { ServerSettings } from '@/config/server';
 import type { KeyValueStore } from '@/lib/ports';
 import { createSignal } from '@/lib/signal';
+import { SECOND_MS } from '@/lib/time';
 import { CloudError } from '@/sync/cloud/server';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import { guardFetch } from './guardedFetch';
@@ -18,6 +24,12 @@ const FINAL_STATUSES = [200, 400, 401, 403, 404];
 const noRealtime = class {} as unknown as WebSocketLikeConstructor;
 
 const unanswered = () => new Promise<never>(() => {});
+
+/** The SDK holds the server's expiry against the phone's clock, so a fast one would refresh for every request. */
+function onOwnClock(fresh: string): string {
+  const session: Session = JSON.parse(fresh);
+  return JSON.stringify({ ...session, expires_at: Math.floor(Date.now() / SECOND_MS) + session.expires_in });
+}
 
 /** The SDK warns when a storage key is used again, so each client gets its own name for the one session. */
 let clientsMade = 0;
@@ -42,7 +54,7 @@ export function createConnection(settings: ServerSettings, storage: KeyValueStor
         storageKey: name,
         storage: {
           getItem: (key) => storage.get(stored(key)),
-          setItem: (key, value) => storage.set([[stored(key), value]]),
+          setItem: (key, value) => storage.set([[stored(key), key === name ? onOwnClock(value) : value]]),
           removeItem: (key) => storage.remove([stored(key)]),
         },
         // Each call refreshes the token if it needs to.

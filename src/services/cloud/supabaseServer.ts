@@ -17,7 +17,7 @@ export function createSupabaseServer(
 ): Server {
   const { withClient, dropSession } = createConnection(settings, storage, network);
 
-  /** Nothing goes out as anon. A phone with a slow clock learns from the server that its token has expired. */
+  /** Nothing goes out as anon. A phone whose clock was set back learns from the server that its token has expired. */
   const signedIn = <T>(work: (client: SupabaseClient) => Promise<T>): Promise<T> =>
     withClient(async (client) => {
       if (!(await client.auth.getSession()).data.session) throw new CloudError('signedOut');

@@ -22,6 +22,7 @@ export function createAccountActions(
     await context.host.cloud?.signOut();
     await closed.clearAll();
     await account().update(noAccount);
+    context.notices.setState({ notices: [] });
     status.setState({ needsSignIn: false });
   }
 

@@ -1,4 +1,5 @@
 // Keeps the account in step with the server: its name, its list of teams, and the teams that are not open.
+import type { TeamSummary } from '@shared/api';
 import { MINUTE_MS } from '@/lib/time';
 import { createRoutine, type Routine } from '@/sync/cloud/routine';
 import type { ClosedTeams } from './closedTeams';
@@ -24,35 +25,34 @@ export function createAccountSync(
     if (account().displayName === displayName) await account().update({ isNameUnsent: false });
   }
 
-  async function refresh(): Promise<void> {
+  /** Null if the account changed while it was being asked. */
+  async function refreshList(): Promise<TeamSummary[] | null> {
     const before = account();
-    if (!before.identity) return;
     const [listed, displayName] = await Promise.all([server().teams(), server().displayName()]);
     const { identity, teams, isNameUnsent, update } = account();
-    if (identity !== before.identity) return;
+    if (identity !== before.identity) return null;
     const unsentIn = (teamId: string) => teams?.find((card) => card.teamId === teamId)?.unsentCount ?? 0;
     const isServersName = !isNameUnsent && account().displayName === before.displayName;
+    context.account.setState({ listFault: null });
     await update({
-      teams: listed.map((summary) => ({
-        ...summary,
-        unsentCount: unsentIn(summary.teamId),
-      })),
+      teams: listed.map((summary) => ({ ...summary, unsentCount: unsentIn(summary.teamId) })),
       ...(isServersName && { displayName }),
     });
-
-    const isListed = (teamId: string) => listed.some((summary) => summary.teamId === teamId);
-    if (open.current && !isListed(open.current.teamId)) await open.current.checkMembership();
-    await closed.syncAll(isListed, onOusted);
-    if (account().isNameUnsent) await sendName();
+    return listed;
   }
 
-  const task = () =>
-    refresh().then(
-      () => context.account.setState({ listFault: null }),
-      (error: unknown) => {
-        if (account().identity) context.account.setState({ listFault: context.faultOf(error) });
-        throw error;
-      },
-    );
-  return createRoutine(context.host, task, () => REFRESH_EVERY_MS);
+  async function sync(): Promise<void> {
+    if (!account().identity) return;
+    const listed = await refreshList().catch((error: unknown) => {
+      if (account().identity) context.account.setState({ listFault: context.faultOf(error) });
+      throw error;
+    });
+    if (!listed) return;
+    const isListed = (teamId: string) => listed.some((summary) => summary.teamId === teamId);
+    if (open.current && !isListed(open.current.teamId)) await open.current.checkMembership();
+    if (account().isNameUnsent) await sendName();
+    await closed.syncAll(isListed, onOusted);
+  }
+
+  return createRoutine(context.host, sync, () => REFRESH_EVERY_MS);
 }

@@ -1,4 +1,5 @@
 // The teams that are on this phone but not open. Their unsent changes are still delivered, and erasures reach them.
+import { HOUR_MS } from '@/lib/time';
 import { type Belonging, createReconciler } from '@/sync/cloud/reconciler';
 import { createKeyring, type Credentials } from '@/sync/credentials';
 import { createLogStorage } from '@/sync/logStorage';
@@ -15,8 +16,15 @@ export function createClosedTeams(context: CloudContext) {
   const keyring = createKeyring(host);
   /** How to cut short each round that is under way. */
   const rounds = new Map<string, () => Promise<void>>();
+  const syncedAt = new Map<string, number>();
   const reserved = new Set<string>();
   const realTeamIds = async () => (await keyring.teamIds()).filter((id) => id !== PRACTICE_TEAM_ID);
+
+  /** Reading a log takes time from the race that is open, so a team with nothing to send waits an hour. */
+  function isDue(teamId: string): boolean {
+    const card = account.getState().teams?.find((other) => other.teamId === teamId);
+    return card?.unsentCount !== 0 || Math.abs(host.clock.now() - (syncedAt.get(teamId) ?? 0)) >= HOUR_MS;
+  }
 
   async function reconcile(credentials: Credentials, isInDoubt = false): Promise<[Replica, Belonging]> {
     const server = context.server();
@@ -75,14 +83,18 @@ export function createClosedTeams(context: CloudContext) {
     /** One team's failure does not hold up the others. */
     async syncAll(isListed: (teamId: string) => boolean, onOusted: OnOusted): Promise<void> {
       const failures: unknown[] = [];
-      for (const teamId of await realTeamIds()) {
+      for (const teamId of (await realTeamIds()).filter(isDue)) {
         const credentials = await keyring.load(teamId);
         if (!credentials || context.isOpen(teamId) || reserved.has(teamId)) continue;
-        await reconcile(credentials, !isListed(teamId))
-          .then(([replica, belonging]) =>
-            belonging === 'member' ? account.getState().noteTeam(replica) : onOusted(replica, belonging),
-          )
-          .catch((error: unknown) => failures.push(error));
+        try {
+          const [replica, belonging] = await reconcile(credentials, !isListed(teamId));
+          syncedAt.set(teamId, host.clock.now());
+          await (belonging === 'member'
+            ? account.getState().noteTeam(replica)
+            : onOusted(replica, belonging));
+        } catch (error) {
+          failures.push(error);
+        }
       }
       if (failures.length > 0) throw failures[0];
     },

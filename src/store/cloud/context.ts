@@ -22,6 +22,7 @@ export async function createCloudContext(host: Services, { team, settings, notic
     host,
     team,
     settings,
+    notices,
     status,
     account: await createAccountStore(host.storage),
     faultOf,

@@ -10,10 +10,14 @@ const pulls = ({ network }) => network.requests.filter(({ path }) => path.starts
 
 describeWithSupabase('reconciliation', () => {
   test('twelve phones with conflicting edits, lost replies, 500s and a server restart end equal', async () => {
-    const { phones, memberIds, legId, record, clock, teamId } = await createCloudTeam(supabase, { people: 12 });
+    const { phones, memberIds, legId, record, clock, teamId } = await createCloudTeam(supabase, {
+      people: 12,
+    });
     const random = seeded('twelve phones');
     const role = (person, to) => ({ table: 'members', id: memberIds[person], set: { role: to } });
-    await phones[0].save([1, 2, 3, 4, 5, 6, 7].map((person) => role(person, person < 5 ? 'captain' : 'vanLead')));
+    await phones[0].save(
+      [1, 2, 3, 4, 5, 6, 7].map((person) => role(person, person < 5 ? 'captain' : 'vanLead')),
+    );
     for (const phone of phones) await phone.sync();
 
     const effort = () => ({ distanceKm: 10, durationSec: 2400 + random.below(1200), runDate: '2026-12-02' });
@@ -51,7 +55,11 @@ describeWithSupabase('reconciliation', () => {
     }
     const gone = saved.filter((change) => change && !truth.changes.includes(change.id));
     expect(saved.filter(Boolean).length - gone.length).toBeGreaterThan(100);
-    expect(gone.filter(({ id, patches }) => patches[0].set.kind === 'tap' || phones[0].replica.log.voids.get(id) !== 'role')).toEqual([]);
+    expect(
+      gone.filter(
+        ({ id, patches }) => patches[0].set.kind === 'tap' || phones[0].replica.log.voids.get(id) !== 'role',
+      ),
+    ).toEqual([]);
   }, 300_000);
 
   test('over 1,000 changes go up in batches, and come down whole over a link that keeps dropping', async () => {
@@ -77,7 +85,10 @@ describeWithSupabase('reconciliation', () => {
   ])('a %s entry comes back by a pull from zero, and a sound log needs none', async (_, spoil) => {
     const { captain } = await createCloudTeam(supabase, { people: 1 });
     const { data } = captain.host.storage;
-    spoil(data, [...data.keys()].find((key) => key.endsWith('/log/1.1')));
+    spoil(
+      data,
+      [...data.keys()].find((key) => key.endsWith('/log/1.1')),
+    );
     const mended = await captain.restart();
     expect(mended.team.legs[0].distanceKm).toBeNull();
     await mended.sync();

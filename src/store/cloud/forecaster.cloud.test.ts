@@ -18,7 +18,11 @@ describeWithForecast('the phone’s forecast', () => {
   afterEach(() => source.close());
 
   async function planned() {
-    const { captain: phone, clock } = await createCloudTeam(supabase, { people: 1, legs: [place, place, {}], startAt });
+    const { captain: phone, clock } = await createCloudTeam(supabase, {
+      people: 1,
+      legs: [place, place, {}],
+      startAt,
+    });
     await phone.network.quiet();
     return {
       phone,

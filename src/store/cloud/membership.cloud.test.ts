@@ -8,12 +8,19 @@ import { ownerOfDevice } from '@/domain/race';
 
 const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
 const teamState = (phone) => phone.stores.team.getState();
-const race = { name: 'Second Relay', startAt: Date.UTC(2031, 0), teamStartAt: null, timeZone: 'UTC', bufferPct: 8 };
+const race = {
+  name: 'Second Relay',
+  startAt: Date.UTC(2031, 0),
+  teamStartAt: null,
+  timeZone: 'UTC',
+  bufferPct: 8,
+};
 const earlyBirds = { teamName: 'Early Birds', displayName: 'Sam', legCount: 3, race };
 
 function loseOneReply(phone, path) {
   let isLost = false;
-  phone.network.mishap = (request) => (!isLost && request.path.includes(path) && (isLost = true) ? 'lostReply' : null);
+  phone.network.mishap = (request) =>
+    !isLost && request.path.includes(path) && (isLost = true) ? 'lostReply' : null;
 }
 
 describeWithSupabase('teams and accounts', () => {
@@ -49,7 +56,11 @@ describeWithSupabase('teams and accounts', () => {
 
     await captain.stores.online.unclaim(entryId);
     await captain.stores.online.link(entryId, memberIds[2]);
-    expect(captain.team.members.map(({ claimedEntry }) => claimedEntry?.id)).toEqual([undefined, undefined, entryId]);
+    expect(captain.team.members.map(({ claimedEntry }) => claimedEntry?.id)).toEqual([
+      undefined,
+      undefined,
+      entryId,
+    ]);
   });
 
   test('a phone restored without its key is admitted again, and still delivers what it had not sent', async () => {
@@ -111,7 +122,9 @@ describeWithSupabase('teams and accounts', () => {
     phone.host.setInFront(true);
     await phone.network.quiet();
     expect((await onServer(world)).members[0].name).toBe('Zoë');
-    expect((await world.newPhone(undefined, phone.account().identity.email)).account().displayName).toBe('Zoë');
+    expect((await world.newPhone(undefined, phone.account().identity.email)).account().displayName).toBe(
+      'Zoë',
+    );
   });
 
   test('leaving needs a signal and a captain to stay, sends what is waiting, and clears the team', async () => {
@@ -126,7 +139,10 @@ describeWithSupabase('teams and accounts', () => {
     runner.network.setSignal(true, false);
     expect(await runner.stores.online.leaveTeam()).toBe(true);
     expect(storedBytes(runner).includes(world.teamId)).toBe(false);
-    expect(await onServer(world)).toMatchObject({ members: [{ role: 'captain' }], records: [{ exchangeNumber: 1 }] });
+    expect(await onServer(world)).toMatchObject({
+      members: [{ role: 'captain' }],
+      records: [{ exchangeNumber: 1 }],
+    });
   });
 
   test('a team deleted from one phone goes from the same person’s other phone', async () => {

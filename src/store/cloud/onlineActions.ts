@@ -45,8 +45,6 @@ export function createOnlineActions(
       return betweenSyncs((teamId) => server().ask('replaceCode', { teamId, oldCode }));
     },
 
-    refreshForecast: () => betweenSyncs(() => open.required().refreshForecast()),
-
     leaveTeam: () =>
       orTell(async () => {
         const { teamId, sync } = open.required();

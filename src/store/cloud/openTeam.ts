@@ -65,7 +65,6 @@ function startSyncing(
   return {
     teamId: replica.credentials.teamId,
     sync: routine.run,
-    refreshForecast: forecaster.refresh,
     showBusy: keeper.showBusy,
     wake(): void {
       keeper.woke();

@@ -53,9 +53,16 @@ describeWithSupabase('one phone with a signal', () => {
     const { phones, distance, teamId, onServer } = await inTheHills();
     const [captain, runner] = phones;
     const { change } = await captain.save(distance(1, 9));
-    const forged = signChange({ ...change, patches: distance(1, 1) }, teamId, runner.replica.credentials.secretKey);
+    const forged = signChange(
+      { ...change, patches: distance(1, 1) },
+      teamId,
+      runner.replica.credentials.secretKey,
+    );
     await findSignal(runner);
-    const reply = await runner.host.cloud.push({ teamId, changes: [Buffer.from(forged.bytes).toString('base64')] });
+    const reply = await runner.host.cloud.push({
+      teamId,
+      changes: [Buffer.from(forged.bytes).toString('base64')],
+    });
     expect(reply.verdicts).toEqual([{ verdict: 'discarded' }]);
 
     await findSignal(captain);
@@ -72,7 +79,9 @@ describeWithSupabase('one phone with a signal', () => {
 
     await findSignal(runner);
     expect((await onServer()).handoffs[1].at).toBe(clock.now());
-    expect(runner.noticeTexts()).toEqual(['You are no longer on Night Owls, so it has been cleared from this phone.']);
+    expect(runner.noticeTexts()).toEqual([
+      'You are no longer on Night Owls, so it has been cleared from this phone.',
+    ]);
     expect(runner.account().teams).toEqual([]);
     expect(storedBytes(runner).includes(teamId)).toBe(false);
   });
@@ -105,7 +114,11 @@ describeWithSupabase('one phone with a signal', () => {
 
     await findSignal(runner);
     const team = await onServer();
-    expect([team.members[1].role, team.legs[2].distanceKm, team.handoffs[1].kind]).toEqual(['captain', 4.2, 'correction']);
+    expect([team.members[1].role, team.legs[2].distanceKm, team.handoffs[1].kind]).toEqual([
+      'captain',
+      4.2,
+      'correction',
+    ]);
   });
 
   test('a refusal reaches an offline phone through a teammate, says what and why, and rolls back nothing else', async () => {
@@ -123,7 +136,9 @@ describeWithSupabase('one phone with a signal', () => {
     await passOn(runner, demoted);
     expect(demoted.team.legs[2].distanceKm).toBe(8);
     expect(demoted.team.handoffs[1].at).toBe(clock.now());
-    expect(demoted.noticeTexts()).toEqual([expect.stringMatching(/^Your change was rolled back: .*leg 3.*role did not allow it/)]);
+    expect(demoted.noticeTexts()).toEqual([
+      expect.stringMatching(/^Your change was rolled back: .*leg 3.*role did not allow it/),
+    ]);
     expect(runner.noticeTexts()).toEqual([expect.stringMatching(/^A change by Runner 2 was rolled back/)]);
   });
 });

@@ -9,7 +9,9 @@ import { SESSION_KEY } from '@/services/cloud/connection';
 
 const isRefresh = ({ path }) => path.includes('grant_type=refresh_token');
 const sentAsAnon = ({ network }) =>
-  network.requests.filter(({ path, token }) => !path.startsWith('/auth') && token === supabase.settings.publishableKey);
+  network.requests.filter(
+    ({ path, token }) => !path.startsWith('/auth') && token === supabase.settings.publishableKey,
+  );
 const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
 
 /** As when the operator ends a session: neither of the phone's tokens is good any more. */
@@ -50,7 +52,12 @@ describeWithSupabase('signing in', () => {
     expect(phone.team.name).toBe('Night Owls');
     await phone.save([world.record(1, world.clock.now())]);
     await world.clock.advance(120_000);
-    expect(phone.status()).toMatchObject({ isOnline: false, offlineSince: lastSyncAt, pendingCount: 1, needsSignIn: false });
+    expect(phone.status()).toMatchObject({
+      isOnline: false,
+      offlineSince: lastSyncAt,
+      pendingCount: 1,
+      needsSignIn: false,
+    });
 
     phone.network.setSignal(true);
     await phone.network.quiet();
@@ -78,7 +85,7 @@ describeWithSupabase('signing in', () => {
     },
   );
 
-  test('a phone whose slow clock hides the expiry refreshes when the server objects', async () => {
+  test('a phone whose clock was set back refreshes when the server objects', async () => {
     const { captain: phone, record, clock } = await createCloudTeam(supabase, { people: 1 });
     phone.expireToken(false);
     await phone.sync();
@@ -87,6 +94,17 @@ describeWithSupabase('signing in', () => {
     await phone.network.quiet();
     expect(phone.network.requests.filter(isRefresh)).toHaveLength(2);
     expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0, needsSignIn: false });
+  });
+
+  test('a phone whose clock is hours fast refreshes once, and not for every request', async () => {
+    const { captain: phone } = await createCloudTeam(supabase, { people: 1 });
+    const { now } = Date;
+    const fastClock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 5 * 3600_000);
+    await phone
+      .sync()
+      .then(phone.sync)
+      .finally(() => fastClock.mockRestore());
+    expect(phone.network.requests.filter(isRefresh)).toHaveLength(1);
   });
 
   test('a session that the server ends leaves the race open, and its queue goes after signing in again', async () => {
@@ -114,22 +132,26 @@ describeWithSupabase('signing in', () => {
     await phone.signIn();
     expect(phone.stores.team.getState().replica).toBeNull();
     expect(phone.account()).toMatchObject({ teams: [], displayName: '' });
-    for (const trace of [teamId, email, 'Night Owls', 'Runner 1']) expect(storedBytes(phone).includes(trace)).toBe(false);
+    for (const trace of [teamId, email, 'Night Owls', 'Runner 1'])
+      expect(storedBytes(phone).includes(trace)).toBe(false);
   });
 
-  test.each([true, false])('signing out (signal: %s) counts unsent changes, then clears the phone', async (hasSignal) => {
-    const { captain, record, clock } = await createCloudTeam(supabase, { people: 1 });
-    captain.network.setSignal(hasSignal);
-    await captain.save([record(1, clock.now())]);
-    await captain.network.quiet();
-    expect(await captain.actions.countUnsent()).toBe(hasSignal ? 0 : 1);
+  test.each([true, false])(
+    'signing out (signal: %s) counts unsent changes, then clears the phone',
+    async (hasSignal) => {
+      const { captain, record, clock } = await createCloudTeam(supabase, { people: 1 });
+      captain.network.setSignal(hasSignal);
+      await captain.save([record(1, clock.now())]);
+      await captain.network.quiet();
+      expect(await captain.actions.countUnsent()).toBe(hasSignal ? 0 : 1);
 
-    expect(await captain.actions.signOut()).toBeNull();
-    const phone = await captain.restart();
-    expect(phone.account().identity).toBeNull();
-    expect(phone.stores.team.getState().replica).toBeNull();
-    expect(phone.host.secrets.size).toBe(0);
-    expect([...phone.host.storage.data.keys()].filter((key) => /session|teams/.test(key))).toEqual([]);
-    expect(storedBytes(phone).includes('@example.com')).toBe(false);
-  });
+      expect(await captain.actions.signOut()).toBeNull();
+      const phone = await captain.restart();
+      expect(phone.account().identity).toBeNull();
+      expect(phone.stores.team.getState().replica).toBeNull();
+      expect(phone.host.secrets.size).toBe(0);
+      expect([...phone.host.storage.data.keys()].filter((key) => /session|teams/.test(key))).toEqual([]);
+      expect(storedBytes(phone).includes('@example.com')).toBe(false);
+    },
+  );
 });

@@ -4,46 +4,43 @@ import { MOST_CHANGES_IN_PUSH } from '@shared/api';
 import type { Change } from '@shared/change';
 import { isTapOrUndo } from '@shared/patches';
 import type { Clock } from '@/lib/ports';
-import { MINUTE_MS } from '@/lib/time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { Replica } from '../replica';
 import type { Server } from './server';
 
 /** What one bar of signal can carry before the request times out. A larger change travels alone. */
 const MOST_BYTES_IN_PUSH = 24 * 1024;
 
-function inBatches(changes: readonly Change[]): Change[][] {
-  const batches: Change[][] = [];
+/** Takes at least one change off the front of the queue. */
+function takeBatch(queue: Change[], mostChanges: number): Change[] {
   let bytes = 0;
-  for (const change of changes) {
-    const last = batches.at(-1);
-    bytes += change.bytes.length;
-    if (last && last.length < MOST_CHANGES_IN_PUSH && bytes <= MOST_BYTES_IN_PUSH) last.push(change);
-    else {
-      batches.push([change]);
-      bytes = change.bytes.length;
-    }
-  }
-  return batches;
+  const fitting = queue
+    .slice(0, mostChanges)
+    .filter((change) => (bytes += change.bytes.length) <= MOST_BYTES_IN_PUSH);
+  return queue.splice(0, Math.max(1, fitting.length));
 }
+
+const grantsARight = ({ patches }: Change) => patches.some(({ set }) => 'role' in set || 'runnerId' in set);
 
 export function createPusher(replica: Replica, server: Pick<Server, 'push'>, clock: Clock) {
   const { teamId } = replica.credentials;
-  /** When each change that the server did not take was last sent. */
-  const putOffAt = new Map<string, number>();
+  /** The changes that the server did not take. Each rests twice as long every time, up to a minute. */
+  const putOff = new Map<string, { at: number; restMs: number }>();
 
-  /**
-   * What was put off rests for a minute, and taps go past it. An edit takes it along, in order, since either may
-   * be what the other needs.
-   */
+  function isRested({ id }: Change): boolean {
+    const last = putOff.get(id);
+    return !last || Math.abs(clock.now() - last.at) >= last.restMs;
+  }
+
+  /** Taps go past what is resting. An edit takes it along, in order, since either may be what the other needs. */
   function due(): Change[] {
     const pending = replica.pending();
-    const ready = pending.filter(
-      ({ id }) => Math.abs(clock.now() - (putOffAt.get(id) ?? -Infinity)) >= MINUTE_MS,
-    );
+    const ready = pending.filter(isRested);
     return ready.every(isTapOrUndo) ? ready : pending;
   }
 
-  async function send(batch: readonly Change[]): Promise<void> {
+  /** Resolves with the changes that were answered "not yet". */
+  async function send(batch: readonly Change[]): Promise<Change[]> {
     const { verdicts } = await server.push({
       teamId,
       changes: batch.map(({ bytes }) => base64.encode(bytes)),
@@ -52,13 +49,20 @@ export function createPusher(replica: Replica, server: Pick<Server, 'push'>, clo
       const answer = verdicts[index];
       if (answer?.verdict === 'applied') return [bytes];
       if (answer?.verdict === 'displaced') return [base64.decode(answer.held)];
-      putOffAt.set(id, clock.now());
+      const restMs = Math.min(2 * (putOff.get(id)?.restMs ?? SECOND_MS), MINUTE_MS);
+      putOff.set(id, { at: clock.now(), restMs });
       return [];
     });
     await replica.receiveFromServer(held);
+    return batch.filter((_, index) => verdicts[index]?.verdict === 'notYet');
   }
 
   return async function push(): Promise<void> {
-    for (const batch of inBatches(due())) await send(batch);
+    // The server holds back the edits made under a promotion that it has put off, but only within one batch.
+    let carried: Change[] = [];
+    for (const queue = due(); queue.length > 0;) {
+      const waiting = await send([...carried, ...takeBatch(queue, MOST_CHANGES_IN_PUSH - carried.length)]);
+      carried = waiting.filter(grantsARight).slice(0, MOST_CHANGES_IN_PUSH / 2);
+    }
   };
 }
