@@ -16,3 +16,12 @@ test('the last team opens directly', async ({ openPhone }) => {
   const page = await openPhone({ phone: await createTestTeam().phone(0), dev: {} });
   await expect(page.getByRole('tab', { name: 'Race' })).toBeVisible();
 });
+
+test('a second tab waits, and takes over when the first is closed', async ({ openPhone }) => {
+  const first = await openPractice(openPhone);
+  const second = await first.context().newPage();
+  await second.goto('/');
+  await expect(second.getByText(/another tab/).first()).toBeVisible();
+  await first.close();
+  await expect(second.getByRole('tab', { name: 'Race' })).toBeVisible();
+});

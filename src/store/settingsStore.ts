@@ -2,11 +2,10 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
+import { storedValue } from '@/lib/storedValue';
 import type { Services } from '@/services';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { NoticeStore } from './noticeStore';
-
-const KEY = `${STORAGE_ROOT}settings`;
 
 const schema = z.object({
   units: z.enum(['metric', 'imperial']),
@@ -24,22 +23,17 @@ interface SettingsState extends Settings {
 }
 
 export function createSettingsStore({ storage, localUnits }: Services, notices: NoticeStore) {
+  const stored = storedValue(storage, `${STORAGE_ROOT}settings`, schema.partial());
   return createStore<SettingsState>()((set, get) => ({
     units: localUnits,
     appearance: 'system',
     notifications: true,
     wakeLeadMin: 20,
-    async load() {
-      try {
-        set(schema.partial().parse(JSON.parse((await storage.get(KEY)) ?? '{}')));
-      } catch {
-        // Unreadable preferences must not keep anyone from the race: the defaults stand.
-      }
-    },
+    load: async () => set((await stored.read()) ?? {}),
     async change(settings) {
       set(settings);
-      await storage
-        .set([[KEY, JSON.stringify(schema.parse(get()))]])
+      await stored
+        .write(schema.parse(get()))
         .catch(() => notices.getState().show({ text: i18n.t('storage.fault.storage'), isProblem: true }));
     },
   }));
