@@ -93,16 +93,16 @@ describeWithSupabase('a whole race', () => {
       handsets[SLOW_CLOCK].setClockError(-10 * MINUTE_MS);
 
       for (let exchange = 1; exchange <= 36; exchange++) {
-        // Between exchanges the vans are apart and the phones lie locked in pockets.
-        handsets.forEach((handset, person) => {
-          handset.moveTo(`van ${vanOf(person)}`);
+        // Between exchanges the phones lie locked, and their radios are off to spare simulating 32 idle hours.
+        handsets.forEach((handset) => {
+          handset.setBluetooth(false);
           handset.setLocked(true);
         });
         await clock.advance(trueTimes[exchange] - clock.now());
 
         const vans = new Set(personOn.slice(exchange - 1, exchange + 1).map(vanOf));
         for (const handset of handsets.filter((_, person) => vans.has(vanOf(person)))) {
-          handset.moveTo('exchange');
+          handset.setBluetooth(true);
           handset.setLocked(false);
         }
         for (const van of vans) await tap(exchange === 14 ? DYING : van === 1 ? CAPTAIN : LEAD, exchange);
