@@ -10,6 +10,7 @@ import { type ScheduledLeg, scheduleOf } from './schedule';
 /** Over a set of finished legs. Times cover only the legs with a real time at both ends, and are null with none. */
 export interface Totals {
   distanceKm: number;
+  timedKm: number | null;
   actualSec: number | null;
   paceSecPerKm: number | null;
   varianceSec: number | null;
@@ -43,6 +44,7 @@ function totalsOf(legs: readonly ScheduledLeg[]): Totals {
   const timedKm = sumOf(timed, ({ leg }) => leg.distanceKm);
   return {
     distanceKm: sumOf(legs, ({ leg }) => leg.distanceKm) ?? 0,
+    timedKm,
     actualSec,
     paceSecPerKm: actualSec && timedKm && actualSec / timedKm,
     varianceSec: sumOf(timed, ({ times }) => times.varianceSec),

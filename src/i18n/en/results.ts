@@ -26,7 +26,7 @@ export const results = {
     text: 'Record the first handoff and each runner’s times will gather here.',
   },
   text: {
-    team: '{{status}}: {{time}} for {{distance}}',
+    run: '{{distance}} in {{time}}',
     runner: '{{name}}: {{figures}}',
   },
   csv: {

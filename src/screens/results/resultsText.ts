@@ -20,11 +20,13 @@ export const againstText = (sec: number, format: Format): string =>
     time: format.duration(sec),
   });
 
+const runText = (km: number | null, sec: number | null, format: Format) =>
+  t('results.text.run', { distance: format.distance(km), time: format.duration(sec) });
+
 function runnerLine(result: RunnerResult, format: Format): string {
-  const { runner, distanceKm, actualSec, paceSecPerKm, varianceSec, untimedLegs } = result;
+  const { runner, timedKm, actualSec, paceSecPerKm, varianceSec, untimedLegs } = result;
   const figures = [
-    format.distance(distanceKm),
-    actualSec !== null && `${format.duration(actualSec)} (${format.pace(paceSecPerKm)})`,
+    actualSec !== null && `${runText(timedKm, actualSec, format)} (${format.pace(paceSecPerKm)})`,
     varianceSec !== null && againstText(varianceSec, format).toLowerCase(),
     untimedLegs > 0 && t('results.untimed', { count: untimedLegs }),
   ];
@@ -38,11 +40,7 @@ export function resultsText(team: Team, format: Format): string {
   const { elapsedSec, distanceKm, againstPlanSec, runners } = resultsOf(team);
   return [
     dotted(team.name, team.race.name),
-    t('results.text.team', {
-      status: progressText(team, format),
-      time: format.duration(elapsedSec),
-      distance: format.distance(distanceKm),
-    }),
+    dotted(progressText(team, format), runText(distanceKm, elapsedSec, format)),
     ...(againstPlanSec === null ? [] : [againstText(againstPlanSec, format)]),
     '',
     ...runners.map((result) => runnerLine(result, format)),
