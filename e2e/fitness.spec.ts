@@ -26,7 +26,10 @@ test('check 6: 2 km in 4:00 is blocked with a pace error', async ({ openPhone })
 test('a runner sees the pace and their legs as they type, and saving closes their gap', async ({
   openPhone,
 }) => {
-  const page = await openFitness(openPhone, { plan: { people: [{}, { effort: null }], legs: 3 }, person: 1 });
+  const page = await openFitness(openPhone, {
+    plan: { people: [{}, { effort: null, role: 'runner' }], legs: 3 },
+    person: 1,
+  });
   await expect(page.getByRole('button', { name: /^Runner,/ })).toBeHidden();
   await page.getByRole('radio', { name: '10K' }).click();
   await field(page, 'Time').fill('55:00');

@@ -60,12 +60,21 @@ test('the finish screen sets the team and each runner against the projection, an
 }) => {
   const page = await openTeam(openPhone, { ...finished, permissions: ['clipboard-read', 'clipboard-write'] });
   await press(page, 'Results');
-  await expect(page.getByTestId('team-time')).toHaveText('2:40:00');
+  await expect(page.getByTestId('results-time')).toHaveText('2:40:00');
   await expect(shown(page, '2:08 slower than projected')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Zoë' })).toContainText('+0:32');
   await press(page, 'Share as text');
   await expect(shown(page, 'Results copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     'Sam 🦉: 8.0 km in 40:00 (5:00/km)',
+  );
+});
+
+test('a runner’s total says when a missed handoff left one of their legs untimed', async ({ openPhone }) => {
+  const records = finished.records.filter(([exchange]) => exchange !== 2);
+  const page = await openTeam(openPhone, { ...finished, plan: { people: 2, legs: 4 }, records });
+  await press(page, 'Results');
+  await expect(page.getByRole('group', { name: 'Runner 1' })).toContainText(
+    /for 1 of 2 legs.*Leg 3Not timed/,
   );
 });

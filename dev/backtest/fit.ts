@@ -6,7 +6,7 @@ import { type Horizon, replay, type Sample } from './replay';
 import { meanOf } from './score';
 
 /** The most that the range's mean width may be, as a share of the time remaining, once every runner has run. */
-export const WIDTH_LIMITS: [Horizon, number][] = [
+const WIDTH_LIMITS: [Horizon, number][] = [
   ['next', 0.32],
   ['sixAhead', 0.16],
   ['finish', 0.13],

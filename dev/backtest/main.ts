@@ -15,7 +15,7 @@ const horizonNames: Record<Horizon, string> = {
 };
 
 const legend = `Error (mean absolute) and bias are percentages of the time that remained; a bias below 0 means that runners came later.
-Flat is the effort's pace × distance. Updated is the runner's average pace so far × distance.
+Flat is the pace of the effort, or else of the first leg, × distance. Updated is the runner's average pace so far × distance.
 Width is a percentage of the projected time remaining. A missing effort is solved from the runner's first leg, which is not scored.`;
 
 const percent = (share: number) => `${(share * 100).toFixed(1)}%`;

@@ -1,6 +1,6 @@
 // A runner's form: how their finished legs compare with what the formula gave.
 
-export const FORM_BOUNDS = { min: 0.85, max: 1.25 };
+const FORM_BOUNDS = { min: 0.85, max: 1.25 };
 
 export interface Form {
   /** What the runner's later legs are multiplied by. */

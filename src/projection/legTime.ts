@@ -1,8 +1,8 @@
 // How long one leg takes: (distance + hills) × heat × form, from a single recent effort.
 
-export const RIEGEL_EXPONENT = 1.06;
+const RIEGEL_EXPONENT = 1.06;
 export const CLIMB_SEC_PER_M = 0.6;
-export const DESCENT_SEC_PER_M = 0.2;
+const DESCENT_SEC_PER_M = 0.2;
 export const HEAT_FROM_C = 15;
 const HEAT_PER_C = 0.004;
 

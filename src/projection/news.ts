@@ -11,7 +11,7 @@ const FORECAST_FRESH_MS = 6 * HOUR_MS;
 export const isOverdue = ({ likely, actualArrivalAt }: LegProjection, now: number): boolean =>
   actualArrivalAt === null && likely !== null && now > likely.to;
 
-export interface Whereabouts {
+interface Whereabouts {
   /** The leg under way by the records, or about to start. */
   known: LegProjection;
   /** The leg that is probably being run: `known` until that is overdue, then wherever the best arrivals lead. */

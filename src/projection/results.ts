@@ -8,7 +8,7 @@ import { projectTeam, raceInputOf } from './projectTeam';
 import { type ScheduledLeg, scheduleOf } from './schedule';
 
 /** Over a set of finished legs. Times cover only the legs with a real time at both ends, and are null with none. */
-export interface Totals {
+interface Totals {
   distanceKm: number;
   timedKm: number | null;
   actualSec: number | null;
@@ -23,9 +23,9 @@ export interface RunnerResult extends Totals {
   legs: readonly ScheduledLeg[];
 }
 
-export interface Results extends Totals {
+interface Results extends Totals {
   isFinal: boolean;
-  /** From the start to the latest real handoff, holds included. */
+  /** Whole seconds from the start to the latest real handoff, holds included. */
   elapsedSec: number | null;
   /** Elapsed time less what the efforts alone project for the same legs. */
   againstPlanSec: number | null;
@@ -68,7 +68,7 @@ export const resultsOf = perTeam((team): Results => {
   const hasElapsed = endAt > startAt;
   return {
     isFinal: last === finish,
-    elapsedSec: hasElapsed ? (endAt - startAt) / SECOND_MS : null,
+    elapsedSec: hasElapsed ? Math.floor((endAt - startAt) / SECOND_MS) : null,
     againstPlanSec: hasElapsed && plannedAt !== null ? (endAt - plannedAt) / SECOND_MS : null,
     runners: [...byRunner].map(([runner, legs]) => ({ runner, legs, ...totalsOf(legs) })),
     ...totalsOf(run),

@@ -25,7 +25,7 @@ export function Waterfall({ steps }: { steps: readonly Step[] }) {
   const [least, most] = [Math.min(...totals), Math.max(...totals)];
   const percent = scaleLinear([least - most * LEAD_IN, most], [0, 100]);
 
-  return steps.map(({ key, icon, tone, title, text, figure, fromSec, toSec, isTotal }) => {
+  return steps.map(({ key, icon, tone, title, text, figure, fromSec, toSec, isTotal }, index) => {
     const [from, to] = [percent(fromSec), percent(toSec)];
     const color = colors[tone];
     return (
@@ -44,7 +44,10 @@ export function Waterfall({ steps }: { steps: readonly Step[] }) {
             </Row>
             <View style={styles.bar}>
               <View
-                style={{ width: `${Math.min(from, to)}%`, backgroundColor: isTotal ? color : colors.divider }}
+                style={{
+                  width: `${Math.min(from, to)}%`,
+                  backgroundColor: isTotal || index === 0 ? color : colors.divider,
+                }}
               />
               {from !== to && (
                 <View

@@ -22,10 +22,6 @@ export const fitness = {
   finish: 'Team finish',
   alreadyRun:
     'Finished legs already steer these times, so a new effort changes them little. For a hurt runner, set a pace on the leg itself.',
-  locked: {
-    title: 'You can’t edit this',
-    text: 'This runner has left the team, or only they and the leads may change their fitness.',
-  },
   problem: {
     noDistance: 'Enter how far the run was.',
     noTime: 'Enter how long it took.',

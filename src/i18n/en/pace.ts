@@ -60,7 +60,6 @@ export const pace = {
     subtitle: 'Leg {{number}} · {{runner}}',
     previous: 'Previous leg',
     next: 'Next leg',
-    gone: { title: 'This leg is gone', text: 'It was taken off the course. Go back to see the others.' },
     skipped: 'Nobody runs this leg, so it adds no time. The next runner starts from the last handoff.',
     gap: {
       noRunner: 'This leg has no runner, so there is nothing to project it from.',
@@ -91,7 +90,7 @@ export const pace = {
       flat: 'No climb or descent is listed.',
     },
     heat: {
-      warm: '{{temperature}} adds {{percent}}%. Heat starts to tell above {{threshold}}.',
+      warm: '{{temperature}} adds {{percent}}%, as it’s over {{threshold}}.',
       cool: '{{temperature}} is cool enough to cost nothing.',
       unknown: 'There is no temperature for this leg, so nothing is added.',
     },

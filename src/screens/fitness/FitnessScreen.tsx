@@ -3,16 +3,8 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDay, FormDuration, FormMeasure, useSchemaForm } from '@/components/forms';
-import {
-  DetailScreen,
-  EmptyState,
-  FilterChips,
-  FormScreen,
-  Row,
-  Stack,
-  Text,
-  useConfirm,
-} from '@/components/ui';
+import { Unavailable } from '@/components/roster/Unavailable';
+import { FilterChips, FormScreen, Row, Stack, Text, useConfirm } from '@/components/ui';
 import { effortPatches } from '@/domain/effort';
 import type { Effort, Member } from '@/domain/entities';
 import { canEditFitness } from '@/domain/roles';
@@ -126,9 +118,5 @@ export function FitnessScreen({ route }: { route: { params?: { memberId: string 
   const me = useMe();
   const runner = useTeam().membersById.get(route.params?.memberId ?? me.id);
   if (runner && canEditFitness(me, runner.id)) return <EffortForm key={runner.id} runner={runner} />;
-  return (
-    <DetailScreen exit="close" title={t('fitness.theirs')}>
-      <EmptyState icon="lock-outline" title={t('fitness.locked.title')} text={t('fitness.locked.text')} />
-    </DetailScreen>
-  );
+  return <Unavailable title={t('fitness.theirs')} lost={runner ? 'role' : 'member'} />;
 }

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
+import { adjustPatches } from '@/domain/mishaps/adjustments';
 import { canEditFitness } from '@/domain/roles';
 import { useMe, useSave } from '@/hooks/useTeam';
 import type { ScheduledLeg } from '@/projection';
@@ -16,7 +17,7 @@ export function LegAdjustments({ row: { leg, runner, times } }: { row: Scheduled
   const { formUse } = times;
   const count = (counts: boolean) =>
     save(
-      [{ table: 'legs', id: leg.id, set: { outOfForm: !counts } }],
+      adjustPatches(leg, 'outOfForm', !counts),
       t(counts ? 'pace.why.countedAgain' : 'pace.why.leftOut', { number: leg.number }),
     );
   return (

@@ -2,7 +2,8 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next';
 import { ElevationProfile } from '@/components/course/ElevationProfile';
 import { Waterfall } from '@/components/pace/Waterfall';
-import { Banner, Card, DetailScreen, EmptyState, IconButton, Row, Section } from '@/components/ui';
+import { Unavailable } from '@/components/roster/Unavailable';
+import { Banner, Card, DetailScreen, IconButton, Row, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { type ScheduledLeg, scheduleOf } from '@/projection';
@@ -41,16 +42,7 @@ export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string 
   const format = useFormat();
   const team = useTeam();
   const row = scheduleOf(team).find(({ leg }) => leg.id === route.params.legId);
-  if (!row)
-    return (
-      <DetailScreen title={t('pace.why.title')}>
-        <EmptyState
-          icon="map-marker-off-outline"
-          title={t('pace.why.gone.title')}
-          text={t('pace.why.gone.text')}
-        />
-      </DetailScreen>
-    );
+  if (!row) return <Unavailable title={t('pace.why.title')} lost="leg" />;
 
   const { leg, runner } = row;
   const steps = explainLeg(row, team.race.bufferPct, format);

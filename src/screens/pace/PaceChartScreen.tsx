@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -15,10 +15,9 @@ import type { Van } from '@/domain/entities';
 import { raceStatus } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useProjection } from '@/hooks/useProjection';
 import { useCan, useMe, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
-import { isForecastStale, type ScheduledLeg, scheduleOf, whereabouts } from '@/projection';
+import { isForecastStale, projectTeam, type ScheduledLeg, scheduleOf, whereabouts } from '@/projection';
 import { vanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
 import { ChartCard } from './ChartCard';
@@ -79,8 +78,9 @@ export function PaceChartScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const team = useTeam();
-  const { finish } = useProjection();
+  // The tab stays mounted beneath the recorder, where redrawing its table must not hold up a tap.
+  const team = useDeferredValue(useTeam());
+  const { finish } = projectTeam(team);
   const now = useNow(MINUTE_MS);
   const table = useRef<PaceTableHandle>(null);
   const { rows, chips } = useLegFilter(scheduleOf(team));

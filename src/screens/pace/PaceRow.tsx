@@ -11,7 +11,7 @@ import { COLUMNS } from './columns';
 import { runnerName, runnerTone } from './legLook';
 import type { TableSizes } from './useTableSizes';
 
-export interface RowProps {
+interface RowProps {
   row: ScheduledLeg;
   format: Format;
   sizes: TableSizes;
@@ -92,7 +92,7 @@ export const SlidingHalf = memo(function SlidingHalf(props: RowProps) {
               variant="figure"
               tone={tone}
               numberOfLines={1}
-              style={text.length > 7 && styles.long}
+              style={text.length > sizes.digits && styles.long}
               testID={`leg-${row.leg.number}-${key}`}
             >
               {text}

@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
   },
   corner: { paddingLeft: space.md },
   clip: { flex: 1, overflow: 'hidden' },
-  line: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
   body: {
     flexDirection: 'row',
     marginBottom: space.lg,

@@ -8,7 +8,7 @@ import type { ScheduledLeg } from '@/projection';
 import type { Tone } from '@/theme';
 import { varianceTone } from './legLook';
 
-export interface Cell {
+interface Cell {
   text: string;
   /** A unit, a weekday or a word, in small type beneath. */
   note?: string;

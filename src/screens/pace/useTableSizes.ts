@@ -4,6 +4,7 @@ import { layout } from '@/theme';
 import { COLUMNS, GROUPS } from './columns';
 
 const PER_GROUP = COLUMNS.length / GROUPS.length;
+const DIGIT_WIDTH = 8;
 
 export type TableSizes = ReturnType<typeof useTableSizes>;
 
@@ -14,8 +15,9 @@ export function useTableSizes() {
     const scale = Math.min(2, Math.max(1, fontScale));
     const table = Math.min(width, layout.maxWidth) - 2 * layout.gutter;
     const pinned = Math.round(Math.min(table / 2, Math.max(96 * scale, 0.29 * table)));
-    const column = Math.max(58 * scale, (table - pinned) / PER_GROUP);
+    const column = Math.max(52 * scale, (table - pinned) / PER_GROUP);
     const row = Math.round(52 * scale);
-    return { pinned, column, group: column * PER_GROUP, row, rowsInView: Math.ceil(height / row) };
+    const digits = Math.floor(column / (DIGIT_WIDTH * scale));
+    return { pinned, column, digits, group: column * PER_GROUP, row, rowsInView: Math.ceil(height / row) };
   }, [width, height, fontScale]);
 }

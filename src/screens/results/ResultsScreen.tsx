@@ -94,7 +94,7 @@ export function ResultsScreen() {
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.time}
-          testID="team-time"
+          testID="results-time"
         >
           {format.duration(elapsedSec)}
         </Text>

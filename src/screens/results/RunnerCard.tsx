@@ -57,8 +57,9 @@ function LegLine({ row: { leg, times } }: { row: ScheduledLeg }) {
 }
 
 export function RunnerCard({ result }: { result: RunnerResult }) {
+  const { t } = useTranslation();
   const format = useFormat();
-  const { runner, legs, distanceKm, actualSec, paceSecPerKm, varianceSec } = result;
+  const { runner, legs, distanceKm, actualSec, paceSecPerKm, varianceSec, untimedLegs } = result;
   const name = runnerName(runner, format);
   const facts = [
     runner && format.van(runner.van),
@@ -80,6 +81,11 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
           {varianceSec !== null && (
             <Text variant="smallStrong" tone={varianceTone(varianceSec)}>
               {format.variance(varianceSec)}
+            </Text>
+          )}
+          {actualSec !== null && untimedLegs > 0 && (
+            <Text variant="caption" tone="secondary">
+              {t('results.partlyTimed', { timed: legs.length - untimedLegs, total: legs.length })}
             </Text>
           )}
         </Stack>

@@ -27,7 +27,9 @@ export interface SheetRow {
   leaveBy: string;
   drive: string;
   expected: string;
-  likely: string;
+  /** The same two from the leg's own start, which still hold once the race has drifted from the clock times. */
+  leaveAfter: string;
+  expectedAfter: string;
   actual: string;
 }
 
@@ -40,6 +42,14 @@ export interface VanSheet {
   rows: SheetRow[];
   key: string;
   printed: string;
+}
+
+function fromStart(sec: number | null, lessMin = 0): string {
+  if (sec === null) return '';
+  const minutes = Math.floor(sec / 60) - lessMin;
+  return t(minutes < 0 ? 'results.sheet.beforeStart' : 'results.sheet.afterStart', {
+    minutes: Math.abs(minutes),
+  });
 }
 
 function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format: Format): SheetRow {
@@ -57,7 +67,8 @@ function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format
     leaveBy: format.clock(times.leaveByAt, { weekday: true }),
     drive: t('results.sheet.drive', { minutes: leg.driveMin }),
     expected: format.clock(times.bestArrivalAt, { weekday: true }),
-    likely: times.likely ? format.range(times.likely.from, times.likely.to) : '',
+    leaveAfter: fromStart(times.earlySec, leg.driveMin),
+    expectedAfter: fromStart(times.bestSec),
     actual: times.actualArrivalAt === null ? '' : format.clock(times.actualArrivalAt),
   };
 }

@@ -38,15 +38,15 @@ h1 { margin-top: 6px; font: bold 26px/1.2 Georgia, 'Times New Roman', serif; }
 dd { font-size: 15px; font-weight: bold; }
 .key { margin: 10px 4px; font-size: 10px; color: ${ink.secondary}; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
-th { padding: 7px 8px; text-align: left; color: ${ink.onFill}; background: ${ink.primary}; }
+th { padding: 7px 6px; text-align: left; color: ${ink.onFill}; background: ${ink.primary}; }
 th:first-child { border-radius: 7px 0 0 7px; }
 th:last-child { border-radius: 0 7px 7px 0; }
 tr { break-inside: avoid; page-break-inside: avoid; }
-td { padding: 5px 8px; border-bottom: 1px solid ${ink.divider}; }
+td { padding: 5px 6px; border-bottom: 1px solid ${ink.divider}; }
 .dark td { background: ${ink.nightShade}; }
 small { display: block; font-size: 10px; color: ${ink.faint}; }
 .number { font: bold 17px/1.1 -apple-system, Roboto, Arial, sans-serif; }
-.night { font-size: 8px; letter-spacing: 0.4px; color: ${ink.text}; }
+.night { font-size: 8px; letter-spacing: 0.4px; white-space: nowrap; color: ${ink.text}; }
 .time { font-size: 13px; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .leave { color: ${ink.urgent}; }
 .van1 { color: ${ink.van1}; }
@@ -56,12 +56,12 @@ small { display: block; font-size: 10px; color: ${ink.faint}; }
 `;
 
 const COLUMN_WIDTHS = [
-  ['leg', 7],
-  ['runner', 25],
-  ['exchange', 34],
-  ['leaveBy', 11.5],
-  ['expected', 11.5],
-  ['actual', 11],
+  ['leg', 6],
+  ['runner', 22.5],
+  ['exchange', 35.5],
+  ['leaveBy', 13],
+  ['expected', 13],
+  ['actual', 10],
 ] as const;
 
 const mark = safe`<svg width="16" height="16" viewBox="0 0 100 100" fill="none" stroke-width="${markShape.strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
@@ -75,11 +75,11 @@ const tableRow = ({ exchange, ...row }: SheetRow) => safe`
   <td>
     <strong>${exchange.place || exchange.title}</strong>
     <small>${exchange.place && exchange.title} <span class="whole">${row.coordinates && `(${row.coordinates})`}</span></small>
-    <small>${exchange.runners}</small>
+    <small>${row.drive} · ${exchange.runners}</small>
     <small><em>${row.note}</em></small>
   </td>
-  <td class="time"><strong class="leave">${row.leaveBy}</strong><small>${row.drive}</small></td>
-  <td class="time">${row.expected}<small>${row.likely}</small></td>
+  <td class="time"><strong class="leave">${row.leaveBy}</strong><small>${row.leaveAfter}</small></td>
+  <td class="time">${row.expected}<small>${row.expectedAfter}</small></td>
   <td><div class="blank time">${row.actual}</div></td>
 </tr>`;
 
@@ -88,6 +88,7 @@ export const vanSheetHtml = (sheet: VanSheet, pageMargin: string): string =>
 <html lang="${i18n.language}">
 <head>
   <meta charset="utf-8">
+  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${sheet.fileName}</title>
   <style>@page { margin: ${pageMargin}; } ${styles}</style>

@@ -10,7 +10,6 @@ export function printPage(title: string, html: string): Promise<ShareOutcome> {
   lastFrame?.remove();
   const frame = Object.assign(document.createElement('iframe'), { title, srcdoc: html });
   lastFrame = frame;
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   return new Promise((loaded) => {
     frame.onload = loaded;
