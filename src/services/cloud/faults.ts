@@ -28,8 +28,8 @@ export function sendingError(error: AuthError): CloudError {
   return new CloudError(authFault(error) ?? (isBadAddress ? 'badEmail' : 'codeNotSent'));
 }
 
-/** Auth gives one answer for a code that is wrong, used, replaced or expired. */
-export function signInError(error: AuthError): CloudError {
+/** `refusal` is what it means when Auth says no. */
+export function authError(error: AuthError, refusal: CloudFault): CloudError {
   const isServers = (error.status ?? 0) >= errorStatuses.serverFault;
-  return new CloudError(authFault(error) ?? (isServers ? 'serverFault' : 'badSignInCode'));
+  return new CloudError(authFault(error) ?? (isServers ? 'serverFault' : refusal));
 }

@@ -5,7 +5,7 @@ import type { ServerSettings } from '@/config/server';
 import type { KeyValueStore } from '@/lib/ports';
 import { CloudError, isFault, type Server } from '@/sync/cloud/server';
 import { createConnection } from './connection';
-import { functionError, sendingError, signInError, statusError } from './faults';
+import { authError, functionError, sendingError, statusError } from './faults';
 
 /** How long signing out waits to tell the server, before it just clears the phone. */
 const FAREWELL_MS = 2000;
@@ -24,7 +24,7 @@ export function createSupabaseServer(
       return work(client).catch(async (error: unknown) => {
         if (!isFault(error, 'signedOut')) throw error;
         if ((await client.auth.refreshSession()).data.session) return work(client);
-        // The token would still pass for reading until it expires, and the phone would seem online.
+        // Otherwise pulls would go on working, and the phone would seem online.
         await client.auth.signOut({ scope: 'local' });
         throw error;
       });
@@ -57,8 +57,15 @@ export function createSupabaseServer(
     signIn: (email, token) =>
       withClient(async (client) => {
         const { data, error } = await client.auth.verifyOtp({ email, token, type: 'email' });
-        if (!data.session) throw error ? signInError(error) : new CloudError('serverFault');
+        // Auth gives one answer for a code that is wrong, used, replaced or expired.
+        if (!data.session) throw error ? authError(error, 'badSignInCode') : new CloudError('serverFault');
         return { userId: data.session.user.id, email };
+      }),
+
+    checkSignIn: () =>
+      signedIn(async (client) => {
+        const { error } = await client.auth.getUser();
+        if (error) throw authError(error, 'signedOut');
       }),
 
     async signOut() {

@@ -68,7 +68,7 @@ export function createAccountActions(
         // Handoffs outlive the account, so deliver what can be delivered. Nothing here may block the deletion.
         await Promise.allSettled([open.current?.sync(), accountSync.run()]);
         try {
-          await server().displayName();
+          await server().checkSignIn();
           doomedUserId = userId;
           await server().deleteAccount();
         } catch (error) {

@@ -5,7 +5,6 @@ import { newEmail } from '@dev/supabase/connect';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { createVirtualClock } from '@dev/testing/virtualClock';
-import { SESSION_KEY } from '@/services/cloud/connection';
 
 const isRefresh = ({ path }) => path.includes('grant_type=refresh_token');
 const sentAsAnon = ({ network }) =>
@@ -14,11 +13,10 @@ const sentAsAnon = ({ network }) =>
   );
 const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
 
-/** As when the operator ends a session: neither of the phone's tokens is good any more. */
-function endSession(phone) {
-  phone.expireToken(false);
-  const session = JSON.parse(phone.host.storage.data.get(SESSION_KEY));
-  phone.host.storage.data.set(SESSION_KEY, JSON.stringify({ ...session, refresh_token: 'nolongergood' }));
+/** Ends all of the account's sessions from elsewhere. The phone's token has not expired. */
+async function endSession(phone) {
+  const { client } = await supabase.signIn(phone.account().identity.email);
+  await client.auth.signOut({ scope: 'global' });
 }
 
 describeWithSupabase('signing in', () => {
@@ -109,7 +107,7 @@ describeWithSupabase('signing in', () => {
 
   test('a session that the server ends leaves the race open, and its queue goes after signing in again', async () => {
     const world = await createCloudTeam(supabase, { people: 1 });
-    endSession(world.captain);
+    await endSession(world.captain);
     await world.captain.save([world.record(1, world.clock.now())]);
     await world.captain.network.quiet();
     expect(world.captain.status()).toMatchObject({ isOnline: false, needsSignIn: true, pendingCount: 1 });
@@ -124,10 +122,18 @@ describeWithSupabase('signing in', () => {
     expect((await onServer(world)).handoffs[1]).not.toBeNull();
   });
 
+  test('an ended session is not mistaken for a deleted account', async () => {
+    const { captain: phone } = await createCloudTeam(supabase, { people: 1 });
+    await endSession(phone);
+    expect([await phone.actions.deleteAccount(), await phone.actions.deleteAccount()]).toEqual(['signedOut', 'signedOut']);
+    expect([phone.team.name, phone.status().needsSignIn]).toEqual(['Night Owls', true]);
+  });
+
   test('another account that then signs in finds nothing of the first', async () => {
     const { captain: phone, teamId } = await createCloudTeam(supabase, { people: 1 });
     const { email } = phone.account().identity;
-    endSession(phone);
+    await endSession(phone);
+    phone.expireToken();
     await expect(phone.sync()).rejects.toThrow('Your sign-in has ended');
     await phone.signIn();
     expect(phone.stores.team.getState().replica).toBeNull();

@@ -42,6 +42,8 @@ export interface Identity {
 export interface Server {
   sendCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<Identity>;
+  /** Asks Auth itself, since the token of an ended session still passes for reading until it expires. */
+  checkSignIn(): Promise<void>;
   /** Works with no signal too. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
