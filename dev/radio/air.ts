@@ -6,8 +6,6 @@ import { seeded } from '../testing/seeded';
 import { createHandset, type HandsetOptions } from './handset';
 import type { Frame, Medium } from './medium';
 
-export type Air = ReturnType<typeof createAir>;
-
 export function createAir({
   clock,
   seed,

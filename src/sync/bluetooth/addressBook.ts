@@ -9,7 +9,7 @@ const FORGET_MS = 70_000;
 const FREE_RETRIES = 4;
 const BACKOFF_MS = { first: 1000, most: 20_000 };
 /** Twin links may share one radio connection and fall together. The rest lets the other phone redial alone. */
-const REST_MS: Partial<Record<Ending, number>> = { duplicate: 5000, crowded: 20_000, refused: 60_000 };
+const REST_MS: Partial<Record<Ending, number>> = { duplicate: 5000, crowded: 10_000, refused: 60_000 };
 
 export interface Entry {
   address: string;

@@ -3,14 +3,13 @@
 import type { Host, Stop } from '@/lib/ports';
 import type { AddressBook, Entry } from './addressBook';
 import type { Link } from './link';
-import { LINKS } from './linkChoice';
+import { isRelay, LINKS } from './linkChoice';
 import type { Central, Pipe, PipeListener } from './radio';
 
 /** The adapter times the connection. This also covers a service discovery that hangs. */
 const DIAL_MS = 12_000;
 /** A dial that takes longer than this to fail found nobody there. */
 const IN_VAIN_MS = 5000;
-/** `relay` is for a phone whose peers can find few others, such as the one unlocked iPhone in a van. */
 const ROTATION_MS = { usual: 60_000, relay: 3000 };
 
 interface DiallerSetting {
@@ -73,12 +72,11 @@ export function createDialler({
       // Android makes one attempt at a time. A sleeping iPhone has no timer to end a guess, so it dials past one.
       const isEngaged = [...dials.values()].some(({ isGuess }) => !isGuess || platform !== 'ios');
       if (isEngaged || links.length > LINKS.most) return;
-      const peers = links.map(({ peer }) => peer).filter(({ device }) => device !== null);
-      const isRelay = peers.some((peer) => peer.links < LINKS.least);
+      const proved = links.filter(({ peer }) => peer.device !== null);
       const wantsAnyone =
-        peers.length < LINKS.least || now - dialledAt >= (isRelay ? ROTATION_MS.relay : rotationMs);
+        proved.length < LINKS.least || now - dialledAt >= (isRelay(proved) ? ROTATION_MS.relay : rotationMs);
       const next = book
-        .candidates(peers.map(({ device }) => device))
+        .candidates(proved.map(({ peer }) => peer.device))
         .find(({ device }) => wantsAnyone || device === null);
       if (next) dial(next);
     },

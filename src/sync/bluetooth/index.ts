@@ -5,6 +5,7 @@ import type { Clock, Host, Stop } from '@/lib/ports';
 import type { Replica } from '../replica';
 import { createContacts } from './contacts';
 import { type Curves, nobleCurves } from './curves';
+import { paceFor } from './linkChoice';
 import { createMesh } from './mesh';
 import type { AdvertisingState, Radio, RadioState } from './radio';
 import { createScanner } from './scanner';
@@ -13,7 +14,7 @@ import { teamKeys } from './teamKeys';
 
 const TICK_MS = 1000;
 
-export interface SyncOptions {
+interface SyncOptions {
   replica: Replica;
   radio: Radio;
   host: Omit<Host, 'vault'>;
@@ -77,8 +78,7 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
       state === 'on' &&
       (host.foreground.isInFront() || raceStatus(replica.team, host.clock.now()) === 'live');
     mesh.tick(isSeeking);
-    const pace = mesh.proved().length > 0 ? 'gentle' : 'hard';
-    scanner.tick(isSeeking ? pace : 'off');
+    scanner.tick(isSeeking ? paceFor(mesh.proved()) : 'off');
     report();
     if (state !== 'on') return;
     stopTimer ??= host.clock.after(TICK_MS, () => {
@@ -113,9 +113,10 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
     host.foreground.subscribe((isInFront) => (isInFront ? searchNow() : wake())),
     central.watch((next) => {
       state = next;
-      if (state !== 'on') mesh.closeAll('lost');
-      if (state !== 'on') scanner.tick('off');
       wake();
+      if (state === 'on') return;
+      mesh.closeAll('lost');
+      scanner.tick('off');
     }),
     peripheral?.serve(keys.service, {
       accept: mesh.accept,

@@ -10,7 +10,8 @@ const GREETING_MS = 10_000;
 const ANSWER_MS = 10_000;
 /** The lower device number asks first, so that a quiet link carries one question and not two. */
 export const HEARTBEAT_MS = { leader: 5000, follower: 7000 };
-/** However busy a link is, each side compares and tells its clock this often. */
+const IDLE_MS = 1000;
+/** Each side tells its clock, and asks for itself whether the two agree, this often. */
 const REFRESH_MS = 30_000;
 
 /** Room for an admission; and once the peer is proved, for the ranges of a full log with every other number missing. */
@@ -112,7 +113,9 @@ export function openLink(pipe: Pipe, isPeripheral: boolean, setting: LinkSetting
       const isStale = now - refreshedAt >= REFRESH_MS;
       const isQuiet = now - peer.heardAt >= HEARTBEAT_MS[isLeader() ? 'leader' : 'follower'];
       if (isStale) refreshedAt = now;
-      if (isStale || (isQuiet && !exchange.isWaiting())) exchange.compare();
+      // Never while a backlog is moving: with many gaps, the ranges alone could fill a slow link.
+      const isIdle = now - activeAt >= IDLE_MS && !exchange.isWaiting();
+      if ((isQuiet && isIdle) || (isStale && exchange.isLevel())) exchange.compare();
       const { links, isHidden } = setting.about();
       if (isStale || links !== told?.links || isHidden !== told.isHidden) send({ kind: 'about', ...tell() });
     },

@@ -3,6 +3,9 @@ import { allAgree, createScene } from '@dev/radio/scene';
 import { bytesIn } from '@dev/radio/wireCounts';
 import { seeded } from '@dev/testing/seeded';
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
+import { createAssembler } from './framing';
+
+const SEALED_DIGEST_BYTES = 27;
 
 const inStep = (...phones) => phones.every((phone) => phone.status().peers.some(({ isInStep }) => isInStep));
 const note = (scene, leg, text) => ({ table: 'legs', id: scene.team.legId(leg), set: { note: text } });
@@ -93,6 +96,17 @@ test('gaps in both logs are filled, both ways', async () => {
   }));
   await scene.until(() => phones.every((phone) => phone.holds(...edits)));
   expect(phones[0].replica.team.legs).toEqual(scene.team.derive().legs);
+});
+
+test('a long backlog is compared once, not again while it moves', async () => {
+  const scene = createScene({ quick: true });
+  const [ana, ben] = await scene.phones((person) => ({ mtu: 23, canAdvertise: person === 1 }));
+  const course = await ana.save(...longCourse());
+  const frames = scene.air.capture();
+  expect(await scene.until(() => ben.holds(course), 90)).toBeGreaterThan(40);
+  const assemblers = new Map([ana, ben].map(({ handset }) => [handset.station, createAssembler()]));
+  const messages = frames.map(({ from, bytes }) => assemblers.get(from)(bytes, Infinity));
+  expect(messages.filter((message) => message?.length === SEALED_DIGEST_BYTES)).toHaveLength(1);
 });
 
 test('an empty phone gets admissions and voids first, then handoffs, then the rest', async () => {
