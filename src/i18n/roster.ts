@@ -2,6 +2,7 @@
 import type { Effort, Leg, Team } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
 import { totalGainM, totalKm } from '@/domain/roster/assignments';
+import { projectTeam } from '@/projection';
 import { i18n } from '.';
 import type { Format } from './format';
 
@@ -31,6 +32,12 @@ export const terrainText = (legs: readonly Leg[], format: Format): string =>
         format.distance(totalKm(legs) || null),
         i18n.t('roster.climb', { height: format.height(totalGainM(legs)) }),
       );
+
+/** "Fri 06:00", and nothing while it cannot be projected. */
+export function startText(team: Team, leg: Leg, format: Format): string {
+  const startAt = projectTeam(team).legs[leg.number - 1]?.startAt;
+  return startAt ? format.clock(startAt, { weekday: true }) : '';
+}
 
 export const runnerText = (team: Team, leg: Leg, format: Format): string =>
   leg.runnerId ? format.name(runnerOf(team, leg)) : i18n.t('roster.noRunner');

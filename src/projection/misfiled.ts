@@ -13,10 +13,9 @@ const byNearness = (team: Team, exchangeNumbers: readonly number[], at: number):
     .sort((a, b) => a.gap - b.gap)
     .map(({ number }) => number);
 
-/** Where a tap that was filed wrongly most likely belongs. `without` is the team as it would be with no such tap. */
-export function likeliestExchange(without: Team, { exchangeNumber, at }: Handoff): number | undefined {
-  const others = recordableExchanges(without).filter((number) => number !== exchangeNumber);
-  return byNearness(without, others, at).find((number) => !orderClash(without, number, at));
+/** Where a tap most likely belongs. `without` is the team as it would be with no such tap. */
+export function likeliestExchange(without: Team, { at }: Handoff): number | undefined {
+  return byNearness(without, recordableExchanges(without), at).find((number) => !orderClash(without, number, at));
 }
 
 /** The exchange that was last recorded, or the one that the recorder waits at, whichever is nearer to now. */

@@ -1,6 +1,7 @@
 // Putting people on the roster takes several changes, since each name and each effort travels alone.
 import { newRow, rowId } from '@shared/ids';
 import type { Patch, Team } from '@/domain/entities';
+import { isUnplanned } from '@/domain/roster/assignments';
 import { usualVanCount, vanAt } from '@/domain/roster/rotation';
 import type { ListedRunner } from '@/domain/runnerList';
 import { undoPatches } from '@/domain/undo';
@@ -12,11 +13,11 @@ type Runner = Pick<ListedRunner, 'name' | 'member' | 'van' | 'effort'>;
 
 /** A whole team, before any leg is given out, is split between the vans. Otherwise nobody moves unasked. */
 function seatPatches(team: Team, runners: readonly Runner[]): Patch[] {
-  const isUnplanned = team.legs.every(({ runnerId }) => runnerId === null);
-  const isSplit = isUnplanned && usualVanCount(runners.length) === 2;
+  const isFresh = isUnplanned(team);
+  const isSplit = isFresh && usualVanCount(runners.length) === 2;
   return runners.flatMap(({ member, van }, place): Patch[] => {
     const set = { van: van ?? (isSplit ? vanAt(place, runners.length) : (member?.van ?? 1)) };
-    return isUnplanned || set.van !== member?.van
+    return isFresh || set.van !== member?.van
       ? [{ table: 'members', id: member?.id ?? newRow(place), set }]
       : [];
   });

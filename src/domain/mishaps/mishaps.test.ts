@@ -34,12 +34,12 @@ const numberOf = (id) => team.members.findIndex((member) => member.id === id) + 
 const takers = (cover) => Object.fromEntries([...cover].map(([leg, id]) => [leg.number, numberOf(id)]));
 
 describe('a runner is out', () => {
-  test('their legs go to their own van, least distance first', () => {
-    const short = { 3: 2, 9: 5, 11: 4 };
+  test('their legs go to their own van, least distance first, but to nobody twice in a row', () => {
+    const short = { 3: 2, 9: 3, 10: 5, 11: 4 };
     const uneven = raceAt(19, {
       legs: Array.from({ length: 36 }, (_, at) => ({ distanceKm: short[at + 1] ?? 8 })),
     });
-    expect(takers(shareOut(uneven, runner(8), 20))).toEqual({ 20: 11, 32: 9 });
+    expect(takers(shareOut(uneven, runner(8), 20))).toEqual({ 20: 11, 32: 10 });
     expect(takers(shareOut(uneven, runner(8), 32))).toEqual({ 32: 11 });
   });
 

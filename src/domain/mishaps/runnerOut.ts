@@ -33,7 +33,10 @@ function ableRunners(team: Team, out: Member): Member[] {
   });
 }
 
-/** Each leg goes to the runner in the same van with the least distance, and of equals to the best rested. */
+/**
+ * Each leg goes to the runner with the least distance, and of equals to the best rested. Where it can, it stays
+ * in the same van and has nobody run twice in a row.
+ */
 export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
   const loads = ableRunners(team, out).map((runner) => ({ runner, legs: legsOf(team, runner.id) }));
   const cover = new Map<Leg, string | null>();
@@ -44,7 +47,8 @@ export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
       (a, b) =>
         Number(!a.runner.fitness) - Number(!b.runner.fitness) ||
         Number(a.runner.van !== out.van) - Number(b.runner.van !== out.van) ||
-        totalKm(a.legs) - totalKm(b.legs) ||
+        Number(apart(a.legs) === 1) - Number(apart(b.legs) === 1) ||
+totalKm(a.legs) - totalKm(b.legs) ||
         apart(b.legs) - apart(a.legs),
     );
     first?.legs.push(leg);

@@ -5,6 +5,8 @@ import { latestRealHandoff } from '../race';
 export const legsOf = (team: Team, runnerId: string | null): Leg[] =>
   team.legs.filter((leg) => leg.runnerId === runnerId && !leg.skipped);
 
+export const isUnplanned = (team: Team): boolean => team.legs.every(({ runnerId }) => runnerId === null);
+
 /** The legs past the latest real handoff, the one under way included. */
 export const legsToRun = (team: Team): Leg[] =>
   team.legs.slice(latestRealHandoff(team)?.exchangeNumber ?? 0).filter(({ skipped }) => !skipped);

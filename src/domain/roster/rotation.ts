@@ -1,54 +1,56 @@
 // The usual plan: runners take the legs in turn, and the first half of them ride in van 1.
 import { SERVER_DEVICE } from '@shared/ids';
 import type { Leg, Member, Patch, Team, Van } from '../entities';
-import { assignPatches, legsToRun } from './assignments';
+import { personOf } from '../race';
+import { assignPatches, legsOf, legsToRun } from './assignments';
 
 const VAN_SEATS = 6;
+const LEAST_SHARE_RUNNING = 0.75;
 
 export const usualVanCount = (runnerCount: number): Van => (runnerCount > VAN_SEATS ? 2 : 1);
 
 export const vanAt = (place: number, runnerCount: number, vanCount = usualVanCount(runnerCount)): Van =>
   place < runnerCount / vanCount ? 1 : 2;
 
-/** A pasted list seats its people in one change, so the log still knows the order that they came in. */
-function pastedIds(team: Team): string[] {
-  const ids = new Set<string>();
+/**
+ * No field holds the running order, but the log does: a paste or a rotation seats its people in one change, in
+ * order. Anyone else who was given a leg follows, by the first that they got.
+ */
+function lineUp(team: Team): Member[] {
+  const legNumbers = new Map(team.legs.map(({ id, number }) => [id, number]));
+  const seated = new Set<string>();
+  const firstLegs = new Map<string, number>();
   for (const { device, patches } of team.changes) {
-    const seated = patches.filter((patch) => patch.table === 'members' && patch.set.van);
-    if (device === SERVER_DEVICE || seated.length < 2) continue;
-    for (const { id } of seated) {
-      ids.delete(id);
-      ids.add(id);
+    const seats = patches.filter((patch) => patch.table === 'members' && patch.set.van);
+    for (const { id } of device === SERVER_DEVICE || seats.length < 2 ? [] : seats) {
+      seated.delete(id);
+      seated.add(id);
+    }
+    for (const { table, id, set } of patches) {
+      const number = legNumbers.get(id);
+      if (table === 'legs' && number && set.runnerId && !firstLegs.has(set.runnerId)) firstLegs.set(set.runnerId, number);
     }
   }
-  return [...ids];
+  const given = [...firstLegs].sort((a, b) => a[1] - b[1]).map(([id]) => id);
+  return [...seated, ...given].flatMap((id) => personOf(team, id) ?? []);
 }
 
-const placeIn = (ids: readonly (string | null)[], { id, claimedEntry }: Member) => {
-  const place = ids.findIndex((other) => other === id || other === claimedEntry?.id);
-  return place < 0 ? ids.length : place;
-};
-
-/** Everyone: by van, then by first leg, then as pasted, then as they joined. */
-export function runningOrder(team: Team): Member[] {
-  const runnerIds = team.legs.map(({ runnerId }) => runnerId);
-  const pasted = pastedIds(team);
-  return team.members
-    .map((member) => ({ member, firstLeg: placeIn(runnerIds, member), line: placeIn(pasted, member) }))
-    .sort((a, b) => a.member.van - b.member.van || a.firstLeg - b.firstLeg || a.line - b.line)
-    .map(({ member }) => member);
-}
+/** Everyone, van by van. It holds still while single legs change hands. */
+export const runningOrder = (team: Team): Member[] =>
+  [...new Set([...lineUp(team), ...team.members])].sort((a, b) => a.van - b.van);
 
 /**
- * Everyone, bar a few who look like drivers: not on a pasted list, with no effort and no leg. Even they run
- * where that makes the legs share out evenly.
+ * Those who have legs, once every leg is given out. Until then everyone, bar a few who look like drivers, being
+ * in no line-up and having no effort. Even they run where that makes the legs share out evenly.
  */
 export function usualRunners(team: Team): Member[] {
   const everyone = runningOrder(team);
-  const known = [...pastedIds(team), ...team.legs.map(({ runnerId }) => runnerId)];
-  const listed = everyone.filter((member) => placeIn(known, member) < known.length);
-  const likely = everyone.filter((member) => member.fitness || listed.includes(member));
-  const fits = ({ length }: Member[]) => length >= everyone.length * 0.75 && team.legs.length % length === 0;
+  const running = everyone.filter(({ id }) => legsOf(team, id).length > 0);
+  if (running.length > 0 && legsOf(team, null).length === 0) return running;
+  const linedUp = lineUp(team);
+  const listed = everyone.filter((member) => linedUp.includes(member));
+  const likely = everyone.filter((member) => member.fitness || linedUp.includes(member));
+  const fits = ({ length }: Member[]) => length >= everyone.length * LEAST_SHARE_RUNNING && team.legs.length % length === 0;
   return [everyone, likely, listed].find(fits) ?? everyone;
 }
 
@@ -57,11 +59,9 @@ export const legsAt = (team: Team, place: number, runnerCount: number): Leg[] =>
   legsToRun(team).filter(({ number }) => (number - 1) % runnerCount === place);
 
 export const rotationPatches = (team: Team, runners: readonly Member[], vanCount?: Van): Patch[] =>
-  runners.flatMap((runner, place): Patch[] => {
-    const van = vanAt(place, runners.length, vanCount);
-    const legs = legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id));
-    return van === runner.van ? legs : [{ table: 'members', id: runner.id, set: { van } }, ...legs];
-  });
+  runners.flatMap((runner, place): Patch[] => [
+{ table: 'members', id: runner.id, set: { van: vanAt(place, runners.length, vanCount) } },
+...legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id))]);
 
 /** A runner changes places with whoever is there, someone new pushes in, and no place takes them out. */
 export function withPlace(order: readonly string[], id: string, place: number | null): string[] {

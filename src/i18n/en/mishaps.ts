@@ -56,7 +56,7 @@ export const mishaps = {
     how: 'Cover',
     share: 'Share their legs',
     shift: 'Shift the rotation',
-    shareHint: 'Their van’s runners take them, least distance first. Tap a leg below to choose someone else.',
+    shareHint: 'Their van’s runners take them, least distance first and not twice in a row. Tap a leg below to choose someone else.',
     shiftHint:
       'Everyone moves up a leg, as many races require. The vans then change over at other exchanges.',
     confirm: 'Reassign the legs',
@@ -88,14 +88,14 @@ export const mishaps = {
   },
   OutOfForm: {
     title: 'Leave a leg out of form',
-    detail: 'A wrong turn should not slow their next legs',
+    detail: 'A wrong turn, or a long stop',
     intro: 'The leg’s time stands, but it no longer changes the projection of that runner’s later legs.',
     confirm: 'Leave it out',
     done: 'Leg {{number}} is left out of form.',
   },
   Hold: {
     title: 'A hold or restart',
-    detail: 'Officials held you, or sent a runner off early',
+    detail: 'Held back, or sent off early',
     intro:
       'Waiting never counts against a runner’s form. For a stop in the middle of a leg, add the wait to its start.',
     field: 'Runner sets off at',
@@ -124,7 +124,7 @@ export const mishaps = {
   },
   LateTap: {
     title: 'It was two minutes ago',
-    detail: 'The handoff was tapped late, or not at all',
+    detail: 'Tapped late, or not at all',
     recorded: 'Recorded at {{time}}. It really was',
     unrecorded: 'Not recorded yet. It was',
     earlier: '{{span}} earlier',

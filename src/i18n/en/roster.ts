@@ -25,7 +25,7 @@ export const roster = {
   summary: {
     people_one: 'person',
     people_other: 'people',
-    inVan: 'Van {{van}} · {{count}}',
+    inVan: '{{count}} in van {{van}}',
   },
   invite: {
     label: 'Invite code',
@@ -55,7 +55,7 @@ export const roster = {
     fill: 'Fill the usual rotation',
   },
   drag: {
-    hint: 'Hold a leg and drag it onto another runner, or tap it to choose.',
+    hint: 'To move a leg, tap it, or hold it and drag.',
     onto: 'Leg {{number}} to {{name}}',
   },
   assign: {

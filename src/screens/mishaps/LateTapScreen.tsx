@@ -58,7 +58,7 @@ export function LateTapScreen() {
         />
       </Field>
       <Button
-        variant="tonal"
+        variant="outline" size="small"
         label={t('mishaps.LateTap.exact')}
         onPress={() => navigation.dispatch(StackActions.replace('CorrectTime', { exchangeNumber }))}
       />

@@ -49,7 +49,7 @@ export function WrongExchangeScreen() {
       <ExchangeField
         label={t('mishaps.WrongExchange.target')}
         near={tap.exchangeNumber}
-        value={target}
+        value={isMoved ? target : choice.target}
         onChange={(number) => setChoice({ tapId: tap.id, target: number })}
       />
     </MishapFrame>

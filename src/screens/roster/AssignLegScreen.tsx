@@ -8,7 +8,7 @@ import { runningOrder } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { dotted, terrainText } from '@/i18n/roster';
+import { dotted, startText, terrainText } from '@/i18n/roster';
 import { useAssign } from './useAssign';
 
 export function AssignLegScreen({ route: { params } }: { route: { params: { legId: string } } }) {
@@ -22,7 +22,6 @@ export function AssignLegScreen({ route: { params } }: { route: { params: { legI
   const leg = team.legs.find(({ id }) => id === params.legId);
   if (!leg || !canEdit) return <Unavailable title={t('roster.title')} lost={leg ? 'role' : 'leg'} />;
 
-  const startAt = projection.legs[leg.number - 1]?.startAt;
   const choice = (runnerId: string | null) => ({
     checked: leg.runnerId === runnerId,
     onPress: async () => (await assign(leg.id, runnerId)) && navigation.isFocused() && navigation.goBack(),
@@ -32,7 +31,7 @@ export function AssignLegScreen({ route: { params } }: { route: { params: { legI
     <DetailScreen
       exit="close"
       title={t('roster.assign.title', { number: leg.number })}
-      subtitle={dotted(terrainText([leg], format), !!startAt && format.clock(startAt, { weekday: true }))}
+      subtitle={dotted(terrainText([leg], format), startText(team, leg, format))}
     >
       {leg.number <= projection.reached && <Banner text={t('roster.assign.finished')} />}
       <ListGroup>

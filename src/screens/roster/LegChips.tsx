@@ -43,25 +43,26 @@ export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
     );
     const choose = () => drag.isHeld() || navigation.navigate('AssignLeg', { legId: leg.id });
     return canEdit ? (
-      <Draggable key={leg.id} leg={leg}>
+      <Draggable id={leg.id} number={leg.number}>
         <Tappable aria-label={label} onPress={choose} style={look}>
           {content}
         </Tappable>
       </Draggable>
     ) : (
-      <View key={leg.id} accessible role="img" aria-label={label} style={look}>
+      <View accessible role="img" aria-label={label} style={look}>
         {content}
       </View>
     );
   }
 
-  return <Row wrap>{legs.map(chip)}</Row>;
+  return <Row wrap>{legs.map((leg) => (<View key={leg.id} style={styles.third}>{chip(leg)}</View>))}</Row>;
 }
 
 const styles = StyleSheet.create({
+  third: { flexBasis: '28%', flexGrow: 1, maxWidth: '32%' },
   chip: {
-    justifyContent: 'center',
-    minWidth: 76,
+ justifyContent: 'center',
+    
     minHeight: layout.touch,
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,

@@ -6,9 +6,8 @@ import { ListGroup, ListRow, Section } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { canEditFitness } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjection } from '@/hooks/useProjection';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { dotted, effortText, terrainText } from '@/i18n/roster';
+import { dotted, effortText, startText, terrainText } from '@/i18n/roster';
 import { isNightLeg } from '@/projection';
 import { workloadOf } from '@/projection/workload';
 import { MembershipRows } from './MembershipRows';
@@ -20,7 +19,6 @@ export function MemberDetails({ member }: { member: Member }) {
   const format = useFormat();
   const team = useTeam();
   const me = useMe();
-  const projection = useProjection();
   const workload = workloadOf(team, member.id);
   const editFitness = () => navigation.navigate('Fitness', { memberId: member.id });
   return (
@@ -44,7 +42,7 @@ export function MemberDetails({ member }: { member: Member }) {
                 left={legOption(team, leg, format).left}
                 title={dotted(
                   t('roster.leg', { number: leg.number }),
-                  format.clock(projection.legs[leg.number - 1]?.startAt, { weekday: true }),
+                  startText(team, leg, format),
                 )}
                 detail={dotted(
                   terrainText([leg], format),

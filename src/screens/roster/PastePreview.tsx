@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { limits } from '@shared/limits';
-import { Banner, ListGroup, ListRow, Section, Tag, TextDisc } from '@/components/ui';
+import { Banner, IconDisc, ListGroup, ListRow, Section, Tag, TextDisc } from '@/components/ui';
 import type { EffortRefusal, ListedRunner, RunnerList } from '@/domain/runnerList';
 import { useFormat } from '@/hooks/useFormat';
 import { effortProblemText } from '@/i18n/effort';
@@ -41,20 +41,11 @@ export function PastePreview({ runners, leftOut }: RunnerList) {
       {runners.length > 0 && (
         <Section title={t('roster.paste.preview', { count: runners.length })}>
           <ListGroup>
-            {runners.map((runner, index) => {
-              const tone = runner.refusal ? 'error' : 'primary';
-              return (
-                <ListRow
-                  key={runner.name}
-                  tone={tone}
-                  left={<TextDisc text={`${index + 1}`} tone={tone} size={36} />}
-                  title={runner.member?.name || runner.name}
-                  detail={detailOf(runner)}
-                  right={runner.member && <Tag label={t('roster.paste.known')} tone="info" />}
-                />
-              );
-            })}
-          </ListGroup>
+            {runners.map((runner, index) => (
+<ListRow key={runner.name} tone={runner.refusal ? 'error' : undefined}
+left={runner.refusal ? <IconDisc icon="alert-outline" tone="error" size={36} /> : <TextDisc text={`${index + 1}`} size={36} />}
+title={runner.member?.name || runner.name} detail={detailOf(runner)} right={runner.member && <Tag label={t('roster.paste.known')} tone="info" />} />))}
+</ListGroup>
         </Section>
       )}
     </>

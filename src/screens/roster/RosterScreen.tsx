@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type Choice, EmptyState, FilterChips, TabScreen, Text } from '@/components/ui';
+import { Button, type Choice, EmptyState, FilterChips, Row, TabScreen, Text } from '@/components/ui';
 import type { Van } from '@/domain/entities';
+import { isUnplanned } from '@/domain/roster/assignments';
 import { runningOrder } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
+import { vanChoices } from './choices';
 import { ClaimBanner } from './ClaimBanner';
 import { DragArea } from './drag/DragArea';
 import { MemberCard } from './MemberCard';
 import { SummaryCard } from './SummaryCard';
 import { UnassignedLegs } from './UnassignedLegs';
-import { vanChoices } from './choices';
+
 
 export function RosterScreen() {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function RosterScreen() {
   const team = useTeam();
   const canEdit = useCan('editRoster');
   const [van, setVan] = useState<Van | 'all'>('all');
-  const isPlanned = team.legs.some(({ runnerId }) => runnerId !== null);
+  const isPlanned = !isUnplanned(team);
   const isAlone = canEdit && team.members.length === 1 && !isPlanned;
   const members = runningOrder(team).filter((member) => isAlone || van === 'all' || member.van === van);
   const filters: Choice<Van | 'all'>[] = [
@@ -59,11 +61,8 @@ export function RosterScreen() {
         {!isAlone && (
           <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />
         )}
-        {canEdit && isPlanned && members.length > 0 && (
-          <Text variant="small" tone="secondary">
-            {t('roster.drag.hint')}
-          </Text>
-        )}
+        {canEdit && isPlanned && (<Row><Text variant="small" tone="secondary" grow>{t('roster.drag.hint')}</Text>
+<Button variant="outline" size="small" label={t('roster.order.title')} onPress={() => navigation.navigate('RunningOrder')} /></Row>)}
         {members.map((member) => (
           <MemberCard key={member.id} member={member} />
         ))}
@@ -81,14 +80,7 @@ export function RosterScreen() {
             <Button {...paste} label={t('roster.pasteList')} />
           </EmptyState>
         )}
-        {canEdit && isPlanned && (
-          <Button
-            variant="outline"
-            icon="format-list-numbered"
-            label={t('roster.order.open')}
-            onPress={() => navigation.navigate('RunningOrder')}
-          />
-        )}
+        
       </DragArea>
     </TabScreen>
   );

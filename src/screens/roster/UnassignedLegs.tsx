@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, Row, Text } from '@/components/ui';
-import { legsOf } from '@/domain/roster/assignments';
+import { isUnplanned, legsOf } from '@/domain/roster/assignments';
 import { rotationPatches, usualRunners } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
@@ -17,24 +17,24 @@ export function UnassignedLegs() {
   const legs = legsOf(team, null);
   if (legs.length === 0) return null;
 
-  const isUnplanned = team.legs.every(({ runnerId }) => runnerId === null);
+  const isFresh = isUnplanned(team);
   const numbers = legNumbersText(legs, format);
   return (
     <Card tone="warning">
       <Row role="alert">
         <Icon name="alert-outline" size={22} tone="warning" />
         <Text variant="strong" tone="warning" grow>
-          {isUnplanned
+          {isFresh
             ? t('roster.unassigned.all')
             : t('roster.unassigned.title', { count: legs.length, numbers })}
         </Text>
       </Row>
-      {canEdit && isUnplanned ? (
+      {canEdit && isFresh ? (
         <RotationOffer />
       ) : (
         <Text>{t(`roster.unassigned.${canEdit ? 'drag' : 'ask'}`)}</Text>
       )}
-      {!isUnplanned && <LegChips legs={legs} tone="warning" />}
+      {!isFresh && <LegChips legs={legs} tone="warning" />}
     </Card>
   );
 }

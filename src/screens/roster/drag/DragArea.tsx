@@ -43,7 +43,7 @@ function Ghost() {
   const { leg, overId, x, y } = useStore(use(LegDragContext).store);
   if (!leg) return null;
   const { number } = leg;
-  const taker = overId && overId !== leg.runnerId && team.membersById.get(overId);
+  const taker = overId && overId !== team.legs[number - 1]?.runnerId && team.membersById.get(overId);
   // The spacer gives way first, which keeps the pill on the screen at either side.
   return (
     <View style={[styles.track, { transform: [{ translateY: Math.max(0, y - GHOST_ABOVE) }] }]}>
@@ -63,7 +63,7 @@ function Ghost() {
 export function DropTarget({ runnerId, children }: { runnerId: string; children: ReactNode }) {
   const { colors } = useTheme();
   const drag = use(LegDragContext);
-  const isOver = useStore(drag.store, ({ leg, overId }) => overId === runnerId && leg?.runnerId !== runnerId);
+  const isOver = useStore(drag.store, ({ overId }) => overId === runnerId);
   return (
     <View ref={(view) => drag.attachTarget(runnerId, view)} collapsable={false}>
       {children}

@@ -2,8 +2,7 @@ import { type ReactNode, use, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import type { Leg } from '@/domain/entities';
-import { LegDragContext } from './legDrag';
+import { type DraggedLeg, LegDragContext } from './legDrag';
 
 const HOLD_MS = 220;
 
@@ -11,17 +10,17 @@ const HOLD_MS = 220;
 const liftingPan = () =>
   Platform.OS === 'web' ? Gesture.Pan() : Gesture.Pan().activateAfterLongPress(HOLD_MS);
 
-export function Draggable({ leg, children }: { leg: Leg; children: ReactNode }) {
+export function Draggable({ id, number, children }: DraggedLeg & { children: ReactNode }) {
   const drag = use(LegDragContext);
-  const isLifted = useStore(drag.store, (state) => state.leg?.id === leg.id);
+  const isLifted = useStore(drag.store, (state) => state.leg?.id === id);
   const pan = useMemo(
     () =>
       liftingPan()
         .runOnJS(true)
-        .onStart(({ absoluteX: x, absoluteY: y }) => drag.lift(leg, { x, y }))
+        .onStart(({ absoluteX: x, absoluteY: y }) => drag.lift({ id, number }, { x, y }))
         .onUpdate(({ absoluteX: x, absoluteY: y }) => drag.move({ x, y }))
         .onEnd((_, isDropped) => drag.release(isDropped)),
-    [drag, leg],
+    [drag, id, number],
   );
   return (
     <GestureDetector gesture={pan}>

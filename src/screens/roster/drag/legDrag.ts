@@ -15,8 +15,10 @@ interface Point {
   y: number;
 }
 
+export type DraggedLeg = Pick<Leg, 'id' | 'number'>;
+
 interface DragState extends Point {
-  leg: Leg | null;
+ leg: DraggedLeg | null;
   overId: string | null;
 }
 
@@ -69,7 +71,7 @@ export function createLegDrag(onDrop: (legId: string, runnerId: string) => unkno
     /** Stays true through the click with which a browser ends a drag. */
     isHeld: () => isHeld,
 
-    lift(leg: Leg, at: Point): void {
+    lift(leg: DraggedLeg, at: Point): void {
       isHeld = true;
       pointer = at;
       liftedAtY = at.y;
@@ -84,10 +86,10 @@ export function createLegDrag(onDrop: (legId: string, runnerId: string) => unkno
         }
       });
       haptics.commit();
-      nextFrame = requestAnimationFrame(() => {
-        store.setState({ leg, overId: leg.runnerId });
-        onFrame();
-      });
+      store.setState({ leg, x: at.x - frame.x, y: at.y - frame.y });
+// A second finger may lift another leg, which then takes the first one's place.
+cancelAnimationFrame(nextFrame);
+nextFrame = requestAnimationFrame(onFrame);
     },
 
     move: (to: Point) => void (pointer = to),
@@ -103,6 +105,4 @@ export function createLegDrag(onDrop: (legId: string, runnerId: string) => unkno
   };
 }
 
-export type LegDrag = ReturnType<typeof createLegDrag>;
-
-export const LegDragContext = createContext<LegDrag>(createLegDrag(() => {}));
+export const LegDragContext = createContext(createLegDrag(() => {}));
