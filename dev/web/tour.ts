@@ -1,0 +1,48 @@
+// The way to every screen that a captain can reach mid-race, for the accessibility test and the benchmark.
+import type { Locator, Page } from '@playwright/test';
+
+/** A string is a tab, and a pattern is a button. Each way starts on Race home. */
+export type Step = string | RegExp;
+
+const mishap = (...steps: RegExp[]) => [/^Something went wrong/, ...steps];
+const courseTool = (tool: RegExp) => ['Course', /^Course tools/, tool];
+
+export const tour: Record<string, Step[]> = {
+  Pace: ['Pace'],
+  Course: ['Course'],
+  Roster: ['Roster'],
+  Settings: ['Settings'],
+  Recorder: [/^Record a handoff/],
+  CorrectTime: [/^Record a handoff/, /^Correct time/],
+  TextUpdate: [/^Text update/],
+  RaceLog: [/^Race log/],
+  Fitness: [/^My fitness/],
+  VanSheet: [/^Van sheet/],
+  Results: [/^Results/],
+  LegBreakdown: ['Pace', /^Leg \d+,/],
+  LegForm: ['Course', /^Add a leg/],
+  ImportTable: courseTool(/choose a CSV file/),
+  ImportGpx: courseTool(/GPX/),
+  ReorderLegs: courseTool(/Drag them into place/),
+  Temperatures: courseTool(/One low and high/),
+  Member: ['Roster', /^Add a runner/],
+  AssignLeg: ['Roster', /^Leg \d+/],
+  PasteRunners: ['Roster', /^Paste/],
+  Mishaps: mishap(),
+  RunnerOut: mishap(/^A runner is out/, /^Runner \d/),
+  SwapLegs: mishap(/^Swap two legs/),
+  LegPace: mishap(/^A slower pace/, /^Leg \d/),
+  OutOfForm: mishap(/^Leave a leg out/),
+  Hold: mishap(/^A hold or restart/),
+  SkipLeg: mishap(/^Skip a leg/),
+  LateStart: mishap(/^A late start/),
+  LateTap: mishap(/^It was two minutes ago/),
+  WrongExchange: mishap(/^A tap at the wrong/),
+  RaceSetup: ['Settings', /^Race setup/],
+  Sync: ['Settings', /^Sync/],
+  DisplayName: ['Settings', /^Change your name/],
+  YourData: ['Settings', /^Your data/],
+};
+
+export const controlFor = (page: Page, step: Step): Locator =>
+  page.getByRole(typeof step === 'string' ? 'tab' : 'button', { name: step }).first();
