@@ -48,7 +48,7 @@ export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
         Number(!a.runner.fitness) - Number(!b.runner.fitness) ||
         Number(a.runner.van !== out.van) - Number(b.runner.van !== out.van) ||
         Number(apart(a.legs) === 1) - Number(apart(b.legs) === 1) ||
-totalKm(a.legs) - totalKm(b.legs) ||
+        totalKm(a.legs) - totalKm(b.legs) ||
         apart(b.legs) - apart(a.legs),
     );
     first?.legs.push(leg);

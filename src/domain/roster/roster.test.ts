@@ -25,16 +25,29 @@ test('six runners share one van, and legs that are run keep their runners', asyn
   const phone = await world.phone(0);
   await phone.save([world.record(2, RACE_START + 5e6)]);
   await phone.save(rotationPatches(phone.team, [...phone.team.members].reverse()));
-  expect(names(phone.team.legs.map(({ runnerId }) => phone.team.membersById.get(runnerId)))).toBe('1 2 4 3 2 1');
+  expect(names(phone.team.legs.map(({ runnerId }) => phone.team.membersById.get(runnerId)))).toBe(
+    '1 2 4 3 2 1',
+  );
   expect(phone.team.members.map(({ van }) => van).join('')).toBe('111111');
 });
 
 test('a place is swapped for, pushed into or given up', () => {
-  const moves = [['a', 2], ['d', 1], ['b', null]];
-  expect(moves.map(([id, place]) => withPlace(['a', 'b', 'c'], id, place).join(''))).toEqual(['cba', 'adbc', 'ac']);
+  const moves = [
+    ['a', 2],
+    ['d', 1],
+    ['b', null],
+  ];
+  expect(moves.map(([id, place]) => withPlace(['a', 'b', 'c'], id, place).join(''))).toEqual([
+    'cba',
+    'adbc',
+    'ac',
+  ]);
 });
 
 test('a captain is the last one until there is another', () => {
-  const [alone, shared] = [[{}, {}], [{}, { role: 'captain' }]].map((people) => createTestTeam({ people }).derive());
+  const [alone, shared] = [
+    [{}, {}],
+    [{}, { role: 'captain' }],
+  ].map((people) => createTestTeam({ people }).derive());
   expect([alone, shared].map((team) => isLastCaptain(team, team.members[0]))).toEqual([true, false]);
 });

@@ -28,7 +28,8 @@ function lineUp(team: Team): Member[] {
     }
     for (const { table, id, set } of patches) {
       const number = legNumbers.get(id);
-      if (table === 'legs' && number && set.runnerId && !firstLegs.has(set.runnerId)) firstLegs.set(set.runnerId, number);
+      if (table === 'legs' && number && set.runnerId && !firstLegs.has(set.runnerId))
+        firstLegs.set(set.runnerId, number);
     }
   }
   const given = [...firstLegs].sort((a, b) => a[1] - b[1]).map(([id]) => id);
@@ -50,7 +51,8 @@ export function usualRunners(team: Team): Member[] {
   const linedUp = lineUp(team);
   const listed = everyone.filter((member) => linedUp.includes(member));
   const likely = everyone.filter((member) => member.fitness || linedUp.includes(member));
-  const fits = ({ length }: Member[]) => length >= everyone.length * LEAST_SHARE_RUNNING && team.legs.length % length === 0;
+  const fits = ({ length }: Member[]) =>
+    length >= everyone.length * LEAST_SHARE_RUNNING && team.legs.length % length === 0;
   return [everyone, likely, listed].find(fits) ?? everyone;
 }
 
@@ -60,8 +62,9 @@ export const legsAt = (team: Team, place: number, runnerCount: number): Leg[] =>
 
 export const rotationPatches = (team: Team, runners: readonly Member[], vanCount?: Van): Patch[] =>
   runners.flatMap((runner, place): Patch[] => [
-{ table: 'members', id: runner.id, set: { van: vanAt(place, runners.length, vanCount) } },
-...legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id))]);
+    { table: 'members', id: runner.id, set: { van: vanAt(place, runners.length, vanCount) } },
+    ...legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id)),
+  ]);
 
 /** A runner changes places with whoever is there, someone new pushes in, and no place takes them out. */
 export function withPlace(order: readonly string[], id: string, place: number | null): string[] {

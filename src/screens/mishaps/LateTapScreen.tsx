@@ -58,7 +58,8 @@ export function LateTapScreen() {
         />
       </Field>
       <Button
-        variant="outline" size="small"
+        variant="outline"
+        size="small"
         label={t('mishaps.LateTap.exact')}
         onPress={() => navigation.dispatch(StackActions.replace('CorrectTime', { exchangeNumber }))}
       />

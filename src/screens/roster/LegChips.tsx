@@ -55,14 +55,22 @@ export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
     );
   }
 
-  return <Row wrap>{legs.map((leg) => (<View key={leg.id} style={styles.third}>{chip(leg)}</View>))}</Row>;
+  return (
+    <Row wrap>
+      {legs.map((leg) => (
+        <View key={leg.id} style={styles.third}>
+          {chip(leg)}
+        </View>
+      ))}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({
   third: { flexBasis: '28%', flexGrow: 1, maxWidth: '32%' },
   chip: {
- justifyContent: 'center',
-    
+    justifyContent: 'center',
+
     minHeight: layout.touch,
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,

@@ -32,9 +32,17 @@ export function MemberCard({ member }: { member: Member }) {
             <Text variant="subheading">{format.name(member)}</Text>
             <Row wrap gap="xs">
               <VanTag van={van} />
-              {member.hasAccount ? <Tag label={format.role(role)} icon={roleIcons[role]} tone={role === 'runner' ? 'secondary' : 'accent'} /> : <Tag label={t('roster.noAccount')} icon={roleIcons.runner} tone="secondary" />}
+              {member.hasAccount ? (
+                <Tag
+                  label={format.role(role)}
+                  icon={roleIcons[role]}
+                  tone={role === 'runner' ? 'secondary' : 'accent'}
+                />
+              ) : (
+                <Tag label={t('roster.noAccount')} icon={roleIcons.runner} tone="secondary" />
+              )}
               {isMe && <Tag label={t('roster.you')} />}
-              
+
               {hasLegs && !member.fitness && (
                 <Tag label={t('roster.noEffort')} tone="warning" icon="alert-outline" />
               )}

@@ -40,10 +40,7 @@ export function MemberDetails({ member }: { member: Member }) {
               <ListRow
                 key={leg.id}
                 left={legOption(team, leg, format).left}
-                title={dotted(
-                  t('roster.leg', { number: leg.number }),
-                  startText(team, leg, format),
-                )}
+                title={dotted(t('roster.leg', { number: leg.number }), startText(team, leg, format))}
                 detail={dotted(
                   terrainText([leg], format),
                   isNightLeg(team, leg.number) && t('roster.atNight'),

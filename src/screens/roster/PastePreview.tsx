@@ -42,10 +42,22 @@ export function PastePreview({ runners, leftOut }: RunnerList) {
         <Section title={t('roster.paste.preview', { count: runners.length })}>
           <ListGroup>
             {runners.map((runner, index) => (
-<ListRow key={runner.name} tone={runner.refusal ? 'error' : undefined}
-left={runner.refusal ? <IconDisc icon="alert-outline" tone="error" size={36} /> : <TextDisc text={`${index + 1}`} size={36} />}
-title={runner.member?.name || runner.name} detail={detailOf(runner)} right={runner.member && <Tag label={t('roster.paste.known')} tone="info" />} />))}
-</ListGroup>
+              <ListRow
+                key={runner.name}
+                tone={runner.refusal ? 'error' : undefined}
+                left={
+                  runner.refusal ? (
+                    <IconDisc icon="alert-outline" tone="error" size={36} />
+                  ) : (
+                    <TextDisc text={`${index + 1}`} size={36} />
+                  )
+                }
+                title={runner.member?.name || runner.name}
+                detail={detailOf(runner)}
+                right={runner.member && <Tag label={t('roster.paste.known')} tone="info" />}
+              />
+            ))}
+          </ListGroup>
         </Section>
       )}
     </>

@@ -14,7 +14,6 @@ import { MemberCard } from './MemberCard';
 import { SummaryCard } from './SummaryCard';
 import { UnassignedLegs } from './UnassignedLegs';
 
-
 export function RosterScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,8 +60,19 @@ export function RosterScreen() {
         {!isAlone && (
           <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />
         )}
-        {canEdit && isPlanned && (<Row><Text variant="small" tone="secondary" grow>{t('roster.drag.hint')}</Text>
-<Button variant="outline" size="small" label={t('roster.order.title')} onPress={() => navigation.navigate('RunningOrder')} /></Row>)}
+        {canEdit && isPlanned && (
+          <Row>
+            <Text variant="small" tone="secondary" grow>
+              {t('roster.drag.hint')}
+            </Text>
+            <Button
+              variant="outline"
+              size="small"
+              label={t('roster.order.title')}
+              onPress={() => navigation.navigate('RunningOrder')}
+            />
+          </Row>
+        )}
         {members.map((member) => (
           <MemberCard key={member.id} member={member} />
         ))}
@@ -80,7 +90,6 @@ export function RosterScreen() {
             <Button {...paste} label={t('roster.pasteList')} />
           </EmptyState>
         )}
-        
       </DragArea>
     </TabScreen>
   );

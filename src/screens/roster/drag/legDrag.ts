@@ -18,7 +18,7 @@ interface Point {
 export type DraggedLeg = Pick<Leg, 'id' | 'number'>;
 
 interface DragState extends Point {
- leg: DraggedLeg | null;
+  leg: DraggedLeg | null;
   overId: string | null;
 }
 
@@ -87,9 +87,9 @@ export function createLegDrag(onDrop: (legId: string, runnerId: string) => unkno
       });
       haptics.commit();
       store.setState({ leg, x: at.x - frame.x, y: at.y - frame.y });
-// A second finger may lift another leg, which then takes the first one's place.
-cancelAnimationFrame(nextFrame);
-nextFrame = requestAnimationFrame(onFrame);
+      // A second finger may lift another leg, which then takes the first one's place.
+      cancelAnimationFrame(nextFrame);
+      nextFrame = requestAnimationFrame(onFrame);
     },
 
     move: (to: Point) => void (pointer = to),
