@@ -3,12 +3,8 @@ import { createContext } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Leg } from '@/domain/entities';
+import { createEdgeScroll } from '@/lib/edgeScroll';
 import { haptics } from '@/services/device/haptics';
-
-const EDGE = 72;
-const FASTEST_STEP = 16;
-/** A leg that is lifted near an edge must not set the list moving before the finger does. */
-const SCROLL_AFTER = 16;
 
 interface Point {
   x: number;
@@ -32,32 +28,16 @@ export function createLegDrag(onDrop: (legId: string, runnerId: string) => unkno
   let scroller: ScrollView | null = null;
   let frame = { x: 0, y: 0, height: 0 };
   let contentHeight = 0;
-  let scrollY = 0;
-  let liftedAtY = 0;
   let pointer: Point = { x: 0, y: 0 };
-  let nextFrame = 0;
   let isHeld = false;
-
-  function scrollNearEdge(y: number): void {
-    const depth = Math.min(0, y - EDGE) + Math.max(0, y - (frame.height - EDGE));
-    if (depth === 0 || Math.abs(pointer.y - liftedAtY) < SCROLL_AFTER) return;
-    const step = Math.max(-1, Math.min(1, depth / EDGE)) * FASTEST_STEP;
-    scrollY = Math.max(0, Math.min(contentHeight - frame.height, scrollY + step));
-    scroller?.scrollTo({ y: scrollY, animated: false });
-  }
+  const edges = createEdgeScroll((y) => scroller?.scrollTo({ y, animated: false }));
 
   function follow(): void {
     const y = pointer.y - frame.y;
-    const along = y >= 0 && y <= frame.height ? y + scrollY : NaN;
+    const along = y >= 0 && y <= frame.height ? y + edges.offset() : NaN;
     const [overId = null] = [...spans].find(([, { top, bottom }]) => along >= top && along <= bottom) ?? [];
     if (overId && overId !== store.getState().overId) haptics.tap();
     store.setState({ overId, x: pointer.x - frame.x, y });
-  }
-
-  function onFrame(): void {
-    scrollNearEdge(pointer.y - frame.y);
-    follow();
-    nextFrame = requestAnimationFrame(onFrame);
   }
 
   return {
@@ -66,36 +46,35 @@ export function createLegDrag(onDrop: (legId: string, runnerId: string) => unkno
     attachScroller: (view: ScrollView | null) => void (scroller = view),
     attachTarget: (id: string, view: View | null) => void (view ? targets.set(id, view) : targets.delete(id)),
     resized: (height: number) => void (contentHeight = height),
-    /** During a drag these reports lag behind the scrolling that it does itself. */
-    scrolled: (y: number) => void (scrollY = store.getState().leg ? scrollY : y),
+    scrolled: edges.scrolled,
     /** Stays true through the click with which a browser ends a drag. */
     isHeld: () => isHeld,
 
     lift(leg: DraggedLeg, at: Point): void {
       isHeld = true;
       pointer = at;
-      liftedAtY = at.y;
       spans.clear();
       frameView?.measure((_x, _y, _width, height, x, y) => {
         frame = { x, y, height };
         for (const [id, view] of targets) {
           view.measure((_left, _top, _cardWidth, cardHeight, _pageX, pageY) => {
-            const top = pageY - y + scrollY;
+            const top = pageY - y + edges.offset();
             spans.set(id, { top, bottom: top + cardHeight });
           });
         }
       });
       haptics.commit();
       store.setState({ leg, x: at.x - frame.x, y: at.y - frame.y });
-      // A second finger may lift another leg, which then takes the first one's place.
-      cancelAnimationFrame(nextFrame);
-      nextFrame = requestAnimationFrame(onFrame);
+      edges.start(
+        () => ({ y: pointer.y - frame.y, travel: pointer.y - at.y, listHeight: frame.height, contentHeight }),
+        follow,
+      );
     },
 
     move: (to: Point) => void (pointer = to),
 
     release(isDropped: boolean): void {
-      cancelAnimationFrame(nextFrame);
+      edges.stop();
       if (isDropped) follow();
       const { leg, overId } = store.getState();
       store.setState({ leg: null, overId: null });
