@@ -4,8 +4,8 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 import { blankRace } from '@/domain/blanks';
 import { SECOND_MS } from '@/lib/time';
-import { project } from '@/projection/engine';
-import type { LegInput, RaceInput } from '@/projection/types';
+import type { RecentEffort } from '@/projection/legTime';
+import type { RaceInput } from '@/projection/types';
 
 const id = z.union([z.string(), z.number()], 'Expected a name or a number').transform(String);
 const amount = z.number().min(0).max(1e9).nullish();
@@ -53,31 +53,27 @@ export function readRaces(file: string): (SplitRace | { error: string })[] {
   return races.length > 0 ? races : [{ error: 'The file holds no races.' }];
 }
 
-/** A leg with a time ended in a real tap. After a leg with none, the clock goes on from its best arrival. */
+/** A leg with a time ended in a real tap. The clock stands still through a leg with none. */
 export function inputOf({ runners, legs }: SplitRace): RaceInput {
-  const efforts = new Map(
-    runners.map(({ id, effortKm: distanceKm, effortSec: durationSec }) => [
-      id,
-      distanceKm && durationSec ? { distanceKm, durationSec } : null,
-    ]),
-  );
-  const input = { startAt: 0, bufferPct: blankRace.bufferPct, legs: [] as LegInput[] };
-  for (const { runner = null, km = null, gainM, lossM, tempC = null, actualSec = null } of legs) {
-    const startAt = actualSec === null ? null : endOf(input);
-    input.legs.push({
-      runnerId: runner,
-      effort: (runner !== null && efforts.get(runner)) || null,
-      distanceKm: km,
-      gainM: gainM ?? 0,
-      lossM: lossM ?? 0,
-      tempC,
-      arrivedAt: actualSec === null || startAt === null ? null : startAt + actualSec * SECOND_MS,
-    });
+  const efforts = new Map<string | null, RecentEffort>();
+  for (const { id, effortKm, effortSec } of runners) {
+    if (effortKm && effortSec) efforts.set(id, { distanceKm: effortKm, durationSec: effortSec });
   }
-  return input;
-}
-
-function endOf(input: RaceInput): number | null {
-  const last = input.legs.at(-1);
-  return last ? (last.arrivedAt ?? project(input).finish?.bestArrivalAt ?? null) : input.startAt;
+  let clockSec = 0;
+  return {
+    startAt: 0,
+    bufferPct: blankRace.bufferPct,
+    legs: legs.map(({ runner = null, km = null, gainM, lossM, tempC = null, actualSec = null }) => {
+      clockSec += actualSec ?? 0;
+      return {
+        runnerId: runner,
+        effort: efforts.get(runner) ?? null,
+        distanceKm: km,
+        gainM: gainM ?? 0,
+        lossM: lossM ?? 0,
+        tempC,
+        arrivedAt: actualSec === null ? null : clockSec * SECOND_MS,
+      };
+    }),
+  };
 }

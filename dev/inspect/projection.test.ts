@@ -36,9 +36,9 @@ test('a time after a leg with none moves the clock on, and not the form', async 
   expect(legs[2]).toMatchObject({ bestSec: 3000, bestArrivalSec: 9500 });
 });
 
-test('arrivals stay unknown after a leg with neither a time nor a projection', async () => {
-  const [{ legs }] = await inspected(line({ runner: null }, { actualSec: 3500 }, {}));
-  expect(legs[2]).toMatchObject({ bestSec: 3000, bestArrivalSec: null });
+test('after a leg with neither a time nor a projection, arrivals stay unknown and form still moves', async () => {
+  const [{ legs }] = await inspected(line({ runner: null }, { actualSec: 3500 }, { actualSec: 3300 }, {}));
+  expect(legs[3]).toMatchObject({ bestSec: expect.closeTo(3300), bestArrivalSec: null });
 });
 
 test.each(['utf8', 'utf16le'])('reads a file that Windows saved as %s', async (encoding) => {

@@ -3,19 +3,31 @@ import { project } from '@/projection/engine';
 import { inputOf, readRaces, type SplitRace } from '../backtest/races';
 import type { Inspector } from './inspector';
 
-const fromStart = (at: number | null = null) => (at === null ? null : at / SECOND_MS);
-
-const projected = (race: SplitRace) => ({
-  legs: project(inputOf(race)).legs.map((leg, index) => ({
-    number: race.legs[index]?.number,
-    bestSec: leg.bestSec,
-    earlySec: leg.earlySec,
-    bestArrivalSec: fromStart(leg.bestArrivalAt),
-    earlyArrivalSec: fromStart(leg.earlyArrivalAt),
-    likelyFromSec: fromStart(leg.likely?.from),
-    likelyToSec: fromStart(leg.likely?.to),
-  })),
-});
+/** A file gives lengths of time and not times of day, so an untimed leg before a tap is taken at its best time. */
+function projected(race: SplitRace) {
+  // NaN from a leg that has neither a time nor a projection, since no later arrival can then be placed.
+  let untimedSec = 0;
+  let untimedBeforeTapSec = 0;
+  function fromStart(at: number | null = null) {
+    const sec = (at ?? NaN) / SECOND_MS + untimedBeforeTapSec;
+    return Number.isNaN(sec) ? null : sec;
+  }
+  const legs = project(inputOf(race)).legs.map((leg, index) => {
+    const figures = {
+      number: race.legs[index]?.number,
+      bestSec: leg.bestSec,
+      earlySec: leg.earlySec,
+      bestArrivalSec: fromStart(leg.bestArrivalAt),
+      earlyArrivalSec: fromStart(leg.earlyArrivalAt),
+      likelyFromSec: fromStart(leg.likely?.from),
+      likelyToSec: fromStart(leg.likely?.to),
+    };
+    if (leg.actualArrivalAt === null) untimedSec += leg.bestSec ?? NaN;
+    else untimedBeforeTapSec = untimedSec;
+    return figures;
+  });
+  return { legs };
+}
 
 export const inspect: Inspector = async (file) =>
   readRaces(file).map((race) => ('error' in race ? race : projected(race)));
