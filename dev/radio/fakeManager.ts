@@ -93,6 +93,8 @@ export function createFakeManager(medium: Medium, station: Station, app: App): C
     },
 
     async connectToDevice(id, { timeout }) {
+      // On Android, ble-plx first asks whether the phone is connected. A cancellation meanwhile finds nothing to cancel.
+      if (isAndroid) await new Promise<void>((resolve) => app.nativeClock.after(1, resolve));
       if (!isUsable(station)) throw radioError('poweredOff');
       if (connections.has(id) || attempts.has(id)) throw radioError('alreadyConnected');
       if (isAndroid && attempts.size > 0) {

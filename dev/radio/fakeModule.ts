@@ -23,6 +23,7 @@ export function createFakeModule(medium: Medium, station: Station, app: App): Pe
     stopBuilding = app.nativeClock.after(INTERVAL_MS, () => {
       if (!wanted) return;
       if (!isUsable(station)) return emit('onState', { state: station.isPermitted ? 'off' : 'denied' });
+      if (station.advertsToFail-- > 0) return emit('onState', { state: 'failed' });
       station.served = { ...wanted };
       emit('onState', { state: station.canAdvertise ? 'on' : 'unsupported' });
     });

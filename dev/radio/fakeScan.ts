@@ -14,8 +14,18 @@ export function createFakeScan(
   const isAndroid = station.platform === 'android';
   let starts: number[] = [];
   let stopSweep: Stop | undefined;
+  let failScan: (() => void) | null = null;
+
+  function stop(): void {
+    stopSweep?.();
+    failScan = null;
+  }
+
   // No scan survives a Bluetooth toggle.
-  app.onPower(() => stopSweep?.());
+  app.onPower(() => {
+    failScan?.();
+    stop();
+  });
 
   function isThrottled(): boolean {
     starts = starts.filter((at) => clock.now() - at < android.scanStarts.withinMs);
@@ -25,15 +35,16 @@ export function createFakeScan(
   }
 
   return {
-    stopDeviceScan: async () => stopSweep?.(),
+    stopDeviceScan: async () => stop(),
 
     async startDeviceScan(services, { scanMode = 0, allowDuplicates }, listener) {
-      stopSweep?.();
+      stop();
       if (!station.isPermitted) return listener(radioError('unauthorized'), null);
       if (!station.isOn) return listener(radioError('poweredOff'), null);
       if (isAndroid && !station.isLocationOn) return listener(radioError('locationOff'), null);
       if (isAndroid && isThrottled()) return void medium.misuses.push('a sixth scan start in 30 seconds');
 
+      failScan = () => listener(radioError('poweredOff'), null);
       const startedAt = clock.now();
       const reported = new Set<string>();
       const periodMs = () =>

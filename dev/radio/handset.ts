@@ -30,6 +30,7 @@ export function createHandset(
     platform,
     mtu,
     canAdvertise,
+    advertsToFail: 0,
     places: [place],
     isOn: true,
     isPermitted: true,

@@ -18,6 +18,8 @@ export interface Station {
   platform: Platform;
   mtu: number;
   canAdvertise: boolean;
+  /** How many of the next adverts the system refuses to start. */
+  advertsToFail: number;
   places: readonly string[];
   isOn: boolean;
   isPermitted: boolean;

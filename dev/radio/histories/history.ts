@@ -4,6 +4,7 @@ import { equal } from 'node:assert/strict';
 import type { Change } from '@shared/change';
 import type { Team } from '@/domain/entities';
 import { memoize } from '@/lib/memoize';
+import { isRaceOn } from '@/sync/bluetooth/raceHours';
 import { seeded } from '../../testing/seeded';
 import { createTestTeam } from '../../testing/testTeam';
 import { MTUS, PLATFORMS } from '../facts';
@@ -58,6 +59,9 @@ export async function runHistory(seed: number) {
     handset.setBluetooth(true);
     if (handset.station.platform === 'ios') handset.setLocked(false);
   }
+  // A phone whose clock is a year out does not know that it is race day. It answers from a pocket, but does not search.
+  if (!phones.some(({ replica, handset }) => isRaceOn(replica.team, handset.host.clock.now())))
+    random.pick(phones).handset.setLocked(false);
   const settleSec = await scene.until(() => allAgree(phones), SETTLE_LIMIT_SEC);
   await random.pick(phones).restart();
 

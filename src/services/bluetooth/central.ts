@@ -95,12 +95,16 @@ export function createCentral(manager: CentralManager): Central {
       let listener: PipeListener | null = null;
       let isOver = false;
 
+      function hangUp(): void {
+        const forget = () => hangUps.delete(address);
+        hangUps.set(address, manager.cancelDeviceConnection(address).then(forget, forget));
+      }
+
       function close(): void {
         if (isOver) return;
         isOver = true;
         subscriptions.forEach((subscription) => subscription.remove());
-        const forget = () => hangUps.delete(address);
-        hangUps.set(address, manager.cancelDeviceConnection(address).then(forget, forget));
+        hangUp();
       }
 
       function lose(): void {
@@ -119,7 +123,8 @@ export function createCentral(manager: CentralManager): Central {
         await hangUps.get(address);
         if (isOver) return;
         const connected = await manager.connectToDevice(address, { timeout: CONNECT_TIMEOUT_MS });
-        if (isOver) return;
+        // On Android, ble-plx makes another call before it connects, and misses a cancellation that comes meanwhile.
+        if (isOver) return hangUp();
         subscriptions.push(manager.onDeviceDisconnected(address, lose));
         await manager.discoverAllServicesAndCharacteristicsForDevice(address);
         if (isOver) return;

@@ -27,6 +27,7 @@ const openSettings = (page: SettingsPage): Promise<void> =>
 
 export function createBluetoothService(): BluetoothService | null {
   const needed = Platform.OS !== 'android' ? [] : Platform.Version < ANDROID_12 ? LOCATION : NEARBY_DEVICES;
+  const peripheral = blePeripheral && createPeripheral(blePeripheral);
   return {
     needsLocation: needed === LOCATION,
     isPermitted: async () =>
@@ -35,10 +36,7 @@ export function createBluetoothService(): BluetoothService | null {
       if (needed.length > 0) await PermissionsAndroid.requestMultiple(needed);
     },
     // ble-plx keeps one manager however often it is constructed.
-    openRadio: () => ({
-      central: createCentral(new BleManager()),
-      peripheral: blePeripheral && createPeripheral(blePeripheral),
-    }),
+    openRadio: () => ({ central: createCentral(new BleManager()), peripheral }),
     keepRunning: async (notice) =>
       notice ? blePeripheral?.startRaceService(notice.title, notice.text) : blePeripheral?.stopRaceService(),
     openSettings,

@@ -16,7 +16,7 @@ export type PeripheralEvents = {
 };
 
 export interface PeripheralModule {
-  /** Serves until `stop`, rebuilding after a Bluetooth toggle. How it fares is told by `onState`. */
+  /** Serves until `stop` or the next `start`, rebuilding after a Bluetooth toggle. How it fares is told by `onState`. */
   start(serviceUuid: string, writeUuid: string, notifyUuid: string): Promise<void>;
   stop(): Promise<void>;
   /** Resolves once the system has taken the frame, and rejects if the central has gone. One at a time for each central. */
@@ -30,9 +30,27 @@ interface Subscriber {
 }
 
 export function createPeripheral(module: PeripheralModule): Peripheral {
+  /** Those of the newest `serve`. An older one that is still saying goodbye must not stop it. */
+  let current: Map<string, Subscriber> | null = null;
+
   return {
     serve(service, { accept, onState, onTick }) {
-      const subscribers = new Map<string, Subscriber>();
+      const subscribers = (current = new Map<string, Subscriber>());
+      let hasFailed = false;
+      let isLeaving = false;
+
+      function report(state: AdvertisingState): void {
+        hasFailed = state === 'failed';
+        onState(state);
+        if (state !== 'on' && !hasFailed) [...subscribers.keys()].forEach(lose);
+      }
+
+      const start = () => module.start(service, WRITE_UUID, NOTIFY_UUID).catch(() => report('failed'));
+
+      /** The system never tells a central that a service has gone, so each pipe first gets to say goodbye. */
+      function stopOnceAlone(): void {
+        if (isLeaving && subscribers.size === 0 && current === subscribers) module.stop().catch(() => {});
+      }
 
       function lose(centralId: string): void {
         const subscriber = subscribers.get(centralId);
@@ -47,15 +65,15 @@ export function createPeripheral(module: PeripheralModule): Peripheral {
           frameBytes: () => usableFrameBytes(subscriber.frameBytes),
           send: (frame) => module.notify(centralId, base64.encode(frame)),
           // iOS cannot drop a central. All that can be done is to stop listening to it.
-          close: () => void (subscribers.get(centralId) === subscriber && subscribers.delete(centralId)),
+          close() {
+            if (subscribers.get(centralId) === subscriber) subscribers.delete(centralId);
+            stopOnceAlone();
+          },
         });
       }
 
       const subscriptions = [
-        module.addListener('onState', ({ state }) => {
-          onState(state);
-          if (state !== 'on' && state !== 'failed') [...subscribers.keys()].forEach(lose);
-        }),
+        module.addListener('onState', ({ state }) => report(state)),
         module.addListener('onSubscribe', ({ centralId, frameBytes }) => admit(centralId, { frameBytes })),
         module.addListener('onMtu', ({ centralId, frameBytes }) => {
           const subscriber = subscribers.get(centralId);
@@ -65,13 +83,17 @@ export function createPeripheral(module: PeripheralModule): Peripheral {
           subscribers.get(centralId)?.listener?.onFrame(base64.decode(value)),
         ),
         module.addListener('onUnsubscribe', ({ centralId }) => lose(centralId)),
-        module.addListener('onTick', onTick),
+        module.addListener('onTick', () => {
+          if (hasFailed) void start();
+          onTick();
+        }),
       ];
-      module.start(service, WRITE_UUID, NOTIFY_UUID).catch(() => onState('failed'));
+      void start();
 
       return () => {
         subscriptions.forEach((subscription) => subscription.remove());
-        module.stop().catch(() => {});
+        isLeaving = true;
+        stopOnceAlone();
       };
     },
   };

@@ -1,7 +1,6 @@
 // Runs phone-to-phone sync for the open team, once the user has turned it on and the system allows it.
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
-import type { Stop } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import type { Services } from '@/services';
 import type { SettingsPage } from '@/services/bluetooth';
@@ -12,7 +11,7 @@ import type { Replica } from '@/sync/replica';
 import type { CoreStores } from '../coreStores';
 import { whileRealTeamOpen } from '../teamStore';
 import type { Access } from './condition';
-import { keepRunningWhileLive } from './raceService';
+import { keepRunningDuringRace } from './raceService';
 
 const CHOICE_KEY = `${STORAGE_ROOT}bluetooth`;
 
@@ -33,7 +32,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
   const inTurn = createQueue();
   let choice = storage.get(CHOICE_KEY).catch(() => null);
   let replica: Replica | null = null;
-  let running: { stop: Stop; searchNow(): void } | null = null;
+  let running: ReturnType<typeof startBluetoothSync> | null = null;
 
   const store = createStore<BluetoothState>()(() => ({
     access: bluetooth ? 'checking' : 'none',
@@ -50,14 +49,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     if (!bluetooth) return;
     try {
       const onStatus = (status: BluetoothStatus) => store.setState({ status });
-      const engine = startBluetoothSync({
-        replica: open,
-        radio: bluetooth.openRadio(),
-        host: services,
-        onStatus,
-      });
-      const stops = [engine.stop, keepRunningWhileLive(bluetooth, services, open)];
-      running = { searchNow: engine.searchNow, stop: () => stops.forEach((one) => one()) };
+      running = startBluetoothSync({ replica: open, radio: bluetooth.openRadio(), host: services, onStatus });
     } catch {
       store.setState({ access: 'broken' });
     }
@@ -95,6 +87,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     });
   }
 
+  if (bluetooth) keepRunningDuringRace(bluetooth, foreground, store);
   whileRealTeamOpen(team, (opened) => {
     replica = opened;
     startOrStop();

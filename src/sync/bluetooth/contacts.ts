@@ -9,9 +9,13 @@ import type { Link } from './link';
 import type { BluetoothStatus, PeerStatus } from './status';
 
 const NEAR_MS = 15_000;
+/** A clock may since have been set right, or a clash settled, with the other phone out of range. */
+const WARN_MS = 600_000;
 const SAVE_EVERY_MS = 60_000;
 
 const saved = z.object({ heard: z.array(z.tuple([z.number(), z.number()])), shared: z.array(z.string()) });
+
+const noWarning = { clockOffsetMs: null, hasClash: false };
 
 type Contact = Pick<PeerStatus, 'lastHeardAt' | 'clockOffsetMs' | 'hasClash'> & { heardAt: number };
 
@@ -43,8 +47,7 @@ export function createContacts(
     );
     shared.forEach((id) => unshared.delete(id));
     for (const [device, lastHeardAt] of heard)
-      if (!contacts.has(device))
-        contacts.set(device, { lastHeardAt, heardAt: -Infinity, clockOffsetMs: null, hasClash: false });
+      if (!contacts.has(device)) contacts.set(device, { lastHeardAt, heardAt: -Infinity, ...noWarning });
   }
 
   return {
@@ -85,8 +88,7 @@ export function createContacts(
           isInStep:
             !hasClash && links.some(({ peer, exchange }) => peer.device === device && exchange.isLevel()),
           lastHeardAt,
-          clockOffsetMs,
-          hasClash,
+          ...(now - heardAt <= WARN_MS ? { clockOffsetMs, hasClash } : noWarning),
         }));
       return { peers, unshared: [...unshared] };
     },

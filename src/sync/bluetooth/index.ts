@@ -1,12 +1,12 @@
 // Phone-to-phone sync for one open team. Timers stop on a phone in a pocket, so nothing here waits on one: every
 // rule is a deadline that `tick` checks, and a frame, a sighting or a tap runs it just as the timer does.
-import { raceStatus } from '@/domain/race';
 import type { Clock, Host, Stop } from '@/lib/ports';
 import type { Replica } from '../replica';
 import { createContacts } from './contacts';
 import { type Curves, nobleCurves } from './curves';
 import { paceFor } from './linkChoice';
 import { createMesh } from './mesh';
+import { isRaceOn } from './raceHours';
 import type { AdvertisingState, Radio, RadioState } from './radio';
 import { createScanner } from './scanner';
 import { type BluetoothStatus, startingStatus } from './status';
@@ -74,12 +74,11 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
     isAwake = false;
     if (isStopped) return;
     tickedAt = elapsed();
-    const isSeeking =
-      state === 'on' &&
-      (host.foreground.isInFront() || raceStatus(replica.team, host.clock.now()) === 'live');
+    const isRacing = isRaceOn(replica.team, host.clock.now());
+    const isSeeking = state === 'on' && (isRacing || host.foreground.isInFront());
     mesh.tick(isSeeking);
     scanner.tick(isSeeking ? paceFor(mesh.proved()) : 'off');
-    report();
+    report(isRacing);
     if (state !== 'on') return;
     stopTimer ??= host.clock.after(TICK_MS, () => {
       stopTimer = null;
@@ -87,12 +86,13 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
     });
   }
 
-  function report(): void {
+  function report(isRacing: boolean): void {
     const links = mesh.proved();
     contacts.observe(links);
     const status: BluetoothStatus = {
       radio: state,
       advertising,
+      isRaceOn: isRacing,
       scan: scanner.pace(),
       scanFault: scanner.fault(),
       ...contacts.status(links, state === 'on'),

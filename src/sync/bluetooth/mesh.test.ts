@@ -1,7 +1,7 @@
 import { PLATFORMS } from '@dev/radio/facts';
 import { allAgree, createScene } from '@dev/radio/scene';
 import { teamOf } from '@dev/radio/trials';
-import { DAY_MS, MINUTE_MS } from '@/lib/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 
 const sceneOf = (people, seed = 1) => createScene({ team: teamOf(people), seed, quick: true });
 const callsIn = (frames) => new Set(frames.map(({ connection }) => connection)).size;
@@ -50,6 +50,29 @@ describe('choosing links', () => {
     await scene.tap(phones[visible], 1);
     await scene.until(() => allAgree(phones), 5);
     expect(phones[1 - visible].status().advertising).toBe('unsupported');
+  });
+
+  test('an advert that fails to start is tried again', async () => {
+    const scene = sceneOf(2);
+    const [iphone, android] = await scene.phones();
+    android.handset.station.advertsToFail = 2;
+    for (const { handset } of [iphone, android]) handset.setLocked(true);
+    await scene.until(() => android.status().advertising === 'failed', 1);
+    await scene.until(() => android.near().length === 1, 45);
+  });
+
+  test('a call that is cancelled before ble-plx has placed it leaves no connection open', async () => {
+    const scene = sceneOf(2);
+    const { handset } = await scene.phone(0);
+    await scene.clock.advance(100);
+    const { central } = scene.air.addHandset({ platform: 'android' }).radio;
+    const listener = { accept: jest.fn(), onFail: jest.fn() };
+    const cancel = central.dial(handset.station.served.uuid, handset.station.address(), listener);
+    await scene.clock.advance(0);
+    cancel();
+    await scene.until(() => scene.air.connections.size === 1, 1);
+    await scene.until(() => scene.air.connections.size === 0, 1);
+    expect(listener.accept).not.toHaveBeenCalled();
   });
 
   test('where hanging up a duplicate takes its twin down too, the phones settle on one link', async () => {
@@ -123,6 +146,18 @@ describe('in a pocket, with timers stopped', () => {
     }
   });
 
+  test('a locked iPhone is told when an Android phone stops syncing, and so finds it again', async () => {
+    const scene = sceneOf(2);
+    const [iphone, android] = await scene.phones(() => ({ mtu: 23 }));
+    iphone.handset.setLocked(true);
+    await scene.clock.advance(40_000);
+    android.sync.stop();
+    await scene.until(() => scene.air.connections.size === 0 && !android.handset.station.served, 1);
+    const tap = await scene.tap(android, 1);
+    await android.restart();
+    await scene.until(() => iphone.holds(tap), 12);
+  });
+
   test('two locked iPhones cannot meet until one is opened', async () => {
     const scene = sceneOf(2);
     const [ana, ben] = await scene.phones(() => ({ platform: 'ios' }));
@@ -157,6 +192,30 @@ describe('in a pocket, with timers stopped', () => {
 });
 
 describe('scanning', () => {
+  test('in a pocket ends a day after the last handoff of a race whose finish is never recorded', async () => {
+    const scene = sceneOf(2);
+    const phone = await scene.phone(1);
+    phone.handset.setLocked(true);
+    await phone.save(scene.team.record(20, scene.clock.now() + 20 * HOUR_MS));
+    const paces = [];
+    for (const hours of [-1.1, -0.9, 43.9, 44.1]) {
+      phone.handset.setClockError(hours * HOUR_MS);
+      await scene.clock.advance(16_000);
+      paces.push(phone.status().scan);
+    }
+    expect(paces).toEqual(['off', 'hard', 'hard', 'off']);
+  });
+
+  test('is not said to have stalled for the error that switching Bluetooth off gives it', async () => {
+    const scene = sceneOf(2);
+    const { handset, status } = await scene.phone(1);
+    for (const isOn of [true, false, true]) {
+      handset.setBluetooth(isOn);
+      await scene.clock.advance(100);
+    }
+    expect(status()).toMatchObject({ scan: 'hard', scanFault: null });
+  });
+
   test('is hard when alone, gentle once linked, and off in the background unless the race is live', async () => {
     const scene = sceneOf(2);
     const [ana, ben] = await scene.phones((person) => ({ platform: 'android', place: `${person}` }));

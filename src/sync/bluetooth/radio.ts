@@ -35,7 +35,10 @@ export interface Central {
 }
 
 export interface Peripheral {
-  /** `onTick` comes from outside JavaScript now and then, even while its timers are stopped. */
+  /**
+   * `onTick` comes from outside JavaScript now and then, even while its timers are stopped.
+   * Stopping takes effect once every pipe is closed.
+   */
   serve(
     service: string,
     listener: { accept: Accept; onState(state: AdvertisingState): void; onTick(): void },

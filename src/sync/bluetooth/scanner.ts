@@ -40,13 +40,16 @@ export function createScanner(
 
   return {
     pace: (): ScanPace | 'off' => running?.pace ?? 'off',
-    fault: (): ScanFault | null => (running ? fault : null),
+    fault: (): ScanFault | null => fault,
     /** Has every phone in range reported afresh, as soon as a start is allowed. */
     renew: (): void => void (isRenewalWanted = true),
 
     tick(pace: ScanPace | 'off'): void {
       const now = elapsed();
-      if (pace === 'off') return stop();
+      if (pace === 'off') {
+        fault = null;
+        return stop();
+      }
       // A fault stands until a later scan has run without one, so that the warning does not flicker on each retry.
       if (running && running.startedAt > faultAt && now - running.startedAt >= 1000) fault = null;
       if (!isDue(pace, now)) return;

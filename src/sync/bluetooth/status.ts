@@ -9,7 +9,7 @@ export interface PeerStatus {
   isInStep: boolean;
   /** By this phone's clock. */
   lastHeardAt: number;
-  /** How far its clock is ahead of this phone's. Null if it has not been heard since the app started. */
+  /** How far its clock is ahead of this phone's. Null if it has not been heard lately. */
   clockOffsetMs: number | null;
   /** It holds a different change under a number that this phone holds too. Only the server can settle that. */
   hasClash: boolean;
@@ -18,6 +18,8 @@ export interface PeerStatus {
 export interface BluetoothStatus {
   radio: RadioState;
   advertising: AdvertisingState;
+  /** While it is, the phone searches from a pocket too. */
+  isRaceOn: boolean;
   scan: ScanPace | 'off';
   scanFault: ScanFault | null;
   /** Every teammate's phone that this one has ever heard, by device number, less those since revoked. */
@@ -29,6 +31,7 @@ export interface BluetoothStatus {
 export const startingStatus: BluetoothStatus = {
   radio: 'starting',
   advertising: 'starting',
+  isRaceOn: false,
   scan: 'off',
   scanFault: null,
   peers: [],

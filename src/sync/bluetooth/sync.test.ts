@@ -285,6 +285,15 @@ test('a wrong clock is measured, blocks nothing, and stops being reported once i
   await scene.until(() => ben.near().length === 0, 16);
 });
 
+test('a warning about the clock of a phone that has driven off does not stand for ever', async () => {
+  const scene = createScene();
+  const [ana, ben] = await scene.phones();
+  ana.handset.setClockError(-600_000);
+  await scene.until(() => ana.status().peers[0]?.clockOffsetMs > 599_000);
+  ben.handset.moveTo();
+  await scene.until(() => ana.status().peers[0].clockOffsetMs === null, 610);
+});
+
 test('stopping leaves nothing on the air, and starting again links again', async () => {
   const scene = createScene();
   const [ana, ben] = await scene.phones();
