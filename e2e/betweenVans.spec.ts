@@ -55,8 +55,9 @@ for (const [pace, share] of Object.entries({ '5% slow': 1.05, '15% fast': 0.85 }
     await openTab(page, 'Pace');
     for (let leg = 13; leg <= 18; leg++)
       await expect(cell(leg, 'actualArrival')).toContainText(format.clock(endOf(leg)));
+    const form = (1 + share) / 2;
     for (const leg of nextRound)
-      await expect(cell(leg, 'bestTime')).toHaveText(format.duration((LEG_MS * share) / 1000));
+      await expect(cell(leg, 'bestTime')).toHaveText(format.duration((LEG_MS * form) / 1000));
     await expect(cell(19, 'bestTime')).toHaveText('39:28');
     await openTab(page, 'Race');
     await press(page, 'Race log');

@@ -11,6 +11,7 @@ export function createCoreStores(services: Services) {
   return {
     clock: services.clock,
     foreground: services.foreground,
+    breathe: services.breathe,
     notices,
     settings: createSettingsStore(services, notices),
     team: createTeamStore(services, notices),

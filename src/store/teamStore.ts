@@ -4,7 +4,6 @@ import { type Change, publicKeyOf } from '@shared/change';
 import { limits } from '@shared/limits';
 import { blankMember } from '@/domain/blanks';
 import type { Member, Patch, Team } from '@/domain/entities';
-import { undoPatches } from '@/domain/undo';
 import { i18n } from '@/i18n';
 import type { Host, Stop } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
@@ -13,6 +12,7 @@ import { SaveError } from '@/sync/drafting';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import { deriveTeam } from '@/sync/merge';
 import { openReplica, type Replica } from '@/sync/replica';
+import { revertPatches } from '@/sync/revert';
 import type { NoticeStore } from './noticeStore';
 
 export const PRACTICE_TEAM_ID = 'practice';
@@ -129,13 +129,13 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         }),
 
       async save(patches, undoText) {
-        const { replica, team: before } = get();
+        const { replica } = get();
         if (!replica) return false;
         try {
           const change = await replica.commit(patches);
           if (change && undoText) {
             const run = () =>
-              get().replica === replica && void get().save(undoPatches(before, change.patches));
+              get().replica === replica && void get().save(revertPatches(replica.team, change));
             show({ text: undoText, action: { label: i18n.t('storage.undo'), run } });
           }
           return { change };

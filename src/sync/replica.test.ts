@@ -109,6 +109,30 @@ test("where two changes share a number, the server's stands and the other is iss
   expect(runner.replica.pending().map(({ seq }) => seq)).toEqual([local.seq + 1]);
 });
 
+test('a tap that reuses the number of a voided change is issued again', async () => {
+  const { world, runner } = await twoPhones();
+  const { change } = await runner.save([world.record(1, RACE_START + 1000)]);
+  const refusal = world.signer.sign([
+    { table: 'voids', id: change.id, set: { reason: 'role', stamp: change.stamp - 1 } },
+    { table: 'voids', id: `${change.device}.${change.seq + 1}`, set: { reason: 'role', stamp: 1 } },
+  ]);
+  await runner.replica.receiveFromPeer(bytesOf(refusal));
+  expect(runner.team.records.map(({ at }) => at)).toEqual([RACE_START + 1000]);
+  expect(runner.replica.pending().map(({ seq }) => seq)).toEqual([change.seq + 2]);
+});
+
+test('undo leaves alone what a teammate has set since', async () => {
+  const world = createTestTeam({ people: [{}, { role: 'captain' }], legs: 1 });
+  const [mine, theirs] = [await world.phone(0), await world.phone(1)];
+  const edit = (set) => [{ table: 'legs', id: world.legId(1), set }];
+  const { change } = await mine.save(edit({ driveMin: 30, gainM: 50 }), 'Saved');
+  await theirs.replica.receiveFromPeer(bytesOf(change));
+  await mine.replica.receiveFromPeer(bytesOf((await theirs.save(edit({ driveMin: 45 }))).change));
+  mine.stores.notices.getState().notices[0].action.run();
+  await mine.replica.close();
+  expect(mine.team.legs[0]).toMatchObject({ driveMin: 45, gainM: 0 });
+});
+
 test('full storage says so, shows nothing unsaved, and works again once there is room', async () => {
   const { world, runner } = await twoPhones();
   runner.host.storage.writesLeft = 0;

@@ -23,8 +23,8 @@ export type Receipt = 'added' | 'known' | 'unreadable' | 'forged' | 'unknownDevi
 export interface Update {
   source: Source;
   added: readonly Change[];
-  /** The changes that a void just took away, with their bodies for the last time. */
-  dropped: readonly { change: Change; reason: VoidReason }[];
+  /** The changes that a void just took away, with their bodies for the last time. With no reason, it meant another. */
+  dropped: readonly { change: Change; reason: VoidReason | null }[];
 }
 
 export type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'breathe'> & { verify?: Verify };
@@ -61,15 +61,18 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   remember(stored);
   await eraseVoided([...stored.map(({ change }) => change.id), ...damagedIds]);
   let team = deriveTeam(log.changes);
-  // A damaged entry's number may be known to other phones, so it is not used again either.
-  const lastDamagedSeq = damagedIds
-    .map(originOf)
-    .reduce((last, id) => (id.device === device && id.seq > last ? id.seq : last), 0);
 
   /** Where two changes share a number, only the server's word displaces the one that is held. */
   function isNews(change: Change, source: Source): boolean {
     const held = log.get(change.id);
     return held ? source === 'server' && !equalBytes(held.bytes, change.bytes) : !log.voids.has(change.id);
+  }
+
+  function voidedBy(voids: readonly Patch<'voids'>[]): Update['dropped'] {
+    return voids.flatMap(({ id, set: { reason = null, stamp } }) => {
+      const change = log.get(id);
+      return change ? [{ change, reason: (stamp ?? change.stamp) === change.stamp ? reason : null }] : [];
+    });
   }
 
   /** Call only inside the `writing` queue. */
@@ -82,22 +85,36 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     }));
     if (entries.length === 0) return;
     if (closed) throw new SaveError('storage');
-    await disk.save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
-
     const voids = news.flatMap((change) => serverPatches(change, 'voids'));
-    const dropped = voids.flatMap(({ id, set: { reason } }) => {
-      const change = log.get(id);
-      return change && reason ? [{ change, reason }] : [];
-    });
+    const dropped = voidedBy(voids);
+
+    // A change of ours that loses its number to another is issued again first, so that a kill loses nothing.
+    const ousted = [
+      ...news.flatMap(({ id }) => log.get(id) ?? []),
+      ...dropped.flatMap(({ change, reason }) => (reason ? [] : change)),
+    ];
+    for (const change of ousted.filter((held) => held.device === device))
+      await issue(
+        redraft(change),
+        [...news, ...voids].map(({ id }) => id),
+      );
+
+    await disk.save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
     remember(entries);
     if (news.length > 0) team = deriveTeam(log.changes);
     updates.emit({ source, added: news.filter(({ id }) => log.get(id)), dropped });
     await eraseVoided(voids.map(({ id }) => id));
   }
 
-  async function issue(patches: readonly Patch[], afterSeq = 0): Promise<Change> {
+  async function issue(patches: readonly Patch[], takenIds: string[] = []): Promise<Change> {
     const madeAt = host.clock.now();
-    const seq = Math.max(log.lastSeq(device), lastDamagedSeq, afterSeq) + 1;
+    // A damaged entry's number may be known to other phones, so it is not used again either.
+    const seq = [...damagedIds, ...takenIds]
+      .map(originOf)
+      .reduce(
+        (next, id) => (id.device === device ? Math.max(next, id.seq + 1) : next),
+        log.lastSeq(device) + 1,
+      );
     const stamp = nextStamp(madeAt, log.changes.at(-1)?.stamp ?? 0);
     let change: Change;
     try {
@@ -163,16 +180,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     /** For changes that the server holds: pulled ones, and pushed ones that it applied. They leave the queue. */
     async receiveFromServer(batch: readonly Uint8Array[]): Promise<void> {
       const changes = batch.map(readChange).filter((change) => change !== null);
-      await writing(async () => {
-        const mine = changes.filter((change) => change.device === device);
-        const lastSeq = mine.reduce((last, { seq }) => Math.max(last, seq), 0);
-        // What is about to be displaced is issued again first, so that a kill between the two loses nothing.
-        for (const change of mine) {
-          const held = log.get(change.id);
-          if (held && isNews(change, 'server')) await issue(redraft(held), lastSeq);
-        }
-        await apply(changes, 'server');
-      });
+      await writing(() => apply(changes, 'server'));
       await verifying(() => verifyAndApply([]));
     },
 

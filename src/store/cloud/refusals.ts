@@ -14,7 +14,7 @@ export function announceRefusals({ tell, settings }: CloudContext, replica: Repl
     const team = latest;
     latest = replica.team;
     const refused = dropped.flatMap(({ change, reason }) =>
-      reason === 'erased' || !team.changes.includes(change)
+      reason === null || reason === 'erased' || !team.changes.includes(change)
         ? []
         : [{ change, reason, author: ownerOfDevice(team, change.device) }],
     );

@@ -117,7 +117,11 @@ export const tables = {
   /** Keyed by the id of the change that is voided. */
   voids: {
     id: dottedId(2),
-    fields: { reason: oneOf('erased', 'role', 'removed', 'invalid', 'limit', 'lastCaptain') },
+    fields: {
+      reason: oneOf('erased', 'role', 'removed', 'invalid', 'limit', 'lastCaptain'),
+      /** The voided change's own, which tells it from another that was given the same number. */
+      stamp: decimal(bounds.instant),
+    },
   },
 };
 
