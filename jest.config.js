@@ -30,7 +30,6 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [...allBut([...esmOnly, ...native]), '/@react-native/babel-preset/', '/plugin/'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/phoneSetup.js'],
