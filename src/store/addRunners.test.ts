@@ -12,7 +12,7 @@ const captainAlone = () =>
 
 function paste(phone, names) {
   const text = names.map((name) => `${name} 10k 50:00`).join('\n');
-  return addRunners(phone.stores, readRunnerList(text, phone.team, '2027-08-01', null).runners, 'Added');
+  return addRunners(phone.stores, readRunnerList(text, phone.team, '2027-08-01').runners, 'Added');
 }
 
 async function rotate(phone) {

@@ -3,7 +3,7 @@ import { parseDuration } from '@/lib/duration';
 import { parseLargeNumber, parseNumber } from '@/lib/number';
 import type { Units } from '@/lib/units';
 import type { Van } from '../entities';
-import { DATE } from './days';
+import { DATE, SHORT_DATE } from './days';
 
 /** `units` is null where the text does not say. A pace is in seconds. */
 export interface Amount {
@@ -18,13 +18,16 @@ export interface Clues {
   paces: Amount[];
   date: string | null;
   van: Van | null;
+  /** Only the end of some figure was understood, as in "3 1/2 miles" or "50-55 min". */
+  isUnclear: boolean;
 }
 
 const UNIT = 'k(?:ms?|ilomet(?:re|er)s?)?|mi(?:le[sr]?)?';
 const UNIT_WORD = new RegExp(`\\b(?:${UNIT})\\b`, 'i');
 const CONTACT =
   /[^\s@]{1,64}@\S+\.\S+|\+\d[\d ()-]{7,16}\d(?![\w:])|\(?\b\d{3,5}\)?[ .-]?\d{3}[ .-]?\d{3,4}\b/g;
-const VAN = /\bvan ?#?([12])\b(?![.,:]\d)/gi;
+export const LEG_NUMBERS = /\blegs? #?\d+(?:(?:, ?| ?[&/] ?| and )\d+\b(?![:.]\d| ?(?:kms?|mi|miles)\b))*/gi;
+const VAN = /\bvan(?: ?#?[12]| one| two)\b(?![.,:]\d)|^\W*van [ab]\b/gi;
 const PACE = new RegExp(
   `(@ ?|\\bpace:? )?\\b(\\d\\d?:\\d\\d)(?![\\d:])(?: ?(?:mins?)? ?(?:/|per) ?(${UNIT})\\b|( pace\\b))?`,
   'gi',
@@ -33,21 +36,25 @@ const TIME =
   /\b\d+(?::\d+)+(?:[.,]\d+)?|\b\d\d? ?h(?:ours?|rs?)?(?: ?\d\d?(?: ?m(?:in(?:ute)?s?)?(?: ?\d\d? ?s(?:ecs?)?)?)?)?\b|\b\d+ ?(?:min(?:ute)?s?\b|m(?= ?\d\d? ?s))(?: ?\d\d? ?s(?:ecs?)?\b)?|\b\d+['’′]\d\d["”″]?/gi;
 const DISTANCE = new RegExp(`\\b(\\d+(?:[.,]\\d+)?)[ -]?(${UNIT}|m)\\b`, 'gi');
 const NAMED_RACE = /\b(?:(half|semi|1\/2)(?:[ -]?marathon)?|(hm)|(?:full )?marathon)\b/gi;
-const MARATHON_KM = 42.195;
+export const usualRacesKm = { five: 5, ten: 10, half: 21.0975, marathon: 42.195 };
 /** Fewer "m" than this are not metres. They may be miles. */
 const LEAST_METRES = 400;
 
-const LIST_MARK = /^(?:#?\d{1,2}(?:[.)]|:(?!\d)|(?= ))|runner \d{1,2} ?[:–—-])(?!\d)\s*/i;
-const EDGES = /^[\s,;:|•*·–—()-]+|(?:[\s,;:|=@~·–—(-]|\s(?:ran|did|runs)(?: an?)?\b)+$/g;
+const LIST_MARK =
+  /^(?:(?:#|r|runner #?(?=\d+\W+[^\d\s]))?\d{1,2}(?:[.):-]|\ufe0f?\u20e3|(?= ))|\[[x ]?\])(?!\d)\s*/i;
+/** Punctuation, and the words that lead from a name to its effort. */
+const EDGES =
+  /^[\s,;:|•*_·–—()-]+|(?:[\s,;:|=@~*_/·–—(-]|['’]s\b|\s(?:(?:ran|did|runs)(?: an?)?|last|recent|best|PB|PR|pb|pr)\b)+$/g;
 /** Stands where something was picked out. Cells hold no control characters. */
 const TAKEN = '\x01';
+const UNCLEAR = /(?:(?:\d )?\d+[./-]|(?:^| )\.)\x01/;
 
 export function unitsIn(text: string): Units | null {
   const word = UNIT_WORD.exec(text)?.[0];
   return word ? (/^k/i.test(word) ? 'metric' : 'imperial') : null;
 }
 
-function distanceOf(figure: string, unit: string): Amount {
+export function distanceOf(figure: string, unit: string): Amount {
   const units = unitsIn(unit);
   const metres = units ? 0 : (parseLargeNumber(figure) ?? 0);
   return metres >= LEAST_METRES
@@ -65,9 +72,10 @@ export function findClues(text: string): Clues {
   const vans: Van[] = [];
   const rest = text
     .replace(/\s+/g, ' ')
+    .replace(LEG_NUMBERS, TAKEN)
     .replace(DATE, (date) => take(dates, date))
     .replace(CONTACT, TAKEN)
-    .replace(VAN, (_, van) => take(vans, van === '1' ? 1 : 2))
+    .replace(VAN, (van) => take(vans, /[1ea]$/i.test(van) ? 1 : 2))
     .replace(PACE, (whole, before, time, unit, after) => {
       const value = parseDuration(time);
       return value && (before || unit || after)
@@ -77,14 +85,24 @@ export function findClues(text: string): Clues {
     .replace(TIME, (time) => take(clues.timesSec, parseDuration(time)))
     .replace(DISTANCE, (_, figure, unit) => take(clues.distances, distanceOf(figure, unit)))
     .replace(NAMED_RACE, (_, half, initials) => {
-      const race: Amount = { value: half || initials ? MARATHON_KM / 2 : MARATHON_KM, units: 'metric' };
+      const race: Amount = { value: usualRacesKm[half || initials ? 'half' : 'marathon'], units: 'metric' };
       return take(clues.distances, clues.distances.length > 0 ? null : race);
     });
-  const name = rest
-    .split(TAKEN)
-    .map((part) => part.replace(EDGES, '').replace(LIST_MARK, '').replace(EDGES, ''))
-    .find((part) => /[^\d\s.,#/?-]/.test(part) && !/^(in|at|on|for|mins?)$/.test(part));
-  return { ...clues, name: name ?? '', date: dates[0] ?? null, van: vans[0] ?? null };
+  const name =
+    rest
+      .replace(UNCLEAR, TAKEN)
+      .split(TAKEN)
+      .map((part) => part.replace(EDGES, '').replace(LIST_MARK, '').replace(EDGES, ''))
+      .find((part) => /[^\d\s.,#/?-]/.test(part) && !/^(in|at|on|for|mins?)$/.test(part)) ?? '';
+  const [firstName = ''] = name.split(' ');
+  const shortDate = SHORT_DATE.exec(rest.slice(rest.indexOf(firstName) + firstName.length))?.[0];
+  return {
+    ...clues,
+    name: name.replace(shortDate ?? '', '').replace(EDGES, ''),
+    date: dates[0] ?? shortDate ?? null,
+    van: vans[0] ?? null,
+    isUnclear: UNCLEAR.test(rest),
+  };
 }
 
 export const hasFigures = ({ distances, timesSec, paces }: Clues): boolean =>
@@ -98,4 +116,5 @@ export const joinClues = (parts: readonly Partial<Clues>[]): Clues => ({
   paces: parts.flatMap(({ paces = [] }) => paces),
   date: parts.find(({ date }) => date)?.date ?? null,
   van: parts.find(({ van }) => van)?.van ?? null,
+  isUnclear: parts.some(({ isUnclear }) => isUnclear),
 });

@@ -1,15 +1,13 @@
 // Reads a pasted list of runners and their efforts, from a chat message or a spreadsheet.
 import { limits } from '@shared/limits';
-import { splitCells } from '@/lib/cells';
 import { foldText } from '@/lib/text';
-import type { Units } from '@/lib/units';
 import type { Effort, Member, Team, Van } from '../entities';
-import { type Clues, hasFigures } from './clues';
-import { DATE, putsDayFirst } from './days';
-import { effortFrom, type EffortRefusal, lacksUnits } from './efforts';
-import { readerUnder, readFreeRow } from './rows';
+import { putsDayFirst } from './days';
+import { type Answers, effortFrom, type EffortRefusal, lacksDistance, lacksUnits } from './efforts';
+import { peopleIn } from './people';
 
-export type { EffortRefusal } from './efforts';
+export { usualRacesKm } from './clues';
+export type { Answers, EffortRefusal } from './efforts';
 
 export interface ListedRunner {
   row: number;
@@ -32,44 +30,13 @@ export interface RunnerList {
   leftOut: LeftOutRow[];
   /** Some figure names no unit, so the user has to. */
   asksUnits: boolean;
+  /** Some time or pace comes with no distance, so the user may give one for them all. */
+  asksDistance: boolean;
   /** Refuses the whole list. */
   fault: 'tooLong' | 'tooMany' | null;
 }
 
 const MAX_CHARS = 30_000;
-const MAX_CELL_CHARS = 300;
-const HEADING_WITHIN_ROWS = 4;
-const TITLE = /\b(team|roster|runners|relay|line-?up|order|times|20\d\d)\b/i;
-
-/** Commas that part no cells: one in a date, and a line's only unspaced one where it lies between digits. */
-const withoutInnerCommas = (text: string) =>
-  text
-    .replace(DATE, (date) => date.replace(',', ''))
-    .replace(/.+/g, (line) =>
-      line.match(/,\S/g)?.length === 1 ? line.replace(/(\d),(\d+)(?![\d:])/, '$1.$2') : line,
-    );
-
-/** A row that says only "Van 2" seats everyone beneath it. */
-function peopleIn(text: string): { row: number; clues: Clues; isTitle: boolean }[] {
-  const rows = splitCells(withoutInnerCommas(text)).map(({ number, cells }) => ({
-    number,
-    cells: cells.map((cell) => cell.slice(0, MAX_CELL_CHARS)),
-  }));
-  const readers = rows.slice(0, HEADING_WITHIN_ROWS).map(({ cells }) => readerUnder(cells));
-  const headingAt = readers.findIndex(Boolean);
-  let van: Van | null = null;
-  return rows.flatMap(({ number, cells }, index) => {
-    if (index === headingAt) return [];
-    const people = ((index > headingAt && readers[headingAt]) || readFreeRow)(cells);
-    return people.flatMap((clues) => {
-      const isVanHeading = clues.van !== null && !clues.name && !hasFigures(clues);
-      if (isVanHeading || people.length > 1) van = clues.van ?? van;
-      const isTitle =
-        index < headingAt || (index === 0 && clues.timesSec.length === 0 && TITLE.test(cells.join(' ')));
-      return isVanHeading ? [] : { row: number, clues: { ...clues, van: clues.van ?? van }, isTitle };
-    });
-  });
-}
 
 const firstWord = (name: string) => name.split(' ')[0];
 
@@ -84,13 +51,14 @@ function memberNamed(team: Team, name: string, listed: readonly string[]): Membe
   return name === firstWord(name) || foldText(only.name) === firstWord(name) ? only : null;
 }
 
-export function readRunnerList(text: string, team: Team, today: string, units: Units | null): RunnerList {
-  const list: RunnerList = { runners: [], leftOut: [], asksUnits: false, fault: null };
+export function readRunnerList(text: string, team: Team, today: string, answers: Answers = {}): RunnerList {
+  const list: RunnerList = { runners: [], leftOut: [], asksUnits: false, asksDistance: false, fault: null };
   if (text.length > MAX_CHARS) return { ...list, fault: 'tooLong' };
-  const people = peopleIn(text);
+  const people = peopleIn(text, [team.name, team.race.name]);
   const names = people.map(({ clues, isTitle }) => (isTitle ? '' : foldText(clues.name)));
   if (people.length > 2 * limits.members) return { ...list, fault: 'tooMany' };
-  const reading = { today, units, dayFirst: putsDayFirst(text) };
+  const dayFirst = putsDayFirst(people.flatMap(({ clues }) => clues.date ?? []));
+  const reading = { ...answers, today, dayFirst };
 
   people.forEach(({ row, clues, isTitle }, index) => {
     const { name, van } = clues;
@@ -103,7 +71,8 @@ export function readRunnerList(text: string, team: Team, today: string, units: U
     const outcome =
       typeof found === 'string' ? { effort: null, refusal: found } : { effort: found, refusal: null };
     list.runners.push({ row, name, van, member: memberNamed(team, foldText(name), names), ...outcome });
-    list.asksUnits ||= lacksUnits(clues);
+    list.asksUnits ||= lacksUnits(clues, answers);
+    list.asksDistance ||= lacksDistance(clues);
   });
 
   const newcomers = list.runners.filter(({ member }) => !member).length;

@@ -1,13 +1,13 @@
-// Turns a row of cells into the clues for each person on it, by the list's headings where it has any.
+// Turns a row of cells with no headings into the clues for each person on it.
 import { parseNumber } from '@/lib/number';
-import { type Clues, findClues, hasFigures, joinClues, unitsIn } from './clues';
-
-export type RowReader = (cells: readonly string[]) => Clues[];
+import { type Clues, findClues, hasFigures, joinClues } from './clues';
+import { SHORT_DATE } from './days';
 
 const NAME_AND_NUMBER = /^(.*[^\s:–—-])[\s:–—-]+(\d+(?:[.,]\d+)?)$/;
+const ROLE = /^((co-?)?captain|(van )?lead|driver|runner( #?\d+)?|sub|m|f|male|female)$/i;
 
 /** A time needs a distance. With none named, a bare number is it: a cell of its own, or the end of the name. */
-function withBareDistance(clues: Clues, cells: readonly string[]): Clues {
+function withBareDistance(clues: Clues, cells: readonly string[] = []): Clues {
   if (clues.distances.length > 0 || !hasFigures(clues)) return clues;
   const bare = (texts: readonly string[]) =>
     texts.flatMap((text) => parseNumber(text) ?? []).map((value) => ({ value, units: null }));
@@ -16,66 +16,30 @@ function withBareDistance(clues: Clues, cells: readonly string[]): Clues {
   return { ...clues, name, distances: bare([figure]) };
 }
 
-export const readFreeRow: RowReader = (row) => {
+/** "likes hills" is no name among names that have capitals. */
+export const isRemark = (text: string, beside: string): boolean =>
+  /^[a-z]/.test(text) && /[A-Z]/.test(beside);
+
+/** `mayBeList` says that bare names side by side are several people, and not one person's details. */
+export function readFreeRow(row: readonly string[], mayBeList: boolean): Clues[] {
   const cells = row.filter(Boolean);
+  const listed = cells
+    .flatMap((cell) => cell.split(/(?:^| )(?:and|&) (?!\d)/).filter(Boolean))
+    .map(findClues);
+  const areNames = listed.every(({ name }) => name && !isRemark(name, cells.join()));
+  if (areNames && (mayBeList || listed.every(hasFigures)))
+    return listed.map((part) => withBareDistance(part));
+
   const parts = cells.map(findClues);
-  const isList = parts.every(({ name }) => name) && (parts.length > 2 || parts.every(hasFigures));
-  if (isList) return parts.map((part) => withBareDistance(part, []));
-  // The name may span two cells. Words after that, or after a figure, are remarks.
-  const first = parts.findIndex(({ name }) => name);
-  const isName = (index: number) =>
-    index === first || (index === first + 1 && !parts.slice(first, index + 1).some(hasFigures));
-  const joined = joinClues(parts.map((part, index) => (isName(index) ? part : { ...part, name: '' })));
-  return [withBareDistance(joined, cells.slice(first + 1))];
-};
-
-const headingWords = {
-  other:
-    /\b(e-?mail|phone|mobile|contact|team|legs?|start|total|birth|age)\b|(race|event) name|runner ?(#|no\b|number)/i,
-  van: /\bvan\b/i,
-  date: /\b(date|when)\b/i,
-  pace: /\bpace\b|\bmins? ?\//i,
-  time: /\b(time|result|pb|pr|best|duration)\b/i,
-  distance: /\b(distance|dist|length|effort|race|kms?|mi|miles)\b/i,
-  name: /name|^(runners?|athlete|member|who|first|last)$/i,
-};
-
-function cellReader(heading: string): (cell: string) => Partial<Clues> {
-  const says = (kind: keyof typeof headingWords) => headingWords[kind].test(heading);
-  // As in "10K time" or "Half marathon pace".
-  const { distances } = findClues(heading);
-  const units = unitsIn(heading.replace(/\d+ ?[a-z]+/gi, ''));
-  if (says('other')) return () => ({});
-  if (says('van')) return (cell) => ({ van: findClues(`van ${cell}`).van });
-  if (says('date')) return (cell) => ({ date: findClues(cell).date ?? cell });
-  if (!says('pace') && !says('time') && !says('distance') && distances.length === 0)
-    return (cell) => (says('name') ? { name: cell.replace(/\s+/g, ' ') } : {});
-
-  return (cell) => {
-    const found = { ...findClues(cell), name: '' };
-    const value = parseNumber(cell);
-    if (distances.length > 0 && found.distances.length === 0 && /\d/.test(cell)) found.distances = distances;
-    if (says('pace'))
-      return {
-        ...found,
-        timesSec: [],
-        paces: [...found.paces, ...found.timesSec.map((value) => ({ value, units }))],
-      };
-    return value === null || says('time') || distances.length > 0 ? found : { distances: [{ value, units }] };
-  };
-}
-
-/** Null unless the cells are headings, one of them over the names. */
-export function readerUnder(headings: readonly string[]): RowReader | null {
-  const isOverNames = (heading: string) =>
-    /^((full|first|last|given|runner(['’]s)?) ?)?names?$|^(runners?|athlete|member|who|first)$/i.test(
-      heading,
-    );
-  if (!headings.some(isOverNames) || headings.some((heading) => /\d:\d/.test(heading))) return null;
-  if (headings.filter(Boolean).length === 1) return readFreeRow;
-  const readers = headings.map(cellReader);
-  return (cells) =>
-    cells.filter(Boolean).length === 1
-      ? readFreeRow(cells)
-      : [joinClues(readers.map((read, column) => read(cells[column] ?? '')))];
+  const named = parts.filter(({ name }) => name);
+  const lead = named.find(({ name }) => !ROLE.test(name) && !isRemark(name, cells.join())) ?? named[0];
+  const first = lead ? parts.indexOf(lead) : -1;
+  const later = cells.slice(first + 1);
+  const date = later.find((cell) => SHORT_DATE.exec(cell)?.[0] === cell);
+  // A first name may have its surname in the next cell. Any other words are remarks.
+  const next = parts[first + 1];
+  const hasSurname =
+    lead && next && !lead.name.includes(' ') && ![lead, next].some(hasFigures) && !ROLE.test(next.name);
+  const { name } = joinClues([lead ?? {}, hasSurname && later[0] !== date ? next : {}]);
+  return [withBareDistance({ ...joinClues([...parts, { date }]), name }, later)];
 }

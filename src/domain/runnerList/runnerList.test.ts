@@ -5,10 +5,10 @@ import { readRunnerList } from '.';
 
 const TODAY = '2027-08-01';
 const team = createTestTeam({ people: [{ name: 'Jo Lindqvist' }], legs: 0 }).derive();
-const read = (text, units = null) => readRunnerList(text, team, TODAY, units);
+const read = (text, units, distanceKm) => readRunnerList(text, team, TODAY, { units, distanceKm });
 const brief = ({ name, effort, refusal }) =>
   effort ? [name, effort.distanceKm, effort.durationSec] : [name, ...(refusal ? [refusal] : [])];
-const runners = (text, units = null) => read(text, units).runners.map(brief);
+const runners = (...list) => read(...list).runners.map(brief);
 
 test.each([
   'Ana Silva 10k 48:30',
@@ -28,7 +28,21 @@ test.each([
   'Ana Silva 10k @ 4:51/km',
   'Ana Silva, ana@example.com, (503) 555-0142, 10k, 48:30',
   '| Ana Silva | 10 km | 48:30 |',
-])('"%s" is Ana’s 10 km', (line) => expect(runners(line)).toEqual([['Ana Silva', 10, 2910]]));
+  '*Ana Silva* / 10k / 48:30',
+  '3️⃣ Ana Silva: last 10k was 48:30',
+  'Leg 3 - Ana Silva PR 10k 48:30',
+  'Ana Silva (legs 3, 15, 27) 10k 48:30',
+  'Runner 3\tAna Silva\tcaptain\t10k\t48:30',
+  'Ana Silva 10k 48:30, likes hills, no nights',
+  'Ana Silva\t10k\t48:30:00',
+  'Name 10k time\nAna Silva 48:30',
+  'Name:,Time:,Distance:\nAna Silva,48:30,10k',
+  'Nom;Distance;Temps\nAna Silva;10 km;48:30',
+  'Runner,Name,10k\n3,Ana Silva,48:30\n,Average,48:30',
+  'Team member,Distance (m),Time (min)\nAna Silva,10000,48.5',
+  'Night Owls\n\n10k times\nAna Silva 48:30',
+  'Hi all, here is who we have:\nAna Silva 10k 48:30\nThanks!',
+])('%j is Ana’s 10 km', (line) => expect(runners(line)).toEqual([['Ana Silva', 10, 2910]]));
 
 test.each([
   ['Chloé half marathon 1:52:10', ['Chloé', 21.098, 6730]],
@@ -41,7 +55,10 @@ test.each([
   ['<b>Ben</b> 🏃, 5k, 24:00', ['<b>Ben</b> 🏃', 5, 1440]],
   ['=Eve, 5k, 24:00', ['=Eve', 5, 1440]],
   ['李娜 5k 24:00', ['李娜', 5, 1440]],
-  ['Dev (driver)', ['Dev (driver)']],
+  ['Dev (team driver)', ['Dev (team driver)']],
+  ['Runner 1 10k pace 5:00/km', ['Runner 1', 10, 3000]],
+  ['3 May Chen 10k 50:00', ['May Chen', 10, 3000]],
+  ['1: 李娜', ['李娜']],
 ])('"%s" is read', (line, runner) => expect(runners(line)).toEqual([runner]));
 
 test.each([
@@ -53,6 +70,10 @@ test.each([
   ['Dev 10k', 'noTime'],
   ['Dev 10k 48:75', 'noTime'],
   ['Dev 5k 23:00 10k 48:00', 'several'],
+  ['Dev 3 1/2 miles 30:00', 'unclear'],
+  ['Dev 10k 50-52 min', 'unclear'],
+  ['Dev 10k 8:30', 'timeOrPace'],
+  ['Dev half 3:05', 'timeOrPace'],
   ['Dev 10k 48:00 2027-09-01', 'future'],
   ['Dev 10k 48:00 3/4/2027', 'date'],
 ])('the effort in "%s" is refused as %s, and the runner is kept', (line, refusal) =>
@@ -67,6 +88,24 @@ test.each(['Ana, 6.2, 50:00', 'Ana 6.2 50:00', 'Ana 6.2m 50:00', 'Name,Distance,
     expect(runners(text, 'metric')).toEqual([['Ana', 6.2, 3000]]);
   },
 );
+
+test('one answer gives a distance to every row that has none', () => {
+  const text = 'Ana 8:30/mi\nBen 50:00\nCy 5k 24:00';
+  expect(read(text).asksDistance).toBe(true);
+  expect(runners(text, undefined, 10)).toEqual([
+    ['Ana', 10, 3169],
+    ['Ben', 10, 3000],
+    ['Cy', 5, 1440],
+  ]);
+});
+
+test('a column of roles makes neither headings nor more people', () => {
+  expect(runners('Ana,Silva,Captain\nBen,Okafor,Runner\nCy,Young,Runner')).toEqual([
+    ['Ana Silva'],
+    ['Ben Okafor'],
+    ['Cy Young'],
+  ]);
+});
 
 test('a spreadsheet is read by its headings, whatever else it holds', () => {
   const list = read(
@@ -96,14 +135,32 @@ test('a heading may give the distance, and a pace its own unit', () => {
   expect(runners('Name,10K pace\nAna,8:00')).toEqual([['Ana', 'noUnits']]);
 });
 
-test.each(['2027-06-05', '5 June 2027', 'Jun 5, 2027', '05.06.2027', '5-Jun-27'])('%s is a date', (date) =>
+test.each([
+  '2027-06-05',
+  '5 June 2027',
+  'Jun 5, 2027',
+  '05.06.2027',
+  '5-Jun-27',
+  '5th of June 2027',
+  'June 5',
+  '05.06.27',
+  '2027-06-05T00:00:00',
+])('%s is a date', (date) =>
   expect(read(`Ana, 10k, 50:00, ${date}`).runners[0].effort.runDate).toBe('2027-06-05'),
 );
 
 test('vans come from headings, and names may share a line', () => {
   const vans = (text) => read(text).runners.map(({ name, van }) => `${name} ${van}`);
   expect(vans('Our team:\nVan 1:\nAna\nBen\n\nVAN 2\nCy')).toEqual(['Ana 1', 'Ben 1', 'Cy 2']);
-  expect(vans('Van 2: Ana, Ben, Cy')).toEqual(['Ana 2', 'Ben 2', 'Cy 2']);
+  expect(vans('Van 2: Ana, Ben and Cy')).toEqual(['Ana 2', 'Ben 2', 'Cy 2']);
+  for (const text of [
+    'Van 1: Ana, Ben\nVan 2: Cy, Dee',
+    'Van 1\tVan 2\nAna\tCy\nBen\tDee',
+    'Van one (Sam driving)\nAna\nBen\nVan B - early shift\nCy\nDee',
+    'Van1\nName,10k\nAna,50:00\nBen,\nVan2\nName,10k\nCy,\nDee,50:00',
+    'Ana\t1\nBen\t1\nCy\t2\nDee\t2',
+  ])
+    expect(vans(text)).toEqual(['Ana 1', 'Ben 1', 'Cy 2', 'Dee 2']);
 });
 
 test('a name on the roster is matched, unless it could be someone else’s', () => {

@@ -4,16 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@shared/limits';
 import { Unavailable } from '@/components/roster/Unavailable';
-import { Banner, Button, Field, FormScreen, Segmented, TextField } from '@/components/ui';
-import { readRunnerList } from '@/domain/runnerList';
+import { Banner, Button, FormScreen, TextField } from '@/components/ui';
+import { type Answers, readRunnerList } from '@/domain/runnerList';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { localDay, MINUTE_MS } from '@/lib/time';
-import type { Units } from '@/lib/units';
 import { pasteText } from '@/services/device/clipboard';
 import { addRunners } from '@/store/addRunners';
 import { PastePreview } from './PastePreview';
+import { PasteQuestions } from './PasteQuestions';
 
 export function PasteRunnersScreen() {
   const { t } = useTranslation();
@@ -23,9 +23,9 @@ export function PasteRunnersScreen() {
   const canEdit = useCan('editRoster');
   const today = localDay(useNow(MINUTE_MS));
   const [text, setText] = useState('');
-  const [units, setUnits] = useState<Units | null>(null);
+  const [answers, setAnswers] = useState<Answers>({});
   if (!canEdit) return <Unavailable title={t('roster.paste.title')} lost="role" />;
-  const list = readRunnerList(text, team, today, units);
+  const list = readRunnerList(text, team, today, answers);
   const { runners, asksUnits, fault } = list;
 
   async function paste() {
@@ -43,7 +43,7 @@ export function PasteRunnersScreen() {
     <FormScreen
       title={t('roster.paste.title')}
       saveLabel={t('roster.paste.save')}
-      saveDisabled={runners.length === 0 || !!fault || (asksUnits && !units)}
+      saveDisabled={runners.length === 0 || !!fault || (asksUnits && !answers.units)}
       isDirty={text.trim() !== ''}
       onSave={add}
     >
@@ -67,19 +67,7 @@ export function PasteRunnersScreen() {
         />
       )}
       {fault && <Banner tone="error" text={t(`roster.paste.fault.${fault}`, limits)} />}
-      {!fault && asksUnits && (
-        <Field label={t('roster.paste.units')}>
-          <Segmented
-            label={t('roster.paste.units')}
-            options={(['metric', 'imperial'] as const).map((value) => ({
-              value,
-              label: t(`roster.paste.${value}`),
-            }))}
-            value={units}
-            onChange={setUnits}
-          />
-        </Field>
-      )}
+      {!fault && <PasteQuestions list={list} answers={answers} onChange={setAnswers} />}
       {!fault && <PastePreview {...list} />}
     </FormScreen>
   );
