@@ -12,7 +12,13 @@ export type Adjustment = (typeof adjustments)[number];
 export const adjustPatches = <Kind extends Adjustment>(leg: Leg, kind: Kind, value: Leg[Kind]): Patch[] =>
   leg[kind] === value ? [] : [{ table: 'legs', id: leg.id, set: { [kind]: value } }];
 
-export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] => adjustPatches(leg, kind, blankLeg[kind]);
+/** On a skipped leg, `leftAt` says when the next runner sets off, so it comes and goes with the skip. */
+export const skipPatches = ({ id }: Leg, leftAt?: number | null, skipped = true): Patch[] => [
+  { table: 'legs', id, set: { skipped, leftAt } },
+];
+
+export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] =>
+  kind === 'skipped' ? skipPatches(leg, null, false) : adjustPatches(leg, kind, blankLeg[kind]);
 
 export const mayAdjust = ({ id, role }: Member, leg: Leg, kind: Adjustment): boolean =>
   mayWrite(role, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } }, () => leg.runnerId === id);
@@ -20,7 +26,9 @@ export const mayAdjust = ({ id, role }: Member, leg: Leg, kind: Adjustment): boo
 /** In course order. */
 export const adjustmentsInEffect = (team: Team): { leg: Leg; kind: Adjustment }[] =>
   team.legs.flatMap((leg) =>
-    adjustments.filter((kind) => leg[kind] !== blankLeg[kind]).map((kind) => ({ leg, kind })),
+    adjustments
+      .filter((kind) => (leg.skipped ? kind === 'skipped' : leg[kind] !== blankLeg[kind]))
+      .map((kind) => ({ leg, kind })),
   );
 
 export const swapPatches = (one: Leg, other: Leg): Patch[] => [

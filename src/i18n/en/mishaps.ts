@@ -35,6 +35,7 @@ export const mishaps = {
   inEffect: {
     title: 'In effect now',
     skipped: 'Skipped',
+    skippedUntil: 'Skipped. The next runner sets off {{time}}',
     leftAt: 'Sets off {{time}}',
     paceSecPerKm: 'Pace set to {{pace}}',
     outOfForm: 'Left out of form',
@@ -52,11 +53,14 @@ export const mishaps = {
     detail: 'Hurt or ill: others take their legs',
     pick: 'Who is out?',
     heading: '{{name}} is out',
+    underWay:
+      'Leg {{number}} has begun. Whoever takes it over finishes it, and it counts toward nobody’s form.',
     from: 'Out from',
     how: 'Cover',
     share: 'Share their legs',
     shift: 'Shift the rotation',
-    shareHint: 'Their van’s runners take them, least distance first and not twice in a row. Tap a leg below to choose someone else.',
+    shareHint:
+      'Their van’s runners take them, least distance first and not twice in a row. Tap a leg below to choose someone else.',
     shiftHint:
       'Everyone moves up a leg, as many races require. The vans then change over at other exchanges.',
     confirm: 'Reassign the legs',
@@ -65,6 +69,7 @@ export const mishaps = {
   SwapLegs: {
     title: 'Swap two legs',
     detail: 'Two runners trade a leg each',
+    intro: 'The course stays as it is. Each of the two runners takes the other’s leg.',
     first: 'This leg',
     second: 'Swaps with',
     confirm: 'Swap the legs',
@@ -106,19 +111,24 @@ export const mishaps = {
   SkipLeg: {
     title: 'Skip a leg',
     detail: 'It is closed, or nobody will run it',
-    intro:
-      'The other legs keep their numbers. If driving round takes a while, set a restart for the next leg too.',
+    intro: 'The other legs keep their numbers, and the drive round it counts toward nobody’s form.',
+    restart: 'The next runner sets off',
+    now: 'Now',
+    afterDrive: 'In {{span}}',
+    atHandoff: 'Did at {{time}}',
+    last: 'This is the last leg, so your race will end one exchange sooner.',
+    ends: 'This is the only leg left, so skipping it finishes your race.',
     confirm: 'Skip the leg',
     done: 'Leg {{number}} is skipped.',
   },
   LateStart: {
     title: 'A late start',
-    detail: 'You did not set off when planned',
+    detail: 'You set off late, or your start is put back',
     intro:
       'Every time is worked out from your real start, so the wait is not held against your first runner.',
-    field: 'You started at',
+    field: 'Your start',
     hint: 'Planned: {{time}}',
-    future: 'That time has not come yet. If your start is put back, set a hold on the first leg.',
+    future: 'That time has not come yet, and you have started already.',
     confirm: 'Set the start',
     done: 'Your start is now {{time}}.',
   },

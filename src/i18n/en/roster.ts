@@ -85,6 +85,7 @@ export const roster = {
   member: {
     name: 'Name',
     nameMissing: 'Type the runner’s name.',
+    nameTaken: 'Someone has that name already. Add an initial to tell them apart.',
     van: 'Van',
     role: 'Role',
     roleHint: {
@@ -93,6 +94,11 @@ export const roster = {
       captain: 'Can change everything. It helps to have one in each van.',
     },
     lastCaptain: 'A team always has a captain. Make someone else one first.',
+    stepDown: {
+      title: 'Step down as captain?',
+      text: 'Only another captain can make you one again.',
+      confirmLabel: 'Step down',
+    },
     entryRole: 'Someone with no account is always a runner. They can take a role once they join.',
     fitness: 'Recent effort',
     noFitness: 'None yet, so their legs cannot be projected',

@@ -6,7 +6,6 @@ import { Button, ListGroup, ListRow, Section, Stack, Text } from '@/components/u
 import type { Leg, Patch, Team } from '@/domain/entities';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
-import { useMe } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { dotted, runnerText } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
@@ -24,10 +23,9 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useRemedyTeam();
-  const { van } = useMe();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const after = usePreview(patches);
-  const { runners, forms, next, leaveBy, finish } = effectOf(team, after, van);
+  const { runners, forms, next, leaveBys, finish } = effectOf(team, after);
   const shown = isUnfolded ? runners : runners.slice(0, FIRST_LEGS_SHOWN);
 
   function placeOf({ exchangeNumber }: { exchangeNumber: number }) {
@@ -69,19 +67,20 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
             }
           />
         ))}
-        {leaveBy && (
-          <ListRow
-            title={t('mishaps.effect.leaveBy', { van })}
-            detail={placeOf(leaveBy)}
-            right={<TimeShift {...leaveBy} />}
-          />
-        )}
         {next && (
           <ListRow title={t('mishaps.effect.next')} detail={placeOf(next)} right={<TimeShift {...next} />} />
         )}
+        {leaveBys.map((leaveBy) => (
+          <ListRow
+            key={leaveBy.van}
+            title={t('mishaps.effect.leaveBy', { van: leaveBy.van })}
+            detail={placeOf(leaveBy)}
+            right={<TimeShift {...leaveBy} />}
+          />
+        ))}
         <ListRow
           title={t('mishaps.effect.finish')}
-          detail={after.race.finishName}
+          detail={exchangeText(after, finish.exchangeNumber).place}
           right={<TimeShift {...finish} />}
         />
       </ListGroup>

@@ -1,22 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { legOption } from '@/components/roster/options';
 import { adjustPatches, clearPatches, holdClash } from '@/domain/mishaps/adjustments';
-import { legsToRun } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { projectTeam } from '@/projection';
 import { clashText } from './clashText';
 import { DelayForm } from './DelayForm';
+import { LegField } from './LegField';
 import { NothingToMend } from './MishapFrame';
-import { PickField } from './PickField';
-import { usePreview, useRemedyTeam } from './useRemedyTeam';
+import { useLegsAhead, usePreview, useRemedyTeam } from './useRemedyTeam';
 
 export function HoldScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useRemedyTeam();
   // A hold can also be entered once its leg is over, so those legs follow, latest first.
-  const legs = [...new Set([...legsToRun(team), ...team.legs.filter(({ skipped }) => !skipped).reverse()])];
+  const legs = [...new Set([...useLegsAhead(), ...team.legs.filter(({ skipped }) => !skipped).reverse()])];
   const [legId, setLegId] = useState(legs[0]?.id);
   const leg = legs.find(({ id }) => id === legId) ?? legs[0];
   const unheld = usePreview(leg ? clearPatches(leg, 'leftAt') : []);
@@ -35,12 +33,7 @@ export function HoldScreen() {
         doneText: t('mishaps.Hold.done', { number, time: format.clock(at, { weekday: true }) }),
       })}
     >
-      <PickField
-        label={t('mishaps.leg')}
-        options={legs.map((other) => legOption(team, other, format))}
-        value={leg.id}
-        onChange={setLegId}
-      />
+      <LegField legs={legs} value={leg.id} onChange={setLegId} />
     </DelayForm>
   );
 }

@@ -27,7 +27,7 @@ export function InEffect() {
       <ListGroup>
         {adjustments.map(({ leg, kind }) => {
           const { number } = leg;
-          const what = t(`mishaps.inEffect.${kind}`, {
+          const what = t(`mishaps.inEffect.${leg.skipped && leg.leftAt ? 'skippedUntil' : kind}`, {
             time: format.clock(leg.leftAt, { weekday: true }),
             pace: format.pace(leg.paceSecPerKm),
           });

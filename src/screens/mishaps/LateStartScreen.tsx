@@ -1,32 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import { orderClash, recordPatch } from '@/domain/handoffs';
-import { realHandoff, teamStartAt } from '@/domain/race';
+import { orderClash } from '@/domain/handoffs';
+import { startPatches } from '@/domain/mishaps/times';
+import { latestRealHandoff, realHandoff, teamStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { MINUTE_MS } from '@/lib/time';
 import { clashText } from './clashText';
 import { DelayForm } from './DelayForm';
-import { useRemedyTeam } from './useRemedyTeam';
+import { usePreview, useRemedyTeam } from './useRemedyTeam';
 
 export function LateStartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useRemedyTeam();
   const { clock } = useStores();
+  const unheld = usePreview(startPatches(team, teamStartAt(team.race), false));
+  const started = realHandoff(team, 0);
+
+  function remedy(at: number) {
+    const isToCome = at > clock.now() + MINUTE_MS;
+    return {
+      patches: startPatches(team, at, isToCome),
+      problem:
+        isToCome && latestRealHandoff(team)
+          ? t('mishaps.LateStart.future')
+          : clashText(team, orderClash(unheld, 0, at), format),
+      doneText: t('mishaps.LateStart.done', { time: format.clock(at, { weekday: true }) }),
+    };
+  }
+
   return (
     <DelayForm
       mishap="LateStart"
       dueAt={teamStartAt(team.race)}
-      setAt={realHandoff(team, 0)?.at ?? null}
+      setAt={started?.at ?? null}
       delaysMin={[5, 15, 30]}
-      remedy={(at) => ({
-        patches: [recordPatch(team, 0, at, 'correction')],
-        problem:
-          at > clock.now() + MINUTE_MS
-            ? t('mishaps.LateStart.future')
-            : clashText(team, orderClash(team, 0, at), format),
-        doneText: t('mishaps.LateStart.done', { time: format.clock(at, { weekday: true }) }),
-      })}
+      remedy={remedy}
     />
   );
 }

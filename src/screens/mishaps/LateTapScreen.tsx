@@ -6,7 +6,6 @@ import { Button, Field, FilterChips } from '@/components/ui';
 import { orderClash, recordPatch } from '@/domain/handoffs';
 import { realHandoff } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
-import { useStores } from '@/hooks/useStores';
 import { useMe } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { MINUTE_MS } from '@/lib/time';
@@ -14,7 +13,7 @@ import { exchangeJustPassed } from '@/projection/misfiled';
 import { clashText } from './clashText';
 import { ExchangeField } from './ExchangeField';
 import { MishapFrame } from './MishapFrame';
-import { useRemedyTeam } from './useRemedyTeam';
+import { useOpenedAt, useRemedyTeam } from './useRemedyTeam';
 
 const MINUTES = [1, 2, 3, 5, 10];
 
@@ -24,7 +23,7 @@ export function LateTapScreen() {
   const format = useFormat();
   const team = useRemedyTeam();
   const { van } = useMe();
-  const [openedAt] = useState(useStores().clock.now);
+  const openedAt = useOpenedAt();
   const [exchangeNumber, setExchangeNumber] = useState(() => exchangeJustPassed(team, van, openedAt));
   const [minutes, setMinutes] = useState(2);
   const recorded = realHandoff(team, exchangeNumber);

@@ -5,14 +5,14 @@ import { legOption, memberOption } from '@/components/roster/options';
 import { DetailScreen, ListGroup, ListRow, PickerSheet, Section, Text } from '@/components/ui';
 import { mayAdjust } from '@/domain/mishaps/adjustments';
 import { legsLeftFor } from '@/domain/mishaps/runnerOut';
-import { runnerOf } from '@/domain/race';
+import { raceStatus, runnerOf } from '@/domain/race';
 import { can } from '@/domain/roles';
-import { legsToRun } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { catalogue, groupTones, type Mishap } from './catalogue';
 import { InEffect } from './InEffect';
 import { NothingToMend } from './MishapFrame';
+import { useLegsAhead, useOpenedAt } from './useRemedyTeam';
 
 export function MishapsScreen() {
   const { t } = useTranslation();
@@ -20,15 +20,18 @@ export function MishapsScreen() {
   const format = useFormat();
   const team = useTeam();
   const me = useMe();
+  const ahead = useLegsAhead();
+  const status = raceStatus(team, useOpenedAt());
   const [asking, setAsking] = useState<'RunnerOut' | 'LegPace' | null>(null);
   if (team.legs.length === 0) return <NothingToMend title={t('mishaps.title')} lacking="course" />;
 
-  const legs = legsToRun(team).filter((leg) => mayAdjust(me, leg, 'paceSecPerKm'));
+  const legs = ahead.filter((leg) => mayAdjust(me, leg, 'paceSecPerKm'));
   // Whoever is running now comes first.
   const runners = [...new Set(legs.flatMap((leg) => runnerOf(team, leg) ?? []))];
   const isMoot: Partial<Record<Mishap, boolean>> = {
     RunnerOut: runners.length === 0,
     LegPace: legs.length === 0,
+    LateTap: status === 'planning',
   };
   const offered = (Object.keys(catalogue) as Mishap[]).filter(
     (mishap) => can(me.role, catalogue[mishap].needs) && !isMoot[mishap],

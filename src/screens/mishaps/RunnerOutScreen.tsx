@@ -7,11 +7,9 @@ import type { Leg } from '@/domain/entities';
 import { type Cover, coverPatches, legsLeftFor, shareOut, shiftRotation } from '@/domain/mishaps/runnerOut';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
-import { MINUTE_MS } from '@/lib/time';
-import { projectTeam } from '@/projection';
+import { hasBegun } from '@/projection/misfiled';
 import { MishapFrame, NothingToMend } from './MishapFrame';
-import { useRemedyTeam } from './useRemedyTeam';
+import { useLegsAhead, useOpenedAt, useRemedyTeam } from './useRemedyTeam';
 
 const ways = ['share', 'shift'] as const;
 const MOST_FIRST_LEGS = 6;
@@ -20,7 +18,8 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
   const { t } = useTranslation();
   const format = useFormat();
   const team = useRemedyTeam();
-  const now = useNow(MINUTE_MS);
+  const now = useOpenedAt();
+  const ahead = useLegsAhead();
   const [way, setWay] = useState<(typeof ways)[number]>('share');
   const [firstId, setFirstId] = useState<string>();
   const [chosen, setChosen] = useState<Record<string, string>>({});
@@ -31,13 +30,13 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
   const name = format.name(out);
   const title = t('mishaps.RunnerOut.heading', { name });
   const legs = legsLeftFor(team, out.id);
-  const first = legs.find(({ id }) => id === firstId) ?? legs[0];
+  const first = legs.find(({ id }) => id === firstId) ?? ahead.find((leg) => legs.includes(leg));
   if (!first) return <NothingToMend title={title} lacking="legsToRun" />;
 
   const withChoices = (cover: Cover) => new Map([...cover].map(([leg, id]) => [leg, chosen[leg.id] ?? id]));
   const cover =
     way === 'share' ? withChoices(shareOut(team, out, first.number)) : shiftRotation(team, out, first.number);
-  const isUnderWay = (projectTeam(team).legs[first.number - 1]?.startAt ?? Infinity) <= now + MINUTE_MS;
+  const isUnderWay = hasBegun(team, first, now);
   const others = team.members
     .filter(({ id }) => id !== out.id)
     .sort(
@@ -50,6 +49,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
     <MishapFrame
       mishap="RunnerOut"
       title={title}
+      intro={isUnderWay ? t('mishaps.RunnerOut.underWay', { number: first.number }) : undefined}
       patches={coverPatches(cover, isUnderWay ? first : null)}
       doneText={t('mishaps.RunnerOut.done', { name })}
       onPressLeg={way === 'share' && others.length > 0 ? setChoosingFor : undefined}

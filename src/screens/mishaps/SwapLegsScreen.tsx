@@ -1,20 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { legOption } from '@/components/roster/options';
 import { swapPatches } from '@/domain/mishaps/adjustments';
-import { legsToRun } from '@/domain/roster/assignments';
-import { useFormat } from '@/hooks/useFormat';
+import { LegField } from './LegField';
 import { MishapFrame, NothingToMend } from './MishapFrame';
-import { PickField } from './PickField';
-import { useRemedyTeam } from './useRemedyTeam';
+import { useLegsAhead } from './useRemedyTeam';
 
 export function SwapLegsScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const team = useRemedyTeam();
   const [firstId, setFirstId] = useState<string>();
   const [secondId, setSecondId] = useState<string>();
-  const legs = legsToRun(team);
+  const legs = useLegsAhead();
   if (new Set(legs.map(({ runnerId }) => runnerId)).size < 2)
     return <NothingToMend title={t('mishaps.SwapLegs.title')} lacking="legsToRun" />;
 
@@ -24,21 +19,12 @@ export function SwapLegsScreen() {
   return (
     <MishapFrame
       mishap="SwapLegs"
+      intro={t('mishaps.SwapLegs.intro')}
       patches={first && second ? swapPatches(first, second) : []}
       doneText={t('mishaps.SwapLegs.done', { first: first?.number ?? 0, second: second?.number ?? 0 })}
     >
-      <PickField
-        label={t('mishaps.SwapLegs.first')}
-        options={legs.map((leg) => legOption(team, leg, format))}
-        value={firstId}
-        onChange={setFirstId}
-      />
-      <PickField
-        label={t('mishaps.SwapLegs.second')}
-        options={others.map((leg) => legOption(team, leg, format))}
-        value={secondId}
-        onChange={setSecondId}
-      />
+      <LegField label={t('mishaps.SwapLegs.first')} legs={legs} value={firstId} onChange={setFirstId} />
+      <LegField label={t('mishaps.SwapLegs.second')} legs={others} value={secondId} onChange={setSecondId} />
     </MishapFrame>
   );
 }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteRecordPatch, isWithdrawn, moveRecordPatch, orderClash } from '@/domain/handoffs';
+import { deleteRecordPatch, isWithdrawn, orderClash } from '@/domain/handoffs';
+import { refilePatches } from '@/domain/mishaps/times';
 import { ownerOfDevice } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { likeliestExchange } from '@/projection/misfiled';
 import { clashText } from './clashText';
@@ -15,8 +17,9 @@ export function WrongExchangeScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useRemedyTeam();
+  const me = useMe();
   const taps = team.records
-    .filter((record) => record.kind === 'tap' && !isWithdrawn(record))
+    .filter((record) => record.kind !== 'estimate' && !isWithdrawn(record))
     .sort((a, b) => b.at - a.at);
   const [choice, setChoice] = useState<{ tapId?: string; target?: number }>({ tapId: taps[0]?.id });
   const tap = taps.find(({ id }) => id === choice.tapId) ?? taps[0];
@@ -29,7 +32,7 @@ export function WrongExchangeScreen() {
     <MishapFrame
       mishap="WrongExchange"
       intro={t('mishaps.WrongExchange.intro')}
-      patches={isMoved ? [moveRecordPatch(team, tap.id, target)] : []}
+      patches={isMoved ? refilePatches(team, me, tap, target) : []}
       problem={isMoved ? clashText(team, orderClash(without, target, tap.at), format) : null}
       doneText={t('mishaps.WrongExchange.done', { exchange: exchangeText(team, target).short })}
     >

@@ -2,10 +2,11 @@ import type { Screens } from '../screenTypes';
 import { HoldScreen } from './HoldScreen';
 import { LateStartScreen } from './LateStartScreen';
 import { LateTapScreen } from './LateTapScreen';
-import { OutOfFormScreen, SkipLegScreen } from './LegFlagScreens';
 import { LegPaceScreen } from './LegPaceScreen';
 import { MishapsScreen } from './MishapsScreen';
+import { OutOfFormScreen } from './OutOfFormScreen';
 import { RunnerOutScreen } from './RunnerOutScreen';
+import { SkipLegScreen } from './SkipLegScreen';
 import { SwapLegsScreen } from './SwapLegsScreen';
 import { WrongExchangeScreen } from './WrongExchangeScreen';
 

@@ -1,10 +1,11 @@
 // The team that a remedy's screen works on. It stands still while the remedy is saved: otherwise the screen would
 // slide away already proposing the same remedy a second time.
+import { useState } from 'react';
 import { create } from 'zustand';
-import type { Patch, Team } from '@/domain/entities';
-import { useNow } from '@/hooks/useNow';
-import { useTeam } from '@/hooks/useTeam';
-import { HOUR_MS } from '@/lib/time';
+import type { Leg, Patch, Team } from '@/domain/entities';
+import { useStores } from '@/hooks/useStores';
+import { useMe, useTeam } from '@/hooks/useTeam';
+import { legsAhead } from '@/projection/misfiled';
 import { previewTeam } from '@/sync/preview';
 
 const useHeld = create<{ team: Team | null }>(() => ({ team: null }));
@@ -21,9 +22,14 @@ export function useRemedyTeam(): Team {
   return useHeld().team ?? team;
 }
 
-/** That team as it would be after the patches. */
+/** A remedy's "now", which holds still so that what is proposed does not change under the user's thumb. */
+export const useOpenedAt = (): number => useState(useStores().clock.now)[0];
+
+export const useLegsAhead = (): Leg[] => legsAhead(useRemedyTeam(), useMe().van, useOpenedAt());
+
+/** The team as it would be after the patches. */
 export function usePreview(patches: readonly Patch[]): Team {
   const team = useRemedyTeam();
-  const now = useNow(HOUR_MS);
+  const now = useOpenedAt();
   return patches.length > 0 ? previewTeam(team, patches, now) : team;
 }

@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { effortProblemText } from '@/i18n/effort';
 import { dotted, effortText } from '@/i18n/roster';
 
-export function PastePreview({ runners, leftOut }: RunnerList) {
+export function PastePreview({ runners, leftOut, today }: RunnerList & { today: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const refusedCount = runners.filter(({ refusal }) => refusal && refusal !== 'noUnits').length;
@@ -26,7 +26,11 @@ export function PastePreview({ runners, leftOut }: RunnerList) {
   const detailOf = ({ row, van, effort, refusal }: ListedRunner) =>
     refusal
       ? t('roster.paste.row', { row, cause: causeOf(refusal) })
-      : dotted(van && format.van(van), effort ? effortText(effort, format) : t('roster.noEffort'));
+      : dotted(
+          van && format.van(van),
+          effort ? effortText(effort, format) : t('roster.noEffort'),
+          effort && effort.runDate !== today && format.day(effort.runDate),
+        );
 
   const leftOutLines = leftOut.map(({ row, cause }) =>
     t('roster.paste.row', { row, cause: t(`roster.paste.cause.${cause}`, limits) }),

@@ -68,7 +68,7 @@ export function PasteRunnersScreen() {
       )}
       {fault && <Banner tone="error" text={t(`roster.paste.fault.${fault}`, limits)} />}
       {!fault && <PasteQuestions list={list} answers={answers} onChange={setAnswers} />}
-      {!fault && <PastePreview {...list} />}
+      {!fault && <PastePreview {...list} today={today} />}
     </FormScreen>
   );
 }

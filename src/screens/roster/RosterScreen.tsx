@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type Choice, EmptyState, FilterChips, Row, TabScreen, Text } from '@/components/ui';
+import { Button, type Choice, EmptyState, FilterChips, Row, Stack, TabScreen, Text } from '@/components/ui';
 import type { Van } from '@/domain/entities';
 import { isUnplanned } from '@/domain/roster/assignments';
 import { runningOrder } from '@/domain/roster/rotation';
@@ -51,46 +51,49 @@ export function RosterScreen() {
     </>
   );
 
+  const header = (
+    <Stack gap="md">
+      <SummaryCard />
+      <ClaimBanner />
+      {!isAlone && <UnassignedLegs />}
+      {!isAlone && (
+        <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />
+      )}
+      {canEdit && isPlanned && (
+        <Row>
+          <Text variant="small" tone="secondary" grow>
+            {t('roster.drag.hint')}
+          </Text>
+          <Button
+            variant="outline"
+            size="small"
+            label={t('roster.order.title')}
+            onPress={() => navigation.navigate('RunningOrder')}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+
+  const invitation = (
+    <EmptyState icon="account-group-outline" title={t('roster.alone.title')} text={t('roster.alone.text')}>
+      <Button {...paste} label={t('roster.pasteList')} />
+    </EmptyState>
+  );
+
   return (
     <TabScreen title={t('roster.title')} action={actions} scroll={false}>
-      <DragArea>
-        <SummaryCard />
-        <ClaimBanner />
-        {!isAlone && <UnassignedLegs />}
-        {!isAlone && (
-          <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />
-        )}
-        {canEdit && isPlanned && (
-          <Row>
-            <Text variant="small" tone="secondary" grow>
-              {t('roster.drag.hint')}
-            </Text>
-            <Button
-              variant="outline"
-              size="small"
-              label={t('roster.order.title')}
-              onPress={() => navigation.navigate('RunningOrder')}
-            />
-          </Row>
-        )}
-        {members.map((member) => (
-          <MemberCard key={member.id} member={member} />
-        ))}
-        {members.length === 0 && (
+      <DragArea
+        data={members}
+        renderItem={({ item }) => <MemberCard member={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
           <Text tone="secondary" align="center">
             {t('roster.filter.emptyVan')}
           </Text>
-        )}
-        {isAlone && (
-          <EmptyState
-            icon="account-group-outline"
-            title={t('roster.alone.title')}
-            text={t('roster.alone.text')}
-          >
-            <Button {...paste} label={t('roster.pasteList')} />
-          </EmptyState>
-        )}
-      </DragArea>
+        }
+        ListFooterComponent={isAlone ? invitation : null}
+      />
     </TabScreen>
   );
 }

@@ -1,9 +1,11 @@
 // A scrolling list in which legs can be dragged onto runners.
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type FlatListProps, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Text, useContentStyle } from '@/components/ui';
+import { ScreenList, Text } from '@/components/ui';
+import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { layout, radius, space, useTheme } from '@/theme';
@@ -12,23 +14,31 @@ import { createLegDrag, LegDragContext } from './legDrag';
 
 /** Clear of the finger that holds it. */
 const GHOST_ABOVE = 68;
+const FIRST_CARDS = 4;
+const EVERY_SCREENFUL = 201;
 
-export function DragArea({ children }: { children: ReactNode }) {
+export function DragArea(list: FlatListProps<Member>) {
+  const navigation = useNavigation();
   const assign = useAssign();
-  const [drag] = useState(() => createLegDrag(assign));
+  const [drag] = useState(() =>
+    createLegDrag(assign, (legId) => navigation.navigate('AssignLeg', { legId })),
+  );
   useEffect(() => () => drag.release(false), [drag]);
   return (
     <LegDragContext value={drag}>
       <View ref={(view) => drag.attachFrame(view)} collapsable={false} style={styles.frame}>
-        <ScrollView
+        <ScreenList
           ref={(view) => drag.attachScroller(view)}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y)}
           onContentSizeChange={(_, height) => drag.resized(height)}
-          contentContainerStyle={[useContentStyle(), styles.content]}
-        >
-          {children}
-        </ScrollView>
+          initialNumToRender={FIRST_CARDS}
+          maxToRenderPerBatch={FIRST_CARDS}
+          // Cards come a few at a time but never go: one that was unmounted would take its drag with it.
+          windowSize={EVERY_SCREENFUL}
+          removeClippedSubviews={false}
+          {...list}
+        />
         <Ghost />
       </View>
     </LegDragContext>
@@ -74,7 +84,6 @@ export function DropTarget({ runnerId, children }: { runnerId: string; children:
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  content: { gap: space.md },
   track: {
     position: 'absolute',
     top: 0,

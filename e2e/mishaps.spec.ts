@@ -1,0 +1,209 @@
+import { into, testTeamAfter } from '@dev/testing/teamAfter';
+import { expect, openTab, press, shown } from './support/fixtures';
+import { openTeam } from './support/openTeam';
+import { expectBadge, test } from './support/radio';
+
+/** Every leg takes 50 minutes, so the race runs from Friday 06:00 to Saturday 12:00 and leg 20 starts at 21:50. */
+const LEG = 3000;
+const plan = { legs: Array(36).fill({ distanceKm: 10 }) };
+const onTime = (reached) => Array.from({ length: reached }, (_, index) => [index + 1, (index + 1) * LEG]);
+/** Leg 19 took an hour, which puts its runner's form at 1.1. */
+const slowLeg19 = [...onTime(18), [19, 19.2 * LEG]];
+
+const choose = (page, name) => page.getByRole('radio', { name }).click();
+const finish = (page) => page.getByTestId('projected-finish');
+const preview = (page) => page.getByRole('heading', { name: 'What changes' }).locator('../..');
+
+async function pick(page, field, option) {
+  await press(page, field);
+  await page.getByRole('dialog').getByText(option).click();
+}
+
+async function openMishaps(openPhone, options) {
+  const page = await openTeam(openPhone, { plan, records: onTime(19), atSec: 19.5 * LEG, ...options });
+  await page.clock.setFixedTime(into(options?.atSec ?? 19.5 * LEG));
+  const finishText = await finish(page).textContent();
+  await press(page, 'Something went wrong');
+  return { page, finishText };
+}
+
+test('race day: an injury on leg 20 is dealt with in four taps, offline, and reaches the other van', async ({
+  openRadioPhone,
+}) => {
+  const people = Array.from({ length: 12 }, (_, index) => (index === 6 ? { role: 'captain' } : {}));
+  const world = testTeamAfter({ ...plan, people }, onTime(19));
+  const time = into(19.5 * LEG);
+  const { page } = await openRadioPhone({ phone: await world.phone(6), time, place: 'leg 20' });
+  const resting = await openRadioPhone({ phone: await world.phone(1), time, place: 'exchange 24' });
+  await openTab(resting.page, 'Roster');
+  for (const each of [page, resting.page]) await each.context().setOffline(true);
+  await page.evaluate(() => {
+    globalThis.taps = 0;
+    addEventListener('pointerdown', () => globalThis.taps++, true);
+  });
+
+  await press(page, 'Something went wrong');
+  await press(page, 'A runner is out');
+  await press(page.getByRole('dialog'), 'Runner 8');
+  await expect(preview(page)).toContainText(/Runner 12Leg 20, in place of Runner 8.*Runner 11Leg 32/s);
+  await press(page, 'Reassign the legs');
+  await expect(shown(page, 'Runner 12 hands to Runner 9')).toBeVisible();
+  expect(await page.evaluate(() => globalThis.taps)).toBe(4);
+
+  const card = (name) => resting.page.getByRole('group', { name, exact: true });
+  await expect(card('Runner 8')).toContainText('Leg 32');
+  resting.handset.moveTo('leg 20');
+  await expectBadge(page, 'Bluetooth (1 peer)');
+  await expect(card('Runner 12')).toContainText('Leg 20');
+  await expect(card('Runner 11')).toContainText('Leg 32');
+  await expect(card('Runner 8')).not.toContainText('Leg 32');
+});
+
+test('race day: after a one-hour hold, the finish moves by an hour and no form factor moves', async ({
+  openPhone,
+}) => {
+  const { page, finishText } = await openMishaps(openPhone, { records: slowLeg19, person: 6 });
+  expect(finishText).toBe('Sat 12:15');
+  await press(page, 'A hold or restart');
+  await choose(page, '+1 h');
+  await expect(preview(page)).toContainText('FinishSat 13:151 h later');
+  await press(page, 'Set the time');
+  await expect(finish(page)).toHaveText('Sat 13:15');
+
+  await page.clock.setFixedTime(into(20.2 * LEG + 3600));
+  await press(page, 'Record a handoff');
+  await press(page, 'Handoff now');
+  await expect(shown(page, 'Exchange 20 recorded at 23:50:00')).toBeVisible();
+  await press(page, 'Close');
+  await expect(finish(page)).toHaveText('Sat 13:15');
+  await openTab(page, 'Pace');
+  await expect(page.getByTestId('leg-20-variance')).toHaveText('±0:00');
+  for (let leg = 21; leg <= 32; leg++)
+    await expect(page.getByTestId(`leg-${leg}-bestTime`)).toHaveText(leg === 31 ? '55:00' : '50:00');
+});
+
+const remedies = {
+  'a shifted rotation': {
+    race: { records: slowLeg19 },
+    async enter(page) {
+      await pick(page, 'A runner is out', 'Runner 7');
+      await choose(page, 'Shift the rotation');
+      await press(page, 'Show all 6 legs');
+    },
+    shows: /Runner 8Leg 31, in place of Runner 7.*Runner 1Leg 36, in place of Runner 12/s,
+    confirm: 'Reassign the legs',
+    finishes: 'Sat 12:10',
+  },
+  'a swap': {
+    race: { plan: { legs: plan.legs.with(31, { distanceKm: 10, gainM: 1000 }) }, records: slowLeg19 },
+    async enter(page) {
+      await press(page, 'Swap two legs');
+      await pick(page, 'This leg', 'Leg 31');
+      await pick(page, 'Swaps with', 'Leg 32');
+    },
+    shows: /Runner 8Leg 31, in place of Runner 7.*Runner 7Leg 32, in place of Runner 8/s,
+    confirm: 'Swap the legs',
+    finishes: 'Sat 12:26',
+  },
+  'skipping the leg under way': {
+    async enter(page) {
+      await press(page, 'Skip a leg');
+      await choose(page, 'In 20 min');
+    },
+    shows: 'Exchange 21Fri 23:255 min sooner',
+    confirm: 'Skip the leg',
+    finishes: 'Sat 11:55',
+  },
+  'a slower pace': {
+    race: { person: 6 },
+    async enter(page) {
+      await pick(page, 'A slower pace', 'Leg 20');
+      await page.getByRole('textbox', { name: 'Pace' }).fill('7:00');
+    },
+    shows: 'Exchange 20Fri 23:0020 min later',
+    confirm: 'Set the pace',
+    finishes: 'Sat 12:20',
+  },
+  'a leg left out of form': {
+    race: { records: slowLeg19, person: 6 },
+    enter: (page) => press(page, 'Leave a leg out of form'),
+    shows: 'Runner 7’s form×1.00was ×1.10',
+    confirm: 'Leave it out',
+    finishes: 'Sat 12:10',
+  },
+  'a late start': {
+    race: { records: [], atSec: 1200, person: 6 },
+    async enter(page) {
+      await press(page, 'A late start');
+      await page.getByRole('textbox', { name: 'Your start' }).fill('06:12');
+    },
+    shows: 'Exchange 1Fri 07:0212 min later',
+    confirm: 'Set the start',
+    finishes: 'Sat 12:12',
+  },
+  'a start put back before the race': {
+    race: { records: [], atSec: -600, person: 6 },
+    async enter(page) {
+      await press(page, 'A late start');
+      await choose(page, '+30 min');
+    },
+    shows: 'Exchange 1Fri 07:2030 min later',
+    confirm: 'Set the start',
+    finishes: 'Sat 12:30',
+  },
+  'a tap made two minutes late': {
+    race: { records: [...onTime(18), [19, 19 * LEG + 120]], atSec: 19 * LEG + 180, person: 6 },
+    enter: (page) => press(page, 'It was two minutes ago'),
+    shows: 'Exchange 20Fri 22:402 min sooner',
+    confirm: 'Correct the time',
+    finishes: 'Sat 12:00',
+  },
+  'a tap at the wrong exchange': {
+    race: { records: [...onTime(18), [20, 19 * LEG]], person: 6 },
+    enter: (page) => press(page, 'A tap at the wrong exchange'),
+    shows: 'Exchange 20Fri 22:40',
+    confirm: 'Move the tap',
+    finishes: 'Sat 12:00',
+  },
+};
+
+for (const [name, { race, enter, shows, confirm, finishes }] of Object.entries(remedies)) {
+  test(`${name} is previewed, applied and undone`, async ({ openPhone }) => {
+    const { page, finishText } = await openMishaps(openPhone, race);
+    expect(finishText).not.toBe(finishes);
+    await enter(page);
+    await expect(preview(page)).toContainText(shows);
+    await expect(preview(page)).toContainText(`Finish${finishes}`);
+    await press(page, confirm);
+    await expect(finish(page)).toHaveText(finishes);
+    await press(page, 'Undo');
+    await expect(finish(page)).toHaveText(finishText);
+  });
+}
+
+test('a start after the first handoff is refused with its cause', async ({ openPhone }) => {
+  const { page } = await openMishaps(openPhone);
+  await press(page, 'A late start');
+  await page.getByRole('textbox', { name: 'Your start' }).fill('07:00');
+  await expect(page.getByRole('alert')).toContainText('out of order with Exchange 1, at Fri 06:50:00');
+  await expect(page.getByRole('button', { name: 'Set the start' })).toBeDisabled();
+});
+
+const own = [/A slower pace/, /out of form/];
+const forLeads = [...own, /A hold/, /two minutes ago/, /wrong exchange/, /A late start/];
+
+for (const [role, person, offered] of [
+  ['van lead', 6, forLeads],
+  ['runner', 7, own],
+]) {
+  test(`a ${role} is offered their own remedies only, and can remove only those`, async ({ openPhone }) => {
+    const legs = plan.legs
+      .with(19, { distanceKm: 10, paceSecPerKm: 420 })
+      .with(24, { distanceKm: 10, skipped: true });
+    const { page } = await openMishaps(openPhone, { plan: { legs }, person });
+    await expect(shown(page, 'Skipped')).toBeVisible();
+    await expect(page.getByRole('button').filter({ hasText: /\w/ })).toHaveText(['Remove', ...offered]);
+    await press(page, 'Remove from leg 20');
+    await expect(shown(page, 'Pace set to 7:00/km')).toBeHidden();
+  });
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { legOption } from '@/components/roster/options';
+import type { Leg } from '@/domain/entities';
+import { useFormat } from '@/hooks/useFormat';
+import { PickField } from './PickField';
+import { useRemedyTeam } from './useRemedyTeam';
+
+interface Props {
+  label?: string;
+  legs: readonly Leg[];
+  value: string | undefined;
+  onChange(legId: string): void;
+}
+
+export function LegField({ label, legs, ...field }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const options = legs.map((leg) => legOption(team, leg, format));
+  return <PickField label={label ?? t('mishaps.leg')} options={options} {...field} />;
+}

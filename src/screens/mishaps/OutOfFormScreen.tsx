@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { adjustPatches, mayAdjust } from '@/domain/mishaps/adjustments';
+import { useMe } from '@/hooks/useTeam';
+import { projectTeam } from '@/projection';
+import { LegField } from './LegField';
+import { MishapFrame, NothingToMend } from './MishapFrame';
+import { useRemedyTeam } from './useRemedyTeam';
+
+export function OutOfFormScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const team = useRemedyTeam();
+  const legs = team.legs
+    .filter(
+      (leg) =>
+        projectTeam(team).legs[leg.number - 1]?.formUse === 'counted' && mayAdjust(me, leg, 'outOfForm'),
+    )
+    .reverse();
+  const [legId, setLegId] = useState(legs[0]?.id);
+  if (legs.length === 0) return <NothingToMend title={t('mishaps.OutOfForm.title')} lacking="finished" />;
+  const leg = legs.find(({ id }) => id === legId);
+  return (
+    <MishapFrame
+      mishap="OutOfForm"
+      intro={t('mishaps.OutOfForm.intro')}
+      patches={leg ? adjustPatches(leg, 'outOfForm', true) : []}
+      doneText={t('mishaps.OutOfForm.done', { number: leg?.number ?? 0 })}
+    >
+      <LegField legs={legs} value={legId} onChange={setLegId} />
+    </MishapFrame>
+  );
+}

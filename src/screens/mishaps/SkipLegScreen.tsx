@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Field, FilterChips } from '@/components/ui';
+import { skipPatches } from '@/domain/mishaps/adjustments';
+import { finishNumber } from '@/domain/race';
+import { useFormat } from '@/hooks/useFormat';
+import { MINUTE_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
+import { hasBegun } from '@/projection/misfiled';
+import { LegField } from './LegField';
+import { MishapFrame, NothingToMend } from './MishapFrame';
+import { useLegsAhead, useOpenedAt, useRemedyTeam } from './useRemedyTeam';
+
+const restarts = ['now', 'afterDrive', 'atHandoff'] as const;
+
+export function SkipLegScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const legs = useLegsAhead();
+  const now = useOpenedAt();
+  const [legId, setLegId] = useState(legs[0]?.id);
+  const [restart, setRestart] = useState<(typeof restarts)[number]>('now');
+  if (legs.length === 0) return <NothingToMend title={t('mishaps.SkipLeg.title')} lacking="legsToRun" />;
+
+  const leg = legs.find(({ id }) => id === legId);
+  const { number = 0, driveMin = 0 } = leg ?? {};
+  const isLast = number === finishNumber(team);
+  // Otherwise the next runner would be timed from a handoff that may be long past.
+  const asksRestart = !!leg && !isLast && hasBegun(team, leg, now);
+  const restartAt = { now, afterDrive: now + driveMin * MINUTE_MS, atHandoff: undefined }[restart];
+  const figures = {
+    span: format.span(driveMin * 60),
+    time: format.clock(projectTeam(team).legs[number - 1]?.startAt),
+  };
+  return (
+    <MishapFrame
+      mishap="SkipLeg"
+      intro={t('mishaps.SkipLeg.intro')}
+      patches={leg ? skipPatches(leg, asksRestart ? restartAt : undefined) : []}
+      doneText={t('mishaps.SkipLeg.done', { number })}
+    >
+      <LegField legs={legs} value={legId} onChange={setLegId} />
+      {isLast && <Banner tone="warning" text={t(`mishaps.SkipLeg.${legs.length === 1 ? 'ends' : 'last'}`)} />}
+      {asksRestart && (
+        <Field label={t('mishaps.SkipLeg.restart')}>
+          <FilterChips
+            label={t('mishaps.SkipLeg.restart')}
+            options={restarts.map((value) => ({ value, label: t(`mishaps.SkipLeg.${value}`, figures) }))}
+            value={restart}
+            onChange={setRestart}
+          />
+        </Field>
+      )}
+    </MishapFrame>
+  );
+}
