@@ -20,19 +20,19 @@ function unitAnswers(questions: Question[], units: Units): Answers {
   return answers;
 }
 
+const asked = (question: Question) => [{ error: questionText(question) }];
+
 export const inspect: Inspector = async (path, { units }) => {
   const bytes = await readBytes(diskFile(path), fileLimitsMB.table);
   if ('cause' in bytes) return refused(bytes);
-  const text = decodeTable(bytes);
-  if (text === null) return [{ error: questionText({ about: 'encoding' }) }];
-  const sheet = readSheet(text);
-  if ('cause' in sheet) return refused(sheet);
+  const sheet = readSheet(decodeTable(bytes));
+  if ('cause' in sheet) return sheet.cause === 'garbled' ? asked({ about: 'encoding' }) : refused(sheet);
 
   const { legs, openQuestion, refusal } = readTable(
     sheet,
     units && unitAnswers(readTable(sheet).questions, units),
   );
-  if (openQuestion) return [{ error: questionText(openQuestion) }];
+  if (openQuestion) return asked(openQuestion);
   if (refusal) return refused(refusal);
   return [
     {

@@ -26,24 +26,35 @@ function separatorOf(text: string): string {
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).separator;
 }
 
-function split(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  if (errors.length === 0) return data;
+/** Goes row by row, since a spreadsheet may save a million empty ones. */
+function split(text: string, delimiter: string, firstNumber = 1): CellRow[] {
+  const rows: CellRow[] = [];
+  let number = firstNumber;
+  let hasStrayQuote = false;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors }) {
+      hasStrayQuote ||= errors.length > 0;
+      if (cells.some((cell) => CONTENT.test(cell))) rows.push({ number, cells });
+      number++;
+    },
+  });
+  if (!hasStrayQuote) return rows;
   // A stray quotation mark would swallow the rows after it. It is only a character of its own line.
   const lines = text.split('\n');
-  return lines.length === 1 ? [text.split(delimiter)] : lines.map((line) => split(line, delimiter)[0] ?? []);
+  if (lines.length === 1) return [{ number: firstNumber, cells: text.split(delimiter) }];
+  return lines.flatMap((line, index) => split(line, delimiter, index + 1));
 }
 
 /** Cells are trimmed and empty rows are left out. Text with no separator gives one cell a row. */
-export function splitCells(text: string): CellRow[] {
+export function splitCells(text: string, knownSeparator?: string): CellRow[] {
   const lines = text.replace(UNSEEN, '').replace(/\r\n?/g, '\n');
-  const separator = separatorOf(lines);
+  const separator = knownSeparator ?? separatorOf(lines);
   // People who type a table put a space after the separator, also before a quoted cell.
   const spacedQuote = new RegExp(`[${separator}] +"(?=[^"\\n${separator}])`, 'g');
-  return split(lines.replace(spacedQuote, `${separator}"`), separator)
-    .map((cells, index) => ({
-      number: index + 1,
-      cells: cells.map((cell) => cell.trim().replace(FORMULA_GUARD, '')),
-    }))
-    .filter(({ cells }) => cells.some((cell) => CONTENT.test(cell)));
+  return split(lines.replace(spacedQuote, `${separator}"`), separator).map(({ number, cells }) => ({
+    number,
+    cells: cells.map((cell) => cell.trim().replace(FORMULA_GUARD, '')),
+  }));
 }

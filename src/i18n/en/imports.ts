@@ -33,7 +33,7 @@ export const imports = {
     notDrive: 'Row {{row}}: “{{value}}” is not a drive of up to {{longestDrive}} minutes.',
     longText: 'Row {{row}} has a place or a note of more than {{value}} characters.',
     garbled:
-      'Row {{row}} has lost an accented letter. Copy it again from the original, or choose the file itself.',
+      'This table has lost some accented letters. Copy it again from the original, or choose the file itself.',
     extraCells:
       'Row {{row}} has more cells than there are headings, from “{{value}}” on. Put quotation marks around any cell with a comma in it.',
     noNumber: 'Row {{row}} has a distance, “{{value}}”, but no leg number.',
@@ -48,6 +48,15 @@ export const imports = {
     distanceUnit: 'What unit are the distances in, such as “{{sample}}”?',
     heightUnit: 'What unit are gain and loss in, such as “{{sample}}”?',
     placeSide: 'Is “{{sample}}” where its leg starts, or where it ends?',
+  },
+  encoding: {
+    'windows-1252': 'Western European',
+    'windows-1250': 'Central European',
+    macintosh: 'Older Macs',
+    'windows-1257': 'Baltic',
+    'windows-1254': 'Turkish',
+    'windows-1251': 'Cyrillic',
+    'windows-1253': 'Greek',
   },
   unit: { km: 'Kilometres', mi: 'Miles', m: 'Metres', ft: 'Feet' },
   side: { start: 'Starts', end: 'Ends', neither: 'Not a place' },

@@ -1,7 +1,7 @@
 // Reads a GPX file's tracks, or its routes where it has no track. Elements are matched by local name.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { isWithin } from '@shared/fields';
-import { bounds } from '@shared/limits';
+import { bounds, limits } from '@shared/limits';
 import type { PickedFile } from '@/lib/files';
 import { isNullIsland } from '../coordinates';
 import { fileLimitsMB, type FileRefusal, readBytes } from '../fileBytes';
@@ -82,7 +82,8 @@ function visit(survey: Survey, parent: Element, depth = 0): void {
     else if (name === 'wpt') survey.hasWaypoints = true;
     else if (depth < 3 && ['gpx', 'trk', 'rte', 'trkseg'].includes(name)) {
       if (!survey.isResuming) {
-        if (name === 'trk' || name === 'rte') lines.parts.push(new RouteMeter());
+        if ((name === 'trk' || name === 'rte') && lines.parts.length <= limits.legs)
+          lines.parts.push(new RouteMeter());
         lines.whole.breakSegment();
         lines.parts.at(-1)?.breakSegment();
       }

@@ -3,6 +3,8 @@
 import { DOMParser } from '@xmldom/xmldom';
 
 const SLICE_CHARS = 16_384;
+/** No real file has this much markup between two points, and its nodes would fill a phone's memory. */
+const LONGEST_SLICE_CHARS = 16 * SLICE_CHARS;
 
 const ROOT = /<([\w.-]+:)?(gpx)[\s/>]/g;
 const POINT = /<([\w.-]+:)?(trkpt|rtept|wpt)[\s/>]/g;
@@ -42,6 +44,7 @@ const parser = new DOMParser({
 function parse(xml: string): Element | null {
   try {
     const wrapped = `<slice>${xml.replace(UNUSED, '$1$3')}<end/></slice>`;
+    if (wrapped.length > LONGEST_SLICE_CHARS) return null;
     const root = parser.parseFromString(wrapped, 'text/xml').documentElement;
     return root.lastChild?.nodeName === 'end' ? root : null;
   } catch {

@@ -105,8 +105,9 @@ export function createCellReader(
   }
 
   function words(row: CellRow, role: Role, mostChars: number): string | undefined {
-    const cell = given(row, role).normalize();
-    if (cell.includes('\ufffd')) refuseRow('garbled', row);
+    const cell = text(row, role)
+      .replace(/^[-–—]+$/, '')
+      .normalize();
     return cell.length > mostChars ? refuseRow('longText', row, mostChars) : cell || undefined;
   }
 

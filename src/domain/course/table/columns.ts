@@ -1,10 +1,9 @@
 // What each column holds: by its heading where its cells bear that out, else by its cells alone.
 import { bounds, limits } from '@shared/limits';
-import { KM_PER_MILE } from '@/lib/units';
 import { parseAngle, parsePoint } from '../coordinates';
 import { figureIn, hillsIn, isMostly, legNumberIn, minutesIn, valuesIn } from './figures';
 import type { Meaning, Sheet, SheetColumn, Unit } from './types';
-import { meaningOf, unitIn } from './words';
+import { meaningOf, namesLeg, unitIn } from './words';
 
 export interface Layout {
   meanings: Map<Meaning, SheetColumn>;
@@ -33,9 +32,8 @@ function looksLikeRunningTotal({ samples }: SheetColumn): boolean {
   const values = valuesIn(samples);
   if (values.length < 3 || !rises(values)) return false;
   const [first = 0] = values;
-  return (
-    first === 0 || isMostly(values, (value) => value > Math.max(2 * first, bounds.legKm.max / KM_PER_MILE))
-  );
+  const last = values.at(-1) ?? 0;
+  return first === 0 || (last > bounds.legKm.max && isMostly(values, (value) => value > 2 * first));
 }
 
 function byHeading(column: SheetColumn): Meaning | 'height' | null {
@@ -61,12 +59,15 @@ function byHeading(column: SheetColumn): Meaning | 'height' | null {
       if (values.length === 0) return null;
       if (meaning === 'gain' || meaning === 'net') return meaning;
       return values.some((value) => value < 0) ? 'net' : 'height';
+    case 'loss':
+      return values.length === 0 ? null : meaning;
     case 'Name':
     case 'startName':
     case 'endName':
       if (holdsPoints(column))
         return ({ Name: 'Point', startName: 'startPoint', endName: 'endPoint' } as const)[meaning];
-      return isMostly(samples, isWords) ? meaning : null;
+      // A column headed "Start" may hold times or kilometre marks.
+      return /name/i.test(heading) || isMostly(samples, isWords) ? meaning : null;
     case 'drive':
       return isMostly(samples, (cell) => minutesIn(cell) !== null) ? meaning : null;
     case 'note':
@@ -76,27 +77,36 @@ function byHeading(column: SheetColumn): Meaning | 'height' | null {
   }
 }
 
+const disagree = (one: SheetColumn, other: SheetColumn) =>
+  statedUnit(one) === statedUnit(other) && one.samples.join() !== other.samples.join();
+
 function layoutByHeadings(columns: SheetColumn[]): Layout {
   const meanings = new Map<Meaning, SheetColumn>();
   let height: SheetColumn | undefined;
   // Of two columns that hold the same, the first is read, unless the other is plainer about it.
   const merit = (column: SheetColumn, meaning: Meaning) =>
     column.samples.length &&
-    1 + (meaningOf(column.heading, column.group) === meaning ? 2 : 0) + (statedUnit(column) ? 1 : 0);
+    1 +
+      (meaningOf(column.heading, column.group) === meaning ? 2 : 0) +
+      ((meaning === 'number' ? namesLeg(column.heading) : statedUnit(column)) ? 1 : 0);
+  let hasTwoDistances = false;
   for (const column of columns) {
     const meaning = byHeading(column);
     if (meaning === 'height') height ??= column;
     else if (meaning) {
       const rival = meanings.get(meaning);
-      if (!rival || merit(column, meaning) > merit(rival, meaning)) meanings.set(meaning, column);
+      const lead = rival ? merit(column, meaning) - merit(rival, meaning) : 1;
+      if (lead > 0) meanings.set(meaning, column);
+      else if (lead === 0 && rival && meaning === 'distance') hasTwoDistances ||= disagree(column, rival);
     }
   }
   if (meanings.has('distance')) meanings.delete('runningTotal');
   if (meanings.has('gain') && meanings.has('loss')) meanings.delete('hills');
   if (meanings.has('hills') || (meanings.has('gain') && meanings.has('loss'))) meanings.delete('net');
-  if (!height || meanings.has('gain') || meanings.has('hills')) return { meanings, isUnsure: false };
+  if (!height || meanings.has('gain') || meanings.has('hills'))
+    return { meanings, isUnsure: hasTwoDistances };
   // "Elevation" may be the climb, or the height above the sea.
-  return { meanings: meanings.set('gain', height), isUnsure: !meanings.has('loss') };
+  return { meanings: meanings.set('gain', height), isUnsure: hasTwoDistances || !meanings.has('loss') };
 }
 
 function countsLegs({ samples }: SheetColumn): boolean {

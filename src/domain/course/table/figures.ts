@@ -13,7 +13,7 @@ export interface Figure {
 export const metresIn: Record<Unit, number> = { m: 1, km: 1000, mi: KM_PER_MILE * 1000, ft: METRES_PER_FOOT };
 
 const LONGEST_FIGURE_CHARS = 48;
-const FIGURE = /^'?[~≈↑↓▲▼]? ?([+-]?) ?([.,]?\d[\d.,]*(?:e[+-]?\d+)?) ?([a-zè]+|['′’])?\.?$/i;
+const FIGURE = /^'?[~≈↑↓▲▼]? ?([+-]?) ?([.,]?\d(?:[\d.,]*\d)?(?:e[+-]?\d+)?) ?([a-zè]+|['′’])?\.?$/i;
 /** The same figure in another unit, or the mark of a footnote. */
 const ASIDE = /([a-z]) ?\/ ?[\d.,]+ ?[a-z]+$|(.) ?\(.*\)$|\*+$/i;
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
@@ -74,10 +74,10 @@ export function hillsIn(cell: string): [gain: Figure, loss: Figure] | null {
   ];
 }
 
-/** "7", "7.", "#7", "Leg 7", "L7" and "7. etapa", but neither "Van 1" nor "7a". */
+/** "7", "7.", "7th", "#7", "Leg 7", "L7" and "7. etapa", but neither "Van 1" nor "7a". */
 export function legNumberIn(cell: string): number | null {
   const [, before = '', digits, after = ''] =
-    /^'?(\D{0,16})(\d{1,6})(?:[.,]0+)?[.):]?(\s.*)?$/.exec(cell) ?? [];
+    /^'?(\D{0,16})(\d{1,6})(?:[.,]0+|st|nd|rd|th)?[.):]?(\s.*)?$/.exec(cell) ?? [];
   if (!digits) return null;
   const isLeg = (word: string) =>
     /^[lse]$/i.test(word) || (meaningOf(`${word} #`) === 'number' && meaningOf(word) !== null);

@@ -19,7 +19,7 @@ import {
   type Side,
   type TableReading,
 } from './types';
-import { namesLandmark } from './words';
+import { namesLandmark, namesStartField } from './words';
 
 const placeParts: readonly PlacePart[] = ['Name', 'Point', 'Lat', 'Lon'];
 
@@ -47,11 +47,8 @@ function evidentSide({ rows }: Sheet, meanings: ReadonlyMap<Meaning, SheetColumn
   if (!firstKm && placeParts.some(firstCell) && !/1/.test(firstCell('number'))) return 'end';
   const lastLeg = rows.findLast((row) => cellOf(row, 'Name') && valuesIn([cellOf(row, 'distance')])[0]);
   const opensAtStart = namesLandmark(firstCell('Name'), 'start');
-  return opensAtStart === namesLandmark(cellOf(lastLeg, 'Name'), 'end')
-    ? null
-    : opensAtStart
-      ? 'start'
-      : 'end';
+  if (namesLandmark(cellOf(lastLeg, 'Name'), 'end')) return opensAtStart ? null : 'end';
+  return opensAtStart || namesStartField(meanings.get('Name')?.heading ?? '') ? 'start' : null;
 }
 
 /** The user's choices come first, and take their roles away from any column that was only guessed to have them. */

@@ -20,17 +20,29 @@ export interface SortedRows {
   skipped: number[];
 }
 
-const SUM_TOLERANCE = 0.005;
+const SUMMARY_ROWS = 5;
+const MOST_LABELS = 6;
 
-const labelOf = ({ cells }: CellRow) => cells.find((cell) => cell && !figureIn(cell)) ?? '';
+const isNear = (km: number, otherKm: number) => Math.abs(km - otherKm) <= otherKm * 0.005;
+const labelsOf = ({ cells }: CellRow) =>
+  cells.filter((cell) => /^\W*[a-z]/i.test(cell)).slice(0, MOST_LABELS);
+const says = (row: CellRow, kind: 'total' | 'average') =>
+  labelsOf(row).some((cell) => isSummaryLabel(cell, kind));
 
 /** Whether the distance is that of the last few legs together. */
 function sumsUp(legs: readonly LegRow[], distanceKm: number, fewest: number): boolean {
   let sumKm = 0;
   return [...legs].reverse().some((leg, index) => {
     sumKm += leg.distanceKm;
-    return index + 1 >= Math.max(2, fewest) && Math.abs(sumKm - distanceKm) <= distanceKm * SUM_TOLERANCE;
+    return index + 1 >= Math.max(2, fewest) && isNear(sumKm, distanceKm);
   });
+}
+
+/** Whether the distance is the mean, the shortest or the longest of the legs. */
+function restates(legs: readonly LegRow[], distanceKm: number): boolean {
+  const lengths = legs.map((leg) => leg.distanceKm);
+  const mean = lengths.reduce((sum, km) => sum + km, 0) / lengths.length;
+  return isNear(mean, distanceKm) || [Math.min(...lengths), Math.max(...lengths)].includes(distanceKm);
 }
 
 function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
@@ -46,10 +58,14 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
   ): 'leg' | 'start' | 'finish' | 'other' {
     const text = read.distanceText(row);
     const isEmpty = km === 0 || isBlank(text);
-    const names = (side: 'start' | 'end') => row.cells.some((cell) => namesLandmark(cell, side));
-    if (number) return km !== null && isSummaryLabel(labelOf(row)) && sumsUp(legs, km, 2) ? 'other' : 'leg';
+    const names = (side: 'start' | 'end') => labelsOf(row).some((cell) => namesLandmark(cell, side));
+    if (number) return km !== null && sumsUp(legs, km, 2) && says(row, 'total') ? 'other' : 'leg';
     if (legs.length === 0 && isEmpty && (number === 0 || km === 0 || names('start'))) return 'start';
-    if (isSummaryLabel(labelOf(row))) return 'other';
+    if (says(row, 'total')) return 'other';
+    // With no leg numbers to go by, "Max" may be a runner and "Average" a rating.
+    const mayBeLeg =
+      !isNumbered && km !== null && !(rows.slice(-SUMMARY_ROWS).includes(row) && restates(legs, km));
+    if (!mayBeLeg && says(row, 'average')) return 'other';
     if (names('end') && (isEmpty || (read.isRunningTotal && isNumbered))) return 'finish';
     if (km === null) {
       const hasOtherFigures = row.cells.some(figureIn) && (legs.length > 0 || headingCount !== null);
@@ -62,7 +78,7 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
     if (!isNumbered) {
       const isBareTotal =
         row === rows.at(-1) &&
-        !labelOf(row) &&
+        labelsOf(row).length === 0 &&
         !read.isRunningTotal &&
         sumsUp(legs, km, Math.max(3, legs.length));
       return isBareTotal ? 'other' : 'leg';
@@ -75,7 +91,7 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
     const number = legNumberIn(read.text(row, 'number'));
     const km = read.distanceKm(row);
     const kind = kindOf(row, number, km);
-    isBelowTotal = kind !== 'leg' && (isBelowTotal || isSummaryLabel(labelOf(row)));
+    isBelowTotal = kind !== 'leg' && (isBelowTotal || says(row, 'total'));
     if (kind === 'other') sorted.skipped.push(row.number);
     else if (kind !== 'leg') sorted[kind] = row;
     else {

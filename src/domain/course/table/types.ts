@@ -81,7 +81,6 @@ type RowCause =
   | 'notPoint'
   | 'notDrive'
   | 'longText'
-  | 'garbled'
   | 'extraCells'
   | 'noNumber'
   | 'repeatedNumber'
@@ -89,7 +88,7 @@ type RowCause =
 
 export type TableRefusal =
   | FileRefusal
-  | { cause: 'notTable' | 'noLegs' | 'tooManyLegs' }
+  | { cause: 'notTable' | 'noLegs' | 'tooManyLegs' | 'garbled' }
   | { cause: RowCause; row: number; value: string };
 
 /** Thrown inside the reader, which gives the refusal back as a value. */

@@ -51,11 +51,11 @@ const words = {
   average: anyOf('average avg mean median min max longest shortest priemer prumer durchschnitt moyenne'),
   soFar: anyOf('cum cumul* kumul* acumul* accum* running overall marker', /so far|to date/),
   gain: anyOf(
-    'gain* ascent* climb* up uphill rise vert prevys* stoupani stupanie nastoup* przewyz* podejsc* aufstieg anstieg* steigung bergauf stijg* stigning nousu montee* subida* ascenso salita positi*',
+    'gain* asc ascent* climb* up uphill rise vert prevys* stoupani stupanie nastoup* przewyz* podejsc* aufstieg anstieg* steigung bergauf stijg* stigning nousu montee* subida* ascenso salita positi*',
     /\+|[↑↗▲]/,
   ),
   loss: anyOf(
-    'loss* lost descen* down downhill drop fall klesani* spadek zejsc* abstieg* gefalle bergab daling lasku bajada* descida discesa negati*',
+    'loss* lost desc descen* down downhill drop fall klesani* spadek zejsc* abstieg* gefalle bergab daling lasku bajada* descida discesa negati*',
     /(?:^|\bd ?|[ (/])-(?: ?[()[/]|$| (?:m|ft)$)|[↓↘▼]/,
   ),
   net: anyOf('net netto change difference bilanc*'),
@@ -79,9 +79,10 @@ const words = {
   note: anyOf(
     'note* comment* remark* description parking poznamk* uwagi notiz* bemerk* hinweis* opmerk* remarque* nota notas',
   ),
-  // Columns that share a word with one that we read: "start time", "pace per km", "leg rating", "runner number".
+  person: anyOf('runner* assigned team bezec laufer* coureur'),
+  // Columns that share a word with one that we read: "start time", "pace per km", "leg rating".
   other: anyOf(
-    'time* eta date day pace tempo speed per grade gradient rating difficult* rank runner* bezec laufer* coureur team phone remaining cas zeit* startzeit uhrzeit heure hora trvan* duration',
+    'time* eta date day pace tempo speed per grade gradient rating difficult* rank phone remaining cas zeit* startzeit uhrzeit heure hora trvan* duration',
     /%|\/ ?(?:h|hr)\b|\b(?:min|ft|m) ?\/ ?(?:km|mi)|to go/,
   ),
 };
@@ -93,7 +94,7 @@ export function unitIn(text: string): Unit | null {
   return found.filter(({ at }) => at >= 0).sort((a, b) => a.at - b.at)[0]?.unit ?? null;
 }
 
-export function sideIn(text: string): Side | null {
+function sideIn(text: string): Side | null {
   const said = plain(text);
   const isStart = words.start.test(said);
   return isStart === words.end.test(said) ? null : isStart ? 'start' : 'end';
@@ -110,7 +111,8 @@ export function meaningOf(heading: string, group = ''): Meaning | 'height' | nul
 
   if (has('note')) return 'note';
   if (has('drive')) return isLength ? null : 'drive';
-  if (has('other')) return null;
+  if (has('other') || (has('person') && (!isLength || has('total')))) return null;
+  if (has('soFar') && !isLength && (has('gain') || has('loss') || has('height'))) return null;
   if (has('lat') !== has('lon')) return placed(has('lat') ? 'Lat' : 'Lon');
   if (has('net')) return 'net';
   if (has('gain') && !isLength) return has('loss') ? 'hills' : 'gain';
@@ -126,17 +128,26 @@ export function meaningOf(heading: string, group = ''): Meaning | 'height' | nul
 const SUMMARY_FILLER = /^(?:\d*|van|grand|race|course|all|of|per|for)$/;
 
 /** "Total", "Van 1 total" and "Average distance" sum up other rows. "Total Wine car park" is a place. */
-export function isSummaryLabel(text: string): boolean {
+export function isSummaryLabel(text: string, kind: 'total' | 'average'): boolean {
   const said = plain(text).split(/[^a-z\d]+/);
-  const sumsUp = (word: string) => words.total.test(word) || words.average.test(word);
+  const sumsUp = (word: string) => words[kind].test(word);
   const fits = (word: string) => SUMMARY_FILLER.test(word) || sumsUp(word) || meaningOf(word) !== null;
   return said.some(sumsUp) && said.every(fits);
 }
 
+export const namesLeg = (text: string): boolean => words.leg.test(plain(text));
+
+/** A leg's own field for the place where it starts. */
+export const namesStartField = (heading: string): boolean => plain(heading) === 'exchange name';
+
 const landmarks: Record<Side, RegExp> = {
-  start: anyOf('start depart salida partenza'),
-  end: anyOf('finish ziel cil ciel meta arrivee'),
+  start: /^(?:start|depart|salida|partenza)$/,
+  end: /^(?:finish|ziel|cil|ciel|meta|arrivee)$/,
 };
 
-/** Whether a cell names the race's own start or finish. */
-export const namesLandmark = (text: string, side: Side): boolean => landmarks[side].test(plain(text));
+/** "Finish line" and "Start: Timberline" name the race's own ends. "Head Start School" is a place. */
+export const namesLandmark = (text: string, side: Side): boolean =>
+  plain(text)
+    .replace(/\b(?:the|race|line|area)\b/g, '')
+    .split(/[^a-z ]| at /)
+    .some((part) => landmarks[side].test(part.trim()));

@@ -10,7 +10,7 @@ import { exchangeAt } from '../../race';
  */
 export function writeTable(team: Team, units: Units): string {
   const [length, height] = units === 'metric' ? ['km', 'm'] : ['mi', 'ft'];
-  const placeHeadings = (side: string) => [side, `${side} latitude`, `${side} longitude`];
+  const placeHeadings = (side: string) => [`${side} name`, `${side} latitude`, `${side} longitude`];
   const place = (number: number): CsvCell[] => {
     const { name, lat, lon } = exchangeAt(team, number);
     return [name, lat, lon];
@@ -22,8 +22,8 @@ export function writeTable(team: Team, units: Units): string {
       `Distance (${length})`,
       `Gain (${height})`,
       `Loss (${height})`,
-      ...placeHeadings('From'),
-      ...placeHeadings('To'),
+      ...placeHeadings('Start'),
+      ...placeHeadings('End'),
       'Drive (min)',
       'Note',
     ],

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Button, Card, ProgressBar, Row, Text } from '@/components/ui';
 import type { Pacing } from '@/domain/course/gpx/readGpx';
+import { useStores } from '@/hooks/useStores';
 import type { PickedFile } from '@/lib/files';
-import { host } from '@/services/device/host';
 import { usePickFiles } from '../useImport';
 
 /** How long the reader may hold up frames and touches. */
@@ -39,6 +39,7 @@ export function useGpxReading(
   options: { multiple: boolean },
   read: (files: [PickedFile, ...PickedFile[]], pacing: Pacing) => Promise<void>,
 ) {
+  const { clock, breathe } = useStores();
   const pickFiles = usePickFiles();
   const [reading, setReading] = useState<Reading>();
   const latest = useRef<AbortController>(null);
@@ -51,10 +52,10 @@ export function useGpxReading(
     const share = createStore(() => 0);
     let breathedAt = 0;
     async function pause(progress: number) {
-      if (Math.abs(host.clock.now() - breathedAt) < SLICE_MS) return;
+      if (Math.abs(clock.now() - breathedAt) < SLICE_MS) return;
       share.setState(progress);
-      await host.breathe();
-      breathedAt = host.clock.now();
+      await breathe();
+      breathedAt = clock.now();
     }
     setReading({ count: others.length + 1, share, cancel: () => controller.abort() });
     await read([first, ...others], { pause, signal: controller.signal }).finally(() => setReading(undefined));

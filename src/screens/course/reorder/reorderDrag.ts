@@ -2,7 +2,7 @@
 import type { FlatList } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Leg } from '@/domain/entities';
-import { edgeScrollStep } from '@/lib/edgeScroll';
+import { createEdgeScroll } from '@/lib/edgeScroll';
 import { haptics } from '@/services/device/haptics';
 
 interface DragState {
@@ -28,55 +28,48 @@ export function createReorderDrag(onDrop: (legId: string, to: number) => Promise
   const store = createStore<DragState>(() => ({ leg: null, to: 0, y: 0 }));
   let list: FlatList<Leg> | null = null;
   let frameHeight = 0;
-  let scrollY = 0;
   let liftedAtY = 0;
   let grabbedAtY = 0;
   let travelY = 0;
-  let nextFrame = 0;
   let slots: Slots = { first: 1, last: 1, rowHeight: 1 };
+  const edges = createEdgeScroll((offset) => list?.scrollToOffset({ offset, animated: false }));
 
   function follow(): void {
     const y = liftedAtY + travelY;
-    const to = clamp(Math.round((y + scrollY) / slots.rowHeight) + 1, slots.first, slots.last);
+    const to = clamp(Math.round((y + edges.offset()) / slots.rowHeight) + 1, slots.first, slots.last);
     if (to !== store.getState().to) haptics.tap();
     store.setState({ to, y: clamp(y, 0, frameHeight - slots.rowHeight) });
   }
 
-  function onFrame(): void {
-    const step = edgeScrollStep(liftedAtY + travelY + slots.rowHeight / 2, frameHeight, travelY);
-    const end = Math.max(scrollY, (slots.last + 1) * slots.rowHeight - frameHeight);
-    if (step !== 0) {
-      scrollY = clamp(scrollY + step, 0, end);
-      list?.scrollToOffset({ offset: scrollY, animated: false });
-    }
-    follow();
-    nextFrame = requestAnimationFrame(onFrame);
-  }
+  const dragged = () => ({
+    y: liftedAtY + travelY + slots.rowHeight / 2,
+    travel: travelY,
+    listHeight: frameHeight,
+    contentHeight: (slots.last + 1) * slots.rowHeight,
+  });
 
   return {
     store,
     attach: (attached: FlatList<Leg> | null) => void (list = attached),
     resized: (height: number) => void (frameHeight = height),
-    /** During a drag these reports lag behind the scrolling that it does itself. */
-    scrolled: (y: number) => void (scrollY = store.getState().leg ? scrollY : y),
+    scrolled: edges.scrolled,
 
     /** The finger is followed in the window, because the handle that it holds moves with its row. */
     lift(leg: Leg, windowY: number, among: Slots): void {
       grabbedAtY = windowY;
-      cancelAnimationFrame(nextFrame);
       slots = among;
-      liftedAtY = (leg.number - 1) * slots.rowHeight - scrollY;
+      liftedAtY = (leg.number - 1) * slots.rowHeight - edges.offset();
       travelY = 0;
       haptics.commit();
-      store.setState({ leg, to: leg.number });
-      onFrame();
+      store.setState({ leg, to: leg.number, y: liftedAtY });
+      edges.start(dragged, follow);
     },
 
     move: (windowY: number) => void (travelY = windowY - grabbedAtY),
 
     /** The rows stay where the drag put them until the new order is saved. */
     async release(isDropped: boolean): Promise<void> {
-      cancelAnimationFrame(nextFrame);
+      edges.stop();
       const { leg } = store.getState();
       if (leg && isDropped) {
         follow();

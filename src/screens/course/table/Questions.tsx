@@ -36,6 +36,7 @@ function Asked({
 }
 
 function Spelling({ table: { spellings, encoding, setEncoding } }: { table: TableImport }) {
+  const { t } = useTranslation();
   const [isChanging, setIsChanging] = useState(false);
   const isListed = isChanging || !encoding;
   return (
@@ -47,6 +48,7 @@ function Spelling({ table: { spellings, encoding, setEncoding } }: { table: Tabl
             <ListRow
               key={spelling.encoding}
               title={spelling.sample}
+              detail={t(`imports.encoding.${spelling.encoding}`)}
               checked={spelling.encoding === encoding}
               onPress={() => {
                 setEncoding(spelling.encoding);

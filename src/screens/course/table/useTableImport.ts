@@ -1,7 +1,7 @@
 // The table being imported: where it came from, what the user has answered, and how it reads.
 import { useMemo, useState } from 'react';
 import { fileLimitsMB, type FileRefusal, readBytes } from '@/domain/course/fileBytes';
-import { decodeTable, type Encoding, encodingChoices } from '@/domain/course/table/encodings';
+import { decodeTable, type Encoding, encodings, sampleIn } from '@/domain/course/table/encodings';
 import { readTable } from '@/domain/course/table/readTable';
 import { readSheet } from '@/domain/course/table/sheet';
 import type { Answers } from '@/domain/course/table/types';
@@ -20,15 +20,20 @@ export function useTableImport() {
   const [answered, setAnswered] = useState<{ shape: string; answers: Answers }>();
   const { content, encoding } = file ?? {};
 
-  const spellings = useMemo(
-    () => (content && !('cause' in content) && decodeTable(content) === null ? encodingChoices(content) : []),
-    [content],
-  );
   const sheet = useMemo(() => {
-    if (content && 'cause' in content) return content;
-    const source = content ? decodeTable(content, encoding) : text.trim() ? text : null;
-    return source === null ? null : readSheet(source);
+    if (content) return 'cause' in content ? content : readSheet(decodeTable(content, encoding));
+    return text.trim() ? readSheet(text) : null;
   }, [content, encoding, text]);
+  const refusal = sheet && 'cause' in sheet ? sheet : null;
+
+  const asksEncoding = !!content && (!!encoding || refusal?.cause === 'garbled');
+  const spellings = useMemo(
+    () =>
+      asksEncoding && !('cause' in content)
+        ? encodings.map((choice) => ({ encoding: choice, sample: sampleIn(content, choice) }))
+        : [],
+    [asksEncoding, content],
+  );
 
   // Mending a row keeps the answers. Another table starts afresh, so that it never inherits a unit unasked.
   const columns = sheet && 'columns' in sheet ? sheet.columns : [];
@@ -54,6 +59,6 @@ export function useTableImport() {
     answers,
     answer: (more: Answers) => setAnswered({ shape, answers: { ...answers, ...more } }),
     reading,
-    refusal: sheet && 'cause' in sheet ? sheet : reading?.refusal,
+    refusal: asksEncoding && !encoding ? null : (refusal ?? reading?.refusal),
   };
 }

@@ -1,0 +1,184 @@
+import fc from 'fast-check';
+import { readdirSync, readFileSync } from 'node:fs';
+import { gpxOf, legTrack, longGpx, pickedFile, pointsOf, trackOf } from '@dev/testing/gpxFiles';
+import { dataPath } from '@dev/testing/referenceData';
+import { testWithData } from '@dev/testing/testWithData';
+import { readGpx } from './readGpx';
+
+const read = (content, pacing) => readGpx(pickedFile(content), pacing);
+
+/** Metres, gain and loss, or the cause of the refusal. */
+async function figures(content) {
+  const { cause, whole } = await read(content);
+  return (
+    cause ?? [Math.round(whole.distanceKm * 1000), whole.hills?.gainM ?? null, whole.hills?.lossM ?? null]
+  );
+}
+
+const HILL = pointsOf([100, 130, 110]);
+const route = (points) => `<rte>${points.replaceAll('trkpt', 'rtept')}</rte>`;
+
+test.each([
+  ['a track', trackOf(HILL), [200, 30, 20]],
+  [
+    'nothing across the gap between segments',
+    trackOf(HILL, pointsOf([500, 510], { fromM: 5000 })),
+    [300, 40, 20],
+  ],
+  ['nothing across the gap between tracks', trackOf(HILL) + legTrack(1, 9), [1200, 50, 20]],
+  ['no hill in jitter under 2 m', trackOf(pointsOf([100, 101.5, 99, 101, 100])), [400, 0, 0]],
+  ['a slow climb in small steps', trackOf(pointsOf([100, 101, 102, 103, 104, 105])), [500, 5, 0]],
+  ['past a missing height', trackOf(pointsOf([800, null, 810])), [200, 10, 0]],
+  ['past an empty or impossible height', trackOf(pointsOf([800, '', 'NaN', -32768, 810])), [400, 10, 0]],
+  ['heights below the sea', trackOf(pointsOf([5, 0, -20])), [200, 0, 25]],
+  ['no hills without heights', trackOf(pointsOf([null, null])), [100, null, null]],
+  ['no hills where every height is 0', trackOf(pointsOf([0, 0, 0])), [200, null, null]],
+  ['the route where there is no track', route(HILL) + trackOf(''), [200, 30, 20]],
+  ['the track where there is a route too', route(HILL) + legTrack(1), [1000, 20, 0]],
+  ['no waypoint as part of the track', `<wpt lat="46" lon="-120"/>${trackOf(HILL)}`, [200, 30, 20]],
+  ['past points with no fix', trackOf(`<trkpt lat="0" lon="0"/><trkpt/>${HILL}`), [200, 30, 20]],
+  ['decimal commas', trackOf(pointsOf([1.5, 12.5]).replaceAll('.', ',')), [100, 11, 0]],
+  ['past a bare ampersand in a name', `<name>Fish & Chips&nbsp;</name>${trackOf(HILL)}`, [200, 30, 20]],
+])('measures %s', async (_, body, expected) => expect(await figures(gpxOf(body))).toEqual(expected));
+
+test.each([
+  ['a prefix on every element', (text) => text.replace(/<(\/?)(?!hr:)(?=\w)/g, '<$1ns2:')],
+  ['single quotes and CRLF', (text) => text.replaceAll('"', "'").replaceAll('\n', '\r\n')],
+  ['a byte order mark', (text) => `\ufeff${text}`],
+  ['UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['points in a comment', (text) => text.replace('<trk>', `<!-- ${legTrack(50)} --><trk>`)],
+  ['points in CDATA', (text) => text.replace('<trk>', `<trk><desc><![CDATA[${legTrack(50)}]]></desc>`)],
+])('a long file reads the same with %s', async (_, saveAgain) => {
+  const text = longGpx(1000, 'watch');
+  expect(await figures(text)).toEqual([20_000, expect.closeTo(340, -1.3), expect.closeTo(295, -1.3)]);
+  expect(await figures(saveAgain(text))).toEqual(await figures(text));
+});
+
+test('wherever a long file is sliced, its tracks and segments stay as they were', async () => {
+  const segment = fc.integer({ min: 2, max: 400 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.array(segment, { minLength: 1, maxLength: 4 }), { minLength: 1, maxLength: 4 }),
+      async (tracks) => {
+        const points = (length) =>
+          pointsOf(
+            Array.from({ length }, (_, at) => 10 + 3 * at),
+            { stepM: 10 },
+          );
+        const gpx = await read(gpxOf(tracks.map((sizes) => trackOf(...sizes.map(points))).join('')));
+        const steps = tracks.map((sizes) => sizes.reduce((sum, size) => sum + size - 1, 0));
+        expect(gpx.tracks.map(({ distanceKm, hills }) => [distanceKm, hills.gainM, hills.lossM])).toEqual(
+          steps.map((count) => [expect.closeTo(count / 100), count * 3, 0]),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('keeps the ends and a small profile, and marks a route of turn cues', async () => {
+  const { whole } = await read(gpxOf(legTrack(2)));
+  expect(whole).toMatchObject({
+    start: { lat: 45, lon: -121 },
+    end: { lat: expect.closeTo(45.018, 3) },
+    isSparse: false,
+  });
+  expect(whole.hills.profile).toHaveLength(40);
+  expect([0, 13, 39].map((step) => whole.hills.profile[step])).toEqual([100, 113, 140]);
+  expect((await read(gpxOf(route(pointsOf([1, 2, 3], { stepM: 900 }))))).whole.isSparse).toBe(true);
+});
+
+test.each([
+  ['emptyFile', ''],
+  ['notGpx', 'Leg,km\n1,8'],
+  ['notGpx', '<kml><Placemark/></kml>'],
+  ['noTrack', gpxOf(trackOf(''))],
+  ['onlyWaypoints', gpxOf('<wpt lat="46" lon="-120"/>')],
+  ['badPoint', gpxOf(trackOf(`${HILL}<trkpt lat="95" lon="0"/>`))],
+  ['badPoint', gpxOf(trackOf(`${HILL}<trkpt lat="north" lon="0"/>`))],
+  ['damagedGpx', gpxOf('<a>'.repeat(500_000))],
+])('refuses a file as %s', async (cause, content) => expect(await figures(content)).toBe(cause));
+
+test('a file that is cut short is never measured as a shorter leg', async () => {
+  for (const text of [longGpx(400, 'watch'), longGpx(900, 'planner'), gpxOf(legTrack(1) + legTrack(1))]) {
+    const atTags = [...text.matchAll(/<\/trk(seg)?>|<\/gpx/g)].flatMap(({ 0: tag, index }) => [
+      index,
+      index + tag.length,
+    ]);
+    const anywhere = fc.sample(fc.integer({ min: 45, max: text.length - 3 }), { seed: 1, numRuns: 60 });
+    for (const length of [...atTags, ...anywhere])
+      expect([length, await figures(text.slice(0, length))]).toEqual([length, 'damagedGpx']);
+  }
+});
+
+test('a file past the limit is refused before it is read, and one that cannot be opened says so', async () => {
+  const open = jest.fn(() => Promise.reject(new Error('Not downloaded')));
+  const limit = 25 * 1024 * 1024;
+  expect(await readGpx({ sizeBytes: limit + 1, read: open })).toEqual({ cause: 'tooLarge', limitMB: 25 });
+  expect(open).not.toHaveBeenCalled();
+  expect(await readGpx({ sizeBytes: limit, read: open })).toEqual({ cause: 'unreadable' });
+});
+
+test('reports its progress, and stops when it is cancelled', async () => {
+  const signal = { aborted: false };
+  const shares = [];
+  const pause = async (share) => void (signal.aborted = shares.push(share) === 3);
+  expect(await read(longGpx(2000, 'watch'), { pause, signal })).toEqual({ cause: 'cancelled' });
+  expect(shares).toEqual([0.05, 0.09, 0.14].map((share) => expect.closeTo(share, 1.5)));
+});
+
+test('a mangled file gives a refusal or sound figures', async () => {
+  const junk = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 4 }),
+    fc.constantFrom(
+      '<',
+      '>',
+      '"',
+      '&',
+      '<!--',
+      '<![CDATA[',
+      '<?',
+      '<!DOCTYPE',
+      '</trkseg>',
+      '<trk>',
+      '<name>',
+      'e999',
+      '-',
+      ':',
+    ),
+  );
+  const whole = longGpx(120, 'watch');
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(fc.nat(whole.length), fc.nat(6), junk), { minLength: 1, maxLength: 3 }),
+      async (edits) => {
+        const gpx = await read(
+          edits.reduce((text, [at, cut, put]) => text.slice(0, at) + put + text.slice(at + cut), whole),
+        );
+        if (gpx.cause) return ['damagedGpx', 'notGpx', 'badPoint', 'noTrack'].includes(gpx.cause);
+        const { distanceKm, hills } = gpx.whole;
+        return [distanceKm, ...Object.values(hills ?? {}).flat()].every(Number.isFinite);
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+testWithData('real files from many producers agree with their reference figures', async () => {
+  const reference = JSON.parse(readFileSync(dataPath('gpx/expected.json'), 'utf8'));
+  const names = readdirSync(dataPath('gpx')).filter((name) => name.endsWith('.gpx'));
+  expect(names.length).toBeGreaterThanOrEqual(20);
+  const isNear = (metres, wanted) =>
+    wanted === null ? metres === undefined : Math.abs(metres - wanted) <= Math.max(5, wanted * 0.05);
+  for (const name of names) {
+    const { points, distanceM, gainM, lossM } = reference[name];
+    const { cause, whole } = await read(readFileSync(dataPath('gpx', name)));
+    const agrees =
+      points === 0
+        ? ['noTrack', 'onlyWaypoints'].includes(cause)
+        : Math.abs(whole.distanceKm * 1000 - distanceM) <= distanceM * 0.005 &&
+          isNear(whole.hills?.gainM, gainM) &&
+          isNear(whole.hills?.lossM, lossM);
+    expect({ name, agrees }).toEqual({ name, agrees: true });
+  }
+});

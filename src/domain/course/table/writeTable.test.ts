@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { readTableText } from '@dev/testing/readTableText';
+import { createTestTeam } from '@dev/testing/testTeam';
+import { blankLeg, blankRace } from '../../blanks';
+import { importPatches } from '../importLegs';
+import { writeTable } from './writeTable';
+
+const race = { finishName: '@the beach', finishLat: 45.99312, finishLon: -123.92265 };
+const legs = [
+  {
+    distanceKm: 8.437,
+    gainM: 1200.4,
+    lossM: 80,
+    exchangeName: '=HYPERLINK("x")',
+    startLat: 45.3311,
+    startLon: -121.7113,
+  },
+  {
+    distanceKm: 30,
+    gainM: 0,
+    lossM: 0.3,
+    exchangeName: 'Mill Rd, Sandy; OR',
+    driveMin: 0,
+    note: '- Gravel\n- "Quiet" hours',
+  },
+  { distanceKm: 0.4, exchangeName: 'Veľká Lodina 🦉', driveMin: 95 },
+];
+
+test.each(['metric', 'imperial'])('a course exported in %s units imports as it was', async (units) => {
+  const text = writeTable(createTestTeam({ people: 1, legs, race }).derive(), units);
+  expect(text).not.toMatch(/(^|,)"?[=@]|Runner|Night Owls/m);
+  const other = await createTestTeam({ seed: 2, people: 1, legs: 0 }).phone(0);
+  await other.save(importPatches(other.team, readTableText(text).legs));
+  expect(other.team).toMatchObject({ legs, race });
+});
+
+test('names that look like headings, totals or figures survive an export', () => {
+  const leg = fc.record({
+    distanceKm: fc.integer({ min: 1, max: 30_000 }).map((metres) => metres / 1000),
+    gainM: fc.nat(3000),
+    exchangeName: fc.constantFrom(
+      '',
+      'Total',
+      'Start',
+      'Finish',
+      'Max',
+      '12',
+      'Leg',
+      'km',
+      'A, B',
+      'Mile 5',
+      '5 km',
+      'TBD',
+      'a; b; c; d; e; f',
+      '東京',
+    ),
+    note: fc.constantFrom('', 'Total', '12', '=1+1', 'a\tb\tc'),
+  });
+  fc.assert(
+    fc.property(fc.array(leg, { minLength: 1, maxLength: 6 }), (plan) => {
+      const team = {
+        race: blankRace,
+        legs: plan.map((own, at) => ({ ...blankLeg, ...own, number: at + 1 })),
+      };
+      const read = readTableText(writeTable(team, 'metric')).legs;
+      expect(
+        read.map(({ distanceKm, gainM, start, note = '' }) => ({
+          distanceKm,
+          gainM,
+          exchangeName: start.name ?? '',
+          note,
+        })),
+      ).toEqual(plan);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
