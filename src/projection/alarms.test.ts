@@ -57,6 +57,14 @@ test('a van whose exchange the other van has recorded is still owed its wake-up,
   expect(exchanges(7, 'wake', at)).toEqual([18, 30]);
 });
 
+test('so is a van that first hears of an exchange beyond its own', () => {
+  const { alarmsOf, tap } = setUp();
+  const [{ id }] = alarmsOf(9);
+  const at = RACE_START + 2 * HOUR_MS;
+  tap(0, 7, at);
+  expect(alarmsOf(9, at)[0]).toMatchObject({ id, at, exchange: { number: 8 } });
+});
+
 test('a one-van team never rests, a skipped leg has no alarm, and nothing rings past a gap or the finish', () => {
   const people = [{ van: 1 }, { van: 1 }, { van: 1 }];
   const legs = [{ runner: 0 }, { runner: 2, skipped: true }, { runner: 1 }, { runner: null }, { runner: 2 }];

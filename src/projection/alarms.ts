@@ -14,25 +14,27 @@ export interface Alarm {
   /** Begins with the kind, and stays the same however the time moves. */
   id: string;
   kind: AlarmKind;
-  /** It may have passed. */
-  at: number;
+  /** It may have passed. Null keeps the time, if any, that the alarm was last set for. */
+  at: number | null;
   exchange: Exchange;
   leaveByAt: number | null;
   expectedAt: number | null;
 }
 
-export const isWakeUp = (alarmId: string): boolean => alarmId.startsWith('wake/');
+/** A van that was woken too soon may be asleep again, so the "leave now" that ends its rest is as loud as a wake-up. */
+export const mustWakeSleeper = (alarmId: string): boolean => /^(wake|leave\/rested)\//.test(alarmId);
+
+type TimedAlarm = Alarm & { at: number };
 
 function alarmFor(
   kind: AlarmKind,
   at: number | null,
-  { exchange, arrival }: VanStop,
+  { exchange, arrival, endsRest }: VanStop,
   origin = exchange,
-): Alarm[] {
+): TimedAlarm[] {
   const { leaveByAt, bestArrivalAt: expectedAt } = arrival;
-  return at === null
-    ? []
-    : [{ id: `${kind}/${origin.incoming?.id}`, kind, at, exchange, leaveByAt, expectedAt }];
+  const id = `${kind === 'leave' && endsRest ? 'leave/rested' : kind}/${origin.incoming?.id}`;
+  return at === null ? [] : [{ id, kind, at, exchange, leaveByAt, expectedAt }];
 }
 
 /** A van cannot leave while it may still be waiting for its runner at the stop before. */
@@ -40,21 +42,37 @@ function leaveAt({ arrival }: VanStop, before: VanStop | undefined): number | nu
   return arrival.leaveByAt === null ? null : Math.max(arrival.leaveByAt, before?.arrival.likely?.to ?? 0);
 }
 
-/** The other van has recorded the handoff that ends this van's rest, and this van has yet to show that it is up. */
-function oversleptAlarm(team: Team, me: Member, next: VanStop): Alarm[] {
-  const { reached } = projectTeam(team);
-  const passed = vanStops(team, me.van).find(({ exchange }) => exchange.number === reached);
-  const isUp = team.records.some(
-    ({ exchangeNumber, device }) => exchangeNumber === reached && ownerOfDevice(team, device)?.van === me.van,
+/** The other van has recorded the end of this van's rest, or beyond, and this van has yet to show that it is up. */
+function oversleptAlarm(team: Team, me: Member, next: VanStop): TimedAlarm[] {
+  const { legs, reached } = projectTeam(team);
+  const passed = vanStops(team, me.van).findLast(
+    ({ exchange, endsRest }) => endsRest && exchange.number <= reached,
   );
-  return passed?.endsRest && !isUp
-    ? alarmFor('wake', passed.arrival.actualArrivalAt, next, passed.exchange)
-    : [];
+  if (!passed || next.endsRest) return [];
+  const isUp = team.records.some(
+    ({ exchangeNumber, device }) =>
+      exchangeNumber >= passed.exchange.number && ownerOfDevice(team, device)?.van === me.van,
+  );
+  return isUp ? [] : alarmFor('wake', legs[reached - 1]?.actualArrivalAt ?? null, next, passed.exchange);
 }
 
-function upNextAlarms(team: Team, me: Member, now: number): Alarm[] {
+/** A gap that opens mid-race hides the stops and times from there on, and must not take a sleeper's wake-up too. */
+function wakeUpsFromGap(team: Team, now: number): Alarm[] {
+  const { gaps, reached, startAt } = projectTeam(team);
+  if (!gaps[0] || (reached === 0 && now < startAt)) return [];
+  return team.legs.slice(Math.max(reached, gaps[0].legNumber - 2)).map(({ id, number }) => ({
+    id: `wake/${id}`,
+    kind: 'wake',
+    at: null,
+    exchange: exchangeAt(team, number),
+    leaveByAt: null,
+    expectedAt: null,
+  }));
+}
+
+function upNextAlarms(team: Team, me: Member, now: number): TimedAlarm[] {
   const { legs, reached } = projectTeam(team);
-  return legs.slice(reached).flatMap(({ number, earlyStartAt, startAt, isStartKnown }): Alarm[] => {
+  return legs.slice(reached).flatMap(({ number, earlyStartAt, startAt, isStartKnown }): TimedAlarm[] => {
     const leg = team.legs[number - 1];
     if (leg?.runnerId !== me.id || leg.skipped || earlyStartAt === null) return [];
     // The minute allows for a tap on a phone whose clock is a little ahead.
@@ -65,11 +83,11 @@ function upNextAlarms(team: Team, me: Member, now: number): Alarm[] {
   });
 }
 
-/** Soonest first. Empty once the race is finished; a gap in the plan has no times, and so no alarms. */
+/** Soonest first. Empty once the race is finished. */
 export function planAlarms(team: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
   if (!team.membersById.has(me.id)) return [];
   const stops = comingStops(team, me.van);
-  return [
+  const timed = [
     ...(stops[0] ? oversleptAlarm(team, me, stops[0]) : []),
     ...stops.flatMap((stop) => alarmFor('wake', wakeAt(stop, wakeLeadMin), stop)),
     ...stops.flatMap((stop, index) =>
@@ -79,4 +97,5 @@ export function planAlarms(team: Team, me: Member, wakeLeadMin: number, now: num
     ),
     ...upNextAlarms(team, me, now),
   ].sort((a, b) => a.at - b.at);
+  return [...timed, ...wakeUpsFromGap(team, now).filter(({ id }) => timed.every((alarm) => alarm.id !== id))];
 }

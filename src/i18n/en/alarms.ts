@@ -1,6 +1,7 @@
 export const alarms = {
   ring: {
     wake: 'Wake up: leave by {{leaveBy}}\n{{place}}. {{runner}} is expected at {{expected}}.',
+    wakeUntimed: 'Wake up\n{{place}}. The plan has a gap, so open Legwork to see when to leave.',
     leave: 'Leave now\n{{place}}. {{runner}} is expected at {{expected}}.',
     upNext: 'You’re up next: leg {{leg}}, {{distance}}\n{{place}}. You set off at about {{expected}}.',
     test: 'Test alarm\nThis is how Legwork will wake you.',
@@ -22,6 +23,7 @@ export const alarms = {
     leave: 'To leave for the exchange',
     upNext: 'Before you run',
   },
+  wakeUp: { set: 'Your alarm is set', unset: 'No alarm is set for then', action: 'Wake me' },
   test: {
     title: 'Ring a test alarm',
     detail: 'Try it with your phone locked',

@@ -6,9 +6,8 @@ import { useAlarms } from '@/hooks/useAlarms';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
-import { useIsPractice, useMe, useTeam } from '@/hooks/useTeam';
+import { useIsPractice } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
-import { planAlarms } from '@/projection/alarms';
 import { canRing } from '@/store/alarms/alarmStore';
 
 const leadOptions = [10, 20, 30, 45, 60].map((value) => ({ value, label: String(value) }));
@@ -73,7 +72,7 @@ function NextAlarmRow() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const next = planAlarms(useTeam(), useMe(), useSettings().wakeLeadMin, now).find(({ at }) => at > now);
+  const next = useAlarms().set?.find(({ at }) => at > now);
   return (
     <ListRow
       icon="alarm"

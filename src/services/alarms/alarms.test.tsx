@@ -21,8 +21,8 @@ const isAndroid = Platform.OS === 'android';
 const lastRequest = () => Notifications.scheduleNotificationAsync.mock.lastCall[0];
 
 test('a wake-up is time-sensitive, rings long on a channel that exists, and sounds with the app in front', async () => {
-  const at = Date.now() + 60_000;
-  await createAlarmService().notifier.schedule('wake/1', at, 'Wake up\nExchange 18');
+  const at = Math.ceil(Date.now() / 1000) * 1000 + 60_000;
+  await createAlarmService().notifier.schedule('wake/1', at - 400, 'Wake up\nExchange 18');
   expect(lastRequest()).toMatchObject({
     identifier: 'wake/1',
     content: { title: 'Wake up', body: 'Exchange 18', sound: 'wake.wav', interruptionLevel: 'timeSensitive' },

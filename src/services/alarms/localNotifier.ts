@@ -2,7 +2,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/i18n';
-import { isWakeUp } from '@/projection/alarms';
+import { SECOND_MS } from '@/lib/time';
+import { mustWakeSleeper } from '@/projection/alarms';
 import type { PushNotifier } from './types';
 
 /** A wake-up rings for as long as iOS allows; the rest chime once. Android fixes a channel's sound for good. */
@@ -11,8 +12,12 @@ export const channels = {
   prompt: { id: 'prompt', sound: undefined, buzzes: 2 },
 } as const;
 
-/** Android drops a time that has passed, and iOS refuses one that has once it is rounded down to the second. */
+/** Android drops a time that has passed, and iOS refuses it. */
 const LEAST_NOTICE_MS = 2000;
+
+/** iOS rounds down to the second, and an alarm that rang before its time could be set, and ring, again. */
+const ringTime = (at: number) =>
+  Math.ceil(Math.max(at, Date.now() + LEAST_NOTICE_MS) / SECOND_MS) * SECOND_MS;
 
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -55,7 +60,7 @@ export function createLocalNotifier(): PushNotifier {
     async schedule(id, at, text) {
       await prepare();
       const [title, ...lines] = text.split('\n');
-      const channel = isWakeUp(id) ? channels.wake : channels.prompt;
+      const channel = mustWakeSleeper(id) ? channels.wake : channels.prompt;
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
@@ -67,7 +72,7 @@ export function createLocalNotifier(): PushNotifier {
         },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(at, Date.now() + LEAST_NOTICE_MS),
+          date: ringTime(at),
           channelId: channel.id,
         },
       });

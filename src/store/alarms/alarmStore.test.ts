@@ -6,6 +6,7 @@ import { createVirtualClock } from '@dev/testing/virtualClock';
 import { ONLY_ROW } from '@shared/ids';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
+import { mustWakeSleeper } from '@/projection/alarms';
 
 /** By default the phone of van 2's second runner, who sleeps until exchange 6. */
 async function setUp({ plan, person = 7, obstacles } = {}) {
@@ -54,6 +55,33 @@ test('an alarm that has rung stays silent when it moves later, even after a rest
   await clock.advance(3 * HOUR_MS);
   expect(wakeUps()).toHaveLength(1);
 });
+
+test('a van sent back to sleep by a hold is told so, is roused to leave, and can ask to be woken again', async () => {
+  const { alarms, phone, clock, hear, legId, settle, wakeUps } = await setUp();
+  const nextSet = () => phone.stores.alarms.getState().set[0];
+  await clock.advance(alarms.pending()[0].at - clock.now() + 1000);
+  await hear({ table: 'legs', id: legId(6), set: { leftAt: clock.now() + HOUR_MS } });
+  expect(nextSet()).toMatchObject({ kind: 'leave', exchange: { number: 6 } });
+  expect(mustWakeSleeper(alarms.pending()[0].id)).toBe(true);
+
+  await phone.stores.alarms.getState().wakeMe();
+  await settle();
+  expect(nextSet()).toMatchObject({ kind: 'wake', exchange: { number: 6 } });
+  await clock.advance(2 * HOUR_MS);
+  expect(wakeUps()).toHaveLength(2);
+});
+
+test.each([3, 7])(
+  'a sleeping van keeps its wake-up when leg %i loses its runner, across a restart',
+  async (leg) => {
+    const { alarms, phone, clock, hear, legId } = await setUp();
+    const [{ id, at }] = alarms.pending();
+    await hear({ table: 'legs', id: legId(leg), set: { runnerId: null } });
+    await bootPhone(phone.host);
+    await clock.advance(5 * HOUR_MS);
+    expect(alarms.rung()[0]).toEqual({ id, at, text: expect.stringContaining('Wake up') });
+  },
+);
 
 test('an alarm whose time jumps into the past rings shortly, however often news keeps coming', async () => {
   const { alarms, clock, hear, record } = await setUp();

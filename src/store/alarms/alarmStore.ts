@@ -10,7 +10,7 @@ import { planAlarms } from '@/projection/alarms';
 import type { Services } from '@/services';
 import type { AlarmObstacle } from '@/services/alarms';
 import type { CoreStores } from '../coreStores';
-import { createScheduler, type PlannedAlarm } from './scheduler';
+import { createScheduler, type PlannedAlarm, type SetAlarm } from './scheduler';
 import { alarmText } from './wording';
 
 const TEST_ID = 'wake/test';
@@ -22,9 +22,13 @@ interface AlarmState {
   isAvailable: boolean;
   /** The gravest first. Null until the system has answered. */
   obstacles: readonly AlarmObstacle[] | null;
+  /** What the system holds, soonest first, as of the last change. Null until alarms have first been set. */
+  set: readonly SetAlarm[] | null;
   /** Brings up the system's prompt if it has yet to ask. */
   turnOn(): Promise<void>;
   turnOff(): Promise<void>;
+  /** For someone going to sleep with no wake-up set, because alarms are off or it has rung once already. */
+  wakeMe(): Promise<void>;
   ringTest(): Promise<void>;
   /** Asks for permission, or opens the page of the system's settings that helps. */
   remove(obstacle: AlarmObstacle): Promise<void>;
@@ -44,14 +48,22 @@ export function createAlarmStore(services: Services, { team, settings, notices }
   let lastOwner: string | null = null;
   let stopTimer: Stop | null = null;
 
-  const store = createStore<AlarmState>()(() => ({
+  const store = createStore<AlarmState>()((_, get) => ({
     isAvailable: alarms !== null,
     obstacles: null,
+    set: null,
     async turnOn() {
       await settings.getState().change({ notifications: true });
       await register();
     },
     turnOff: () => settings.getState().change({ notifications: false }),
+    async wakeMe() {
+      await get().turnOn();
+      const owner = currentOwner();
+      if (!owner) return get().remove('blocked');
+      await inTurn(async () => scheduler?.oweAgain(planFor(owner)));
+      refresh();
+    },
     async ringTest() {
       if (!(await register())) return show({ text: i18n.t('alarms.obstacle.blocked.text') });
       await alarms?.notifier
@@ -68,9 +80,8 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     const before = store.getState().obstacles;
     // If the system will not say, the alarms are tried anyway.
     const obstacles = await alarms?.findObstacles().catch(() => before ?? []);
-    if (!obstacles || obstacles.join() === before?.join()) return;
     scheduler?.giveAgain();
-    store.setState({ obstacles });
+    if (obstacles?.join() !== before?.join()) store.setState({ obstacles });
   }
 
   async function register(): Promise<boolean> {
@@ -95,11 +106,11 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     const horizon = isPractice ? clock.now() + PRACTICE_HORIZON_MS : Infinity;
     const prefix = isPractice ? i18n.t('alarms.practice') : '';
     return planAlarms(open, me, wakeLeadMin, clock.now())
-      .filter(({ at }) => at <= horizon)
+      .filter(({ at }) => at === null || at <= horizon)
       .map((alarm) => ({
+        ...alarm,
         id: `${alarm.id}/${owner}`,
-        kind: alarm.kind,
-        at: Math.floor(alarm.at),
+        at: alarm.at && Math.floor(alarm.at),
         word: () => prefix + alarmText(alarm, open, format),
       }));
   }
@@ -113,7 +124,9 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     lastOwner = owner;
     stopTimer?.();
     stopTimer = owner && team.getState().isPractice ? clock.after(PRACTICE_HORIZON_MS / 2, refresh) : null;
-    const areAllSet = !!(await scheduler?.follow(owner ? planFor(owner) : [], isFresh).catch(() => false));
+    const outcome = await scheduler?.follow(owner ? planFor(owner) : [], isFresh).catch(() => null);
+    const { set = [], areAllSet = false } = outcome ?? {};
+    store.setState({ set });
     if (wereAllSet && !areAllSet) complain();
     wereAllSet = areAllSet;
   }

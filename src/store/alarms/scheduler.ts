@@ -2,7 +2,9 @@
 // running and tells no one, so a stored ledger of the times it was given is how a rung alarm is known.
 import { z } from 'zod';
 import type { Host } from '@/lib/ports';
+import { storedValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
+import type { Alarm } from '@/projection/alarms';
 import type { PushNotifier } from '@/services/alarms';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 
@@ -17,28 +19,18 @@ const TOO_LATE_MS = 2 * HOUR_MS;
 /** An alarm that has moved this far since it rang went off by mistake, as for a wrong date, and is still owed. */
 const FALSE_ALARM_MS = 90 * MINUTE_MS;
 
-export interface PlannedAlarm {
-  id: string;
-  kind: string;
-  at: number;
+export interface PlannedAlarm extends Alarm {
   word(): string;
 }
+
+export type SetAlarm = PlannedAlarm & { at: number };
 
 /** The time that each alarm was set for. One that has passed has rung. It holds no text, and so no name. */
 type Ledger = Map<string, number>;
 
-async function loadLedger(storage: Host['storage']): Promise<Ledger> {
-  try {
-    return new Map(
-      z.array(z.tuple([z.string(), z.number()])).parse(JSON.parse((await storage.get(LEDGER_KEY)) ?? '[]')),
-    );
-  } catch {
-    return new Map();
-  }
-}
-
 export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick<Host, 'storage' | 'clock'>) {
-  const loading = loadLedger(storage);
+  const stored = storedValue(storage, LEDGER_KEY, z.array(z.tuple([z.string(), z.number()])));
+  const loading = stored.read().then((entries): Ledger => new Map(entries));
   let saved = '';
   /** What the system was given since the app started. A force-stop clears alarms, so each start gives all again. */
   const given = new Map<string, { at: number; text: string }>();
@@ -50,13 +42,14 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
     const overdueKinds = new Set<string>();
     const passedOverBefore = passedOver;
     passedOver = new Set();
-    return plan.flatMap((alarm) => {
+    return plan.flatMap((alarm): SetAlarm | [] => {
       const setFor = ledger.get(alarm.id);
-      if (setFor !== undefined && setFor <= now && alarm.at <= Math.max(now, setFor + FALSE_ALARM_MS))
-        return [];
-      if (alarm.at > now) return alarm;
+      const at = alarm.at ?? setFor;
+      if (at === undefined) return [];
+      if (setFor !== undefined && setFor <= now && at <= Math.max(now, setFor + FALSE_ALARM_MS)) return [];
+      if (at > now) return { ...alarm, at };
       const isOldNews = passedOverBefore.has(alarm.id) || (isFresh && setFor === undefined);
-      if (isOldNews || now - alarm.at > TOO_LATE_MS || overdueKinds.has(alarm.kind)) {
+      if (isOldNews || now - at > TOO_LATE_MS || overdueKinds.has(alarm.kind)) {
         passedOver.add(alarm.id);
         return [];
       }
@@ -72,11 +65,10 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
     const text = JSON.stringify([...ledger]);
     if (text === saved) return;
     saved = text;
-    const write = ledger.size > 0 ? storage.set([[LEDGER_KEY, text]]) : storage.remove([LEDGER_KEY]);
-    await write.catch(() => (saved = ''));
+    await (ledger.size > 0 ? stored.write([...ledger]) : stored.erase()).catch(() => (saved = ''));
   }
 
-  async function give({ id, at, word }: PlannedAlarm, ledger: Ledger): Promise<boolean> {
+  async function give({ id, at, word }: SetAlarm, ledger: Ledger): Promise<boolean> {
     const before = given.get(id);
     const text = word();
     if (before?.at === at && before.text === text) return true;
@@ -94,9 +86,9 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
   return {
     /**
      * Takes a plan, soonest first, one call at a time. `isFresh` means that the user has just opened the team or
-     * turned alarms on, and so can see what is overdue. False if the system refused any alarm.
+     * turned alarms on, and so can see what is overdue.
      */
-    async follow(plan: readonly PlannedAlarm[], isFresh: boolean): Promise<boolean> {
+    async follow(plan: readonly PlannedAlarm[], isFresh: boolean) {
       const ledger = await loading;
       const now = clock.now();
       const wanted = stillToRing(plan, ledger, now, isFresh).slice(0, MOST_SCHEDULED);
@@ -112,10 +104,18 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
       await save(ledger);
       const results = await Promise.all(wanted.map((alarm) => give(alarm, ledger)));
       await save(ledger);
-      return results.every(Boolean);
+      return { set: wanted.filter((_, index) => results[index]), areAllSet: results.every(Boolean) };
     },
 
-    /** Has every alarm given to the system again, as when it has begun to allow exact times. */
+    /** Forgets that alarms have rung, where their time has since moved back into the future. */
+    async oweAgain(plan: readonly PlannedAlarm[]): Promise<void> {
+      const ledger = await loading;
+      const now = clock.now();
+      for (const { id, at } of plan)
+        if (at !== null && at > now && (ledger.get(id) ?? at) <= now) ledger.delete(id);
+    },
+
+    /** Has every alarm given again: the system may have dropped some, or begun to allow exact times. */
     giveAgain: (): void => given.clear(),
   };
 }

@@ -13,7 +13,7 @@ export function alarmText(
 ): string {
   const { number, incoming, outgoing } = exchange;
   const { title, place } = exchangeText(team, number);
-  return i18n.t(`alarms.ring.${kind}`, {
+  return i18n.t(`alarms.ring.${kind === 'wake' && leaveByAt === null ? 'wakeUntimed' : kind}`, {
     place: place ? i18n.t('alarms.place', { title, place }) : title,
     leaveBy: format.clock(leaveByAt),
     expected: format.clock(expectedAt),
