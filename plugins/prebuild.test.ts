@@ -4,6 +4,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
+import { palettes } from '@/theme/colors';
 
 const folder = mkdtempSync(join(tmpdir(), 'legwork-prebuild-'));
 
@@ -85,6 +86,13 @@ describe('Android', () => {
     expect(tagged(MANIFEST, 'application')).toMatchObject([
       { allowBackup: 'false', dataExtractionRules: '@xml/secure_store_data_extraction_rules' },
     ]);
+  });
+
+  test('gives the system’s pickers and cursors our green, by day and by night', () => {
+    const resource = (path) => readFileSync(join(folder, 'android/app/src/main/res', path), 'utf8');
+    expect(resource('values/styles.xml')).toContain('"colorAccent">@color/colorAccent');
+    expect(resource('values/colors.xml')).toContain(`"colorAccent">${palettes.light.primary}`);
+    expect(resource('values-night/colors.xml')).toContain(`"colorAccent">${palettes.dark.primary}`);
   });
 
   test('opens update links and holds the wake-up sound', () => {
