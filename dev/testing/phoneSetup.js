@@ -19,3 +19,9 @@ const { Buffer } = globalThis;
 globalThis.Buffer = undefined;
 require('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = Buffer;
+
+// What Node has and Hermes lacks, so that a library which needs one fails here as it would on a phone.
+delete Array.prototype.toSorted;
+delete globalThis.crypto;
+const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
+globalThis.Intl = { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales };

@@ -41,7 +41,17 @@ function Typed<Values extends FieldValues, Output>({
   ...input
 }: Props<Values, Output> & { notation: Notation }) {
   const field = useTypedNumber({ control, name }, notation);
-  return <TextField autoComplete="off" autoCorrect={false} selectTextOnFocus {...field} {...input} />;
+  // An iPhone's number pad has no key that closes it, unless one is asked for.
+  return (
+    <TextField
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      selectTextOnFocus
+      {...field}
+      {...input}
+    />
+  );
 }
 
 const decimals = (places: number, read = parseNumber) => ({

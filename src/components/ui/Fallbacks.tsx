@@ -1,4 +1,5 @@
 // Whole screens for when the app itself cannot be shown. They need neither stores nor navigation.
+import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -49,6 +50,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, BoundarySt
   override state: BoundaryState = { crash: null };
 
   static getDerivedStateFromError = (error: unknown): BoundaryState => ({ crash: { error } });
+
+  /** A crash in the first screen would otherwise stay hidden behind the splash for ever. */
+  override componentDidCatch() {
+    hideSplash();
+  }
 
   override render() {
     const { crash } = this.state;

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, type Space, space, useTheme } from '@/theme';
 import { type Action, Button } from './Button';
 import { useNoticeClearance } from './NoticeHost';
+import { useFieldInView } from './useFieldInView';
 
 const FLOATING_ROOM = 64;
 
@@ -78,10 +79,13 @@ export function LightStatusBar() {
 }
 
 function Scroller({ hero, children }: Pick<Props, 'hero' | 'children'>) {
+  const { page, content } = useFieldInView();
   return (
-    <ScrollView {...scrolling} contentContainerStyle={styles.scroller}>
-      {hero}
-      <View style={[useContentStyle(), styles.spaced, !!hero && styles.overlapping]}>{children}</View>
+    <ScrollView {...scrolling} {...page} contentContainerStyle={styles.scroller}>
+      <View ref={content} collapsable={false} style={styles.scroller}>
+        {hero}
+        <View style={[useContentStyle(), styles.spaced, !!hero && styles.overlapping]}>{children}</View>
+      </View>
     </ScrollView>
   );
 }
@@ -99,6 +103,8 @@ export function Frame({ bar, hero, scroll = true, footer, floating, children }: 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so a footer needs no room for it then.
+      keyboardVerticalOffset={footer ? -homeBar : 0}
       style={[
         styles.fill,
         { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },

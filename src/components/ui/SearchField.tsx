@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { fonts, layout, radius, space, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useInputLook } from './TextField';
 
 interface Props {
   label: string;
@@ -19,7 +20,7 @@ export function SearchField({ label, value, onChangeText }: Props) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.secondary}
+        {...useInputLook()}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

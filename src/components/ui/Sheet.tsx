@@ -1,60 +1,34 @@
-// Panels that rise from the bottom, within a thumb's reach: one for any content, one for choosing from a list.
+// A list to choose from, at the bottom of the screen and so within a thumb's reach.
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal as PaperModal } from 'react-native-paper';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { foldText } from '@/lib/text';
-import { layout, radius, space, useTheme } from '@/theme';
+import { layout, radius, space } from '@/theme';
 import type { Choice } from './Choices';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { ListRow } from './List';
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayProps } from './Overlay';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
 
-interface Props {
-  visible?: boolean;
-  title: string;
-  onClose(): void;
-}
-
-function Panel({ title, onClose, isTall, children }: Props & { isTall?: boolean; children: ReactNode }) {
+function Panel({ isTall, children, ...overlay }: OverlayProps & { isTall: boolean; children: ReactNode }) {
   const { t } = useTranslation();
-  const look = {
-    backgroundColor: useTheme().colors.raised,
+  const size = {
+    width: Math.min(layout.maxWidth, useWindowDimensions().width),
     paddingBottom: useSafeAreaInsets().bottom + space.sm,
   };
   return (
-    <Overlay label={title} onClose={onClose}>
-      <PaperModal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.place}
-        contentContainerStyle={[styles.panel, isTall && styles.tall, look]}
-      >
-        <Row style={styles.header}>
-          <Text role="heading" variant="heading" grow>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        </Row>
-        {children}
-      </PaperModal>
+    <Overlay {...overlay} placeStyle={styles.place} panelStyle={[styles.panel, isTall && styles.tall, size]}>
+      <Row style={styles.header}>
+        <Text role="heading" variant="heading" numberOfLines={3} grow>
+          {overlay.title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={overlay.onClose} />
+      </Row>
+      {children}
     </Overlay>
-  );
-}
-
-export function Sheet({ visible = true, children, ...panel }: Props & { children: ReactNode }) {
-  if (!visible) return null;
-  return (
-    <Panel {...panel}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-    </Panel>
   );
 }
 
@@ -65,7 +39,8 @@ export interface PickerOption<Value> extends Choice<Value> {
   keywords?: string;
 }
 
-interface PickerProps<Value> extends Props {
+interface PickerProps<Value> extends Pick<OverlayProps, 'title' | 'onClose'> {
+  visible?: boolean;
   options: readonly PickerOption<Value>[];
   /** Leave it out for a menu of actions. */
   value?: Value;
@@ -93,8 +68,17 @@ function matching<Value>(options: readonly PickerOption<Value>[], search: string
 function OpenPicker<Value>({ options, value, onPick, searchLabel, ...panel }: PickerProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const [picked, setPicked] = useState<{ value: Value }>();
+
+  function finish(chosen: Value) {
+    panel.onClose();
+    onPick(chosen);
+  }
+  // On iOS a share sheet or dialog that opens while this one is still going is taken away with it.
+  const pick = (chosen: Value) => (Platform.OS === 'ios' ? setPicked({ value: chosen }) : finish(chosen));
+
   return (
-    <Panel {...panel} isTall={!!searchLabel}>
+    <Panel {...panel} isTall={!!searchLabel} onceGone={picked && (() => finish(picked.value))}>
       {!!searchLabel && (
         <View style={styles.content}>
           <SearchField label={searchLabel} value={search} onChangeText={setSearch} />
@@ -115,10 +99,7 @@ function OpenPicker<Value>({ options, value, onPick, searchLabel, ...panel }: Pi
             {...row}
             title={label}
             checked={value === undefined ? undefined : own === value}
-            onPress={() => {
-              panel.onClose();
-              onPick(own);
-            }}
+            onPress={() => pick(own)}
           />
         )}
       />
@@ -129,14 +110,11 @@ function OpenPicker<Value>({ options, value, onPick, searchLabel, ...panel }: Pi
 const styles = StyleSheet.create({
   place: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.huge },
   panel: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: layout.maxWidth,
-    maxHeight: '100%',
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
   },
-  tall: { flex: 1 },
+  tall: { height: '100%' },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md, paddingBottom: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,5 +1,5 @@
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, space, useTheme } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,18 @@ function useBoxStyle(error: string | undefined, isFocused: boolean) {
     { backgroundColor: colors.raised, borderColor },
     isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
   ];
+}
+
+/** What the system draws in and around any input: the cursor, the selection and the keyboard. */
+export function useInputLook(): TextInputProps {
+  const { colors, isDark } = useTheme();
+  return {
+    placeholderTextColor: colors.faint,
+    // Android takes these from the app's accent colour, and would paint this one solid over the text.
+    selectionColor: Platform.OS === 'ios' ? colors.primary : undefined,
+    keyboardAppearance: isDark ? 'dark' : 'light',
+    maxFontSizeMultiplier: 1.6,
+  };
 }
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -41,7 +53,7 @@ export function TextField({
   ref,
   ...input
 }: TextFieldProps) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useBoxStyle(error, isFocused);
   const box = useRef<TextInput>(null);
@@ -59,9 +71,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? hint ?? suffix}
-          placeholderTextColor={colors.faint}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...useInputLook()}
           style={[
             styles.input,
             input.multiline && styles.lines,

@@ -1,5 +1,5 @@
 // All that the kit needs above it: fonts, the theme, Paper, the status bar, questions and the crash screen.
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentProps, type ReactNode, useEffect, useSyncExternalStore } from 'react';

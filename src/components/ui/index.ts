@@ -20,7 +20,7 @@ export { NoticeHost, useNoticeClearance } from './NoticeHost';
 export { DetailScreen, HeroScreen, TabScreen } from './Screens';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
-export { type PickerOption, PickerSheet, Sheet } from './Sheet';
+export { type PickerOption, PickerSheet } from './Sheet';
 export { EmptyState, Loading, ProgressBar } from './States';
 export { Fact, Facts, StatTile, StatTiles } from './Stats';
 export { Tag, VanTag } from './Tag';
