@@ -28,6 +28,7 @@ export const tour: Record<string, Step[]> = {
   Member: ['Roster', /^Add a runner/],
   AssignLeg: ['Roster', /^Leg \d+/],
   PasteRunners: ['Roster', /^Paste/],
+  RunningOrder: ['Roster', /^Running order/],
   Mishaps: mishap(),
   RunnerOut: mishap(/^A runner is out/, /^Runner \d/),
   SwapLegs: mishap(/^Swap two legs/),
