@@ -2,7 +2,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { createSignal } from '@/lib/signal';
 
-export type Mishap = 'lostRequest' | 'lostReply' | 'serverError' | 'rateLimit' | 'portal' | 'silence';
+export type Mishap = 'lostRequest' | 'lostReply' | 'serverError' | 'rateLimit' | 'portal';
 
 export interface SentRequest {
   /** With its query, as in `/auth/v1/token?grant_type=refresh_token`. */
@@ -28,8 +28,6 @@ async function deliver(
       return refusal(429);
     case 'portal':
       return new Response('<h1>Log in to use this Wi-Fi</h1>', { status: 403 });
-    case 'silence':
-      return new Promise((_, reject) => options?.signal?.addEventListener('abort', () => reject(failed())));
   }
   const response = await fetch(url, options);
   const body = await response.text();

@@ -16,8 +16,8 @@ export function madeUpTempC(lat: number, lon: number, at: number): number {
 const send = (response: ServerResponse, status: number, body: unknown) =>
   response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 
-/** Listens where a Supabase started from dev/ looks for it. Set `mode` and `warmingC` at any time. */
-export async function startForecastServer() {
+/** By default it listens where the tests' Supabase looks for it. Set `mode` and `warmingC` at any time. */
+export async function startForecastServer(port = FORECAST_PORT) {
   const source = {
     mode: 'working' as ForecastMode,
     /** Added to every temperature. */
@@ -55,6 +55,6 @@ export async function startForecastServer() {
     if (source.mode === 'missingPlace') return send(response, 200, forecasts.slice(1));
     return send(response, 200, forecasts.length === 1 ? forecasts[0] : forecasts);
   });
-  await once(server.listen(FORECAST_PORT, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   return source;
 }

@@ -17,13 +17,16 @@ export const runsWithSupabase = hasSupabase || process.env.REQUIRE_ALL === '1';
 
 /** Functions that run in Docker know this machine as host.docker.internal. */
 const forecastHost = process.env.LEGWORK_FORECAST_HOST ?? '127.0.0.1';
-const LOOPBACK_FORECAST = `http://${forecastHost}:${FORECAST_PORT}/v1/forecast`;
 
-/** Resolves with what the command printed. A server that it starts never uses this shell's forecast source. */
-export async function runSupabase(command: string, { hasForecast = true } = {}): Promise<string> {
+/**
+ * Resolves with what the command printed. A server that it starts takes its forecast from the stand-in on
+ * `forecastPort`, or has none, whatever source this shell names.
+ */
+export async function runSupabase(command: string, forecastPort: number | null = null): Promise<string> {
   if (!hasSupabase) throw new Error('The supabase command is not on PATH. Install the Supabase CLI.');
   const args = [...command.split(' '), ...(chosenPort ? ['--port', chosenPort] : [])];
-  const env = { ...process.env, FORECAST_URL: hasForecast ? LOOPBACK_FORECAST : '', FORECAST_CREDIT };
+  const FORECAST_URL = forecastPort ? `http://${forecastHost}:${forecastPort}/v1/forecast` : '';
+  const env = { ...process.env, FORECAST_URL, FORECAST_CREDIT };
   const { stdout } = await promisify(execFile)('supabase', args, { env }).catch((fault) => {
     throw new Error(`${fault.message}\n${fault.stdout}`);
   });

@@ -3,14 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import postgres from 'postgres';
 import { signInWithCode } from './account';
-import type { Status } from './cli';
-import { restartSupabase } from './lifecycle';
+import { FORECAST_PORT, type Status } from './cli';
+import { startSupabase } from './lifecycle';
 import { sentCodes } from './mail';
 
 const MAIL_WITHIN_MS = 20_000;
 
+const RUN = randomUUID().slice(0, 8);
+let addressCount = 0;
+
 /** The database outlives a run, so tests take addresses that nobody has used. */
-export const newEmail = (): string => `${randomUUID()}@example.com`;
+export const newEmail = (): string => `${RUN}-${++addressCount}@example.com`;
 
 export type LocalSupabase = ReturnType<typeof connect>;
 
@@ -40,7 +43,14 @@ export function connect(status: Status) {
       for (const sent of await sentCodes(status)) if (sent.email === email) read.add(sent.id);
       return signInWithCode(settings, email, readCode);
     },
-    restart: restartSupabase.bind(null, status),
-    close: () => sql.end(),
+    /** The data survives, and requests in flight do not. With null, the server has no forecast source. */
+    restart: (forecastPort: number | null = FORECAST_PORT) => startSupabase(forecastPort),
+    /** Also deletes the teams of the accounts that `newEmail` named. */
+    async close(): Promise<void> {
+      await sql`
+        delete from teams using memberships, users
+        where team_id = teams.id and user_id = users.id and starts_with(email, ${RUN})`;
+      await sql.end();
+    },
   };
 }

@@ -2,11 +2,14 @@
 import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startForecastServer } from '../forecast/server';
-import type { Status } from './cli';
+import { FORECAST_PORT, type Status } from './cli';
 import { connect } from './connect';
 import { startSupabase } from './lifecycle';
 import { sentCodes } from './mail';
 import { SEED_TEAM_NAME, seedTeam, testLogins } from './seed';
+
+/** Not the tests' port, so that they can run meanwhile. */
+const WEATHER_PORT = FORECAST_PORT + 1;
 
 async function seed(status: Status): Promise<void> {
   const supabase = connect(status);
@@ -46,10 +49,10 @@ async function main(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => interruption.abort());
 
   console.log('Starting Supabase…');
-  const { status, stop } = await startSupabase();
+  const { status, stop } = await startSupabase(WEATHER_PORT);
   try {
     await seed(status);
-    const weather = await startForecastServer();
+    const weather = await startForecastServer(WEATHER_PORT);
     await runApp(status, interruption.signal).finally(weather.close);
   } finally {
     await stop();

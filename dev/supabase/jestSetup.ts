@@ -1,4 +1,4 @@
-import { runsWithSupabase } from './cli';
+import { FORECAST_PORT, runsWithSupabase } from './cli';
 import { type Running, startSupabase } from './lifecycle';
 
 declare global {
@@ -7,6 +7,6 @@ declare global {
 
 export default async function jestSetup(): Promise<void> {
   if (!runsWithSupabase) return;
-  globalThis.legworkSupabase = await startSupabase();
-  process.env.LEGWORK_SUPABASE = JSON.stringify(globalThis.legworkSupabase);
+  globalThis.legworkSupabase = await startSupabase(FORECAST_PORT);
+  process.env.LEGWORK_SUPABASE = JSON.stringify(globalThis.legworkSupabase.status);
 }

@@ -1,6 +1,6 @@
-// Starts and stops the local Supabase. One that is already running is used as it is, and left running.
+// Starts and stops the local Supabase. One that was already running is left running.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { readStatus, runSupabase, type Status } from './cli';
+import { FORECAST_PORT, readStatus, runSupabase, type Status } from './cli';
 
 const READY_WITHIN_MS = 120_000;
 
@@ -28,29 +28,24 @@ async function warmUp(status: Status): Promise<void> {
 
 export interface Running {
   status: Status;
-  /** False where the server was found running, with whatever forecast source it was given. */
-  isStartedHere: boolean;
   stop(): Promise<void>;
 }
 
-export async function startSupabase(): Promise<Running> {
+/** Functions read their settings as they start, so naming a `forecastPort` restarts a server that is running. */
+export async function startSupabase(forecastPort?: number | null): Promise<Running> {
   const found = await readStatus().catch(() => null);
-  const isStartedHere = !found || (await probe(found, '/auth/v1/settings')) === null;
-  const stop = async () => void (isStartedHere && (await runSupabase('stop')));
-  if (isStartedHere) await runSupabase('start');
+  const wasRunning = found !== null && (await probe(found, '/auth/v1/settings')) !== null;
+  const stop = async () => void (wasRunning || (await runSupabase('stop')));
+  if (forecastPort !== undefined) {
+    if (wasRunning) await runSupabase('stop');
+    await runSupabase('start', forecastPort);
+  } else if (!wasRunning) await runSupabase('start', FORECAST_PORT);
   try {
     const status = found ?? (await readStatus());
     await warmUp(status);
-    return { status, isStartedHere, stop };
+    return { status, stop };
   } catch (fault) {
     await stop();
     throw fault;
   }
-}
-
-/** The data survives, and requests in flight do not. */
-export async function restartSupabase(status: Status, options?: { hasForecast: boolean }): Promise<void> {
-  await runSupabase('stop');
-  await runSupabase('start', options);
-  await warmUp(status);
 }

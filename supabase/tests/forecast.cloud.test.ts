@@ -1,6 +1,6 @@
 import { madeUpTempC, startForecastServer } from '@dev/forecast/server';
 import { FORECAST_CREDIT } from '@dev/supabase/cli';
-import { describeWithForecast, supabase } from '@dev/supabase/testWithSupabase';
+import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { limits } from '@shared/limits';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 import { patch, tap, teamWith, times } from './support';
@@ -30,7 +30,7 @@ async function letTimePass(teamId, span) {
   await supabase.sql`update legs set forecast_fetched_at = forecast_fetched_at - ${span}::interval where team_id = ${teamId}`;
 }
 
-describeWithForecast('the forecast', () => {
+describeWithSupabase('the forecast', () => {
   let source;
   beforeEach(async () => {
     source = await startForecastServer();
@@ -132,7 +132,7 @@ describeWithForecast('the forecast', () => {
 
   test('says so where the operator has set no source', async () => {
     const { ask } = await teamOnTheRoad();
-    await supabase.restart({ hasForecast: false });
+    await supabase.restart(null);
     try {
       await expect(ask()).rejects.toThrow('noForecastSource');
     } finally {

@@ -7,7 +7,7 @@ const NO_CONTENT = 204;
 export const OUTAGE_STATUS = 503;
 
 /** A response and not a rejection, because the SDK logs each rejection as an error. */
-export const outage = (): Response =>
+const outage = (): Response =>
   new Response('{}', { status: OUTAGE_STATUS, headers: { 'Content-Type': 'application/json' } });
 
 export function guardFetch(send: typeof fetch): typeof fetch {

@@ -1,11 +1,11 @@
 import { ONLY_ROW } from '@shared/ids';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { madeUpTempC, startForecastServer } from '@dev/forecast/server';
-import { describeWithForecast, supabase } from '@dev/supabase/testWithSupabase';
+import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { isForecastStale } from '@/projection';
 
-describeWithForecast('the phone’s forecast', () => {
+describeWithSupabase('the phone’s forecast', () => {
   const startAt = (Math.floor(Date.now() / DAY_MS) + 3) * DAY_MS;
   const place = { startLat: 45, startLon: -122 };
   const tempAt = (hours) => madeUpTempC(place.startLat, place.startLon, startAt + hours * HOUR_MS);

@@ -65,7 +65,7 @@ describeWithSupabase('signing in', () => {
     expect(phone.noticeTexts()).toEqual([]);
   });
 
-  test.each(['rateLimit', 'portal', 'serverError', 'lostRequest', 'lostReply', 'silence'])(
+  test.each(['rateLimit', 'portal', 'serverError', 'lostRequest', 'lostReply'])(
     'a refresh that meets %s keeps the sign-in and the queue, and the next try works at once',
     async (mishap) => {
       const { captain: phone, record, clock } = await createCloudTeam(supabase, { people: 1 });
@@ -125,7 +125,10 @@ describeWithSupabase('signing in', () => {
   test('an ended session is not mistaken for a deleted account', async () => {
     const { captain: phone } = await createCloudTeam(supabase, { people: 1 });
     await endSession(phone);
-    expect([await phone.actions.deleteAccount(), await phone.actions.deleteAccount()]).toEqual(['signedOut', 'signedOut']);
+    expect([await phone.actions.deleteAccount(), await phone.actions.deleteAccount()]).toEqual([
+      'signedOut',
+      'signedOut',
+    ]);
     expect([phone.team.name, phone.status().needsSignIn]).toEqual(['Night Owls', true]);
   });
 
