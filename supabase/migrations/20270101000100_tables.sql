@@ -151,9 +151,7 @@ select
   races.name as "raceName",
   (extract(epoch from coalesce(races.team_start_at, races.start_at)) * 1000)::float8 as "startAt",
   races.time_zone as "timeZone",
-  me.id as "memberId",
   me.role,
-  me.van,
   (
     select count(*)::integer from public.memberships
     where team_id = teams.id and not deleted and claimed_by is null

@@ -38,10 +38,13 @@ begin
   end loop;
 end $$;
 
+-- The stamp tells a phone that has used the number twice which of its two changes is meant.
 create function private.void_patch(change public.changes) returns jsonb
 language sql immutable set search_path = '' as $$
   select private.patch(
-    'voids', format('%s.%s', change.device, change.seq), jsonb_build_object('reason', change.void_reason)
+    'voids',
+    format('%s.%s', change.device, change.seq),
+    jsonb_build_object('reason', change.void_reason, 'stamp', change.stamp)
   )
 $$;
 

@@ -88,7 +88,8 @@ begin
   return 'applied';
 exception
   when raise_exception then return sqlerrm;
-  when insufficient_privilege then return 'role';
+  -- Every role may tap, so a tap that is turned away has met a missing grant, which the operator can mend.
+  when insufficient_privilege then return case when delivered->'isTapOrUndo' = 'true' then 'notYet' else 'role' end;
   -- Bringing back a member who has since joined again, or an entry whose claimer has claimed another.
   when unique_violation then return 'removed';
   when data_exception or integrity_constraint_violation then return 'invalid';

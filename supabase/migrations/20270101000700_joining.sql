@@ -145,6 +145,17 @@ create table private.wrong_guesses (
 );
 create index on private.wrong_guesses (user_id);
 
+-- Whoever a captain has removed still knows the code, so only a newer one lets them back. The server stamps a leaving.
+create function private.was_removed_under_this_code(team uuid, account_id uuid) returns boolean
+language sql stable set search_path = '' as $$
+  select exists (
+    select from public.memberships as member
+    join public.teams on teams.id = team
+    where team_id = team and user_id = account_id and deleted
+      and member.stamps->'deleted'->1 <> '0' and member.stamps->'deleted' > teams.stamps->'invite_code'
+  )
+$$;
+
 -- A wrong code is returned as { error }, since raising it would roll back the count of guesses.
 create function public.join_team(person jsonb, phone jsonb, code text) returns jsonb
 language plpgsql set search_path = '' as $$
@@ -164,6 +175,8 @@ begin
     return '{"error": "wrongCode"}';
   elsif exists (select from public.memberships where team_id = team and user_id = account.id and not deleted) then
     return public.admit_phone(account.id, team, phone);
+  elsif private.was_removed_under_this_code(team, account.id) then
+    raise 'wasRemoved';
   end if;
   return private.add_member(team, account, 'runner', phone);
 end $$;

@@ -28,7 +28,7 @@ describeWithSupabase('leaving and removal', () => {
   });
 
   test('undoing a removal gives the phones back, unless the member has joined afresh', async () => {
-    const { captain, others, inviteCode, settled } = await teamWith(['captain']);
+    const { teamId, captain, others, inviteCode: oldCode, settled } = await teamWith(['captain']);
     const [member] = others;
     const edit = (phone) => phone.push(phone.sign([patch('team', '', { name: 'Larks' })]));
     await setDeleted(captain, member, true);
@@ -37,10 +37,21 @@ describeWithSupabase('leaving and removal', () => {
     expect(await edit(member)).toEqual(['applied']);
 
     await setDeleted(captain, member, true);
+    const { inviteCode } = await captain.account.act('replaceCode', { teamId, oldCode });
     const again = await joinTeam(member.account, inviteCode);
     expect(await setDeleted(captain, member, false)).toEqual(['removed']);
     expect([await edit(member), await edit(again)]).toEqual([['removed'], ['role']]);
     expect((await settled()).members).toHaveLength(2);
+  });
+
+  test('the code that they know lets back someone who left, but not someone who was removed', async () => {
+    const { teamId, captain, others, inviteCode, settled } = await teamWith(['runner', 'runner']);
+    const [leaver, removed] = others;
+    await setDeleted(captain, removed, true);
+    for (const { account } of others) await account.act('leave', { teamId });
+    await joinTeam(leaver.account, inviteCode, 'Back');
+    await expect(joinTeam(removed.account, inviteCode)).rejects.toThrow('wasRemoved');
+    expect((await settled()).members.map(({ name }) => name)).toEqual(['Captain', 'Back']);
   });
 
   test('nobody can put back a member who chose to leave', async () => {

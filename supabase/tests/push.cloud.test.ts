@@ -178,6 +178,17 @@ describeWithSupabase('push', () => {
     await settled();
   });
 
+  test('a tap waits out a missing grant, and is not voided for it', async () => {
+    const { captain, legIds } = await teamWith();
+    const change = captain.sign([tap(legIds[0])]);
+    await supabase.sql.begin(async (sql) => {
+      await sql`revoke select on handoffs from authenticated`;
+      expect(await pushInSql(sql, captain, [change])).toEqual([{ verdict: 'notYet' }]);
+      await sql`grant select on handoffs to authenticated`;
+    });
+    expect(await captain.push(change)).toEqual(['applied']);
+  });
+
   test('the later of two taps is marked duplicate until the earlier is undone or moved', async () => {
     const { teamId, captain, others, legIds, settled } = await teamWith(['runner']);
     const duplicates = async () => {

@@ -4,6 +4,7 @@ import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { supabase } from '@dev/supabase/testWithSupabase';
 import { MOST_CHANGES_IN_PUSH } from '@shared/api';
 import { newRow, rowId } from '@shared/ids';
+import { isTapOrUndo } from '@shared/patches';
 
 export const EFFORT = { distanceKm: 10, durationSec: 3000, runDate: '2026-12-01' };
 
@@ -101,6 +102,7 @@ export async function pushInSql(sql, { account, teamId }, changes) {
   const delivered = changes.map((change) => ({
     ...change,
     bytes: Buffer.from(change.bytes).toString('base64'),
+    isTapOrUndo: isTapOrUndo(change),
   }));
   const [{ reply }] =
     await sql`select push_changes(${account.id}, ${teamId}, ${sql.json({ changes: delivered })}) as reply`;

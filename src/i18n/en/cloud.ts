@@ -29,6 +29,7 @@ export const cloud = {
     tooManyTries: 'Too many tries for now. Wait a minute, then try again.',
     notMember: 'You are no longer on that team.',
     notCaptain: 'Only a captain can do that.',
+    wasRemoved: 'A captain removed you from that team. To come back, ask them for a new invite code.',
     wrongCode: 'No team has that code. Check it with your captain, who may have replaced it.',
     tooManyGuesses: 'Too many wrong codes. Check the code with your captain and try again in an hour.',
     notOnRoster: 'That person is no longer on the roster.',

@@ -1,12 +1,10 @@
 // Reads the SDK's failures as the app's own.
 import type { AuthError } from '@supabase/supabase-js';
-import { type ErrorCode, errorStatuses } from '@shared/api';
+import { errorStatuses, isErrorCode } from '@shared/api';
 import { CloudError, type CloudFault } from '@/sync/cloud/server';
 import { OUTAGE_STATUS } from './guardedFetch';
 
 const TOO_MANY_REQUESTS = 429;
-
-const isErrorCode = (code: unknown): code is ErrorCode => typeof code === 'string' && code in errorStatuses;
 
 export function statusError(status = OUTAGE_STATUS): CloudError {
   if (status === errorStatuses.signedOut) return new CloudError('signedOut');
@@ -14,8 +12,8 @@ export function statusError(status = OUTAGE_STATUS): CloudError {
 }
 
 export async function functionError(response: Response | undefined): Promise<CloudError> {
-  const body: { error?: unknown } | null | undefined = await response?.json();
-  return isErrorCode(body?.error) ? new CloudError(body.error) : statusError(response?.status);
+  const code = String((await response?.json())?.error);
+  return isErrorCode(code) ? new CloudError(code) : statusError(response?.status);
 }
 
 function authFault({ status = 0 }: AuthError): CloudFault | null {

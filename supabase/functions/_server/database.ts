@@ -1,9 +1,9 @@
 // The functions' own client, and the SQL functions that it may call. Each call is one transaction.
 import { createClient } from '@supabase/supabase-js';
-import type { Admission, NewPhone, NewRace, PushReply } from '../_shared/api.ts';
+import { type Admission, isErrorCode, type NewPhone, type NewRace, type PushReply } from '../_shared/api.ts';
 import type { Change, Draft } from '../_shared/change.ts';
 import type { Candidate } from '../_shared/winner.ts';
-import { isErrorCode, Refusal } from './refusal.ts';
+import { Refusal } from './refusal.ts';
 import { requiredSetting } from './runtime.ts';
 
 export const admin = createClient(

@@ -1,4 +1,4 @@
-import { type ErrorCode, errorStatuses } from '../_shared/api.ts';
+import type { ErrorCode } from '../_shared/api.ts';
 
 /** Ends a request with one of the API's error codes. */
 export class Refusal extends Error {
@@ -6,5 +6,3 @@ export class Refusal extends Error {
     super(code);
   }
 }
-
-export const isErrorCode = (text: string): text is ErrorCode => Object.hasOwn(errorStatuses, text);

@@ -1,7 +1,7 @@
 // What the app and the server say to each other: four Edge Functions and three selects. Bytes travel as base64.
 // Every call is safe to repeat, so a lost reply is answered by sending the same request again.
 import type { SupabaseClient } from '@supabase/supabase-js';
-import type { DevicePlatform, Role, Row, Van, VoidReason } from './tables.ts';
+import type { DevicePlatform, Role, Row, VoidReason } from './tables.ts';
 
 export const INVITE_CODE_LENGTH = 6;
 export const MOST_CHANGES_IN_PUSH = 50;
@@ -18,6 +18,8 @@ export const errorStatuses = {
   /** Also for a team that no longer exists. */
   notMember: 403,
   notCaptain: 403,
+  /** A captain removed the caller, and has not replaced the code since. */
+  wasRemoved: 403,
   wrongCode: 404,
   /** The roster entry, or the member to link it to, is not on the server's roster. */
   notOnRoster: 404,
@@ -38,6 +40,8 @@ export const errorStatuses = {
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;
+
+export const isErrorCode = (text: string): text is ErrorCode => Object.hasOwn(errorStatuses, text);
 
 /** Make a new key for each admission and keep it until the reply comes: it is how a repeat is recognised. */
 export interface NewPhone {
@@ -146,10 +150,7 @@ export interface TeamSummary {
   /** The team's own start, or else the race's. */
   startAt: number;
   timeZone: string;
-  /** Someone who leaves and joins again is a new member, and their old credentials are of no use. */
-  memberId: string;
   role: Role;
-  van: Van;
   memberCount: number;
   legCount: number;
   isFinished: boolean;
