@@ -45,6 +45,8 @@ test('race setup finds a zone by city, keeps the start’s clock time, and names
   const page = await openSettings(openPhone);
   await press(page, 'Race setup');
   await press(page, 'Time zone');
+  await page.getByRole('searchbox').fill('eastern');
+  await expect(page.getByRole('dialog').getByRole('radio').first()).toContainText('New York');
   await page.getByRole('searchbox').fill('brno');
   await page.getByRole('radio', { name: 'Prague' }).click();
   await page.getByRole('switch', { name: 'We start in a later wave' }).click();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Card, Fact, Facts, Icon, Row, Stack, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
@@ -40,7 +39,7 @@ interface Props {
 export function TeamListCard({ card, now, isOpening, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat(card.timeZone);
-  const backgroundColor = tint(useTheme().colors.primary);
+  const { primary } = useTheme().colors;
   const status = card.isFinished ? 'finished' : now >= card.startAt ? 'live' : 'planning';
   const when = t('teams.card.when', { date: format.date(card.startAt), time: format.clock(card.startAt) });
   const tiles = {
@@ -58,8 +57,17 @@ export function TeamListCard({ card, now, isOpening, onPress }: Props) {
           <Text tone="secondary">{card.raceName}</Text>
           <Fact icon="calendar-outline" text={when} />
         </Stack>
-        <Stack gap="none" align="center" justify="center" style={[styles.tile, { backgroundColor }]}>
-          {isOpening ? <ActivityIndicator aria-label={t('teams.card.opening')} /> : tiles[status]}
+        <Stack
+          gap="none"
+          align="center"
+          justify="center"
+          style={[styles.tile, { backgroundColor: tint(primary) }]}
+        >
+          {isOpening ? (
+            <ActivityIndicator color={primary} aria-label={t('teams.card.opening')} />
+          ) : (
+            tiles[status]
+          )}
         </Stack>
       </Row>
       <Facts>

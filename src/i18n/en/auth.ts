@@ -1,6 +1,14 @@
 export const auth = {
   tagline: 'Know when to leave, signal or not.',
   practice: 'Try a practice race',
+  promises: {
+    leaveBy: {
+      title: 'A “Leave by” time for each van',
+      body: 'From each runner’s pace, the hills and the heat',
+    },
+    handoff: { title: 'One tap at every exchange', body: 'Made for one hand in the dark' },
+    sync: { title: 'No signal needed', body: 'Phones catch up with each other by Bluetooth' },
+  },
   noServer: {
     title: 'No server is set',
     body: 'This build of Legwork has no server to sign in to, so it can’t hold a real team. The practice race has everything else, and it is already under way.',

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { z } from 'zod';
 import { codeBox } from '@/components/account/codeBox';
 import { FormText, useSchemaForm } from '@/components/forms';
@@ -50,6 +51,16 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
   const [sent, setSent] = useState(() => ({ at: clock.now(), isAgain: false }));
   const [fault, setFault] = useState<Fault | null>(null);
 
+  // Both steps share a route, so Android's back button would otherwise close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !onOtherAddress) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onOtherAddress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onOtherAddress]);
+
   const submit = handleSubmit(async ({ code }) => {
     setFault(null);
     const failure = await signIn(email, code);
@@ -76,7 +87,8 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
         hint={sent.isAgain ? t('auth.code.resent') : undefined}
         {...codeBox}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        // Android takes "one-time-code" to mean one that came by text message.
+        autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
         enterKeyHint="done"
         onSubmitEditing={() => formState.isSubmitting || submit()}
       />

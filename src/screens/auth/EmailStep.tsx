@@ -61,7 +61,8 @@ export function EmailStep({ email: known, isFixed, onSent }: Props) {
       )}
       {fault && <Banner tone="error" text={faultText(fault)} />}
       <Button label={t('auth.email.send')} loading={formState.isSubmitting} onPress={() => send()} />
-      {fault === 'tooManyTries' && (
+      {/* A code may have come all the same: from an earlier try, or with only the reply lost. */}
+      {fault && (
         <Button
           label={t('auth.email.haveCode')}
           variant="text"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, Card, HeroScreen, Mark, Stack, Text } from '@/components/ui';
+import { Button, Card, HeroScreen, IconDisc, Mark, Row, Stack, Text } from '@/components/ui';
 import { useAccountActions } from '@/hooks/useAccount';
 import { useBusy } from '@/hooks/useBusy';
 import { useStores } from '@/hooks/useStores';
@@ -10,6 +10,12 @@ import { StepHeading } from './StepHeading';
 
 /** On a shorter screen the header shrinks, so that the field stays above the keyboard. */
 const TALL_SCREEN = 760;
+
+const promises = [
+  { key: 'leaveBy', icon: 'clock-fast', tone: 'urgent' },
+  { key: 'handoff', icon: 'gesture-tap', tone: 'primary' },
+  { key: 'sync', icon: 'bluetooth', tone: 'info' },
+] as const;
 
 export function SignInScreen() {
   const { t } = useTranslation();
@@ -48,8 +54,24 @@ export function SignInScreen() {
         )}
       </Card>
       {hasServer && <Button {...practice} variant="text" />}
+      <Stack gap="md" style={styles.promises}>
+        {promises.map(({ key, icon, tone }) => (
+          <Row key={key} gap="md">
+            <IconDisc square icon={icon} tone={tone} />
+            <Stack gap="none" grow>
+              <Text variant="strong">{t(`auth.promises.${key}.title`)}</Text>
+              <Text variant="small" tone="secondary">
+                {t(`auth.promises.${key}.body`)}
+              </Text>
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
     </HeroScreen>
   );
 }
 
-const styles = StyleSheet.create({ tall: { paddingTop: space.xxl, paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  tall: { paddingTop: space.xxl, paddingBottom: space.lg },
+  promises: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

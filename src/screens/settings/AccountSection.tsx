@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { type IconName, ListGroup, ListRow, Section } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { useTheme } from '@/theme';
 import { type Farewell, useFarewells } from './useFarewells';
 
 const icons: Record<Farewell, IconName> = {
@@ -16,6 +17,9 @@ export function AccountSection({ farewells }: { farewells: readonly Farewell[] }
   const navigation = useNavigation();
   const { identity } = useAccount();
   const { busyWith, begin } = useFarewells();
+  const spinner = (
+    <ActivityIndicator color={useTheme().colors.error} aria-label={t('settings.account.busy')} />
+  );
   return (
     <Section title={t(farewells.length > 0 ? 'settings.account.title' : 'settings.account.privacyTitle')}>
       <ListGroup>
@@ -33,7 +37,7 @@ export function AccountSection({ farewells }: { farewells: readonly Farewell[] }
             tone="error"
             title={t(`settings.${kind}.label`)}
             detail={kind === 'signOut' ? identity?.email : undefined}
-            right={busyWith === kind ? <ActivityIndicator aria-label={t('settings.account.busy')} /> : null}
+            right={busyWith === kind ? spinner : null}
             disabled={busyWith !== null}
             onPress={begin[kind]}
           />

@@ -5,6 +5,21 @@ import { type PickerOption, PickerSheet, SelectField } from '@/components/ui';
 
 const spaced = (id: string) => id.replaceAll('_', ' ');
 
+/** Nearest first, so that from Denver "Eastern" finds New York before Panama, which keeps no summer time. */
+function zonesFrom(current: string): PickerOption<string>[] {
+  const home = zones.find(({ name }) => name === current);
+  const sharing = (key: 'name' | 'countryCode' | 'continentCode') =>
+    zones.filter((zone) => zone[key] === home?.[key]);
+  return [
+    ...new Set([...sharing('name'), ...sharing('countryCode'), ...sharing('continentCode'), ...zones]),
+  ].map(({ name, alternativeName, countryName, mainCities, abbreviation, group }) => ({
+    value: name,
+    label: `${spaced(name.slice(name.lastIndexOf('/') + 1))} · ${alternativeName}`,
+    detail: [countryName, mainCities.join(', ')].filter(Boolean).join(': '),
+    keywords: [abbreviation, ...group, ...group.map(spaced)].join(' '),
+  }));
+}
+
 interface Props {
   value: string;
   onChange(zone: string): void;
@@ -15,16 +30,10 @@ export function TimeZoneField({ value, onChange }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('teams.setup.timeZone');
 
-  const options = useMemo((): PickerOption<string>[] => {
-    const listed = zones.map(({ name, alternativeName, countryName, mainCities, abbreviation, group }) => ({
-      value: name,
-      label: `${spaced(name.slice(name.lastIndexOf('/') + 1))} · ${alternativeName}`,
-      detail: [countryName, mainCities.join(', ')].filter(Boolean).join(': '),
-      keywords: [abbreviation, ...group, ...group.map(spaced)].join(' '),
-    }));
-    const all = [...listed, { value: 'UTC', label: t('teams.setup.universal') }];
-    return all.sort((a, b) => Number(b.value === value) - Number(a.value === value));
-  }, [t, value]);
+  const options = useMemo(
+    () => [...zonesFrom(value), { value: 'UTC', label: t('teams.setup.universal') }],
+    [t, value],
+  );
 
   return (
     <>

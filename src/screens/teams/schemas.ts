@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { INVITE_CODE_LENGTH, tidyInviteCode } from '@shared/api';
 import { bounds, limits } from '@shared/limits';
 import { i18n } from '@/i18n';
+import { DAY_MS } from '@/lib/time';
 
 const name = z.string().trim().min(1).max(limits.nameChars, i18n.t('teams.name.tooLong', limits));
 
@@ -49,6 +50,11 @@ export const setupSchema = ({ asksName, lastFilledLeg }: SetupRules) =>
     .refine(({ startAt, teamStartAt }) => teamStartAt === null || teamStartAt >= startAt, {
       path: ['teamStartAt'],
       error: i18n.t('teams.setup.beforeRace'),
+    })
+    // A race that is moved to an earlier day must not leave the team's start behind unnoticed.
+    .refine(({ startAt, teamStartAt }) => teamStartAt === null || teamStartAt < startAt + DAY_MS, {
+      path: ['teamStartAt'],
+      error: i18n.t('teams.setup.longAfterRace'),
     });
 
 export type SetupValues = z.output<ReturnType<typeof setupSchema>>;

@@ -1,4 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import type { ServerSettings } from '@/config/server';
 import type { Stop } from '@/lib/ports';
 import type { Server } from '@/sync/cloud/server';
@@ -10,11 +11,22 @@ export interface CloudService extends Server {
   onNetworkChange(listener: () => void): Stop;
 }
 
+/**
+ * A reply left in the system's HTTP cache would outlive an erasure or a sign-out. A phone's fetch ignores the `cache`
+ * option, and a browser needs the server's leave to send the header.
+ */
+const fetchUncached: typeof fetch = (url, options) => {
+  if (Platform.OS === 'web') return fetch(url, { ...options, cache: 'no-store' });
+  const headers = new Headers(options?.headers);
+  headers.set('Cache-Control', 'no-store');
+  return fetch(url, { ...options, headers });
+};
+
 export function createCloudService(settings: ServerSettings): CloudService {
   // Left on, netinfo polls an outside host on iOS and the web.
   configure({ reachabilityShouldRun: () => false });
   return {
-    ...createSupabaseServer(settings, storage, (url, options) => fetch(url, options)),
+    ...createSupabaseServer(settings, storage, fetchUncached),
     onNetworkChange(listener) {
       let last: string | null = null;
       // netinfo also reports on subscription, and on Android for each change of signal strength.
