@@ -47,7 +47,7 @@ export const SAMPLES = {
   },
   handoffs: { legId: null, at: 0, kind: 'tap', deleted: true, reopened: true },
   devices: { memberId: '0.2.0', publicKey: new Uint8Array(32), platform: 'web', revoked: true },
-  voids: { reason: 'role' },
+  voids: { reason: 'role', stamp: 1 },
 };
 
 export const patch = (table, id, set) => ({ table, id, set });

@@ -103,6 +103,24 @@ describeWithSupabase('one phone with a signal', () => {
     expect(restarted.team).toEqual(captain.team);
   });
 
+  test('a phone restored from an old backup keeps a tap whose number the server had voided', async () => {
+    const { captain, member, record, clock, onServer } = await inTheHills();
+    const { data } = captain.host.storage;
+    const backup = [...data];
+    const { change: refused } = await captain.save(member(0, { role: 'runner' }));
+    await findSignal(captain);
+    expect(captain.replica.log.voids.get(refused.id)).toBe('lastCaptain');
+    data.clear();
+    for (const entry of backup) data.set(...entry);
+
+    const restored = await captain.restart(false);
+    await clock.advance(10 * 60_000);
+    expect((await restored.save([record(1, clock.now())])).change.id).toBe(refused.id);
+    await findSignal(restored);
+    expect((await onServer()).handoffs[1].at).toBe(clock.now());
+    expect([restored.status().pendingCount, restored.noticeTexts()]).toEqual([0, []]);
+  });
+
   test('an offline promotion and the edits made under it all land', async () => {
     const { phones, member, distance, record, clock, onServer } = await inTheHills();
     const [captain, deputy, runner] = phones;
