@@ -56,7 +56,28 @@ test('race day: an injury on leg 20 is dealt with in four taps, offline, and rea
   await expectBadge(page, 'Bluetooth (1 peer)');
   await expect(card('Runner 12')).toContainText('Leg 20');
   await expect(card('Runner 11')).toContainText('Leg 32');
-  await expect(card('Runner 8')).not.toContainText('Leg 32');
+  await expect(card('Runner 8')).toContainText('Out from leg 20');
+});
+
+test('a leg left with a runner who is out is flagged until it is covered, and they can come back in', async ({
+  openPhone,
+}) => {
+  const server = ({ credentials }) => [
+    { table: 'members', id: credentials[7].memberId, set: { outFromLeg: 32 } },
+  ];
+  const page = await openTeam(openPhone, { plan, records: onTime(19), atSec: 19.5 * LEG, server });
+  await openTab(page, 'Roster');
+  await expect(page.getByRole('alert')).toContainText('Runner 8 is out, but has leg 32');
+  await press(page, 'Reassign');
+  await pick(page, 'Leg 32, in place of', /^Runner 2$/);
+  await press(page, 'Reassign the legs');
+  await expect(page.getByRole('group', { name: 'Runner 2' })).toContainText('Leg 32');
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await openTab(page, 'Race');
+  await press(page, 'Something went wrong');
+  await press(page, 'Runner 8 is back in');
+  await expect(page.getByRole('heading', { name: 'In effect now' })).toBeHidden();
 });
 
 test('race day: after a one-hour hold, the finish moves by an hour and no form factor moves', async ({

@@ -18,6 +18,7 @@ export const blankMember: Row<'members'> = {
   deleted: false,
   hasAccount: false,
   claimedBy: null,
+  outFromLeg: null,
 };
 
 export const blankLeg: Row<'legs'> = {

@@ -22,6 +22,7 @@ export interface Member {
   role: Role;
   van: Van;
   hasAccount: boolean;
+  outFromLeg: number | null;
   /** The roster entry that this member claimed. It is folded into the member and not listed itself. */
   claimedEntry: { id: string; name: string } | null;
   fitness: Fitness | null;

@@ -20,6 +20,8 @@ function describeMember(
   if (set.deleted) return i18n.t('log.change.memberRemoved');
   if (set.claimedBy !== undefined)
     return i18n.t(set.claimedBy ? 'log.change.claimed' : 'log.change.unclaimed', { name });
+  if (set.outFromLeg !== undefined)
+    return i18n.t(set.outFromLeg ? 'mishaps.RunnerOut.heading' : 'mishaps.RunnerOut.back', { name });
   return set.role ? i18n.t('log.change.role', { name, role: format.role(set.role).toLowerCase() }) : null;
 }
 

@@ -1,5 +1,5 @@
 // Short lines about legs and the people who run them.
-import type { Effort, Leg, Team } from '@/domain/entities';
+import type { Effort, Leg, Member, Team } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
 import { totalGainM, totalKm } from '@/domain/roster/assignments';
 import { projectTeam } from '@/projection';
@@ -38,6 +38,9 @@ export function startText(team: Team, leg: Leg, format: Format): string {
   const startAt = projectTeam(team).legs[leg.number - 1]?.startAt;
   return startAt ? format.clock(startAt, { weekday: true }) : '';
 }
+
+export const outText = ({ outFromLeg }: Member): string =>
+  outFromLeg ? i18n.t('roster.outFrom', { number: outFromLeg }) : '';
 
 export const runnerText = (team: Team, leg: Leg, format: Format): string =>
   leg.runnerId ? format.name(runnerOf(team, leg)) : i18n.t('roster.noRunner');

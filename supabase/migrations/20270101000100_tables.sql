@@ -48,6 +48,7 @@ create table public.memberships (
   van smallint not null default 1 check (van in (1, 2)),
   has_account boolean not null default false,
   claimed_by text,
+  out_from_leg smallint check (out_from_leg between 1 and 400),
   deleted boolean not null default false,
   -- Went by their own choice, so no captain can bring them back.
   has_left boolean not null default false,

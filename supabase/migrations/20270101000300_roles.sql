@@ -27,6 +27,7 @@ insert into private.fields values
   ('members',  'deleted',           'deleted',             'captain', false),
   ('members',  'hasAccount',        'has_account',         null,      false),
   ('members',  'claimedBy',         'claimed_by',          null,      false),
+  ('members',  'outFromLeg',        'out_from_leg',        'captain', false),
   ('names',    'name',              'name',                'captain', true),
   ('fitness',  'distanceKm',        'distance_km',         'vanLead', true),
   ('fitness',  'durationSec',       'duration_sec',        'vanLead', true),

@@ -18,8 +18,8 @@ grant update (name, start_at, team_start_at, time_zone, buffer_pct, finish_name,
 on public.races to authenticated;
 
 grant
-  insert (team_id, id, role, van, deleted, stamps),
-  update (name, role, van, deleted, stamps)
+  insert (team_id, id, role, van, out_from_leg, deleted, stamps),
+  update (name, role, van, out_from_leg, deleted, stamps)
 on public.memberships to authenticated;
 
 grant insert, update (distance_km, duration_sec, run_date, updated_by, updated_at, stamps)

@@ -21,7 +21,7 @@ export const SAMPLES = {
     finishLat: -90,
     finishLon: 0.000001,
   },
-  members: { role: 'captain', van: 2, deleted: false, hasAccount: true, claimedBy: null },
+  members: { role: 'captain', van: 2, deleted: false, hasAccount: true, claimedBy: null, outFromLeg: 20 },
   names: { name: 'Zoë' },
   fitness: EFFORT,
   legs: {

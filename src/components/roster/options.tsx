@@ -6,7 +6,7 @@ import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { i18n } from '@/i18n';
 import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { dotted, legsText, runnerText, terrainText } from '@/i18n/roster';
+import { dotted, legsText, outText, runnerText, terrainText } from '@/i18n/roster';
 import { vanTone } from '@/theme';
 
 export function memberOption(
@@ -20,6 +20,7 @@ export function memberOption(
     label: format.name(member),
     detail: dotted(
       format.van(member.van),
+      outText(member),
       legsText(legs, format),
       legs.length > 0 && format.distance(totalKm(legs)),
     ),

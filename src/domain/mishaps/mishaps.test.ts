@@ -5,6 +5,7 @@ import { exchangeJustPassed, legsAhead, likeliestExchange } from '@/projection/m
 import { workloadOf } from '@/projection/workload';
 import { previewTeam } from '@/sync/preview';
 import { deleteRecordPatch, recordPatch } from '../handoffs';
+import { usualRunners } from '../roster/rotation';
 import { undoPatches } from '../undo';
 import {
   adjustmentsInEffect,
@@ -15,7 +16,7 @@ import {
   skipPatches,
   swapPatches,
 } from './adjustments';
-import { coverPatches, shareOut, shiftRotation } from './runnerOut';
+import { coverPatches, shareOut, shiftRotation, strandedLegs } from './runnerOut';
 import { refilePatches, startPatches } from './times';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
@@ -57,7 +58,10 @@ describe('a runner is out', () => {
 
   test('the leg under way counts toward nobody’s form, and loses a pace that was set for the hurt runner', () => {
     const limping = apply(team, adjustPatches(team.legs[19], 'paceSecPerKm', 600));
-    const covered = apply(limping, coverPatches(shareOut(limping, runner(8), 20), limping.legs[19]));
+    const covered = apply(
+      limping,
+      coverPatches(runner(8), shareOut(limping, runner(8), 20), limping.legs[19]),
+    );
     expect(adjustmentsInEffect(covered)).toMatchObject([{ leg: { number: 20 }, kind: 'outOfForm' }]);
   });
 
@@ -73,7 +77,7 @@ describe('a runner is out', () => {
       fc.property(dropouts, (steps) => {
         let current = team;
         steps.forEach(([number, cover], step) => {
-          const patches = coverPatches(cover(current, runner(number), 20), null);
+          const patches = coverPatches(runner(number), cover(current, runner(number), 20), null);
           const next = apply(current, patches);
           const gone = [0, ...steps.slice(0, step + 1).map(([out]) => out)];
           expect(next.legs.slice(19).filter(({ runnerId }) => gone.includes(numberOf(runnerId)))).toEqual([]);
@@ -86,8 +90,30 @@ describe('a runner is out', () => {
     );
   });
 
+  const takeOut = (race, number, from) => {
+    const out = race.members[number - 1];
+    return coverPatches(out, shareOut(race, out, from), null);
+  };
+
+  test('someone who covered a leg and then dropped out is not asked again, nor put in a new rotation', () => {
+    const covered = apply(team, takeOut(team, 8, 20));
+    const hurt = apply(covered, takeOut(covered, 12, 36));
+    expect(Object.values(takers(shareOut(hurt, runner(10), 22)))).not.toContain(12);
+    expect(usualRunners(hurt)).toHaveLength(10);
+  });
+
+  test('a leg that two captains, apart, leave with a runner who is out is found and can be covered', () => {
+    const merged = apply(apply(team, takeOut(team, 8, 20)), takeOut(team, 11, 23));
+    const stranded = (race) => race.members.flatMap((member) => strandedLegs(race, member));
+    expect(stranded(merged)).toMatchObject([
+      { number: 35, runnerId: runner(8).id },
+      { number: 32, runnerId: runner(11).id },
+    ]);
+    expect(stranded(apply(merged, takeOut(merged, 11, 32)))).toMatchObject([{ number: 35 }]);
+  });
+
   test('after an undo, the same people are proposed again', () => {
-    const patches = coverPatches(shareOut(team, runner(8), 20), null);
+    const patches = coverPatches(runner(8), shareOut(team, runner(8), 20), null);
     const undone = apply(apply(team, patches), undoPatches(team, patches));
     for (const out of [runner(8), runner(12)])
       expect(takers(shareOut(undone, out, 20))).toEqual(takers(shareOut(team, out, 20)));
@@ -128,7 +154,7 @@ describe('the effect', () => {
   });
 
   test('of a shift is that the resting van leaves a leg sooner, for another exchange', () => {
-    const [resting] = effect(coverPatches(shiftRotation(team, runner(8), 20), null)).leaveBys;
+    const [resting] = effect(coverPatches(runner(8), shiftRotation(team, runner(8), 20), null)).leaveBys;
     expect(resting).toMatchObject({ van: 1, exchangeNumber: 23 });
     expect(movedMs(resting)).toBeCloseTo(-0.92 * LEG_MS, -1);
   });
@@ -207,7 +233,7 @@ test('"two minutes ago" means the last tap just after it, and the awaited exchan
 });
 
 test('a runner’s load shows what covering costs them', () => {
-  const covered = apply(team, coverPatches(shareOut(team, runner(8), 20), null));
+  const covered = apply(team, coverPatches(runner(8), shareOut(team, runner(8), 20), null));
   expect([team, covered].map((plan) => workloadOf(plan, runner(12).id))).toMatchObject([
     { distanceKm: 24, nightLegCount: 2, shortestRestSec: expect.closeTo((11 * LEG_MS) / 1000, 0) },
     { distanceKm: 32, nightLegCount: 3, shortestRestSec: expect.closeTo((3 * LEG_MS) / 1000, 0) },

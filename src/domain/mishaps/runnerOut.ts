@@ -1,6 +1,5 @@
 // Two ways to cover for a runner who cannot go on.
 import type { Leg, Member, Patch, Team } from '../entities';
-import { personOf, teamStartAt } from '../race';
 import { assignPatches, legsOf, legsToRun, totalKm } from '../roster/assignments';
 
 /** Who takes each leg. */
@@ -9,29 +8,13 @@ export type Cover = ReadonlyMap<Leg, string | null>;
 export const legsLeftFor = (team: Team, runnerId: string, fromNumber = 0): Leg[] =>
   legsToRun(team).filter((leg) => leg.runnerId === runnerId && leg.number >= fromNumber);
 
-/** The runner that each leg had as the race began, or else the first that it was given after. */
-function plannedRunners(team: Team): (Member | null)[] {
-  const planned = new Map<string, string>();
-  for (const { madeAt, patches } of team.changes) {
-    for (const { table, id, set } of patches) {
-      if (table === 'legs' && set.runnerId && (madeAt < teamStartAt(team.race) || !planned.has(id)))
-        planned.set(id, set.runnerId);
-    }
-  }
-  return team.legs.map(({ id }) => personOf(team, planned.get(id) ?? ''));
-}
+/** Two captains out of each other's reach may each give a leg to the runner whom the other took out. */
+export const strandedLegs = (team: Team, { id, outFromLeg }: Member): Leg[] =>
+  outFromLeg ? legsLeftFor(team, id, outFromLeg) : [];
 
-/**
- * Who may be given more. Someone with fewer legs than they set out with has dropped out or been spared, and
- * would otherwise come first for having the least distance.
- */
-function ableRunners(team: Team, out: Member): Member[] {
-  const planned = plannedRunners(team);
-  return team.members.filter(({ id }) => {
-    const count = team.legs.filter(({ runnerId }) => runnerId === id).length;
-    return id !== out.id && count > 0 && count >= planned.filter((runner) => runner?.id === id).length;
-  });
-}
+/** Those with no legs at all are drivers. */
+const ableRunners = (team: Team, out: Member): Member[] =>
+  team.members.filter(({ id, outFromLeg }) => id !== out.id && !outFromLeg && legsOf(team, id).length > 0);
 
 /**
  * Each leg goes to the runner with the least distance, and of equals to the best rested. Where it can, it stays
@@ -45,8 +28,8 @@ export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
       Math.min(team.legs.length, ...legs.map(({ number }) => Math.abs(number - leg.number)));
     const [first] = loads.sort(
       (a, b) =>
-        Number(!a.runner.fitness) - Number(!b.runner.fitness) ||
         Number(a.runner.van !== out.van) - Number(b.runner.van !== out.van) ||
+        Number(!a.runner.fitness) - Number(!b.runner.fitness) ||
         Number(apart(a.legs) === 1) - Number(apart(b.legs) === 1) ||
         totalKm(a.legs) - totalKm(b.legs) ||
         apart(b.legs) - apart(a.legs),
@@ -72,9 +55,12 @@ export function shiftRotation(team: Team, out: Member, fromNumber: number): Cove
 }
 
 /** A leg that is `underWay` is run by two people, so its time says nothing of the form of the one who ends it. */
-export const coverPatches = (cover: Cover, underWay: Leg | null): Patch[] =>
-  [...cover].flatMap(([leg, runnerId]) =>
+export function coverPatches(out: Member, cover: Cover, underWay: Leg | null): Patch[] {
+  const outFromLeg = Math.min(out.outFromLeg ?? Infinity, ...[...cover.keys()].map(({ number }) => number));
+  const moves = [...cover].flatMap(([leg, runnerId]) =>
     assignPatches(leg, runnerId).map((patch) =>
       leg === underWay ? { ...patch, set: { ...patch.set, outOfForm: true } } : patch,
     ),
   );
+  return moves.length > 0 ? [{ table: 'members', id: out.id, set: { outFromLeg } }, ...moves] : [];
+}

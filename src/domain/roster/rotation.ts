@@ -3,6 +3,7 @@ import { SERVER_DEVICE } from '@shared/ids';
 import type { Leg, Member, Patch, Team, Van } from '../entities';
 import { personOf } from '../race';
 import { assignPatches, legsOf, legsToRun } from './assignments';
+import { backInPatches } from './members';
 
 const VAN_SEATS = 6;
 const LEAST_SHARE_RUNNING = 0.75;
@@ -45,7 +46,7 @@ export const runningOrder = (team: Team): Member[] =>
  * in no line-up and having no effort. Even they run where that makes the legs share out evenly.
  */
 export function usualRunners(team: Team): Member[] {
-  const everyone = runningOrder(team);
+  const everyone = runningOrder(team).filter(({ outFromLeg }) => !outFromLeg);
   const running = everyone.filter(({ id }) => legsOf(team, id).length > 0);
   if (running.length > 0 && legsOf(team, null).length === 0) return running;
   const linedUp = lineUp(team);
@@ -63,6 +64,7 @@ export const legsAt = (team: Team, place: number, runnerCount: number): Leg[] =>
 export const rotationPatches = (team: Team, runners: readonly Member[], vanCount?: Van): Patch[] =>
   runners.flatMap((runner, place): Patch[] => [
     { table: 'members', id: runner.id, set: { van: vanAt(place, runners.length, vanCount) } },
+    ...backInPatches(runner),
     ...legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id)),
   ]);
 

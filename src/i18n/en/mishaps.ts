@@ -39,9 +39,11 @@ export const mishaps = {
     leftAt: 'Sets off {{time}}',
     paceSecPerKm: 'Pace set to {{pace}}',
     outOfForm: 'Left out of form',
+    backIn: 'Back in',
     remove: 'Remove',
     removeLabel: 'Remove from leg {{number}}: {{what}}',
     removed: {
+      out: '{{name}} can be given legs again.',
       skipped: 'Leg {{number}} is back in the race.',
       leftAt: 'Leg {{number}} starts at its handoff again.',
       paceSecPerKm: 'Leg {{number}} is back on its projected pace.',
@@ -53,6 +55,7 @@ export const mishaps = {
     detail: 'Hurt or ill: others take their legs',
     pick: 'Who is out?',
     heading: '{{name}} is out',
+    back: '{{name}} is back in',
     underWay:
       'Leg {{number}} has begun. Whoever takes it over finishes it, and it counts toward nobody’s form.',
     from: 'Out from',

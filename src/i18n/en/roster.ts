@@ -8,6 +8,7 @@ export const roster = {
   noAccount: 'No account',
   noEffort: 'No recent effort',
   noRunner: 'No runner',
+  outFrom: 'Out from leg {{number}}',
   noLegs: 'No legs',
   leg: 'Leg {{number}}',
   legs_one: 'Leg {{numbers}}',
@@ -53,6 +54,12 @@ export const roster = {
     rotation_one: '{{first}} runs every leg.',
     rotation_other: '{{count}} runners take the legs in turn, from {{first}} to {{last}}.',
     fill: 'Fill the usual rotation',
+  },
+  stranded: {
+    title_one: '{{name}} is out, but has leg {{numbers}}',
+    title_other: '{{name}} is out, but has legs {{numbers}}',
+    text: 'A captain needs to find another runner.',
+    fix: 'Reassign',
   },
   drag: {
     hint: 'To move a leg, tap it, or hold it and drag.',
@@ -106,7 +113,8 @@ export const roster = {
     added: '{{name}} is on the roster.',
     remove: 'Remove from the team',
     removeTitle: 'Remove {{name}}?',
-    removeAccount: 'Their phones lose this team, and they would need the invite code to come back.',
+    removeAccount:
+      'Their phones lose this team. To let them back in, replace the invite code and send them the new one.',
     removeLegs_one: 'Their leg will have no runner.',
     removeLegs_other: 'Their {{count}} legs will have no runner.',
     removeConfirm: 'Remove',

@@ -1,10 +1,13 @@
-// Every pace, hold, skip and leg out of form that has been set, for anyone to see and those who may to remove.
+// Every remedy that stands, for anyone to see and for those who may to remove.
 import { useTranslation } from 'react-i18next';
 import { legOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section } from '@/components/ui';
 import { adjustmentsInEffect, clearPatches, mayAdjust } from '@/domain/mishaps/adjustments';
+import { can } from '@/domain/roles';
+import { backInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
+import { outText } from '@/i18n/roster';
 import { catalogue } from './catalogue';
 
 const setBy = {
@@ -21,10 +24,32 @@ export function InEffect() {
   const me = useMe();
   const save = useSave();
   const adjustments = adjustmentsInEffect(team);
-  if (adjustments.length === 0) return null;
+  const dropouts = team.members.filter(({ outFromLeg }) => outFromLeg);
+  if (adjustments.length + dropouts.length === 0) return null;
   return (
     <Section title={t('mishaps.inEffect.title')}>
       <ListGroup>
+        {dropouts.map((member) => {
+          const name = format.name(member);
+          const backIn = can(me.role, 'editRoster') && (
+            <Button
+              variant="text"
+              size="small"
+              label={t('mishaps.inEffect.backIn')}
+              accessibilityLabel={t('mishaps.RunnerOut.back', { name })}
+              onPress={() => save(backInPatches(member), t('mishaps.inEffect.removed.out', { name }))}
+            />
+          );
+          return (
+            <ListRow
+              key={member.id}
+              icon={catalogue.RunnerOut.icon}
+              title={name}
+              detail={outText(member)}
+              right={backIn}
+            />
+          );
+        })}
         {adjustments.map(({ leg, kind }) => {
           const { number } = leg;
           const what = t(`mishaps.inEffect.${leg.skipped && leg.leftAt ? 'skippedUntil' : kind}`, {

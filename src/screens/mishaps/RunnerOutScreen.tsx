@@ -4,7 +4,14 @@ import { memberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Field, FilterChips, PickerSheet, Segmented } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { type Cover, coverPatches, legsLeftFor, shareOut, shiftRotation } from '@/domain/mishaps/runnerOut';
+import {
+  type Cover,
+  coverPatches,
+  legsLeftFor,
+  shareOut,
+  shiftRotation,
+  strandedLegs,
+} from '@/domain/mishaps/runnerOut';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { hasBegun } from '@/projection/misfiled';
@@ -30,7 +37,10 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
   const name = format.name(out);
   const title = t('mishaps.RunnerOut.heading', { name });
   const legs = legsLeftFor(team, out.id);
-  const first = legs.find(({ id }) => id === firstId) ?? ahead.find((leg) => legs.includes(leg));
+  const first =
+    legs.find(({ id }) => id === firstId) ??
+    strandedLegs(team, out)[0] ??
+    ahead.find((leg) => legs.includes(leg));
   if (!first) return <NothingToMend title={title} lacking="legsToRun" />;
 
   const withChoices = (cover: Cover) => new Map([...cover].map(([leg, id]) => [leg, chosen[leg.id] ?? id]));
@@ -38,7 +48,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
     way === 'share' ? withChoices(shareOut(team, out, first.number)) : shiftRotation(team, out, first.number);
   const isUnderWay = hasBegun(team, first, now);
   const others = team.members
-    .filter(({ id }) => id !== out.id)
+    .filter(({ id, outFromLeg }) => id !== out.id && !outFromLeg)
     .sort(
       (a, b) =>
         Number(a.van !== out.van) - Number(b.van !== out.van) ||
@@ -50,7 +60,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
       mishap="RunnerOut"
       title={title}
       intro={isUnderWay ? t('mishaps.RunnerOut.underWay', { number: first.number }) : undefined}
-      patches={coverPatches(cover, isUnderWay ? first : null)}
+      patches={coverPatches(out, cover, isUnderWay ? first : null)}
       doneText={t('mishaps.RunnerOut.done', { name })}
       onPressLeg={way === 'share' && others.length > 0 ? setChoosingFor : undefined}
     >

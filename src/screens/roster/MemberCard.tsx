@@ -5,6 +5,7 @@ import { Avatar, Card, Icon, Row, Stack, Tag, Tappable, Text, VanTag } from '@/c
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
+import { outText } from '@/i18n/roster';
 import { workloadOf } from '@/projection/workload';
 import { radius, space, vanTone } from '@/theme';
 import { DropTarget } from './drag/DragArea';
@@ -43,6 +44,7 @@ export function MemberCard({ member }: { member: Member }) {
               )}
               {isMe && <Tag label={t('roster.you')} />}
 
+              {!!member.outFromLeg && <Tag label={outText(member)} tone="warning" icon="bandage" />}
               {hasLegs && !member.fitness && (
                 <Tag label={t('roster.noEffort')} tone="warning" icon="alert-outline" />
               )}

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { limits } from '@shared/limits';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, Button, FormScreen, TextField } from '@/components/ui';
@@ -52,7 +53,7 @@ export function PasteRunnersScreen() {
         label={t('roster.paste.label')}
         hint={t('roster.paste.hint')}
         placeholder={t('roster.paste.example')}
-        numberOfLines={7}
+        inputStyle={styles.list}
         autoCapitalize="words"
         autoCorrect={false}
         value={text}
@@ -72,3 +73,5 @@ export function PasteRunnersScreen() {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ list: { minHeight: 180, maxHeight: 240 } });

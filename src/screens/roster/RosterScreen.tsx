@@ -11,6 +11,7 @@ import { vanChoices } from './choices';
 import { ClaimBanner } from './ClaimBanner';
 import { DragArea } from './drag/DragArea';
 import { MemberCard } from './MemberCard';
+import { StrandedLegs } from './StrandedLegs';
 import { SummaryCard } from './SummaryCard';
 import { UnassignedLegs } from './UnassignedLegs';
 
@@ -55,6 +56,7 @@ export function RosterScreen() {
     <Stack gap="md">
       <SummaryCard />
       <ClaimBanner />
+      <StrandedLegs />
       {!isAlone && <UnassignedLegs />}
       {!isAlone && (
         <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />

@@ -1,4 +1,5 @@
 import { assignPatches } from '@/domain/roster/assignments';
+import { backInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
@@ -12,9 +13,11 @@ export function useAssign() {
     const leg = team.legs.find(({ id }) => id === legId);
     if (!leg) return false;
     const { number } = leg;
+    const runner = team.membersById.get(runnerId ?? '');
+    const comeback = runner && number >= (runner.outFromLeg ?? 0) ? backInPatches(runner) : [];
     const text = runnerId
-      ? i18n.t('roster.assign.done', { number, name: format.name(team.membersById.get(runnerId)) })
+      ? i18n.t('roster.assign.done', { number, name: format.name(runner) })
       : i18n.t('roster.assign.cleared', { number });
-    return save(assignPatches(leg, runnerId), text);
+    return save([...assignPatches(leg, runnerId), ...comeback], text);
   };
 }

@@ -22,11 +22,11 @@ export function deriveMembers(rows: Rows): Member[] {
   const nameOf = (id: string) => rows.names.get(id) ?? '';
   return present
     .filter(([, { claimedBy }]) => claimedBy === null)
-    .map(([id, { role, van, hasAccount }]) => {
+    .map(([id, { role, van, hasAccount, outFromLeg }]) => {
       const entryId = entryOf.get(id);
       const claimedEntry = entryId ? { id: entryId, name: nameOf(entryId) } : null;
       const fitness = fitnessOf(rows, entryId ? [id, entryId] : [id]);
-      return { id, name: nameOf(id), role, van, hasAccount, claimedEntry, fitness };
+      return { id, name: nameOf(id), role, van, hasAccount, outFromLeg, claimedEntry, fitness };
     });
 }
 

@@ -52,6 +52,8 @@ export const tables = {
       hasAccount: flag,
       /** On a roster entry: the member who turned out to be this runner. */
       claimedBy: orNull(row),
+      /** Hurt or ill, and not to be given this leg or any later one. */
+      outFromLeg: orNull(decimal({ min: 1, max: limits.legs })),
     },
   },
   /** Keyed by member. */
