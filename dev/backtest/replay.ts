@@ -78,8 +78,8 @@ function answersAfter(
     flatSec += effortPace * distanceKm;
     updatedSec += (run ? run.sec / run.km : effortPace) * distanceKm;
     stretch = stretchedBy(stretch, leg.bestSec, leg.form.legsCounted === 0);
-    if (arrivedAt === null || arrivedAt <= fromAt || !leg.likely || !leg.bestArrivalAt || !leg.earlyArrivalAt)
-      return null;
+    if (arrivedAt === null || arrivedAt <= fromAt || stretch.sec === 0) return null;
+    if (!leg.likely || !leg.bestArrivalAt || !leg.earlyArrivalAt) return null;
     return {
       actualSec: since(arrivedAt),
       bestSec: since(leg.bestArrivalAt),
@@ -107,7 +107,7 @@ export function replay(race: SplitRace): Sample[] {
   for (let done = firstAsked; done < input.legs.length; done++) {
     const fromAt = done === 0 ? input.startAt : (input.legs[done - 1]?.arrivedAt ?? null);
     if (fromAt === null) continue;
-    // Past a leg with no time, the clock is partly projected and so proves nothing.
+    // Past a leg with no time, the time that remained is not known.
     const untimed = race.legs.slice(done).findIndex(({ actualSec }) => !actualSec);
     const answers = answersAfter(input, paces, done, fromAt);
     if (untimed >= 0) answers.fill(null, untimed);

@@ -208,6 +208,16 @@ describe('arrivals', () => {
     ).toMatchObject({ factor: expect.closeTo(1, 5), legsCounted: 1 });
   });
 
+  test('a start that was put back gives way to a real start recorded after it', () => {
+    const putBack = { 1: { leftAt: into(1800) } };
+    const firstLegFrom = (startSec) =>
+      projected(putBack, [
+        [0, startSec],
+        [1, 5100],
+      ]).legs[0].actualSec;
+    expect([firstLegFrom(2700), firstLegFrom(0)]).toEqual([2400, 3300]);
+  });
+
   test('a restart before the incoming runner is in times both legs truly', () => {
     const { legs } = projected({ 2: { leftAt: into(200) } }, [
       [1, 2800],
@@ -232,7 +242,10 @@ describe('arrivals', () => {
       [1, LEG],
       [3, 7000],
     ];
-    expect(projected({ 2: { skipped: true } }, records).legs[2].formUse).toBe('noRealStart');
+    expect(projected({ 2: { skipped: true } }, records).legs[2]).toMatchObject({
+      actualSec: null,
+      formUse: 'noRealStart',
+    });
     const restarted = projected({ 2: { skipped: true }, 3: { leftAt: into(4600) } }, records);
     expect(restarted.legs[2]).toMatchObject({ actualSec: 2400, formUse: 'counted' });
   });

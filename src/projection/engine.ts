@@ -75,13 +75,12 @@ export function project(race: RaceInput): Projection {
     const gap = gapOf(leg);
     const form = (runnerId !== null && forms.get(runnerId)) || FRESH_FORM;
     const time = timeLeg(leg, form);
-    const isStartKnown = stretch === NO_STRETCH;
     const toEnd =
       stretch && time && stretchedBy(stretch, time.sec, !time.breakdown || form.legsCounted === 0);
     const earlyArrivalAt = after(anchor, toEnd, earlyShare);
     const isFinished = arrivedAt !== null && !skipped;
-    const actualSec =
-      isFinished && isStartKnown && arrivedAt > anchor.at ? (arrivedAt - anchor.at) / SECOND_MS : null;
+    const isTimed = isFinished && anchor.trust !== 'noRealStart' && arrivedAt > anchor.at;
+    const actualSec = isTimed ? (arrivedAt - anchor.at) / SECOND_MS : null;
     const unadjustedSec = time?.breakdown?.unadjustedSec;
     const projected: LegProjection = {
       number,
@@ -95,13 +94,14 @@ export function project(race: RaceInput): Projection {
       form,
       startAt: after(anchor, stretch),
       earlyStartAt: after(anchor, stretch, earlyShare),
-      isStartKnown,
+      isStartKnown: stretch === NO_STRETCH,
       earlyArrivalAt,
       bestArrivalAt: after(anchor, toEnd),
       likely: toEnd && likelyAfter(anchor, toEnd),
       leaveByAt: earlyArrivalAt === null ? null : earlyArrivalAt - driveMin * MINUTE_MS,
       actualArrivalAt: arrivedAt,
       actualSec,
+      actualPaceSecPerKm: actualSec && leg.distanceKm ? actualSec / leg.distanceKm : null,
       varianceSec: actualSec !== null && time ? actualSec - time.sec : null,
       formUse: isFinished ? formUseOf(leg, anchor, doubted.has(number), unadjustedSec) : null,
     };
@@ -113,7 +113,7 @@ export function project(race: RaceInput): Projection {
       stretch = NO_STRETCH;
       gaps = [];
     } else {
-      // After a skipped leg too: the drive round it is no part of the next runner's form.
+      // After a skipped leg too: the drive round it is no part of the next runner's time.
       anchor = { at: anchor.at, trust: 'noRealStart' };
       if (!skipped) stretch = toEnd;
       if (gap) gaps.push({ legNumber: number, cause: gap, runnerId });

@@ -27,7 +27,6 @@ export interface Breakdown {
   heatSec: number;
   formSec: number;
   heatFactor: number;
-  formFactor: number;
   /** With hills and heat and without form: what a finished leg is measured against. */
   unadjustedSec: number;
 }
@@ -53,7 +52,6 @@ export function breakDown(effort: RecentEffort, km: number, terrain: Terrain, fo
     heatSec: unadjustedSec - hillySec,
     formSec: unadjustedSec * (formFactor - 1),
     heatFactor,
-    formFactor,
     unadjustedSec,
   };
 }

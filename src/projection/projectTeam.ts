@@ -1,10 +1,16 @@
 // Feeds a team to the engine.
-import type { Team } from '@/domain/entities';
+import type { Leg, Team } from '@/domain/entities';
 import { legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
 import type { Projection, RaceInput } from './types';
+
+/** A start that was put back gives way to a real start recorded after it. */
+function leftAtOf(team: Team, { number, leftAt }: Leg): number | null {
+  const start = number === 1 && realHandoff(team, 0);
+  return start && leftAt !== null ? Math.max(leftAt, start.at) : leftAt;
+}
 
 export const raceInputOf = (team: Team): RaceInput => ({
   startAt: realHandoff(team, 0)?.at ?? teamStartAt(team.race),
@@ -17,7 +23,7 @@ export const raceInputOf = (team: Team): RaceInput => ({
     lossM: leg.lossM,
     tempC: legTempC(leg),
     arrivedAt: realHandoff(team, leg.number)?.at ?? null,
-    leftAt: leg.leftAt,
+    leftAt: leftAtOf(team, leg),
     paceSecPerKm: leg.paceSecPerKm,
     driveMin: leg.driveMin,
     outOfForm: leg.outOfForm,

@@ -42,7 +42,7 @@ export interface LegProjection {
   number: number;
   skipped: boolean;
   gap: GapCause | null;
-  /** A finished leg keeps the figures it had when its runner set off. */
+  /** A finished leg's figures have the form that its runner set off on. */
   bestSec: number | null;
   earlySec: number | null;
   bestPaceSecPerKm: number | null;
@@ -60,8 +60,9 @@ export interface LegProjection {
   likely: Span | null;
   leaveByAt: number | null;
   actualArrivalAt: number | null;
-  /** Needs a known start, and an arrival after it. */
+  /** Needs a real time at the leg's own start, and an arrival after it. */
   actualSec: number | null;
+  actualPaceSecPerKm: number | null;
   /** Actual less best, so above 0 is slower. */
   varianceSec: number | null;
   /** Null until the leg is finished. */
