@@ -50,6 +50,52 @@ test('a leg opens to steps that add up to its time, and turns to the next leg', 
   await expect(page.getByRole('heading', { name: 'Pace chart' })).toBeVisible();
 });
 
+test('the chart spells out the current leg, or the bar under a finger, in what the table shows', async ({
+  openPhone,
+}) => {
+  const page = await openChart(openPhone, {
+    plan: { legs: [{}, {}, { gainM: 100 }] },
+    records: [[1, 2400]],
+    atSec: 2500,
+  });
+  const chosen = page.getByRole('button', { name: /^Why this time/ });
+  await expect(chosen).toHaveAccessibleName(/leg 2: Runner 2, Early.36:19 · Best.39:28/);
+  const chart = page.getByRole('img', { name: /^Bar chart/ });
+  await chart.click({ position: { x: 60, y: 60 } });
+  await page.getByRole('radio', { name: 'Paces' }).click();
+  await expect(chosen).toHaveAccessibleName(/leg 1: Runner 1, Best.4:56\/km · Actual.5:00\/km/);
+  await chart.dragTo(chart, {
+    sourcePosition: { x: 60, y: 60 },
+    targetPosition: { x: 280, y: 60 },
+    steps: 8,
+  });
+  await expect(chosen).toHaveAccessibleName(/leg 3:/);
+  await chosen.click();
+  await expect(page.getByTestId('best-time')).toHaveText('40:28');
+});
+
+test('a leg draws its likely range against the early arrival, and then against the actual one', async ({
+  openPhone,
+}) => {
+  const page = await openChart(openPhone, { records: [[1, 2520]], atSec: 4000 });
+  await press(page, /^Leg 2,/);
+  const range = page.getByRole('img', { name: /Likely/ });
+  await expect(range).toHaveAccessibleName('Best Fri 07:21, Early Fri 07:18, Likely 07:14–07:31');
+  await expect(shown(page, 'Leave now')).toBeVisible();
+  await press(page, 'Previous leg');
+  await expect(range).toHaveAccessibleName('Best Fri 06:39, Actual Fri 06:42, Likely 06:32–06:49');
+});
+
+test('the narrowest phone shows a whole group of columns', async ({ openPhone }) => {
+  const page = await openChart(openPhone, {
+    records: [[1, 2400]],
+    atSec: 2500,
+    viewport: { width: 320, height: 640 },
+  });
+  await press(page, 'Go to the current leg');
+  await expect(cell(page, 1, 'variance')).toBeInViewport({ ratio: 1 });
+});
+
 test('a runner leaves their own leg out of form, and cannot touch a teammate’s', async ({ openPhone }) => {
   const page = await openChart(openPhone, {
     records: [

@@ -6,7 +6,7 @@ export const fitness = {
   you: '{{name}} (you)',
   noEffort: 'No effort yet',
   intro:
-    'Enter one recent hard effort, such as a race or a time trial. With an easy run, the van would arrive late.',
+    'Enter one recent hard effort, such as a race or a time trial. An easy run projects too slow, and makes the van late.',
   distance: 'Distance',
   time: 'Time',
   date: 'Date run',

@@ -94,7 +94,7 @@ function EffortForm({ runner }: { runner: Member }) {
         <FilterChips
           label={t('fitness.usual.label')}
           options={USUAL_KM.map(([name, value]) => ({ value, label: t(`fitness.usual.${name}`) }))}
-          value={distanceKm}
+          value={USUAL_KM.find(([, km]) => km.toFixed(1) === distanceKm?.toFixed(1))?.[1]}
           onChange={(km) => setValue('distanceKm', km, { shouldDirty: true })}
         />
       </Stack>

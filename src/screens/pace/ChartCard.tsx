@@ -1,77 +1,127 @@
-import { type ReactNode, useState } from 'react';
+// The bars for whichever group of columns the table shows, over a line that spells out one of them.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { type Bar, BEST_OPACITY, LegBars } from '@/components/pace/LegBars';
-import { Card, Row, Segmented, Text } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { type Bar, LegBars, PALE_OPACITY } from '@/components/pace/LegBars';
+import { Card, Divider, ListRow, Row, Stack, Text, TextDisc } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { fromMetric } from '@/lib/units';
+import { i18n } from '@/i18n';
+import type { Format } from '@/i18n/format';
+import { dotted } from '@/i18n/roster';
+import { fromMetric, type Units } from '@/lib/units';
 import type { ScheduledLeg } from '@/projection';
 import { radius, space, useTheme } from '@/theme';
-import { runnerTone } from './legLook';
+import type { Group } from './columns';
+import { runnerName, runnerTone, terrainText } from './legLook';
 
-const MEASURES = ['time', 'pace'] as const;
+function barOf({ leg, runner, times, isNight }: ScheduledLeg, group: Group, units: Units): Bar {
+  const bar = { number: leg.number, tone: runnerTone(runner), isNight };
+  if (group === 'terrain') {
+    const climb = leg.skipped ? null : fromMetric('height', leg.gainM, units);
+    return { ...bar, solid: climb, pale: climb, dot: null };
+  }
+  const per = group === 'paces' ? fromMetric('distance', leg.distanceKm ?? 0, units) : 1;
+  const minutes = (sec: number | null) => (sec === null || per === 0 ? null : sec / 60 / per);
+  return {
+    ...bar,
+    solid: minutes(times.earlySec),
+    pale: minutes(times.bestSec),
+    dot: minutes(times.actualSec),
+  };
+}
 
-function Key({ look, children }: { look: ViewStyle; children: ReactNode }) {
+function barText({ leg, times }: ScheduledLeg, group: Group, format: Format): string {
+  if (leg.skipped) return i18n.t('pace.skipped');
+  if (group === 'terrain') return terrainText(leg, format);
+  const names = times.actualSec === null ? (['early', 'best'] as const) : (['best', 'actual'] as const);
+  return dotted(
+    ...names.map((name) => {
+      const figure =
+        group === 'paces' ? format.pace(times[`${name}PaceSecPerKm`]) : format.duration(times[`${name}Sec`]);
+      return `${i18n.t(`pace.chart.${name}`)}\u00a0${figure}`;
+    }),
+  );
+}
+
+function Legend({ bars }: { bars: readonly Bar[] }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hasTwoParts = bars.some(({ solid, pale }) => solid !== pale);
+  const keys = [
+    ['early', hasTwoParts, { backgroundColor: colors.secondary }],
+    ['best', hasTwoParts, { backgroundColor: colors.secondary, opacity: PALE_OPACITY }],
+    ['actual', bars.some(({ dot }) => dot), { backgroundColor: colors.text, borderRadius: radius.pill }],
+    ['night', bars.some(({ isNight }) => isNight), { backgroundColor: colors.nightShade }],
+  ] as const;
   return (
-    <Row gap="xs">
-      <View style={[styles.swatch, look]} />
-      <Text variant="caption" tone="secondary">
-        {children}
-      </Text>
+    <Row aria-hidden wrap gap="md" lineGap="none" justify="center" style={styles.legend}>
+      {keys.map(
+        ([name, isDrawn, look]) =>
+          isDrawn && (
+            <Row key={name} gap="xs">
+              <View style={[styles.swatch, look]} />
+              <Text variant="caption" tone="secondary">
+                {t(`pace.chart.${name}`)}
+              </Text>
+            </Row>
+          ),
+      )}
     </Row>
   );
 }
 
-export function ChartCard({
-  rows,
-  currentNumber,
-}: {
+interface Props {
   rows: readonly ScheduledLeg[];
-  currentNumber?: number;
-}) {
+  group: Group;
+  currentNumber: number | undefined;
+}
+
+export function ChartCard({ rows, group, currentNumber = 0 }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { units, unit } = useFormat();
-  const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('time');
-  const title = t(`pace.chart.${measure}Title`, { unit: unit.distance });
+  const navigation = useNavigation();
+  const format = useFormat();
+  const [chosenNumber, setChosenNumber] = useState<number>();
+  const chosen =
+    rows.find(({ leg }) => leg.number === chosenNumber) ??
+    rows.find(({ leg }) => leg.number >= currentNumber) ??
+    rows.at(-1);
+  if (!chosen) return null;
 
-  const bars = rows.map(({ leg, runner, times, isNight }): Bar => {
-    const per = measure === 'time' ? 1 : fromMetric('distance', leg.distanceKm ?? 0, units);
-    const minutes = (sec: number | null) => (sec === null || per === 0 ? null : sec / 60 / per);
-    return {
-      number: leg.number,
-      tone: runnerTone(runner),
-      early: minutes(times.earlySec),
-      best: minutes(times.bestSec),
-      actual: minutes(times.actualSec),
-      isNight,
-      isCurrent: leg.number === currentNumber,
-    };
-  });
-
+  const { leg, runner } = chosen;
+  const title = t(`pace.chart.title.${group}`, format.unit);
+  const bars = rows.map((row) => barOf(row, group, format.units));
+  const [name, figures] = [runnerName(runner, format), barText(chosen, group, format)];
   return (
-    <Card style={styles.card}>
-      <Row wrap justify="space-between">
+    <Card raised gap="none" style={styles.card}>
+      <Stack gap="xs" style={styles.chart}>
         <Text variant="strong">{title}</Text>
-        <Segmented
-          label={t('pace.chart.measure')}
-          options={MEASURES.map((value) => ({ value, label: t(`pace.chart.${value}`) }))}
-          value={measure}
-          onChange={setMeasure}
+        <LegBars
+          bars={bars}
+          label={t('pace.chart.label', { title })}
+          chosenNumber={leg.number}
+          onChoose={setChosenNumber}
         />
-      </Row>
-      <LegBars bars={bars} label={t('pace.chart.label', { title })} />
-      <Row aria-hidden wrap gap="md" justify="center">
-        <Key look={{ backgroundColor: colors.secondary }}>{t('pace.chart.early')}</Key>
-        <Key look={{ backgroundColor: colors.secondary, opacity: BEST_OPACITY }}>{t('pace.chart.best')}</Key>
-        <Key look={{ backgroundColor: colors.text, borderRadius: radius.pill }}>{t('pace.chart.actual')}</Key>
-        <Key look={{ backgroundColor: colors.nightShade, width: space.lg }}>{t('pace.chart.night')}</Key>
-      </Row>
+        <Legend bars={bars} />
+      </Stack>
+      <Divider />
+      <View style={styles.chosen}>
+        <ListRow
+          left={<TextDisc square text={`${leg.number}`} tone={runnerTone(runner)} size={36} />}
+          title={name}
+          detail={figures}
+          accessibilityLabel={t('pace.chart.chosen', { number: leg.number, name, figures })}
+          onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.md },
-  swatch: { width: 9, height: 9, borderRadius: 2 },
+  card: { padding: 0 },
+  chart: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  legend: { minHeight: space.xl },
+  chosen: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl, overflow: 'hidden' },
+  swatch: { width: 8, height: 8, borderRadius: 2 },
 });

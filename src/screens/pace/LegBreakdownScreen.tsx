@@ -1,9 +1,9 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ElevationProfile } from '@/components/course/ElevationProfile';
-import { Waterfall } from '@/components/pace/Waterfall';
+import { TimeSteps } from '@/components/pace/TimeSteps';
 import { Unavailable } from '@/components/roster/Unavailable';
-import { Banner, Card, DetailScreen, IconButton, Row, Section } from '@/components/ui';
+import { Banner, Card, HeroScreen, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { type ScheduledLeg, scheduleOf } from '@/projection';
@@ -12,7 +12,7 @@ import { explainLeg } from './explainLeg';
 import { ForecastCredit } from './ForecastNotes';
 import { LegAdjustments } from './LegAdjustments';
 import { LegClock } from './LegClock';
-import { runnerName } from './legLook';
+import { LegHeader } from './LegHeader';
 import { LegSummary } from './LegSummary';
 
 /** Says why a leg has no projection, or why its result is kept out of form. */
@@ -38,35 +38,21 @@ function LegNotice({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
 
 export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string }>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
   const team = useTeam();
   const row = scheduleOf(team).find(({ leg }) => leg.id === route.params.legId);
   if (!row) return <Unavailable title={t('pace.why.title')} lost="leg" />;
 
-  const { leg, runner } = row;
+  const { leg } = row;
   const steps = explainLeg(row, team.race.bufferPct, format);
-  const turnTo = (number: number) => {
-    const legId = team.legs[number - 1]?.id;
-    return { disabled: !legId, onPress: () => legId && navigation.navigate('LegBreakdown', { legId }) };
-  };
   return (
-    <DetailScreen
-      title={t('pace.why.title')}
-      subtitle={t('pace.why.subtitle', { number: leg.number, runner: runnerName(runner, format) })}
-      action={
-        <Row gap="none">
-          <IconButton icon="chevron-left" label={t('pace.why.previous')} {...turnTo(leg.number - 1)} />
-          <IconButton icon="chevron-right" label={t('pace.why.next')} {...turnTo(leg.number + 1)} />
-        </Row>
-      }
-    >
+    <HeroScreen header={<LegHeader row={row} />}>
       <LegSummary row={row} />
       <LegNotice row={row} />
       {steps.length > 0 && (
         <Section title={t('pace.why.sum')}>
           <Card gap="lg">
-            <Waterfall steps={steps} />
+            <TimeSteps steps={steps} />
           </Card>
           <ForecastCredit legs={[leg]} />
         </Section>
@@ -80,6 +66,6 @@ export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string 
       )}
       {!leg.skipped && <LegClock row={row} />}
       {!leg.skipped && <LegAdjustments row={row} />}
-    </DetailScreen>
+    </HeroScreen>
   );
 }

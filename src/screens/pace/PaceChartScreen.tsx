@@ -116,14 +116,14 @@ export function PaceChartScreen() {
         rows={rows}
         currentNumber={current}
         isStale={({ leg }) => isForecastStale(team, leg, now)}
-        above={
+        above={(group) => (
           <>
             <GapBanner />
             <FilterChips {...chips} />
-            <ChartCard rows={rows} currentNumber={current} />
+            <ChartCard rows={rows} group={group} currentNumber={current} />
             <StaleForecastTag legs={team.legs} />
           </>
-        }
+        )}
         below={
           <>
             <Text variant="small" tone="secondary">

@@ -23,20 +23,22 @@ interface Props {
   rows: readonly ScheduledLeg[];
   currentNumber: number | undefined;
   isStale(row: ScheduledLeg): boolean;
-  above: ReactNode;
+  /** Told which group of columns is in view. */
+  above(group: Group): ReactNode;
   below: ReactNode;
 }
 
 function Headings({ sizes, slid }: { sizes: TableSizes; slid: Animated.Value }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [translateX] = useState(() => Animated.multiply(slid, -1));
   return (
     <View aria-hidden style={[styles.headings, { backgroundColor: colors.inset }]}>
       <Text variant="caption" tone="secondary" style={[styles.corner, { width: sizes.pinned }]}>
         {t('pace.table.corner')}
       </Text>
       <View style={styles.clip}>
-        <Animated.View style={[styles.line, { transform: [{ translateX: Animated.multiply(slid, -1) }] }]}>
+        <Animated.View style={[styles.line, { transform: [{ translateX }] }]}>
           {COLUMNS.map(({ key }) => (
             <View key={key} style={{ width: sizes.column }}>
               <Text variant="caption" tone="secondary" align="center">
@@ -57,7 +59,7 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
   const sizes = useTableSizes();
   const page = useRef<ScrollView>(null);
   const slider = useRef<ScrollView>(null);
-  const aboveHeight = useRef(0);
+  const tableTop = useRef(0);
   const [slid] = useState(() => new Animated.Value(0));
   const [group, setGroup] = useState<Group>('arrivals');
   const [batch, setBatch] = useState(0);
@@ -65,7 +67,7 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
   useImperativeHandle(ref, () => ({
     scrollToLeg(number) {
       const rowsBefore = rows.filter(({ leg }) => leg.number < number).length;
-      page.current?.scrollTo({ y: aboveHeight.current + Math.max(0, rowsBefore - 1) * sizes.row });
+      page.current?.scrollTo({ y: tableTop.current + Math.max(0, rowsBefore - 1) * sizes.row });
     },
   }));
 
@@ -101,13 +103,22 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) =>
         setBatch(
-          Math.max(0, Math.floor((nativeEvent.contentOffset.y - aboveHeight.current) / sizes.row / BATCH)),
+          Math.max(0, Math.floor((nativeEvent.contentOffset.y - tableTop.current) / sizes.row / BATCH)),
         )
       }
     >
-      <Stack onLayout={({ nativeEvent }) => (aboveHeight.current = nativeEvent.layout.height)}>{above}</Stack>
+      <Stack
+        gap="sm"
+        style={styles.above}
+        onLayout={({ nativeEvent }) => (tableTop.current = nativeEvent.layout.y + nativeEvent.layout.height)}
+      >
+        {above(group)}
+      </Stack>
       <View>
-        <Stack gap="sm" style={[styles.sticky, { backgroundColor: colors.page }]}>
+        <Stack
+          gap="sm"
+          style={[styles.sticky, { backgroundColor: colors.page, marginHorizontal: sizes.margin }]}
+        >
           <Segmented
             label={t('pace.table.groups')}
             options={GROUPS.map((value) => ({ value, label: t(`pace.table.group.${value}`) }))}
@@ -117,7 +128,7 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
           <Headings sizes={sizes} slid={slid} />
         </Stack>
       </View>
-      <View style={[styles.body, { backgroundColor: colors.card }]}>
+      <View style={[styles.body, { backgroundColor: colors.card, marginHorizontal: sizes.margin }]}>
         <View style={[styles.pinned, { width: sizes.pinned, borderColor: colors.divider }]}>
           {halves(PinnedHalf)}
         </View>
@@ -128,6 +139,7 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
           aria-label={t('pace.table.label')}
           tabIndex={0}
           bounces={false}
+          snapToInterval={sizes.column}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
           onScroll={onSlide}
@@ -141,7 +153,8 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
 }
 
 const styles = StyleSheet.create({
-  sticky: { paddingTop: space.md },
+  above: { paddingBottom: space.lg },
+  sticky: { paddingTop: space.xs },
   headings: {
     flexDirection: 'row',
     alignItems: 'center',

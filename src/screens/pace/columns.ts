@@ -10,7 +10,7 @@ import { varianceTone } from './legLook';
 
 interface Cell {
   text: string;
-  /** A unit, a weekday or a word, in small type beneath. */
+  /** A unit, a weekday, a word or a second figure, in small type beneath. */
   note?: string;
   tone?: Tone;
 }
@@ -28,8 +28,8 @@ const blank: Cell = { text: DASH, tone: 'faint' };
 const clock = (format: Format, at: number | null, look?: Omit<Cell, 'text'>): Cell =>
   at === null ? blank : { text: format.clock(at), note: format.weekday(at), ...look };
 
-const duration = (format: Format, sec: number | null): Cell =>
-  sec === null ? blank : { text: format.duration(sec) };
+const duration = (format: Format, sec: number | null, note: string): Cell =>
+  sec === null ? blank : { text: format.duration(sec), note };
 
 const measured = (
   format: Format,
@@ -77,8 +77,14 @@ export const COLUMNS: Column[] = [
         leg.paceSecPerKm !== null && { note: i18n.t('pace.table.setPace'), tone: 'info' },
       ),
   },
-  { key: 'bestTime', cell: ({ times }, format) => duration(format, times.bestSec) },
-  { key: 'actualTime', cell: ({ times }, format) => duration(format, times.actualSec) },
+  {
+    key: 'bestTime',
+    cell: ({ times, leg }, format) => duration(format, times.bestSec, format.distance(leg.distanceKm)),
+  },
+  {
+    key: 'actualTime',
+    cell: ({ times }, format) => duration(format, times.actualSec, format.pace(times.actualPaceSecPerKm)),
+  },
 
   { key: 'distance', cell: ({ leg }, format) => measured(format, 'distance', leg.distanceKm) },
   { key: 'gain', cell: ({ leg }, format) => measured(format, 'height', leg.gainM) },

@@ -1,10 +1,18 @@
 // Puts a leg's projection into steps, each with its figure and a sentence.
-import type { Step } from '@/components/pace/Waterfall';
+import type { Step } from '@/components/pace/TimeSteps';
 import { legTempC } from '@/domain/race';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { roundTo } from '@/lib/number';
-import { type Breakdown, CLIMB_SEC_PER_M, type Form, HEAT_FROM_C, type ScheduledLeg } from '@/projection';
+import {
+  type Breakdown,
+  CLIMB_SEC_PER_M,
+  type Form,
+  HEAT_FROM_C,
+  type RecentEffort,
+  type ScheduledLeg,
+} from '@/projection';
+import type { Tone } from '@/theme';
 import { varianceTone } from './legLook';
 
 const { t } = i18n;
@@ -16,12 +24,22 @@ const icons = {
   hills: 'image-filter-hdr',
   heat: 'thermometer',
   form: 'heart-pulse',
-  best: 'bullseye-arrow',
   buffer: 'shield-check-outline',
-  early: 'van-passenger',
 } as const;
 
+/** The largest adjustment fills its bar, unless it is under this share of the leg's time. */
+const LEAST_FULL_LEAN = 0.03;
+
 const percentOff = (factor: number) => roundTo(Math.abs(factor - 1) * 100, 1);
+
+const step = (key: keyof typeof icons, tone: Tone, figure: string, text: string): Step => ({
+  key,
+  icon: icons[key],
+  title: t(`pace.why.step.${key}`),
+  tone,
+  figure,
+  text,
+});
 
 function formText({ factor, meanRatio, legsCounted }: Form): string {
   if (legsCounted === 0) return t('pace.why.form.fresh');
@@ -55,52 +73,51 @@ function adjustments({ leg, times }: ScheduledLeg, parts: Breakdown, format: For
   ] as const;
 }
 
+function formulaSteps(row: ScheduledLeg, effort: RecentEffort, parts: Breakdown, format: Format): Step[] {
+  const effortText = t('pace.why.effort', {
+    effort: format.distance(effort.distanceKm),
+    time: format.duration(effort.durationSec),
+    pace: format.pace(effort.durationSec / effort.distanceKm),
+    distance: format.distance(row.leg.distanceKm),
+  });
+  const moves = adjustments(row, parts, format);
+  const fullLeanSec = Math.max(parts.effortSec * LEAST_FULL_LEAN, ...moves.map(([, sec]) => Math.abs(sec)));
+  let totalSec = parts.effortSec;
+  return [
+    step('effort', 'primary', format.duration(totalSec), effortText),
+    ...moves.map(([key, sec, text]) => {
+      // The step between the rounded totals, so that the figures shown add up.
+      const shownSec = Math.round(totalSec + sec) - Math.round(totalSec);
+      totalSec += sec;
+      return {
+        ...step(key, varianceTone(shownSec), format.variance(shownSec), text),
+        lean: shownSec / fullLeanSec,
+      };
+    }),
+  ];
+}
+
 /** Empty for a leg that has no projection. */
 export function explainLeg(row: ScheduledLeg, bufferPct: number, format: Format): Step[] {
   const { bestSec, earlySec, breakdown } = row.times;
   const effort = row.runner?.fitness;
   if (bestSec === null || earlySec === null) return [];
 
-  let totalSec = breakdown?.effortSec ?? bestSec;
-  const standing = (key: keyof typeof icons, text: string): Step => ({
+  const total = (key: 'best' | 'early', sec: number, tone: Tone): Step => ({
     key,
-    icon: icons[key],
-    tone: 'primary',
-    title: t(`pace.why.step.${key}`),
-    text,
-    figure: format.duration(totalSec),
-    fromSec: totalSec,
-    toSec: totalSec,
-    isTotal: key === 'best' || key === 'early',
+    tone,
+    title: t(`pace.chart.${key}`),
+    text: t(`pace.why.${key}`),
+    figure: format.duration(sec),
   });
-  function moving(key: keyof typeof icons, sec: number, text: string): Step {
-    const before = standing(key, text);
-    totalSec += sec;
-    // The step between the rounded totals, so that the figures shown add up.
-    const shownSec = Math.round(totalSec) - Math.round(before.fromSec);
-    const tone = key === 'buffer' ? 'info' : varianceTone(shownSec);
-    return { ...before, toSec: totalSec, figure: format.variance(shownSec), tone };
-  }
-
-  const upToBest =
-    breakdown && effort
-      ? [
-          standing(
-            'effort',
-            t('pace.why.effort', {
-              effort: format.distance(effort.distanceKm),
-              time: format.duration(effort.durationSec),
-              pace: format.pace(effort.durationSec / effort.distanceKm),
-              distance: format.distance(row.leg.distanceKm),
-            }),
-          ),
-          ...adjustments(row, breakdown, format).map(([key, sec, text]) => moving(key, sec, text)),
-        ]
-      : [standing('setPace', t('pace.why.setPace', { pace: format.pace(row.leg.paceSecPerKm) }))];
+  const bufferSec = Math.round(earlySec) - Math.round(bestSec);
+  const setPaceText = t('pace.why.setPace', { pace: format.pace(row.leg.paceSecPerKm) });
   return [
-    ...upToBest,
-    standing('best', t('pace.why.best')),
-    moving('buffer', earlySec - bestSec, t('pace.why.buffer', { percent: bufferPct })),
-    standing('early', t('pace.why.early')),
+    ...(breakdown && effort
+      ? formulaSteps(row, effort, breakdown, format)
+      : [step('setPace', 'primary', format.duration(bestSec), setPaceText)]),
+    total('best', bestSec, 'primary'),
+    step('buffer', 'info', format.variance(bufferSec), t('pace.why.buffer', { percent: bufferPct })),
+    total('early', earlySec, 'info'),
   ];
 }

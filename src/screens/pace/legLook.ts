@@ -1,5 +1,5 @@
 // How a leg's runner and result are worded and coloured, wherever a projection is shown.
-import type { Member } from '@/domain/entities';
+import type { Leg, Member } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { type Tone, vanTone } from '@/theme/colors';
@@ -11,3 +11,12 @@ export const runnerTone = (runner: Member | null): Tone => (runner ? vanTone(run
 
 export const varianceTone = (sec: number): Tone =>
   Math.round(sec) === 0 ? 'secondary' : sec > 0 ? 'warning' : 'success';
+
+export const againstText = (sec: number, format: Format): string =>
+  i18n.t(`results.against.${Math.round(sec) === 0 ? 'level' : sec > 0 ? 'slower' : 'faster'}`, {
+    time: format.duration(sec),
+  });
+
+/** "8.0 km · +100 −40 m". */
+export const terrainText = ({ distanceKm, gainM, lossM }: Leg, format: Format): string =>
+  `${format.distance(distanceKm)} · +${format.height(gainM, { bare: true })} −${format.height(lossM)}`;

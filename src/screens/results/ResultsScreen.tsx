@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HeroBar } from '@/components/pace/HeroBar';
 import {
   Button,
   Card,
   DetailScreen,
   EmptyState,
   HeroScreen,
-  IconButton,
   IconDisc,
   Row,
   Section,
@@ -22,10 +21,9 @@ import { useTeam } from '@/hooks/useTeam';
 import { dotted } from '@/i18n/roster';
 import { resultsOf } from '@/projection';
 import { type ShareOutcome, shareText, shareTextFile } from '@/services/device/share';
-import { space } from '@/theme';
-import { varianceTone } from '../pace/legLook';
+import { againstText, varianceTone } from '../pace/legLook';
 import { resultsCsv } from './resultsCsv';
-import { againstText, progressText, resultsText } from './resultsText';
+import { progressText, resultsText } from './resultsText';
 import { RunnerCard } from './RunnerCard';
 
 function ShareButtons() {
@@ -61,7 +59,6 @@ function ShareButtons() {
 
 export function ResultsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
   const team = useTeam();
   const { isFinal, elapsedSec, againstPlanSec, distanceKm, paceSecPerKm, runners } = resultsOf(team);
@@ -74,12 +71,7 @@ export function ResultsScreen() {
 
   const header = (
     <>
-      <Row gap="xs" style={styles.back}>
-        <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-        <Text role="heading" variant="subheading">
-          {t(isFinal ? 'results.title' : 'results.soFar')}
-        </Text>
-      </Row>
+      <HeroBar title={t(isFinal ? 'results.title' : 'results.soFar')} />
       <Text variant="title">{team.name}</Text>
       <Text tone="secondary">{dotted(team.race.name, format.date(team.race.startAt))}</Text>
     </>
@@ -130,7 +122,6 @@ export function ResultsScreen() {
 }
 
 const styles = StyleSheet.create({
-  back: { marginLeft: -space.md },
   total: { alignItems: 'center' },
   time: { fontSize: 52, lineHeight: 64 },
   share: { flexGrow: 1 },

@@ -1,12 +1,13 @@
-// One runner's totals, then each leg with a bar that leans left for faster than projected and right for slower.
+// One runner's totals, then each of their legs against its projection.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LeanBar } from '@/components/pace/LeanBar';
 import { Avatar, Card, Divider, Row, Stack, Tappable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/i18n/roster';
 import type { RunnerResult, ScheduledLeg } from '@/projection';
-import { layout, radius, space, useTheme } from '@/theme';
+import { layout, space } from '@/theme';
 import { runnerName, runnerTone, varianceTone } from '../pace/legLook';
 
 /** A leg this far off its projection fills its half of the bar. */
@@ -15,11 +16,10 @@ const FULL_LEAN = 0.15;
 function LegLine({ row: { leg, times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const format = useFormat();
   const { actualSec, bestSec, varianceSec } = times;
   const tone = varianceTone(varianceSec ?? 0);
-  const lean = varianceSec && bestSec ? 50 * Math.max(-1, Math.min(1, varianceSec / bestSec / FULL_LEAN)) : 0;
+  const lean = varianceSec && bestSec ? varianceSec / bestSec / FULL_LEAN : 0;
   return (
     <Tappable onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })} style={styles.line}>
       <Text variant="small" tone="secondary" style={styles.column}>
@@ -34,19 +34,7 @@ function LegLine({ row: { leg, times } }: { row: ScheduledLeg }) {
           <Text variant="figure" align="right" style={styles.column}>
             {format.duration(actualSec)}
           </Text>
-          <View style={[styles.track, { backgroundColor: colors.inset }]}>
-            <View
-              style={[
-                styles.lean,
-                {
-                  backgroundColor: colors[tone],
-                  left: `${50 + Math.min(0, lean)}%`,
-                  width: `${Math.abs(lean)}%`,
-                },
-              ]}
-            />
-            <View style={[styles.middle, { backgroundColor: colors.outline }]} />
-          </View>
+          <LeanBar lean={lean} tone={tone} />
           <Text variant="figure" tone={tone} align="right" style={styles.column}>
             {format.variance(varianceSec)}
           </Text>
@@ -101,9 +89,6 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
   head: { marginBottom: space.md },
-  line: { flexDirection: 'row', alignItems: 'center', minHeight: layout.touch },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: layout.touch },
   column: { minWidth: 56 },
-  track: { flex: 1, height: 8, marginLeft: space.lg, marginRight: space.xs, borderRadius: radius.pill },
-  lean: { position: 'absolute', height: '100%', borderRadius: 2 },
-  middle: { position: 'absolute', left: '50%', top: -3, bottom: -3, width: 1 },
 });

@@ -58,6 +58,13 @@ test('a van’s sheet has the exchanges where it drops or collects, each at the 
   ]);
 });
 
+test('a van’s sheet says how long it is free between two stints', () => {
+  const { rows } = vanSheet(teamAfter({ legs: 13 }), 1, metric, into(0));
+  expect(rows.flatMap(({ breakBefore }) => breakBefore || [])).toEqual([
+    'No runner of this van is out until exchange 12: about 3 h 57 min',
+  ]);
+});
+
 test('no text that a user typed reaches the page as markup', () => {
   const text = '"></title><script>';
   const plan = {

@@ -50,8 +50,7 @@ export function resultsCsv(team: Team, { units, unit, timeZone: zone }: Format):
     [t('results.csv.variance'), ({ times }) => times.varianceSec && roundTo(times.varianceSec)],
     [
       t('results.csv.pace', { unit: unit.pace }),
-      ({ leg: { distanceKm }, times: { actualSec } }) =>
-        duration(actualSec && distanceKm && fromMetric('pace', actualSec / distanceKm, units)),
+      ({ times: { actualPaceSecPerKm: pace } }) => duration(pace && fromMetric('pace', pace, units)),
     ],
     [t('results.csv.note'), note],
   ];

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { dotted } from '@/i18n/roster';
 import { projectTeam, resultsOf, type RunnerResult } from '@/projection';
-import { runnerName } from '../pace/legLook';
+import { againstText, runnerName } from '../pace/legLook';
 
 const { t } = i18n;
 
@@ -14,11 +14,6 @@ export function progressText(team: Team, format: Format): string {
     ? t('results.finishedAt', { time: format.clock(finish?.actualArrivalAt, { weekday: true }) })
     : t('results.afterLeg', { number: reached, total: team.legs.length });
 }
-
-export const againstText = (sec: number, format: Format): string =>
-  t(`results.against.${Math.round(sec) === 0 ? 'level' : sec > 0 ? 'slower' : 'faster'}`, {
-    time: format.duration(sec),
-  });
 
 const runText = (km: number | null, sec: number | null, format: Format) =>
   t('results.text.run', { distance: format.distance(km), time: format.duration(sec) });

@@ -6,8 +6,9 @@ import { i18n } from '@/i18n';
 import { type ExchangeText, exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { dotted } from '@/i18n/roster';
+import { SECOND_MS } from '@/lib/time';
 import { projectTeam, type ScheduledLeg, scheduleOf, vanStops } from '@/projection';
-import { runnerName } from '../pace/legLook';
+import { runnerName, terrainText } from '../pace/legLook';
 
 const { t } = i18n;
 
@@ -16,6 +17,8 @@ export type SheetScope = Van | 'team';
 /** Whatever is unknown or does not apply is empty. */
 export interface SheetRow {
   number: number;
+  /** How long the van has no runner out, where it comes to this exchange only to drop one. */
+  breakBefore: string;
   isNight: boolean;
   van: Van | null;
   runner: string;
@@ -52,7 +55,16 @@ function fromStart(sec: number | null, lessMin = 0): string {
   });
 }
 
-function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format: Format): SheetRow {
+function breakText(previous: ScheduledLeg | undefined, { leg, times }: ScheduledLeg, format: Format): string {
+  const freeFrom = previous && (previous.times.actualArrivalAt ?? previous.times.bestArrivalAt);
+  if (!freeFrom || times.bestArrivalAt === null) return '';
+  return t('results.sheet.break', {
+    number: leg.number,
+    span: format.span((times.bestArrivalAt - freeFrom) / SECOND_MS),
+  });
+}
+
+function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format: Format) {
   const { lat, lon } = exchangeAt(team, leg.number);
   return {
     number: leg.number,
@@ -60,7 +72,7 @@ function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format
     van: runner && runner.van,
     runner: runnerName(runner, format),
     vanName: runner ? format.van(runner.van) : '',
-    terrain: `${format.distance(leg.distanceKm)} · +${format.height(leg.gainM, { bare: true })} −${format.height(leg.lossM)}`,
+    terrain: terrainText(leg, format),
     exchange: exchangeText(team, leg.number),
     coordinates: lat === null || lon === null ? '' : `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
     note: leg.note,
@@ -105,7 +117,10 @@ export function vanSheet(team: Team, scope: SheetScope, format: Format, now: num
       { value: `${own.length}`, label: t('results.legs') },
       { value: `${own.filter(({ isNight }) => isNight).length}`, label: t('results.sheet.nightLegs') },
     ],
-    rows: legs.map((leg) => rowOf(team, leg, format)),
+    rows: legs.map((leg, index) => ({
+      ...rowOf(team, leg, format),
+      breakBefore: own.includes(leg) ? '' : breakText(legs[index - 1], leg, format),
+    })),
     key: sentences.filter(Boolean).join(' '),
     printed: t('results.sheet.printed', { date: format.date(now), time: format.clock(now) }),
   };

@@ -44,6 +44,7 @@ th:last-child { border-radius: 0 7px 7px 0; }
 tr { break-inside: avoid; page-break-inside: avoid; }
 td { padding: 5px 6px; border-bottom: 1px solid ${ink.divider}; }
 .dark td { background: ${ink.nightShade}; }
+.break { break-after: avoid; font-size: 10px; font-weight: bold; text-align: center; color: ${ink.secondary}; background: ${ink.inset}; }
 small { display: block; font-size: 10px; color: ${ink.faint}; }
 .number { font: bold 17px/1.1 -apple-system, Roboto, Arial, sans-serif; }
 .night { font-size: 8px; letter-spacing: 0.4px; white-space: nowrap; color: ${ink.text}; }
@@ -57,8 +58,8 @@ small { display: block; font-size: 10px; color: ${ink.faint}; }
 
 const COLUMN_WIDTHS = [
   ['leg', 6],
-  ['runner', 22.5],
-  ['exchange', 35.5],
+  ['runner', 20],
+  ['exchange', 38],
   ['leaveBy', 13],
   ['expected', 13],
   ['actual', 10],
@@ -69,9 +70,10 @@ const mark = safe`<svg width="16" height="16" viewBox="0 0 100 100" fill="none" 
 <path d="${markShape.nextLeg}" stroke="${ink.glow}"/></svg>`;
 
 const tableRow = ({ exchange, ...row }: SheetRow) => safe`
+${row.breakBefore && safe`<tr class="break"><td colspan="${COLUMN_WIDTHS.length}">${row.breakBefore}</td></tr>`}
 <tr class="${row.isNight && 'dark'}">
   <td><div class="number">${row.number}</div>${row.isNight && safe`<div class="night">${t('results.sheet.night')}</div>`}</td>
-  <td><strong>${row.runner}</strong><small><strong class="van${row.van ?? ''}">${row.vanName}</strong> ${row.terrain}</small></td>
+  <td><strong>${row.runner}</strong><small><strong class="van${row.van ?? ''}">${row.vanName}</strong></small><small>${row.terrain}</small></td>
   <td>
     <strong>${exchange.place || exchange.title}</strong>
     <small>${exchange.place && exchange.title} <span class="whole">${row.coordinates && `(${row.coordinates})`}</span></small>

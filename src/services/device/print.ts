@@ -11,6 +11,8 @@ export const pageMargin = Platform.OS === 'ios' ? '0' : `${MARGIN_PT}pt`;
 export const printPage = (title: string, html: string): Promise<ShareOutcome> =>
   printToFileAsync({
     html,
+    // Android would otherwise print at the phone's text size, and overflow the columns.
+    textZoom: 100,
     margins: { top: MARGIN_PT, right: MARGIN_PT, bottom: MARGIN_PT, left: MARGIN_PT },
   }).then(
     ({ uri }) => shareFileAt(title, 'pdf', uri),
