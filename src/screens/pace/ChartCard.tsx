@@ -32,8 +32,7 @@ function barOf({ leg, runner, times, isNight }: ScheduledLeg, group: Group, unit
 }
 
 function barText({ leg, times }: ScheduledLeg, group: Group, format: Format): string {
-  if (leg.skipped) return i18n.t('pace.skipped');
-  if (group === 'terrain') return terrainText(leg, format);
+  if (leg.skipped || group === 'terrain') return terrainText(leg, format);
   const names = times.actualSec === null ? (['early', 'best'] as const) : (['best', 'actual'] as const);
   return dotted(
     ...names.map((name) => {
@@ -91,7 +90,8 @@ export function ChartCard({ rows, group, currentNumber = 0 }: Props) {
   const { leg, runner } = chosen;
   const title = t(`pace.chart.title.${group}`, format.unit);
   const bars = rows.map((row) => barOf(row, group, format.units));
-  const [name, figures] = [runnerName(runner, format), barText(chosen, group, format)];
+  const name = leg.skipped ? t('pace.skipped') : runnerName(runner, format);
+  const figures = barText(chosen, group, format);
   return (
     <Card raised gap="none" style={styles.card}>
       <Stack gap="xs" style={styles.chart}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
 import { adjustPatches } from '@/domain/mishaps/adjustments';
 import { canEditFitness } from '@/domain/roles';
+import { useProjection } from '@/hooks/useProjection';
 import { useMe, useSave } from '@/hooks/useTeam';
 import type { ScheduledLeg } from '@/projection';
 
@@ -12,6 +13,7 @@ export function LegAdjustments({ row: { leg, runner, times } }: { row: Scheduled
   const navigation = useNavigation();
   const save = useSave();
   const me = useMe();
+  const { reached } = useProjection();
   if (!runner || !canEditFitness(me, runner.id)) return null;
 
   const { formUse } = times;
@@ -32,7 +34,7 @@ export function LegAdjustments({ row: { leg, runner, times } }: { row: Scheduled
             onChange={count}
           />
         )}
-        {formUse === null && (
+        {leg.number > reached && (
           <ListRow
             icon="speedometer-slow"
             title={t(leg.paceSecPerKm === null ? 'pace.why.editPace' : 'pace.why.changePace')}

@@ -47,8 +47,10 @@ export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string 
   const steps = explainLeg(row, team.race.bufferPct, format);
   return (
     <HeroScreen header={<LegHeader row={row} />}>
-      <LegSummary row={row} />
-      <LegNotice row={row} />
+      <Card raised gap="md">
+        <LegSummary row={row} />
+        <LegNotice row={row} />
+      </Card>
       {steps.length > 0 && (
         <Section title={t('pace.why.sum')}>
           <Card gap="lg">

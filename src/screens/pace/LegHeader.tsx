@@ -28,7 +28,11 @@ export function LegHeader({ row: { leg, runner, isNight } }: { row: ScheduledLeg
         <IconButton icon="chevron-right" label={t('pace.why.next')} {...turnTo(leg.number + 1)} />
       </HeroBar>
       <Text variant="title">{t('pace.leg', { number: leg.number })}</Text>
-      <Text variant="subheading">{dotted(runnerName(runner, format), runner && format.van(runner.van))}</Text>
+      <Text variant="subheading">
+        {leg.skipped
+          ? t('pace.skipped')
+          : dotted(runnerName(runner, format), runner && format.van(runner.van))}
+      </Text>
       <Facts>
         <Fact icon="map-marker-distance" text={format.distance(leg.distanceKm)} />
         <Fact icon="trending-up" text={`+${format.height(leg.gainM)}`} />

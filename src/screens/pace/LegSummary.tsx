@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Stack, Tag, Text } from '@/components/ui';
+import { Row, Stack, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { ScheduledLeg } from '@/projection';
 import { textStyles } from '@/theme';
@@ -10,9 +10,10 @@ import { againstText, varianceTone } from './legLook';
 export function LegSummary({ row: { times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
   const format = useFormat();
+  if (times.bestSec === null && times.actualSec === null) return null;
   const names = times.actualSec === null ? (['best', 'early'] as const) : (['actual', 'best'] as const);
   return (
-    <Card raised gap="md">
+    <>
       <Row wrap gap="xl" lineGap="sm">
         {names.map((name, index) => (
           <Stack key={name} accessible gap="none" style={styles.figure}>
@@ -36,7 +37,7 @@ export function LegSummary({ row: { times } }: { row: ScheduledLeg }) {
       {times.varianceSec !== null && (
         <Tag tone={varianceTone(times.varianceSec)} label={againstText(times.varianceSec, format)} />
       )}
-    </Card>
+    </>
   );
 }
 
