@@ -1,0 +1,76 @@
+// The two phones of the recorded meeting: the shipped protocol on a bare pipe, with seeded keys and a stopped clock.
+import { publicKeyOf } from '@shared/change';
+import { newRow } from '@shared/ids';
+import { startBluetoothSync } from '@/sync/bluetooth';
+import type { Accept, PipeListener, Radio } from '@/sync/bluetooth/radio';
+import type { Credentials } from '@/sync/credentials';
+import { openReplica } from '@/sync/replica';
+import { createMemoryHost } from '../../testing/memoryHost';
+import { seeded } from '../../testing/seeded';
+import { createVirtualClock } from '../../testing/virtualClock';
+
+export const ROLES = ['peripheral', 'central'] as const;
+export const MEETING_AT = Date.UTC(2027, 7, 28, 10);
+/** Small enough that a hello and the handoff each take more than one frame. */
+const FRAME_BYTES = 64;
+
+type Role = (typeof ROLES)[number];
+
+export const secretOf = (name: string, length = 32): Uint8Array => seeded(`format 1 ${name}`).bytes(length);
+
+export function credentialsOf(role: Role): Credentials {
+  const device = ROLES.indexOf(role) + 1;
+  return {
+    teamId: 'format-1',
+    serverKey: publicKeyOf(secretOf('server')),
+    teamSecret: secretOf('team'),
+    memberId: `0.${device}.0`,
+    device,
+    secretKey: secretOf(role),
+  };
+}
+
+/** Both hold the `log`. The central has also recorded the start. */
+export async function openEnd(role: Role, log: readonly Uint8Array[]) {
+  const clock = createVirtualClock(MEETING_AT);
+  const randomBytes = (length: number) => secretOf(`${role} ephemeral`, length);
+  const host = { ...createMemoryHost(clock, role), randomBytes };
+  const replica = await openReplica(credentialsOf(role), host);
+  await replica.receiveFromServer(log);
+  if (role === 'central')
+    await replica.commit([
+      { table: 'handoffs', id: newRow(), set: { legId: null, at: MEETING_AT, kind: 'tap' } },
+    ]);
+
+  let listener: PipeListener | undefined;
+  const end = {
+    replica,
+    service: '',
+    said: [] as Uint8Array[],
+    async hear(frame: Uint8Array): Promise<void> {
+      listener?.onFrame(frame);
+      await clock.advance(0);
+    },
+  };
+  const connect = (service: string, accept: Accept) =>
+    clock.after(0, () => {
+      end.service = service;
+      listener = accept({
+        frameBytes: () => FRAME_BYTES,
+        send: async (frame) => void end.said.push(frame),
+        close() {},
+      });
+    });
+  const radio: Radio = {
+    central: {
+      watch: (onState) => clock.after(0, () => onState('on')),
+      scan: (_service, _pace, { onSighting }) =>
+        clock.after(0, () => role === 'central' && onSighting('peer')),
+      dial: (service, _address, { accept }) => connect(service, accept),
+    },
+    peripheral: role === 'peripheral' ? { serve: (service, { accept }) => connect(service, accept) } : null,
+  };
+  startBluetoothSync({ replica, radio, host, onStatus() {} });
+  await clock.advance(0);
+  return end;
+}

@@ -1,0 +1,38 @@
+// Records a meeting in today's wire format, and prints it as the fixture for that format.
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { publicKeyOf, signChange } from '@shared/change';
+import { newRow, SERVER_DEVICE } from '@shared/ids';
+import type { Patch } from '@shared/tables';
+import { NOTIFY_UUID, WRITE_UUID } from '@/services/bluetooth/gatt';
+import { credentialsOf, MEETING_AT, openEnd, ROLES, secretOf } from './ends';
+
+const log = ROLES.map(credentialsOf).map(({ teamId, device, secretKey }) => {
+  const set = { memberId: newRow(), publicKey: publicKeyOf(secretKey), platform: 'ios' } as const;
+  const patches: Patch[] = [
+    { table: 'members', id: newRow(), set: { role: 'captain', van: 1, hasAccount: true } },
+    { table: 'devices', id: String(device), set },
+  ];
+  const draft = {
+    device: SERVER_DEVICE,
+    seq: device,
+    stamp: MEETING_AT - 1,
+    madeAt: MEETING_AT - 1,
+    patches,
+  };
+  return signChange(draft, teamId, secretOf('server')).bytes;
+});
+
+async function main(): Promise<void> {
+  const ends = { peripheral: await openEnd('peripheral', log), central: await openEnd('central', log) };
+  const frames: { from: string; hex: string }[] = [];
+  while (ROLES.some((role) => ends[role].said.length > 0))
+    for (const from of ROLES)
+      for (const frame of ends[from].said.splice(0)) {
+        frames.push({ from, hex: bytesToHex(frame) });
+        await ends[from === 'central' ? 'peripheral' : 'central'].hear(frame);
+      }
+  const uuids = { service: ends.central.service, write: WRITE_UUID, notify: NOTIFY_UUID };
+  console.log(JSON.stringify({ uuids, log: log.map((bytes) => bytesToHex(bytes)), frames }));
+}
+
+void main();
