@@ -24,11 +24,16 @@ export const sync = {
   },
   bluetooth: {
     title: 'Bluetooth',
-    toggle: { title: 'Bluetooth sync', detail: 'Encrypted, and only with your team' },
+    toggle: {
+      title: 'Bluetooth sync',
+      detail: 'Encrypted, and only with your team',
+      paused: 'Paused until Bluetooth is back',
+    },
     turnOn: 'Turn on Bluetooth sync',
     askAgain: 'Ask again',
     openSettings: 'Open settings',
     searchAgain: 'Search again',
+    searchingAgain: 'Searching again. Phones usually meet within seconds.',
     willAsk: 'Your phone will ask to let Legwork find nearby devices.',
     whyLocation:
       'This version of Android lets an app search by Bluetooth only if it has the location permission. Sync never reads where you are.',
@@ -62,7 +67,7 @@ export const sync = {
     unsupported: { title: 'This phone has no Bluetooth LE', text: 'Only internet sync is available.' },
     radioOff: {
       title: 'Bluetooth is off',
-      text: 'Switch it on in your phone’s quick settings. It works in airplane mode too.',
+      text: 'Switch it on in your phone’s settings. It works in airplane mode too.',
     },
     locationOff: {
       title: 'Location is off',
@@ -83,6 +88,7 @@ export const sync = {
     near: 'Nearby',
     heard: '{{van}} · Last heard {{ago}}',
     unheard: 'Not heard yet',
+    relayed: 'Each phone links to only a few at a time. They pass everything on to the rest of the van.',
     alone: 'No other phone has joined',
     aloneDetail: 'Share the invite code from the Roster tab.',
   },

@@ -37,6 +37,7 @@ export function BluetoothSection() {
   const { access, turnOff } = useBluetooth();
   const condition = useBluetoothCondition();
   const isChosen = access === 'granted' || access === 'denied';
+  const isPaused = condition === 'radioOff' || condition === 'denied';
   return (
     <Section title={t('sync.bluetooth.title')}>
       {condition !== 'linked' && <ConditionCard condition={condition} />}
@@ -47,7 +48,7 @@ export function BluetoothSection() {
             icon="bluetooth"
             tone="info"
             title={t('sync.bluetooth.toggle.title')}
-            detail={t('sync.bluetooth.toggle.detail')}
+            detail={t(`sync.bluetooth.toggle.${isPaused ? 'paused' : 'detail'}`)}
             value
             onChange={turnOff}
           />
@@ -61,6 +62,8 @@ function ConditionCard({ condition }: { condition: keyof typeof looks }) {
   const { t } = useTranslation();
   const { needsLocation, turnOn, searchNow, openSettings } = useBluetooth();
   const { icon, tone, settings } = looks[condition];
+  // iOS opens only the app's own page, whose Bluetooth switch is the permission and not the radio.
+  const canOpen = settings === 'app' || Platform.OS !== 'ios';
   return (
     <Card gap="md">
       <Row gap="md">
@@ -78,7 +81,9 @@ function ConditionCard({ condition }: { condition: keyof typeof looks }) {
       {(condition === 'unasked' || condition === 'switchedOff') && (
         <Button label={t('sync.bluetooth.turnOn')} onPress={turnOn} />
       )}
-      {settings && <Button label={t('sync.bluetooth.openSettings')} onPress={() => openSettings(settings)} />}
+      {settings && canOpen && (
+        <Button label={t('sync.bluetooth.openSettings')} onPress={() => openSettings(settings)} />
+      )}
       {condition === 'denied' && Platform.OS === 'android' && (
         <Button variant="text" label={t('sync.bluetooth.askAgain')} onPress={turnOn} />
       )}

@@ -44,7 +44,12 @@ function useBluetoothStep(): Step {
     const title = t('sync.bluetooth.turnOn');
     return { icon: 'bluetooth', tone: 'info', title, detail: t('sync.ready.bluetooth'), onPress };
   }
-  if (condition === 'denied' || condition === 'radioOff' || condition === 'locationOff') {
+  if (
+    condition === 'denied' ||
+    condition === 'broken' ||
+    condition === 'radioOff' ||
+    condition === 'locationOff'
+  ) {
     const title = t(`sync.condition.${condition}.title`);
     return { icon: 'bluetooth-off', title, detail: t('sync.ready.internetOnly'), onPress };
   }

@@ -1,11 +1,12 @@
 // Teammates' phones: those that are near, then the rest by when they were last heard.
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListGroup, ListRow, Tag } from '@/components/ui';
+import { Avatar, ListGroup, ListRow, Tag, Text } from '@/components/ui';
 import { useBluetooth } from '@/hooks/useBluetooth';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
+import { hasEnoughLinks } from '@/store/bluetooth/condition';
 import { listPhones } from '@/store/bluetooth/phones';
 import { vanTone } from '@/theme';
 
@@ -13,36 +14,44 @@ export function PeerList() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const { heard, unheard } = listPhones(useTeam(), useMe(), useBluetooth().status.peers);
+  const { status } = useBluetooth();
+  const { heard, unheard } = listPhones(useTeam(), useMe(), status.peers);
   return (
-    <ListGroup>
-      {heard.map(({ device, owner, isNear, isInStep, lastHeardAt }) => (
-        <ListRow
-          key={device}
-          left={<Avatar name={owner.name} tone={isNear ? vanTone(owner.van) : 'secondary'} size={36} />}
-          title={format.name(owner)}
-          detail={t(`sync.peer.${!isNear ? 'heard' : isInStep ? 'inStep' : 'catchingUp'}`, {
-            van: format.van(owner.van),
-            ago: format.ago(lastHeardAt, now),
-          })}
-          right={isNear && <Tag label={t('sync.peer.near')} tone="success" />}
-        />
-      ))}
-      {unheard.length > 0 && (
-        <ListRow
-          icon="cellphone-off"
-          tone="secondary"
-          title={t('sync.peer.unheard')}
-          detail={format.list(unheard.map(format.name))}
-        />
+    <>
+      <ListGroup>
+        {heard.map(({ device, owner, isNear, isInStep, lastHeardAt }) => (
+          <ListRow
+            key={device}
+            left={<Avatar name={owner.name} tone={isNear ? vanTone(owner.van) : 'secondary'} size={36} />}
+            title={format.name(owner)}
+            detail={t(`sync.peer.${!isNear ? 'heard' : isInStep ? 'inStep' : 'catchingUp'}`, {
+              van: format.van(owner.van),
+              ago: format.ago(lastHeardAt, now),
+            })}
+            right={isNear && <Tag label={t('sync.peer.near')} tone="success" />}
+          />
+        ))}
+        {unheard.length > 0 && (
+          <ListRow
+            icon="cellphone-off"
+            tone="secondary"
+            title={t('sync.peer.unheard')}
+            detail={format.list(unheard.map(format.name))}
+          />
+        )}
+        {heard.length + unheard.length === 0 && (
+          <ListRow
+            icon="account-plus-outline"
+            title={t('sync.peer.alone')}
+            detail={t('sync.peer.aloneDetail')}
+          />
+        )}
+      </ListGroup>
+      {hasEnoughLinks(status) && (
+        <Text variant="small" tone="secondary">
+          {t('sync.peer.relayed')}
+        </Text>
       )}
-      {heard.length + unheard.length === 0 && (
-        <ListRow
-          icon="account-plus-outline"
-          title={t('sync.peer.alone')}
-          detail={t('sync.peer.aloneDetail')}
-        />
-      )}
-    </ListGroup>
+    </>
   );
 }

@@ -7,6 +7,8 @@ import { UiProvider } from '@/components/ui';
 import { StoresContext } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
 import { DAY_MS } from '@/lib/time';
+import { startingStatus } from '@/sync/bluetooth/status';
+import { GetReadyPrompt } from './GetReadyPrompt';
 import { SyncScreen } from './SyncScreen';
 
 const mockNavigation = { navigate: jest.fn() };
@@ -16,16 +18,17 @@ jest.mock('@react-navigation/native', () => ({
   useIsFocused: () => true,
   useFocusEffect: () => {},
 }));
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
-async function open(services) {
+async function open(services, content = <SyncScreen />) {
   const { stores } = await createTestTeam({ people: 2, legs: 2 }).phone(0, services);
   render(
     <I18nextProvider i18n={i18n}>
       <UiProvider settings={stores.settings}>
-        <StoresContext value={stores}>
-          <SyncScreen />
-        </StoresContext>
+        <StoresContext value={stores}>{content}</StoresContext>
       </UiProvider>
     </I18nextProvider>,
   );
@@ -39,7 +42,9 @@ test('it follows the server: online, offline for days, and signed out', async ()
   expect(screen.getByText('Online')).toBeTruthy();
   expect(screen.getByText('Last synced just now')).toBeTruthy();
 
-  act(() => cloudStatus.setState({ isOnline: false, offlineSince: RACE_START - 2 * DAY_MS, needsSignIn: true }));
+  act(() =>
+    cloudStatus.setState({ isOnline: false, offlineSince: RACE_START - 2 * DAY_MS, needsSignIn: true }),
+  );
   expect(screen.getByText('Offline since Wed 06:00')).toBeTruthy();
   fireEvent.press(screen.getByText('Sign in again'));
   expect(mockNavigation.navigate).toHaveBeenCalledWith('SignInAgain');
@@ -61,4 +66,19 @@ test('it says why location is needed before asking, and offers a way on after a 
   expect(!!screen.queryByText('Ask again')).toBe(Platform.OS === 'android');
   fireEvent.press(screen.getByText('Open settings'));
   expect(bluetooth.openSettings).toHaveBeenCalledWith('app');
+});
+
+test('with Bluetooth off, sync reads as paused, and only Android offers a page to switch it on', async () => {
+  const { bluetooth } = await open();
+  act(() => bluetooth.setState({ access: 'granted', status: { ...startingStatus, radio: 'off' } }));
+  expect(screen.getByText('Paused until Bluetooth is back')).toBeTruthy();
+  expect(!!screen.queryByText('Open settings')).toBe(Platform.OS === 'android');
+});
+
+test('Race home says so when the native code is missing', async () => {
+  const { bluetooth } = await open({}, [<GetReadyPrompt key="prompt" />, <SyncScreen key="screen" />]);
+  act(() => bluetooth.setState({ access: 'broken' }));
+  fireEvent.press(screen.getByRole('button', { name: /Bluetooth sync couldn’t start/ }));
+  expect(mockNavigation.navigate).toHaveBeenCalledWith('Sync');
+  expect(screen.getByText(/Close and reopen Legwork/)).toBeTruthy();
 });

@@ -40,7 +40,10 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     needsLocation: bluetooth?.needsLocation ?? false,
     turnOn: () => choose('on'),
     turnOff: () => choose('off'),
-    searchNow: () => running?.searchNow(),
+    searchNow() {
+      running?.searchNow();
+      notices.getState().show({ text: i18n.t('sync.bluetooth.searchingAgain') });
+    },
     openSettings: (page) =>
       void bluetooth?.openSettings(page).catch(() => complain(i18n.t('sync.noSettings'))),
   }));

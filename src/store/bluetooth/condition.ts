@@ -1,5 +1,6 @@
 // The one thing to tell the user about Bluetooth, out of all that the store and the engine know.
 import { MINUTE_MS } from '@/lib/time';
+import { LINKS } from '@/sync/bluetooth/linkChoice';
 import type { BluetoothStatus, PeerStatus } from '@/sync/bluetooth/status';
 
 /** What stands between the user and a running engine. `broken` is native code that is missing or threw. */
@@ -15,6 +16,9 @@ export type Condition =
   | 'linked';
 
 export const nearCount = ({ peers }: BluetoothStatus): number => peers.filter((peer) => peer.isNear).length;
+
+/** The phone has stopped dialling, so a teammate in the next seat may not be listed as near. */
+export const hasEnoughLinks = (status: BluetoothStatus): boolean => nearCount(status) >= LINKS.least;
 
 export function conditionOf({ access, status }: { access: Access; status: BluetoothStatus }): Condition {
   if (access !== 'granted') return access;
