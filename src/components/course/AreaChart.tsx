@@ -26,7 +26,7 @@ interface Props {
 }
 
 const margins = { withAxes: { left: 52, top: 8, bottom: 22 }, bare: { left: 0, top: 2, bottom: 1 } };
-const LABEL_ROOM = 26;
+const LETTER_WIDTH = 6;
 
 export function AreaChart({ points, leastSpan, height, tone = 'primary', axes, label }: Props) {
   const { colors } = useTheme();
@@ -78,7 +78,7 @@ export function AreaChart({ points, leastSpan, height, tone = 'primary', axes, l
           {axes?.xTicks.map(({ at, label: text }) => (
             <SvgText
               key={at}
-              x={Math.min(x(at), width - LABEL_ROOM)}
+              x={Math.min(x(at), width - (text.length * LETTER_WIDTH) / 2)}
               y={height - 4}
               textAnchor="middle"
               {...lettering}

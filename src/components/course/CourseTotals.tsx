@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StatTile, StatTiles } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Row, StatTile } from '@/components/ui';
 import { courseTotals } from '@/domain/course/totals';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -8,24 +9,31 @@ export function CourseTotals({ legs }: { legs: Parameters<typeof courseTotals>[0
   const { distance, height, unit } = useFormat();
   const { distanceKm, gainM, lossM } = courseTotals(legs);
   const bare = { bare: true };
+  // In pairs, so that a narrow phone shows two and two.
   return (
-    <StatTiles>
-      <StatTile
-        tone="primary"
-        value={`${legs.length}`}
-        label={t('course.totals.legs', { count: legs.length })}
-      />
-      <StatTile tone="primary" value={distance(distanceKm, bare)} label={unit.distance} />
-      <StatTile
-        tone="accent"
-        value={height(gainM, bare)}
-        label={t('course.totals.gain', { unit: unit.height })}
-      />
-      <StatTile
-        tone="info"
-        value={height(lossM, bare)}
-        label={t('course.totals.loss', { unit: unit.height })}
-      />
-    </StatTiles>
+    <Row wrap align="stretch">
+      <Row align="stretch" style={styles.pair}>
+        <StatTile
+          tone="primary"
+          value={`${legs.length}`}
+          label={t('course.totals.legs', { count: legs.length })}
+        />
+        <StatTile tone="primary" value={distance(distanceKm, bare)} label={unit.distance} />
+      </Row>
+      <Row align="stretch" style={styles.pair}>
+        <StatTile
+          tone="accent"
+          value={height(gainM, bare)}
+          label={t('course.totals.gain', { unit: unit.height })}
+        />
+        <StatTile
+          tone="info"
+          value={height(lossM, bare)}
+          label={t('course.totals.loss', { unit: unit.height })}
+        />
+      </Row>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ pair: { flexGrow: 1, minWidth: '45%' } });

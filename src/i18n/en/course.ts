@@ -20,7 +20,7 @@ export const course = {
   },
   empty: {
     title: 'Set out the course',
-    text: 'Paste the race’s leg table and every leg fills in at once.',
+    text: 'Paste the leg table from the race’s handbook or your spreadsheet, and every leg fills in at once.',
     paste: 'Paste a leg table',
     byHand: 'Type the legs in',
     waitingTitle: 'No course yet',
@@ -97,7 +97,7 @@ export const course = {
     temperature: 'Temperature',
     temperatureHint: 'Heat slows the projection. Leave this blank if you don’t know.',
     forecastHint: 'The forecast is {{temperature}}. What you type here wins.',
-
+    saveAndNext: 'Save and go to leg {{number}}',
     delete: 'Delete this leg',
     locked: 'The race has got this far, so this leg can’t be moved or deleted.',
     added: 'Added leg {{number}}',

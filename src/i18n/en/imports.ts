@@ -4,7 +4,7 @@ export const imports = {
     unreadable: 'This file could not be opened. If it is in cloud storage, download it first.',
     emptyFile: 'This file is empty.',
     cancelled: 'The import was cancelled.',
-    tooManyLegs: 'A course holds at most {{legs}} legs, and this has more.',
+    tooManyLegs: 'This is too long for a course, which holds at most {{legs}} legs.',
     notGpx: 'This is not a GPX file. Export the route as GPX and try again.',
     damagedGpx: 'This GPX file is damaged or cut short. Download or export it again.',
     noTrack: 'This GPX file has no track or route with any points in it.',

@@ -22,6 +22,11 @@ export function CourseScreen() {
   const [isByHand, setIsByHand] = useState(false);
   const heading = { title: t('course.title'), subtitle: race.name };
 
+  function typeByHand() {
+    setIsByHand(true);
+    navigate('LegForm', legs[0] && { legId: legs[0].id });
+  }
+
   if (legs.every(isDraft) && !(isByHand && legs.length > 0)) {
     return (
       <TabScreen {...heading}>
@@ -38,11 +43,7 @@ export function CourseScreen() {
               label={t('imports.gpx.title')}
               onPress={() => navigate('ImportGpx')}
             />
-            <Button
-              variant="text"
-              label={t('course.empty.byHand')}
-              onPress={() => (legs.length > 0 ? setIsByHand(true) : navigate('LegForm'))}
-            />
+            <Button variant="text" label={t('course.empty.byHand')} onPress={typeByHand} />
           </EmptyState>
         ) : (
           <EmptyState

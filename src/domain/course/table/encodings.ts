@@ -2,7 +2,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 /** What spreadsheets write when they save plain CSV. */
-export const encodings = [
+const encodings = [
   'windows-1252',
   'windows-1250',
   'macintosh',
@@ -21,7 +21,7 @@ const SAMPLE_WORDS = 4;
 const ACCENTED_WORD = /[a-z]{0,12}[^\0-\x7f][^\0-@[-`{-\x7f]{0,12}/gi;
 
 /** The words with the most accents, by which the user can tell whether an encoding is the right one. */
-export function sampleIn(bytes: Uint8Array, encoding: Encoding): string {
+function sampleIn(bytes: Uint8Array, encoding: Encoding): string {
   const accents = (word: string) => word.replace(/[a-z]/gi, '').length;
   const words = new Set(decodeTable(bytes, encoding).match(ACCENTED_WORD)?.slice(0, 200));
   return [...words]
@@ -29,3 +29,9 @@ export function sampleIn(bytes: Uint8Array, encoding: Encoding): string {
     .slice(0, SAMPLE_WORDS)
     .join(', ');
 }
+
+/** The choices to offer: all but those that give control characters in place of letters. */
+export const spellingsOf = (bytes: Uint8Array) =>
+  encodings
+    .map((encoding) => ({ encoding, sample: sampleIn(bytes, encoding) }))
+    .filter(({ sample }) => !/[\x80-\x9f\ufffd]/.test(sample));

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readTableText as read } from '@dev/testing/readTableText';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { importPatches } from '../importLegs';
-import { decodeTable, sampleIn } from './encodings';
+import { decodeTable, spellingsOf } from './encodings';
 import { withRole } from './readTable';
 
 const HEAD = 'Leg,km,Gain (m),Loss (m)';
@@ -184,7 +184,10 @@ test('a file is Unicode unless the user picks another encoding by how its words 
   expect(places(read(decodeTable(Buffer.from(`\ufeff${text}`, 'utf16le'))))).toEqual(['Veľká>']);
   const older = Buffer.from(text.replace('ľ', '\xbe'), 'latin1');
   expect(read(decodeTable(older)).refusal).toEqual({ cause: 'garbled' });
-  expect([sampleIn(older, 'windows-1252'), sampleIn(older, 'windows-1250')]).toEqual(['Ve¾ká', 'Veľká']);
+  expect(spellingsOf(older).slice(0, 2)).toEqual([
+    { encoding: 'windows-1252', sample: 'Ve¾ká' },
+    { encoding: 'windows-1250', sample: 'Veľká' },
+  ]);
   expect(places(read(decodeTable(older, 'windows-1250')))).toEqual(['Veľká>']);
 });
 

@@ -1,13 +1,15 @@
 // Adds or edits a leg. Its fields are grouped by the exchange that they are about.
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changedValues, FormMeasure, FormNumber, FormText, useSchemaForm } from '@/components/forms';
 import { Button, DetailScreen, EmptyState, Fact, FormScreen, Section, Text } from '@/components/ui';
 import { legPatches, legValues } from '@/domain/course/edits';
 import { deletePatches, lockedLegs } from '@/domain/course/order';
+import { isDraft } from '@/domain/course/totals';
 import type { Leg } from '@/domain/entities';
 import { realHandoff } from '@/domain/race';
+import { useBusy } from '@/hooks/useBusy';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { ExchangeSection } from './ExchangeSection';
@@ -64,17 +66,33 @@ function LegForm({
   const [newNumber] = useState(team.legs.length + 1);
   const number = leg?.number ?? newNumber;
 
-  const submit = form.handleSubmit(async (values) => {
-    const patches = legPatches(team, leg, { ...changedValues(form, values), profile: newProfile });
-    if (await save(patches, leg ? undefined : t('course.form.added', { number }))) navigation.goBack();
-  });
+  const saveThen = (leave: () => void) =>
+    form.handleSubmit(async (values) => {
+      const patches = legPatches(team, leg, { ...changedValues(form, values), profile: newProfile });
+      if (await save(patches, leg ? undefined : t('course.form.added', { number }))) leave();
+    })();
+  const next = team.legs[number];
+  const [isGoingOn, goOn] = useBusy(() =>
+    saveThen(() => navigation.dispatch(StackActions.replace('LegForm', { legId: next?.id }))),
+  );
 
   const forecastC = leg?.forecastTempC ?? null;
   return (
     <FormScreen
       title={t(leg ? 'course.leg' : 'course.form.newLeg', { number })}
       isDirty={(form.formState.isDirty || newProfile !== undefined) && !isDeleting}
-      onSave={submit}
+      onSave={() => saveThen(navigation.goBack)}
+      footer={
+        next &&
+        isDraft(next) && (
+          <Button
+            variant="tonal"
+            label={t('course.form.saveAndNext', { number: next.number })}
+            loading={isGoingOn}
+            onPress={goOn}
+          />
+        )
+      }
     >
       <RouteFields
         form={form}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -91,6 +91,8 @@ export const ReorderRow = memo(function ReorderRow({ leg, drag, onMove, first, l
         .onEnd((_, isDropped) => void drag.release(isDropped)),
     [drag, leg, first, last, rowHeight],
   );
+  // Carried many screens away, a leg loses its row, and the gesture goes with it.
+  useEffect(() => () => void (drag.store.getState().leg?.id === id && drag.release(true)), [drag, id]);
 
   const handle =
     number < first ? (

@@ -47,6 +47,8 @@ export function ReorderScreen() {
           getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
           initialNumToRender={14}
           windowSize={11}
+          // Android would cancel a drag once its row had scrolled out of sight.
+          removeClippedSubviews={false}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y)}
           contentContainerStyle={{ paddingTop: 0, paddingBottom: rowHeight }}

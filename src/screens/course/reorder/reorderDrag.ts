@@ -31,6 +31,7 @@ export function createReorderDrag(onDrop: (legId: string, to: number) => Promise
   let liftedAtY = 0;
   let grabbedAtY = 0;
   let travelY = 0;
+  let isHeld = false;
   let slots: Slots = { first: 1, last: 1, rowHeight: 1 };
   const edges = createEdgeScroll((offset) => list?.scrollToOffset({ offset, animated: false }));
 
@@ -56,6 +57,7 @@ export function createReorderDrag(onDrop: (legId: string, to: number) => Promise
 
     /** The finger is followed in the window, because the handle that it holds moves with its row. */
     lift(leg: Leg, windowY: number, among: Slots): void {
+      isHeld = true;
       grabbedAtY = windowY;
       slots = among;
       liftedAtY = (leg.number - 1) * slots.rowHeight - edges.offset();
@@ -69,6 +71,8 @@ export function createReorderDrag(onDrop: (legId: string, to: number) => Promise
 
     /** The rows stay where the drag put them until the new order is saved. */
     async release(isDropped: boolean): Promise<void> {
+      if (!isHeld) return;
+      isHeld = false;
       edges.stop();
       const { leg } = store.getState();
       if (leg && isDropped) {

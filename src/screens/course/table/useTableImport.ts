@@ -1,7 +1,7 @@
 // The table being imported: where it came from, what the user has answered, and how it reads.
 import { useMemo, useState } from 'react';
 import { fileLimitsMB, type FileRefusal, readBytes } from '@/domain/course/fileBytes';
-import { decodeTable, type Encoding, encodings, sampleIn } from '@/domain/course/table/encodings';
+import { decodeTable, type Encoding, spellingsOf } from '@/domain/course/table/encodings';
 import { readTable } from '@/domain/course/table/readTable';
 import { readSheet } from '@/domain/course/table/sheet';
 import type { Answers } from '@/domain/course/table/types';
@@ -28,10 +28,7 @@ export function useTableImport() {
 
   const asksEncoding = !!content && (!!encoding || refusal?.cause === 'garbled');
   const spellings = useMemo(
-    () =>
-      asksEncoding && !('cause' in content)
-        ? encodings.map((choice) => ({ encoding: choice, sample: sampleIn(content, choice) }))
-        : [],
+    () => (asksEncoding && !('cause' in content) ? spellingsOf(content) : []),
     [asksEncoding, content],
   );
 

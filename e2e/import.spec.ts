@@ -1,0 +1,121 @@
+import { readFileSync } from 'node:fs';
+import { gpxOf, legTrack, longGpx, pointsOf, trackOf } from '@dev/testing/gpxFiles';
+import { field } from './support/cloud';
+import { chooseFiles, drafts, holdNotices, legCard, openCourse, openTool, stored } from './support/course';
+import { expect, press, shown, test } from './support/fixtures';
+
+const IMPORT = /^Import$/;
+const pick = (page, name) => page.getByRole('radio', { name }).click();
+const preview = (page, number) => page.getByTestId(`preview-leg-${number}`);
+const profile = (within) => within.getByRole('img', { name: /^Elevation profile/ });
+
+test('a GPX file fills a leg, which stays editable', async ({ openPhone }) => {
+  const page = await openCourse(openPhone, { plan: { legs: [{ gainM: 75 }] } });
+  const choose = (content) => chooseFiles(page, 'Fill in from a GPX file', { 'leg.gpx': content });
+  await legCard(page, 1).click();
+  await choose(gpxOf(legTrack(31)));
+  await expect(shown(page, /^This route is 31\.0.km long/)).toBeVisible();
+  await expect(field(page, 'Distance')).toHaveValue('8');
+
+  await choose(gpxOf(trackOf(pointsOf(Array(41).fill(null)))));
+  await expect(shown(page, /This file has no heights/)).toBeVisible();
+  await expect(field(page, 'Distance')).toHaveValue('4');
+  await expect(field(page, 'Gain')).toHaveValue('75');
+
+  await choose(gpxOf(legTrack(6)));
+  await expect(field(page, 'Gain')).toHaveValue('120');
+  await expect(field(page, 'Start coordinates')).toHaveValue('45, -121');
+  await field(page, 'Distance').fill('6.2');
+  await press(page, 'Save');
+  await expect(legCard(page, 1)).toContainText(/6\.2.km.*120.m up/);
+  await expect(profile(legCard(page, 1))).toHaveAccessibleName(/starts at 100.m, tops out at 220.m/);
+});
+
+test('many GPX files are matched to legs, shown first, and undone as one', async ({ openPhone }) => {
+  const page = await openCourse(openPhone, { plan: { legs: drafts(4) } });
+  await press(page, 'Import GPX files');
+  await chooseFiles(page, 'Choose GPX files', {
+    'leg 3.gpx': gpxOf(legTrack(7, 5)),
+    'leg 2.gpx': 'Not found',
+    'leg 1.gpx': gpxOf(legTrack(5)),
+  });
+  await expect(page.getByRole('button', { name: 'leg 2.gpx' })).toContainText('This is not a GPX file');
+  await press(page, 'leg 3.gpx');
+  await pick(page, 'Leg 4');
+  await holdNotices(page);
+  await press(page, IMPORT);
+  await expect(page.getByTestId(/^course-leg/)).toHaveText([/5\.0/, /No distance/, /No distance/, /7\.0/]);
+  await press(page, 'Undo');
+  await expect(shown(page, 'Set out the course')).toBeVisible();
+});
+
+test('cancelling a long read changes nothing', async ({ openPhone }) => {
+  const page = await openCourse(openPhone);
+  await openTool(page, 'Import GPX files');
+  // With the clock stopped, the reader waits at its first pause.
+  await holdNotices(page);
+  const before = await stored(page);
+  await chooseFiles(page, 'Choose GPX files', {
+    'a.gpx': longGpx(5000, 'watch'),
+    'b.gpx': longGpx(5000, 'watch'),
+  });
+  await expect(page.getByRole('progressbar', { name: 'Reading 2 files…' })).toBeVisible();
+  await press(page, 'Cancel');
+  await page.clock.resume();
+  await expect(page.getByRole('button', { name: 'Choose GPX files' })).toBeVisible();
+  await expect(page.getByRole('button', { name: IMPORT })).toBeDisabled();
+  expect(await stored(page)).toEqual(before);
+});
+
+test('a pasted table asks for its units, names a bad row, and lets a column be changed', async ({
+  openPhone,
+}) => {
+  const page = await openCourse(openPhone, { plan: { legs: drafts(36) } });
+  const table = (miles) =>
+    `Coast Relay\nLeg\tDistance\tGain\tLoss\tWhere\n1\t5\t328\t-100\tThe Mill\n2\t${miles}\t0\t0\tThe Pier`;
+  await press(page, 'Paste a leg table');
+  await field(page, 'Your table').fill(table('four'));
+  await expect(page.getByRole('button', { name: IMPORT })).toBeDisabled();
+  await pick(page, 'Miles');
+  await pick(page, 'Feet');
+  await expect(shown(page, 'Row 4: “four” is not a distance.')).toBeVisible();
+  await field(page, 'Your table').fill(table('4'));
+  await expect(preview(page, 1)).toContainText(/8\.0.km.*100.m up/);
+
+  await press(page, 'Columns and units');
+  await press(page, /^Where/);
+  await pick(page, 'End place');
+  await expect(preview(page, 2)).toContainText(/From.?The Mill.*To.?The Pier/);
+  await press(page, IMPORT);
+  await expect(page.getByTestId(/^course-leg/)).toHaveText([/8\.0/, /6\.4/]);
+  await expect(page.getByRole('button', { name: /^Finish/ })).toContainText('The Pier');
+});
+
+test('a file that is not UTF-8 asks for its spelling, and one past the limit is refused', async ({
+  openPhone,
+}) => {
+  const page = await openCourse(openPhone, { plan: { legs: 0 } });
+  await press(page, 'Paste a leg table');
+  await chooseFiles(page, 'Choose a file', { 'huge.csv': '8.5\n'.repeat(600_000) });
+  await expect(shown(page, /^This is larger than 2 MB/)).toBeVisible();
+  await press(page, 'Start again');
+  await chooseFiles(page, 'Choose a file', {
+    'trasa.csv': Buffer.from('km;Start\n8,4;Ve\xbeká Lodina', 'latin1'),
+  });
+  await pick(page, /^Veľká/);
+  await press(page, IMPORT);
+  await expect(legCard(page, 1)).toContainText('Veľká Lodina');
+});
+
+test('an exported course imports on another team’s phone', async ({ openPhone }) => {
+  const legs = [{ exchangeName: '=Mill, upper car park', driveMin: 35, note: 'Gravel' }];
+  const one = await openCourse(openPhone, { plan: { legs }, units: 'imperial' });
+  const [download] = await Promise.all([one.waitForEvent('download'), openTool(one, 'Export the course')]);
+  const other = await openCourse(openPhone, { plan: { seed: 2, legs: 0 } });
+  await press(other, 'Paste a leg table');
+  await chooseFiles(other, 'Choose a file', {
+    [download.suggestedFilename()]: readFileSync(await download.path()),
+  });
+  await press(other, IMPORT);
+  await expect(legCard(other, 1)).toContainText(/8\.0.km.*From.?=Mill, upper car park.*35 min.*Gravel/);
+});
