@@ -127,8 +127,9 @@ test('a bad address and a wrong code are explained, and a new code can be sent a
 
   await press(page, 'Join with code');
   await field(page, 'Invite code').fill('000000');
-  await field(page, 'Your name').fill('Sam');
-  await press(page, /^Join$/);
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Your name')).toBeFocused();
+  await page.keyboard.type('Sam\n');
   await expect(shown(page, 'No team has that code')).toBeVisible();
 });
 

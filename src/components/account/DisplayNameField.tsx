@@ -2,9 +2,10 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/forms';
 import type { Binding } from '@/components/forms/useBoundField';
+import type { TextFieldProps } from '@/components/ui';
 
 export function DisplayNameField<Values extends FieldValues, Output>(
-  props: Binding<Values, Output> & { autoFocus?: boolean },
+  props: Binding<Values, Output> & Pick<TextFieldProps, 'autoFocus' | 'enterKeyHint' | 'onSubmitEditing'>,
 ) {
   const { t } = useTranslation();
   return (

@@ -13,6 +13,8 @@ export const settings = {
     syncDetail: 'Nearby phones and the server',
     switch: 'Switch team',
     switchDetail: 'You’re in {{team}}',
+    switchQuestion: 'Switch team?',
+    switchBody: 'Your alarms and Bluetooth sync for {{team}} stop until you open it again.',
   },
   practice: {
     title: 'Practice race',

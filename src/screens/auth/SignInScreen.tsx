@@ -8,7 +8,7 @@ import { space } from '@/theme';
 import { SignInSteps } from './SignInSteps';
 import { StepHeading } from './StepHeading';
 
-/** On a shorter screen the header shrinks, so that the field stays above the keyboard. */
+/** On a shorter screen the header shrinks, so that the whole form shows without scrolling. */
 const TALL_SCREEN = 760;
 
 const promises = [

@@ -57,7 +57,7 @@ export function SettingsScreen() {
           <Icon name="chevron-right" size={22} tone="faint" />
         </Row>
       </Card>
-      {!isPractice && <SignInEndedBanner />}
+      <SignInEndedBanner />
       <TeamSection />
       <AlarmSettings />
       <Preferences />

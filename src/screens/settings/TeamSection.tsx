@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Section } from '@/components/ui';
+import { ListGroup, ListRow, Section, useConfirm } from '@/components/ui';
 import { useIsSignedIn } from '@/hooks/useAccount';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
@@ -12,7 +12,19 @@ export function TeamSection() {
   const isPractice = useIsPractice();
   const isSignedIn = useIsSignedIn();
   const canEditRace = useCan('editRace');
-  const { close } = useStores().team.getState();
+  const confirm = useConfirm();
+  const { alarms, team: teamStore } = useStores();
+  const { close } = teamStore.getState();
+
+  async function switchTeam() {
+    const question = {
+      title: t('settings.team.switchQuestion'),
+      text: t('settings.team.switchBody', { team: team.name }),
+      confirmLabel: t('settings.team.switch'),
+    };
+    if (!alarms.getState().set?.length || (await confirm(question))) await close();
+  }
+
   return (
     <Section title={t(isPractice ? 'settings.practice.title' : 'settings.team.title')}>
       <ListGroup>
@@ -61,7 +73,7 @@ export function TeamSection() {
             icon="swap-horizontal"
             title={t('settings.team.switch')}
             detail={t('settings.team.switchDetail', { team: team.name })}
-            onPress={close}
+            onPress={switchTeam}
           />
         )}
       </ListGroup>

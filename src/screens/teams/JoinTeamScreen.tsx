@@ -12,7 +12,7 @@ export function JoinTeamScreen() {
   const { t } = useTranslation();
   const { joinTeam } = useAccountActions();
   const [knownName] = useState(useAccount().displayName);
-  const { control, handleSubmit, setError, formState } = useSchemaForm(joinSchema, {
+  const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(joinSchema, {
     code: '',
     displayName: knownName,
   });
@@ -22,11 +22,14 @@ export function JoinTeamScreen() {
     const fault = await joinTeam(code, displayName);
     if (fault) setError(fault === 'wrongCode' ? 'code' : 'root', { message: faultText(fault) });
   });
+  const joinOnEnter = { enterKeyHint: 'go', onSubmitEditing: () => formState.isSubmitting || join() } as const;
+  const nameOnEnter = { enterKeyHint: 'next', onSubmitEditing: () => setFocus('displayName') } as const;
 
   return (
     <FormScreen
       title={t('teams.join')}
       saveLabel={t('teams.joining.save')}
+      saveDisabled={formState.isSubmitting}
       isDirty={formState.isDirty}
       onSave={join}
     >
@@ -39,8 +42,9 @@ export function JoinTeamScreen() {
         {...codeBox}
         autoCapitalize="characters"
         autoComplete="off"
+        {...(knownName ? joinOnEnter : nameOnEnter)}
       />
-      {!knownName && <DisplayNameField control={control} name="displayName" />}
+      {!knownName && <DisplayNameField control={control} name="displayName" {...joinOnEnter} />}
       <Card>
         <Row gap="md" align="flex-start">
           <IconDisc icon="account-group-outline" tone="accent" />
