@@ -1,4 +1,9 @@
 const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const release = require('../../metro.config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [resolve(__dirname, '../..')] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [resolve(__dirname, '../..')];
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
+
+module.exports = config;

@@ -1,11 +1,21 @@
 // The open team, as screens read and change it.
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import type { Member, Team } from '@/domain/entities';
 import { can, type Capability } from '@/domain/roles';
 import { useStores } from './useStores';
 
-export const useTeam = () => useStore(useStores().team, (state) => state.team);
+export const TeamContext = createContext<{ team: Team; me: Member } | null>(null);
 
-export const useMe = () => useStore(useStores().team, (state) => state.me);
+function useView() {
+  const view = use(TeamContext);
+  if (!view) throw new Error('Only a screen can read the team');
+  return view;
+}
+
+export const useTeam = () => useView().team;
+
+export const useMe = () => useView().me;
 
 export const useCan = (capability: Capability) =>
   useStore(useStores().team, ({ me }) => can(me.role, capability));

@@ -7,6 +7,7 @@ import { useStores } from '@/hooks/useStores';
 import type { ScreenEntry } from '@/screens/screenTypes';
 import { useTheme } from '@/theme';
 import { type Routes, screensWhen } from './routes';
+import { screenLayout } from './screenLayout';
 import { useUpdateLinks } from './useUpdateLinks';
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +27,7 @@ export function RootNavigator() {
       onReady={deliverLink}
       onStateChange={deliverLink}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {Object.entries(screens as Record<string, ScreenEntry<object>>).map(([name, { screen, options }]) => (
           <Stack.Screen key={name} navigationKey={teamId} name={name} component={screen} options={options} />
         ))}

@@ -12,6 +12,7 @@ import { RosterScreen } from '@/screens/roster';
 import type { TabRoutes } from '@/screens/screenTypes';
 import { SettingsScreen } from '@/screens/settings';
 import { space, textStyles, useTheme } from '@/theme';
+import { screenLayout } from './screenLayout';
 
 const BAR_HEIGHT = 60;
 
@@ -35,6 +36,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       initialRouteName={firstTab[arrival]}
+      screenLayout={screenLayout}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         freezeOnBlur: true,

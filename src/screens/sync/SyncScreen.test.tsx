@@ -7,6 +7,7 @@ import { UiProvider } from '@/components/ui';
 import { StoresContext } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
 import { DAY_MS } from '@/lib/time';
+import { screenLayout } from '@/navigation/screenLayout';
 import { startingStatus } from '@/sync/bluetooth/status';
 import { GetReadyPrompt } from './GetReadyPrompt';
 import { SyncScreen } from './SyncScreen';
@@ -28,7 +29,7 @@ async function open(services, content = <SyncScreen />) {
   render(
     <I18nextProvider i18n={i18n}>
       <UiProvider settings={stores.settings}>
-        <StoresContext value={stores}>{content}</StoresContext>
+        <StoresContext value={stores}>{screenLayout({ children: content })}</StoresContext>
       </UiProvider>
     </I18nextProvider>,
   );
