@@ -8,7 +8,7 @@ const LONG_PRESS_MS = 900;
 interface Props {
   label: string;
   onPress(): void;
-  onLongPress?(): void;
+  onLongPress?(heldMs: number): void;
 }
 
 /** Fills the room that it is given, so that either thumb finds it without looking. */
@@ -18,7 +18,7 @@ export function HandoffButton({ label, onPress, onLongPress }: Props) {
     <Pressable
       role="button"
       onPress={onPress}
-      onLongPress={onLongPress}
+      onLongPress={onLongPress && (() => onLongPress(LONG_PRESS_MS))}
       delayLongPress={LONG_PRESS_MS}
       style={({ pressed }) => [styles.button, { backgroundColor: pressed ? colors.warning : colors.urgent }]}
     >

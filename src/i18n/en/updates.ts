@@ -21,7 +21,7 @@ export const updates = {
   receive: {
     title: 'Got a text?',
     label: 'Their message',
-    placeholder: 'Paste the whole message here',
+    placeholder: 'Tap its link, or copy the whole message and paste it here',
     paste: 'Paste and apply',
     apply: 'Apply update',
   },

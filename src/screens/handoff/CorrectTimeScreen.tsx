@@ -21,7 +21,7 @@ import type { HandoffRoutes } from '.';
 const FURTHEST_AHEAD_MS = 15 * 60_000;
 
 export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, 'CorrectTime'> }) {
-  const { exchangeNumber, wasHeard } = route.params;
+  const { exchangeNumber, wasHeard, pressedAt } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useStores();
@@ -60,7 +60,7 @@ export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, '
     if (problem) context.addIssue(problem);
   });
   const form = useSchemaForm(z.object({ at: time }), {
-    at: wasHeard ? undefined : team.handoffs[exchangeNumber]?.at,
+    at: wasHeard ? undefined : (team.handoffs[exchangeNumber]?.at ?? pressedAt),
   });
   const typed = useWatch({ control: form.control, name: 'at' });
 

@@ -9,6 +9,7 @@ import { Button, EmptyState, IconButton, LightStatusBar, Row, useNoticeClearance
 import { recordableExchanges } from '@/domain/handoffs';
 import { finishNumber } from '@/domain/race';
 import { useStayAwake } from '@/hooks/useStayAwake';
+import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { layout, palettes, space, ThemeScope } from '@/theme';
 import type { HandoffRoutes } from '.';
@@ -25,6 +26,7 @@ const SWIPE_DISTANCE = 20;
 export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Recorder'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { clock } = useStores();
   const team = useTeam();
   const recorder = useRecorder(route.params?.exchangeNumber);
   const { exchangeNumber, tap } = recorder;
@@ -45,7 +47,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
     );
 
   const mayCorrect = useCan('correctTimes') && exchanges.length > 0;
-  const correct = mayCorrect ? () => navigation.navigate('CorrectTime', { exchangeNumber }) : undefined;
+  const correct = (pressedAt?: number) => navigation.navigate('CorrectTime', { exchangeNumber, pressedAt });
   const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
 
   return (
@@ -55,13 +57,13 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
         <View style={styles.column}>
           <Row justify="space-between">
             <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
-            {correct && (
+            {mayCorrect && (
               <Button
                 label={t('handoff.correct.button')}
                 icon="clock-edit-outline"
                 variant="text"
                 tone="secondary"
-                onPress={correct}
+                onPress={() => correct()}
               />
             )}
           </Row>
@@ -91,7 +93,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                 <HandoffButton
                   label={t(`handoff.button.${kind}`)}
                   onPress={recorder.record}
-                  onLongPress={correct}
+                  onLongPress={mayCorrect ? (heldMs) => correct(clock.now() - heldMs) : undefined}
                 />
               </View>
             </>

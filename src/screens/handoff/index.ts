@@ -5,7 +5,8 @@ import { TextUpdateScreen } from './TextUpdateScreen';
 
 export type HandoffRoutes = {
   Recorder: { exchangeNumber: number } | undefined;
-  CorrectTime: { exchangeNumber: number; wasHeard?: boolean };
+  /** `pressedAt` is when a long press began, in case it was meant as a tap. */
+  CorrectTime: { exchangeNumber: number; wasHeard?: boolean; pressedAt?: number };
   TextUpdate: { link: string } | undefined;
 };
 

@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import type { VanOutlook } from '@/projection';
 import { space, type Tone } from '@/theme';
+import { WakeUpStatus } from '../alarms/WakeUpStatus';
 import { ExchangePlace } from './ExchangePlace';
 import { Figure, HeroFigure } from './Figures';
 import { useCountdown } from './useCountdown';
@@ -29,7 +30,10 @@ function VanState({ stop, isOverdue, isResting, sleepUntil }: VanOutlook) {
   if (!isResting || stop.arrival.leaveByAt === null) return null;
   if (sleepUntil === null) return <Strip icon="alarm" tone="warning" text={t('race.stop.wake')} />;
   return (
-    <Strip icon="power-sleep" tone="info" text={t('race.stop.sleep', { time: format.clock(sleepUntil) })} />
+    <>
+      <Strip icon="power-sleep" tone="info" text={t('race.stop.sleep', { time: format.clock(sleepUntil) })} />
+      <WakeUpStatus exchangeNumber={stop.exchange.number} />
+    </>
   );
 }
 
