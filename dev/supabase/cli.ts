@@ -10,7 +10,7 @@ const chosenPort = process.env.LEGWORK_SUPABASE_PORT;
 export const FORECAST_PORT = Number(chosenPort ?? 54321) + 10;
 export const FORECAST_CREDIT = 'Made-up weather, for development';
 
-export const hasSupabase = findProgram('supabase') !== undefined;
+const hasSupabase = findProgram('supabase') !== undefined;
 
 /** With REQUIRE_ALL the suites run regardless, and fail without the program. */
 export const runsWithSupabase = hasSupabase || process.env.REQUIRE_ALL === '1';

@@ -77,8 +77,5 @@ export function nearestInstant(secondOfDay: number, reference: number, zone: str
 /** The day where the user is, which may not be the race's. */
 export const localDay = (at: number): string => format(at, 'yyyy-MM-dd');
 
-/** The start of a day where the user is. */
-export const localDayStart = (day: string): number => parseISO(day).getTime();
-
 /** Writes days by a date-fns pattern. */
 export const dayWriter = (pattern: string) => memoize((day: string) => format(parseISO(day), pattern));

@@ -14,8 +14,6 @@ export interface Newcomer {
   platform: DevicePlatform;
 }
 
-export type LocalSigner = ReturnType<typeof createLocalSigner>;
-
 export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now: () => number) {
   const server: Author = { device: SERVER_DEVICE, secretKey: randomBytes(SECRET_KEY_BYTES) };
   const shared = {

@@ -31,7 +31,7 @@ interface ChipProps extends Omit<Choice<never>, 'value'> {
 }
 
 /** A button, or a checkbox once it is given `selected`. */
-export function Chip({
+function Chip({
   label,
   icon,
   tone = 'primary',

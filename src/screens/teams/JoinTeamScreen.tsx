@@ -22,7 +22,10 @@ export function JoinTeamScreen() {
     const fault = await joinTeam(code, displayName);
     if (fault) setError(fault === 'wrongCode' ? 'code' : 'root', { message: faultText(fault) });
   });
-  const joinOnEnter = { enterKeyHint: 'go', onSubmitEditing: () => formState.isSubmitting || join() } as const;
+  const joinOnEnter = {
+    enterKeyHint: 'go',
+    onSubmitEditing: () => formState.isSubmitting || join(),
+  } as const;
   const nameOnEnter = { enterKeyHint: 'next', onSubmitEditing: () => setFocus('displayName') } as const;
 
   return (

@@ -44,8 +44,6 @@ interface AccountState extends Account {
 
 export const noAccount: Account = { identity: null, displayName: '', isNameUnsent: false, teams: null };
 
-export type AccountStore = Awaited<ReturnType<typeof createAccountStore>>;
-
 const cardOf = ({ team, credentials, pending }: Replica): TeamCard => ({
   teamId: credentials.teamId,
   teamName: team.name,

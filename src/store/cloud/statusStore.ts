@@ -27,6 +27,4 @@ export const idleStatus: CloudStatus = {
   forecastCredit: null,
 };
 
-export type StatusStore = ReturnType<typeof createStatusStore>;
-
 export const createStatusStore = () => createStore<CloudStatus>()(() => idleStatus);

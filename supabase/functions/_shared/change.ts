@@ -9,7 +9,7 @@ import { bounds, limits } from './limits.ts';
 import { packPatch, unpackPatches } from './patches.ts';
 import type { Patch } from './tables.ts';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 export const SIGNATURE_BYTES = 64;
 export const SECRET_KEY_BYTES = 32;
 
