@@ -4,9 +4,15 @@ import { rowId } from '@shared/ids';
 import { deleteRecordPatch, missingBefore, moveRecordPatch, recordPatch } from '@/domain/handoffs';
 import { realHandoff } from '@/domain/race';
 import { useStores } from '@/hooks/useStores';
-import { useSave, useTeam } from '@/hooks/useTeam';
-import { projectTeam } from '@/projection';
-import { type Doubt, doubtAboutTap, estimatePatches, recorderOpening } from '@/projection/recording';
+import { useMe, useSave, useTeam } from '@/hooks/useTeam';
+import { projectTeam, vanStops } from '@/projection';
+import {
+  type Doubt,
+  doubtAboutTap,
+  estimatePatches,
+  type Opening,
+  recorderOpening,
+} from '@/projection/recording';
 import { haptics } from '@/services/device/haptics';
 
 const DOUBLE_TAP_MS = 2000;
@@ -25,16 +31,20 @@ export interface Tap {
   step: 'askToEstimate' | 'askWhere' | 'undoable' | 'settled';
 }
 
+type Shown = Opening & { isChosen?: boolean };
+
+const chosen = (exchangeNumber: number): Shown => ({ exchangeNumber, passedOver: null, isChosen: true });
+
 export function useRecorder(openAt: number | undefined) {
   const { clock, foreground, team: store } = useStores();
   const team = useTeam();
+  const { van } = useMe();
   const save = useSave();
   const opening = useCallback(
     () => recorderOpening(store.getState().team, store.getState().me.van, clock.now()),
     [store, clock],
   );
-  const chosen = (exchangeNumber: number) => ({ exchangeNumber, passedOver: null });
-  const [shown, setShown] = useState(() => (openAt === undefined ? opening() : chosen(openAt)));
+  const [shown, setShown] = useState<Shown>(() => (openAt === undefined ? opening() : chosen(openAt)));
   const [tap, setTap] = useState<Tap | null>(null);
   const lastPressAt = useRef(-Infinity);
 
@@ -53,10 +63,13 @@ export function useRecorder(openAt: number | undefined) {
   // Left alone on an exchange that the race has passed, the recorder goes to the one that is due.
   const isPassed =
     !!realHandoff(team, shown.exchangeNumber) || projectTeam(team).reached > shown.exchangeNumber;
+  // So it does from the other van's, of which no news may come before this van's own exchange is due.
+  const isOtherVans =
+    !shown.isChosen && vanStops(team, van).every(({ exchange }) => exchange.number !== shown.exchangeNumber);
+  const movesOn = isPassed || isOtherVans;
   useEffect(() => {
-    if (isPassed && (!tap || tap.step === 'settled'))
-      return clock.after(LINGER_MS, () => setShown(opening()));
-  }, [isPassed, shown, tap, clock, opening]);
+    if (movesOn && (!tap || tap.step === 'settled')) return clock.after(LINGER_MS, () => setShown(opening()));
+  }, [movesOn, shown, tap, clock, opening]);
 
   // A phone that slept with the recorder open wakes as if it had just been opened.
   useEffect(() => {
@@ -94,8 +107,11 @@ export function useRecorder(openAt: number | undefined) {
     },
 
     async undo() {
-      if (tap && (await save([tap.recordId, ...tap.estimateIds].map((id) => deleteRecordPatch(id)))))
-        setTap(null);
+      if (!tap || !(await save([tap.recordId, ...tap.estimateIds].map((id) => deleteRecordPatch(id)))))
+        return;
+      setTap(null);
+      // The five seconds may have run out during the save, and moved the recorder on.
+      setShown(shown);
     },
 
     goTo: (step: Tap['step']) => setTap((current) => current && { ...current, step }),
