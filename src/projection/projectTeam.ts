@@ -1,19 +1,19 @@
 // Feeds a team to the engine.
 import type { Leg, Team } from '@/domain/entities';
-import { legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
+import { exchangeAt, legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
 import type { Projection, RaceInput } from './types';
 
 /** A start that was put back gives way to a real start recorded after it. */
-function leftAtOf(team: Team, { number, leftAt }: Leg): number | null {
-  const start = number === 1 && realHandoff(team, 0);
-  return start && leftAt !== null ? Math.max(leftAt, start.at) : leftAt;
+function leftAtOf(team: Team, leg: Leg): number | null {
+  if (leg.leftAt === null || leg !== exchangeAt(team, 0).outgoing) return leg.leftAt;
+  return Math.max(leg.leftAt, realHandoff(team, 0)?.at ?? 0);
 }
 
 export const raceInputOf = (team: Team): RaceInput => ({
-  startAt: realHandoff(team, 0)?.at ?? teamStartAt(team.race),
+  startAt: realHandoff(team, 0)?.at ?? exchangeAt(team, 0).outgoing?.leftAt ?? teamStartAt(team.race),
   bufferPct: team.race.bufferPct,
   legs: team.legs.map((leg) => ({
     runnerId: leg.runnerId,

@@ -1,5 +1,6 @@
 // One low and one high, spread over the hours at which the legs will be run.
 import type { Leg, Patch, Team } from '@/domain/entities';
+import { legsToRun } from '@/domain/roster/assignments';
 import { roundTo } from '@/lib/number';
 import { SECOND_MS, toWallTime } from '@/lib/time';
 import { projectTeam } from './projectTeam';
@@ -27,16 +28,13 @@ export function temperatureAtHour(hour: number, lowC: number, highC: number): nu
 export function legsToCome(team: Team): TimedLeg[] {
   const projection = projectTeam(team);
   let endAt = projection.legs[projection.reached - 1]?.actualArrivalAt ?? projection.startAt;
-  return team.legs
-    .slice(projection.reached)
-    .filter((leg) => !leg.skipped)
-    .map((leg) => {
-      const { startAt = null, bestArrivalAt = null, bestSec } = projection.legs[leg.number - 1] ?? {};
-      const fromAt = startAt ?? endAt;
-      const seconds = bestSec ?? (leg.distanceKm ?? USUAL_LEG.km) * USUAL_LEG.secPerKm;
-      endAt = bestArrivalAt ?? fromAt + seconds * SECOND_MS;
-      return { leg, middleAt: (fromAt + endAt) / 2, isProjected: bestArrivalAt !== null };
-    });
+  return legsToRun(team).map((leg) => {
+    const { startAt = null, bestArrivalAt = null, bestSec } = projection.legs[leg.number - 1] ?? {};
+    const fromAt = startAt ?? endAt;
+    const seconds = bestSec ?? (leg.distanceKm ?? USUAL_LEG.km) * USUAL_LEG.secPerKm;
+    endAt = bestArrivalAt ?? fromAt + seconds * SECOND_MS;
+    return { leg, middleAt: (fromAt + endAt) / 2, isProjected: bestArrivalAt !== null };
+  });
 }
 
 export const spreadTemperatures = (team: Team, lowC: number, highC: number) =>

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { projectTeam, resultsOf } from '@/projection';
 import { effectOf } from '@/projection/effect';
 import { exchangeJustPassed, legsAhead, likeliestExchange } from '@/projection/misfiled';
 import { workloadOf } from '@/projection/workload';
@@ -165,6 +166,15 @@ describe('the effect', () => {
     expect(effect(startPatches(putBack, after(1.5), false), putBack).next).toMatchObject({
       from: expect.closeTo(after(2), -1),
       to: expect.closeTo(after(2.5), -1),
+    });
+  });
+
+  test('of a start that is put back is a race timed from then, though nobody records the start', () => {
+    const putBack = apply(raceAt(0), startPatches(raceAt(0), after(1), true));
+    expect(projectTeam(putBack).startAt).toBe(after(1));
+    expect(resultsOf(apply(putBack, [recordPatch(putBack, 1, after(2), 'tap')]))).toMatchObject({
+      elapsedSec: 2368,
+      againstPlanSec: expect.closeTo(0),
     });
   });
 

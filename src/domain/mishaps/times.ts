@@ -1,13 +1,13 @@
 // Putting right the start, and a time that was filed at the wrong exchange.
 import type { Handoff, Member, Patch, Team } from '../entities';
 import { deleteRecordPatch, isWithdrawn, moveRecordPatch, recordPatch } from '../handoffs';
-import { ownerOfDevice } from '../race';
+import { exchangeAt, ownerOfDevice } from '../race';
 import { mayWrite } from '../roles';
 import { adjustPatches } from './adjustments';
 
 /** A start that is still to come is a hold on the first leg. A real one takes that hold's place. */
 export function startPatches(team: Team, at: number, isToCome: boolean): Patch[] {
-  const first = team.legs.find(({ skipped }) => !skipped);
+  const first = exchangeAt(team, 0).outgoing;
   const hold = first ? adjustPatches(first, 'leftAt', isToCome ? at : null) : [];
   return isToCome ? hold : [recordPatch(team, 0, at, 'correction'), ...hold];
 }
