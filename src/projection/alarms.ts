@@ -3,7 +3,7 @@ import type { Member, Team } from '@/domain/entities';
 import { type Exchange, exchangeAt, ownerOfDevice } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from './projectTeam';
-import { comingStops, type VanStop, vanStops, wakeAt } from './vans';
+import { comingStops, releasedAt, type VanStop, vanStops, wakeAt } from './vans';
 
 /** Before the earliest that the runner could be sent off. */
 const UP_NEXT_LEAD_MS = 10 * MINUTE_MS;
@@ -19,6 +19,7 @@ export interface Alarm {
   exchange: Exchange;
   leaveByAt: number | null;
   expectedAt: number | null;
+  setsOffAt?: VanStop['setsOffAt'];
 }
 
 /** A van that was woken too soon may be asleep again, so the "leave now" that ends its rest is as loud as a wake-up. */
@@ -29,21 +30,22 @@ type TimedAlarm = Alarm & { at: number };
 function alarmFor(
   kind: AlarmKind,
   at: number | null,
-  { exchange, arrival, endsRest }: VanStop,
+  { exchange, arrival, endsRest, setsOffAt }: VanStop,
   origin = exchange,
 ): TimedAlarm[] {
   const { leaveByAt, bestArrivalAt: expectedAt } = arrival;
   const id = `${kind === 'leave' && endsRest ? 'leave/rested' : kind}/${origin.incoming?.id}`;
-  return at === null ? [] : [{ id, kind, at, exchange, leaveByAt, expectedAt }];
+  return at === null ? [] : [{ id, kind, at, exchange, leaveByAt, expectedAt, setsOffAt }];
 }
 
 /** A van cannot leave while it may still be waiting for its runner at the stop before. */
 function leaveAt({ arrival }: VanStop, before: VanStop | undefined): number | null {
-  return arrival.leaveByAt === null ? null : Math.max(arrival.leaveByAt, before?.arrival.likely?.to ?? 0);
+  const freeAt = before && (releasedAt(before) ?? before.arrival.likely?.to);
+  return arrival.leaveByAt === null ? null : Math.max(arrival.leaveByAt, freeAt ?? 0);
 }
 
 /** The other van has recorded the end of this van's rest, or beyond, and this van has yet to show that it is up. */
-function oversleptAlarm(team: Team, me: Member, next: VanStop): TimedAlarm[] {
+function oversleptAlarm(team: Team, me: Member, next: VanStop, now: number): TimedAlarm[] {
   const { legs, reached } = projectTeam(team);
   const passed = vanStops(team, me.van).findLast(
     ({ exchange, endsRest }) => endsRest && exchange.number <= reached,
@@ -53,7 +55,9 @@ function oversleptAlarm(team: Team, me: Member, next: VanStop): TimedAlarm[] {
     ({ exchangeNumber, device }) =>
       exchangeNumber >= passed.exchange.number && ownerOfDevice(team, device)?.van === me.van,
   );
-  return isUp ? [] : alarmFor('wake', legs[reached - 1]?.actualArrivalAt ?? null, next, passed.exchange);
+  // A tap from a clock that is ahead must not look like a wake-up still to come, which would ring a second time.
+  const at = Math.min(legs[reached - 1]?.actualArrivalAt ?? now, now);
+  return isUp ? [] : alarmFor('wake', at, next, passed.exchange);
 }
 
 /** A gap that opens mid-race hides the stops and times from there on, and must not take a sleeper's wake-up too. */
@@ -88,7 +92,7 @@ export function planAlarms(team: Team, me: Member, wakeLeadMin: number, now: num
   if (!team.membersById.has(me.id)) return [];
   const stops = comingStops(team, me.van);
   const timed = [
-    ...(stops[0] ? oversleptAlarm(team, me, stops[0]) : []),
+    ...(stops[0] ? oversleptAlarm(team, me, stops[0], now) : []),
     ...stops.flatMap((stop) => alarmFor('wake', wakeAt(stop, wakeLeadMin), stop)),
     ...stops.flatMap((stop, index) =>
       stop.exchange.incoming?.runnerId === me.id

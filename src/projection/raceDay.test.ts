@@ -65,6 +65,18 @@ describe('the resting van', () => {
     });
   });
 
+  test('leaves in time for a restart, and follows its runner from then on', () => {
+    const restartAt = into(3 * LEG);
+    const team = teamAfter({ legs: [{}, {}, {}, {}, {}, {}, { leftAt: restartAt }] });
+    expect(vanOutlook(team, 2, restartAt - 19 * MINUTE_MS, 25)).toMatchObject({
+      stop: { exchange: { number: 6 } },
+      sleepUntil: null,
+      shouldLeaveNow: true,
+    });
+    const stopOf = (van) => vanOutlook(team, van, restartAt + MINUTE_MS, 25).stop.exchange.number;
+    expect([1, 2].map(stopOf)).toEqual([1, 7]);
+  });
+
   test('is never told to sleep on a guess that its own runner has been collected', () => {
     const outlook = vanOutlook(teamAfter({}, [[5, 5 * LEG]]), 1, into(6.5 * LEG) + 2 * HOUR_MS, 0);
     expect(outlook).toMatchObject({

@@ -28,6 +28,11 @@ describe('the recorder opens', () => {
     },
   );
 
+  test('on each van’s own runner while a restart has two of them out', () => {
+    const restarted = raceWith({ 5: 5 }, { legs: [{}, {}, {}, {}, {}, {}, { leftAt: after(5.1) }] });
+    expect([1, 2].map((van) => recorderOpening(restarted, van, after(6.05)).exchangeNumber)).toEqual([6, 7]);
+  });
+
   test('past a skipped leg, and on the finish once the race is over', () => {
     expect(
       recorderOpening(raceWith({ 1: 1 }, { legs: [{}, { skipped: true }, {}] }), 1, after(2)).exchangeNumber,

@@ -4,7 +4,7 @@ import { missingBefore, orderClash, recordPatch } from '@/domain/handoffs';
 import { finishNumber, realHandoff } from '@/domain/race';
 import { projectTeam } from './projectTeam';
 import type { LegProjection } from './types';
-import { comingStops } from './vans';
+import { comingStops, isReleased } from './vans';
 
 /** Nobody runs a leg in less than this share of its projected time. */
 const IMPOSSIBLY_FAST = 0.5;
@@ -20,18 +20,20 @@ export interface Opening {
 
 /**
  * The next unrecorded exchange, unless a later one of this van's is due nearer to now. An exchange whose runner is
- * still within the likely range is never passed over.
+ * still within the likely range is passed over only once a restart has sent this van's own runner off.
  */
 export function recorderOpening(team: Team, van: Van, now: number): Opening {
   const { legs, reached } = projectTeam(team);
   const next = legs.find(({ number, skipped }) => number > reached && !skipped);
   if (!next) return { exchangeNumber: finishNumber(team), passedOver: null };
-  let chosen = next;
-  for (const { arrival } of comingStops(team, van)) {
+  const coming = comingStops(team, van);
+  const ahead = coming.filter((stop) => !isReleased(stop, now));
+  let chosen = (ahead[0] !== coming[0] && ahead[0]?.arrival) || next;
+  for (const { arrival } of ahead) {
     if (chosen.likely && now <= chosen.likely.to) break;
     if (distanceFrom(arrival, now) < distanceFrom(chosen, now)) chosen = arrival;
   }
-  return { exchangeNumber: chosen.number, passedOver: chosen === next ? null : next.number };
+  return { exchangeNumber: chosen.number, passedOver: chosen.number === next.number ? null : next.number };
 }
 
 export type Doubt = 'tooSoon' | 'outOfOrder' | 'longRecorded';

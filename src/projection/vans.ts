@@ -18,21 +18,33 @@ export interface VanStop {
   arrival: LegProjection;
   collects: boolean;
   drops: boolean;
+  /** When the runner whom the van drops sets off, where a hold or restart has fixed that. */
+  setsOffAt: number | null;
   /** The van comes to this stop from a rest, so it needs waking. */
   endsRest: boolean;
 }
 
+/** A restart may send the van's runner off before the last one is in, and the van has to be there by then. */
+function noLaterThan(at: number | null, arrival: LegProjection): LegProjection {
+  const { earlyArrivalAt, leaveByAt } = arrival;
+  if (at === null || earlyArrivalAt === null || leaveByAt === null || at >= earlyArrivalAt) return arrival;
+  return { ...arrival, earlyArrivalAt: at, leaveByAt: at - (earlyArrivalAt - leaveByAt) };
+}
+
 function stopsOf(team: Team, van: Van): VanStop[] {
+  const { legs, reached } = projectTeam(team);
   let idleSec = 0;
-  return projectTeam(team).legs.flatMap((arrival) => {
-    if (arrival.skipped) return [];
-    const exchange = exchangeAt(team, arrival.number);
+  return legs.flatMap((leg) => {
+    if (leg.skipped) return [];
+    const exchange = exchangeAt(team, leg.number);
     const collects = runnerOf(team, exchange.incoming)?.van === van;
     const drops = runnerOf(team, exchange.outgoing)?.van === van;
-    idleSec = collects ? 0 : idleSec + (arrival.bestSec ?? 0);
-    return collects || drops
-      ? { exchange, arrival, collects, drops, endsRest: idleSec >= SHORTEST_REST_SEC }
-      : [];
+    idleSec = collects ? 0 : idleSec + (leg.bestSec ?? 0);
+    if (!collects && !drops) return [];
+    const next = exchange.outgoing && legs[exchange.outgoing.number - 1];
+    const setsOffAt = drops && leg.number > reached && next?.isStartKnown ? next.startAt : null;
+    const arrival = noLaterThan(setsOffAt, leg);
+    return { exchange, arrival, collects, drops, setsOffAt, endsRest: idleSec >= SHORTEST_REST_SEC };
   });
 }
 
@@ -46,6 +58,11 @@ export function comingStops(team: Team, van: Van): VanStop[] {
   const { reached } = projectTeam(team);
   return vanStops(team, van).filter(({ exchange }) => exchange.number > reached);
 }
+
+/** When a hold or restart lets the van go without a handoff. Null where it has to wait for one. */
+export const releasedAt = ({ collects, setsOffAt }: VanStop): number | null => (collects ? null : setsOffAt);
+
+export const isReleased = (stop: VanStop, now: number): boolean => (releasedAt(stop) ?? Infinity) <= now;
 
 /** Null unless the stop ends a rest and has a leave-by time. */
 export const wakeAt = ({ endsRest, arrival }: VanStop, wakeLeadMin: number): number | null =>
@@ -67,7 +84,7 @@ export interface VanOutlook {
 
 /** The stop to show a van now, or null once it has none left. */
 export function vanOutlook(team: Team, van: Van, now: number, wakeLeadMin: number): VanOutlook | null {
-  const coming = comingStops(team, van);
+  const coming = comingStops(team, van).filter((stop) => !isReleased(stop, now));
   const [next] = coming;
   if (!next) return null;
   const isLongGone = isOverdue(next.arrival, now - GIVE_UP_AFTER_MS);

@@ -71,6 +71,28 @@ test('a van sent back to sleep by a hold is told so, is roused to leave, and can
   expect(wakeUps()).toHaveLength(2);
 });
 
+test('a resting van is woken for a restart that sends its runner off before the last one is in', async () => {
+  const { alarms, hear, legId } = await setUp();
+  await hear({ table: 'legs', id: legId(7), set: { leftAt: RACE_START + 2 * HOUR_MS } });
+  expect(alarms.pending().slice(0, 3)).toMatchObject([
+    {
+      at: RACE_START + 80 * MINUTE_MS,
+      text: expect.stringMatching(/leave by 07:40\n.*Leg 7 sets off 08:00/),
+    },
+    { at: RACE_START + 100 * MINUTE_MS, text: expect.stringContaining('Leave now\nExchange 6') },
+    { at: expect.closeTo(RACE_START + 136.3 * MINUTE_MS, -4), text: expect.stringContaining('Exchange 7') },
+  ]);
+});
+
+test('a van that is up is not woken again by a tap from a phone whose clock is ahead', async () => {
+  const { phone, clock, hear, record, wakeUps } = await setUp();
+  await phone.stores.settings.getState().change({ wakeLeadMin: 60 });
+  await clock.advance(4 * HOUR_MS);
+  await hear(record(6, clock.now() + 5000));
+  await clock.advance(MINUTE_MS);
+  expect(wakeUps()).toHaveLength(1);
+});
+
 test.each([3, 7])(
   'a sleeping van keeps its wake-up when leg %i loses its runner, across a restart',
   async (leg) => {

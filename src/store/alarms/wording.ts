@@ -7,13 +7,13 @@ import type { Format } from '@/i18n/format';
 import type { Alarm } from '@/projection/alarms';
 
 export function alarmText(
-  { kind, exchange, leaveByAt, expectedAt }: Alarm,
+  { kind, exchange, leaveByAt, expectedAt, setsOffAt }: Alarm,
   team: Team,
   format: Format,
 ): string {
   const { number, incoming, outgoing } = exchange;
   const { title, place } = exchangeText(team, number);
-  return i18n.t(`alarms.ring.${kind === 'wake' && leaveByAt === null ? 'wakeUntimed' : kind}`, {
+  const text = i18n.t(`alarms.ring.${kind === 'wake' && leaveByAt === null ? 'wakeUntimed' : kind}`, {
     place: place ? i18n.t('alarms.place', { title, place }) : title,
     leaveBy: format.clock(leaveByAt),
     expected: format.clock(expectedAt),
@@ -21,4 +21,6 @@ export function alarmText(
     leg: number + 1,
     distance: format.distance(outgoing?.distanceKm),
   });
+  if (!setsOffAt || !outgoing) return text;
+  return `${text} ${i18n.t('mishaps.Hold.done', { number: outgoing.number, time: format.clock(setsOffAt) })}`;
 }
