@@ -32,6 +32,22 @@ describe('a van’s exchanges', () => {
     expect(numbers(vanStops(teamAfter({ people: 2, legs }), 2))).toEqual([3, 4, 7, 9]);
   });
 
+  test('include those of its runners whom a restart has left behind, until they are in or should be', () => {
+    const legs = Array.from({ length: 18 }, (_, index) => (index === 6 ? { leftAt: into(3.5 * LEG) } : {}));
+    const firstAfter = (...records) =>
+      numbers(comingStops(teamAfter({ legs }, [[4, 4 * LEG], [7, 4.5 * LEG], ...records]), 1))[0];
+    expect(firstAfter()).toBe(5);
+    expect(firstAfter([5, 5 * LEG])).toBe(6);
+    expect(firstAfter([6, 6 * LEG])).toBe(12);
+    expect(firstAfter([10, 7.5 * LEG])).toBe(12);
+    expect(firstAfter([18, 4.6 * LEG])).toBeUndefined();
+  });
+
+  test('do not include an unrecorded one before a hold, once the race is past it', () => {
+    const legs = Array.from({ length: 18 }, (_, index) => (index === 6 ? { leftAt: into(6.05 * LEG) } : {}));
+    expect(numbers(comingStops(teamAfter({ legs }, [[7, 6.6 * LEG]]), 1))[0]).toBe(12);
+  });
+
   test('are all of them for a team with one van, which never rests', () => {
     const team = teamAfter({ people: [{ van: 1 }, { van: 1 }], legs: 5 });
     expect(numbers(vanStops(team, 1).filter(({ endsRest }) => !endsRest))).toEqual([1, 2, 3, 4, 5]);

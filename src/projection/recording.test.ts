@@ -33,6 +33,15 @@ describe('the recorder opens', () => {
     expect([1, 2].map((van) => recorderOpening(restarted, van, after(6.05)).exchangeNumber)).toEqual([6, 7]);
   });
 
+  test('on the van’s own runner, though the van that restarted has recorded further on', () => {
+    const overtaken = raceWith(
+      { 5: 5, 7: 5.5 },
+      { legs: [{}, {}, {}, {}, {}, {}, { leftAt: after(4.5) }, {}] },
+    );
+    expect(recorderOpening(overtaken, 1, after(6))).toEqual({ exchangeNumber: 6, passedOver: null });
+    expect(recorderOpening(overtaken, 2, after(6)).exchangeNumber).toBe(8);
+  });
+
   test('past a skipped leg, and on the finish once the race is over', () => {
     expect(
       recorderOpening(raceWith({ 1: 1 }, { legs: [{}, { skipped: true }, {}] }), 1, after(2)).exchangeNumber,

@@ -20,7 +20,7 @@ export interface Opening {
 
 /**
  * The next unrecorded exchange, unless a later one of this van's is due nearer to now. An exchange whose runner is
- * still within the likely range is passed over only once a restart has sent this van's own runner off.
+ * still within the likely range is never passed over. Where a restart has two runners out, each van follows its own.
  */
 export function recorderOpening(team: Team, van: Van, now: number): Opening {
   const { legs, reached } = projectTeam(team);
@@ -28,12 +28,14 @@ export function recorderOpening(team: Team, van: Van, now: number): Opening {
   if (!next) return { exchangeNumber: finishNumber(team), passedOver: null };
   const coming = comingStops(team, van);
   const ahead = coming.filter((stop) => !isReleased(stop, now));
-  let chosen = (ahead[0] !== coming[0] && ahead[0]?.arrival) || next;
+  const [own] = ahead;
+  const isSplitByRestart = own && (own !== coming[0] || own.arrival.number < next.number);
+  let chosen = isSplitByRestart ? own.arrival : next;
   for (const { arrival } of ahead) {
     if (chosen.likely && now <= chosen.likely.to) break;
     if (distanceFrom(arrival, now) < distanceFrom(chosen, now)) chosen = arrival;
   }
-  return { exchangeNumber: chosen.number, passedOver: chosen.number === next.number ? null : next.number };
+  return { exchangeNumber: chosen.number, passedOver: chosen.number > next.number ? next.number : null };
 }
 
 export type Doubt = 'tooSoon' | 'outOfOrder' | 'longRecorded';

@@ -1,6 +1,6 @@
 // Where a van has to be and when, and whether it can sleep until then.
 import type { Team, Van } from '@/domain/entities';
-import { type Exchange, exchangeAt, runnerOf } from '@/domain/race';
+import { type Exchange, exchangeAt, finishNumber, realHandoff, runnerOf } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { isOverdue } from './news';
 import { perTeam } from './perTeam';
@@ -53,10 +53,22 @@ const stopsByVan = perTeam((team) => ({ 1: stopsOf(team, 1), 2: stopsOf(team, 2)
 /** Every exchange after the start where the van collects or drops a runner, in course order. */
 export const vanStops = (team: Team, van: Van): readonly VanStop[] => stopsByVan(team)[van];
 
-/** The van's stops past the latest real handoff. The first is its next exchange. */
+/** The van's runner is still out, though a restart has let the race be recorded further on. */
+function isLeftBehind(
+  team: Team,
+  { collects, arrival: { number, bestArrivalAt, likely } }: VanStop,
+): boolean {
+  const { legs, reached } = projectTeam(team);
+  if (!collects || !likely || bestArrivalAt === null || reached >= finishNumber(team)) return false;
+  const nextKnown = legs.slice(number).find(({ isStartKnown }) => isStartKnown);
+  if (!nextKnown?.startAt || realHandoff(team, nextKnown.number - 1)) return false;
+  return nextKnown.startAt < bestArrivalAt && likely.to > (realHandoff(team, reached)?.at ?? Infinity);
+}
+
+/** The stops that the van has yet to make. The first is its next exchange. */
 export function comingStops(team: Team, van: Van): VanStop[] {
   const { reached } = projectTeam(team);
-  return vanStops(team, van).filter(({ exchange }) => exchange.number > reached);
+  return vanStops(team, van).filter((stop) => stop.exchange.number > reached || isLeftBehind(team, stop));
 }
 
 /** When a hold or restart lets the van go without a handoff. Null where it has to wait for one. */
