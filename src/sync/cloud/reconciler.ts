@@ -31,7 +31,7 @@ export function createReconciler(
   const isMember = async () => (await line.push({ teamId, changes: [] })).isMember;
   const holdsOwnTap = () =>
     replica.pending().some((change) => change.device === device && isTapOrUndo(change));
-  let revokedAt: number | null = null;
+  let tapHeldSince: number | null = null;
 
   async function round(isInDoubt: boolean): Promise<Belonging> {
     // A push that keeps failing must not also keep the news from this phone.
@@ -39,10 +39,10 @@ export function createReconciler(
       () => null,
       (error: unknown) => (isFault(error, 'offline') ? Promise.reject(error) : error),
     );
+    if (!isRevoked(replica) || !holdsOwnTap()) tapHeldSince = null;
     await pull();
     if (pushFault) throw pushFault;
-    revokedAt = isRevoked(replica) ? (revokedAt ?? clock.now()) : null;
-    if (revokedAt === null) {
+    if (!isRevoked(replica)) {
       // A deleted team has no log to say so. Only a push is answered `notMember`.
       if (isInDoubt) await isMember();
       return 'member';
@@ -50,7 +50,10 @@ export function createReconciler(
     const isBack = await isMember();
     if (isBack) await pull();
     if (!isRevoked(replica)) return 'member';
-    if (holdsOwnTap() && clock.now() - revokedAt < LAST_TAPS_PATIENCE_MS) return 'member';
+    if (holdsOwnTap()) {
+      tapHeldSince ??= clock.now();
+      if (clock.now() - tapHeldSince < LAST_TAPS_PATIENCE_MS) return 'member';
+    }
     return isBack ? 'revoked' : 'removed';
   }
 
