@@ -15,10 +15,10 @@ import { createLogStorage, type Entry } from './logStorage';
 import { deriveTeam } from './merge';
 import { createVerifier, type Verify } from './verifier';
 
-export type Source = 'local' | 'peer' | 'server';
+type Source = 'local' | 'peer' | 'server';
 
 /** `known` covers a voided number too. An `unknownDevice` change is tried again when its admission arrives. */
-export type Receipt = 'added' | 'known' | 'unreadable' | 'forged' | 'unknownDevice';
+type Receipt = 'added' | 'known' | 'unreadable' | 'forged' | 'unknownDevice';
 
 export interface Update {
   source: Source;
@@ -27,7 +27,7 @@ export interface Update {
   dropped: readonly { change: Change; reason: VoidReason | null }[];
 }
 
-export type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'breathe'> & { verify?: Verify };
+type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'breathe'> & { verify?: Verify };
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
@@ -156,9 +156,18 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     /** How many stored changes could not be read and have not come back from a teammate or the server. */
     damagedCount: (): number => damagedIds.filter((id) => !log.get(id) && !log.voids.has(id)).length,
 
-    /** The cloud's queue: what has effect here and the server has not answered for, whoever wrote it. */
-    pending: (): Change[] =>
-      log.unconfirmed.size > 0 ? team.changes.filter(({ id }) => log.unconfirmed.has(id)) : [],
+    /**
+     * The cloud's queue: what the server has not answered for. A teammate's change joins it only once it has effect
+     * here, since the promotion that it rests on may be yet to come. One of our own that has lost its effect is sent
+     * to be voided, or it would return with the next promotion.
+     */
+    pending(): Change[] {
+      if (log.unconfirmed.size === 0) return [];
+      const effective = new Set(team.changes);
+      return log.changes.filter(
+        (change) => log.unconfirmed.has(change.id) && (change.device === device || effective.has(change)),
+      );
+    },
 
     /** Signs and stores one user action. Null if it sets nothing. Rejects with a SaveError. */
     commit: (draft: readonly Patch[]): Promise<Change | null> =>

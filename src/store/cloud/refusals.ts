@@ -1,4 +1,5 @@
 // Says what was rolled back and why, whether the server's refusal came by internet or from a teammate's phone.
+import type { Change } from '@shared/change';
 import { ownerOfDevice } from '@/domain/race';
 import { i18n } from '@/i18n';
 import { describeChange } from '@/i18n/describeChange';
@@ -13,8 +14,10 @@ export function announceRefusals({ tell, settings }: CloudContext, replica: Repl
     // A change is described against the team that still had it.
     const team = latest;
     latest = replica.team;
+    const wasShown = (change: Change) =>
+      change.device === replica.credentials.device || team.changes.includes(change);
     const refused = dropped.flatMap(({ change, reason }) =>
-      reason === null || reason === 'erased' || !team.changes.includes(change)
+      reason === null || reason === 'erased' || !wasShown(change)
         ? []
         : [{ change, reason, author: ownerOfDevice(team, change.device) }],
     );

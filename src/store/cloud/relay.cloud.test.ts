@@ -49,6 +49,26 @@ describeWithSupabase('one phone with a signal', () => {
     expect((await onServer()).handoffs[1].at).toBe(clock.now());
   });
 
+  test('news is pulled on a timer, more slowly in a pocket, and at once on coming to the front', async () => {
+    const { phones, record, clock } = await createCloudTeam(supabase);
+    const [captain, runner] = phones;
+    async function tapsSeenAfter(ms) {
+      await clock.advance(ms);
+      await Promise.all(phones.map(({ network }) => network.quiet()));
+      return runner.team.records.length;
+    }
+    const tap = (exchange) => captain.save([record(exchange, clock.now())]).then(captain.sync);
+
+    await tap(1);
+    runner.host.setInFront(false);
+    expect([await tapsSeenAfter(2400), await tapsSeenAfter(100)]).toEqual([0, 1]);
+    await tap(2);
+    expect([await tapsSeenAfter(29_900), await tapsSeenAfter(100)]).toEqual([1, 2]);
+    await tap(3);
+    runner.host.setInFront(true);
+    expect(await tapsSeenAfter(0)).toBe(3);
+  });
+
   test('a forged edit is discarded, and the real one with its number still lands', async () => {
     const { phones, distance, teamId, onServer } = await inTheHills();
     const [captain, runner] = phones;
@@ -136,6 +156,31 @@ describeWithSupabase('one phone with a signal', () => {
       'captain',
       4.2,
       'correction',
+    ]);
+  });
+
+  test('an edit made under a promotion that was refused is refused too, and never comes back', async () => {
+    const { phones, member, distance, onServer } = await inTheHills();
+    const [captain, demoted, deputy] = phones;
+    await captain.save(member(1, { role: 'captain' }));
+    await passOn(captain, demoted);
+    await captain.save(member(1, { role: 'runner' }));
+    await findSignal(captain);
+    await demoted.save(member(2, { role: 'captain' }));
+    await passOn(demoted, deputy);
+    await deputy.save(distance(3, 4.2));
+    await findSignal(demoted);
+    await passOn(demoted, deputy);
+
+    await findSignal(deputy);
+    const unsent = await deputy.actions.countUnsent();
+    const notice = deputy.noticeTexts().at(-1);
+    await captain.save(member(2, { role: 'captain' }));
+    for (const phone of [captain, deputy, deputy]) await phone.sync();
+    expect([unsent, notice, (await onServer()).legs[2].distanceKm]).toEqual([
+      0,
+      expect.stringMatching(/^Your change was rolled back: .*leg 3/),
+      8,
     ]);
   });
 
