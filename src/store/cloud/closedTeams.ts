@@ -63,6 +63,16 @@ export function createClosedTeams(context: CloudContext) {
     await account.getState().dropTeam(teamId);
   }
 
+  async function sync(teamId: string, isListed: boolean, onOusted: OnOusted): Promise<void> {
+    const credentials = await keyring.load(teamId);
+    if (context.isOpen(teamId) || reserved.has(teamId)) return;
+    // With no key, and no membership to get one by, nothing could ever sync this copy or erase from it.
+    if (!credentials) return isListed ? undefined : clear(teamId);
+    const [replica, belonging] = await reconcile(credentials, !isListed);
+    syncedAt.set(teamId, host.clock.now());
+    await (belonging === 'member' ? account.getState().noteTeam(replica) : onOusted(replica, belonging));
+  }
+
   return {
     clear,
 
@@ -83,19 +93,8 @@ export function createClosedTeams(context: CloudContext) {
     /** One team's failure does not hold up the others. */
     async syncAll(isListed: (teamId: string) => boolean, onOusted: OnOusted): Promise<void> {
       const failures: unknown[] = [];
-      for (const teamId of (await realTeamIds()).filter(isDue)) {
-        const credentials = await keyring.load(teamId);
-        if (!credentials || context.isOpen(teamId) || reserved.has(teamId)) continue;
-        try {
-          const [replica, belonging] = await reconcile(credentials, !isListed(teamId));
-          syncedAt.set(teamId, host.clock.now());
-          await (belonging === 'member'
-            ? account.getState().noteTeam(replica)
-            : onOusted(replica, belonging));
-        } catch (error) {
-          failures.push(error);
-        }
-      }
+      for (const teamId of (await realTeamIds()).filter(isDue))
+        await sync(teamId, isListed(teamId), onOusted).catch((error: unknown) => failures.push(error));
       if (failures.length > 0) throw failures[0];
     },
 

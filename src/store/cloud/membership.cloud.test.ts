@@ -5,6 +5,7 @@ import { searchDatabase } from '@dev/supabase/searchDatabase';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { ownerOfDevice } from '@/domain/race';
+import { teamPrefix } from '@/sync/logStorage';
 
 const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
 const teamState = (phone) => phone.stores.team.getState();
@@ -79,6 +80,21 @@ describeWithSupabase('teams and accounts', () => {
     expect(phone.replica.credentials.device).toBeGreaterThan(device);
     expect((await onServer(world)).handoffs[1].device).toBe(device);
     await phone.network.quiet();
+  });
+
+  test('a phone restored without its key is cleared of a team that its owner is no longer on', async () => {
+    const { captain, phones, memberIds, teamId } = await createCloudTeam(supabase);
+    phones[1].host.secrets.clear();
+    const phone = await phones[1].restart();
+    async function holdsLog() {
+      phone.actions.refreshTeams();
+      await phone.network.quiet();
+      return (await phone.host.storage.keys(teamPrefix(teamId))).length > 0;
+    }
+    expect(await holdsLog()).toBe(true);
+    await captain.save([{ table: 'members', id: memberIds[1], set: { deleted: true } }]);
+    await captain.sync();
+    expect(await holdsLog()).toBe(false);
   });
 
   test('a team that is not open shows its unsent changes, and delivers them when the signal returns', async () => {
