@@ -81,6 +81,16 @@ test('an edit made after seeing another beats it, though its clock is a day behi
   expect([fast, slow].map(({ team }) => team.legs[0].driveMin)).toEqual([45, 45]);
 });
 
+test('of two edits with one stamp, both phones keep that of the higher device number', async () => {
+  const world = createTestTeam({ people: [{}, { role: 'captain' }], legs: 1 });
+  const [low, high] = [await world.phone(0), await world.phone(1)];
+  const drive = (driveMin) => [{ table: 'legs', id: world.legId(1), set: { driveMin } }];
+  const changes = [(await low.save(drive(30))).change, (await high.save(drive(45))).change];
+  expect(changes[0].stamp).toBe(changes[1].stamp);
+  for (const { replica } of [low, high]) await replica.receiveFromPeer(bytesOf(...changes));
+  expect([low, high].map(({ team }) => team.legs[0].driveMin)).toEqual([45, 45]);
+});
+
 test('a void rolls a change back, erases its body, keeps it out and leaves its number used', async () => {
   const { world, captain, runner } = await twoPhones();
   const { change } = await captain.save([{ table: 'legs', id: world.legId(1), set: { distanceKm: 12 } }]);

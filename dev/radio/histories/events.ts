@@ -3,6 +3,7 @@ import type { Change } from '@shared/change';
 import { rowId } from '@shared/ids';
 import type { Patch } from '@/domain/entities';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
+import type { Credentials } from '@/sync/credentials';
 import { SaveError } from '@/sync/drafting';
 import type { Seeded } from '../../testing/seeded';
 import type { RadioPhone } from '../radioPhone';
@@ -15,7 +16,7 @@ const CLOCK_ERRORS_MS = [0, 90_000, -5 * MINUTE_MS, 3 * HOUR_MS, -400 * DAY_MS, 
 
 type Happening = (phone: RadioPhone) => unknown;
 
-export function createEvents(scene: Scene, random: Seeded) {
+export function createEvents(scene: Scene, phones: readonly RadioPhone[], random: Seeded) {
   const { team, air, clock } = scene;
   /** Every change whose save was confirmed to its author. */
   const confirmed: (Deed & Change)[] = [];
@@ -36,6 +37,15 @@ export function createEvents(scene: Scene, random: Seeded) {
     return save(phone, { what, exchange, at }, team.record(exchange, at, what));
   }
 
+  function editFitness(phone: RadioPhone, { memberId }: Credentials) {
+    const set = { distanceKm: 10, durationSec: 2400 + random.below(1200), runDate: '2027-08-01' };
+    return save(
+      phone,
+      { what: 'write', cell: `effort ${memberId}`, value: set.durationSec },
+      { table: 'fitness', id: memberId, set },
+    );
+  }
+
   const edits: Happening[] = [
     record,
     record,
@@ -51,15 +61,14 @@ export function createEvents(scene: Scene, random: Seeded) {
         )
       );
     },
-    function editFitness(phone) {
-      const { memberId } =
-        roleOf(phone) === 'runner' ? phone.replica.credentials : random.pick(team.credentials);
-      const set = { distanceKm: 10, durationSec: 2400 + random.below(1200), runDate: '2027-08-01' };
-      return save(
+    (phone) =>
+      editFitness(
         phone,
-        { what: 'write', cell: `effort ${memberId}`, value: set.durationSec },
-        { table: 'fitness', id: memberId, set },
-      );
+        roleOf(phone) === 'runner' ? phone.replica.credentials : random.pick(team.credentials),
+      ),
+    async function editAtOnceWithCaptain(phone) {
+      for (const editor of [phone, ...phones.filter((other) => roleOf(other) === 'captain')])
+        await editFitness(editor, phone.replica.credentials);
     },
     function editNote(phone) {
       if (roleOf(phone) !== 'captain') return record(phone);

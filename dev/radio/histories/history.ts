@@ -48,7 +48,7 @@ export async function runHistory(seed: number) {
     download: team.signer.changes.slice(0, person === informed ? undefined : -1),
   }));
 
-  const { confirmed, mishaps, befall } = createEvents(scene, random);
+  const { confirmed, mishaps, befall } = createEvents(scene, phones, random);
   for (let steps = 12 + size + random.below(12); steps > 0; steps--) {
     await befall(random.pick(phones));
     await scene.clock.advance(random.below(random.pick([100, 1000, 4000])));
