@@ -4,7 +4,7 @@ import { limits } from '@shared/limits';
 import type { Patch, Team } from '@/domain/entities';
 import { mayWrite } from '@/domain/roles';
 
-export type SaveFault = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
+type SaveFault = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
 
 /** Nothing was saved, shown or sent. */
 export class SaveError extends Error {

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { originOf } from '@shared/ids';
 import type { Host } from '@/lib/ports';
+import { storedValue } from '@/lib/storedValue';
 import { teamPrefix } from '../logStorage';
 import type { Replica, Update } from '../replica';
 import type { Link } from './link';
@@ -25,7 +26,7 @@ export function createContacts(
   elapsed: () => number,
 ) {
   const { log, credentials } = replica;
-  const key = `${teamPrefix(credentials.teamId)}contacts`;
+  const stored = storedValue(host.storage, `${teamPrefix(credentials.teamId)}contacts`, saved);
   const ownUnconfirmed = () =>
     [...log.unconfirmed].filter((id) => originOf(id).device === credentials.device);
   const contacts = new Map<number, Contact>();
@@ -36,22 +37,20 @@ export function createContacts(
   /** Only what the Sync screen shows rests on this, so a failure to save or load it is let pass. */
   function save(): void {
     savedAt = elapsed();
-    const heard = [...contacts].map(([device, { lastHeardAt }]) => [device, lastHeardAt]);
+    const heard = [...contacts].map(([device, { lastHeardAt }]): [number, number] => [device, lastHeardAt]);
     const shared = ownUnconfirmed().filter((id) => !unshared.has(id));
-    host.storage.set([[key, JSON.stringify({ heard, shared })]]).catch(() => {});
+    stored.write({ heard, shared }).catch(() => {});
   }
 
   async function load(): Promise<void> {
-    const { heard, shared } = saved.parse(
-      JSON.parse((await host.storage.get(key)) ?? '{"heard":[],"shared":[]}'),
-    );
+    const { heard, shared } = (await stored.read()) ?? { heard: [], shared: [] };
     shared.forEach((id) => unshared.delete(id));
     for (const [device, lastHeardAt] of heard)
       if (!contacts.has(device)) contacts.set(device, { lastHeardAt, heardAt: -Infinity, ...noWarning });
   }
 
   return {
-    loaded: load().catch(() => {}),
+    loaded: load(),
 
     follow({ source, added }: Update): void {
       if (source === 'local') added.forEach(({ id }) => unshared.add(id));

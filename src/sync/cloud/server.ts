@@ -34,7 +34,7 @@ export class CloudError extends Error {
 export const isFault = (error: unknown, fault: CloudFault): boolean =>
   error instanceof CloudError && error.fault === fault;
 
-export interface Identity {
+interface Identity {
   userId: string;
   email: string;
 }
