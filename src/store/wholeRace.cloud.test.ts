@@ -118,7 +118,8 @@ describeWithSupabase('a whole race', () => {
         if (exchange === 20) {
           const { team, save, status } = phones[CAPTAIN];
           expect(status().isOnline).toBe(false);
-          await save(coverPatches(shareOut(team, team.membersById.get(memberIds[HURT]), 21), null));
+          const hurt = team.membersById.get(memberIds[HURT]);
+          await save(coverPatches(hurt, shareOut(team, hurt, 21), null));
           await wait(5);
           expect(phones[LEAD].team.legs).toEqual(phones[CAPTAIN].team.legs);
           expect(phones[LEAD].team.handoffs[14].at).toBe(trueTimes[14]);

@@ -60,7 +60,9 @@ export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, '
     if (problem) context.addIssue(problem);
   });
   const form = useSchemaForm(z.object({ at: time }), {
-    at: wasHeard ? undefined : (team.handoffs[exchangeNumber]?.at ?? pressedAt),
+    at: wasHeard
+      ? undefined
+      : (realHandoff(team, exchangeNumber)?.at ?? pressedAt ?? team.handoffs[exchangeNumber]?.at),
   });
   const typed = useWatch({ control: form.control, name: 'at' });
 

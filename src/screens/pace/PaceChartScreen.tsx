@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -78,8 +78,7 @@ export function PaceChartScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  // The tab stays mounted beneath the recorder, where redrawing its table must not hold up a tap.
-  const team = useDeferredValue(useTeam());
+  const team = useTeam();
   const { finish } = projectTeam(team);
   const now = useNow(MINUTE_MS);
   const table = useRef<PaceTableHandle>(null);
