@@ -97,6 +97,7 @@ test.each([
   ['badPoint', gpxOf(trackOf(`${HILL}<trkpt lat="95" lon="0"/>`))],
   ['badPoint', gpxOf(trackOf(`${HILL}<trkpt lat="north" lon="0"/>`))],
   ['damagedGpx', gpxOf('<a>'.repeat(500_000))],
+  ['damagedGpx', gpxOf('<a/> '.repeat(500_000))],
 ])('refuses a file as %s', async (cause, content) => expect(await figures(content)).toBe(cause));
 
 test('a file that is cut short is never measured as a shorter leg', async () => {

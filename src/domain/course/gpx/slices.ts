@@ -40,12 +40,24 @@ const parser = new DOMParser({
   },
 });
 
+/** Null as soon as what is left is too long. `replace` would first hold every match in memory. */
+function withoutUnused(xml: string): string | null {
+  let kept = '';
+  let from = 0;
+  for (const match of xml.matchAll(UNUSED)) {
+    kept += xml.slice(from, match.index) + (match[1] ?? match[3] ?? '');
+    from = match.index + match[0].length;
+    if (kept.length > LONGEST_SLICE_CHARS) break;
+  }
+  return kept.length + xml.length - from > LONGEST_SLICE_CHARS ? null : kept + xml.slice(from);
+}
+
 /** xmldom passes over a missing end tag in silence. A marker that ends up nested gives it away. */
 function parse(xml: string): Element | null {
+  const kept = withoutUnused(xml);
+  if (kept === null) return null;
   try {
-    const wrapped = `<slice>${xml.replace(UNUSED, '$1$3')}<end/></slice>`;
-    if (wrapped.length > LONGEST_SLICE_CHARS) return null;
-    const root = parser.parseFromString(wrapped, 'text/xml').documentElement;
+    const root = parser.parseFromString(`<slice>${kept}<end/></slice>`, 'text/xml').documentElement;
     return root.lastChild?.nodeName === 'end' ? root : null;
   } catch {
     return null;
