@@ -32,8 +32,13 @@ const PACE = new RegExp(
   `(@ ?|\\bpace:? )?\\b(\\d\\d?:\\d\\d)(?![\\d:])(?: ?(?:mins?)? ?(?:/|per) ?(${UNIT})\\b|( pace\\b))?`,
   'gi',
 );
+/** "9 min/mile", "9-minute miles" and "9 min pace". */
+const WHOLE_MINUTE_PACE = new RegExp(
+  `(^|[ (@])(\\d\\d?)[ -]?min(?:ute)?s?(?:(?: ?/ ?| per | )(${UNIT})\\b|(?= pace\\b))`,
+  'gi',
+);
 const TIME =
-  /\b\d+(?::\d+)+(?:[.,]\d+)?|\b\d\d? ?h(?:ours?|rs?)?(?: ?\d\d?(?: ?m(?:in(?:ute)?s?)?(?: ?\d\d? ?s(?:ecs?)?)?)?)?\b|\b\d+ ?(?:min(?:ute)?s?\b|m(?= ?\d\d? ?s))(?: ?\d\d? ?s(?:ecs?)?\b)?|\b\d+['’′]\d\d["”″]?/gi;
+  /\b\d+(?::\d+)+(?:[.,]\d+)?|\b\d\d? ?h(?:ours?|rs?)?(?: ?\d\d?(?: ?m(?:in(?:ute)?s?)?(?: ?\d\d? ?(?:s(?:ecs?)?|$))?)?)?\b|\b\d+ ?(?:min(?:ute)?s?\b|m(?= ?\d\d? ?s|\d\d$))(?: ?\d\d? ?(?:s(?:ecs?)?\b|$))?|\b\d+['’′]\d\d["”″]?/gi;
 const DISTANCE = new RegExp(`\\b(\\d+(?:[.,]\\d+)?)[ -]?(${UNIT}|m)\\b`, 'gi');
 const NAMED_RACE = /\b(?:(half|semi|1\/2)(?:[ -]?marathon)?|(hm)|(?:full )?marathon)\b/gi;
 export const usualRacesKm = { five: 5, ten: 10, half: 21.0975, marathon: 42.195 };
@@ -76,6 +81,10 @@ export function findClues(text: string): Clues {
     .replace(DATE, (date) => take(dates, date))
     .replace(CONTACT, TAKEN)
     .replace(VAN, (van) => take(vans, /[1ea]$/i.test(van) ? 1 : 2))
+    .replace(
+      WHOLE_MINUTE_PACE,
+      (_, before, minutes, unit) => `${before}${minutes}:00${unit ? `/${unit}` : ''}`,
+    )
     .replace(PACE, (whole, before, time, unit, after) => {
       const value = parseDuration(time);
       return value && (before || unit || after)

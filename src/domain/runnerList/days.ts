@@ -14,7 +14,7 @@ export const DATE = new RegExp(
 
 /** "May 10" may as well be a runner and her distance, so look for these only once both are known. */
 export const SHORT_DATE = new RegExp(
-  `\\b(?:${MONTH} 20\\d\\d|${DAY_AND_MONTH}|\\d\\d?[-.]\\d\\d?[-.]\\d\\d|\\d\\d?/\\d\\d?)\\b`,
+  `\\b(?:${MONTH} (?:20|['’])\\d\\d|${DAY_AND_MONTH}|\\d\\d?[-.]\\d\\d?[-.]\\d\\d|\\d\\d?/\\d\\d?|20\\d\\d)\\b`,
   'i',
 );
 
@@ -34,10 +34,13 @@ export function readDay(text: string, dayFirst: boolean | null, today: string): 
     return year === undefined && found > today ? dayFrom(month, day, fullYear - 1) : found;
   }
 
-  const [first = 0, second, third] = text.match(/\d+/g)?.map(Number) ?? [];
+  // "Mar-24" is a day to a person, and a year to a spreadsheet.
+  if (/^[a-z]+-\d\d$/i.test(text)) return null;
+  const figures = text.replace(/['’](?=\d\d$)/, '20').match(/\d+/g) ?? [];
+  const [first = 0, second, third] = figures.map(Number);
   const month = MONTHS.findIndex((name) => text.toLowerCase().includes(name)) + 1;
-  if (month > 0) return first > 31 ? dayFrom(month, 1, first) : dayFrom(month, first, second);
-  if (second === undefined) return null;
+  if (month > 0) return first > 31 ? dayFrom(month, second ?? 1, first) : dayFrom(month, first, second);
+  if (second === undefined || (third === undefined && /[a-z]$/i.test(text))) return null;
   if (first > 31) return dayFrom(second, third ?? 0, first);
   if (dayFirst || first === second || text.includes('.')) return dayFrom(second, first, third);
   return dayFirst === null ? null : dayFrom(first, second, third);

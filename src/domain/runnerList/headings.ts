@@ -2,9 +2,11 @@
 import { parseNumber } from '@/lib/number';
 import { type Clues, distanceOf, findClues, joinClues, unitsIn } from './clues';
 
-const NAMES = /^((full|first|last|given|family|sur|nick|runner(['’]s)?|team member) ?)?names?$/i;
+const NAMES =
+  /^((what is |what['’]s )?your )?((full|first|last|given|family|sur|runner(['’]s)?|team member) ?)?names?$/i;
 /** "Runner" may also head a column of numbers, or be someone's role. */
-const PEOPLE = /^(runners?|athletes?|(team ?)?members?|participants?|teammates?|who|first|last)$/i;
+const PEOPLE = /^(runners?|athletes?|(team ?)?members?|participants?|teammates?|nicknames?|who|first|last)$/i;
+const SURNAME = /\b(last|family|surname)/i;
 const MEASURE = /^(distance|time|pace|date)$/i;
 
 const headingWords = {
@@ -41,7 +43,7 @@ function cellReader(heading: string): (cell: string) => Partial<Clues> {
   };
 }
 
-const bare = (heading: string) => heading.replace(/^[\s*]+|[\s*:]+$/g, '');
+const bare = (heading: string) => heading.replace(/^[\s*]+|[\s*:?]+$/g, '');
 
 export function areHeadings(cells: readonly string[]): boolean {
   const words = cells.map(bare).filter((cell) => /[a-z]{2}/i.test(cell));
@@ -57,8 +59,16 @@ export function readerUnder(cells: readonly string[]): RowReader | null {
   const headings = cells.map(bare);
   const overNames = [NAMES, PEOPLE].find((words) => headings.some((heading) => words.test(heading)));
   if (!overNames) return null;
-  const readers = headings.map((heading) =>
-    overNames.test(heading) ? (cell: string) => ({ name: cell.replace(/\s+/g, ' ') }) : cellReader(heading),
-  );
-  return (row) => joinClues(readers.map((read, column) => read(row[column] ?? '')));
+  const columns = headings
+    .map((heading, at) => ({
+      at,
+      // A column of units belongs to the figures before it.
+      width: /^units?$/i.test(headings[at + 1] ?? '') && !overNames.test(heading) ? 2 : 1,
+      isSurname: overNames.test(heading) && SURNAME.test(heading),
+      read: overNames.test(heading)
+        ? (cell: string) => ({ name: cell.replace(/\s+/g, ' ') })
+        : cellReader(heading),
+    }))
+    .sort((a, b) => Number(a.isSurname) - Number(b.isSurname) || a.at - b.at);
+  return (row) => joinClues(columns.map(({ at, width, read }) => read(row.slice(at, at + width).join(' '))));
 }

@@ -13,6 +13,8 @@ const TITLE = /^[^(]*\b(team|roster|runners|relay|line-?up|order|times|20\d\d)\b
 const SENTENCE = /[:!][\s*_]*$/;
 const LABEL = /^(totals?|average|avg|subs|substitutes|reserves|drivers|van \d+)$/i;
 const HEADINGS_IN_ONE_CELL = /^(?!.*\d:\d)(names?|runners?)\b(?! \d+ ).*\b(time|pace|distance)\b/i;
+/** What a chat app puts before each message when several are copied: "[03/01/2027, 14:22] ". */
+const CHAT_STAMP = /^\u200e?\[\d[\d\s/.,:apm-]{8,30}\] /gim;
 
 /** Commas that part no cells: in a date, among leg numbers, and a line's only unspaced one if it lies between digits. */
 const withoutInnerCommas = (text: string) =>
@@ -68,7 +70,7 @@ function isAside(clues: Clues, line: string, isFirst: boolean): boolean {
 
 /** `titles` are known not to be anyone's name. */
 export function peopleIn(text: string, titles: readonly string[]): Person[] {
-  const rows = stacked(withVanColumn(splitCells(withoutInnerCommas(text))));
+  const rows = stacked(withVanColumn(splitCells(withoutInnerCommas(text.replace(CHAT_STAMP, '')))));
   const headingsAt = rows.findIndex(({ cells }) => areHeadings(cells));
   const people: Person[] = [];
   let reader: RowReader | null = null;

@@ -40,6 +40,12 @@ test.each([
   'Nom;Distance;Temps\nAna Silva;10 km;48:30',
   'Runner,Name,10k\n3,Ana Silva,48:30\n,Average,48:30',
   'Team member,Distance (m),Time (min)\nAna Silva,10000,48.5',
+  'Ana Silva 10k 48 min 30',
+  'Ana Silva 10k 48m30',
+  '[03/01/2027, 14:22:10] Ana Silva: 10k 48:30',
+  'Timestamp,What is your name?,Your 10K time\n1/3/2027 14:22:10,Ana Silva,48:30',
+  'Last name,First name,Nickname,10k\nSilva,Ana,Speedy,48:30',
+  'Name,Distance,Unit,Time\nAna Silva,10,km,48:30',
   'Night Owls\n\n10k times\nAna Silva 48:30',
   'Hi all, here is who we have:\nAna Silva 10k 48:30\nThanks!',
 ])('%j is Ana’s 10 km', (line) => expect(runners(line)).toEqual([['Ana Silva', 10, 2910]]));
@@ -58,6 +64,9 @@ test.each([
   ['Dev (team driver)', ['Dev (team driver)']],
   ['Runner 1 10k pace 5:00/km', ['Runner 1', 10, 3000]],
   ['3 May Chen 10k 50:00', ['May Chen', 10, 3000]],
+  ['Fi 2 miles 12 min/mile', ['Fi', 3.219, 1440]],
+  ['Fi 10k at 9-minute miles', ['Fi', 10, 3355]],
+  ['Fi 10k 5:10 min/km', ['Fi', 10, 3100]],
   ['1: 李娜', ['李娜']],
 ])('"%s" is read', (line, runner) => expect(runners(line)).toEqual([runner]));
 
@@ -76,6 +85,7 @@ test.each([
   ['Dev half 3:05', 'timeOrPace'],
   ['Dev 10k 48:00 2027-09-01', 'future'],
   ['Dev 10k 48:00 3/4/2027', 'date'],
+  ['Dev 10k 48:00 (2019)', 'date'],
 ])('the effort in "%s" is refused as %s, and the runner is kept', (line, refusal) =>
   expect(read(`\n${line}`).runners).toMatchObject([{ row: 2, name: 'Dev', effort: null, refusal }]),
 );
@@ -148,6 +158,16 @@ test.each([
 ])('%s is a date', (date) =>
   expect(read(`Ana, 10k, 50:00, ${date}`).runners[0].effort.runDate).toBe('2027-06-05'),
 );
+
+test.each([
+  ["Oct '25", '2025-10-01'],
+  ['2026-Oct-03', '2026-10-03'],
+  ['Mar-24', 'date'],
+  ['2-3 weeks ago', 'date'],
+])('%j in a column of dates gives %s', (cell, outcome) => {
+  const [{ effort, refusal }] = read(`Name,10k,Date\nAna,50:00,${cell}\nBen,50:00,13/6/2027`).runners;
+  expect(refusal ?? effort.runDate).toBe(outcome);
+});
 
 test('vans come from headings, and names may share a line', () => {
   const vans = (text) => read(text).runners.map(({ name, van }) => `${name} ${van}`);
