@@ -59,7 +59,7 @@ test('a table’s question or refusal is the error, in the user’s words', () =
     lines: [
       { error: 'What unit are the distances in, such as “8.4”?' },
       { error: 'Row 3: “<far>” is not a distance.' },
-      { error: expect.stringContaining('not saved as UTF-8') },
+      { error: expect.stringContaining('save the sheet as CSV UTF-8') },
     ],
   });
 });

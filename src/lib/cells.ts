@@ -14,6 +14,8 @@ const SAMPLE_CHARS = 20_000;
 const UNSEEN = /[\0-\x08\x0e-\x1f\u200b\u200e\u200f\u2060\ufeff\ud800-\udfff]/gu;
 /** Rules drawn with dashes or equals signs hold nothing. */
 const CONTENT = /[^\s:=+_|-]/;
+/** From a line's first character that is neither a separator nor a quotation mark. */
+export const FILLED_LINE = /[^\s,;|"].*/;
 /** The apostrophe that keeps a spreadsheet from reading text as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
@@ -44,7 +46,7 @@ function split(text: string, delimiter: string, firstNumber = 1): CellRow[] {
   // A stray quotation mark would swallow the rows after it. It is only a character of its own line.
   const lines = text.split('\n');
   if (lines.length === 1) return [{ number: firstNumber, cells: text.split(delimiter) }];
-  return lines.flatMap((line, index) => split(line, delimiter, index + 1));
+  return lines.flatMap((line, index) => (FILLED_LINE.test(line) ? split(line, delimiter, index + 1) : []));
 }
 
 /** Cells are trimmed and empty rows are left out. Text with no separator gives one cell a row. */

@@ -42,7 +42,7 @@ export const imports = {
   },
   question: {
     encoding:
-      'This file is not saved as UTF-8, so its accents can be read in several ways. Which spelling is right?',
+      'This file’s accents can be read in several ways. Which spelling is right? If none is, save the sheet as CSV UTF-8.',
     distanceColumn: 'Which column holds the distance?',
     columns: 'The table does not say what each column holds. Are the columns right?',
     distanceUnit: 'What unit are the distances in, such as “{{sample}}”?',
@@ -53,10 +53,6 @@ export const imports = {
     'windows-1252': 'Western European',
     'windows-1250': 'Central European',
     macintosh: 'Older Macs',
-    'windows-1257': 'Baltic',
-    'windows-1254': 'Turkish',
-    'windows-1251': 'Cyrillic',
-    'windows-1253': 'Greek',
   },
   unit: { km: 'Kilometres', mi: 'Miles', m: 'Metres', ft: 'Feet' },
   side: { start: 'Starts', end: 'Ends', neither: 'Not a place' },

@@ -2,7 +2,7 @@
 import { isWithin } from '@shared/fields';
 import { bounds, limits } from '@shared/limits';
 import type { CellRow } from '@/lib/cells';
-import { roundTo } from '@/lib/number';
+import { parseNumber, roundTo } from '@/lib/number';
 import { isNullIsland, parseAngle, parsePoint, type Point, pointAt } from '../coordinates';
 import type { ImportedLeg, ImportedPlace } from '../importLegs';
 import {
@@ -24,6 +24,7 @@ import {
   type SheetColumn,
   type Side,
 } from './types';
+import { namesHours, saysBefore } from './words';
 
 export type CellReader = ReturnType<typeof createCellReader>;
 
@@ -56,6 +57,10 @@ export function createCellReader(
   const distanceRole = columns.has('distance') ? 'distance' : 'runningTotal';
   const heightUnits = new Map<Role, HeightUnit>(climbRoles.map((role) => [role, heightUnitOf(role)]));
   const meaningOfMark = judgeMarks(columns, distanceUnit);
+  const isLossFirst = saysBefore(columns.get('hills')?.heading ?? '', 'loss', 'gain');
+  const isDriveInHours = namesHours(columns.get('drive')?.heading ?? '');
+  /** A cell's own signs outweigh the order in its heading. */
+  const pairIn = (cell: string) => hillsIn(isLossFirst && /^\d[^-−–↓▼]*$/.test(cell) ? `-${cell}` : cell);
 
   const text = (row: CellRow, role: Role): string => row.cells[columns.get(role)?.index ?? -1] ?? '';
   const given = (row: CellRow, role: Role): string => (isBlank(text(row, role)) ? '' : text(row, role));
@@ -85,8 +90,8 @@ export function createCellReader(
   }
 
   function hills(row: CellRow): Pick<ImportedLeg, 'gainM' | 'lossM'> {
-    let gainM = metresOf(row, 'gain') ?? metresOf(row, 'hills', (cell) => hillsIn(cell)?.[0]);
-    let lossM = metresOf(row, 'loss') ?? metresOf(row, 'hills', (cell) => hillsIn(cell)?.[1]);
+    let gainM = metresOf(row, 'gain') ?? metresOf(row, 'hills', (cell) => pairIn(cell)?.[0]);
+    let lossM = metresOf(row, 'loss') ?? metresOf(row, 'hills', (cell) => pairIn(cell)?.[1]);
     if (gainM !== undefined && gainM < 0)
       refuseRow('negativeGain', row, text(row, 'gain') || text(row, 'hills'));
     lossM &&= Math.abs(lossM);
@@ -95,12 +100,11 @@ export function createCellReader(
       gainM ??= Math.max(0, netM + (lossM ?? 0));
       lossM ??= Math.max(0, gainM - netM);
     }
-    const stored = (metres: number | undefined, role: Role) =>
-      metres !== undefined && metres > bounds.climbM.max
-        ? refuseRow('tooHigh', row, text(row, role) || text(row, 'hills') || text(row, 'net'))
-        : metres === undefined
-          ? metres
-          : roundTo(metres, 1);
+    function stored(metres: number | undefined, role: Role): number | undefined {
+      if (metres === undefined) return undefined;
+      if (metres <= bounds.climbM.max) return roundTo(metres, 1);
+      return refuseRow('tooHigh', row, text(row, role) || text(row, 'hills') || text(row, 'net'));
+    }
     return { gainM: stored(gainM, 'gain'), lossM: stored(lossM, 'loss') };
   }
 
@@ -123,7 +127,7 @@ export function createCellReader(
   function driveMin(row: CellRow): number | undefined {
     const cell = given(row, 'drive');
     if (!cell) return undefined;
-    const minutes = minutesIn(cell);
+    const minutes = minutesIn(isDriveInHours && parseNumber(cell) ? `${cell} h` : cell);
     return minutes !== null && isWithin(minutes, bounds.driveMin)
       ? minutes
       : refuseRow('notDrive', row, cell);

@@ -42,6 +42,8 @@ function byHeading(column: SheetColumn): Meaning | 'height' | null {
   // A sparse column may be empty as far down as the samples go.
   if (samples.length === 0) return /^(start|end|note|drive)/.test(meaning ?? '') ? meaning : null;
   const values = valuesIn(samples);
+  // "Climb" may hold ratings. "Climb (m)" holds heights, so a cell that is not one is refused by its row.
+  const holdsHeights = values.length > 0 || unitIn(heading) !== null;
   switch (meaning) {
     case 'number':
       return isMostly(samples, (cell) => legNumberIn(cell) !== null) ? meaning : null;
@@ -56,11 +58,11 @@ function byHeading(column: SheetColumn): Meaning | 'height' | null {
     case 'net':
     case 'height':
       if (isMostly(samples, hillsIn)) return 'hills';
-      if (values.length === 0) return null;
+      if (!holdsHeights) return null;
       if (meaning === 'gain' || meaning === 'net') return meaning;
       return values.some((value) => value < 0) ? 'net' : 'height';
     case 'loss':
-      return values.length === 0 ? null : meaning;
+      return holdsHeights ? meaning : null;
     case 'Name':
     case 'startName':
     case 'endName':
@@ -203,5 +205,10 @@ export function layoutOf({ columns, headingCount }: Sheet): Layout {
     meanings.has('hills') || meanings.has('net') || (meanings.has('gain') && meanings.has('loss'));
   const isStranger = (column: SheetColumn) =>
     !meaningOf(column.heading) && holdsFigures(column) && ['m', 'ft'].includes(statedUnit(column) ?? '');
-  return { meanings, isUnsure: isUnsure || (!hasHills && columns.some(isStranger)) };
+  // A loss with no gain may be a heading such as "Elevation - m", whose dash is no minus.
+  const mayHideHills = !hasHills && (meanings.has('loss') || columns.some(isStranger));
+  // Under "Total miles", figures that rise without doubling may be the legs' own lengths.
+  const [firstTotal = 0, ...totals] = valuesIn(meanings.get('runningTotal')?.samples ?? []);
+  const mayBeLengths = totals.length > 0 && Math.max(...totals) < 2 * firstTotal;
+  return { meanings, isUnsure: isUnsure || mayHideHills || mayBeLengths };
 }

@@ -1,16 +1,8 @@
 // A saved table does not say how its letters are encoded. Where it is not Unicode, the user says which it is.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-/** What spreadsheets write when they save plain CSV. */
-const encodings = [
-  'windows-1252',
-  'windows-1250',
-  'macintosh',
-  'windows-1257',
-  'windows-1254',
-  'windows-1251',
-  'windows-1253',
-] as const;
+/** What spreadsheets write when they save plain CSV, in the languages whose headings are read. */
+const encodings = ['windows-1252', 'windows-1250', 'macintosh'] as const;
 
 export type Encoding = (typeof encodings)[number];
 
@@ -30,8 +22,5 @@ function sampleIn(bytes: Uint8Array, encoding: Encoding): string {
     .join(', ');
 }
 
-/** The choices to offer: all but those that give control characters in place of letters. */
 export const spellingsOf = (bytes: Uint8Array) =>
-  encodings
-    .map((encoding) => ({ encoding, sample: sampleIn(bytes, encoding) }))
-    .filter(({ sample }) => !/[\x80-\x9f\ufffd]/.test(sample));
+  encodings.map((encoding) => ({ encoding, sample: sampleIn(bytes, encoding) }));

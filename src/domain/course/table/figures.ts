@@ -85,13 +85,13 @@ export function legNumberIn(cell: string): number | null {
   return !label || isLeg(label) || (!before && /^[-–(]/.test(label)) ? Number(digits) : null;
 }
 
-/** "25", "25 min", "1 h 5", "0:25" and "0:25:00". No drive takes over ten hours, so "25:00" is minutes too. */
+/** "25", "25 min", "1 h 5", "0:25" and "0:25:00". No leg takes three hours to drive, so "8:30" is minutes too. */
 export function minutesIn(cell: string): number | null {
   const text = tidy(cell);
-  const [, first, second, third] = /^(\d+):(\d\d)(:\d\d)?$/.exec(text) ?? [];
-  if (first) return !third && Number(first) >= 10 ? Number(first) : Number(first) * 60 + Number(second);
+  const [, first, second] = /^(\d+):(\d\d)(?::\d\d)?$/.exec(text) ?? [];
+  if (first) return Math.round((Number(first) * 60 + Number(second)) / (Number(first) >= 3 ? 60 : 1));
   const [, hours, minutes] =
-    /^~?(?:([\d.]{1,6}) ?h[a-z]* ?)?(?:([\d.]{1,20}) ?(?:m|min[a-z]*\.?|')?)?$/i.exec(
+    /^~?(?:([\d.]{1,20}) ?h[a-z]* ?)?(?:([\d.]{1,20}) ?(?:m|min[a-z]*\.?|')?)?$/i.exec(
       text.replace(',', '.'),
     ) ?? [];
   return hours || minutes ? Math.round(Number(hours ?? 0) * 60 + Number(minutes ?? 0)) : null;

@@ -53,6 +53,7 @@ test.each([
   ],
   ['a running total alone', 'Leg,Total km,Gain m,Loss m\n1,8.4,1200,80\n2,14.5,35,210\n3,21.5,0,15'],
   ['gain and loss in one cell', 'Leg,km,Gain/loss (m)\n1,8.4,+1200/-80\n2,6.1,-210/+35\n3,7,0 / 15'],
+  ['loss before gain in one cell', 'Leg,km,Loss/gain (m)\n1,8.4,80/1200\n2,6.1,+35/-210\n3,7,15 / 0'],
   ['gain and net change', 'Leg,km,Gain (m),Net (m)\n1,8.4,1200,1120\n2,6.1,35,-175\n3,7,0,-15'],
   [
     'the van’s distance and an exchange number',
@@ -94,6 +95,8 @@ test.each([
   ['columns', 'Leg,km,Elevation (m)\n1,5,100\n2,4,10'],
   ['columns', 'Runner,First leg km,Second leg km\nAna,5,7\nBen,4,9'],
   ['columns', 'Leg,km,Emelkedés (m)\n1,5,100\n2,4,10'],
+  ['columns', 'Leg,km,Elevation - m\n1,5,100\n2,4,10'],
+  ['columns', 'Leg,Total km\n1,4\n2,5\n3,6.5'],
   ['distanceColumn', 'Leg,Táv,Gain (m),Loss (m)\n1,5,100,3\n2,4,10,8'],
 ])('asks about the %s of %j', (about, text) => expect(asked(read(text))).toEqual([about]));
 
@@ -135,6 +138,29 @@ test('reads coordinates, drives and notes, and takes a blank for no value', () =
   ]);
 });
 
+test.each([
+  ['Drive', '1:05', 65],
+  ['Drive', '8:20', 8],
+  ['Drive', '25:00:00', 25],
+  ['Drive (hours)', '0.5', 30],
+  ['Drive (h:mm)', '20', 20],
+])('under %j, %j is %d minutes', (heading, cell, minutes) =>
+  expect(read(`km,${heading}\n5,${cell}`).legs[0].driveMin).toBe(minutes),
+);
+
+test('the distance to the next exchange is no running total', () => {
+  expect(lengths(read('Leg,km to next exchange\n1,4\n2,5\n3,9'))).toEqual([4, 5, 9]);
+});
+
+test('a pair with its longitude first is left out', () => {
+  expect(read('km;Start (lon, lat)\n5;7.1234, 45.2345').legs[0].start).toEqual({});
+});
+
+test('the dashes between a message’s parts are not in its places', () => {
+  const message = 'Leg 1 - 5.4 km - Mill Lane\nLeg 2 - 4.2 km - Ferry - north';
+  expect(places(read(message, { placeSide: 'end' }))).toEqual(['>Mill Lane', '>Ferry - north']);
+});
+
 test('names the rows that it leaves out', () => {
   expect(read(`Title\n${HEAD}\n${ROWS}\n\nTotal,21.5,1235,305\nBring a torch`).skippedRows).toEqual([7, 8]);
 });
@@ -166,12 +192,16 @@ test.each([
   ['noLegs', HEAD],
   ['noLegs', 'See you at the start!'],
   ['garbled', 'km,From\n5,Caf\ufffd'],
+  ['garbled', 'km,From\n5,Pie\x9a\x9dany'],
+  ['notClimb', `${HEAD}\n1,5,20,30-\n2,6,30,40-`],
+  ['notClimb', `${HEAD}\n1,5,#REF!,30\n2,6,#REF!,40`],
   ['notPoint', 'km,Start lat,Start lon\n5,45.1,'],
   ['notDrive', 'km,Drive\n5,20\n6,15\n4,ages'],
   ['longText', `km,From\n5,${'Mill '.repeat(40)}`],
   ['totalEndsEarly', 'Leg,Total km\n1,0\n2,5\n3,9'],
   ['tooManyLegs', tableOf(401)],
   ['tooManyLegs', tableOf(20_000)],
+  ['tooManyLegs', tableOf(1) + 'я\n'.repeat(20_000)],
   ['tooLarge', 'x'.repeat(2 * 1024 * 1024 + 1)],
 ])('refuses a table as %s', (cause, text) =>
   expect(read(text)).toMatchObject({ refusal: { cause }, legs: [] }),

@@ -1,6 +1,6 @@
 // Finds the table in a text: its headings, which may be absent or take two rows, and the rows below them.
 import { limits } from '@shared/limits';
-import { type CellRow, splitCells } from '@/lib/cells';
+import { type CellRow, FILLED_LINE, splitCells } from '@/lib/cells';
 import { BYTES_PER_MB, fileLimitsMB } from '../fileBytes';
 import { figureIn, isBlank, isMostly, legNumberIn } from './figures';
 import type { Sheet, TableRefusal } from './types';
@@ -13,6 +13,8 @@ const MOST_COLUMNS = 100;
 const MOST_LINES = 20 * limits.legs;
 /** A workbook, a PDF, a web page, or anything else that is not plain text. */
 const NOT_TEXT = /^(?:PK\x03|%PDF|\s*<[?!a-z])|\0[^\0\n]{1,3}\0/i;
+/** What stands in place of a letter that was read in the wrong encoding. */
+const GARBLED = /[\x80-\x9f\ufffd]/;
 
 const filled = ({ cells }: CellRow) => cells.filter(Boolean);
 const hasFigure = (row: CellRow) => filled(row).some(figureIn);
@@ -33,12 +35,13 @@ function tabbed(line: string): string {
   const isFigure = (word = '') => /^[+−–-]?[\d.,]*\d/.test(word);
   const isUnit = (index: number) => isFigure(words[index - 1]) && !!figureIn(`1 ${words[index]}`)?.unit;
   const isHeading = !words.some(isFigure);
-  return words.reduce((text, word, index) => {
+  const cells = words.reduce((text, word, index) => {
     const isLabelled = index === 1 && !isFigure(text) && legNumberIn(`${text} ${word}`) !== null;
     const joins = isLabelled || word.startsWith('(') || (!isFigure(word) && isUnit(index));
     const breaks = isHeading || isFigure(word) || isFigure(words[index - 1]) || isUnit(index - 1);
     return text + (breaks && !joins ? '\t' : ' ') + word;
   });
+  return cells.replace(/\t[-–—] | [-–—]\t/g, '\t');
 }
 
 /** "8,4" over "6,1" is one column with decimal commas. "1,8" over "2,6" is legs and their distances. */
@@ -143,8 +146,8 @@ export function readSheet(text: string): Sheet | TableRefusal {
   if (text.length > fileLimitsMB.table * BYTES_PER_MB)
     return { cause: 'tooLarge', limitMB: fileLimitsMB.table };
   if (NOT_TEXT.test(text)) return { cause: 'notTable' };
-  if (text.includes('\ufffd')) return { cause: 'garbled' };
-  if (text.split(/\w.*/, MOST_LINES).length === MOST_LINES) return { cause: 'tooManyLegs' };
+  if (GARBLED.test(text)) return { cause: 'garbled' };
+  if (text.split(FILLED_LINE, MOST_LINES).length === MOST_LINES) return { cause: 'tooManyLegs' };
   const all = rowsIn(text).map(({ number, cells }) => ({ number, cells: cells.slice(0, MOST_COLUMNS) }));
   const top = headingRows(all);
   const { headings, rows } = stackRounds(

@@ -1,5 +1,6 @@
 // The words that head a leg table, in English, Czech, Slovak, Polish, German, Dutch, the Nordic languages,
 // French, Spanish, Italian and Portuguese. They are matched without case or accents; * stands for any ending.
+import { foldText } from '@/lib/text';
 import type { Meaning, PlacePart, Side, Unit } from './types';
 
 const LONGEST_HEADING_CHARS = 80;
@@ -7,12 +8,8 @@ const GLUED =
   /\b(alt|elev|start|end|leg|exchange)?(gain|loss|up|down|net|lat|lon|lng|name|dist(?:ance)?)(k?m|mi|ft)?\b/g;
 
 function plain(text: string): string {
-  return text
-    .slice(0, LONGEST_HEADING_CHARS)
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+  const heading = text.slice(0, LONGEST_HEADING_CHARS).normalize('NFKC');
+  return foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/ł/g, 'l')
     .replace(/ø/g, 'o')
     .replace(/_/g, ' ')
@@ -50,6 +47,7 @@ const words = {
   ),
   average: anyOf('average avg mean median min max longest shortest priemer prumer durchschnitt moyenne'),
   soFar: anyOf('cum cumul* kumul* acumul* accum* running overall marker', /so far|to date/),
+  neighbour: anyOf('next previous prev'),
   gain: anyOf(
     'gain* asc ascent* climb* up uphill rise vert prevys* stoupani stupanie nastoup* przewyz* podejsc* aufstieg anstieg* steigung bergauf stijg* stigning nousu montee* subida* ascenso salita positi*',
     /\+|[↑↗▲]/,
@@ -100,6 +98,12 @@ function sideIn(text: string): Side | null {
   return isStart === words.end.test(said) ? null : isStart ? 'start' : 'end';
 }
 
+/** Whether a heading names both things, in this order. */
+export function saysBefore(heading: string, ...order: [keyof typeof words, keyof typeof words]): boolean {
+  const [first = -1, second = -1] = order.map((word) => plain(heading).search(words[word]));
+  return first >= 0 && first < second;
+}
+
 /** `height` is a heading such as "Elevation", whose cells have to say more. */
 export function meaningOf(heading: string, group = ''): Meaning | 'height' | null {
   const said = plain(heading);
@@ -117,8 +121,9 @@ export function meaningOf(heading: string, group = ''): Meaning | 'height' | nul
   if (has('net')) return 'net';
   if (has('gain') && !isLength) return has('loss') ? 'hills' : 'gain';
   if (has('loss') && !isLength) return 'loss';
-  if (isLength) return has('soFar') || has('total') || side ? 'runningTotal' : 'distance';
-  if (has('point') || has('lat')) return placed('Point');
+  if (isLength)
+    return has('soFar') || has('total') || (side && !has('neighbour')) ? 'runningTotal' : 'distance';
+  if (has('point') || has('lat')) return saysBefore(heading, 'lon', 'lat') ? null : placed('Point');
   if (has('height')) return side || has('average') ? null : 'height';
   if (has('soFar') || has('total')) return 'runningTotal';
   if (has('place') || side) return has('count') ? 'number' : placed('Name');
@@ -134,6 +139,8 @@ export function isSummaryLabel(text: string, kind: 'total' | 'average'): boolean
   const fits = (word: string) => SUMMARY_FILLER.test(word) || sumsUp(word) || meaningOf(word) !== null;
   return said.some(sumsUp) && said.every(fits);
 }
+
+export const namesHours = (heading: string): boolean => /\b(?:h|hrs?|hours?)\W*$/.test(plain(heading));
 
 export const namesLeg = (text: string): boolean => words.leg.test(plain(text));
 
