@@ -15,6 +15,8 @@ test.each([
   [{ 'htc2027_07.gpx': 7 }],
   [{ 'van1-leg13.gpx': 13, 'van2-leg19.gpx': 19 }],
   [{ 'route99.gpx': 1, 'route100.gpx': 2, 'Route101.gpx': 3 }],
+  [{ 'Leg 3.gpx': 3, 'Leg 3 (1).gpx': null, 'Leg 4.gpx': 4 }],
+  [{ 'route.gpx': 1, 'route (1).gpx': 2 }],
   [{ 'a.gpx': 1, 'B.gpx': 2, 'c.gpx': 3 }],
 ])('matches files to legs as %j', async (expected) => {
   const matches = await readBatch(
@@ -24,6 +26,11 @@ test.each([
     36,
   );
   expect(matches.map(({ name, legNumber }) => [name, legNumber])).toEqual(Object.entries(expected));
+});
+
+test('a missing file leaves its leg empty, even in a course that has no legs yet', async () => {
+  const matches = await readBatch([file('leg 1.gpx', 3), file('leg 3.gpx', 5)], 0);
+  expect(lengths(matches)).toEqual(['1: 3', '3: 5']);
 });
 
 test('a refused file keeps its leg, so that the others do not slip', async () => {

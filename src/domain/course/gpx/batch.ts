@@ -36,15 +36,33 @@ const sortKey = ({ name }: PickedFile) =>
     .replace(/\d+/g, (digits) => digits.padStart(20, '0'))
     .replace(/\.gpx$|[\s_-]/g, '');
 
-/** The legs that the names give, where one of the numbers in each name is a different leg of this course. */
+const legNamedIn = (name: string) => Number(/(?:leg|stage|etap[a-z]*)[\s_#-]*(\d+)/i.exec(name)?.[1]);
+
+/** What a second download or a copy adds to a file's name. */
+const COPY_MARK = /(?: ?\(\d+\)|(?: -)? copy)(?=\.gpx$)/i;
+
+/** The legs that the names give, each a different one: by saying "leg 7", or by a number that is a leg of this course. */
 function numbersInNames(names: readonly string[], legCount: number): number[] | undefined {
+  const areLegs = (numbers: number[], last: number) =>
+    new Set(numbers).size === names.length && numbers.every((number) => number >= 1 && number <= last);
+  const named = names.map(legNamedIn);
+  if (areLegs(named, limits.legs)) return named;
   const runs = names.map((name) => (name.match(/\d+/g) ?? []).map(Number));
-  const afterWord = names.map((name) => Number(/(?:leg|stage|etap[a-z]*)[\s_#-]*(\d+)/i.exec(name)?.[1]));
-  return [afterWord, ...[0, 1, 2, -1].map((at) => runs.map((numbers) => numbers.at(at) ?? 0))].find(
-    (numbers) =>
-      new Set(numbers).size === names.length &&
-      numbers.every((number) => number >= 1 && number <= Math.max(legCount, names.length)),
-  );
+  return [0, 1, 2, -1]
+    .map((at) => runs.map((numbers) => numbers.at(at) ?? 0))
+    .find((numbers) => areLegs(numbers, Math.max(legCount, names.length)));
+}
+
+/** "Leg 3 (1)" beside "Leg 3" is left out, so that the files after it do not slip back. */
+function withLegNumbers(read: readonly Omit<Match, 'legNumber'>[], legCount: number): Match[] {
+  const isCopy = (name: string) =>
+    legNamedIn(name) > 0 &&
+    COPY_MARK.test(name) &&
+    read.some((other) => other.name === name.replace(COPY_MARK, ''));
+  const kept = read.filter(({ name }) => !isCopy(name));
+  const names = kept.map(({ name }) => name);
+  const numbers = numbersInNames(names, legCount) ?? names.map((_, index) => index + 1);
+  return read.map((match) => ({ ...match, legNumber: numbers[kept.indexOf(match)] ?? null }));
 }
 
 export async function readBatch(
@@ -67,11 +85,7 @@ export async function readBatch(
     else gpx.tracks.forEach((route, at) => read.push({ name, track: at + 1, outcome: asLeg(route) }));
     if (read.length > limits.legs) return { cause: 'tooManyLegs' };
   }
-  const numbers = numbersInNames(
-    read.map(({ name }) => name),
-    legCount,
-  );
-  return read.map((match, index) => ({ ...match, legNumber: numbers?.[index] ?? index + 1 }));
+  return withLegNumbers(read, legCount);
 }
 
 /** Gives one file another leg. The file that had that leg takes this one's. */

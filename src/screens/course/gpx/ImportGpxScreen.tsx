@@ -46,7 +46,8 @@ export function ImportGpxScreen() {
   const matches = 'cause' in batch || gpx.progress ? [] : batch;
   const legs = matchedLegs(matches);
   const refused = matches.filter(({ outcome }) => 'cause' in outcome).length;
-  const legChoices = Array.from({ length: Math.max(legCount, matches.length) }, (_, index) => ({
+  const lastLeg = Math.max(legCount, matches.length, ...matches.map(({ legNumber }) => legNumber ?? 0));
+  const legChoices = Array.from({ length: lastLeg }, (_, index) => ({
     value: index + 1,
     label: t('course.leg', { number: index + 1 }),
   }));
