@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { FormClock, useSchemaForm } from '@/components/forms';
 import { Card, FormScreen, ListGroup, ListRow, Section, Text, useConfirm } from '@/components/ui';
 import { orderClash, recordPatch, recordsAt } from '@/domain/handoffs';
-import { teamStartAt } from '@/domain/race';
+import { realHandoff, teamStartAt } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
