@@ -1,6 +1,7 @@
 // The phone's radio in both roles, with the permissions and settings that stand before it.
 import { Linking, type Permission, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
+import { fireOverdueTimers } from '../device/clock';
 import { createCentral } from './central';
 import { blePeripheral } from './nativeModule';
 import { createPeripheral } from './peripheral';
@@ -28,6 +29,7 @@ const openSettings = (page: SettingsPage): Promise<void> =>
 export function createBluetoothService(): BluetoothService | null {
   const needed = Platform.OS !== 'android' ? [] : Platform.Version < ANDROID_12 ? LOCATION : NEARBY_DEVICES;
   const peripheral = blePeripheral && createPeripheral(blePeripheral);
+  blePeripheral?.addListener('onTick', fireOverdueTimers);
   return {
     needsLocation: needed === LOCATION,
     isPermitted: async () =>

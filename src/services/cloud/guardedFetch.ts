@@ -1,4 +1,6 @@
 // Every request has a deadline, and whatever is not the server's own answer comes back as one plain outage.
+import { clock } from '../device/clock';
+
 const TIMEOUT_MS = 10_000;
 /** An upload gets longer, at the speed of a very poor link. */
 const SLOWEST_BYTES_PER_MS = 4;
@@ -14,7 +16,7 @@ export function guardFetch(send: typeof fetch): typeof fetch {
   return async (url, options) => {
     const controller = new AbortController();
     const uploadBytes = typeof options?.body === 'string' ? options.body.length : 0;
-    const timer = setTimeout(() => controller.abort(), TIMEOUT_MS + uploadBytes / SLOWEST_BYTES_PER_MS);
+    const stopTimer = clock.after(TIMEOUT_MS + uploadBytes / SLOWEST_BYTES_PER_MS, () => controller.abort());
     try {
       const response = await send(url, { ...options, signal: controller.signal });
       if (response.status === NO_CONTENT) return response;
@@ -25,7 +27,7 @@ export function guardFetch(send: typeof fetch): typeof fetch {
     } catch {
       return outage();
     } finally {
-      clearTimeout(timer);
+      stopTimer();
     }
   };
 }

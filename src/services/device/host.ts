@@ -1,19 +1,9 @@
 import { getRandomValues } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
-import type { Clock, Foreground, Host } from '@/lib/ports';
+import type { Foreground, Host } from '@/lib/ports';
+import { clock } from './clock';
 import { storage } from './storage';
 import { vault } from './vault';
-
-/** A longer delay overflows, and the timer then fires at once. */
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
-
-const clock: Clock = {
-  now: () => Date.now(),
-  after(ms, run) {
-    const timer = setTimeout(run, Math.min(ms, LONGEST_TIMER_MS));
-    return () => clearTimeout(timer);
-  },
-};
 
 const foreground: Foreground = {
   isInFront: () => AppState.currentState !== 'background',
