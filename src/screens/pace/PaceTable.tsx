@@ -1,6 +1,6 @@
 // A page that ends in the table. Headings stick, the first column is pinned, and only rows near the window are drawn.
 // A FlatList cannot do this: the rows' right halves must share one sideways scroller, inside the vertical one.
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, type NativeScrollEvent, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Segmented, Stack, Text, useContentStyle } from '@/components/ui';
@@ -78,7 +78,9 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
   });
 
   const first = Math.max(0, Math.min(batch * BATCH, rows.length - sizes.rowsInView) - BATCH);
-  const drawn = rows.slice(first, (batch + 2) * BATCH + sizes.rowsInView);
+  // The page opens with the few rows that show under the chart, and the rest follow.
+  const isOpen = useDeferredValue(true, false);
+  const drawn = rows.slice(first, isOpen ? (batch + 2) * BATCH + sizes.rowsInView : BATCH);
   const halves = (Half: typeof PinnedHalf) => (
     <View style={{ height: rows.length * sizes.row, paddingTop: first * sizes.row }}>
       {drawn.map((row) => (

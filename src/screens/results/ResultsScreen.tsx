@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroBar } from '@/components/pace/HeroBar';
@@ -25,6 +26,8 @@ import { againstText, varianceTone } from '../pace/legLook';
 import { resultsCsv } from './resultsCsv';
 import { progressText, resultsText } from './resultsText';
 import { RunnerCard } from './RunnerCard';
+
+const FIRST_CARDS = 2;
 
 function ShareButtons() {
   const { t } = useTranslation();
@@ -62,6 +65,7 @@ export function ResultsScreen() {
   const format = useFormat();
   const team = useTeam();
   const { isFinal, elapsedSec, againstPlanSec, distanceKm, paceSecPerKm, runners } = resultsOf(team);
+  const drawn = useDeferredValue(runners, runners.slice(0, FIRST_CARDS));
   if (runners.length === 0)
     return (
       <DetailScreen title={t('results.title')}>
@@ -110,7 +114,7 @@ export function ResultsScreen() {
       </StatTiles>
       <ShareButtons />
       <Section title={t('results.runners')}>
-        {runners.map((result) => (
+        {drawn.map((result) => (
           <RunnerCard key={result.runner?.id ?? ''} result={result} />
         ))}
         <Text variant="small" tone="secondary">
