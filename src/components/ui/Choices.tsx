@@ -1,4 +1,5 @@
 // Three ways to choose one of a few: chips that filter, tiles with icons, and segments for short words.
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { layout, radius, space, tint, type Tone, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -23,93 +24,76 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-interface ChipProps extends Omit<Choice<never>, 'value'> {
-  selected?: boolean;
-  onPress(): unknown;
-  role?: 'button' | 'checkbox' | 'radio';
-  accessibilityLabel?: string;
+interface RadiosProps<Value> extends Pick<Props<Value>, 'options' | 'value' | 'onChange'> {
+  look(tone: Tone, isChosen: boolean): StyleProp<ViewStyle>;
+  children(option: Choice<Value> & { tone: Tone }, isChosen: boolean): ReactNode;
 }
 
-/** A button, or a checkbox once it is given `selected`. */
-function Chip({
-  label,
-  icon,
-  tone = 'primary',
-  selected,
-  role = selected === undefined ? 'button' : 'checkbox',
-  accessibilityLabel,
-  disabled,
-  onPress,
-}: ChipProps) {
+function Radios<Value>({ options, value, onChange, look, children }: RadiosProps<Value>) {
+  return options.map(({ tone = 'primary', ...option }) => {
+    const isChosen = option.value === value;
+    return (
+      <Tappable
+        key={String(option.value)}
+        role="radio"
+        aria-checked={isChosen}
+        disabled={option.disabled}
+        onPress={() => onChange(option.value)}
+        style={[look(tone, isChosen), option.disabled && styles.disabled]}
+      >
+        {children({ ...option, tone }, isChosen)}
+      </Tappable>
+    );
+  });
+}
+
+export function FilterChips<Value>({ label, style, ...choice }: Props<Value>) {
   const { colors } = useTheme();
-  const fill = selected
-    ? { backgroundColor: colors[tone], borderColor: colors[tone] }
-    : { backgroundColor: colors.card, borderColor: colors.divider };
-  return (
-    <Tappable
-      role={role}
-      aria-checked={selected}
-      aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.chipTarget, disabled && styles.disabled]}
-    >
-      <View style={[styles.chip, fill]}>
-        {icon && <Icon name={icon} size={16} tone={selected ? 'onFill' : tone} />}
-        <Text variant="smallStrong" tone={selected ? 'onFill' : 'secondary'}>
-          {label}
-        </Text>
-      </View>
-    </Tappable>
-  );
-}
-
-export function FilterChips<Value>({ label, options, value, onChange, style }: Props<Value>) {
+  const fill = (tone: Tone, isChosen: boolean) => ({
+    backgroundColor: colors[isChosen ? tone : 'card'],
+    borderColor: colors[isChosen ? tone : 'divider'],
+  });
   return (
     <Row wrap role="radiogroup" aria-label={label} lineGap="none" style={style}>
-      {options.map(({ value: own, ...option }) => (
-        <Chip
-          key={String(own)}
-          {...option}
-          role="radio"
-          selected={own === value}
-          onPress={() => onChange(own)}
-        />
-      ))}
+      <Radios {...choice} look={() => styles.chipTarget}>
+        {({ icon, label, tone }, isChosen) => (
+          <View style={[styles.chip, fill(tone, isChosen)]}>
+            {icon && <Icon name={icon} size={16} tone={isChosen ? 'onFill' : tone} />}
+            <Text variant="smallStrong" tone={isChosen ? 'onFill' : 'secondary'}>
+              {label}
+            </Text>
+          </View>
+        )}
+      </Radios>
     </Row>
   );
 }
 
-export function ChoiceTiles<Value>({ label, options, value, onChange, style }: Props<Value>) {
+export function ChoiceTiles<Value>({ label, style, ...choice }: Props<Value>) {
   const { colors } = useTheme();
+  const look = (tone: Tone, isChosen: boolean) => [
+    styles.tile,
+    isChosen
+      ? { backgroundColor: tint(colors[tone]), borderColor: colors[tone] }
+      : { backgroundColor: colors.card, borderColor: colors.divider },
+  ];
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label={label} style={style}>
-      {options.map(({ tone = 'primary', ...option }) => {
-        const isChosen = option.value === value;
-        const fill = isChosen
-          ? { backgroundColor: tint(colors[tone]), borderColor: colors[tone] }
-          : { backgroundColor: colors.card, borderColor: colors.divider };
-        return (
-          <Tappable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isChosen}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.tile, fill, option.disabled && styles.disabled]}
-          >
-            {option.icon && <Icon name={option.icon} size={24} tone={isChosen ? tone : 'secondary'} />}
+      <Radios {...choice} look={look}>
+        {({ icon, label, tone }, isChosen) => (
+          <>
+            {icon && <Icon name={icon} size={24} tone={isChosen ? tone : 'secondary'} />}
             <Text variant="smallStrong" tone={isChosen ? tone : 'secondary'} align="center">
-              {option.label}
+              {label}
             </Text>
-          </Tappable>
-        );
-      })}
+          </>
+        )}
+      </Radios>
     </Row>
   );
 }
 
-export function Segmented<Value>({ label, options, value, onChange, style }: Props<Value>) {
+export function Segmented<Value>({ label, style, ...choice }: Props<Value>) {
   const { colors } = useTheme();
   return (
     <View
@@ -117,31 +101,20 @@ export function Segmented<Value>({ label, options, value, onChange, style }: Pro
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.inset }, style]}
     >
-      {options.map(({ tone = 'primary', ...option }) => {
-        const isChosen = option.value === value;
-        const ink = isChosen ? 'onFill' : 'secondary';
-        return (
-          <Tappable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isChosen}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.segmentTarget, option.disabled && styles.disabled]}
-          >
-            <Row
-              gap="xs"
-              justify="center"
-              style={[styles.segment, { backgroundColor: colors[isChosen ? tone : 'inset'] }]}
-            >
-              {option.icon && <Icon name={option.icon} size={16} tone={ink} />}
+      <Radios {...choice} look={() => styles.segmentTarget}>
+        {({ icon, label, tone }, isChosen) => {
+          const ink = isChosen ? 'onFill' : 'secondary';
+          const backgroundColor = colors[isChosen ? tone : 'inset'];
+          return (
+            <Row gap="xs" justify="center" style={[styles.segment, { backgroundColor }]}>
+              {icon && <Icon name={icon} size={16} tone={ink} />}
               <Text variant="smallStrong" tone={ink} align="center">
-                {option.label}
+                {label}
               </Text>
             </Row>
-          </Tappable>
-        );
-      })}
+          );
+        }}
+      </Radios>
     </View>
   );
 }
