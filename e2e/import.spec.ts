@@ -84,6 +84,7 @@ test('a pasted table asks for its units, names a bad row, and lets a column be c
 
   await press(page, 'Columns and units');
   await press(page, /^Where/);
+  await expect(page.getByRole('heading', { name: 'What is in “Where”?' })).toBeInViewport();
   await pick(page, 'End place');
   await expect(preview(page, 2)).toContainText(/From.?The Mill.*To.?The Pier/);
   await press(page, IMPORT);

@@ -229,6 +229,18 @@ test('the invite code is shared, and once it is replaced only the new one lets a
   await expect(card(page, 'Ana Silva')).toBeVisible({ timeout: 45_000 });
 });
 
+test('a newcomer can reach the first and the last name of a long roster', async ({ openPhone, supabase }) => {
+  const world = await createCloudTeam(supabase);
+  const entries = [...'ABCDEFGHIJKLMNOP'].map((letter) => ({ name: `Name ${letter}`, van: 1 }));
+  await addRunners(world.captain.stores, entries, '');
+  const [, newcomer] = await rostersOnServer(openPhone, supabase, world.phones);
+  await press(newcomer, 'Find my name');
+  const picker = newcomer.getByRole('dialog');
+  await expect(picker.getByText('Name A')).toBeInViewport();
+  await press(picker, 'Name P');
+  await expect(shown(newcomer, 'Are you Name P?')).toBeVisible();
+});
+
 test('a newcomer claims an entry once online, and the captain undoes that and links it again', async ({
   openPhone,
   supabase,

@@ -8,12 +8,13 @@ import { runningOrder } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { vanChoices } from './choices';
-import { ClaimBanner } from './ClaimBanner';
+import { ClaimBanner, ClaimPicker } from './ClaimBanner';
 import { DragArea } from './drag/DragArea';
 import { MemberCard } from './MemberCard';
 import { StrandedLegs } from './StrandedLegs';
 import { SummaryCard } from './SummaryCard';
 import { UnassignedLegs } from './UnassignedLegs';
+import { useClaims } from './useClaims';
 
 export function RosterScreen() {
   const { t } = useTranslation();
@@ -21,6 +22,8 @@ export function RosterScreen() {
   const format = useFormat();
   const team = useTeam();
   const canEdit = useCan('editRoster');
+  const { claim, isBusy } = useClaims();
+  const [isClaiming, setIsClaiming] = useState(false);
   const [van, setVan] = useState<Van | 'all'>('all');
   const isPlanned = !isUnplanned(team);
   const isAlone = canEdit && team.members.length === 1 && !isPlanned;
@@ -55,7 +58,7 @@ export function RosterScreen() {
   const header = (
     <Stack gap="md">
       <SummaryCard />
-      <ClaimBanner />
+      <ClaimBanner isBusy={isBusy} onFind={() => setIsClaiming(true)} />
       <StrandedLegs />
       {!isAlone && <UnassignedLegs />}
       {!isAlone && (
@@ -96,6 +99,7 @@ export function RosterScreen() {
         }
         ListFooterComponent={isAlone ? invitation : null}
       />
+      {isClaiming && <ClaimPicker onPick={claim} onClose={() => setIsClaiming(false)} />}
     </TabScreen>
   );
 }

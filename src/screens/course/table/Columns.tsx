@@ -4,30 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { Field, Icon, ListGroup, ListRow, PickerSheet, Tag } from '@/components/ui';
 import { withRole } from '@/domain/course/table/readTable';
 import { type Role, roles, type TableReading } from '@/domain/course/table/types';
+import { i18n } from '@/i18n';
 import { quoted } from '@/i18n/importProblems';
 import { UnitChoice } from './UnitChoice';
 import type { TableImport } from './useTableImport';
 
-type Column = TableReading['columns'][number];
+export type Column = TableReading['columns'][number];
+
+const nameOf = ({ heading, index }: Column) =>
+  quoted(heading) || i18n.t('imports.table.column', { number: index + 1 });
+const roleName = (role: Role | null) => i18n.t(`imports.role.${role ?? 'none'}`);
 
 export function Columns({
   table: { answers, answer },
   reading,
+  onChoose,
 }: {
   table: TableImport;
   reading: TableReading;
+  onChoose(column: Column): void;
 }) {
   const { t } = useTranslation();
   const { columns, questions, refusal, distanceUnit, heightUnit } = reading;
   const [isOpenByChoice, setIsOpenByChoice] = useState<boolean>();
-  const [changing, setChanging] = useState<Column>();
   const asks = (about: string) => questions.some((question) => question.about === about);
   const isOpen =
     isOpenByChoice ??
     (!!refusal || asks('distanceColumn') || (asks('columns') && !answers?.areColumnsChecked));
-  const nameOf = ({ heading, index }: Column) =>
-    quoted(heading) || t('imports.table.column', { number: index + 1 });
-  const roleName = (role: Role | null) => t(`imports.role.${role ?? 'none'}`);
 
   return (
     <>
@@ -52,7 +55,7 @@ export function Columns({
               right={<Tag label={roleName(column.role)} tone={column.role ? 'primary' : 'faint'} />}
               onPress={() => {
                 setIsOpenByChoice(true);
-                setChanging(column);
+                onChoose(column);
               }}
             />
           ))}
@@ -77,15 +80,28 @@ export function Columns({
           />
         </Field>
       )}
-      {changing && (
-        <PickerSheet
-          title={t('imports.table.columnHolds', { column: nameOf(changing) })}
-          options={[null, ...roles].map((value) => ({ value, label: roleName(value) }))}
-          value={changing.role}
-          onPick={(role) => answer(withRole(answers, changing.index, role))}
-          onClose={() => setChanging(undefined)}
-        />
-      )}
     </>
+  );
+}
+
+/** Keep it outside the preview's list: in a browser, a list within a list does not scroll. */
+export function RolePicker({
+  table,
+  column,
+  onClose,
+}: {
+  table: TableImport;
+  column: Column;
+  onClose(): void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <PickerSheet
+      title={t('imports.table.columnHolds', { column: nameOf(column) })}
+      options={[null, ...roles].map((value) => ({ value, label: roleName(value) }))}
+      value={column.role}
+      onPick={(role) => table.answer(withRole(table.answers, column.index, role))}
+      onClose={onClose}
+    />
   );
 }

@@ -22,7 +22,7 @@ import { useTeam } from '@/hooks/useTeam';
 import { refusalText } from '@/i18n/importProblems';
 import { ImportSummary } from '../ImportSummary';
 import { useSaveImport } from '../useImport';
-import { Columns } from './Columns';
+import { type Column, Columns, RolePicker } from './Columns';
 import { Questions } from './Questions';
 import { TableSource } from './TableSource';
 import { useTableImport } from './useTableImport';
@@ -43,6 +43,7 @@ export function ImportTableScreen() {
   const { reading, refusal } = table;
   const legs = reading?.legs ?? [];
   const leftOver = legsLeftOver(team, legs);
+  const [changing, setChanging] = useState<Column>();
   const [removesByChoice, setRemovesByChoice] = useState<boolean>();
   const removesLeftOver = removesByChoice ?? leftOver.every((leg) => isDraft(leg) && !leg.runnerId);
 
@@ -51,7 +52,7 @@ export function ImportTableScreen() {
       <TableSource table={table} />
       <Questions table={table} />
       {refusal && <Banner tone="error" text={refusalText(refusal, format)} />}
-      {reading && <Columns table={table} reading={reading} />}
+      {reading && <Columns table={table} reading={reading} onChoose={setChanging} />}
       {reading && legs.length > 0 && (
         <Section title={t('imports.table.preview')}>
           <ImportSummary legs={legs} />
@@ -100,6 +101,7 @@ export function ImportTableScreen() {
           </Card>
         )}
       />
+      {changing && <RolePicker table={table} column={changing} onClose={() => setChanging(undefined)} />}
     </FormScreen>
   );
 }
