@@ -39,8 +39,13 @@ test('many GPX files are matched to legs, shown first, and undone as one', async
     'leg 2.gpx': 'Not found',
     'leg 1.gpx': gpxOf(legTrack(5)),
   });
-  await expect(page.getByRole('button', { name: 'leg 2.gpx' })).toContainText('This is not a GPX file');
+  await expect(page.getByRole('button', { name: '.gpx' })).toContainText([
+    /leg 2.gpx.*This is not a GPX file/,
+    'leg 1.gpx',
+    'leg 3.gpx',
+  ]);
   await press(page, 'leg 3.gpx');
+  await expect(page.getByRole('radio', { name: /^Leg 1/ })).toContainText('leg 1.gpx');
   await pick(page, 'Leg 4');
   await holdNotices(page);
   await press(page, IMPORT);

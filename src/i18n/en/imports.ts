@@ -119,7 +119,7 @@ export const imports = {
   gpx: {
     title: 'Import GPX files',
     heading: 'GPX files',
-    hint: 'Tap a file to give it another leg, or to leave it out.',
+    hint: 'Tap a file to swap it to another leg, or to leave it out.',
     emptyTitle: 'One file for each leg',
     emptyText:
       'Choose them all at once. They are matched to legs by their names, and you’ll see the result before anything changes.',
@@ -131,7 +131,7 @@ export const imports = {
     track: '{{name}}, track {{track}}',
     leftOut: 'Left out',
     leaveOut: 'Leave it out',
-    whichLeg: 'Which leg is this?',
+    whichLeg: 'Which leg is “{{name}}”?',
     refused_one: '1 file can’t be used. Its leg stays as it is.',
     refused_other: '{{count}} files can’t be used. Their legs stay as they are.',
     noHeights: 'This file has no heights, so gain and loss stay as they are.',

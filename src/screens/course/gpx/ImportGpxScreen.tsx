@@ -26,10 +26,15 @@ import {
 import type { ImportedLeg } from '@/domain/course/importLegs';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
+import { i18n } from '@/i18n';
 import { refusalText, routeCautions } from '@/i18n/importProblems';
 import { ImportSummary } from '../ImportSummary';
 import { useSaveImport } from '../useImport';
 import { useGpxReading } from './useGpxReading';
+
+const isRefused = ({ outcome }: Match) => 'cause' in outcome;
+
+const nameOf = ({ name, track }: Match) => (track ? i18n.t('imports.gpx.track', { name, track }) : name);
 
 export function ImportGpxScreen() {
   const { t } = useTranslation();
@@ -45,11 +50,13 @@ export function ImportGpxScreen() {
 
   const matches = 'cause' in batch || gpx.progress ? [] : batch;
   const legs = matchedLegs(matches);
-  const refused = matches.filter(({ outcome }) => 'cause' in outcome).length;
+  const refused = matches.filter(isRefused);
+  const namesByLeg = new Map(matches.map((match) => [match.legNumber, nameOf(match)]));
   const lastLeg = Math.max(legCount, matches.length, ...matches.map(({ legNumber }) => legNumber ?? 0));
   const legChoices = Array.from({ length: lastLeg }, (_, index) => ({
     value: index + 1,
     label: t('course.leg', { number: index + 1 }),
+    detail: namesByLeg.get(index + 1),
   }));
 
   return (
@@ -76,13 +83,15 @@ export function ImportGpxScreen() {
       )}
       {matches.length > 0 && (
         <ScreenList
-          data={matches}
+          data={[...refused, ...matches.filter((match) => !isRefused(match))]}
           initialNumToRender={6}
           windowSize={7}
           renderItem={({ item }) => <MatchCard match={item} legs={legs} onPress={() => setMoving(item)} />}
           ListHeaderComponent={
             <Stack>
-              {refused > 0 && <Banner tone="error" text={t('imports.gpx.refused', { count: refused })} />}
+              {refused.length > 0 && (
+                <Banner tone="error" text={t('imports.gpx.refused', { count: refused.length })} />
+              )}
               {legs.length > 0 && <ImportSummary legs={legs} />}
               <Section
                 title={t('imports.gpx.files')}
@@ -95,7 +104,7 @@ export function ImportGpxScreen() {
       )}
       {moving && (
         <PickerSheet<number | null>
-          title={t('imports.gpx.whichLeg')}
+          title={t('imports.gpx.whichLeg', { name: nameOf(moving) })}
           options={[{ value: null, label: t('imports.gpx.leaveOut') }, ...legChoices]}
           value={moving.legNumber}
           onPick={(legNumber) => setBatch(rematch(matches, moving, legNumber))}
@@ -109,7 +118,7 @@ export function ImportGpxScreen() {
 function MatchCard({ match, legs, onPress }: { match: Match; legs: ImportedLeg[]; onPress(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, track, outcome, legNumber } = match;
+  const { outcome, legNumber } = match;
   const leg = legs.find(({ number }) => number === legNumber);
   const gapKm = leg && gapBeforeKm(legs, leg.number);
   const problems = 'cause' in outcome ? [refusalText(outcome, format)] : routeCautions(outcome);
@@ -124,7 +133,7 @@ function MatchCard({ match, legs, onPress }: { match: Match; legs: ImportedLeg[]
           {legNumber === null ? t('imports.gpx.leftOut') : t('course.leg', { number: legNumber })}
         </Text>
       )}
-      <Fact icon="file-outline" text={track ? t('imports.gpx.track', { name, track }) : name} />
+      <Fact icon="file-outline" text={nameOf(match)} />
       {problems.map((text) => (
         <Fact key={text} icon="alert-outline" tone={'cause' in outcome ? 'error' : 'warning'} text={text} />
       ))}
