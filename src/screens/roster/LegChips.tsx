@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
   third: { flexBasis: '28%', flexGrow: 1, maxWidth: '32%' },
   chip: {
     justifyContent: 'center',
-
     minHeight: layout.touch,
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, Row, Stack, Tag, Tappable, Text, VanTag } from '@/components/ui';
@@ -13,7 +14,7 @@ import { LegChips } from './LegChips';
 import { roleIcons } from './choices';
 import { WorkloadFacts } from './WorkloadFacts';
 
-export function MemberCard({ member }: { member: Member }) {
+export const MemberCard = memo(function MemberCard({ member }: { member: Member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -43,7 +44,6 @@ export function MemberCard({ member }: { member: Member }) {
                 <Tag label={t('roster.noAccount')} icon={roleIcons.runner} tone="secondary" />
               )}
               {isMe && <Tag label={t('roster.you')} />}
-
               {!!member.outFromLeg && <Tag label={outText(member)} tone="warning" icon="bandage" />}
               {hasLegs && !member.fitness && (
                 <Tag label={t('roster.noEffort')} tone="warning" icon="alert-outline" />
@@ -57,7 +57,7 @@ export function MemberCard({ member }: { member: Member }) {
       </Card>
     </DropTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

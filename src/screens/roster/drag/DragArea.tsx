@@ -15,6 +15,8 @@ import { createLegDrag, LegDragContext } from './legDrag';
 /** Clear of the finger that holds it. */
 const GHOST_ABOVE = 68;
 const FIRST_CARDS = 4;
+/** A tap waits for the batch that is being drawn. */
+const CARDS_PER_BATCH = 2;
 const EVERY_SCREENFUL = 201;
 
 export function DragArea(list: FlatListProps<Member>) {
@@ -33,7 +35,7 @@ export function DragArea(list: FlatListProps<Member>) {
           onScroll={({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y)}
           onContentSizeChange={(_, height) => drag.resized(height)}
           initialNumToRender={FIRST_CARDS}
-          maxToRenderPerBatch={FIRST_CARDS}
+          maxToRenderPerBatch={CARDS_PER_BATCH}
           // Cards come a few at a time but never go: one that was unmounted would take its drag with it.
           windowSize={EVERY_SCREENFUL}
           removeClippedSubviews={false}
