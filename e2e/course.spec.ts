@@ -66,7 +66,7 @@ test('a new leg starts at the old finish, and bad values are named beside their 
   await field(page, 'Distance').fill('30.5');
   await field(page, 'End coordinates').fill('-121.7, 45.3');
   await press(page, 'Save');
-  await expect(shown(page, /^A leg is longer than 0 and at most 30/)).toBeVisible();
+  await expect(shown(page, /^Use a distance above 0, up to 30/)).toBeVisible();
   await expect(shown(page, /^Give the latitude, then the longitude/)).toBeVisible();
 
   await press(page, 'Close');

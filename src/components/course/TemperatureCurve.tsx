@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Card, StatTile, StatTiles } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { HOUR_MS } from '@/lib/time';
 import { fromMetric, toMetric } from '@/lib/units';
 import type { TimedLeg } from '@/projection/temperatures';
 import { AreaChart } from './AreaChart';
 
 const LEAST_SPAN_DEGREES = 10;
-const TICK_SHARES = [0.1, 0.5, 0.9];
+/** Of the chart's width, so that labels stay apart on the narrowest phone. */
+const LEAST_TICK_GAP = 0.4;
+
+const upToHour = (ms: number) => Math.ceil(ms / HOUR_MS) * HOUR_MS;
 
 /** The temperature of each leg over the hours of the race, with the coolest and the warmest. Needs a leg or more. */
 export function TemperatureCurve({ legs }: { legs: readonly (TimedLeg & { tempC: number })[] }) {
@@ -15,10 +19,10 @@ export function TemperatureCurve({ legs }: { legs: readonly (TimedLeg & { tempC:
   const coolest = legs.reduce((a, b) => (b.tempC < a.tempC ? b : a));
   const warmest = legs.reduce((a, b) => (b.tempC > a.tempC ? b : a));
   const [from = 0, to = 0] = [legs[0]?.middleAt, legs.at(-1)?.middleAt];
-  const xTicks = TICK_SHARES.map((share) => from + (to - from) * share).map((at) => ({
-    at,
-    label: clock(at, { weekday: true }),
-  }));
+  const xTicks = [0, 1, 2]
+    .map((index) => upToHour(from) + index * upToHour((to - from) * LEAST_TICK_GAP))
+    .filter((at) => at <= to)
+    .map((at) => ({ at, label: clock(at, { weekday: true }) }));
   return (
     <>
       {to > from && (

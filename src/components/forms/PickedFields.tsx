@@ -41,7 +41,7 @@ export function FormDateTime<Values extends FieldValues, Output>({
   const picker = { at: value, timeZone, onChange };
   return (
     <Field {...field} error={error}>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <MomentPicker mode="date" label={t('forms.dateOf', { label })} {...picker} />
         <MomentPicker mode="time" label={t('forms.timeOf', { label })} {...picker} />
       </Row>

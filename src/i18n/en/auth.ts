@@ -4,10 +4,10 @@ export const auth = {
   promises: {
     leaveBy: {
       title: 'A “Leave by” time for each van',
-      body: 'From each runner’s pace, the hills and the heat',
+      body: 'From your paces, the hills and the heat',
     },
     handoff: { title: 'One tap at every exchange', body: 'Made for one hand in the dark' },
-    sync: { title: 'No signal needed', body: 'Phones catch up with each other by Bluetooth' },
+    sync: { title: 'No signal needed', body: 'Phones keep in step over Bluetooth' },
   },
   noServer: {
     title: 'No server is set',

@@ -105,7 +105,7 @@ export const course = {
     goneTitle: 'This leg has been deleted',
     goneText: 'It was removed from the course on another phone.',
     errors: {
-      distance: 'A leg is longer than 0 and at most {{most}}.',
+      distance: 'Use a distance above 0, up to {{most}}.',
       between: 'Use a figure from {{least}} to {{most}}.',
       drive: 'Use whole minutes, from 0 to {{most}}.',
       long: 'Use at most {{most}} characters.',

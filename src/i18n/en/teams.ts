@@ -11,6 +11,7 @@ export const teams = {
   },
   unlisted: 'Can’t list your teams',
   stale: 'You’re offline. Teams that you have opened on this phone still work.',
+  offline: 'You’re offline. Creating or joining a team needs a signal.',
   notOnPhone: 'This team isn’t on this phone yet. Opening it the first time needs a signal.',
   practice: { title: 'Try a practice race', detail: 'Rehearse with a made-up team' },
   card: {

@@ -24,7 +24,7 @@ export function SignInScreen() {
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const practice = {
     label: t('auth.practice'),
-    icon: 'run-fast',
+    icon: 'school-outline',
     loading: isStarting,
     onPress: startPractice,
   } as const;

@@ -27,7 +27,7 @@ export function MembershipRows({ member }: { member: Member }) {
   const [isPicking, setIsPicking] = useState(false);
   const { id, hasAccount, claimedEntry } = member;
   const name = format.name(member);
-  const teammates = team.members.filter(mayClaim);
+  const teammates = team.members.filter((other) => other.id !== me.id && mayClaim(other));
 
   const leaveIf = (isDone: unknown) =>
     isDone && navigation.isFocused() && navigation.dispatch(StackActions.popToTop());

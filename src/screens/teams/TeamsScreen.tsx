@@ -74,7 +74,9 @@ export function TeamsScreen() {
   return (
     <TabScreen title={t('teams.title')} subtitle={identity?.email} action={accountButton}>
       <SignInEndedBanner />
-      {teams && listFault === 'offline' && <Banner icon="cloud-off-outline" text={t('teams.stale')} />}
+      {teams && listFault === 'offline' && (
+        <Banner icon="cloud-off-outline" text={t(teams.length > 0 ? 'teams.stale' : 'teams.offline')} />
+      )}
       {!teams && !listFault && <Loading label={t('teams.loading')} />}
       {!teams && listFault && (
         <EmptyState icon="cloud-off-outline" title={t('teams.unlisted')} text={faultText(listFault)}>
