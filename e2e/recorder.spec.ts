@@ -56,6 +56,30 @@ test('a double tap records once, undo ends after five seconds, and the recorder 
   await expect(shown(page, 'Runner 1 · iPhone, device 1').first()).toBeVisible();
 });
 
+test('once the recorder has moved on, it still shows the last tap, and a lead can change that one', async ({
+  openPhone,
+}) => {
+  const page = await openRecorder(openPhone, { at: 40 });
+  await press(page, 'Handoff now');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await page.clock.runFor(5100);
+  await page.clock.resume();
+  await expect(shown(page, 'Exchange 1 is saved as 06:40:00')).toBeVisible();
+  await press(page, /^Change$/);
+  await page.getByRole('textbox', { name: 'Time' }).fill('06:38');
+  await press(page, 'Save');
+  await expect(shown(page, 'Exchange 1 is saved as 06:38:00')).toBeVisible();
+  await expect(heading(page, 'Exchange 2')).toBeVisible();
+});
+
+test('on a small phone, a doubt about the tap is in view while it can be undone', async ({ openPhone }) => {
+  const page = await openRecorder(openPhone, { at: 5 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await press(page, 'Handoff now');
+  for (const name of ['Undo', 'Move it'])
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+});
+
 test('swipes and arrows move between exchanges, and the start can be recorded', async ({ openPhone }) => {
   const { page, freeze } = await openRace(openPhone, { at: 3 });
   await press(page, 'Record a handoff');

@@ -15,17 +15,18 @@ export const handoff = {
     heard: 'Heard as {{time}} by {{name}}',
   },
   saved: '{{exchange}} recorded at {{time}}',
+  last: { text: '{{exchange}} is saved as {{time}}', change: 'Change' },
   passedOver:
-    'Opened here because your van’s exchange is due about now. There is no news of exchange {{number}} yet.',
+    'Of your van’s exchanges, this one is due nearest to now. There is no news of exchange {{number}} yet.',
   noCourse: { title: 'No course yet', text: 'Handoffs can be recorded once the captain has added the legs.' },
   rival: { text: '{{exchange}} was also tapped at {{time}}, over two minutes later.', use: 'Use {{time}}' },
   missing: {
     title_one: 'Exchange {{first}} has no time',
     title_other: 'Exchanges {{first}} to {{last}} have no times',
     text_one:
-      'Your tap is saved. Record exchange {{first}} too, estimated at {{time}}? A real time replaces it when one arrives.',
+      'Your tap is saved for {{exchange}}: {{runners}}.\n\nRecord exchange {{first}} too, estimated at {{time}}? A real time replaces it when one arrives.',
     text_other:
-      'Your tap is saved. Record those {{count}} exchanges too, as estimates? Real times replace them as they arrive.',
+      'Your tap is saved for {{exchange}}: {{runners}}.\n\nRecord those {{count}} exchanges too, as estimates? Real times replace them as they arrive.',
     confirm_one: 'Record both',
     confirm_other: 'Estimate them',
     decline: 'No, wrong exchange',
@@ -43,7 +44,7 @@ export const handoff = {
     title: 'Correct time',
     heardTitle: 'Type a time',
     field: 'Time',
-    hint: 'In race time, such as 14:05 or 14:05:30.',
+    hint: 'The time of day at the race, such as 14:05 or 14:05:30.',
     falls: 'That is {{time}}.',
     unreadable: 'Type a time such as 14:05 or 14:05:30.',
     future: {

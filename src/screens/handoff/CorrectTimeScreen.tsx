@@ -5,7 +5,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormClock, useSchemaForm } from '@/components/forms';
-import { Card, FormScreen, ListGroup, ListRow, Section, Text, useConfirm } from '@/components/ui';
+import {
+  Card,
+  FormScreen,
+  LightStatusBar,
+  ListGroup,
+  ListRow,
+  Section,
+  Text,
+  useConfirm,
+} from '@/components/ui';
 import { orderClash, recordPatch, recordsAt } from '@/domain/handoffs';
 import { realHandoff, teamStartAt } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
@@ -15,13 +24,25 @@ import { useStores } from '@/hooks/useStores';
 import { useIsPractice, useSave, useTeam } from '@/hooks/useTeam';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { exchangeText } from '@/i18n/exchange';
+import { ThemeScope } from '@/theme';
 import type { HandoffRoutes } from '.';
 
 /** Allows for a slow clock on this phone. */
 const FURTHEST_AHEAD_MS = 15 * 60_000;
 
 export function CorrectTimeScreen({ route }: { route: RouteProp<HandoffRoutes, 'CorrectTime'> }) {
-  const { exchangeNumber, wasHeard, pressedAt } = route.params;
+  const form = <TimeForm {...route.params} />;
+  if (!route.params.isOverRecorder) return form;
+  // Eyes that are used to the recorder would be dazzled by a light page.
+  return (
+    <ThemeScope name="recorder">
+      {form}
+      <LightStatusBar />
+    </ThemeScope>
+  );
+}
+
+function TimeForm({ exchangeNumber, wasHeard, pressedAt }: HandoffRoutes['CorrectTime']) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useStores();

@@ -13,7 +13,7 @@ function Runner({ label, leg }: { label: string; leg: Leg }) {
   const format = useFormat();
   const runner = runnerOf(useTeam(), leg);
   return (
-    <Stack gap="none" align="center" grow>
+    <Stack gap="none" align="center" grow style={styles.runner}>
       <Text variant="fieldName" tone="faint">
         {label}
       </Text>
@@ -26,11 +26,12 @@ function Runner({ label, leg }: { label: string; leg: Leg }) {
 
 interface Props {
   exchangeNumber: number;
+  showsRunners: boolean;
   canStep(step: -1 | 1): boolean;
   onStep(step: -1 | 1): void;
 }
 
-export function ExchangeFace({ exchangeNumber, canStep, onStep }: Props) {
+export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: Props) {
   const { t } = useTranslation();
   const { incoming, outgoing } = exchangeAt(useTeam(), exchangeNumber);
   const { short, place } = useExchangeText(exchangeNumber);
@@ -73,13 +74,18 @@ export function ExchangeFace({ exchangeNumber, canStep, onStep }: Props) {
           onPress={() => onStep(1)}
         />
       </Row>
-      <Row>
-        {incoming && <Runner label={t('handoff.incoming')} leg={incoming} />}
-        {incoming && outgoing && <Icon name="arrow-right" size={24} tone="urgent" />}
-        {outgoing && <Runner label={t('handoff.outgoing')} leg={outgoing} />}
-      </Row>
+      {showsRunners && (
+        <Row>
+          {incoming && <Runner label={t('handoff.incoming')} leg={incoming} />}
+          {incoming && outgoing && <Icon name="arrow-right" size={24} tone="urgent" />}
+          {outgoing && <Runner label={t('handoff.outgoing')} leg={outgoing} />}
+        </Row>
+      )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ name: { fontSize: 32, lineHeight: 40 } });
+const styles = StyleSheet.create({
+  name: { fontSize: 32, lineHeight: 40 },
+  runner: { alignSelf: 'flex-start' },
+});

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { HandoffButton } from '@/components/handoff/HandoffButton';
 import { Button, EmptyState, IconButton, LightStatusBar, Row, useNoticeClearance } from '@/components/ui';
-import { recordableExchanges } from '@/domain/handoffs';
+import { recordableExchanges, rivalTap } from '@/domain/handoffs';
 import { finishNumber } from '@/domain/race';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { useStores } from '@/hooks/useStores';
@@ -15,13 +15,15 @@ import { layout, palettes, space, ThemeScope } from '@/theme';
 import type { HandoffRoutes } from '.';
 import { ExchangeFace } from './ExchangeFace';
 import { ExchangeStatus } from './ExchangeStatus';
-import { TapDoubt } from './TapDoubt';
+import { LastTap } from './LastTap';
 import { TapQuestions } from './TapQuestions';
 import { UndoToast } from './UndoToast';
 import { useRecorder } from './useRecorder';
 
 /** Only the upper half takes swipes, so that a thumb which slips on the button still records. */
 const SWIPE_DISTANCE = 20;
+/** A window shorter than this has no room for the runners' names beside an undo or a warning. */
+const ROOMY_HEIGHT = 700;
 
 export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Recorder'> }) {
   const { t } = useTranslation();
@@ -30,8 +32,10 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
   const team = useTeam();
   const recorder = useRecorder(route.params?.exchangeNumber);
   const { exchangeNumber, tap } = recorder;
+  const { height } = useWindowDimensions();
+  const isRoomy = height >= ROOMY_HEIGHT;
   useStayAwake();
-  useNoticeClearance(useWindowDimensions().height / 2);
+  useNoticeClearance(height / 2);
 
   const exchanges = recordableExchanges(team);
   const neighbour = (step: -1 | 1) =>
@@ -47,7 +51,11 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
     );
 
   const mayCorrect = useCan('correctTimes') && exchanges.length > 0;
-  const correct = (pressedAt?: number) => navigation.navigate('CorrectTime', { exchangeNumber, pressedAt });
+  const correct = (number: number, pressedAt?: number) =>
+    navigation.navigate('CorrectTime', { exchangeNumber: number, pressedAt, isOverRecorder: true });
+  const isUndoable = tap?.step === 'undoable';
+  const toastSaysAll = isUndoable && team.handoffs[exchangeNumber]?.id === tap.recordId;
+  const isCrowded = isUndoable || !!tap?.doubt || (mayCorrect && !!rivalTap(team, exchangeNumber));
   const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
 
   return (
@@ -63,7 +71,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                 icon="clock-edit-outline"
                 variant="text"
                 tone="secondary"
-                onPress={() => correct()}
+                onPress={() => correct(exchangeNumber)}
               />
             )}
           </Row>
@@ -82,18 +90,30 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                       exchangeNumber={exchangeNumber}
                       canStep={(step) => neighbour(step) !== undefined}
                       onStep={stepBy}
+                      showsRunners={isRoomy || !isCrowded}
                     />
-                    <ExchangeStatus exchangeNumber={exchangeNumber} passedOver={recorder.passedOver} />
-                    {tap && <TapDoubt tap={tap} onMove={() => recorder.goTo('askWhere')} />}
+                    {!toastSaysAll && (
+                      <ExchangeStatus exchangeNumber={exchangeNumber} passedOver={recorder.passedOver} />
+                    )}
+                    {tap && (
+                      <LastTap
+                        tap={tap}
+                        hasMovedOn={tap.exchangeNumber !== exchangeNumber}
+                        onMove={() => recorder.goTo('askWhere')}
+                        onCorrect={mayCorrect ? () => correct(tap.exchangeNumber) : undefined}
+                      />
+                    )}
                   </ScrollView>
-                  {tap?.step === 'undoable' && <UndoToast tap={tap} onUndo={recorder.undo} />}
+                  {isUndoable && <UndoToast tap={tap} onUndo={recorder.undo} />}
                 </View>
               </GestureDetector>
-              <View style={styles.button}>
+              <View style={isRoomy ? styles.button : styles.shortButton}>
                 <HandoffButton
                   label={t(`handoff.button.${kind}`)}
                   onPress={recorder.record}
-                  onLongPress={mayCorrect ? (heldMs) => correct(clock.now() - heldMs) : undefined}
+                  onLongPress={
+                    mayCorrect ? (heldMs) => correct(exchangeNumber, clock.now() - heldMs) : undefined
+                  }
                 />
               </View>
             </>
@@ -111,4 +131,5 @@ const styles = StyleSheet.create({
   face: { flex: 1, marginBottom: space.md },
   faceContent: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.sm },
   button: { height: '48%' },
+  shortButton: { height: '42%' },
 });

@@ -1,6 +1,7 @@
 // What the recorder asks once a tap is safely saved. Closing either question leaves the tap where it is.
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui';
+import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { estimatesBefore } from '@/projection/recording';
@@ -11,6 +12,7 @@ export function TapQuestions({ tap, recorder }: { tap: Tap; recorder: Recorder }
   const { t } = useTranslation();
   const format = useFormat();
   const estimates = estimatesBefore(useTeam(), tap.exchangeNumber);
+  const { short: exchange, runners } = useExchangeText(tap.exchangeNumber);
   const [first] = estimates;
   const close = () => recorder.goTo('undoable');
 
@@ -29,6 +31,8 @@ export function TapQuestions({ tap, recorder }: { tap: Tap; recorder: Recorder }
   if (tap.step !== 'askToEstimate' || !first) return null;
   const last = estimates.at(-1) ?? first;
   const words = {
+    exchange,
+    runners,
     count: estimates.length,
     first: first.exchangeNumber,
     last: last.exchangeNumber,

@@ -17,7 +17,7 @@ export function UndoToast({ tap, onUndo }: { tap: Tap; onUndo(): unknown }) {
   return (
     <Row
       role="status"
-      gap="md"
+      gap="sm"
       style={[styles.toast, { backgroundColor: colors.inset, borderColor: colors.outline }]}
     >
       <Icon name="check-circle" size={24} tone="success" />
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   toast: {
     marginTop: space.sm,
     padding: space.sm,
-    paddingLeft: space.lg,
+    paddingLeft: space.md,
     borderWidth: 1,
     borderRadius: radius.xl,
   },

@@ -6,7 +6,7 @@ import { TextUpdateScreen } from './TextUpdateScreen';
 export type HandoffRoutes = {
   Recorder: { exchangeNumber: number } | undefined;
   /** `pressedAt` is when a long press began, in case it was meant as a tap. */
-  CorrectTime: { exchangeNumber: number; wasHeard?: boolean; pressedAt?: number };
+  CorrectTime: { exchangeNumber: number; wasHeard?: boolean; pressedAt?: number; isOverRecorder?: boolean };
   TextUpdate: { link: string } | undefined;
 };
 
