@@ -113,7 +113,7 @@ test('the web says that it syncs by internet only, and that a change is from a n
 
 test('the practice race says that it is not synced', async ({ openPhone }) => {
   const page = await openPractice(openPhone);
-  await expectBadge(page, 'Not synced');
+  await expectBadge(page, 'This phone only');
   await openSync(page);
   await expect(shown(page, 'Practice stays on this phone')).toBeVisible();
 });

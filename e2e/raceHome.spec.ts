@@ -129,6 +129,7 @@ test('race day: a runner past the likely range is flagged, and the van is not se
     page,
     'Runner overdue',
     'Runner 3 is past the likely range',
+    'Already there? Stay put.',
     'Leg 3 of 36',
     'Exchange 3 · end of leg 3',
   );
@@ -203,15 +204,25 @@ test('race day: times hold over midnight and a daylight-saving change, on a phon
     expected: 'Sun 00:20',
     'projected-finish': 'Sun 22:00',
   });
-  await expectShown(beforeMidnight, 'All times are race time, now Sat 23:45', '24 h');
+  await expectShown(beforeMidnight, 'In the race’s time zone, now Sat 23:45', '24 h');
 
   const page = await openRace(openPhone, { ...away, done: 4, afterMs: 165 * MINUTE_MS });
   await expectFigures(page, { 'leave-by': '01:56', expected: 'Sun 01:20', elapsed: /^2:45:/ });
   await page.clock.fastForward(30 * MINUTE_MS);
   await expectFigures(page, { 'leave-by': 'Leave now', elapsed: /^3:15:/ });
-  await expectShown(page, 'All times are race time, now Sun 01:15');
+  await expectShown(page, 'In the race’s time zone, now Sun 01:15');
   await page.clock.fastForward(22 * HOUR_MS);
   await expectFigures(page, { elapsed: /^25:1\d:/ });
+});
+
+test('a practice race that was left for days offers a fresh start', async ({ openPhone }) => {
+  const page = await openPractice(openPhone, { time: RACE_START });
+  await expect(button(page, 'Reset the practice race')).toHaveCount(0);
+  await page.clock.fastForward(48 * HOUR_MS);
+  await press(page, 'Reset the practice race');
+  await press(page, /^Reset$/);
+  await expectFigures(page, { elapsed: /^2:3/ });
+  await expect(button(page, 'Reset the practice race')).toHaveCount(0);
 });
 
 test('the practice race is viewed as a teammate, reset and left', async ({ openPhone }) => {

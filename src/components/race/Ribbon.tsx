@@ -50,6 +50,9 @@ export function Ribbon({ shape, mark, label }: Props) {
     left: DOT + from * width,
     width: Math.max(0, to - from) * width,
   }));
+  const hasMoon = (night: (typeof nights)[number]) =>
+    night.width > MOON &&
+    (mark === null || Math.abs(DOT + mark * width - night.left - night.width / 2) > MOON);
   return (
     <Row accessible role="img" aria-label={label} gap="xs" align="flex-start">
       <View style={styles.lanes}>
@@ -62,7 +65,7 @@ export function Ribbon({ shape, mark, label }: Props) {
       <View style={styles.strip} onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}>
         {nights.map((night, index) => (
           <View key={index} style={[styles.night, night, { backgroundColor: colors.nightShade }]}>
-            {night.width > MOON && <Icon name="weather-night" size={MOON} />}
+            {hasMoon(night) && <Icon name="weather-night" size={MOON} />}
           </View>
         ))}
         <Svg width={outerWidth} height={HEIGHT} style={styles.drawing}>

@@ -1,9 +1,11 @@
 export const practice = {
   title: 'Practice race',
   about: 'This team and course are made up, and nothing you do here leaves this phone. Try anything.',
+  stale: 'The clock ran on while you were away',
   viewAs: {
     title: 'View it as',
     text: 'Borrow a teammate’s phone to see what their role and their van see.',
+    done: 'You’re now {{name}}, a {{role}}.',
   },
   reset: {
     title: 'Reset the practice race',

@@ -7,7 +7,7 @@ export const sync = {
     bluetooth_one: 'Bluetooth ({{count}} peer)',
     bluetooth_other: 'Bluetooth ({{count}} peers)',
     offline: 'Offline since {{time}}',
-    practice: 'Not synced',
+    practice: 'This phone only',
     label: 'Sync: {{state}}',
   },
   summary: {

@@ -51,10 +51,13 @@ export function NextStopCard({ outlook, now, isLive, isSecond }: Props) {
   const { van } = useMe();
   const { exchange, arrival } = outlook.stop;
   const countdown = useCountdown(arrival.leaveByAt, now);
+  // A van that is waiting at the exchange must not take "Leave now" as the word to drive on.
+  const isDueThere = now >= (arrival.earlyArrivalAt ?? Infinity);
   const leaving = outlook.shouldLeaveNow
     ? {
         name: t('race.stop.leaveByWas', { time: format.clock(arrival.leaveByAt, { weekday: true }) }),
         value: t('race.stop.leaveNow'),
+        notes: isDueThere ? [t('race.stop.unlessThere')] : [],
       }
     : { name: t('race.stop.leaveBy'), value: format.clock(arrival.leaveByAt), notes: countdown };
   return (

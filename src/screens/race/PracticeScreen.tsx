@@ -12,18 +12,18 @@ import {
   Loading,
   Section,
   Text,
-  useConfirm,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { vanTone } from '@/theme';
+import { useConfirmReset } from './useConfirmReset';
 
 export function PracticeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const confirm = useConfirm();
+  const confirmReset = useConfirmReset();
   const stores = useStores();
   const { members } = useTeam();
   const me = useMe();
@@ -36,12 +36,17 @@ export function PracticeScreen() {
   }
 
   async function reset() {
-    const question = {
-      title: t('practice.reset.question'),
-      text: t('practice.reset.text'),
-      confirmLabel: t('practice.reset.confirm'),
+    if (await confirmReset()) await thenShowRace(stores.practice.reset);
+  }
+
+  async function viewAs(memberId: string) {
+    await stores.practice.viewAs(memberId);
+    const viewer = stores.team.getState().me;
+    const words = {
+      name: format.name(viewer),
+      role: format.role(viewer.role).toLowerCase(),
     };
-    if (await confirm({ ...question, destructive: true })) await thenShowRace(stores.practice.reset);
+    stores.notices.getState().show({ text: t('practice.viewAs.done', words) });
   }
 
   if (isBusy) {
@@ -84,7 +89,7 @@ export function PracticeScreen() {
                     title={format.name(member)}
                     detail={format.role(member.role)}
                     checked={member.id === me.id}
-                    onPress={() => thenShowRace(() => stores.practice.viewAs(member.id))}
+                    onPress={() => thenShowRace(() => viewAs(member.id))}
                   />
                 ))}
             </ListGroup>

@@ -13,6 +13,7 @@ import { LeadCard } from './LeadCard';
 import { MyLegs } from './MyLegs';
 import { RaceHeader } from './RaceHeader';
 import { RaceLinks } from './RaceLinks';
+import { StalePractice } from './StalePractice';
 import { useRaceNow } from './useRaceNow';
 import { WholeRace } from './WholeRace';
 
@@ -30,6 +31,7 @@ export function RaceHomeScreen() {
   } as const;
   return (
     <HeroScreen header={<RaceHeader {...race} />}>
+      <StalePractice {...race} />
       <LeadCard {...race} />
       {status === 'live' && finish && <Button {...recorder} tone="urgent" size="large" />}
       <LateBanner {...race} />
