@@ -118,7 +118,7 @@ export const mishaps = {
     restart: 'The next runner sets off',
     now: 'Now',
     afterDrive: 'In {{span}}',
-    atHandoff: 'Did at {{time}}',
+    atHandoff: 'Left at {{time}}',
     last: 'This is the last leg, so your race will end one exchange sooner.',
     ends: 'This is the only leg left, so skipping it finishes your race.',
     confirm: 'Skip the leg',

@@ -9,7 +9,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { exchangeText } from '@/i18n/exchange';
 import { dotted, runnerText } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
-import { effectOf, type Shift } from '@/projection/effect';
+import { type Effect, effectOf, type Shift } from '@/projection/effect';
+import { comingStops } from '@/projection/vans';
 import { usePreview, useRemedyTeam } from './useRemedyTeam';
 
 const FIRST_LEGS_SHOWN = 4;
@@ -75,7 +76,7 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
             key={leaveBy.van}
             title={t('mishaps.effect.leaveBy', { van: leaveBy.van })}
             detail={placeOf(leaveBy)}
-            right={<TimeShift {...leaveBy} />}
+            right={<LeaveByShift {...leaveBy} />}
           />
         ))}
         <ListRow
@@ -109,6 +110,17 @@ function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; o
       onPress={onPress}
     />
   );
+}
+
+/** Two times for different exchanges are neither sooner nor later than each other. */
+function LeaveByShift({ van, exchangeNumber, ...times }: Effect['leaveBys'][number]) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useRemedyTeam();
+  const before = comingStops(team, van)[0]?.exchange.number ?? exchangeNumber;
+  if (before === exchangeNumber) return <TimeShift {...times} />;
+  const note = t('mishaps.effect.was', { value: exchangeText(team, before).short });
+  return <Outcome value={format.clock(times.to, { weekday: true })} note={note} />;
 }
 
 function TimeShift({ from, to }: Shift) {
