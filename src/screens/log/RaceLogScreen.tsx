@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SERVER_DEVICE } from '@shared/ids';
 import {
   DetailScreen,
   EmptyState,
@@ -18,6 +19,10 @@ import { LogCard } from './LogCard';
 
 const filters = ['all', 'handoffs', 'edits'] as const;
 
+/** The server names whoever joins in a change of its own, which only repeats "Ana joined the team". */
+const isNameOfNewcomer = ({ change }: LogEntry) =>
+  change.device === SERVER_DEVICE && change.patches.every(({ table }) => table === 'names');
+
 export function RaceLogScreen() {
   const { t } = useTranslation();
   const team = useTeam();
@@ -26,7 +31,7 @@ export function RaceLogScreen() {
   const [chosen, setChosen] = useState<LogEntry | null>(null);
 
   const lists = useMemo(() => {
-    const all = logEntries(team);
+    const all = logEntries(team).filter((entry) => !isNameOfNewcomer(entry));
     return { all, handoffs: all.filter(({ record }) => record), edits: all.filter(({ record }) => !record) };
   }, [team]);
   const entries = lists[filter];
