@@ -64,7 +64,8 @@ async function main(): Promise<void> {
     return `<form action="${url}/handset" onchange="this.submit()"><h3>${name}</h3>
       <p>${checkbox('bluetooth', 'Bluetooth', true)}
       ${PLACES.map((place) => checkbox(place, `Near ${place}`, place === `van ${van}`)).join(' ')}</p>
-      <iframe title="${name}" src="${url}" width="390" height="780"></iframe></form>`;
+      <iframe title="${name}" src="${url}" width="390" height="780"
+        allow="screen-wake-lock; clipboard-read; clipboard-write; web-share"></iframe></form>`;
   }
 
   const phones = await Promise.all(PEOPLE.map(addPhone));
