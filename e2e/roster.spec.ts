@@ -230,7 +230,7 @@ test('the invite code is shared, and once it is replaced only the new one lets a
 });
 
 test('a newcomer can reach the first and the last name of a long roster', async ({ openPhone, supabase }) => {
-  const world = await createCloudTeam(supabase);
+  const world = await createCloudTeam(supabase, { legs: 1 });
   const entries = [...'ABCDEFGHIJKLMNOP'].map((letter) => ({ name: `Name ${letter}`, van: 1 }));
   await addRunners(world.captain.stores, entries, '');
   const [, newcomer] = await rostersOnServer(openPhone, supabase, world.phones);
