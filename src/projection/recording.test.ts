@@ -28,6 +28,11 @@ describe('the recorder opens', () => {
     },
   );
 
+  test('on the van’s own late runner, until the next one could be coming in', () => {
+    const opensOn = (legs) => recorderOpening(team, 1, after(legs)).exchangeNumber;
+    expect([13.6, 14].map(opensOn)).toEqual([13, 14]);
+  });
+
   test('on each van’s own runner while a restart has two of them out', () => {
     const restarted = raceWith({ 5: 5 }, { legs: [{}, {}, {}, {}, {}, {}, { leftAt: after(5.1) }] });
     expect([1, 2].map((van) => recorderOpening(restarted, van, after(6.05)).exchangeNumber)).toEqual([6, 7]);
@@ -55,6 +60,7 @@ test('a tap is doubted only where it cannot be right', () => {
   const doubt = (exchange, legs) => doubtAboutTap(team, exchange, after(legs));
   expect([doubt(3, 2.8), doubt(3, 4), doubt(2, 2.01), doubt(5, 5)]).toEqual([null, null, null, null]);
   expect([doubt(3, 2.01), doubt(2, 3), doubt(1, 3)]).toEqual(['tooSoon', 'longRecorded', 'outOfOrder']);
+  expect(doubt(8, 2.5)).toBe('tooSoon');
 });
 
 describe('estimates', () => {

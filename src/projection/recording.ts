@@ -33,6 +33,8 @@ export function recorderOpening(team: Team, van: Van, now: number): Opening {
   let chosen = isSplitByRestart ? own.arrival : next;
   for (const { arrival } of ahead) {
     if (chosen.likely && now <= chosen.likely.to) break;
+    // A van that is waiting for a late runner moves on only once the next one could be coming in.
+    if (own?.drops && chosen === own.arrival && now < (arrival.likely?.from ?? now)) break;
     if (distanceFrom(arrival, now) < distanceFrom(chosen, now)) chosen = arrival;
   }
   return { exchangeNumber: chosen.number, passedOver: chosen.number > next.number ? next.number : null };
@@ -40,17 +42,19 @@ export function recorderOpening(team: Team, van: Van, now: number): Opening {
 
 export type Doubt = 'tooSoon' | 'outOfOrder' | 'longRecorded';
 
-/** How much of a leg's projected time has passed, where its start is known. */
-const shareRun = (leg: LegProjection | undefined, at: number): number =>
-  leg?.isStartKnown ? (at - (leg.startAt ?? NaN)) / ((leg.bestSec ?? NaN) * 1000) : NaN;
+/** How much has passed of the projected time from the last known start to an exchange. */
+function shareRun(legs: readonly LegProjection[], exchangeNumber: number, at: number): number {
+  const from = legs.slice(0, exchangeNumber).findLast(({ isStartKnown }) => isStartKnown)?.startAt ?? NaN;
+  return (at - from) / ((legs[exchangeNumber - 1]?.bestArrivalAt ?? NaN) - from);
+}
 
 /** Why a tap may have been filed at the wrong exchange. `team` is as it stood before the tap. */
 export function doubtAboutTap(team: Team, exchangeNumber: number, at: number): Doubt | null {
   if (orderClash(team, exchangeNumber, at)) return 'outOfOrder';
   const { legs } = projectTeam(team);
   if (realHandoff(team, exchangeNumber))
-    return shareRun(legs[exchangeNumber], at) >= IMPOSSIBLY_FAST ? 'longRecorded' : null;
-  return shareRun(legs[exchangeNumber - 1], at) < IMPOSSIBLY_FAST ? 'tooSoon' : null;
+    return shareRun(legs, exchangeNumber + 1, at) >= IMPOSSIBLY_FAST ? 'longRecorded' : null;
+  return shareRun(legs, exchangeNumber, at) < IMPOSSIBLY_FAST ? 'tooSoon' : null;
 }
 
 /** Each missing exchange at its best arrival, unless that is out of order; then the time is spread in proportion. */
