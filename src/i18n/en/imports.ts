@@ -41,7 +41,8 @@ export const imports = {
     missingNumber: 'Row {{row}}: leg {{value}} should come before it, and is missing.',
   },
   question: {
-    encoding: 'This file isn’t UTF-8, so its accents are unclear. Which spelling is right?',
+    encoding:
+      'This file’s accents can be read in several ways. Which spelling is right? If none is, save the sheet as CSV UTF-8.',
     distanceColumn: 'Which column holds the distance?',
     columns: 'The table does not say what each column holds. Are the columns right?',
     distanceUnit: 'What unit are the distances in, such as “{{sample}}”?',
@@ -97,7 +98,6 @@ export const imports = {
     chooseFile: 'Choose a file',
     pasted: 'Pasted table',
     remove: 'Start again',
-    spellings: 'If none is, save the sheet as CSV UTF-8.',
     chooseBelow: 'Tap that column below, and choose Distance.',
     columnsRight: 'The columns are right',
     columns: 'Columns and units',

@@ -41,11 +41,6 @@ function Spelling({ table: { spellings, encoding, setEncoding } }: { table: Tabl
   const isListed = isChanging || !encoding;
   return (
     <Asked question={{ about: 'encoding' }} isAnswered={encoding}>
-      {isListed && (
-        <Text variant="small" tone="secondary">
-          {t('imports.table.spellings')}
-        </Text>
-      )}
       <Stack gap="none" role="radiogroup" aria-label={questionText({ about: 'encoding' })}>
         {spellings
           .filter((spelling) => isListed || spelling.encoding === encoding)
