@@ -58,6 +58,13 @@ test('undo takes everyone who was added off again', async () => {
   expect(phone.team.members.map(({ name }) => name)).toEqual(['Jo']);
 });
 
+test('the offer to undo goes when the team is closed', async () => {
+  const phone = await captainAlone();
+  await paste(phone, twelve);
+  await phone.stores.team.getState().close();
+  expect(phone.noticeTexts()).toEqual([]);
+});
+
 test('a write that fails part of the way leaves no half-made roster', async () => {
   const phone = await captainAlone();
   const write = phone.host.storage.set;

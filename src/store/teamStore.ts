@@ -56,7 +56,7 @@ function view(replica: Replica | null) {
 
 export function createTeamStore(host: Host, notices: NoticeStore) {
   const keyring = createKeyring(host);
-  const { show } = notices.getState();
+  const { show, dismiss } = notices.getState();
   // Two replicas of one team must never write at once.
   const inTurn = createQueue();
 
@@ -64,6 +64,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
     async function shut(): Promise<void> {
       const { replica } = get();
       set(view(null));
+      for (const { id, action } of notices.getState().notices) if (action) dismiss(id);
       await replica?.close();
     }
 
