@@ -10,6 +10,7 @@ import { type FromPage, LISTENER, type ToPage } from './radioMessages';
 
 const clock: Clock = {
   now: () => Date.now(),
+  uptime: () => performance.now(),
   after(ms, run) {
     const timer = setTimeout(run, ms).unref();
     return () => clearTimeout(timer);

@@ -54,7 +54,7 @@ export async function startCloudPhone(
   let isOn = true;
   const phone = await bootPhone({
     ...host,
-    clock: { now: host.clock.now, after: (ms, run) => host.clock.after(ms, () => isOn && run()) },
+    clock: { ...host.clock, after: (ms, run) => host.clock.after(ms, () => isOn && run()) },
     cloud: {
       ...createSupabaseServer(supabase.settings, host.storage, network.fetch),
       onNetworkChange: network.onChange,

@@ -12,12 +12,13 @@ export function launchApp(world: Clock, station: Station, clockErrorMs: () => nu
   let isRunning = true;
 
   const nativeClock: Clock = {
-    now: () => world.now(),
+    ...world,
     after: (ms, run) => world.after(ms, () => isRunning && run()),
   };
 
   const clock: Clock = {
     now: () => Math.round(world.now() + clockErrorMs()),
+    uptime: world.uptime,
     after(ms, run) {
       const fire = () => run();
       const stop = nativeClock.after(ms, () => (station.isLocked ? overdue.add(fire) : fire()));

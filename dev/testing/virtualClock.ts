@@ -34,6 +34,7 @@ export function createVirtualClock(start: number): VirtualClock {
 
   return {
     now: () => now,
+    uptime: () => now,
     after(ms, run) {
       const timer: (typeof timers)[number] = { at: now + Math.max(0, ms), run };
       timers.splice(timers.findLastIndex(({ at }) => at > timer.at) + 1, 0, timer);

@@ -4,6 +4,8 @@ export type Stop = () => void;
 
 export interface Clock {
   now(): number;
+  /** Milliseconds that setting the clock does not move. They may stand still while the phone sleeps. */
+  uptime(): number;
   after(ms: number, run: () => void): Stop;
 }
 

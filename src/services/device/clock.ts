@@ -7,6 +7,7 @@ const dueAt = new Map<() => void, number>();
 
 export const clock: Clock = {
   now: () => Date.now(),
+  uptime: () => performance.now(),
   after(ms, run) {
     const timer = setTimeout(fire, Math.min(ms, LONGEST_TIMER_MS));
     dueAt.set(fire, Date.now() + ms);

@@ -41,7 +41,7 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
   const elapsed = createStopwatch(host.clock);
   const contacts = createContacts(replica, host, elapsed);
   const mesh = createMesh({ replica, central, keys, curves, host, elapsed, onEvent: wake, onLoss });
-  const scanner = createScanner(central, keys.service, elapsed, (address) => {
+  const scanner = createScanner(central, keys.service, { elapsed, uptime: host.clock.uptime }, (address) => {
     if (mesh.sight(address) || elapsed() - tickedAt >= TICK_MS) wake();
   });
   let state: RadioState = 'starting';

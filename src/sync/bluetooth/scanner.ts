@@ -11,7 +11,7 @@ const STARTS = { most: 4, withinMs: 31_000 };
 export function createScanner(
   central: Central,
   service: string,
-  elapsed: () => number,
+  { elapsed, uptime }: Record<'elapsed' | 'uptime', () => number>,
   onSighting: (address: string) => void,
 ) {
   let running: { pace: ScanPace; startedAt: number; stop: Stop } | null = null;
@@ -53,10 +53,10 @@ export function createScanner(
       // A fault stands until a later scan has run without one, so that the warning does not flicker on each retry.
       if (running && running.startedAt > faultAt && now - running.startedAt >= 1000) fault = null;
       if (!isDue(pace, now)) return;
-      starts = starts.filter((at) => now - at < STARTS.withinMs);
+      starts = starts.filter((at) => uptime() - at < STARTS.withinMs);
       if (starts.length >= STARTS.most) return;
       stop();
-      starts.push(now);
+      starts.push(uptime());
       isRenewalWanted = false;
       running = { pace, startedAt: now, stop: central.scan(service, pace, { onSighting, onFault }) };
     },
