@@ -49,12 +49,10 @@ function numberIn(text: string | null): number | null {
 }
 
 function heightOf(point: Element): number | null {
-  for (let node = point.firstChild; node; node = node.nextSibling) {
-    if (!isElement(node) || node.localName !== 'ele') continue;
-    const heightM = numberIn(node.firstChild?.nodeValue ?? null);
-    return heightM !== null && isWithin(heightM, bounds.heightM) ? heightM : null;
-  }
-  return null;
+  let node = point.firstChild;
+  while (node && !(isElement(node) && node.localName === 'ele')) node = node.nextSibling;
+  const heightM = numberIn(node?.firstChild?.nodeValue ?? point.getAttribute('ele'));
+  return heightM !== null && isWithin(heightM, bounds.heightM) ? heightM : null;
 }
 
 function addPoint(survey: Survey, { whole, parts }: Lines, element: Element): void {

@@ -18,6 +18,9 @@ const ancestors: Record<string, string[]> = {
 const UNUSED =
   /(<!\[CDATA\[[^]*?(?:\]\]>|$))|<!--[^]*?(?:-->|$)|<((?:[\w.-]+:)?(?:time|extensions|name|desc|cmt))>[^]*?(?:<\/\2\s*>|$)\s*|(>)\s+/g;
 
+/** A point that holds only a height becomes one node and not three, if the height is made an attribute. */
+const ONLY_A_HEIGHT = /"><ele>([\d.-]+)<\/ele><\/(?:trk|rte)pt>/g;
+
 /** The first match after `earliest` that is real markup. `from` must be outside any comment or CDATA section. */
 function findTag(text: string, tag: RegExp, from: number, earliest: number): RegExpExecArray | null {
   let match: RegExpExecArray | null = null;
@@ -54,8 +57,8 @@ function withoutUnused(xml: string): string | null {
 
 /** xmldom passes over a missing end tag in silence. A marker that ends up nested gives it away. */
 function parse(xml: string): Element | null {
-  const kept = withoutUnused(xml);
-  if (kept === null) return null;
+  const kept = withoutUnused(xml)?.replace(ONLY_A_HEIGHT, '" ele="$1"/>');
+  if (kept === undefined) return null;
   try {
     const root = parser.parseFromString(`<slice>${kept}<end/></slice>`, 'text/xml').documentElement;
     return root.lastChild?.nodeName === 'end' ? root : null;
