@@ -58,7 +58,10 @@ function startSyncing(
       raceStatus(replica.team, host.clock.now())
     ];
   const routine = createRoutine(host, sync, restMs);
-  const unsubscribe = replica.subscribe(({ source }) => source !== 'server' && routine.nudge());
+  const unsubscribe = replica.subscribe(({ source }) => {
+    // The screen shows a tap before any time goes on sending it.
+    if (source !== 'server') void host.breathe().then(routine.nudge);
+  });
   keeper.showBusy();
   routine.nudge();
 
