@@ -61,7 +61,7 @@ test('the chart spells out the current leg, or the bar under a finger, in what t
   const chosen = page.getByRole('button', { name: /^Why this time/ });
   await expect(chosen).toHaveAccessibleName(/leg 2: Runner 2, Early.36:19 · Best.39:28/);
   const chart = page.getByRole('img', { name: /^Bar chart/ });
-  await chart.click({ position: { x: 60, y: 60 } });
+  await chart.locator('svg').click({ position: { x: 60, y: 60 } });
   await page.getByRole('radio', { name: 'Paces' }).click();
   await expect(chosen).toHaveAccessibleName(/leg 1: Runner 1, Best.4:56\/km · Actual.5:00\/km/);
   await chart.dragTo(chart, {

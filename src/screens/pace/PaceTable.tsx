@@ -1,6 +1,6 @@
 // A page that ends in the table. Headings stick, the first column is pinned, and only rows near the window are drawn.
 // A FlatList cannot do this: the rows' right halves must share one sideways scroller, inside the vertical one.
-import { type ReactNode, type Ref, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, startTransition, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, type NativeScrollEvent, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Segmented, Stack, Text, useContentStyle } from '@/components/ui';
@@ -63,6 +63,7 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
   const [slid] = useState(() => new Animated.Value(0));
   const [group, setGroup] = useState<Group>('arrivals');
   const [batch, setBatch] = useState(0);
+  const [isLaidOut, setIsLaidOut] = useState(false);
 
   useImperativeHandle(ref, () => ({
     scrollToLeg(number) {
@@ -78,9 +79,8 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
   });
 
   const first = Math.max(0, Math.min(batch * BATCH, rows.length - sizes.rowsInView) - BATCH);
-  // The page opens with the few rows that show under the chart, and the rest follow.
-  const isOpen = useDeferredValue(true, false);
-  const drawn = rows.slice(first, isOpen ? (batch + 2) * BATCH + sizes.rowsInView : BATCH);
+  // The page opens with the few rows that show under the chart, and the rest follow once that is laid out.
+  const drawn = rows.slice(first, isLaidOut ? (batch + 2) * BATCH + sizes.rowsInView : BATCH);
   const halves = (Half: typeof PinnedHalf) => (
     <View style={{ height: rows.length * sizes.row, paddingTop: first * sizes.row }}>
       {drawn.map((row) => (
@@ -112,7 +112,10 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
       <Stack
         gap="sm"
         style={styles.above}
-        onLayout={({ nativeEvent }) => (tableTop.current = nativeEvent.layout.y + nativeEvent.layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => {
+          tableTop.current = layout.y + layout.height;
+          startTransition(() => setIsLaidOut(true));
+        }}
       >
         {above(group)}
       </Stack>
