@@ -15,21 +15,23 @@ const TEAM_SIZE = 12;
 
 export const teamOf = memoize((people: number) => createTestTeam({ people }));
 
-function begin(seed: string, hostile = false) {
-  const scene = createScene({ team: teamOf(TEAM_SIZE), seed, hostile, quick: true, slow: true });
+function begin(seed: string, hostile = false, people = TEAM_SIZE) {
+  const scene = createScene({ team: teamOf(people), seed, hostile, quick: true, slow: true });
   return { scene, random: seeded(`trial ${seed}`) };
 }
 
 /** From a tap to its being stored on a linked phone, at any MTU. */
-export const linkedTrial: Trial = async (seed) => {
-  const { scene, random } = begin(seed);
-  const phone = (person: number) =>
-    scene.phone(person, { platform: random.pick(PLATFORMS), mtu: random.pick(MTUS) });
-  const [tapper, other] = [await phone(1), await phone(random.pick([0, 2]))];
-  await scene.clock.advance(10_000 + random.below(30_000));
-  const tap = await scene.tap(tapper, 1);
-  return scene.until(() => other.holds(tap), LIMIT_SEC);
-};
+export const linkedTrial =
+  (people: number): Trial =>
+  async (seed) => {
+    const { scene, random } = begin(seed, false, people);
+    const phone = (person: number) =>
+      scene.phone(person, { platform: random.pick(PLATFORMS), mtu: random.pick(MTUS) });
+    const [tapper, other] = [await phone(1), await phone(random.pick([0, 2]))];
+    await scene.clock.advance(10_000 + random.below(30_000));
+    const tap = await scene.tap(tapper, 1);
+    return scene.until(() => other.holds(tap), LIMIT_SEC);
+  };
 
 /** From coming into range, some handoffs behind, to holding them all. */
 export const meetTrial =
@@ -45,24 +47,27 @@ export const meetTrial =
     return scene.until(() => allAgree([ahead, late]), LIMIT_SEC);
   };
 
-/** Two vans, each linked within itself and with six handoffs of its own, meet in a crowd. Until all 12 agree. */
-export const crowdTrial: Trial = async (seed) => {
-  const { scene, random } = begin(seed);
-  const phones = await scene.phones((person) => ({
-    platform: random.pick(PLATFORMS),
-    mtu: random.pick(MTUS),
-    place: person < TEAM_SIZE / 2 ? 'exchange' : 'road',
-  }));
-  for (const [index, phone] of phones.entries()) await scene.tap(phone, index + 1);
-  await scene.clock.advance(35_000 + random.below(30_000));
+/** Two vans, each linked within itself and with handoffs of its own, meet in a crowd. Until all 12 agree. */
+export const crowdTrial =
+  (tapsEach: number): Trial =>
+  async (seed) => {
+    const { scene, random } = begin(seed);
+    const phones = await scene.phones((person) => ({
+      platform: random.pick(PLATFORMS),
+      mtu: random.pick(MTUS),
+      place: person < TEAM_SIZE / 2 ? 'exchange' : 'road',
+    }));
+    for (const [index, phone] of phones.entries())
+      for (let count = 0; count < tapsEach; count++) await scene.tap(phone, index + 1);
+    await scene.clock.advance(35_000 + random.below(30_000));
 
-  for (let team = 0; team < OTHER_TEAMS; team++) {
-    const { service } = teamKeys({ teamId: `other ${team}`, teamSecret: random.bytes(32) });
-    for (let person = 0; person < TEAM_SIZE; person++) {
-      const { module } = scene.air.addHandset({ platform: random.pick(PLATFORMS), place: 'exchange' });
-      await module.start(service, WRITE_UUID, NOTIFY_UUID);
+    for (let team = 0; team < OTHER_TEAMS; team++) {
+      const { service } = teamKeys({ teamId: `other ${team}`, teamSecret: random.bytes(32) });
+      for (let person = 0; person < TEAM_SIZE; person++) {
+        const { module } = scene.air.addHandset({ platform: random.pick(PLATFORMS), place: 'exchange' });
+        await module.start(service, WRITE_UUID, NOTIFY_UUID);
+      }
     }
-  }
-  phones.forEach(({ handset }) => handset.moveTo('exchange'));
-  return scene.until(() => allAgree(phones), LIMIT_SEC);
-};
+    phones.forEach(({ handset }) => handset.moveTo('exchange'));
+    return scene.until(() => allAgree(phones), LIMIT_SEC);
+  };
