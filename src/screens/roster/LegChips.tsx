@@ -58,7 +58,7 @@ const LegChip = memo(function LegChip({ id, number, distanceKm, mark, tone }: Ch
   );
   return canEdit ? (
     <Draggable id={id} number={number}>
-      <Tappable aria-label={label} onPress={() => drag.tap(id)} style={look}>
+      <Tappable aria-label={label} onPress={() => drag.handlePress(id)} style={look}>
         {content}
       </Tappable>
     </Draggable>

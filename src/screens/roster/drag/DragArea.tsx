@@ -25,15 +25,15 @@ export function DragArea(list: FlatListProps<Member>) {
   const [drag] = useState(() =>
     createLegDrag(assign, (legId) => navigation.navigate('AssignLeg', { legId })),
   );
-  useEffect(() => () => drag.release(false), [drag]);
+  useEffect(() => () => drag.endDrag(false), [drag]);
   return (
     <LegDragContext value={drag}>
-      <View ref={(view) => drag.attachFrame(view)} collapsable={false} style={styles.frame}>
+      <View ref={(view) => drag.setViewport(view)} collapsable={false} style={styles.frame}>
         <ScreenList
-          ref={(view) => drag.attachScroller(view)}
+          ref={(view) => drag.setList(view)}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y)}
-          onContentSizeChange={(_, height) => drag.resized(height)}
+          onScroll={({ nativeEvent }) => drag.setScrollOffset(nativeEvent.contentOffset.y)}
+          onContentSizeChange={(_, height) => drag.setContentHeight(height)}
           initialNumToRender={FIRST_CARDS}
           maxToRenderPerBatch={CARDS_PER_BATCH}
           // Cards come a few at a time but never go: one that was unmounted would take its drag with it.
@@ -52,10 +52,13 @@ function Ghost() {
   const { colors } = useTheme();
   const format = useFormat();
   const team = useTeam();
-  const { leg, overId, x, y } = useStore(use(LegDragContext).store);
+  const { leg, targetRunnerId, x, y } = useStore(use(LegDragContext).store);
   if (!leg) return null;
   const { number } = leg;
-  const taker = overId && overId !== team.legs[number - 1]?.runnerId && team.membersById.get(overId);
+  const newRunner =
+    targetRunnerId &&
+    targetRunnerId !== team.legs[number - 1]?.runnerId &&
+    team.membersById.get(targetRunnerId);
   // The spacer gives way first, which keeps the pill on the screen at either side.
   return (
     <View style={[styles.track, { transform: [{ translateY: Math.max(0, y - GHOST_ABOVE) }] }]}>
@@ -64,7 +67,9 @@ function Ghost() {
         style={[styles.ghost, { backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.shadow}` }]}
       >
         <Text variant="strong" tone="onFill" numberOfLines={1}>
-          {taker ? t('roster.drag.onto', { number, name: format.name(taker) }) : t('roster.leg', { number })}
+          {newRunner
+            ? t('roster.drag.onto', { number, name: format.name(newRunner) })
+            : t('roster.leg', { number })}
         </Text>
       </View>
     </View>
@@ -75,9 +80,9 @@ function Ghost() {
 export function DropTarget({ runnerId, children }: { runnerId: string; children: ReactNode }) {
   const { colors } = useTheme();
   const drag = use(LegDragContext);
-  const isOver = useStore(drag.store, ({ overId }) => overId === runnerId);
+  const isOver = useStore(drag.store, ({ targetRunnerId }) => targetRunnerId === runnerId);
   return (
-    <View ref={(view) => drag.attachTarget(runnerId, view)} collapsable={false}>
+    <View ref={(view) => drag.setTarget(runnerId, view)} collapsable={false}>
       {children}
       {isOver && <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor: colors.primary }]} />}
     </View>

@@ -17,9 +17,9 @@ export function Draggable({ id, number, children }: DraggedLeg & { children: Rea
     () =>
       liftingPan()
         .runOnJS(true)
-        .onStart(({ absoluteX: x, absoluteY: y }) => drag.lift({ id, number }, { x, y }))
-        .onUpdate(({ absoluteX: x, absoluteY: y }) => drag.move({ x, y }))
-        .onEnd((_, isDropped) => drag.release(isDropped)),
+        .onStart(({ absoluteX: x, absoluteY: y }) => drag.startDrag({ id, number }, { x, y }))
+        .onUpdate(({ absoluteX: x, absoluteY: y }) => drag.movePointer({ x, y }))
+        .onEnd((_, isDropped) => drag.endDrag(isDropped)),
     [drag, id, number],
   );
   return (

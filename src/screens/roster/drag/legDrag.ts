@@ -1,4 +1,4 @@
-// One leg on its way to another runner: where it is, who is beneath it, and the scrolling near the list's edges.
+// State of one leg drag: the pointer position, the drop target under it, and auto-scroll at the list's edges.
 import { createContext } from 'react';
 import type { FlatList, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
@@ -6,7 +6,7 @@ import type { Leg, Member } from '@/domain/entities';
 import { createEdgeScroll } from '@/lib/edgeScroll';
 import { haptics } from '@/services/device/haptics';
 
-/** A leg that is let go this near to where it was lifted was only tapped slowly. */
+/** A drag that ends less than this many points from its start is handled as a tap. */
 const TAP_SLOP = 10;
 
 interface Point {
@@ -14,85 +14,110 @@ interface Point {
   y: number;
 }
 
+type Bounds = Pick<DOMRect, 'x' | 'y' | 'height'>;
+
 export type DraggedLeg = Pick<Leg, 'id' | 'number'>;
 
+/** `x` and `y` are the pointer's coordinates relative to the list's viewport. */
 interface DragState extends Point {
   leg: DraggedLeg | null;
-  overId: string | null;
+  targetRunnerId: string | null;
 }
 
-/** Points come in as the window's, and `x` and `y` are kept as the list frame's. */
+const containsY = (bounds: Bounds, y: number) => y >= bounds.y && y <= bounds.y + bounds.height;
+
+/** Every `Point` argument is in window coordinates. */
 export function createLegDrag(
   onDrop: (legId: string, runnerId: string) => unknown,
   onTap: (legId: string) => unknown,
 ) {
-  const store = createStore<DragState>(() => ({ leg: null, overId: null, x: 0, y: 0 }));
-  const targets = new Map<string, View>();
-  /** From the top of the list's content, so they hold while it scrolls. */
-  const spans = new Map<string, { top: number; bottom: number }>();
-  let frameView: View | null = null;
-  let scroller: FlatList<Member> | null = null;
-  let frame = { x: 0, y: 0, height: 0 };
+  const store = createStore<DragState>(() => ({ leg: null, targetRunnerId: null, x: 0, y: 0 }));
+  const targetsByRunnerId = new Map<string, View>();
+  let viewport: View | null = null;
+  let list: FlatList<Member> | null = null;
   let contentHeight = 0;
   let pointer: Point = { x: 0, y: 0 };
-  let liftedAt = pointer;
-  /** Stays true through the click with which a browser ends a drag. */
-  let isHeld = false;
-  const edges = createEdgeScroll((offset) => scroller?.scrollToOffset({ offset, animated: false }));
+  let startPoint = pointer;
+  /** True during a drag and for one task after it, because a browser fires a click when the drag ends. */
+  let isPressSuppressed = false;
+  const edgeScroll = createEdgeScroll((offset) => list?.scrollToOffset({ offset, animated: false }));
 
-  function follow(): void {
-    const y = pointer.y - frame.y;
-    const along = y >= 0 && y <= frame.height ? y + edges.offset() : NaN;
-    const [overId = null] = [...spans].find(([, { top, bottom }]) => along >= top && along <= bottom) ?? [];
-    if (overId && overId !== store.getState().overId) haptics.tap();
-    store.setState({ overId, x: pointer.x - frame.x, y });
+  const getViewportBounds = (): Bounds => viewport?.getBoundingClientRect() ?? { x: 0, y: 0, height: 0 };
+
+  /** Bounds are not cached: during a drag the list mounts more cards, and a synced edit can resize them. */
+  function findTargetRunnerId(): string | null {
+    if (!containsY(getViewportBounds(), pointer.y)) return null;
+    for (const [runnerId, target] of targetsByRunnerId) {
+      if (containsY(target.getBoundingClientRect(), pointer.y)) return runnerId;
+    }
+    return null;
+  }
+
+  function updateDragState(): void {
+    const targetRunnerId = findTargetRunnerId();
+    if (targetRunnerId && targetRunnerId !== store.getState().targetRunnerId) haptics.tap();
+    const origin = getViewportBounds();
+    store.setState({ targetRunnerId, x: pointer.x - origin.x, y: pointer.y - origin.y });
+  }
+
+  function getScrollInput() {
+    const { y, height } = getViewportBounds();
+    return { y: pointer.y - y, travel: pointer.y - startPoint.y, listHeight: height, contentHeight };
   }
 
   return {
     store,
-    attachFrame: (view: View | null) => void (frameView = view),
-    attachScroller: (view: FlatList<Member> | null) => void (scroller = view),
-    attachTarget: (id: string, view: View | null) => void (view ? targets.set(id, view) : targets.delete(id)),
-    resized: (height: number) => void (contentHeight = height),
-    scrolled: edges.scrolled,
-    tap: (legId: string) => isHeld || onTap(legId),
+    setScrollOffset: edgeScroll.scrolled,
 
-    lift(leg: DraggedLeg, at: Point): void {
-      isHeld = true;
-      pointer = liftedAt = at;
-      spans.clear();
-      frameView?.measure((_x, _y, _width, height, x, y) => {
-        frame = { x, y, height };
-        for (const [id, view] of targets) {
-          view.measure((_left, _top, _cardWidth, cardHeight, _pageX, pageY) => {
-            const top = pageY - y + edges.offset();
-            spans.set(id, { top, bottom: top + cardHeight });
-          });
-        }
-      });
-      haptics.commit();
-      store.setState({ leg, x: at.x - frame.x, y: at.y - frame.y });
-      edges.start(
-        () => ({ y: pointer.y - frame.y, travel: pointer.y - at.y, listHeight: frame.height, contentHeight }),
-        follow,
-      );
+    setViewport(view: View | null): void {
+      viewport = view;
     },
 
-    move: (to: Point) => void (pointer = to),
+    setList(view: FlatList<Member> | null): void {
+      list = view;
+    },
 
-    release(isDropped: boolean): void {
-      edges.stop();
-      if (isDropped) follow();
-      const { leg, overId } = store.getState();
-      store.setState({ leg: null, overId: null });
-      setTimeout(() => (isHeld = false));
+    setTarget(runnerId: string, view: View | null): void {
+      if (view) targetsByRunnerId.set(runnerId, view);
+      else targetsByRunnerId.delete(runnerId);
+    },
+
+    setContentHeight(height: number): void {
+      contentHeight = height;
+    },
+
+    handlePress(legId: string): void {
+      if (!isPressSuppressed) onTap(legId);
+    },
+
+    startDrag(leg: DraggedLeg, point: Point): void {
+      isPressSuppressed = true;
+      startPoint = point;
+      pointer = point;
+      haptics.commit();
+      store.setState({ leg });
+      updateDragState();
+      edgeScroll.start(getScrollInput, updateDragState);
+    },
+
+    movePointer(point: Point): void {
+      pointer = point;
+    },
+
+    /** `isDropped` is false when the gesture was cancelled. */
+    endDrag(isDropped: boolean): void {
+      edgeScroll.stop();
+      const { leg } = store.getState();
+      store.setState({ leg: null, targetRunnerId: null });
+      setTimeout(() => (isPressSuppressed = false));
       if (!isDropped || !leg) return;
-      if (Math.hypot(pointer.x - liftedAt.x, pointer.y - liftedAt.y) < TAP_SLOP) onTap(leg.id);
-      else if (overId) onDrop(leg.id, overId);
+      const targetRunnerId = findTargetRunnerId();
+      if (Math.hypot(pointer.x - startPoint.x, pointer.y - startPoint.y) < TAP_SLOP) onTap(leg.id);
+      else if (targetRunnerId) onDrop(leg.id, targetRunnerId);
     },
   };
 }
 
-const ignore = () => {};
+const noop = () => {};
 
-export const LegDragContext = createContext(createLegDrag(ignore, ignore));
+export const LegDragContext = createContext(createLegDrag(noop, noop));
