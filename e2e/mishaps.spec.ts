@@ -103,7 +103,43 @@ test('race day: after a one-hour hold, the finish moves by an hour and no form f
     await expect(page.getByTestId(`leg-${leg}-bestTime`)).toHaveText(leg === 31 ? '55:00' : '50:00');
 });
 
+for (const { kind, expectedFinish } of [
+  { kind: 'Hold', expectedFinish: 'Fri 08:10' },
+  { kind: 'Restart', expectedFinish: 'Fri 07:55' },
+]) {
+  test(`race day: with a ${kind} at 07:05 and a handoff at 07:20, the last leg ends ${expectedFinish}`, async ({
+    openPhone,
+  }) => {
+    const twoLegPlan = { people: 2, legs: plan.legs.slice(0, 2) };
+    const { page } = await openMishaps(openPhone, { plan: twoLegPlan, records: [], atSec: 600 });
+    await press(page, 'A hold or restart');
+    await pick(page, /^Leg/, 'Leg 2');
+    await choose(page, '+15 min');
+    await choose(page, kind);
+    await press(page, 'Set the time');
+    await expect(finish(page)).toHaveText('Fri 07:55');
+
+    await page.clock.setFixedTime(into(LEG + 1800));
+    await press(page, 'Record a handoff');
+    await press(page, 'Handoff now');
+    await expect(shown(page, 'Exchange 1 recorded at 07:20:00')).toBeVisible();
+    await press(page, 'Close');
+    await expect(finish(page)).toHaveText(expectedFinish);
+  });
+}
+
 const remedies = {
+  'a restart before the incoming runner is due': {
+    race: { person: 6 },
+    async enter(page) {
+      await press(page, 'A hold or restart');
+      await pick(page, /^Leg/, 'Leg 21');
+      await choose(page, 'Now');
+    },
+    shows: 'Van 2 leaves byExchange 20Fri 21:55',
+    confirm: 'Set the time',
+    finishes: 'Sat 11:35',
+  },
   'a shifted rotation': {
     race: { records: slowLeg19 },
     async enter(page) {

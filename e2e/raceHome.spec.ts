@@ -138,10 +138,8 @@ test('race day: a runner past the likely range is flagged, and the van is not se
   await expectShown(page, 'No news of exchange 3', 'Probably leg 9 of 36', 'Exchange 12 · end of leg 12');
 });
 
-test('race day: a held runner is shown as waiting, and Leave by follows the restart', async ({
-  openPhone,
-}) => {
-  const legs = course({ 2: { leftAt: RACE_START + 2 * HOUR_MS } });
+test('race day: a held runner is shown as waiting, and Leave by follows the hold', async ({ openPhone }) => {
+  const legs = course({ 2: { holdEndsAt: RACE_START + 2 * HOUR_MS } });
   const page = await openRace(openPhone, { person: RUNNER, done: 1, afterMs: HOUR_MS, plan: { legs } });
   await expectShown(page, 'Held: sets off Fri 08:00', 'Leg 2 starts Fri 08:00');
   await expectFigures(page, { 'leave-by': '08:16' });

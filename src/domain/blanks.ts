@@ -39,6 +39,7 @@ export const blankLeg: Row<'legs'> = {
   paceSecPerKm: null,
   outOfForm: false,
   leftAt: null,
+  holdEndsAt: null,
   skipped: false,
   deleted: false,
 };

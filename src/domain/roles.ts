@@ -39,6 +39,7 @@ const needs: { [T in Table]: { rest: Need } & Partial<Record<keyof Row<T>, Need>
     paceSecPerKm: { unlessOwn: 'editAnyFitness' },
     outOfForm: { unlessOwn: 'editAnyFitness' },
     leftAt: 'correctTimes',
+    holdEndsAt: 'correctTimes',
     forecastTempC: 'server',
     forecastFetchedAt: 'server',
   },

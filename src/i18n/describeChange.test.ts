@@ -27,6 +27,7 @@ test('edits read as sentences', () => {
     'Changed the temperature of 4 legs',
   );
   expect(words(leg(2, { leftAt: RACE_START }))).toBe('Set leg 2 off at Fri 06:00');
+  expect(words(leg(2, { leftAt: null, holdEndsAt: RACE_START }))).toBe('Held leg 2 until Fri 06:00');
   expect(words({ table: 'members', id: ben, set: { role: 'captain', van: 1 } })).toBe(
     'Made Ben a captain. Put Ben in van 1',
   );

@@ -29,7 +29,7 @@ function nameLegs(patches: readonly Patch<'legs'>[], team: Team, format: Format)
 
 /** The race-day edits, which are worth a sentence with their value in it. */
 function describeDecision(patch: Patch<'legs'>, team: Team, format: Format): string | null {
-  const { runnerId, skipped, leftAt, paceSecPerKm, outOfForm, deleted, ...others } = patch.set;
+  const { runnerId, skipped, leftAt, holdEndsAt, paceSecPerKm, outOfForm, deleted, ...others } = patch.set;
   if (Object.keys(others).length > 0) return null;
   const legs = nameLegs([patch], team, format);
   if (deleted === false) return i18n.t('log.change.legsRestored', { legs });
@@ -37,6 +37,8 @@ function describeDecision(patch: Patch<'legs'>, team: Team, format: Format): str
   if (runnerId === null) return i18n.t('log.change.noRunner', { legs });
   if (skipped !== undefined) return i18n.t(skipped ? 'log.change.skipped' : 'log.change.unskipped', { legs });
   if (leftAt) return i18n.t('log.change.leftAt', { legs, time: format.clock(leftAt, { weekday: true }) });
+  if (holdEndsAt)
+    return i18n.t('log.change.holdEndsAt', { legs, time: format.clock(holdEndsAt, { weekday: true }) });
   if (paceSecPerKm) return i18n.t('log.change.pace', { legs, pace: format.pace(paceSecPerKm) });
   return outOfForm === undefined
     ? null

@@ -198,7 +198,7 @@ describe('arrivals', () => {
   });
 
   test('a one-hour hold moves the finish by an hour and nobody’s form', () => {
-    const hold = { 2: { leftAt: into(LEG + 3600) } };
+    const hold = { 2: { holdEndsAt: into(LEG + 3600) } };
     expect(sec(projected(hold, [[1, LEG]]).finish.bestArrivalAt)).toBeCloseTo(6 * LEG + 3600);
     expect(
       projected(hold, [
@@ -209,7 +209,7 @@ describe('arrivals', () => {
   });
 
   test('a start that was put back gives way to a real start recorded after it', () => {
-    const putBack = { 1: { leftAt: into(1800) } };
+    const putBack = { 1: { holdEndsAt: into(1800) } };
     const firstLegFrom = (startSec) =>
       projected(putBack, [
         [0, startSec],
@@ -248,6 +248,39 @@ describe('arrivals', () => {
     });
     const restarted = projected({ 2: { skipped: true }, 3: { leftAt: into(4600) } }, records);
     expect(restarted.legs[2]).toMatchObject({ actualSec: 2400, formUse: 'counted' });
+  });
+});
+
+describe('a hold on leg 2 that ends at 3000 s', () => {
+  const hold = { 2: { holdEndsAt: into(3000) } };
+
+  test('starts the leg at the handoff if the incoming runner arrives later', () => {
+    expect(sec(projected(hold, [[1, 3600]]).legs[1].startAt)).toBe(3600);
+  });
+
+  test('does not add the wait for a late incoming runner to the leg’s time', () => {
+    const records = [
+      [1, 3600],
+      [2, 6000],
+    ];
+    expect(projected(hold, records).legs[1]).toMatchObject({ actualSec: 2400, formUse: 'counted' });
+  });
+
+  test('gives a projected start while the incoming arrival is unrecorded', () => {
+    expect(projected(hold).legs[1]).toMatchObject({ startAt: into(3000), isStartKnown: false });
+  });
+
+  test('excludes the leg from form if the incoming arrival is never recorded', () => {
+    expect(projected(hold, [[2, 6000]]).legs[1].formUse).toBe('noRealStart');
+  });
+
+  test('has no effect if the incoming runner is projected to arrive later', () => {
+    const longFirstLeg = { 1: { distanceKm: 15 } };
+    expect(projected({ ...longFirstLeg, ...hold }).legs).toEqual(projected(longFirstLeg).legs);
+  });
+
+  test('does not restore arrivals after a gap', () => {
+    expect(projected({ 1: { runner: null }, ...hold }).legs[1].bestArrivalAt).toBeNull();
   });
 });
 

@@ -24,9 +24,10 @@ function timeLeg(leg: LegInput, form: Form) {
 function doubtedExchanges({ startAt, legs }: RaceInput): Set<number | null> {
   const doubted = new Set<number | null>();
   let last: { at: number; exchange: number | null } = { at: startAt, exchange: 0 };
-  legs.forEach(({ leftAt = null, arrivedAt }, index) => {
+  legs.forEach(({ leftAt = null, holdEndsAt = null, arrivedAt }, index) => {
     // A restart may send a runner off before the last one is in, so nothing before it is compared.
     if (leftAt !== null) last = { at: leftAt, exchange: null };
+    if (holdEndsAt !== null && holdEndsAt > last.at) last = { at: holdEndsAt, exchange: null };
     if (arrivedAt === null) return;
     if (arrivedAt <= last.at) doubted.add(last.exchange).add(index + 1);
     last = { at: arrivedAt, exchange: index + 1 };
@@ -64,12 +65,19 @@ export function project(race: RaceInput): Projection {
   let anchor: Anchor = { at: race.startAt, trust: 'counted' };
   // Null once a gap has broken the chain.
   let stretch: Stretch | null = NO_STRETCH;
+  let isStartKnown = true;
 
   const legs = race.legs.map((leg, index): LegProjection => {
-    const { runnerId, arrivedAt, leftAt = null, skipped = false, driveMin = 0 } = leg;
+    const { runnerId, arrivedAt, leftAt = null, holdEndsAt = null, skipped = false, driveMin = 0 } = leg;
     const number = index + 1;
     if (leftAt !== null) {
       anchor = { at: leftAt, trust: 'counted' };
+      stretch = NO_STRETCH;
+      isStartKnown = true;
+    }
+    // `holdEndsAt` is only a lower bound, so the start stays a projection until the incoming arrival is recorded.
+    if (holdEndsAt !== null && holdEndsAt > (after(anchor, stretch) ?? Infinity)) {
+      anchor = { at: holdEndsAt, trust: isStartKnown ? 'counted' : 'noRealStart' };
       stretch = NO_STRETCH;
     }
     const gap = gapOf(leg);
@@ -94,7 +102,7 @@ export function project(race: RaceInput): Projection {
       form,
       startAt: after(anchor, stretch),
       earlyStartAt: after(anchor, stretch, earlyShare),
-      isStartKnown: stretch === NO_STRETCH,
+      isStartKnown,
       earlyArrivalAt,
       bestArrivalAt: after(anchor, toEnd),
       likely: toEnd && likelyAfter(anchor, toEnd),
@@ -111,11 +119,15 @@ export function project(race: RaceInput): Projection {
     if (arrivedAt !== null) {
       anchor = { at: arrivedAt, trust: doubted.has(number) ? 'outOfOrder' : 'counted' };
       stretch = NO_STRETCH;
+      isStartKnown = true;
       gaps = [];
     } else {
       // After a skipped leg too: the drive round it is no part of the next runner's time.
       anchor = { at: anchor.at, trust: 'noRealStart' };
-      if (!skipped) stretch = toEnd;
+      if (!skipped) {
+        stretch = toEnd;
+        isStartKnown = false;
+      }
       if (gap) gaps.push({ legNumber: number, cause: gap, runnerId });
     }
     return projected;

@@ -1,19 +1,18 @@
 // Feeds a team to the engine.
-import type { Leg, Team } from '@/domain/entities';
+import type { Team } from '@/domain/entities';
 import { exchangeAt, legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
 import type { Projection, RaceInput } from './types';
 
-/** A start that was put back gives way to a real start recorded after it. */
-function leftAtOf(team: Team, leg: Leg): number | null {
-  if (leg.leftAt === null || leg !== exchangeAt(team, 0).outgoing) return leg.leftAt;
-  return Math.max(leg.leftAt, realHandoff(team, 0)?.at ?? 0);
+function getRaceStartAt(team: Team): number {
+  const firstLeg = exchangeAt(team, 0).outgoing;
+  return realHandoff(team, 0)?.at ?? firstLeg?.holdEndsAt ?? firstLeg?.leftAt ?? teamStartAt(team.race);
 }
 
 export const raceInputOf = (team: Team): RaceInput => ({
-  startAt: realHandoff(team, 0)?.at ?? exchangeAt(team, 0).outgoing?.leftAt ?? teamStartAt(team.race),
+  startAt: getRaceStartAt(team),
   bufferPct: team.race.bufferPct,
   legs: team.legs.map((leg) => ({
     runnerId: leg.runnerId,
@@ -23,7 +22,8 @@ export const raceInputOf = (team: Team): RaceInput => ({
     lossM: leg.lossM,
     tempC: legTempC(leg),
     arrivedAt: realHandoff(team, leg.number)?.at ?? null,
-    leftAt: leftAtOf(team, leg),
+    leftAt: leg.leftAt,
+    holdEndsAt: leg.holdEndsAt,
     paceSecPerKm: leg.paceSecPerKm,
     driveMin: leg.driveMin,
     outOfForm: leg.outOfForm,

@@ -26,6 +26,7 @@ const messyLeg = {
   distanceKm: fc.option(plannedLeg.distanceKm, { freq: 12 }),
   arrivedAt: fc.option(anyTime, { freq: 3 }),
   leftAt: sometimes(anyTime),
+  holdEndsAt: sometimes(anyTime),
   outOfForm: seldom,
   skipped: seldom,
 };

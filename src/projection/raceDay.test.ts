@@ -44,7 +44,9 @@ describe('a van’s exchanges', () => {
   });
 
   test('do not include an unrecorded one before a hold, once the race is past it', () => {
-    const legs = Array.from({ length: 18 }, (_, index) => (index === 6 ? { leftAt: into(6.05 * LEG) } : {}));
+    const legs = Array.from({ length: 18 }, (_, index) =>
+      index === 6 ? { holdEndsAt: into(6.05 * LEG) } : {},
+    );
     expect(numbers(comingStops(teamAfter({ legs }, [[7, 6.6 * LEG]]), 1))[0]).toBe(12);
   });
 
@@ -91,6 +93,12 @@ describe('the resting van', () => {
     });
     const stopOf = (van) => vanOutlook(team, van, restartAt + MINUTE_MS, 25).stop.exchange.number;
     expect([1, 2].map(stopOf)).toEqual([1, 7]);
+  });
+
+  test('stays at its exchange after a hold ends if the incoming runner has not arrived', () => {
+    const holdEndsAt = into(6.5 * LEG);
+    const team = teamAfter({ legs: [{}, {}, {}, {}, {}, {}, { holdEndsAt }] }, [[5, 5 * LEG]]);
+    expect(vanOutlook(team, 2, holdEndsAt + MINUTE_MS, 25).stop.exchange.number).toBe(6);
   });
 
   test('is never told to sleep on a guess that its own runner has been collected', () => {

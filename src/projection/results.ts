@@ -63,7 +63,7 @@ export const resultsOf = perTeam((team): Results => {
   const input = raceInputOf(team);
   const unrun = input.legs
     .slice(0, last?.number ?? 0)
-    .map((leg) => ({ ...leg, arrivedAt: null, leftAt: null, paceSecPerKm: null }));
+    .map((leg) => ({ ...leg, arrivedAt: null, leftAt: null, holdEndsAt: null, paceSecPerKm: null }));
   const plannedAt = project({ ...input, legs: unrun }).finish?.bestArrivalAt ?? null;
   const hasElapsed = endAt > startAt;
   return {

@@ -9,6 +9,7 @@ export interface LegInput extends Terrain {
   /** The real time at the leg's end. An estimate is not one. */
   arrivedAt: number | null;
   leftAt?: number | null;
+  holdEndsAt?: number | null;
   paceSecPerKm?: number | null;
   driveMin?: number;
   outOfForm?: boolean;
@@ -53,7 +54,7 @@ export interface LegProjection {
   form: Form;
   startAt: number | null;
   earlyStartAt: number | null;
-  /** The start is the team's start, a real handoff or a "left at" time, and not a projection. */
+  /** `startAt` is the team's start, a real handoff, a restart, or the end of a hold that follows one of those. */
   isStartKnown: boolean;
   earlyArrivalAt: number | null;
   bestArrivalAt: number | null;

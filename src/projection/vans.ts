@@ -18,7 +18,7 @@ export interface VanStop {
   arrival: LegProjection;
   collects: boolean;
   drops: boolean;
-  /** When the runner whom the van drops sets off, where a hold or restart has fixed that. */
+  /** When the runner whom the van drops sets off, if a restart has fixed that time. */
   setsOffAt: number | null;
   /** The van comes to this stop from a rest, so it needs waking. */
   endsRest: boolean;
@@ -71,7 +71,7 @@ export function comingStops(team: Team, van: Van): VanStop[] {
   return vanStops(team, van).filter((stop) => stop.exchange.number > reached || isLeftBehind(team, stop));
 }
 
-/** When a hold or restart lets the van go without a handoff. Null where it has to wait for one. */
+/** The restart time after which the van can leave without a handoff. Null if it must wait for one. */
 export const releasedAt = ({ collects, setsOffAt }: VanStop): number | null => (collects ? null : setsOffAt);
 
 export const isReleased = (stop: VanStop, now: number): boolean => (releasedAt(stop) ?? Infinity) <= now;

@@ -98,6 +98,7 @@ create table public.legs (
   pace_sec_per_km numeric check (pace_sec_per_km between 150 and 1800),
   out_of_form boolean not null default false,
   left_at timestamptz,
+  hold_ends_at timestamptz,
   skipped boolean not null default false,
   deleted boolean not null default false,
   stamps jsonb not null default '{}',

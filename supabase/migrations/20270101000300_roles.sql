@@ -49,6 +49,7 @@ insert into private.fields values
   ('legs',     'paceSecPerKm',      'pace_sec_per_km',     'vanLead', true),
   ('legs',     'outOfForm',         'out_of_form',         'vanLead', true),
   ('legs',     'leftAt',            'left_at',             'vanLead', false),
+  ('legs',     'holdEndsAt',        'hold_ends_at',        'vanLead', false),
   ('legs',     'skipped',           'skipped',             'captain', false),
   ('legs',     'deleted',           'deleted',             'captain', false),
   ('handoffs', 'legId',             'leg_id',              'vanLead', true),

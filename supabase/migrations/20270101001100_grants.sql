@@ -28,11 +28,11 @@ on public.fitness to authenticated;
 grant
   insert (
     team_id, id, position, distance_km, gain_m, loss_m, exchange_name, start_lat, start_lon, runner_id, drive_min,
-    note, profile, typed_temp_c, pace_sec_per_km, out_of_form, left_at, skipped, deleted, stamps
+    note, profile, typed_temp_c, pace_sec_per_km, out_of_form, left_at, hold_ends_at, skipped, deleted, stamps
   ),
   update (
     position, distance_km, gain_m, loss_m, exchange_name, start_lat, start_lon, runner_id, drive_min,
-    note, profile, typed_temp_c, pace_sec_per_km, out_of_form, left_at, skipped, deleted, stamps
+    note, profile, typed_temp_c, pace_sec_per_km, out_of_form, left_at, hold_ends_at, skipped, deleted, stamps
   )
 on public.legs to authenticated;
 

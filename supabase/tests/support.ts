@@ -44,6 +44,7 @@ export const SAMPLES = {
     leftAt: 1_800_000_000_999,
     skipped: true,
     deleted: true,
+    holdEndsAt: 1_800_000_600_001,
   },
   handoffs: { legId: null, at: 0, kind: 'tap', deleted: true, reopened: true },
   devices: { memberId: '0.2.0', publicKey: new Uint8Array(32), platform: 'web', revoked: true },

@@ -5,16 +5,25 @@ import { realHandoff } from '../race';
 import { mayWrite } from '../roles';
 import { assignPatches } from '../roster/assignments';
 
-const adjustments = ['skipped', 'leftAt', 'paceSecPerKm', 'outOfForm'] as const;
+const adjustments = ['skipped', 'leftAt', 'holdEndsAt', 'paceSecPerKm', 'outOfForm'] as const;
 
 export type Adjustment = (typeof adjustments)[number];
 
 export const adjustPatches = <Kind extends Adjustment>(leg: Leg, kind: Kind, value: Leg[Kind]): Patch[] =>
   leg[kind] === value ? [] : [{ table: 'legs', id: leg.id, set: { [kind]: value } }];
 
-/** On a skipped leg, `leftAt` says when the next runner sets off, so it comes and goes with the skip. */
+/** A hold and a restart exclude each other, so both fields are written and an omitted one is cleared. */
+export function buildLegStartPatches(
+  leg: Leg,
+  { leftAt = null, holdEndsAt = null }: Partial<Pick<Leg, 'leftAt' | 'holdEndsAt'>>,
+): Patch[] {
+  if (leg.leftAt === leftAt && leg.holdEndsAt === holdEndsAt) return [];
+  return [{ table: 'legs', id: leg.id, set: { leftAt, holdEndsAt } }];
+}
+
+/** On a skipped leg, `leftAt` is the next runner's start time. Setting or clearing it also clears `holdEndsAt`. */
 export const skipPatches = ({ id }: Leg, leftAt?: number | null, skipped = true): Patch[] => [
-  { table: 'legs', id, set: { skipped, leftAt } },
+  { table: 'legs', id, set: leftAt === undefined ? { skipped } : { skipped, leftAt, holdEndsAt: null } },
 ];
 
 export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] =>

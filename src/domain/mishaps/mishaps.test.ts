@@ -11,6 +11,7 @@ import { undoPatches } from '../undo';
 import {
   adjustmentsInEffect,
   adjustPatches,
+  buildLegStartPatches,
   clearPatches,
   holdClash,
   mayAdjust,
@@ -127,7 +128,7 @@ describe('the effect', () => {
 
   test('of an hour’s hold is an hour on every time, and nothing else', () => {
     const { next, leaveBys, finish, forms, runners } = effect(
-      adjustPatches(team.legs[19], 'leftAt', after(19) + 3_600_000),
+      buildLegStartPatches(team.legs[19], { holdEndsAt: after(19) + 3_600_000 }),
     );
     expect([next, ...leaveBys, finish].map(movedMs)).toEqual(Array(4).fill(3_600_000));
     expect([forms, runners]).toEqual([[], []]);
@@ -193,12 +194,15 @@ describe('the effect', () => {
 });
 
 test('each role may set what the role table allows, and whatever is set can be cleared', () => {
-  const kinds = ['skipped', 'leftAt', 'paceSecPerKm', 'outOfForm'];
+  const kinds = ['skipped', 'leftAt', 'holdEndsAt', 'paceSecPerKm', 'outOfForm'];
   const allowed = (number) => kinds.filter((kind) => mayAdjust(runner(number), team.legs[19], kind));
-  expect([1, 7, 8, 9].map(allowed)).toEqual([kinds, kinds.slice(1), kinds.slice(2), []]);
+  expect([1, 7, 8, 9].map(allowed)).toEqual([kinds, kinds.slice(1), kinds.slice(3), []]);
 
   const set = raceAt(0, {
-    legs: [{ skipped: true }, { leftAt: after(1), paceSecPerKm: 400, outOfForm: true }],
+    legs: [
+      { skipped: true },
+      { leftAt: after(1), holdEndsAt: after(1.5), paceSecPerKm: 400, outOfForm: true },
+    ],
   });
   expect(adjustmentsInEffect(set).map(({ kind }) => kind)).toEqual(kinds);
   expect(
@@ -209,6 +213,12 @@ test('each role may set what the role table allows, and whatever is set can be c
       ),
     ),
   ).toEqual([]);
+});
+
+test('a hold replaces a restart on the same leg', () => {
+  const restarted = raceAt(0, { legs: [{}, { leftAt: after(1) }] });
+  const held = apply(restarted, buildLegStartPatches(restarted.legs[1], { holdEndsAt: after(2) }));
+  expect(adjustmentsInEffect(held).map(({ kind }) => kind)).toEqual(['holdEndsAt']);
 });
 
 test('a restart may come before the last handoff, but not after the leg’s own end', () => {

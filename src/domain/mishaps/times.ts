@@ -3,12 +3,12 @@ import type { Handoff, Member, Patch, Team } from '../entities';
 import { deleteRecordPatch, isWithdrawn, moveRecordPatch, recordPatch } from '../handoffs';
 import { exchangeAt, ownerOfDevice } from '../race';
 import { mayWrite } from '../roles';
-import { adjustPatches } from './adjustments';
+import { buildLegStartPatches } from './adjustments';
 
 /** A start that is still to come is a hold on the first leg. A real one takes that hold's place. */
 export function startPatches(team: Team, at: number, isToCome: boolean): Patch[] {
   const first = exchangeAt(team, 0).outgoing;
-  const hold = first ? adjustPatches(first, 'leftAt', isToCome ? at : null) : [];
+  const hold = first ? buildLegStartPatches(first, { holdEndsAt: isToCome ? at : null }) : [];
   return isToCome ? hold : [recordPatch(team, 0, at, 'correction'), ...hold];
 }
 

@@ -17,10 +17,12 @@ interface Props {
   setAt: number | null;
   delaysMin: readonly number[];
   remedy(at: number): Pick<MishapFrameProps, 'patches' | 'problem' | 'doneText'>;
+  /** Renders the fields below the time input. Called only once `at` has a value. */
+  renderExtraFields?(at: number): ReactNode;
   children?: ReactNode;
 }
 
-export function DelayForm({ mishap, dueAt, setAt, delaysMin, remedy, children }: Props) {
+export function DelayForm({ mishap, dueAt, setAt, delaysMin, remedy, renderExtraFields, children }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { clock } = useStores();
@@ -54,6 +56,7 @@ export function DelayForm({ mishap, dueAt, setAt, delaysMin, remedy, children }:
         value={at}
         onChange={(value) => setValue('at', value === 'now' ? clock.now() : value, { shouldValidate: true })}
       />
+      {!!at && renderExtraFields?.(at)}
     </MishapFrame>
   );
 }

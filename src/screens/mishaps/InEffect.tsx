@@ -13,6 +13,7 @@ import { catalogue } from './catalogue';
 const setBy = {
   skipped: 'SkipLeg',
   leftAt: 'Hold',
+  holdEndsAt: 'Hold',
   paceSecPerKm: 'LegPace',
   outOfForm: 'OutOfForm',
 } as const;
@@ -52,8 +53,9 @@ export function InEffect() {
         })}
         {adjustments.map(({ leg, kind }) => {
           const { number } = leg;
-          const what = t(`mishaps.inEffect.${leg.skipped && leg.leftAt ? 'skippedUntil' : kind}`, {
-            time: format.clock(leg.leftAt, { weekday: true }),
+          const startAt = kind === 'holdEndsAt' ? leg.holdEndsAt : (leg.leftAt ?? leg.holdEndsAt);
+          const what = t(`mishaps.inEffect.${leg.skipped && startAt ? 'skippedUntil' : kind}`, {
+            time: format.clock(startAt, { weekday: true }),
             pace: format.pace(leg.paceSecPerKm),
           });
           const remove = mayAdjust(me, leg, kind) && (

@@ -19,6 +19,7 @@ export function useRaceNow() {
   // The race cannot have gone past an exchange where this van is still waiting.
   const awaited = outlook?.stop.arrival;
   const current = news && (awaited && awaited.number < news.probable.number ? awaited : news.probable);
-  const leftAt = (current && team.legs[current.number - 1]?.leftAt) ?? now;
-  return { now, status, outlook, news, current, heldUntil: leftAt > now ? leftAt : null };
+  const currentLeg = current && team.legs[current.number - 1];
+  const startAt = currentLeg?.holdEndsAt ?? currentLeg?.leftAt ?? now;
+  return { now, status, outlook, news, current, heldUntil: startAt > now ? startAt : null };
 }

@@ -60,7 +60,7 @@ test('a van sent back to sleep by a hold is told so, is roused to leave, and can
   const { alarms, phone, clock, hear, legId, settle, wakeUps } = await setUp();
   const nextSet = () => phone.stores.alarms.getState().set[0];
   await clock.advance(alarms.pending()[0].at - clock.now() + 1000);
-  await hear({ table: 'legs', id: legId(6), set: { leftAt: clock.now() + HOUR_MS } });
+  await hear({ table: 'legs', id: legId(6), set: { holdEndsAt: clock.now() + HOUR_MS } });
   expect(nextSet()).toMatchObject({ kind: 'leave', exchange: { number: 6 } });
   expect(mustWakeSleeper(alarms.pending()[0].id)).toBe(true);
 

@@ -22,5 +22,5 @@ export function alarmText(
     distance: format.distance(outgoing?.distanceKm),
   });
   if (!setsOffAt || !outgoing) return text;
-  return `${text} ${i18n.t('mishaps.Hold.done', { number: outgoing.number, time: format.clock(setsOffAt) })}`;
+  return `${text} ${i18n.t('mishaps.Hold.restart.done', { number: outgoing.number, time: format.clock(setsOffAt) })}`;
 }

@@ -92,10 +92,12 @@ export const tables = {
       /** Replaces the formula for this leg. */
       paceSecPerKm: orNull(decimal(bounds.legPaceSecPerKm, 1)),
       outOfForm: flag,
-      /** When the runner set off, where a hold or restart made that differ from the handoff. */
+      /** Restart: the leg starts at this time, even if the incoming runner has not arrived. */
       leftAt: orNull(instant),
       skipped: flag,
       deleted: flag,
+      /** Hold: the leg starts at the later of this time and the incoming runner's arrival. */
+      holdEndsAt: orNull(instant),
     },
   },
   handoffs: {
