@@ -47,3 +47,12 @@ export const withoutBlanks = (patches: readonly Patch[]): Patch[] =>
     const fields = Object.entries(patch.set).filter(([, value]) => value !== undefined);
     return fields.length > 0 ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
   });
+
+/** Adds the record's `at` to each handoff update, so that it cannot apply to another record with the same id. */
+export function addHandoffPreconditions(team: Team, patches: readonly Patch[]): Patch[] {
+  return patches.map((patch) => {
+    if (patch.table !== 'handoffs') return patch;
+    const record = team.records.find(({ id }) => id === patch.id);
+    return record ? { ...patch, set: { at: record.at, ...patch.set } } : patch;
+  });
+}

@@ -2,7 +2,7 @@
 // `apply`: store first, then show, then send.
 import { equalBytes } from '@noble/curves/utils.js';
 import { byStamp, type Change, isSignedBy, nextStamp, readChange, signChange } from '@shared/change';
-import { isCreatedBy, newRow, originOf, SERVER_DEVICE } from '@shared/ids';
+import { originOf, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, VoidReason } from '@shared/tables';
 import type { Team } from '@/domain/entities';
 import type { Host } from '@/lib/ports';
@@ -10,9 +10,10 @@ import { createQueue } from '@/lib/queue';
 import { createSignal } from '@/lib/signal';
 import { ChangeLog, type ReadonlyLog, serverPatches } from './changeLog';
 import type { Credentials } from './credentials';
-import { faultInDraft, SaveError, withoutBlanks } from './drafting';
+import { addHandoffPreconditions, faultInDraft, SaveError, withoutBlanks } from './drafting';
 import { createLogStorage, type Entry } from './logStorage';
 import { deriveTeam } from './merge';
+import { reissueChanges } from './reissue';
 import { createVerifier, type Verify } from './verifier';
 
 type Source = 'local' | 'peer' | 'server';
@@ -30,12 +31,6 @@ export interface Update {
 type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'breathe'> & { verify?: Verify };
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
-
-/** The same edit as a fresh draft, in which the rows that it created are new again. */
-const redraft = (change: Change): Patch[] =>
-  change.patches.map((patch) =>
-    isCreatedBy(patch.id, change) ? { ...patch, id: newRow(Number(patch.id.split('.')[2])) } : patch,
-  );
 
 export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   const { teamId, device, memberId, secretKey } = credentials;
@@ -88,16 +83,16 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     const voids = news.flatMap((change) => serverPatches(change, 'voids'));
     const dropped = voidedBy(voids);
 
-    // A change of ours that loses its number to another is issued again first, so that a kill loses nothing.
-    const ousted = [
-      ...news.flatMap(({ id }) => log.get(id) ?? []),
-      ...dropped.flatMap(({ change, reason }) => (reason ? [] : change)),
-    ];
-    for (const change of ousted.filter((held) => held.device === device))
-      await issue(
-        redraft(change),
-        [...news, ...voids].map(({ id }) => id),
-      );
+    const displacedIds = new Set([
+      ...news.filter(({ id }) => log.get(id)).map(({ id }) => id),
+      ...dropped.filter(({ reason }) => reason === null).map(({ change }) => change.id),
+    ]);
+    // Reissue before `disk.save` overwrites the displaced entries, so that a crash between the two loses nothing.
+    if (displacedIds.size > 0) {
+      const ownChanges = log.changes.filter((change) => change.device === device);
+      const takenIds = [...news, ...voids].map(({ id }) => id);
+      await reissueChanges(ownChanges, displacedIds, (patches) => issue(patches, takenIds));
+    }
 
     await disk.save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
     remember(entries);
@@ -176,7 +171,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
         if (patches.length === 0) return null;
         const fault = faultInDraft(team, memberId, patches);
         if (fault) throw new SaveError(fault);
-        return issue(patches);
+        return issue(addHandoffPreconditions(team, patches));
       }),
 
     /** For bytes from Bluetooth or a text. Gives a receipt for each. Rejects with a SaveError. */

@@ -47,8 +47,10 @@ test("another team's link, and a message with none, each say so", async () => {
 });
 
 test('a tap that was moved arrives at the right exchange, within two segments', async () => {
-  const { sender, sleeper, tap, send } = await vans();
-  await sender.save([moveRecordPatch(sender.team, await tap(18), 17)]);
+  const { world, sender, sleeper, tap, send } = await vans();
+  const recordId = await tap(18);
+  await world.clock.advance(3_600_000);
+  await sender.save([moveRecordPatch(sender.team, recordId, 17)]);
   expect(send().length).toBeLessThanOrEqual(306);
   await applyUpdate(sleeper.replica, send());
   expect(sleeper.team.records).toMatchObject([{ exchangeNumber: 17 }]);

@@ -41,6 +41,17 @@ begin
   end;
 end $$;
 
+-- In a handoff update, `at` is a precondition. A different value means that the patch targets another record, which
+-- was created with the same id.
+create function private.fails_precondition(team uuid, patch jsonb) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  return patch->>'table' = 'handoffs' and exists (
+    select from public.handoffs
+    where team_id = team and id = patch->>'id' and recorded_at <> private.to_instant((patch->'set'->>'at')::numeric)
+  );
+end $$;
+
 -- The columns that a patch sets, with those that say who set them and when.
 create function private.columns_of(change public.changes, patch jsonb, is_new boolean) returns jsonb
 language plpgsql stable set search_path = '' as $$
@@ -55,6 +66,7 @@ begin
     )
     from jsonb_each(patch->'set')
     join private.fields on patch_table = patch->>'table' and field = key
+    where is_new or column_name <> 'recorded_at'
   ) || case
     when patch->>'table' = 'fitness' then jsonb_build_object('updated_by', author, 'updated_at', made_at)
     when patch->>'table' <> 'handoffs' then '{}'
@@ -87,8 +99,8 @@ begin
     into stamps using team, row_id;
   is_new := stamps is null;
 
-  if is_new and not private.creates_row(change, patch) then
-    -- With no row, no policy runs, and yet a forbidden patch must sink its whole change as it does on phones.
+  if (is_new and not private.creates_row(change, patch)) or private.fails_precondition(team, patch) then
+    -- No row is written, so no policy runs. A forbidden patch must still reject its whole change, as on phones.
     if current_user = 'authenticated' and not private.may_write(team, row_id) then
       raise insufficient_privilege;
     elsif not private.origin_is_logged(team, row_id) then

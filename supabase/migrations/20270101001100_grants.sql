@@ -54,7 +54,7 @@ grant execute on all functions in schema private to service_role;
 grant execute on function
   private.my_team_ids, private.was_me, private.may_write, private.is_finished,
   private.apply_patch, private.locate, private.creates_row, private.columns_of, private.origin_is_logged,
-  private.to_instant
+  private.fails_precondition, private.to_instant
 to authenticated;
 
 -- These take their caller's identity on trust, so only the Edge Functions may call them.

@@ -155,6 +155,23 @@ describeWithSupabase('push', () => {
     expect((await settled()).records).toMatchObject([{ exchangeNumber: 1 }]);
   });
 
+  test.each([
+    { preconditionOffsetMs: 0, expectedStanding: 'deleted' },
+    { preconditionOffsetMs: 1, expectedStanding: 'winner' },
+  ])(
+    'an undo whose `at` is $preconditionOffsetMs ms from the tap’s leaves it $expectedStanding',
+    async ({ preconditionOffsetMs, expectedStanding }) => {
+      const { others, legIds, settled } = await teamWith(['runner']);
+      const [runner] = others;
+      const tappedAt = Date.UTC(2027, 7, 27, 10, 0, 5, 123);
+      const recordId = rowId(await runner.save([tap(legIds[0], tappedAt)]));
+      await runner.save([
+        patch('handoffs', recordId, { at: tappedAt + preconditionOffsetMs, deleted: true }),
+      ]);
+      expect((await settled()).records).toMatchObject([{ at: tappedAt, standing: expectedStanding }]);
+    },
+  );
+
   test('a number that was voided stays void, whatever is sent under it', async () => {
     const { others, settled } = await teamWith(['runner']);
     const [runner] = others;

@@ -17,6 +17,7 @@ describeWithSupabase('many at once', () => {
     const makers = [
       () => tap(pick(ids.legs), 1e12 + below(4), pick(['tap', 'tap', 'tap', 'estimate', 'correction'])),
       () => patch('handoffs', pick(ids.handoffs), pick([{ deleted: !below(2) }, { legId: pick(ids.legs) }])),
+      () => patch('handoffs', pick(ids.handoffs), { at: 1e12 + below(4), deleted: true }),
       () =>
         patch(
           'legs',

@@ -52,6 +52,9 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
         rows.temperatures.push({ stamp: change.stamp, patch });
       break;
     case 'handoffs': {
+      const existing = rows.handoffs.get(id);
+      // A different `at` means that the patch targets another record, which was created with the same id.
+      if (existing && patch.set.at !== undefined && patch.set.at !== existing.at) break;
       const record = { ...(patch.set as Row<'handoffs'>), ...author, deleted: false, reopened: false };
       update(rows.handoffs, id, patch.set, ifNew(record));
       break;

@@ -20,6 +20,8 @@ export const isNewRow = (id: string): boolean => id.startsWith('+');
 
 export const rowId = (change: ChangeNumber, index = 0): string => `${changeId(change)}.${index}`;
 
+export const getRowIndex = (id: string): number => Number(id.split('.')[2]);
+
 export const isCreatedBy = (id: string, change: ChangeNumber): boolean =>
   id.startsWith(`${changeId(change)}.`);
 

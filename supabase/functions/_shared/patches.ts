@@ -46,7 +46,10 @@ export function isPlausibleEffort(distanceKm: number, durationSec: number): bool
   return durationSec * 1000 >= min * metres && durationSec * 1000 <= max * metres;
 }
 
-/** An effort changes as one. A handoff is created whole, and its time and kind never change after. */
+/**
+ * A fitness patch sets every field. So does a patch that creates a handoff, whose `at` and `kind` are then immutable.
+ * In a handoff update, `at` is a precondition: the patch is ignored unless it equals the record's `at`.
+ */
 function isWhole(patch: Patch, origin: Origin): boolean {
   if (patch.table === 'fitness') {
     const { distanceKm, durationSec, runDate } = patch.set;
@@ -56,7 +59,7 @@ function isWhole(patch: Patch, origin: Origin): boolean {
     const { legId, at, kind } = patch.set;
     return isCreatedBy(patch.id, origin)
       ? legId !== undefined && at !== undefined && kind !== undefined
-      : at === undefined && kind === undefined;
+      : kind === undefined;
   }
   return true;
 }
