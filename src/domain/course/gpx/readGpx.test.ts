@@ -100,6 +100,11 @@ test.each([
   ['damagedGpx', gpxOf('<a/> '.repeat(500_000))],
 ])('refuses a file as %s', async (cause, content) => expect(await figures(content)).toBe(cause));
 
+test('rejects a file with 30,000 nested elements between two points', async () => {
+  const nestedElements = '<a>'.repeat(30_000) + '</a>'.repeat(30_000);
+  expect(await read(gpxOf(trackOf(HILL + nestedElements + HILL)))).toEqual({ cause: 'damagedGpx' });
+});
+
 test('a file that is cut short is never measured as a shorter leg', async () => {
   for (const text of [longGpx(400, 'watch'), longGpx(900, 'planner'), gpxOf(legTrack(1) + legTrack(1))]) {
     const atTags = [...text.matchAll(/<\/trk(seg)?>|<\/gpx/g)].flatMap(({ 0: tag, index }) => [

@@ -5,6 +5,8 @@ import { DOMParser } from '@xmldom/xmldom';
 const SLICE_CHARS = 16_384;
 /** No real file has this much markup between two points, and its nodes would fill a phone's memory. */
 const LONGEST_SLICE_CHARS = 16 * SLICE_CHARS;
+/** xmldom's parse time is quadratic in distinct tag names and in nested namespace declarations. */
+const MAX_TAGS_PER_SLICE = 5000;
 
 const ROOT = /<([\w.-]+:)?(gpx)[\s/>]/g;
 const POINT = /<([\w.-]+:)?(trkpt|rtept|wpt)[\s/>]/g;
@@ -55,10 +57,16 @@ function withoutUnused(xml: string): string | null {
   return kept.length + xml.length - from > LONGEST_SLICE_CHARS ? null : kept + xml.slice(from);
 }
 
+function countTags(xml: string): number {
+  let tagCount = 0;
+  for (let index = xml.indexOf('<'); index >= 0; index = xml.indexOf('<', index + 1)) tagCount++;
+  return tagCount;
+}
+
 /** xmldom passes over a missing end tag in silence. A marker that ends up nested gives it away. */
 function parse(xml: string): Element | null {
   const kept = withoutUnused(xml)?.replace(ONLY_A_HEIGHT, '" ele="$1"/>');
-  if (kept === undefined) return null;
+  if (kept === undefined || countTags(kept) > MAX_TAGS_PER_SLICE) return null;
   try {
     const root = parser.parseFromString(`<slice>${kept}<end/></slice>`, 'text/xml').documentElement;
     return root.lastChild?.nodeName === 'end' ? root : null;
