@@ -20,19 +20,19 @@ function timeLeg(leg: LegInput, form: Form) {
   return breakdown && { sec: breakdown.unadjustedSec * form.factor, km, breakdown };
 }
 
-/** Where a real time is not after the one before it, either may be the wrong one. Gives their exchanges. */
-function doubtedExchanges({ startAt, legs }: RaceInput): Set<number | null> {
-  const doubted = new Set<number | null>();
+/** If an `arrivedAt` is not after the previous one, either may be wrong, so both exchange numbers are returned. */
+function findOutOfOrderExchanges({ startAt, legs }: RaceInput): Set<number | null> {
+  const outOfOrderExchanges = new Set<number | null>();
   let last: { at: number; exchange: number | null } = { at: startAt, exchange: 0 };
   legs.forEach(({ leftAt = null, holdEndsAt = null, arrivedAt }, index) => {
     // A restart may send a runner off before the last one is in, so nothing before it is compared.
     if (leftAt !== null) last = { at: leftAt, exchange: null };
     if (holdEndsAt !== null && holdEndsAt > last.at) last = { at: holdEndsAt, exchange: null };
     if (arrivedAt === null) return;
-    if (arrivedAt <= last.at) doubted.add(last.exchange).add(index + 1);
+    if (arrivedAt <= last.at) outOfOrderExchanges.add(last.exchange).add(index + 1);
     last = { at: arrivedAt, exchange: index + 1 };
   });
-  return doubted;
+  return outOfOrderExchanges;
 }
 
 /** The last known time. `trust` says whether the leg that starts next can be timed from it. */
@@ -41,8 +41,8 @@ interface Anchor {
   trust: 'counted' | 'noRealStart' | 'outOfOrder';
 }
 
-function formUseOf(leg: LegInput, { trust }: Anchor, isEndDoubted: boolean, unadjustedSec = 0): FormUse {
-  if (isEndDoubted) return 'outOfOrder';
+function formUseOf(leg: LegInput, { trust }: Anchor, isEndOutOfOrder: boolean, unadjustedSec = 0): FormUse {
+  if (isEndOutOfOrder) return 'outOfOrder';
   if (trust !== 'counted') return trust;
   if (leg.paceSecPerKm) return 'setPace';
   if (unadjustedSec === 0) return 'noProjection';
@@ -59,7 +59,7 @@ const likelyAfter = ({ at }: Anchor, stretch: Stretch): Span => ({
 
 export function project(race: RaceInput): Projection {
   const earlyShare = 1 - race.bufferPct / 100;
-  const doubted = doubtedExchanges(race);
+  const outOfOrderExchanges = findOutOfOrderExchanges(race);
   const forms = new Map<string, Form>();
   let gaps: Gap[] = [];
   let anchor: Anchor = { at: race.startAt, trust: 'counted' };
@@ -111,13 +111,13 @@ export function project(race: RaceInput): Projection {
       actualSec,
       actualPaceSecPerKm: actualSec && leg.distanceKm ? actualSec / leg.distanceKm : null,
       varianceSec: actualSec !== null && time ? actualSec - time.sec : null,
-      formUse: isFinished ? formUseOf(leg, anchor, doubted.has(number), unadjustedSec) : null,
+      formUse: isFinished ? formUseOf(leg, anchor, outOfOrderExchanges.has(number), unadjustedSec) : null,
     };
 
     if (projected.formUse === 'counted' && runnerId !== null && actualSec && unadjustedSec)
       forms.set(runnerId, formAfter(form, actualSec / unadjustedSec));
     if (arrivedAt !== null) {
-      anchor = { at: arrivedAt, trust: doubted.has(number) ? 'outOfOrder' : 'counted' };
+      anchor = { at: arrivedAt, trust: outOfOrderExchanges.has(number) ? 'outOfOrder' : 'counted' };
       stretch = NO_STRETCH;
       isStartKnown = true;
       gaps = [];

@@ -11,7 +11,7 @@ function getRaceStartAt(team: Team): number {
   return realHandoff(team, 0)?.at ?? firstLeg?.holdEndsAt ?? firstLeg?.leftAt ?? teamStartAt(team.race);
 }
 
-export const raceInputOf = (team: Team): RaceInput => ({
+export const buildRaceInput = (team: Team): RaceInput => ({
   startAt: getRaceStartAt(team),
   bufferPct: team.race.bufferPct,
   legs: team.legs.map((leg) => ({
@@ -31,11 +31,11 @@ export const raceInputOf = (team: Team): RaceInput => ({
   })),
 });
 
-export const projectTeam = perTeam((team) => project(raceInputOf(team)));
+export const projectTeam = perTeam((team) => project(buildRaceInput(team)));
 
 /** The projection as it would be if one runner's effort were changed. */
 export function projectWithEffort(team: Team, runnerId: string, effort: RecentEffort): Projection {
-  const input = raceInputOf(team);
+  const input = buildRaceInput(team);
   return project({
     ...input,
     legs: input.legs.map((leg) => (leg.runnerId === runnerId ? { ...leg, effort } : leg)),

@@ -4,7 +4,7 @@ import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
 import { project } from './engine';
 import { perTeam } from './perTeam';
-import { projectTeam, raceInputOf } from './projectTeam';
+import { projectTeam, buildRaceInput } from './projectTeam';
 import { type ScheduledLeg, scheduleOf } from './schedule';
 
 /** Over a set of finished legs. Times cover only the legs with a real time at both ends, and are null with none. */
@@ -60,7 +60,7 @@ export const resultsOf = perTeam((team): Results => {
 
   const last = run.findLast(({ times }) => times.actualArrivalAt !== null)?.times;
   const endAt = last?.actualArrivalAt ?? startAt;
-  const input = raceInputOf(team);
+  const input = buildRaceInput(team);
   const unrun = input.legs
     .slice(0, last?.number ?? 0)
     .map((leg) => ({ ...leg, arrivedAt: null, leftAt: null, holdEndsAt: null, paceSecPerKm: null }));

@@ -22,12 +22,12 @@ export function buildLegStartPatches(
 }
 
 /** On a skipped leg, `leftAt` is the next runner's start time. Setting or clearing it also clears `holdEndsAt`. */
-export const skipPatches = ({ id }: Leg, leftAt?: number | null, skipped = true): Patch[] => [
+export const buildSkipPatches = ({ id }: Leg, leftAt?: number | null, skipped = true): Patch[] => [
   { table: 'legs', id, set: leftAt === undefined ? { skipped } : { skipped, leftAt, holdEndsAt: null } },
 ];
 
 export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] =>
-  kind === 'skipped' ? skipPatches(leg, null, false) : adjustPatches(leg, kind, blankLeg[kind]);
+  kind === 'skipped' ? buildSkipPatches(leg, null, false) : adjustPatches(leg, kind, blankLeg[kind]);
 
 export const mayAdjust = ({ id, role }: Member, leg: Leg, kind: Adjustment): boolean =>
   mayWrite(role, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } }, () => leg.runnerId === id);

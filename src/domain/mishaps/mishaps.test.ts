@@ -15,11 +15,11 @@ import {
   clearPatches,
   holdClash,
   mayAdjust,
-  skipPatches,
+  buildSkipPatches,
   swapPatches,
 } from './adjustments';
 import { coverPatches, shareOut, shiftRotation, strandedLegs } from './runnerOut';
-import { refilePatches, startPatches } from './times';
+import { refilePatches, buildRaceStartPatches } from './times';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
 const after = (legs) => Math.round(RACE_START + legs * LEG_MS);
@@ -141,7 +141,7 @@ describe('the effect', () => {
   });
 
   test('of skipping the leg under way is a next leg timed from then, until the skip is removed', () => {
-    const skip = skipPatches(team.legs[19], after(19.75));
+    const skip = buildSkipPatches(team.legs[19], after(19.75));
     expect(effect(skip).next.to).toBeCloseTo(after(20.75), -1);
     const skipped = apply(team, skip);
     expect(effect([recordPatch(skipped, 21, after(21), 'tap')], skipped).forms).toEqual([]);
@@ -149,7 +149,7 @@ describe('the effect', () => {
   });
 
   test('of skipping the last leg is a finish at the exchange before', () => {
-    expect(effect(skipPatches(team.legs[35]), raceAt(35)).finish).toMatchObject({
+    expect(effect(buildSkipPatches(team.legs[35]), raceAt(35)).finish).toMatchObject({
       exchangeNumber: 35,
       to: after(35),
     });
@@ -162,16 +162,16 @@ describe('the effect', () => {
   });
 
   test('of a start that is put back lasts until the real start is given', () => {
-    const putBack = apply(raceAt(0), startPatches(raceAt(0), after(1), true));
+    const putBack = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
     expect(putBack.records).toEqual([]);
-    expect(effect(startPatches(putBack, after(1.5), false), putBack).next).toMatchObject({
+    expect(effect(buildRaceStartPatches(putBack, after(1.5), false), putBack).next).toMatchObject({
       from: expect.closeTo(after(2), -1),
       to: expect.closeTo(after(2.5), -1),
     });
   });
 
   test('of a start that is put back is a race timed from then, though nobody records the start', () => {
-    const putBack = apply(raceAt(0), startPatches(raceAt(0), after(1), true));
+    const putBack = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
     expect(projectTeam(putBack).startAt).toBe(after(1));
     expect(resultsOf(apply(putBack, [recordPatch(putBack, 1, after(2), 'tap')]))).toMatchObject({
       elapsedSec: 2368,

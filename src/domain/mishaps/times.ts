@@ -5,11 +5,11 @@ import { exchangeAt, ownerOfDevice } from '../race';
 import { mayWrite } from '../roles';
 import { buildLegStartPatches } from './adjustments';
 
-/** A start that is still to come is a hold on the first leg. A real one takes that hold's place. */
-export function startPatches(team: Team, at: number, isToCome: boolean): Patch[] {
-  const first = exchangeAt(team, 0).outgoing;
-  const hold = first ? buildLegStartPatches(first, { holdEndsAt: isToCome ? at : null }) : [];
-  return isToCome ? hold : [recordPatch(team, 0, at, 'correction'), ...hold];
+/** If `isInFuture`, holds the first leg until `at`. Otherwise records `at` as the start and clears that hold. */
+export function buildRaceStartPatches(team: Team, at: number, isInFuture: boolean): Patch[] {
+  const firstLeg = exchangeAt(team, 0).outgoing;
+  const holdPatches = firstLeg ? buildLegStartPatches(firstLeg, { holdEndsAt: isInFuture ? at : null }) : [];
+  return isInFuture ? holdPatches : [recordPatch(team, 0, at, 'correction'), ...holdPatches];
 }
 
 /** A time filed too far along had the exchanges before it estimated. Nobody has reached those yet. */

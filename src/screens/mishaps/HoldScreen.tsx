@@ -23,10 +23,10 @@ export function HoldScreen() {
   const [legId, setLegId] = useState(legs[0]?.id);
   const [selectedKind, setSelectedKind] = useState<StartKind>();
   const leg = legs.find(({ id }) => id === legId) ?? legs[0];
-  const unheld = usePreview(leg ? buildLegStartPatches(leg, {}) : []);
+  const teamWithoutOverride = usePreview(leg ? buildLegStartPatches(leg, {}) : []);
   if (!leg) return <NothingToMend title={t('mishaps.Hold.title')} lacking="course" />;
   const { number } = leg;
-  const dueAt = projectTeam(unheld).legs[number - 1]?.startAt ?? null;
+  const dueAt = projectTeam(teamWithoutOverride).legs[number - 1]?.startAt ?? null;
 
   /** The user's selection, else the saved kind, else a hold if `at` delays the leg. */
   const getKind = (at: number): StartKind => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { orderClash } from '@/domain/handoffs';
-import { startPatches } from '@/domain/mishaps/times';
+import { buildRaceStartPatches } from '@/domain/mishaps/times';
 import { latestRealHandoff, realHandoff, teamStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
@@ -14,15 +14,15 @@ export function LateStartScreen() {
   const format = useFormat();
   const team = useRemedyTeam();
   const { clock } = useStores();
-  const unheld = usePreview(startPatches(team, teamStartAt(team.race), false));
+  const unheld = usePreview(buildRaceStartPatches(team, teamStartAt(team.race), false));
   const started = realHandoff(team, 0);
 
   function remedy(at: number) {
-    const isToCome = at > clock.now() + MINUTE_MS;
+    const isInFuture = at > clock.now() + MINUTE_MS;
     return {
-      patches: startPatches(team, at, isToCome),
+      patches: buildRaceStartPatches(team, at, isInFuture),
       problem:
-        isToCome && latestRealHandoff(team)
+        isInFuture && latestRealHandoff(team)
           ? t('mishaps.LateStart.future')
           : clashText(team, orderClash(unheld, 0, at), format),
       doneText: t('mishaps.LateStart.done', { time: format.clock(at, { weekday: true }) }),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Field, FilterChips } from '@/components/ui';
-import { skipPatches } from '@/domain/mishaps/adjustments';
+import { buildSkipPatches } from '@/domain/mishaps/adjustments';
 import { finishNumber } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { MINUTE_MS } from '@/lib/time';
@@ -37,7 +37,7 @@ export function SkipLegScreen() {
     <MishapFrame
       mishap="SkipLeg"
       intro={t('mishaps.SkipLeg.intro')}
-      patches={leg ? skipPatches(leg, asksRestart ? restartAt : undefined) : []}
+      patches={leg ? buildSkipPatches(leg, asksRestart ? restartAt : undefined) : []}
       doneText={t('mishaps.SkipLeg.done', { number })}
     >
       <LegField legs={legs} value={legId} onChange={setLegId} />

@@ -50,7 +50,7 @@ export function isPlausibleEffort(distanceKm: number, durationSec: number): bool
  * A fitness patch sets every field. So does a patch that creates a handoff, whose `at` and `kind` are then immutable.
  * In a handoff update, `at` is a precondition: the patch is ignored unless it equals the record's `at`.
  */
-function isWhole(patch: Patch, origin: Origin): boolean {
+function hasValidFields(patch: Patch, origin: Origin): boolean {
   if (patch.table === 'fitness') {
     const { distanceKm, durationSec, runDate } = patch.set;
     return !!distanceKm && !!durationSec && !!runDate && isPlausibleEffort(distanceKm, durationSec);
@@ -82,7 +82,7 @@ export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] 
 /** Throws unless every value is allowed. */
 export function unpackPatches(raws: unknown[], origin: Origin): Patch[] {
   const patches = raws.map((raw) => unpackPatch(raw, origin));
-  demand(patches.length > 0 && patches.every((patch) => isWhole(patch, origin)));
+  demand(patches.length > 0 && patches.every((patch) => hasValidFields(patch, origin)));
   // Personal data travels alone, so that erasing it takes nothing else along.
   demand(patches.length === 1 || subjectOf(patches) === null);
   return patches;

@@ -63,12 +63,12 @@ function countTags(xml: string): number {
   return tagCount;
 }
 
-/** xmldom passes over a missing end tag in silence. A marker that ends up nested gives it away. */
-function parse(xml: string): Element | null {
-  const kept = withoutUnused(xml)?.replace(ONLY_A_HEIGHT, '" ele="$1"/>');
-  if (kept === undefined || countTags(kept) > MAX_TAGS_PER_SLICE) return null;
+/** Null if `xml` is malformed or over a limit. xmldom ignores a missing end tag, so a sentinel element detects it. */
+function parseSlice(xml: string): Element | null {
+  const compactXml = withoutUnused(xml)?.replace(ONLY_A_HEIGHT, '" ele="$1"/>');
+  if (compactXml === undefined || countTags(compactXml) > MAX_TAGS_PER_SLICE) return null;
   try {
-    const root = parser.parseFromString(`<slice>${kept}<end/></slice>`, 'text/xml').documentElement;
+    const root = parser.parseFromString(`<slice>${compactXml}<end/></slice>`, 'text/xml').documentElement;
     return root.lastChild?.nodeName === 'end' ? root : null;
   } catch {
     return null;
@@ -95,7 +95,7 @@ export function* slicesOf(text: string): Generator<Slice> {
     const leftOpen = (ancestors[point] ?? []).map((name) => prefix + name);
     const opening = open.map((name) => `<${name}>`).join('');
     const closing = leftOpen.reduce((tags, name) => `</${name}>${tags}`, '');
-    const root = parse(opening + text.slice(from, to) + closing);
+    const root = parseSlice(opening + text.slice(from, to) + closing);
     yield { root, isResumed: open.length > 1, progress: to / text.length };
     from = to;
     open = leftOpen;
