@@ -21,17 +21,23 @@ export const recordPatch = (
   set: { legId: legIdAt(team, exchangeNumber), at, kind },
 });
 
-export const deleteRecordPatch = (recordId: string, deleted = true): Patch => ({
+/** Pass `recordedAt` if `recordId` was saved earlier, because a sync can reissue the record under a new id. */
+export const deleteRecordPatch = (recordId: string, recordedAt?: number): Patch => ({
   table: 'handoffs',
   id: recordId,
-  set: { deleted },
+  set: { at: recordedAt, deleted: true },
 });
 
-/** Files a record at another exchange. Its time stays as it was. */
-export const moveRecordPatch = (team: Team, recordId: string, exchangeNumber: number): Patch => ({
+/** Moves a record to `exchangeNumber` without changing its time. `recordedAt` is as in `deleteRecordPatch`. */
+export const moveRecordPatch = (
+  team: Team,
+  recordId: string,
+  exchangeNumber: number,
+  recordedAt?: number,
+): Patch => ({
   table: 'handoffs',
   id: recordId,
-  set: { legId: legIdAt(team, exchangeNumber) },
+  set: { at: recordedAt, legId: legIdAt(team, exchangeNumber) },
 });
 
 export const isWithdrawn = ({ standing }: Pick<Handoff, 'standing'>): boolean =>

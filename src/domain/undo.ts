@@ -1,5 +1,6 @@
 // Undo is one more change, which sets the same fields back.
 import type { Patch, Team } from './entities';
+import { deleteRecordPatch } from './handoffs';
 
 function rowBefore(team: Team, { table, id }: Patch): object | null | undefined {
   switch (table) {
@@ -32,10 +33,8 @@ export function undoPatches(before: Team, patches: readonly Patch[]): Patch[] {
   return patches.flatMap((patch): Patch[] => {
     const { table, id } = patch;
     const row = rowBefore(before, patch);
-    if (!row)
-      return table === 'legs' || table === 'members' || table === 'handoffs'
-        ? [{ table, id, set: { deleted: true } }]
-        : [];
+    if (!row && patch.table === 'handoffs') return [deleteRecordPatch(id, patch.set.at)];
+    if (!row) return table === 'legs' || table === 'members' ? [{ table, id, set: { deleted: true } }] : [];
     const values: Record<string, unknown> = { deleted: false, ...row };
     return [
       { table, id, set: Object.fromEntries(Object.keys(patch.set).map((field) => [field, values[field]])) },

@@ -52,3 +52,10 @@ test('reverting an old edit leaves alone what was changed since', () => {
   write(...revertPatches(derive(), edit));
   expect(derive().legs[0]).toMatchObject({ distanceKm: 8, gainM: 70 });
 });
+
+test('a deletion whose precondition fails is not described as a deletion', () => {
+  const { record, write, words } = setUp();
+  const recordId = rowId(write(record(2, RACE_START)));
+  const deletion = { table: 'handoffs', id: recordId, set: { at: RACE_START + 1, deleted: true } };
+  expect(words(deletion)).toBe('Made an edit that had no effect');
+});

@@ -38,7 +38,9 @@ function describeVans(patches: Patch<'members'>[], team: Team, format: Format): 
 }
 
 function describeRecord({ id, set }: Patch<'handoffs'>, team: Team, format: Format): string {
-  const legId = 'legId' in set ? set.legId : team.records.find((record) => record.id === id)?.legId;
+  const record = team.records.find((candidate) => candidate.id === id);
+  if (record && set.at !== undefined && set.at !== record.at) return i18n.t('log.change.recordUnchanged');
+  const legId = 'legId' in set ? set.legId : record?.legId;
   const number = team.legs.find((leg) => leg.id === legId)?.number;
   const exchange = number
     ? i18n.t('log.change.exchange', { number })

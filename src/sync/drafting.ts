@@ -1,7 +1,8 @@
 // What a phone checks before it signs a change of its own.
+import type { Change } from '@shared/change';
 import { isNewRow, originOf } from '@shared/ids';
 import { limits } from '@shared/limits';
-import type { Patch, Team } from '@/domain/entities';
+import type { Handoff, Patch, Team } from '@/domain/entities';
 import { mayWrite } from '@/domain/roles';
 
 type SaveFault = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
@@ -41,18 +42,43 @@ export function faultInDraft(team: Team, memberId: string, patches: readonly Pat
   return overflows(team, patches, 'members') ? 'tooManyMembers' : null;
 }
 
-/** Drops fields that are undefined, and then patches that set nothing. */
+/** Drops fields that are undefined, then patches that write nothing. A handoff's `at` alone is not a write. */
 export const withoutBlanks = (patches: readonly Patch[]): Patch[] =>
   patches.flatMap((patch) => {
     const fields = Object.entries(patch.set).filter(([, value]) => value !== undefined);
-    return fields.length > 0 ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
+    return fields.some(([field]) => field !== 'at') ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
   });
+
+/** Removes from `patches` each field that one of `laterChanges` writes on the same row. Keeps a handoff's `at`. */
+export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: readonly Change[]): Patch[] {
+  const getFieldKey = ({ table, id }: Patch, field: string) => `${table} ${id} ${field}`;
+  const overwrittenKeys = new Set(
+    laterChanges
+      .flatMap((change) => change.patches)
+      .flatMap((patch) => Object.keys(patch.set).map((field) => getFieldKey(patch, field))),
+  );
+  return withoutBlanks(
+    patches.map((patch) => {
+      const fields = Object.entries(patch.set).filter(
+        ([field]) => field === 'at' || !overwrittenKeys.has(getFieldKey(patch, field)),
+      );
+      return { ...patch, set: Object.fromEntries(fields) };
+    }),
+  );
+}
+
+/** If `set.at` is given, it also finds a record that has been reissued under a new id. */
+function findTargetRecord({ records }: Team, { id, set }: Patch<'handoffs'>): Handoff | undefined {
+  const recordById = records.find((record) => record.id === id);
+  if (set.at === undefined || set.at === recordById?.at) return recordById;
+  return records.find(({ device, at }) => device === originOf(id).device && at === set.at);
+}
 
 /** Adds the record's `at` to each handoff update, so that it cannot apply to another record with the same id. */
 export function addHandoffPreconditions(team: Team, patches: readonly Patch[]): Patch[] {
   return patches.map((patch) => {
-    if (patch.table !== 'handoffs') return patch;
-    const record = team.records.find(({ id }) => id === patch.id);
-    return record ? { ...patch, set: { at: record.at, ...patch.set } } : patch;
+    if (patch.table !== 'handoffs' || isNewRow(patch.id)) return patch;
+    const record = findTargetRecord(team, patch);
+    return record ? { ...patch, id: record.id, set: { ...patch.set, at: record.at } } : patch;
   });
 }

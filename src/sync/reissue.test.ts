@@ -1,6 +1,7 @@
 import { newRow, rowId } from '@shared/ids';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
-import { deleteRecordPatch, moveRecordPatch } from '@/domain/handoffs';
+import { deleteRecordPatch, moveRecordPatch, recordPatch } from '@/domain/handoffs';
+import { revertPatches } from './revert';
 
 const SERVER_TAP_AT = RACE_START + 1000;
 const LOCAL_TAP_AT = RACE_START + 2000;
@@ -66,4 +67,36 @@ test('a later change that references no displaced row is not reissued', async ()
 
   await phone.replica.receiveFromServer([serverTap.bytes]);
   expect(phone.team.records.map(({ exchangeNumber }) => exchangeNumber)).toEqual([1, 2, 3]);
+});
+
+test('a repeated assignment does not override a later assignment of the same leg', async () => {
+  const { testTeam, phone, serverTap } = await createRolledBackPhone();
+  const assignLeg = (runnerId) => phone.save([{ table: 'legs', id: testTeam.legId(4), set: { runnerId } }]);
+  const captainId = testTeam.credentials[0].memberId;
+  const { change: entry } = await phone.save([{ table: 'members', id: newRow(), set: { van: 2 } }]);
+  await assignLeg(rowId(entry));
+  await assignLeg(captainId);
+
+  await phone.replica.receiveFromServer([serverTap.bytes]);
+  expect(phone.team.legs[3].runnerId).toBe(captainId);
+});
+
+test('an undo made after the tap was reissued applies to the reissued tap', async () => {
+  const { testTeam, phone, serverTap } = await createRolledBackPhone();
+  const { change: localTap } = await phone.save([testTeam.record(2, LOCAL_TAP_AT)]);
+  await phone.replica.receiveFromServer([serverTap.bytes]);
+
+  await phone.save(revertPatches(phone.team, localTap));
+  expect(listHandoffs(phone)).toEqual([[1, SERVER_TAP_AT]]);
+});
+
+test('a tap on a reissued leg moves to that leg, with its precondition', async () => {
+  const { phone, serverTap } = await createRolledBackPhone();
+  await phone.save([{ table: 'legs', id: newRow(), set: { position: 99 } }]);
+  const { change: localTap } = await phone.save([recordPatch(phone.team, 7, LOCAL_TAP_AT, 'tap')]);
+
+  await phone.replica.receiveFromServer([serverTap.bytes]);
+  expect(phone.team.changes.at(-1).patches).toEqual([
+    { table: 'handoffs', id: rowId(localTap), set: { legId: phone.team.legs[6].id, at: LOCAL_TAP_AT } },
+  ]);
 });

@@ -3,7 +3,7 @@
 import type { Change } from '@shared/change';
 import { changeId, getRowIndex, isCreatedBy, newRow, originOf, rowId } from '@shared/ids';
 import type { Patch } from '@shared/tables';
-import { withoutBlanks } from './drafting';
+import { omitOverwrittenFields, withoutBlanks } from './drafting';
 
 type RowIdMapper = (id: string) => string;
 
@@ -34,17 +34,19 @@ function buildReplacementPatches(change: Change, mapRowId: RowIdMapper): Patch[]
 /** For a change that stays in the log: only its writes to a remapped row, and its references to one. */
 function buildFollowUpPatches(change: Change, mapRowId: RowIdMapper): Patch[] {
   return withoutBlanks(
-    change.patches.map((patch) =>
-      mapRowId(patch.id) === patch.id
-        ? { ...patch, set: getRemappedReferences(patch, mapRowId) }
-        : remapPatch(patch, mapRowId),
-    ),
+    change.patches.map((patch) => {
+      if (mapRowId(patch.id) !== patch.id) return remapPatch(patch, mapRowId);
+      const references = getRemappedReferences(patch, mapRowId);
+      if (patch.table === 'handoffs') return { ...patch, set: { ...references, at: patch.set.at } };
+      return { ...patch, set: references };
+    }),
   );
 }
 
-/** `ownChanges` is every change of this device, in stamp order. `issue` signs and stores one new change. */
+/** `changes` is a snapshot of the log in stamp order. `issue` signs and stores one new change as `device`. */
 export async function reissueChanges(
-  ownChanges: readonly Change[],
+  changes: readonly Change[],
+  device: number,
   displacedIds: ReadonlySet<string>,
   issue: (patches: Patch[]) => Promise<Change>,
 ): Promise<void> {
@@ -54,12 +56,17 @@ export async function reissueChanges(
     return replacement ? rowId(replacement, getRowIndex(id)) : id;
   };
 
-  for (const change of ownChanges) {
-    if (displacedIds.has(change.id)) {
-      replacementsById.set(change.id, await issue(buildReplacementPatches(change, mapRowId)));
-    } else {
-      const patches = buildFollowUpPatches(change, mapRowId);
-      if (patches.length > 0) await issue(patches);
-    }
+  for (const [index, change] of changes.entries()) {
+    if (change.device !== device) continue;
+    const isDisplaced = displacedIds.has(change.id);
+    const remappedPatches = isDisplaced
+      ? buildReplacementPatches(change, mapRowId)
+      : buildFollowUpPatches(change, mapRowId);
+    if (remappedPatches.length === 0) continue;
+    // The new change gets the latest stamp, so it would otherwise override edits made after the original.
+    const patches = omitOverwrittenFields(remappedPatches, changes.slice(index + 1));
+    if (patches.length === 0) continue;
+    const newChange = await issue(patches);
+    if (isDisplaced) replacementsById.set(change.id, newChange);
   }
 }

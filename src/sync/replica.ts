@@ -89,9 +89,8 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     ]);
     // Reissue before `disk.save` overwrites the displaced entries, so that a crash between the two loses nothing.
     if (displacedIds.size > 0) {
-      const ownChanges = log.changes.filter((change) => change.device === device);
       const takenIds = [...news, ...voids].map(({ id }) => id);
-      await reissueChanges(ownChanges, displacedIds, (patches) => issue(patches, takenIds));
+      await reissueChanges([...log.changes], device, displacedIds, (patches) => issue(patches, takenIds));
     }
 
     await disk.save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));

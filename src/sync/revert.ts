@@ -3,7 +3,7 @@ import type { Change } from '@shared/change';
 import { isCreatedBy, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Team } from '@/domain/entities';
 import { undoPatches } from '@/domain/undo';
-import { withoutBlanks } from './drafting';
+import { omitOverwrittenFields } from './drafting';
 import { deriveTeam } from './merge';
 
 /** These have rules of their own, such as the last captain and the locked legs, which their screens keep. */
@@ -19,16 +19,6 @@ export const isRevertible = (change: Change): boolean =>
 export function revertPatches({ changes }: Team, change: Change): Patch[] {
   const index = changes.findIndex(({ id }) => id === change.id);
   if (index < 0) return [];
-  const later = changes.slice(index + 1).flatMap(({ patches }) => patches);
-  const setSince = new Set(
-    later.flatMap(({ table, id, set }) => Object.keys(set).map((field) => `${table} ${id} ${field}`)),
-  );
-  return withoutBlanks(
-    undoPatches(deriveTeam(changes.slice(0, index)), change.patches).map((patch) => ({
-      ...patch,
-      set: Object.fromEntries(
-        Object.entries(patch.set).filter(([field]) => !setSince.has(`${patch.table} ${patch.id} ${field}`)),
-      ),
-    })),
-  );
+  const patches = undoPatches(deriveTeam(changes.slice(0, index)), change.patches);
+  return omitOverwrittenFields(patches, changes.slice(index + 1));
 }

@@ -1,7 +1,8 @@
 import { rowId } from '@shared/ids';
 import { deleteRecordPatch, moveRecordPatch } from '@/domain/handoffs';
 import { latestRealHandoff } from '@/domain/race';
-import { createTestTeam } from '@dev/testing/testTeam';
+import { estimatePatches } from '@/projection/recording';
+import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { applyUpdate, composeUpdate } from './textUpdate';
 
 const LINES = ['Exchange 17 at Sat 02:41', 'Ex 17 02:41'];
@@ -65,4 +66,17 @@ test('a wrong tap that was texted and then deleted gives way to the right one', 
   await tap(17);
   await applyUpdate(sleeper.replica, send());
   expect(sleeper.team.handoffs[17].at).toBe(world.clock.now());
+});
+
+test('an update fits in two segments after a tap and two estimates were undone', async () => {
+  const { world, sender, sleeper, tap, send } = await vans();
+  await world.clock.advance(RACE_START + 7_200_000 - world.clock.now());
+  const tapId = await tap(3);
+  const { change: estimates } = await sender.save(estimatePatches(sender.team, 3));
+  await world.clock.advance(17_000);
+  await sender.save([tapId, rowId(estimates, 0), rowId(estimates, 1)].map((id) => deleteRecordPatch(id)));
+  await tap(1);
+
+  expect(send().length).toBeLessThanOrEqual(306);
+  expect(await applyUpdate(sleeper.replica, send())).toBe('applied');
 });

@@ -66,17 +66,21 @@ function changesBehind({ changes, records }: Team, handoff: Handoff): Change[] {
   );
 }
 
-/** Takes the first of `lines` that costs no further segment. Null if the update cannot fit in two. */
+/**
+ * Prefixes the link with the first of `lines` that adds no SMS segment. Returns the link alone if no line fits in two
+ * segments, and null if the link does not.
+ */
 export function composeUpdate(
   { team, credentials }: Replica,
   handoff: Handoff,
   lines: readonly string[],
 ): string | null {
   const parts = changesBehind(team, handoff).map((change) => wrap(change, credentials.teamId));
-  const texts = lines.map((line) => `${line} ${LINK_START}${parts.join('.')}`);
+  const link = LINK_START + parts.join('.');
+  const texts = lines.map((line) => `${line} ${link}`);
   return (
     texts.find(({ length }) => length <= ONE_SEGMENT) ??
-    texts.find(({ length }) => length <= TWO_SEGMENTS) ??
+    [...texts, link].find(({ length }) => length <= TWO_SEGMENTS) ??
     null
   );
 }

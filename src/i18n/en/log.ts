@@ -69,6 +69,7 @@ export const log = {
     corrected: 'Corrected {{exchange}} to {{time}}',
     recordDeleted: 'Deleted a time at {{exchange}}',
     recordRestored: 'Brought back a time at {{exchange}}',
+    recordUnchanged: 'Made an edit that had no effect',
     recordMoved: 'Moved a tap to {{exchange}}',
     reopened: 'Reopened the race',
     start: 'the start',

@@ -1,8 +1,10 @@
 // The recorder's state: the exchange on show, the tap that can still be undone, and any question about it.
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { rowId } from '@shared/ids';
+import type { Patch } from '@/domain/entities';
 import { deleteRecordPatch, missingBefore, moveRecordPatch, recordPatch } from '@/domain/handoffs';
 import { realHandoff } from '@/domain/race';
+import { undoPatches } from '@/domain/undo';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { projectTeam, vanStops } from '@/projection';
@@ -25,7 +27,8 @@ export interface Tap {
   recordId: string;
   exchangeNumber: number;
   at: number;
-  estimateIds: string[];
+  /** Deletes the estimates that were recorded along with this tap. */
+  estimateUndoPatches: Patch[];
   doubt: Doubt | null;
   /** The five seconds of undo start once any question is answered. */
   step: 'askToEstimate' | 'askWhere' | 'undoable' | 'settled';
@@ -100,14 +103,14 @@ export function useRecorder(openAt: number | undefined) {
         recordId: rowId(saved.change),
         exchangeNumber,
         at,
-        estimateIds: [],
+        estimateUndoPatches: [],
         doubt: doubtAboutTap(team, exchangeNumber, at),
         step: stepAt(exchangeNumber),
       });
     },
 
     async undo() {
-      if (!tap || !(await save([tap.recordId, ...tap.estimateIds].map((id) => deleteRecordPatch(id)))))
+      if (!tap || !(await save([deleteRecordPatch(tap.recordId, tap.at), ...tap.estimateUndoPatches])))
         return;
       setTap(null);
       // The five seconds may have run out during the save, and moved the recorder on.
@@ -119,14 +122,18 @@ export function useRecorder(openAt: number | undefined) {
     async estimate() {
       const saved = tap && (await save(estimatePatches(team, tap.exchangeNumber)));
       if (saved)
-        setTap({ ...tap, step: 'undoable', estimateIds: saved.change?.patches.map(({ id }) => id) ?? [] });
+        setTap({
+          ...tap,
+          step: 'undoable',
+          estimateUndoPatches: undoPatches(team, saved.change?.patches ?? []),
+        });
     },
 
     async move(exchangeNumber: number) {
       if (!tap) return;
       const patches = [
-        moveRecordPatch(team, tap.recordId, exchangeNumber),
-        ...tap.estimateIds.map((id) => deleteRecordPatch(id)),
+        moveRecordPatch(team, tap.recordId, exchangeNumber, tap.at),
+        ...tap.estimateUndoPatches,
       ];
       if (exchangeNumber !== tap.exchangeNumber && !(await save(patches))) return;
       setTap({ ...tap, exchangeNumber, doubt: null, step: stepAt(exchangeNumber) });
