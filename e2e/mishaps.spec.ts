@@ -128,6 +128,17 @@ for (const { kind, expectedFinish } of [
   });
 }
 
+test('a time before the incoming runner is due requires a choice of hold or restart', async ({
+  openPhone,
+}) => {
+  const { page } = await openMishaps(openPhone);
+  await press(page, 'A hold or restart');
+  await pick(page, /^Leg/, 'Leg 21');
+  await choose(page, 'Now');
+  await expect(page.getByRole('alert')).toContainText('Choose Hold if');
+  await expect(page.getByRole('button', { name: 'Set the time' })).toBeDisabled();
+});
+
 const remedies = {
   'a restart before the incoming runner is due': {
     race: { person: 6 },
@@ -135,6 +146,7 @@ const remedies = {
       await press(page, 'A hold or restart');
       await pick(page, /^Leg/, 'Leg 21');
       await choose(page, 'Now');
+      await choose(page, 'Restart');
     },
     shows: 'Van 2 leaves byExchange 20Fri 21:55',
     confirm: 'Set the time',

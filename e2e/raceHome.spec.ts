@@ -149,6 +149,15 @@ test('race day: a held runner is shown as waiting, and Leave by follows the hold
   await expect(shown(page, 'Held:')).toHaveCount(0);
 });
 
+test('race day: after a hold ends with no handoff, Race home asks for the arrival time', async ({
+  openPhone,
+}) => {
+  const legs = course({ 2: { holdEndsAt: RACE_START + 90 * MINUTE_MS } });
+  const page = await openRace(openPhone, { afterMs: 95 * MINUTE_MS, plan: { legs } });
+  await expectShown(page, 'Leg 2 was held until 07:30');
+  await expect(button(page, 'Enter the time')).toBeVisible();
+});
+
 test('a gap blanks the finish and is named, and an old forecast is marked', async ({ openPhone }) => {
   const team = createTestTeam({ people, legs: course({ 20: { runner: null } }) });
   const set = { forecastTempC: 12, forecastFetchedAt: RACE_START - 5 * HOUR_MS };

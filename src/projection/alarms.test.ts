@@ -76,3 +76,9 @@ test('a one-van team never rests, a skipped leg has no alarm, and nothing rings 
   tap(0, 5, RACE_START + 3 * HOUR_MS);
   expect(alarmsOf(2)).toEqual([]);
 });
+
+test('"leave now" does not ring before a hold on the van’s runner ends', () => {
+  const holdEndsAt = RACE_START + 2 * HOUR_MS;
+  const { alarmsOf } = setUp({ legs: [{}, { driveMin: 60, holdEndsAt }] });
+  expect(alarmsOf(5).at(-1)).toMatchObject({ exchange: { number: 2 }, at: holdEndsAt });
+});

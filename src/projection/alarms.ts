@@ -20,6 +20,7 @@ export interface Alarm {
   leaveByAt: number | null;
   expectedAt: number | null;
   setsOffAt?: VanStop['setsOffAt'];
+  holdEndsAt?: VanStop['holdEndsAt'];
 }
 
 /** A van that was woken too soon may be asleep again, so the "leave now" that ends its rest is as loud as a wake-up. */
@@ -30,18 +31,20 @@ type TimedAlarm = Alarm & { at: number };
 function alarmFor(
   kind: AlarmKind,
   at: number | null,
-  { exchange, arrival, endsRest, setsOffAt }: VanStop,
+  { exchange, arrival, endsRest, setsOffAt, holdEndsAt }: VanStop,
   origin = exchange,
 ): TimedAlarm[] {
   const { leaveByAt, bestArrivalAt: expectedAt } = arrival;
   const id = `${kind === 'leave' && endsRest ? 'leave/rested' : kind}/${origin.incoming?.id}`;
-  return at === null ? [] : [{ id, kind, at, exchange, leaveByAt, expectedAt, setsOffAt }];
+  return at === null ? [] : [{ id, kind, at, exchange, leaveByAt, expectedAt, setsOffAt, holdEndsAt }];
 }
 
 /** A van cannot leave while it may still be waiting for its runner at the stop before. */
 function leaveAt({ arrival }: VanStop, before: VanStop | undefined): number | null {
   const freeAt = before && (releasedAt(before) ?? before.arrival.likely?.to);
-  return arrival.leaveByAt === null ? null : Math.max(arrival.leaveByAt, freeAt ?? 0);
+  return arrival.leaveByAt === null
+    ? null
+    : Math.max(arrival.leaveByAt, freeAt ?? 0, before?.holdEndsAt ?? 0);
 }
 
 /** The other van has recorded the end of this van's rest, or beyond, and this van has yet to show that it is up. */

@@ -209,9 +209,9 @@ describe('arrivals', () => {
   });
 
   test('a start that was put back gives way to a real start recorded after it', () => {
-    const putBack = { 1: { holdEndsAt: into(1800) } };
+    const delayedStart = { 1: { holdEndsAt: into(1800) } };
     const firstLegFrom = (startSec) =>
-      projected(putBack, [
+      projected(delayedStart, [
         [0, startSec],
         [1, 5100],
       ]).legs[0].actualSec;
@@ -251,6 +251,11 @@ describe('arrivals', () => {
   });
 });
 
+test('a recorded start overrides an earlier restart of leg 1', () => {
+  const [firstLeg] = projected({ 1: { leftAt: into(-1800) } }, [[0, -1000]]).legs;
+  expect(sec(firstLeg.startAt)).toBe(-1000);
+});
+
 describe('a hold on leg 2 that ends at 3000 s', () => {
   const hold = { 2: { holdEndsAt: into(3000) } };
 
@@ -277,6 +282,14 @@ describe('a hold on leg 2 that ends at 3000 s', () => {
   test('has no effect if the incoming runner is projected to arrive later', () => {
     const longFirstLeg = { 1: { distanceKm: 15 } };
     expect(projected({ ...longFirstLeg, ...hold }).legs).toEqual(projected(longFirstLeg).legs);
+  });
+
+  test('excludes the incoming leg from form if it is tapped when the hold ends', () => {
+    expect(projected(hold, [[1, 3060]]).legs[0].formUse).toBe('tappedAtHoldEnd');
+  });
+
+  test('counts the incoming leg toward form if it is tapped during the hold', () => {
+    expect(projected(hold, [[1, 2400]]).legs[0].formUse).toBe('counted');
   });
 
   test('does not restore arrivals after a gap', () => {

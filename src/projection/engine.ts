@@ -5,6 +5,9 @@ import { breakDown } from './legTime';
 import { marginSec, NO_STRETCH, SPREADS, type Stretch, stretchedBy } from './likely';
 import type { FormUse, Gap, GapCause, LegInput, LegProjection, Projection, RaceInput, Span } from './types';
 
+/** An arrival this close to the next leg's `holdEndsAt` was probably tapped when the held runner left. */
+const HOLD_END_TOLERANCE_MS = 3 * MINUTE_MS;
+
 function gapOf(leg: LegInput): GapCause | null {
   if (leg.skipped) return null;
   if (leg.runnerId === null) return 'noRunner';
@@ -41,11 +44,25 @@ interface Anchor {
   trust: 'counted' | 'noRealStart' | 'outOfOrder';
 }
 
-function formUseOf(leg: LegInput, { trust }: Anchor, isEndOutOfOrder: boolean, unadjustedSec = 0): FormUse {
+function isTappedAtHoldEnd({ arrivedAt }: LegInput, nextLeg: LegInput | undefined): boolean {
+  const holdEndsAt = nextLeg?.holdEndsAt ?? null;
+  return (
+    arrivedAt !== null && holdEndsAt !== null && Math.abs(arrivedAt - holdEndsAt) <= HOLD_END_TOLERANCE_MS
+  );
+}
+
+function getFormUse(
+  leg: LegInput,
+  nextLeg: LegInput | undefined,
+  { trust }: Anchor,
+  isEndOutOfOrder: boolean,
+  unadjustedSec = 0,
+): FormUse {
   if (isEndOutOfOrder) return 'outOfOrder';
   if (trust !== 'counted') return trust;
   if (leg.paceSecPerKm) return 'setPace';
   if (unadjustedSec === 0) return 'noProjection';
+  if (isTappedAtHoldEnd(leg, nextLeg)) return 'tappedAtHoldEnd';
   return leg.outOfForm ? 'leftOut' : 'counted';
 }
 
@@ -75,8 +92,9 @@ export function project(race: RaceInput): Projection {
       stretch = NO_STRETCH;
       isStartKnown = true;
     }
-    // `holdEndsAt` is only a lower bound, so the start stays a projection until the incoming arrival is recorded.
-    if (holdEndsAt !== null && holdEndsAt > (after(anchor, stretch) ?? Infinity)) {
+    const isHeld = holdEndsAt !== null && holdEndsAt > (after(anchor, stretch) ?? Infinity);
+    if (isHeld) {
+      // `holdEndsAt` is only a lower bound, so the start stays a projection until the incoming arrival is recorded.
       anchor = { at: holdEndsAt, trust: isStartKnown ? 'counted' : 'noRealStart' };
       stretch = NO_STRETCH;
     }
@@ -103,6 +121,7 @@ export function project(race: RaceInput): Projection {
       startAt: after(anchor, stretch),
       earlyStartAt: after(anchor, stretch, earlyShare),
       isStartKnown,
+      isHeld,
       earlyArrivalAt,
       bestArrivalAt: after(anchor, toEnd),
       likely: toEnd && likelyAfter(anchor, toEnd),
@@ -111,7 +130,9 @@ export function project(race: RaceInput): Projection {
       actualSec,
       actualPaceSecPerKm: actualSec && leg.distanceKm ? actualSec / leg.distanceKm : null,
       varianceSec: actualSec !== null && time ? actualSec - time.sec : null,
-      formUse: isFinished ? formUseOf(leg, anchor, outOfOrderExchanges.has(number), unadjustedSec) : null,
+      formUse: isFinished
+        ? getFormUse(leg, race.legs[index + 1], anchor, outOfOrderExchanges.has(number), unadjustedSec)
+        : null,
     };
 
     if (projected.formUse === 'counted' && runnerId !== null && actualSec && unadjustedSec)

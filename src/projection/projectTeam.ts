@@ -1,5 +1,5 @@
 // Feeds a team to the engine.
-import type { Team } from '@/domain/entities';
+import type { Leg, Team } from '@/domain/entities';
 import { exchangeAt, legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
@@ -9,6 +9,12 @@ import type { Projection, RaceInput } from './types';
 function getRaceStartAt(team: Team): number {
   const firstLeg = exchangeAt(team, 0).outgoing;
   return realHandoff(team, 0)?.at ?? firstLeg?.holdEndsAt ?? firstLeg?.leftAt ?? teamStartAt(team.race);
+}
+
+/** On the first leg, a recorded start that is later than `leftAt` replaces it. */
+function getRestartAt(team: Team, leg: Leg): number | null {
+  if (leg.leftAt === null || leg !== exchangeAt(team, 0).outgoing) return leg.leftAt;
+  return Math.max(leg.leftAt, realHandoff(team, 0)?.at ?? 0);
 }
 
 export const buildRaceInput = (team: Team): RaceInput => ({
@@ -22,7 +28,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     lossM: leg.lossM,
     tempC: legTempC(leg),
     arrivedAt: realHandoff(team, leg.number)?.at ?? null,
-    leftAt: leg.leftAt,
+    leftAt: getRestartAt(team, leg),
     holdEndsAt: leg.holdEndsAt,
     paceSecPerKm: leg.paceSecPerKm,
     driveMin: leg.driveMin,

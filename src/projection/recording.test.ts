@@ -63,6 +63,11 @@ test('a tap is doubted only where it cannot be right', () => {
   expect(doubt(8, 2.5)).toBe('tooSoon');
 });
 
+test('a tap at the end of a held leg is too soon just after the hold ends', () => {
+  const team = raceWith({ 1: 1 }, { legs: [{}, {}, { holdEndsAt: after(3.2) }, {}] });
+  expect(doubtAboutTap(team, 3, after(3.3))).toBe('tooSoon');
+});
+
 describe('estimates', () => {
   const times = (team, exchange) =>
     estimatesBefore(team, exchange).map(({ at }) => (at - RACE_START) / LEG_MS);

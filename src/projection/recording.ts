@@ -42,9 +42,10 @@ export function recorderOpening(team: Team, van: Van, now: number): Opening {
 
 export type Doubt = 'tooSoon' | 'outOfOrder' | 'longRecorded';
 
-/** How much has passed of the projected time from the last known start to an exchange. */
-function shareRun(legs: readonly LegProjection[], exchangeNumber: number, at: number): number {
-  const from = legs.slice(0, exchangeNumber).findLast(({ isStartKnown }) => isStartKnown)?.startAt ?? NaN;
+/** The fraction elapsed at `at` of the projected time from the last known or held start to `exchangeNumber`. */
+function getElapsedFraction(legs: readonly LegProjection[], exchangeNumber: number, at: number): number {
+  const from =
+    legs.slice(0, exchangeNumber).findLast((leg) => leg.isStartKnown || leg.isHeld)?.startAt ?? NaN;
   return (at - from) / ((legs[exchangeNumber - 1]?.bestArrivalAt ?? NaN) - from);
 }
 
@@ -53,8 +54,8 @@ export function doubtAboutTap(team: Team, exchangeNumber: number, at: number): D
   if (orderClash(team, exchangeNumber, at)) return 'outOfOrder';
   const { legs } = projectTeam(team);
   if (realHandoff(team, exchangeNumber))
-    return shareRun(legs, exchangeNumber + 1, at) >= IMPOSSIBLY_FAST ? 'longRecorded' : null;
-  return shareRun(legs, exchangeNumber, at) < IMPOSSIBLY_FAST ? 'tooSoon' : null;
+    return getElapsedFraction(legs, exchangeNumber + 1, at) >= IMPOSSIBLY_FAST ? 'longRecorded' : null;
+  return getElapsedFraction(legs, exchangeNumber, at) < IMPOSSIBLY_FAST ? 'tooSoon' : null;
 }
 
 /** Each missing exchange at its best arrival, unless that is out of order; then the time is spread in proportion. */

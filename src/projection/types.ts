@@ -36,7 +36,8 @@ export interface Gap {
 }
 
 /** Whether a finished leg counts toward its runner's form, or else why not. */
-export type FormUse = 'counted' | 'leftOut' | 'setPace' | 'noRealStart' | 'outOfOrder' | 'noProjection';
+export type FormUse =
+  'counted' | 'leftOut' | 'setPace' | 'noRealStart' | 'outOfOrder' | 'noProjection' | 'tappedAtHoldEnd';
 
 export interface LegProjection {
   /** From 1. The leg ends at the exchange of the same number. */
@@ -56,6 +57,8 @@ export interface LegProjection {
   earlyStartAt: number | null;
   /** `startAt` is the team's start, a real handoff, a restart, or the end of a hold that follows one of those. */
   isStartKnown: boolean;
+  /** A hold delays the leg, and `startAt` is its `holdEndsAt`. */
+  isHeld: boolean;
   earlyArrivalAt: number | null;
   bestArrivalAt: number | null;
   likely: Span | null;

@@ -20,6 +20,8 @@ export interface VanStop {
   drops: boolean;
   /** When the runner whom the van drops sets off, if a restart has fixed that time. */
   setsOffAt: number | null;
+  /** The end of the hold that delays the runner whom the van drops, if any. */
+  holdEndsAt: number | null;
   /** The van comes to this stop from a rest, so it needs waking. */
   endsRest: boolean;
 }
@@ -43,8 +45,17 @@ function stopsOf(team: Team, van: Van): VanStop[] {
     if (!collects && !drops) return [];
     const next = exchange.outgoing && legs[exchange.outgoing.number - 1];
     const setsOffAt = drops && leg.number > reached && next?.isStartKnown ? next.startAt : null;
+    const holdEndsAt = drops && next?.isHeld ? next.startAt : null;
     const arrival = noLaterThan(setsOffAt, leg);
-    return { exchange, arrival, collects, drops, setsOffAt, endsRest: idleSec >= SHORTEST_REST_SEC };
+    return {
+      exchange,
+      arrival,
+      collects,
+      drops,
+      setsOffAt,
+      holdEndsAt,
+      endsRest: idleSec >= SHORTEST_REST_SEC,
+    };
   });
 }
 

@@ -21,13 +21,18 @@ export function buildLegStartPatches(
   return [{ table: 'legs', id: leg.id, set: { leftAt, holdEndsAt } }];
 }
 
-/** On a skipped leg, `leftAt` is the next runner's start time. Setting or clearing it also clears `holdEndsAt`. */
-export const buildSkipPatches = ({ id }: Leg, leftAt?: number | null, skipped = true): Patch[] => [
-  { table: 'legs', id, set: leftAt === undefined ? { skipped } : { skipped, leftAt, holdEndsAt: null } },
+/** `restartAt` is the next runner's start time. If given, it replaces any hold or restart on the skipped leg. */
+export function buildSkipPatches({ id }: Leg, restartAt?: number): Patch[] {
+  const startFields = restartAt === undefined ? {} : { leftAt: restartAt, holdEndsAt: null };
+  return [{ table: 'legs', id, set: { skipped: true, ...startFields } }];
+}
+
+const buildUnskipPatches = ({ id }: Leg): Patch[] => [
+  { table: 'legs', id, set: { skipped: false, leftAt: null, holdEndsAt: null } },
 ];
 
 export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] =>
-  kind === 'skipped' ? buildSkipPatches(leg, null, false) : adjustPatches(leg, kind, blankLeg[kind]);
+  kind === 'skipped' ? buildUnskipPatches(leg) : adjustPatches(leg, kind, blankLeg[kind]);
 
 export const mayAdjust = ({ id, role }: Member, leg: Leg, kind: Adjustment): boolean =>
   mayWrite(role, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } }, () => leg.runnerId === id);
@@ -46,7 +51,7 @@ export const swapPatches = (one: Leg, other: Leg): Patch[] => [
 ];
 
 /** A runner may set off before the last one is in, but not after their own leg's end. */
-export function holdClash(team: Team, leg: Leg, leftAt: number): Handoff | null {
+export function holdClash(team: Team, leg: Leg, startAt: number): Handoff | null {
   const end = realHandoff(team, leg.number);
-  return end && end.at <= leftAt ? end : null;
+  return end && end.at <= startAt ? end : null;
 }

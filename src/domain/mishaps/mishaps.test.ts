@@ -162,18 +162,18 @@ describe('the effect', () => {
   });
 
   test('of a start that is put back lasts until the real start is given', () => {
-    const putBack = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
-    expect(putBack.records).toEqual([]);
-    expect(effect(buildRaceStartPatches(putBack, after(1.5), false), putBack).next).toMatchObject({
+    const delayedStart = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
+    expect(delayedStart.records).toEqual([]);
+    expect(effect(buildRaceStartPatches(delayedStart, after(1.5), false), delayedStart).next).toMatchObject({
       from: expect.closeTo(after(2), -1),
       to: expect.closeTo(after(2.5), -1),
     });
   });
 
   test('of a start that is put back is a race timed from then, though nobody records the start', () => {
-    const putBack = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
-    expect(projectTeam(putBack).startAt).toBe(after(1));
-    expect(resultsOf(apply(putBack, [recordPatch(putBack, 1, after(2), 'tap')]))).toMatchObject({
+    const delayedStart = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
+    expect(projectTeam(delayedStart).startAt).toBe(after(1));
+    expect(resultsOf(apply(delayedStart, [recordPatch(delayedStart, 1, after(2), 'tap')]))).toMatchObject({
       elapsedSec: 2368,
       againstPlanSec: expect.closeTo(0),
     });

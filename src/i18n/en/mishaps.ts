@@ -111,9 +111,10 @@ export const mishaps = {
     field: 'Runner sets off at',
     hint: 'Without a hold: {{time}}',
     kind: 'Which is it?',
+    kindRequired: 'Choose Hold if the runner still waits for the handoff, or Restart if they go without it.',
     hold: {
       label: 'Hold',
-      hint: 'If the incoming runner is later than this, the leg starts at the handoff.',
+      hint: 'Still tap the handoff when the incoming runner arrives. If that is later than this, the leg starts then.',
       done: 'Leg {{number}} is held until {{time}}.',
     },
     restart: {

@@ -129,6 +129,8 @@ export const pace = {
       noRealStart: 'This leg doesn’t count toward form, as its start wasn’t recorded.',
       outOfOrder:
         'This leg doesn’t count toward form, as the times around it are out of order. A lead can correct them.',
+      tappedAtHoldEnd:
+        'This leg doesn’t count toward form, as it was tapped when the hold ended and may include the wait. A lead can correct the time.',
       noProjection: 'This leg doesn’t count toward form, as there is no projection to compare it with.',
     },
   },

@@ -45,6 +45,8 @@ export const race = {
     check: 'Expected {{span}} ago. If you missed the handoff, record it. If not, check on them.',
     maybeEarlier:
       'Expected {{span}} ago, but your news is old and an earlier leg may have run late. Ask the other van.',
+    held: 'Leg {{number}} was held until {{time}}',
+    heldText: 'Is {{name}} in? Record when they arrived, and you’ll see your next exchange.',
     noNews: 'No news of exchange {{number}}',
     presumed: 'It was due hours ago, so the times above are for where the race probably is now.',
     enterTime: 'Enter the time',

@@ -28,12 +28,41 @@ export function HoldScreen() {
   const { number } = leg;
   const dueAt = projectTeam(teamWithoutOverride).legs[number - 1]?.startAt ?? null;
 
-  /** The user's selection, else the saved kind, else a hold if `at` delays the leg. */
-  const getKind = (at: number): StartKind => {
+  /** The user's selection, else the saved kind, else 'hold' if `at` delays the leg. Null if the user must choose. */
+  const getKind = (at: number): StartKind | null => {
     if (selectedKind) return selectedKind;
     if (leg.holdEndsAt !== null) return 'hold';
     if (leg.leftAt !== null) return 'restart';
-    return dueAt !== null && at < dueAt ? 'restart' : 'hold';
+    return dueAt !== null && at >= dueAt ? 'hold' : null;
+  };
+
+  const buildRemedy = (at: number) => {
+    const kind = getKind(at);
+    if (!kind) return { patches: [], problem: t('mishaps.Hold.kindRequired'), doneText: '' };
+    return {
+      patches: buildLegStartPatches(leg, kind === 'hold' ? { holdEndsAt: at } : { leftAt: at }),
+      problem: clashText(team, holdClash(team, leg, at), format),
+      doneText: t(`mishaps.Hold.${kind}.done`, { number, time: format.clock(at, { weekday: true }) }),
+    };
+  };
+
+  const renderKindField = (at: number) => {
+    const kind = getKind(at);
+    return (
+      <Field label={t('mishaps.Hold.kind')} hint={kind ? t(`mishaps.Hold.${kind}.hint`) : undefined}>
+        <Segmented
+          label={t('mishaps.Hold.kind')}
+          options={START_KINDS.map((value) => ({ value, label: t(`mishaps.Hold.${value}.label`) }))}
+          value={kind}
+          onChange={setSelectedKind}
+        />
+      </Field>
+    );
+  };
+
+  const selectLeg = (id: string) => {
+    setLegId(id);
+    setSelectedKind(undefined);
   };
 
   return (
@@ -43,26 +72,10 @@ export function HoldScreen() {
       dueAt={dueAt}
       setAt={leg.holdEndsAt ?? leg.leftAt}
       delaysMin={[15, 30, 60]}
-      remedy={(at) => ({
-        patches: buildLegStartPatches(leg, getKind(at) === 'hold' ? { holdEndsAt: at } : { leftAt: at }),
-        problem: clashText(team, holdClash(team, leg, at), format),
-        doneText: t(`mishaps.Hold.${getKind(at)}.done`, {
-          number,
-          time: format.clock(at, { weekday: true }),
-        }),
-      })}
-      renderExtraFields={(at) => (
-        <Field label={t('mishaps.Hold.kind')} hint={t(`mishaps.Hold.${getKind(at)}.hint`)}>
-          <Segmented
-            label={t('mishaps.Hold.kind')}
-            options={START_KINDS.map((value) => ({ value, label: t(`mishaps.Hold.${value}.label`) }))}
-            value={getKind(at)}
-            onChange={setSelectedKind}
-          />
-        </Field>
-      )}
+      remedy={buildRemedy}
+      renderExtraFields={renderKindField}
     >
-      <LegField legs={legs} value={leg.id} onChange={setLegId} />
+      <LegField legs={legs} value={leg.id} onChange={selectLeg} />
     </DelayForm>
   );
 }

@@ -54,7 +54,7 @@ export function InEffect() {
         {adjustments.map(({ leg, kind }) => {
           const { number } = leg;
           const startAt = kind === 'holdEndsAt' ? leg.holdEndsAt : (leg.leftAt ?? leg.holdEndsAt);
-          const what = t(`mishaps.inEffect.${leg.skipped && startAt ? 'skippedUntil' : kind}`, {
+          const description = t(`mishaps.inEffect.${leg.skipped && startAt ? 'skippedUntil' : kind}`, {
             time: format.clock(startAt, { weekday: true }),
             pace: format.pace(leg.paceSecPerKm),
           });
@@ -63,7 +63,7 @@ export function InEffect() {
               variant="text"
               size="small"
               label={t('mishaps.inEffect.remove')}
-              accessibilityLabel={t('mishaps.inEffect.removeLabel', { number, what })}
+              accessibilityLabel={t('mishaps.inEffect.removeLabel', { number, what: description })}
               onPress={() => save(clearPatches(leg, kind), t(`mishaps.inEffect.removed.${kind}`, { number }))}
             />
           );
@@ -72,7 +72,7 @@ export function InEffect() {
               key={`${leg.id} ${kind}`}
               icon={catalogue[setBy[kind]].icon}
               title={legOption(team, leg, format).label}
-              detail={what}
+              detail={description}
               right={remove}
             />
           );

@@ -14,7 +14,7 @@ export function LateStartScreen() {
   const format = useFormat();
   const team = useRemedyTeam();
   const { clock } = useStores();
-  const unheld = usePreview(buildRaceStartPatches(team, teamStartAt(team.race), false));
+  const teamWithoutOverride = usePreview(buildRaceStartPatches(team, teamStartAt(team.race), false));
   const started = realHandoff(team, 0);
 
   function remedy(at: number) {
@@ -24,7 +24,7 @@ export function LateStartScreen() {
       problem:
         isInFuture && latestRealHandoff(team)
           ? t('mishaps.LateStart.future')
-          : clashText(team, orderClash(unheld, 0, at), format),
+          : clashText(team, orderClash(teamWithoutOverride, 0, at), format),
       doneText: t('mishaps.LateStart.done', { time: format.clock(at, { weekday: true }) }),
     };
   }

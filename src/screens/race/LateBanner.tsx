@@ -35,6 +35,18 @@ export function LateBanner({ now, outlook, news }: RaceNow) {
     );
 
   const name = format.name(runnerOf(team, exchange.incoming));
+  const { holdEndsAt } = outlook.stop;
+  if (exchange.outgoing && holdEndsAt !== null && holdEndsAt <= now)
+    return (
+      <Banner
+        tone="warning"
+        icon="pause-circle-outline"
+        title={t('race.late.held', { number: exchange.outgoing.number, time: format.clock(holdEndsAt) })}
+        text={t('race.late.heldText', { name })}
+        action={action}
+      />
+    );
+
   const span = format.span((now - (arrival.bestArrivalAt ?? now)) / SECOND_MS);
   return (
     <Banner

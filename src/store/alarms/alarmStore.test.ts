@@ -71,6 +71,12 @@ test('a van sent back to sleep by a hold is told so, is roused to leave, and can
   expect(wakeUps()).toHaveLength(2);
 });
 
+test('the wake-up text names a hold on the van’s next runner', async () => {
+  const { alarms, hear, legId } = await setUp();
+  await hear({ table: 'legs', id: legId(7), set: { holdEndsAt: RACE_START + 5 * HOUR_MS } });
+  expect(alarms.pending()[0].text).toContain('Leg 7 is held until 11:00');
+});
+
 test('a resting van is woken for a restart that sends its runner off before the last one is in', async () => {
   const { alarms, hear, legId } = await setUp();
   await hear({ table: 'legs', id: legId(7), set: { leftAt: RACE_START + 2 * HOUR_MS } });

@@ -7,7 +7,7 @@ import type { Format } from '@/i18n/format';
 import type { Alarm } from '@/projection/alarms';
 
 export function alarmText(
-  { kind, exchange, leaveByAt, expectedAt, setsOffAt }: Alarm,
+  { kind, exchange, leaveByAt, expectedAt, setsOffAt, holdEndsAt }: Alarm,
   team: Team,
   format: Format,
 ): string {
@@ -21,6 +21,12 @@ export function alarmText(
     leg: number + 1,
     distance: format.distance(outgoing?.distanceKm),
   });
-  if (!setsOffAt || !outgoing) return text;
-  return `${text} ${i18n.t('mishaps.Hold.restart.done', { number: outgoing.number, time: format.clock(setsOffAt) })}`;
+  const startAt = holdEndsAt ?? setsOffAt;
+  if (!startAt || !outgoing) return text;
+  const startKind = holdEndsAt ? 'hold' : 'restart';
+  const startText = i18n.t(`mishaps.Hold.${startKind}.done`, {
+    number: outgoing.number,
+    time: format.clock(startAt),
+  });
+  return `${text} ${startText}`;
 }
