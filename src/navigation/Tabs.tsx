@@ -11,10 +11,8 @@ import { RaceHomeScreen } from '@/screens/race';
 import { RosterScreen } from '@/screens/roster';
 import type { TabRoutes } from '@/screens/screenTypes';
 import { SettingsScreen } from '@/screens/settings';
-import { space, textStyles, useTheme } from '@/theme';
+import { layout, space, textStyles, useTheme } from '@/theme';
 import { screenLayout } from './screenLayout';
-
-const BAR_HEIGHT = 60;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -51,7 +49,11 @@ export function Tabs() {
         tabBarAllowFontScaling: false,
         tabBarStyle: [
           styles.bar,
-          { height: BAR_HEIGHT + bottom, backgroundColor: colors.card, borderTopColor: colors.divider },
+          {
+            height: layout.tabBarHeight + bottom,
+            backgroundColor: colors.card,
+            borderTopColor: colors.divider,
+          },
         ],
       })}
     >

@@ -93,7 +93,9 @@ function Scroller({ hero, children }: Pick<Props, 'hero' | 'children'>) {
 export function Frame({ bar, hero, scroll = true, footer, floating, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  // The context's measured height can be 0 for a frame after another screen has covered the tabs.
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = hasTabBar ? layout.tabBarHeight + insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
   const homeBar = tabBarHeight ? 0 : insets.bottom;
   const edge = footer ? 0 : homeBar;

@@ -1,6 +1,6 @@
 // Shows the newest notice, above whatever the screen in front keeps along its bottom edge.
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
@@ -18,7 +18,11 @@ const useClearance = create(() => ({ bottom: 0 }));
 
 /** While this screen is in front, notices stay this far above the bottom of the window. */
 export function useNoticeClearance(bottom: number): void {
-  useFocusEffect(useCallback(() => useClearance.setState({ bottom }), [bottom]));
+  const isFocused = useIsFocused();
+  // `useFocusEffect` runs after paint, which would draw a notice at the previous screen's offset for a frame.
+  useLayoutEffect(() => {
+    if (isFocused) useClearance.setState({ bottom });
+  }, [isFocused, bottom]);
 }
 
 export function NoticeHost() {
