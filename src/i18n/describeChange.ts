@@ -1,6 +1,7 @@
 // A change in plain words, for the race log and for the notice that follows a refusal.
 import type { Change } from '@shared/change';
 import { isCreatedBy, SERVER_DEVICE } from '@shared/ids';
+import { failsPrecondition } from '@shared/patches';
 import type { Table } from '@shared/tables';
 import type { Patch, Team } from '@/domain/entities';
 import { ownerOfDevice, personOf } from '@/domain/race';
@@ -37,9 +38,10 @@ function describeVans(patches: Patch<'members'>[], team: Team, format: Format): 
   });
 }
 
-function describeRecord({ id, set }: Patch<'handoffs'>, team: Team, format: Format): string {
+function describeRecord(patch: Patch<'handoffs'>, team: Team, format: Format): string {
+  const { id, set } = patch;
   const record = team.records.find((candidate) => candidate.id === id);
-  if (record && set.at !== undefined && set.at !== record.at) return i18n.t('log.change.recordUnchanged');
+  if (record && failsPrecondition(patch, record)) return i18n.t('log.change.recordUnchanged');
   const legId = 'legId' in set ? set.legId : record?.legId;
   const number = team.legs.find((leg) => leg.id === legId)?.number;
   const exchange = number

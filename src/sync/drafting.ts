@@ -2,6 +2,7 @@
 import type { Change } from '@shared/change';
 import { isNewRow, originOf } from '@shared/ids';
 import { limits } from '@shared/limits';
+import { failsPrecondition } from '@shared/patches';
 import type { Handoff, Patch, Team } from '@/domain/entities';
 import { mayWrite } from '@/domain/roles';
 
@@ -68,9 +69,10 @@ export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: r
 }
 
 /** If `set.at` is given, it also finds a record that has been reissued under a new id. */
-function findTargetRecord({ records }: Team, { id, set }: Patch<'handoffs'>): Handoff | undefined {
+function findTargetRecord({ records }: Team, patch: Patch<'handoffs'>): Handoff | undefined {
+  const { id, set } = patch;
   const recordById = records.find((record) => record.id === id);
-  if (set.at === undefined || set.at === recordById?.at) return recordById;
+  if (recordById && !failsPrecondition(patch, recordById)) return recordById;
   return records.find(({ device, at }) => device === originOf(id).device && at === set.at);
 }
 

@@ -1,6 +1,7 @@
 // Folds changes, taken in stamp order, into rows: the last writer of each field wins.
 import type { Change } from '@shared/change';
 import { isCreatedBy } from '@shared/ids';
+import { failsPrecondition } from '@shared/patches';
 import type { Patch, Row } from '@shared/tables';
 import { blankLeg, blankMember, blankRace } from '@/domain/blanks';
 
@@ -53,8 +54,7 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
       break;
     case 'handoffs': {
       const existing = rows.handoffs.get(id);
-      // A different `at` means that the patch targets another record, which was created with the same id.
-      if (existing && patch.set.at !== undefined && patch.set.at !== existing.at) break;
+      if (existing && failsPrecondition(patch, existing)) break;
       const record = { ...(patch.set as Row<'handoffs'>), ...author, deleted: false, reopened: false };
       update(rows.handoffs, id, patch.set, ifNew(record));
       break;

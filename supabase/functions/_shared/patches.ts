@@ -64,6 +64,10 @@ function hasValidFields(patch: Patch, origin: Origin): boolean {
   return true;
 }
 
+/** True if `set.at` shows that the patch targets another record, which was created with the same id as `record`. */
+export const failsPrecondition = ({ set }: Patch<'handoffs'>, record: { at: number }): boolean =>
+  set.at !== undefined && set.at !== record.at;
+
 /** The member whose name or fitness the patches hold, if any. Erasure goes by this. */
 export const subjectOf = (patches: readonly Patch[]): string | null =>
   patches.find(({ table }) => table === 'names' || table === 'fitness')?.id ?? null;
