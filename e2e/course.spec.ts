@@ -3,7 +3,7 @@ import { drafts, holdNotices, legCard, openCourse, openTool, stored } from './su
 import { expect, openTab, press, shown, test } from './support/fixtures';
 
 const row = (page, number) => page.getByTestId(`reorder-leg-${number}`);
-const named = (length) => Array.from({ length }, (_, at) => ({ exchangeName: `Place ${at + 1}.` }));
+const named = (length) => Array.from({ length }, (_, at) => ({ endName: `Place ${at + 1}.` }));
 
 async function editLeg(page, number, values) {
   await legCard(page, number).click();
@@ -48,7 +48,7 @@ test('check 5: 25 °C adds 4%', async ({ openPhone }) => {
 test('check 11: a runner or a van lead sees the course with no edit controls', async ({ openPhone }) => {
   for (const person of [1, 6]) {
     const page = await openCourse(openPhone, { person, plan: { legs: named(2) } });
-    await expect(legCard(page, 1)).toContainText('Place 2.');
+    await expect(legCard(page, 1)).toContainText('Place 1.');
     await expect(page.getByRole('button')).toHaveText([/^Leg 1/, /^Leg 2/]);
     await legCard(page, 1).click();
     await expect(page.getByTestId('best-time')).toHaveText('39:28');
@@ -60,7 +60,7 @@ test('check 11: a runner or a van lead sees the course with no edit controls', a
 test('a new leg starts at the old finish, and bad values are named beside their fields', async ({
   openPhone,
 }) => {
-  const page = await openCourse(openPhone, { plan: { legs: 1, race: { finishName: 'The Mill' } } });
+  const page = await openCourse(openPhone, { plan: { legs: [{ endName: 'The Mill' }] } });
   await press(page, 'Add a leg');
   await expect(field(page, 'Start place')).toHaveValue('The Mill');
   await field(page, 'Distance').fill('30.5');
@@ -106,7 +106,7 @@ test('a deleted leg comes back with Undo', async ({ openPhone }) => {
 test('in miles, saving an untouched form changes nothing, and typing is in feet and Fahrenheit', async ({
   openPhone,
 }) => {
-  const legs = [{ gainM: 33.3, lossM: 7.7, typedTempC: 21.3, startLat: 45.33112, startLon: -121.71134 }];
+  const legs = [{ gainM: 33.3, lossM: 7.7, typedTempC: 21.3, endLat: 45.33112, endLon: -121.71134 }];
   const page = await openCourse(openPhone, { plan: { legs }, units: 'imperial' });
   const before = await stored(page);
   await legCard(page, 1).click();

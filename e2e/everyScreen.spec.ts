@@ -11,7 +11,7 @@ const midRace = {
   plan: {
     people: Array.from({ length: 12 }, (_, index) => (index === 3 ? { name: LONG_NAME } : {})),
     legs: Array.from({ length: 16 }, (_, index) => ({
-      exchangeName: LONG_PLACE,
+      endName: LONG_PLACE,
       gainM: index * 9,
       typedTempC: 22,
     })),

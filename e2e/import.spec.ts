@@ -114,8 +114,8 @@ test('a file that is not UTF-8 asks for its spelling, and one past the limit is 
 });
 
 test('an exported course imports on another team’s phone', async ({ openPhone }) => {
-  const legs = [{ exchangeName: '=Mill, upper car park', driveMin: 35, note: 'Gravel' }];
-  const one = await openCourse(openPhone, { plan: { legs }, units: 'imperial' });
+  const plan = { race: { startName: '=Mill, upper car park' }, legs: [{ driveMin: 35, note: 'Gravel' }] };
+  const one = await openCourse(openPhone, { plan, units: 'imperial' });
   const [download] = await Promise.all([one.waitForEvent('download'), openTool(one, 'Export the course')]);
   const other = await openCourse(openPhone, { plan: { seed: 2, legs: 0 } });
   await press(other, 'Paste a leg table');

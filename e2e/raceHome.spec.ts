@@ -69,8 +69,7 @@ test('what is missing before the start leads to its fix, for those who may fix i
 
 test('a live race says when to leave and for where, then "Leave now"', async ({ openPhone }) => {
   const legs = course({
-    3: { driveMin: 15, note: 'Park in the field' },
-    4: { exchangeName: 'Tin Cup Bridge', startLat: 45.5, startLon: -122.25 },
+    3: { driveMin: 15, note: 'Park in the field', endName: 'Tin Cup Bridge', endLat: 45.5, endLon: -122.25 },
   });
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await openRace(openPhone, { done: 2, afterMs: 85 * MINUTE_MS, plan: { legs }, permissions });

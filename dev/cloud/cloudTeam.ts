@@ -1,7 +1,6 @@
 // A planned team on the real server, made as its members would make it: sign in, create, join.
-import type { Row } from '@shared/tables';
-import type { HandoffKind, Patch } from '@/domain/entities';
-import { newRow } from '@shared/ids';
+import type { HandoffKind, Leg, Patch, Race } from '@/domain/entities';
+import { newRow, ONLY_ROW } from '@shared/ids';
 import type { LocalSupabase } from '../supabase/connect';
 import type { MemoryHost } from '../testing/memoryHost';
 import { createVirtualClock, type VirtualClock } from '../testing/virtualClock';
@@ -11,7 +10,8 @@ export interface CloudPlan {
   /** The first is captain. The rest are runners in van 1, and all run 10 km in 50:00. */
   people?: number;
   /** By default flat, 8 km and in rotation. */
-  legs?: number | Partial<Row<'legs'>>[];
+  legs?: number | Partial<Leg>[];
+  race?: Partial<Race>;
   /** Until it is advanced, a phone syncs only when it has news or is asked to. */
   clock?: VirtualClock;
   /** By default now, on that clock. */
@@ -61,6 +61,7 @@ export async function createCloudTeam(supabase: LocalSupabase, plan: CloudPlan =
       set: { distanceKm: 8, runnerId: memberIds[index % people], ...course[index] },
     })),
   );
+  await captain.save([{ table: 'race', id: ONLY_ROW, set: plan.race ?? {} }]);
   for (const id of memberIds)
     await captain.save([
       { table: 'fitness', id, set: { distanceKm: 10, durationSec: 3000, runDate: '2026-12-01' } },

@@ -4,12 +4,12 @@ import { MINUTE_MS } from '@/lib/time';
 import { SESSION_KEY } from '@/services/cloud/connection';
 import { connect, type LocalSupabase } from '../supabase/connect';
 import { startSupabase } from '../supabase/lifecycle';
-import { whatItHolds } from '../testing/whatItHolds';
+import { getPhoneContents } from '../testing/storedPhone';
 import { succeed } from './cloudPhone';
 import { createCloudTeam } from './cloudTeam';
 
 const legs = [
-  { exchangeName: 'Café Müller', startLat: 45.33, startLon: -121.71, gainM: 40.5, profile: [900, 940, 910] },
+  { endName: 'Café Müller', endLat: 45.33, endLon: -121.71, gainM: 40.5, profile: [900, 940, 910] },
   { typedTempC: 24, driveMin: 12, note: 'Park on the left', outOfForm: true },
   { paceSecPerKm: 390 },
   { skipped: true },
@@ -30,7 +30,7 @@ async function record(supabase: LocalSupabase) {
   await captain.save([{ table: 'members', id: newRow(), set: { van: 2 } }]);
   await captain.stores.settings.getState().change({ units: 'imperial', appearance: 'dark', wakeLeadMin: 30 });
   await captain.account().noteTeam(captain.replica);
-  const holds = whatItHolds(captain);
+  const holds = getPhoneContents(captain);
   phones.forEach((phone) => phone.switchOff());
 
   const { storage, secrets } = captain.host;

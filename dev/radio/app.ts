@@ -29,7 +29,7 @@ export function launchApp(world: Clock, station: Station, clockErrorMs: () => nu
     },
   };
 
-  const foreground: Foreground = { isInFront: () => !station.isLocked, subscribe: front.subscribe };
+  const foreground: Foreground = { isForeground: () => !station.isLocked, subscribe: front.subscribe };
 
   return {
     /** JavaScript's: it reads what the phone's clock does, and its timers wait while the phone is locked. */

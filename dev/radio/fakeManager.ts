@@ -1,5 +1,5 @@
 // A stand-in for ble-plx's BleManager, with each platform's ways of failing.
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import { createSignal } from '@/lib/signal';
 import type { CentralManager } from '@/services/bluetooth/central';
 import type { App } from './app';
@@ -51,7 +51,7 @@ export function createFakeManager(medium: Medium, station: Station, app: App): C
     !connectionsOf(medium, other).some(({ central }) => central === station);
 
   function attempt(id: string, timeout: number | undefined, settle: (error?: RadioError) => void): void {
-    const timers: Stop[] = [];
+    const timers: Unsubscribe[] = [];
     function finish(error?: RadioError): void {
       timers.forEach((stop) => stop());
       attempts.delete(id);

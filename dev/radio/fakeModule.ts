@@ -1,6 +1,6 @@
 // A stand-in for the app's native peripheral module.
 import { EventEmitter } from 'node:events';
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import type { PeripheralModule } from '@/services/bluetooth/peripheral';
 import type { App } from './app';
 import type { Connection } from './connection';
@@ -13,8 +13,8 @@ export function createFakeModule(medium: Medium, station: Station, app: App): Pe
     void (app.isRunning() && events.emit(event, ...payload));
   const unsent = new Map<Promise<unknown>, Connection>();
   let wanted: Served | null = null;
-  let stopBuilding: Stop | undefined;
-  let stopTicking: Stop | undefined;
+  let stopBuilding: Unsubscribe | undefined;
+  let stopTicking: Unsubscribe | undefined;
 
   function rebuild(): void {
     if (!app.isRunning()) return;

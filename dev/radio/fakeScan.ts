@@ -1,5 +1,5 @@
 // The scanning half of the fake BleManager.
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import type { CentralManager } from '@/services/bluetooth/central';
 import type { App } from './app';
 import { android, ios, radioError } from './facts';
@@ -13,7 +13,7 @@ export function createFakeScan(
   const { clock, random } = medium;
   const isAndroid = station.platform === 'android';
   let starts: number[] = [];
-  let stopSweep: Stop | undefined;
+  let stopSweep: Unsubscribe | undefined;
   let failScan: (() => void) | null = null;
 
   function stop(): void {

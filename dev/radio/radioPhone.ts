@@ -37,10 +37,16 @@ export async function createRadioPhone(
       set: (entries) => (app.isRunning() ? memory.storage.set(entries) : new Promise(() => {})),
     };
     // The app takes a breath before each costly step, so that is where the time is charged.
-    const breathe = slow
+    const yieldToEventLoop = slow
       ? () => new Promise<void>((resolve) => app.nativeClock.after(CURVE_OPERATION_MS, resolve))
-      : memory.breathe;
-    const host = { ...memory, ...handset.host, storage, breathe, verify: quick ? sharedVerify : undefined };
+      : memory.yieldToEventLoop;
+    const host = {
+      ...memory,
+      ...handset.host,
+      storage,
+      yieldToEventLoop,
+      verify: quick ? sharedVerify : undefined,
+    };
     const replica = await openReplica(credentials, host);
     await replica.receiveFromServer(changes.map(({ bytes }) => bytes));
     const seen = { status: startingStatus };
@@ -64,7 +70,7 @@ export async function createRadioPhone(
     holds: (...changes: Change[]): boolean => changes.every(({ id }) => phone.replica.log.get(id)),
 
     async save(...patches: Patch[]): Promise<Change> {
-      const change = await phone.replica.commit(patches);
+      const [change] = await phone.replica.commit(patches);
       if (!change) throw new Error('The patches set nothing');
       if (quick) vouchFor(change, credentials);
       return change;

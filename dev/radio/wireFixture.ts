@@ -68,9 +68,9 @@ export function signFixture(laps = 1) {
   const course = signer.sign(
     legs.map(({ distanceKm, gainM, lossM, exchangeName, driveMin, ...leg }, index): Patch => {
       const place = {
-        exchangeName,
-        startLat: leg.startLat + leg.lap * 1.234567,
-        startLon: leg.startLon + leg.lap * 0.345678,
+        endName: exchangeName,
+        endLat: leg.startLat + leg.lap * 1.234567,
+        endLon: leg.startLon + leg.lap * 0.345678,
       };
       const runnerId = memberOfUser.get(leg.runnerId);
       return {

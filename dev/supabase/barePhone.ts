@@ -5,7 +5,7 @@ import { type Admission, type NewPhone, type NewRace, PULL_PAGE_SIZE, selectChan
 import {
   type Change,
   type Draft,
-  nextStamp,
+  getNextLogicalTimestamp,
   publicKeyOf,
   readChange,
   SECRET_KEY_BYTES,
@@ -52,9 +52,16 @@ async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Admi
 
   /** The change stays out of this phone's log until it comes back in a pull. */
   function sign(patches: readonly Patch[], draft?: Partial<Draft>): Change {
-    const madeAt = Date.now();
-    lastStamp = nextStamp(madeAt, Math.max(lastStamp, log.changes.at(-1)?.stamp ?? 0));
-    return signChange({ device, seq: ++seq, stamp: lastStamp, madeAt, patches, ...draft }, teamId, secretKey);
+    const createdAt = Date.now();
+    lastStamp = getNextLogicalTimestamp(
+      createdAt,
+      Math.max(lastStamp, log.changes.at(-1)?.logicalTimestamp ?? 0),
+    );
+    return signChange(
+      { device, seq: ++seq, logicalTimestamp: lastStamp, createdAt, patches, ...draft },
+      teamId,
+      secretKey,
+    );
   }
 
   /** Resolves with a word for each change: its verdict, or the reason for its refusal. */

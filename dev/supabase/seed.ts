@@ -48,15 +48,15 @@ async function writeTeam(supabase: LocalSupabase, account: Account): Promise<str
     runnerIds.push(id);
   }
 
-  const legs = sampleLegs.map(([exchangeName, distanceKm, gainM, lossM, driveMin], index): Patch => {
-    const { lat, lon } = placeOf(index);
-    const route = { exchangeName, distanceKm, gainM, lossM, driveMin, startLat: lat, startLon: lon };
+  const legs = sampleLegs.map(([endName, distanceKm, gainM, lossM, driveMin], index): Patch => {
+    const { lat, lon } = placeOf(index + 1);
+    const route = { endName, distanceKm, gainM, lossM, driveMin, endLat: lat, endLon: lon };
     const runnerId = runnerIds[index % runnerIds.length];
     return { table: 'legs', id: newRow(index), set: { ...route, position: index + 1, runnerId } };
   });
-  const { lat, lon } = placeOf(sampleLegs.length);
-  const finish = { finishName: sampleNames.finish, finishLat: lat, finishLon: lon };
-  await captain.save([...legs, { table: 'race', id: ONLY_ROW, set: finish }]);
+  const { lat, lon } = placeOf(0);
+  const set = { startName: sampleNames.start, startLat: lat, startLon: lon, runningOrder: runnerIds };
+  await captain.save([...legs, { table: 'race', id: ONLY_ROW, set }]);
   return captain.teamId;
 }
 

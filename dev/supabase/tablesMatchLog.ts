@@ -4,45 +4,75 @@ import { base64 } from '@scure/base';
 import type { Row as SqlRow, Sql } from 'postgres';
 import { judgeExchange } from '@shared/winner';
 import type { Team } from '@/domain/entities';
+import { getExchange, listExchanges } from '@/domain/exchange';
 import { ChangeLog } from '@/sync/changeLog';
 import { deriveTeam } from '@/sync/merge';
-import { foldRows } from '@/sync/merge/rows';
+import { isReopened } from '@/sync/merge/course';
+import { foldRows, type Rows } from '@/sync/merge/rows';
 import { putRows } from './barePhone';
 
 type Expected = [id: string | number, row: object][];
 
 const columnOf = (field: string) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
+/** The rows of `rows.legs` and `rows.race`, with each exchange's place on both of the rows that meet there. */
+function getExpectedCourse(team: Team, rows: Rows): { race: object; legs: Expected } {
+  const exchanges = listExchanges(team);
+  const [start, finish] = [getExchange(team, 0), getExchange(team, team.legs.length)];
+  const race = {
+    ...rows.race,
+    ...{ startName: start.name, startLat: start.lat, startLon: start.lon },
+    ...{ finishName: finish.name, finishLat: finish.lat, finishLon: finish.lon },
+  };
+  const legs: Expected = [...rows.legs].map(([id, row]) => {
+    const { exchangeName, startLat, startLon, endName, endLat, endLon, ...otherFields } = row;
+    const end = exchanges.find(({ incoming }) => incoming?.id === id);
+    if (!end) return [id, otherFields];
+    const { name, lat, lon } = getExchange(team, end.number - 1);
+    const places = { exchangeName: name, startLat: lat, startLon: lon };
+    return [id, { ...otherFields, ...places, endName: end.name, endLat: end.lat, endLon: end.lon }];
+  });
+  return { race, legs };
+}
+
 /** Each table's key column and rows, with fields named as in the app. */
 function expectedTables(teamId: string, team: Team): Record<string, [key: string, rows: Expected]> {
   const rows = foldRows(team.changes);
   const memberOf = (device: number) => rows.devices.get(device)?.memberId ?? null;
-  const records = [...rows.handoffs].map(([id, row]) => ({ ...row, id }));
+  const records = [...rows.handoffs].map(([id, row]) => ({ ...row, id, reopened: isReopened(rows, row) }));
   const judged = [...new Set(records.map(({ legId }) => legId))].flatMap((legId) =>
     judgeExchange(records.filter((record) => record.legId === legId)),
   );
+  const getPersonalRows = (table: 'fitness' | 'contacts' | 'preferences'): Expected =>
+    [...rows[table]]
+      .filter(([id]) => rows.members.has(id))
+      .map(([id, { device, createdAt, logicalTimestamp, ...row }]) => [
+        id,
+        table === 'fitness' ? { ...row, updatedBy: memberOf(device), updatedAt: createdAt } : row,
+      ]);
+  const course = getExpectedCourse(team, rows);
   return {
     teams: ['id', [[teamId, rows.team]]],
-    races: ['team_id', [[teamId, rows.race]]],
+    races: ['team_id', [[teamId, course.race]]],
     memberships: [
       'id',
-      [...rows.members].map(([id, row]) => [id, { ...row, name: rows.names.get(id) ?? '' }]),
+      [...rows.members].map(([id, row]) => [id, { name: '', ...row, ...rows.names.get(id) }]),
     ],
-    fitness: [
-      'member_id',
-      [...rows.fitness]
-        .filter(([id]) => rows.members.has(id))
-        .map(([id, { device, madeAt, stamp, ...effort }]) => [
-          id,
-          { ...effort, updatedBy: memberOf(device), updatedAt: madeAt },
-        ]),
-    ],
-    legs: ['id', [...rows.legs]],
+    fitness: ['member_id', getPersonalRows('fitness')],
+    contacts: ['member_id', getPersonalRows('contacts')],
+    preferences: ['member_id', getPersonalRows('preferences')],
+    legs: ['id', course.legs],
     handoffs: [
       'id',
-      judged.map(({ id, at, standing, madeAt, stamp, ...row }) => [
+      judged.map(({ id, at, recordStatus, createdAt, logicalTimestamp, ...row }) => [
         id,
-        { ...row, recordedAt: at, recordedBy: memberOf(row.device), duplicate: standing === 'duplicate' },
+        {
+          ...row,
+          reopened: rows.handoffs.get(id)?.reopened,
+          recordedAt: at,
+          recordedBy: memberOf(row.device),
+          duplicate: recordStatus === 'duplicate',
+        },
       ]),
     ],
     devices: [

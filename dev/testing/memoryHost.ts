@@ -32,7 +32,7 @@ function createMemoryStorage(): MemoryStorage {
 export interface MemoryHost extends Services {
   storage: MemoryStorage;
   secrets: Map<string, string>;
-  setInFront(isInFront: boolean): void;
+  setForeground(isForeground: boolean): void;
 }
 
 /** It has no cloud, radio or alarms: spread those over it. */
@@ -51,9 +51,9 @@ export function createMemoryHost(clock: Clock, seed: number | string): MemoryHos
       set: async (key, value) => void secrets.set(key, value),
       remove: async (key) => void secrets.delete(key),
     },
-    foreground: { isInFront: () => inFront, subscribe: front.subscribe },
-    setInFront: (isInFront) => front.emit((inFront = isInFront)),
-    breathe: async () => {},
+    foreground: { isForeground: () => inFront, subscribe: front.subscribe },
+    setForeground: (isForeground) => front.emit((inFront = isForeground)),
+    yieldToEventLoop: async () => {},
     localUnits: 'metric',
     localTimeZone: 'UTC',
     cloud: null,

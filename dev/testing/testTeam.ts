@@ -1,7 +1,6 @@
 // A planned team whose admissions come from a local signer, and phones on the real stores to put in its hands.
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
-import type { Row } from '@shared/tables';
-import type { Effort, HandoffKind, Patch } from '@/domain/entities';
+import type { Effort, HandoffKind, Leg, Patch, Race } from '@/domain/entities';
 import type { Services } from '@/services';
 import { createStores } from '@/store';
 import { createLocalSigner, type Newcomer } from '@/sync/localSigner';
@@ -18,8 +17,8 @@ export interface TeamPlan {
   /** By default the first is captain, the second half ride in van 2 under its first as lead, and all run 10 km in 50:00. */
   people?: number | (Partial<Newcomer> & { effort?: Partial<Effort> | null })[];
   /** By default flat, 8 km and in rotation. `runner` is an index into `people`. */
-  legs?: number | (Partial<Row<'legs'>> & { runner?: number | null })[];
-  race?: Partial<Row<'race'>>;
+  legs?: number | (Partial<Leg> & { runner?: number | null })[];
+  race?: Partial<Race>;
 }
 
 const listed = <T extends object>(items: number | Partial<T>[]): Partial<T>[] =>
@@ -75,7 +74,7 @@ export function createTestTeam({ seed = 1, people = 12, legs = 36, race }: TeamP
     return admitted;
   });
 
-  const course = listed(legs).map(({ runner, ...leg }, index): Patch => {
+  const course = listed(legs).map(({ runner, ...leg }, index): Patch<'legs'> => {
     const runnerId = runner === null ? null : credentials[runner ?? index % credentials.length]?.memberId;
     return {
       table: 'legs',
@@ -83,7 +82,9 @@ export function createTestTeam({ seed = 1, people = 12, legs = 36, race }: TeamP
       set: { position: index + 1, distanceKm: 8, runnerId, ...leg },
     };
   });
-  const courseChange = course.length > 0 ? signer.sign(course, credentials[0]) : null;
+  const runningOrder = [...new Set(course.flatMap(({ set }) => set.runnerId ?? []))];
+  const orderPatch: Patch = { table: 'race', id: ONLY_ROW, set: { runningOrder } };
+  const courseChange = course.length > 0 ? signer.sign([...course, orderPatch], credentials[0]) : null;
   const legId = (number: number) => (courseChange && number > 0 ? rowId(courseChange, number - 1) : null);
 
   return {

@@ -1,5 +1,6 @@
 // What a row holds before any change has set its fields.
 import type { Row } from '@shared/tables';
+import type { Member } from './entities';
 
 export const blankRace: Row<'race'> = {
   name: '',
@@ -10,6 +11,17 @@ export const blankRace: Row<'race'> = {
   finishName: '',
   finishLat: null,
   finishLon: null,
+  startName: '',
+  startLat: null,
+  startLon: null,
+  startNote: '',
+  van1DriveMin: null,
+  van2DriveMin: null,
+  delayedStartAt: null,
+  terrain: 'road',
+  runningOrder: [],
+  legsPerTurn: 1,
+  vanCount: 2,
 };
 
 export const blankMember: Row<'members'> = {
@@ -19,7 +31,29 @@ export const blankMember: Row<'members'> = {
   hasAccount: false,
   claimedBy: null,
   outFromLeg: null,
+  isDriver: false,
+  isPinned: false,
 };
+
+export const blankContact: Row<'contacts'> = { phone: '', note: '' };
+
+export const blankPreferences: Row<'preferences'> = {
+  maxKm: null,
+  avoidsClimbs: false,
+  avoidsDescents: false,
+  rideWithId: null,
+};
+
+/** A placeholder for a member who is not on the roster. */
+export const createBlankMember = (id: string): Member => ({
+  ...blankMember,
+  id,
+  name: '',
+  claimedEntry: null,
+  fitness: null,
+  contact: blankContact,
+  preferences: blankPreferences,
+});
 
 export const blankLeg: Row<'legs'> = {
   position: 0,
@@ -42,4 +76,14 @@ export const blankLeg: Row<'legs'> = {
   holdEndsAt: null,
   skipped: false,
   deleted: false,
+  endName: '',
+  endLat: null,
+  endLon: null,
+  closesAt: null,
+  van1DriveMin: null,
+  van2DriveMin: null,
+  reopenedAt: null,
+  firstRunnerId: null,
+  firstRunnerKm: null,
+  name: '',
 };

@@ -1,14 +1,15 @@
 // A team as the app reads it, derived from the change log. Times are milliseconds since 1970; measures are metric.
 import type { Change } from '@shared/change';
 import type { Role, Row, Van } from '@shared/tables';
-import type { Standing } from '@shared/winner';
+import type { RecordStatus } from '@shared/winner';
 
 export type { HandoffKind, Patch, Role, Van } from '@shared/tables';
 
-export type Race = Row<'race'>;
+/** `runningOrder` holds listed members only: claims are followed, and those who have gone are left out. */
+export type Race = Omit<Row<'race'>, 'finishName' | 'finishLat' | 'finishLon'>;
 export type RaceStatus = 'planning' | 'live' | 'finished';
 
-export type Effort = Row<'fitness'>;
+export type Effort = Omit<Row<'fitness'>, 'deleted'>;
 
 export interface Fitness extends Effort {
   updatedBy: string | null;
@@ -23,13 +24,17 @@ export interface Member {
   van: Van;
   hasAccount: boolean;
   outFromLeg: number | null;
+  isDriver: boolean;
+  isPinned: boolean;
   /** The roster entry that this member claimed. It is folded into the member and not listed itself. */
   claimedEntry: { id: string; name: string } | null;
   fitness: Fitness | null;
+  contact: Row<'contacts'>;
+  preferences: Row<'preferences'>;
 }
 
 /** `runnerId` is a listed member or null: claims are followed, and a removed member's legs have no runner. */
-export interface Leg extends Omit<Row<'legs'>, 'deleted'> {
+export interface Leg extends Omit<Row<'legs'>, 'deleted' | 'exchangeName' | 'startLat' | 'startLon'> {
   id: string;
   /** From 1. The leg ends at the exchange of the same number. */
   number: number;
@@ -39,10 +44,10 @@ export interface Handoff extends Pick<Row<'handoffs'>, 'legId' | 'at' | 'kind'> 
   id: string;
   /** 0 is the start, and the last is the finish. */
   exchangeNumber: number;
-  standing: Standing;
+  recordStatus: RecordStatus;
   device: number;
   /** When the record was entered, by its author's clock. */
-  madeAt: number;
+  createdAt: number;
 }
 
 export interface Device extends Row<'devices'> {
@@ -61,9 +66,9 @@ export interface Team {
   legs: readonly Leg[];
   /** The record that counts for each exchange, by exchange number. It may be an estimate. */
   handoffs: readonly (Handoff | null)[];
-  /** Every record, whatever its standing, in exchange order. */
+  /** Every record, whatever its status, in exchange order. */
   records: readonly Handoff[];
   devices: ReadonlyMap<number, Device>;
-  /** The changes that have effect, in stamp order. */
+  /** The changes that have effect, in logical timestamp order. */
   changes: readonly Change[];
 }

@@ -1,4 +1,5 @@
 // What recording, correcting and withdrawing a handoff writes to the log, and the checks that forms make first.
+import { getNextLogicalTimestamp } from '@shared/change';
 import { newRow } from '@shared/ids';
 import type { Handoff, HandoffKind, Patch, Team } from './entities';
 import { finishNumber, realHandoff } from './race';
@@ -15,7 +16,7 @@ export const recordPatch = (
   at: number,
   kind: HandoffKind,
   index = 0,
-): Patch => ({
+): Patch<'handoffs'> => ({
   table: 'handoffs',
   id: newRow(index),
   set: { legId: legIdAt(team, exchangeNumber), at, kind },
@@ -40,15 +41,18 @@ export const moveRecordPatch = (
   set: { at: recordedAt, legId: legIdAt(team, exchangeNumber) },
 });
 
-export const isWithdrawn = ({ standing }: Pick<Handoff, 'standing'>): boolean =>
-  standing === 'deleted' || standing === 'reopened';
+export const isWithdrawn = ({ recordStatus }: Pick<Handoff, 'recordStatus'>): boolean =>
+  recordStatus === 'deleted' || recordStatus === 'reopened';
 
 export const recordsAt = (team: Team, exchangeNumber: number): Handoff[] =>
   team.records.filter((record) => record.exchangeNumber === exchangeNumber && !isWithdrawn(record));
 
-/** Names every finish record that this phone knows of. A later one finishes the race again. */
-export const reopenPatches = (team: Team): Patch[] =>
-  recordsAt(team, finishNumber(team)).map(({ id }) => ({ table: 'handoffs', id, set: { reopened: true } }));
+/** Withdraws every finish record created before `now`, including any that has yet to reach this phone. */
+export function buildReopenPatches(team: Team, now: number): Patch[] {
+  const finishLeg = team.legs[finishNumber(team) - 1];
+  const reopenedAt = getNextLogicalTimestamp(now, team.changes.at(-1)?.logicalTimestamp ?? 0);
+  return finishLeg ? [{ table: 'legs', id: finishLeg.id, set: { reopenedAt } }] : [];
+}
 
 /** The nearest real handoff before (-1) or after (1) an exchange, unless a restart lies between the two. */
 function chainedNeighbour(team: Team, exchangeNumber: number, step: -1 | 1): Handoff | null {
@@ -78,7 +82,7 @@ export function rivalTap(team: Team, exchangeNumber: number): Handoff | null {
   if (winner?.kind !== 'tap') return null;
   return (
     recordsAt(team, exchangeNumber).find(
-      ({ standing, at }) => standing === 'duplicate' && at - winner.at > RIVAL_TAP_MS,
+      ({ recordStatus, at }) => recordStatus === 'duplicate' && at - winner.at > RIVAL_TAP_MS,
     ) ?? null
   );
 }

@@ -42,27 +42,3 @@ export function ownerOfDevice(team: Team, device: number): Member | null {
 
 /** A typed temperature wins over the forecast. */
 export const legTempC = (leg: Leg): number | null => leg.typedTempC ?? leg.forecastTempC;
-
-export interface Exchange {
-  number: number;
-  name: string;
-  lat: number | null;
-  lon: number | null;
-  /** The leg that ends here; null at the start. */
-  incoming: Leg | null;
-  /** The next leg that is run; null at the finish. */
-  outgoing: Leg | null;
-}
-
-/** Exchange n is the end of leg n, so its place is stored on leg n + 1, or on the race for the last one. */
-export function exchangeAt({ legs, race }: Team, number: number): Exchange {
-  const next = legs[number];
-  return {
-    number,
-    name: next ? next.exchangeName : race.finishName,
-    lat: next ? next.startLat : race.finishLat,
-    lon: next ? next.startLon : race.finishLon,
-    incoming: legs[number - 1] ?? null,
-    outgoing: (next?.skipped ? legs.find((leg) => leg.number > number && !leg.skipped) : next) ?? null,
-  };
-}

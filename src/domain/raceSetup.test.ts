@@ -1,28 +1,30 @@
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
-import { lastFilledLeg, raceSetupPatches } from './raceSetup';
+import { lastFilledLeg, buildRaceSetupPatches } from './raceSetup';
 
-const draft = { distanceKm: null };
+const draft = { distanceKm: null, runner: null };
 
 test('the exchange count adds drafts at the end, and drops only drafts', async () => {
   const world = createTestTeam({
     people: 2,
-    legs: [{}, draft, { ...draft, exchangeName: 'Mill' }, draft, draft],
+    legs: [{}, draft, { ...draft, endName: 'Mill' }, draft, draft],
   });
   const phone = await world.phone(0);
   const ids = () => phone.team.legs.map(({ id }) => id);
   const before = ids();
   expect(lastFilledLeg(phone.team)).toBe(3);
 
-  await phone.save(raceSetupPatches(phone.team, { legCount: 18 }));
+  await phone.save(buildRaceSetupPatches(phone.team, { legCount: 18 }));
   expect(ids()).toHaveLength(18);
   expect(ids().slice(0, 5)).toEqual(before);
   await phone.save([world.record(4, RACE_START)]);
-  await phone.save(raceSetupPatches(phone.team, { legCount: 1 }));
+  await phone.save(buildRaceSetupPatches(phone.team, { legCount: 1 }));
   expect(ids()).toEqual(before.slice(0, 4));
 });
 
 test('only what was changed is written', async () => {
   const phone = await createTestTeam({ people: 1, legs: 1 }).phone(0);
-  const { change } = await phone.save(raceSetupPatches(phone.team, { bufferPct: 10, teamStartAt: null }));
+  const { change } = await phone.save(
+    buildRaceSetupPatches(phone.team, { bufferPct: 10, teamStartAt: null }),
+  );
   expect(change.patches).toEqual([{ table: 'race', id: '', set: { bufferPct: 10, teamStartAt: null } }]);
 });

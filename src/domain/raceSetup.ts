@@ -1,6 +1,7 @@
 // What Race setup edits, and the patches that follow from it.
 import { newRow, ONLY_ROW } from '@shared/ids';
 import type { Patch, Race, Team } from './entities';
+import { teamStartAt } from './race';
 
 export interface RaceSetup extends Pick<Race, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'> {
   teamName: string;
@@ -12,9 +13,12 @@ export const lastFilledLeg = ({ legs, handoffs }: Team): number =>
   legs.findLast(
     (leg) =>
       leg.distanceKm !== null ||
-      leg.exchangeName ||
+      leg.runnerId !== null ||
+      leg.name ||
+      leg.endName ||
       leg.note ||
-      leg.startLat !== null ||
+      leg.endLat !== null ||
+      leg.closesAt !== null ||
       handoffs[leg.number],
   )?.number ?? 0;
 
@@ -31,12 +35,15 @@ function legCountPatches(team: Team, count: number): Patch[] {
   return [...added, ...dropped];
 }
 
-/** Pass only what the captain changed. */
-export const raceSetupPatches = (
+/** Pass only what the captain changed. An edit of the team's start time replaces any delay. */
+export function buildRaceSetupPatches(
   team: Team,
   { teamName, legCount, ...race }: Partial<RaceSetup>,
-): Patch[] => [
-  { table: 'team', id: ONLY_ROW, set: { name: teamName } },
-  { table: 'race', id: ONLY_ROW, set: race },
-  ...(legCount === undefined ? [] : legCountPatches(team, legCount)),
-];
+): Patch[] {
+  const isStartEdited = teamStartAt({ ...team.race, ...race }) !== teamStartAt(team.race);
+  return [
+    { table: 'team', id: ONLY_ROW, set: { name: teamName } },
+    { table: 'race', id: ONLY_ROW, set: isStartEdited ? { ...race, delayedStartAt: null } : race },
+    ...(legCount === undefined ? [] : legCountPatches(team, legCount)),
+  ];
+}

@@ -1,5 +1,7 @@
 // Who may do what. Screens hide controls by this table, phones judge changes by it, and the server's policies match it.
-import type { Patch, Role, Row, Table } from '@shared/tables';
+import type { Patch, Role, Row, Table, Van } from '@shared/tables';
+import type { Team } from './entities';
+import { getCurrentOwnership, isOwnRow, type Ownership } from './ownership';
 
 const rank: Record<Role, number> = { runner: 0, vanLead: 1, captain: 2 };
 
@@ -20,19 +22,22 @@ export const outranks = (role: Role, other: Role): boolean => rank[role] > rank[
 
 export const can = (role: Role, capability: Capability): boolean => !outranks(leastRoleFor[capability], role);
 
-/** Also decides who may set a pace for one of the runner's legs, or leave one out of form. */
-export const canEditFitness = (editor: { id: string; role: Role }, runnerId: string | null): boolean =>
-  can(editor.role, editor.id === runnerId ? 'editOwn' : 'editAnyFitness');
+/** `unlessOwn` is needed for other people's rows, and `unlessInVan` by anyone who does not ride in `van`. */
+type Need = Capability | 'server' | { unlessOwn: Capability } | { unlessInVan: Capability; van: Van };
 
-/** `unlessOwn` is needed for other people's rows; anyone may set that field on their own. */
-type Need = Capability | 'server' | { unlessOwn: Capability };
+const vanDriveNeeds = {
+  van1DriveMin: { unlessInVan: 'editCourse', van: 1 },
+  van2DriveMin: { unlessInVan: 'editCourse', van: 2 },
+} as const;
 
 const needs: { [T in Table]: { rest: Need } & Partial<Record<keyof Row<T>, Need>> } = {
   team: { rest: 'editRace', inviteCode: 'server' },
-  race: { rest: 'editRace' },
+  race: { rest: 'editRace', delayedStartAt: 'correctTimes', ...vanDriveNeeds },
   members: { rest: 'editRoster', hasAccount: 'server', claimedBy: 'server' },
   names: { rest: { unlessOwn: 'editRoster' } },
   fitness: { rest: { unlessOwn: 'editAnyFitness' } },
+  contacts: { rest: { unlessOwn: 'editRoster' } },
+  preferences: { rest: { unlessOwn: 'editRoster' } },
   legs: {
     rest: 'editCourse',
     runnerId: 'editRoster',
@@ -42,6 +47,7 @@ const needs: { [T in Table]: { rest: Need } & Partial<Record<keyof Row<T>, Need>
     holdEndsAt: 'correctTimes',
     forecastTempC: 'server',
     forecastFetchedAt: 'server',
+    ...vanDriveNeeds,
   },
   handoffs: {
     rest: 'recordHandoff',
@@ -59,13 +65,27 @@ function neededForValues({ set }: Patch<'handoffs'>): Capability {
   return set.kind === 'correction' || set.kind === 'heard' ? 'correctTimes' : 'recordHandoff';
 }
 
-/** `isOwn` says whether a row is the author's: their name, their fitness, a leg they run or a record they made. */
-export function mayWrite(role: Role, patch: Patch, isOwn: (patch: Patch) => boolean): boolean {
+export interface Author {
+  id: string;
+  role: Role;
+}
+
+export function isPatchAllowed(author: Author, patch: Patch, ownership: Ownership): boolean {
+  const { id, role } = author;
   if (patch.table === 'handoffs' && !can(role, neededForValues(patch))) return false;
   const table: { rest: Need } & Partial<Record<string, Need>> = needs[patch.table];
   return Object.keys(patch.set).every((field) => {
     const need = table[field] ?? table.rest;
     if (need === 'server') return false;
-    return typeof need === 'string' ? can(role, need) : can(role, need.unlessOwn) || isOwn(patch);
+    if (typeof need === 'string') return can(role, need);
+    if ('van' in need) return can(role, need.unlessInVan) || ownership.isInVan(id, need.van);
+    return can(role, need.unlessOwn) || isOwnRow(ownership, id, patch);
   });
 }
+
+/** Whether `author` may save `patch` to the team as it stands. */
+export const canWrite = (team: Team, author: Author, patch: Patch): boolean =>
+  isPatchAllowed(author, patch, getCurrentOwnership(team));
+
+export const canEditFitness = (team: Team, editor: Author, runnerId: string): boolean =>
+  canWrite(team, editor, { table: 'fitness', id: runnerId, set: { deleted: false } });

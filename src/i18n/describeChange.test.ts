@@ -1,6 +1,6 @@
 import { rowId } from '@shared/ids';
 import { logEntries } from '@/domain/raceLog';
-import { isRevertible, revertPatches } from '@/sync/revert';
+import { buildUndoPatches, isRevertible } from '@/sync/revert';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { describeAuthor, describeChange } from './describeChange';
 import { createFormat } from './format';
@@ -49,7 +49,7 @@ test('reverting an old edit leaves alone what was changed since', () => {
   const edit = write(leg(1, { distanceKm: 9, gainM: 50 }));
   write(leg(1, { gainM: 70 }));
   expect([isRevertible(edit), isRevertible(write(leg(6, { deleted: true })))]).toEqual([true, false]);
-  write(...revertPatches(derive(), edit));
+  write(...buildUndoPatches(derive(), [edit]));
   expect(derive().legs[0]).toMatchObject({ distanceKm: 8, gainM: 70 });
 });
 

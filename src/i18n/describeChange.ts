@@ -83,11 +83,17 @@ export function describeChange(change: Change, team: Team, format: Format): stri
     ),
     ...to('names').map(({ set }) => i18n.t('log.change.name', { name: set.name ?? '' })),
     ...to('fitness').map(({ id, set }) =>
-      i18n.t('log.change.fitness', {
+      i18n.t(set.deleted ? 'log.change.fitnessDeleted' : 'log.change.fitness', {
         name: format.name(personOf(team, id)),
         distance: format.distance(set.distanceKm),
         time: format.duration(set.durationSec),
       }),
+    ),
+    ...to('contacts').map(({ id }) =>
+      i18n.t('log.change.contact', { name: format.name(personOf(team, id)) }),
+    ),
+    ...to('preferences').map(({ id }) =>
+      i18n.t('log.change.preferences', { name: format.name(personOf(team, id)) }),
     ),
     ...describeLegs(to('legs'), change, team, format),
     ...to('handoffs').map((patch) => describeRecord(patch, team, format)),

@@ -29,6 +29,7 @@ function nameLegs(patches: readonly Patch<'legs'>[], team: Team, format: Format)
 
 /** The race-day edits, which are worth a sentence with their value in it. */
 function describeDecision(patch: Patch<'legs'>, team: Team, format: Format): string | null {
+  if (patch.set.reopenedAt) return i18n.t('log.change.reopened');
   const { runnerId, skipped, leftAt, holdEndsAt, paceSecPerKm, outOfForm, deleted, ...others } = patch.set;
   if (Object.keys(others).length > 0) return null;
   const legs = nameLegs([patch], team, format);

@@ -1,6 +1,7 @@
 // An exchange, said whole. Vans drive to the wrong one when it is only a number.
 import type { Leg, Team } from '@/domain/entities';
-import { exchangeAt, runnerOf } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
+import { runnerOf } from '@/domain/race';
 import { i18n } from '.';
 
 export interface ExchangeText {
@@ -15,7 +16,7 @@ export interface ExchangeText {
 }
 
 export function exchangeText(team: Team, number: number): ExchangeText {
-  const { name: place, incoming, outgoing } = exchangeAt(team, number);
+  const { name: place, incoming, outgoing } = getExchange(team, number);
   const kind = number === 0 ? 'start' : outgoing ? 'between' : 'finish';
   const runnerName = (leg: Leg | null) => {
     const runner = runnerOf(team, leg);

@@ -1,12 +1,12 @@
 // What the headless core needs from the device that it runs on.
 
-export type Stop = () => void;
+export type Unsubscribe = () => void;
 
 export interface Clock {
   now(): number;
   /** Milliseconds that setting the clock does not move. They may stand still while the phone sleeps. */
   uptime(): number;
-  after(ms: number, run: () => void): Stop;
+  after(ms: number, run: () => void): Unsubscribe;
 }
 
 export type RandomBytes = (length: number) => Uint8Array;
@@ -28,8 +28,8 @@ export interface Vault {
 }
 
 export interface Foreground {
-  isInFront(): boolean;
-  subscribe(listener: (isInFront: boolean) => void): Stop;
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
 export interface Host {
@@ -40,5 +40,5 @@ export interface Host {
   vault: Vault;
   foreground: Foreground;
   /** Lets touches and frames through between slices of heavy work. Needs no timer in the background. */
-  breathe(): Promise<void>;
+  yieldToEventLoop(): Promise<void>;
 }

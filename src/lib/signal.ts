@@ -1,10 +1,10 @@
-import type { Stop } from './ports';
+import type { Unsubscribe } from './ports';
 
 /** One kind of event, with its listeners. */
 export function createSignal<T = void>() {
   const listeners = new Set<(value: T) => void>();
   return {
-    subscribe(listener: (value: T) => void): Stop {
+    subscribe(listener: (value: T) => void): Unsubscribe {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },

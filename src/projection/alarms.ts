@@ -1,6 +1,7 @@
 // When one member's phone should ring: to wake their resting van, to leave for an exchange, and before they run.
 import type { Member, Team } from '@/domain/entities';
-import { type Exchange, exchangeAt, ownerOfDevice } from '@/domain/race';
+import { type Exchange, getExchange } from '@/domain/exchange';
+import { ownerOfDevice } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from './projectTeam';
 import { comingStops, releasedAt, type VanStop, vanStops, wakeAt } from './vans';
@@ -71,7 +72,7 @@ function wakeUpsFromGap(team: Team, now: number): Alarm[] {
     id: `wake/${id}`,
     kind: 'wake',
     at: null,
-    exchange: exchangeAt(team, number),
+    exchange: getExchange(team, number),
     leaveByAt: null,
     expectedAt: null,
   }));
@@ -85,7 +86,7 @@ function upNextAlarms(team: Team, me: Member, now: number): TimedAlarm[] {
     // The minute allows for a tap on a phone whose clock is a little ahead.
     if (isStartKnown && earlyStartAt <= now + MINUTE_MS) return [];
     const at = earlyStartAt - UP_NEXT_LEAD_MS;
-    const exchange = exchangeAt(team, number - 1);
+    const exchange = getExchange(team, number - 1);
     return [{ id: `upNext/${leg.id}`, kind: 'upNext', at, exchange, leaveByAt: null, expectedAt: startAt }];
   });
 }

@@ -2,6 +2,7 @@
 import { getPosition } from 'suncalc';
 import type { Team } from '@/domain/entities';
 import { MINUTE_MS, toWallTime } from '@/lib/time';
+import { listExchanges } from '@/domain/exchange';
 import { perTeam } from './perTeam';
 import { projectTeam } from './projectTeam';
 import type { Span } from './types';
@@ -39,10 +40,8 @@ function darkPartOf({ from, to }: Span, isDark: IsDark): Span | null {
 }
 
 const nightOf = perTeam((team) => {
-  const { race } = team;
-  const places = team.legs.map((leg) => darkBySun(leg.startLat, leg.startLon));
-  let isDark =
-    places.find(Boolean) ?? darkBySun(race.finishLat, race.finishLon) ?? darkByClock(race.timeZone);
+  const places = listExchanges(team).map(({ lat, lon }) => darkBySun(lat, lon));
+  let isDark = places.find(Boolean) ?? darkByClock(team.race.timeZone);
   const spans: Span[] = [];
   const legNumbers = new Set<number>();
   let open: Span | null = null;

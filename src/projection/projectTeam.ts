@@ -1,19 +1,18 @@
 // Feeds a team to the engine.
 import type { Leg, Team } from '@/domain/entities';
-import { exchangeAt, legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
+import { legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
 import type { Projection, RaceInput } from './types';
 
-function getRaceStartAt(team: Team): number {
-  const firstLeg = exchangeAt(team, 0).outgoing;
-  return realHandoff(team, 0)?.at ?? firstLeg?.holdEndsAt ?? firstLeg?.leftAt ?? teamStartAt(team.race);
-}
+const getRaceStartAt = (team: Team): number =>
+  realHandoff(team, 0)?.at ?? team.race.delayedStartAt ?? teamStartAt(team.race);
 
 /** On the first leg, a recorded start that is later than `leftAt` replaces it. */
 function getRestartAt(team: Team, leg: Leg): number | null {
-  if (leg.leftAt === null || leg !== exchangeAt(team, 0).outgoing) return leg.leftAt;
+  if (leg.leftAt === null || leg !== getExchange(team, 0).outgoing) return leg.leftAt;
   return Math.max(leg.leftAt, realHandoff(team, 0)?.at ?? 0);
 }
 

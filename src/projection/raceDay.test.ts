@@ -156,10 +156,10 @@ describe('news', () => {
 
 describe('night', () => {
   const { clock } = createFormat('metric', 'America/Los_Angeles');
-  const at = (startLat, startLon) =>
+  const at = (endLat, endLon) =>
     teamAfter({
       people: 2,
-      legs: Array.from({ length: 40 }, (_, index) => (index === 3 ? { startLat, startLon } : {})),
+      legs: Array.from({ length: 40 }, (_, index) => (index === 3 ? { endLat, endLon } : {})),
     });
 
   test('is sunset to sunrise where any leg has coordinates', () => {

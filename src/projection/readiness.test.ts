@@ -24,8 +24,7 @@ test('an effort is asked for once a runner, and not of a driver or of someone wi
   ]);
 });
 
-test('an exchange takes its place from the leg that starts there, and the finish from the race', () => {
-  const legs = [{ exchangeName: 'Lodge' }, {}, { startLat: 0, startLon: 0 }];
-  expect(check({ people: 1, legs }).noPlace).toEqual([1, 3]);
-  expect(check({ people: 1, legs, race: { finishName: 'Pier' } }).noPlace).toEqual([1]);
+test('an exchange has a place if it has a name or coordinates', () => {
+  const legs = [{}, { endLat: 0, endLon: 0 }, { endName: 'Pier' }];
+  expect(check({ people: 1, legs, race: { startName: 'Lodge' } }).noPlace).toEqual([1]);
 });

@@ -1,6 +1,7 @@
 // What a team's plan still lacks before the start.
 import type { Leg, Team } from '@/domain/entities';
-import { exchangeAt, legTempC, runnerOf } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
+import { legTempC, runnerOf } from '@/domain/race';
 import type { Gap, GapCause } from './types';
 
 export function readiness(team: Team) {
@@ -21,7 +22,7 @@ export function readiness(team: Team) {
     noFitness: [...new Map(noFitness.map((gap) => [gap.runnerId, gap])).values()],
     /** Exchanges with neither a name nor coordinates. */
     noPlace: legs
-      .map(({ number }) => exchangeAt(team, number))
+      .map(({ number }) => getExchange(team, number))
       .filter(({ name, lat }) => !name && lat === null)
       .map(({ number }) => number),
     hasTemperatures: legs.some((leg) => legTempC(leg) !== null),

@@ -91,7 +91,11 @@ export function estimatesBefore(
   }));
 }
 
-export const estimatePatches = (team: Team, exchangeNumber: number): Patch[] =>
-  estimatesBefore(team, exchangeNumber).map((estimate, index) =>
-    recordPatch(team, estimate.exchangeNumber, estimate.at, 'estimate', index),
-  );
+/** Estimates for the exchanges missing before `exchangeNumber`. They expire with the record that counts there. */
+export function buildEstimatePatches(team: Team, exchangeNumber: number): Patch[] {
+  const sourceId = team.handoffs[exchangeNumber]?.id;
+  return estimatesBefore(team, exchangeNumber).map((estimate, index) => {
+    const patch = recordPatch(team, estimate.exchangeNumber, estimate.at, 'estimate', index);
+    return { ...patch, set: { ...patch.set, sourceId } };
+  });
+}

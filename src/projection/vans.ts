@@ -1,6 +1,7 @@
 // Where a van has to be and when, and whether it can sleep until then.
 import type { Team, Van } from '@/domain/entities';
-import { type Exchange, exchangeAt, finishNumber, realHandoff, runnerOf } from '@/domain/race';
+import { type Exchange, getExchange } from '@/domain/exchange';
+import { finishNumber, realHandoff, runnerOf } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { isOverdue } from './news';
 import { perTeam } from './perTeam';
@@ -38,7 +39,7 @@ function stopsOf(team: Team, van: Van): VanStop[] {
   let idleSec = 0;
   return legs.flatMap((leg) => {
     if (leg.skipped) return [];
-    const exchange = exchangeAt(team, leg.number);
+    const exchange = getExchange(team, leg.number);
     const collects = runnerOf(team, exchange.incoming)?.van === van;
     const drops = runnerOf(team, exchange.outgoing)?.van === van;
     idleSec = collects ? 0 : idleSec + (leg.bestSec ?? 0);

@@ -11,7 +11,7 @@ export function createCoreStores(services: Services) {
   return {
     clock: services.clock,
     foreground: services.foreground,
-    breathe: services.breathe,
+    yieldToEventLoop: services.yieldToEventLoop,
     notices,
     settings: createSettingsStore(services, notices),
     team: createTeamStore(services, notices),

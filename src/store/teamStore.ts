@@ -2,17 +2,17 @@
 import { createStore } from 'zustand/vanilla';
 import { type Change, publicKeyOf } from '@shared/change';
 import { limits } from '@shared/limits';
-import { blankMember } from '@/domain/blanks';
+import { createBlankMember } from '@/domain/blanks';
 import type { Member, Patch, Team } from '@/domain/entities';
 import { i18n } from '@/i18n';
-import type { Host, Stop } from '@/lib/ports';
+import type { Host, Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { createKeyring, type Credentials } from '@/sync/credentials';
 import { SaveError } from '@/sync/drafting';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import { deriveTeam } from '@/sync/merge';
 import { openReplica, type Replica } from '@/sync/replica';
-import { revertPatches } from '@/sync/revert';
+import { buildUndoPatches } from '@/sync/revert';
 import type { NoticeStore } from './noticeStore';
 
 export const PRACTICE_TEAM_ID = 'practice';
@@ -39,8 +39,8 @@ interface TeamState {
   /** Clears a team from this phone, unsent changes included. */
   forget(teamId: string): Promise<void>;
   /**
-   * Saves one user action. False means that it failed and the user has been told. With `undoText`, a notice
-   * offers to undo it.
+   * Saves one user action, all or nothing. False means that it failed and the user has been told. `change` is the
+   * action's first, which creates its new rows. With `undoText`, a notice offers to undo the whole action.
    */
   save(patches: readonly Patch[], undoText?: string): Promise<false | { change: Change | null }>;
 }
@@ -50,7 +50,7 @@ export type TeamStore = ReturnType<typeof createTeamStore>;
 function view(replica: Replica | null) {
   const team = replica?.team ?? deriveTeam([]);
   const id = replica?.credentials.memberId ?? '';
-  const me = team.membersById.get(id) ?? { ...blankMember, id, name: '', claimedEntry: null, fitness: null };
+  const me = team.membersById.get(id) ?? createBlankMember(id);
   return { replica, team, me, isPractice: replica?.credentials.teamId === PRACTICE_TEAM_ID };
 }
 
@@ -133,10 +133,11 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         const { replica } = get();
         if (!replica) return false;
         try {
-          const change = await replica.commit(patches);
+          const changes = await replica.commit(patches);
+          const [change = null] = changes;
           if (change && undoText) {
             const run = () =>
-              get().replica === replica && void get().save(revertPatches(replica.team, change));
+              get().replica === replica && void get().save(buildUndoPatches(replica.team, changes));
             show({ text: undoText, action: { label: i18n.t('storage.undo'), run } });
           }
           return { change };
@@ -151,8 +152,8 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
 }
 
 /** Runs `start` for each real team while it is open. The practice race never reaches a radio or a server. */
-export function whileRealTeamOpen(store: TeamStore, start: (replica: Replica) => Stop): void {
-  let stop: Stop | null = null;
+export function whileRealTeamOpen(store: TeamStore, start: (replica: Replica) => Unsubscribe): void {
+  let stop: Unsubscribe | null = null;
   store.subscribe(({ replica, isPractice }, previous) => {
     if (replica === previous.replica) return;
     stop?.();

@@ -4,7 +4,7 @@ import { coverPatches, shareOut } from '@/domain/mishaps/runnerOut';
 import { raceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
-import { estimatePatches } from '@/projection/recording';
+import { buildEstimatePatches } from '@/projection/recording';
 import { simulatedBluetooth } from '@dev/app/simulatedBluetooth';
 import { racesIn } from '@dev/backtest/splits';
 import { freshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
@@ -80,7 +80,7 @@ describeWithSupabase('a whole race', () => {
         expect(
           await phone.save([recordPatch(phone.team, exchange, phone.host.clock.now(), 'tap')]),
         ).toBeTruthy();
-        await phone.save(estimatePatches(phone.team, exchange));
+        await phone.save(buildEstimatePatches(phone.team, exchange));
       }
 
       clock.after(NO_SIGNAL.fromHour * HOUR_MS, () =>
@@ -145,7 +145,9 @@ describeWithSupabase('a whole race', () => {
         race.legs.map(({ actualSec }) => actualSec),
       );
       expect(raceStatus(onServer, clock.now())).toBe('finished');
-      expect(onServer.records.filter(({ standing }) => standing === 'duplicate').length).toBeGreaterThan(10);
+      expect(
+        onServer.records.filter(({ recordStatus }) => recordStatus === 'duplicate').length,
+      ).toBeGreaterThan(10);
       expect(onServer.legs.slice(20).map(({ runnerId }) => runnerId)).not.toContain(memberIds[HURT]);
       const summary = ({ changes, devices, ...rest }) => ({ ...rest, ids: changes.map(({ id }) => id) });
       for (const phone of phones) {

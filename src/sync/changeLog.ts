@@ -1,5 +1,5 @@
-// The changes that a phone holds, in memory: by id, in stamp order, and with what the server has said of them.
-import { byStamp, type Change } from '@shared/change';
+// The changes that a phone holds, in memory: by id, in logical timestamp order, and with what the server has said of them.
+import { compareChanges, type Change } from '@shared/change';
 import { originOf, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Table, VoidReason } from '@shared/tables';
 
@@ -10,7 +10,7 @@ export const serverPatches = <T extends Table>(change: Change, table: T): Patch<
     : [];
 
 export interface ReadonlyLog {
-  /** In stamp order, with or without effect. Voided changes are gone. */
+  /** In logical timestamp order, with or without effect. Voided changes are gone. */
   readonly changes: readonly Change[];
   /** The ids whose bodies are gone for good. Their numbers count as filled. */
   readonly voids: ReadonlyMap<string, VoidReason>;
@@ -40,7 +40,11 @@ export class ChangeLog implements ReadonlyLog {
     this.vacate(change.id);
     this.byId.set(change.id, change);
     // New changes nearly always belong at the end, so search from there.
-    this.changes.splice(this.changes.findLastIndex((held) => byStamp(held, change) < 0) + 1, 0, change);
+    this.changes.splice(
+      this.changes.findLastIndex((held) => compareChanges(held, change) < 0) + 1,
+      0,
+      change,
+    );
     if (!confirmed) this.unconfirmed.add(change.id);
     for (const { id, set } of serverPatches(change, 'voids')) {
       this.vacate(id);

@@ -1,10 +1,10 @@
 // What a phone checks before it signs a change of its own.
-import type { Change } from '@shared/change';
+import type { Change, Draft } from '@shared/change';
 import { isNewRow, originOf } from '@shared/ids';
 import { limits } from '@shared/limits';
-import { failsPrecondition } from '@shared/patches';
+import { failsPrecondition, isPersonalPatch, resolvePatches } from '@shared/patches';
 import type { Handoff, Patch, Team } from '@/domain/entities';
-import { mayWrite } from '@/domain/roles';
+import { canWrite } from '@/domain/roles';
 
 type SaveFault = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
 
@@ -16,12 +16,6 @@ export class SaveError extends Error {
   ) {
     super(`The change was not saved: ${fault}`, { cause });
   }
-}
-
-function isOwn(team: Team, memberId: string, { table, id }: Patch): boolean {
-  if (table === 'handoffs')
-    return isNewRow(id) || team.devices.get(originOf(id).device)?.memberId === memberId;
-  return memberId === (table === 'legs' ? team.legs.find((leg) => leg.id === id)?.runnerId : id);
 }
 
 function overflows(team: Team, patches: readonly Patch[], table: 'legs' | 'members'): boolean {
@@ -36,7 +30,7 @@ function overflows(team: Team, patches: readonly Patch[], table: 'legs' | 'membe
 
 export function faultInDraft(team: Team, memberId: string, patches: readonly Patch[]): SaveFault | null {
   const role = team.membersById.get(memberId)?.role ?? 'runner';
-  if (!patches.every((patch) => mayWrite(role, patch, () => isOwn(team, memberId, patch)))) return 'role';
+  if (!patches.every((patch) => canWrite(team, { id: memberId, role }, patch))) return 'role';
   if (patches.every(({ table }) => table === 'handoffs')) return null;
   if (team.changes.length >= limits.changes) return 'tooManyChanges';
   if (overflows(team, patches, 'legs')) return 'tooManyLegs';
@@ -49,6 +43,18 @@ export const withoutBlanks = (patches: readonly Patch[]): Patch[] =>
     const fields = Object.entries(patch.set).filter(([, value]) => value !== undefined);
     return fields.some(([field]) => field !== 'at') ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
   });
+
+/**
+ * One action as consecutive changes: its shared patches first, then each personal patch alone. A personal patch may
+ * refer to a `newRow` that the shared patches create.
+ */
+export function splitDraft(draft: Draft): Draft[] {
+  const sharedPatches = draft.patches.filter((patch) => !isPersonalPatch(patch));
+  const personalPatches = resolvePatches(draft.patches.filter(isPersonalPatch), draft);
+  return [sharedPatches, ...personalPatches.map((patch) => [patch])]
+    .filter((patches) => patches.length > 0)
+    .map((patches, index) => ({ ...draft, seq: draft.seq + index, patches }));
+}
 
 /** Removes from `patches` each field that one of `laterChanges` writes on the same row. Keeps a handoff's `at`. */
 export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: readonly Change[]): Patch[] {

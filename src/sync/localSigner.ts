@@ -1,5 +1,11 @@
 // Writes a team's history with no server: the practice race signs in the server's place with a key of its own.
-import { type Change, nextStamp, publicKeyOf, SECRET_KEY_BYTES, signChange } from '@shared/change';
+import {
+  type Change,
+  getNextLogicalTimestamp,
+  publicKeyOf,
+  SECRET_KEY_BYTES,
+  signChange,
+} from '@shared/change';
 import { newRow, rowId, SERVER_DEVICE } from '@shared/ids';
 import type { DevicePlatform, Patch, Role, Van } from '@shared/tables';
 import type { RandomBytes } from '@/lib/ports';
@@ -26,9 +32,9 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
 
   function sign(patches: readonly Patch[], { device, secretKey } = server): Change {
     const seq = (lastSeqs[device] = (lastSeqs[device] ?? 0) + 1);
-    const madeAt = now();
-    const stamp = nextStamp(madeAt, changes.at(-1)?.stamp ?? 0);
-    const change = signChange({ device, seq, stamp, madeAt, patches }, teamId, secretKey);
+    const createdAt = now();
+    const logicalTimestamp = getNextLogicalTimestamp(createdAt, changes.at(-1)?.logicalTimestamp ?? 0);
+    const change = signChange({ device, seq, logicalTimestamp, createdAt, patches }, teamId, secretKey);
     changes.push(change);
     return change;
   }

@@ -15,7 +15,7 @@ export interface Entry {
 
 const CHECKSUM_BYTES = 4;
 
-/** The 1 is the storage format. */
+/** The 1 is the version of the key layout. Each change carries its own format. */
 export const STORAGE_ROOT = 'legwork/1/';
 export const TEAMS_ROOT = `${STORAGE_ROOT}teams/`;
 
@@ -43,23 +43,51 @@ function decodeEntry(text: string): Entry | null {
 }
 
 export function createLogStorage(storage: KeyValueStore, teamId: string) {
-  const prefix = `${teamPrefix(teamId)}log/`;
+  const logPrefix = `${teamPrefix(teamId)}log/`;
+  const journalPrefix = `${teamPrefix(teamId)}journal/`;
+
+  const save = (entries: readonly Entry[]) =>
+    storage.set(entries.map((entry) => [logPrefix + entry.change.id, encodeEntry(entry)]));
+
+  /** If this fails, the journal entry stays and the next `load` repeats it. */
+  const flushJournal = (journalKey: string, entries: readonly Entry[]) =>
+    save(entries)
+      .then(() => storage.remove([journalKey]))
+      .catch(() => {});
+
   return {
     /** `damagedIds` name the entries that could not be read. They stay until a good copy replaces them. */
     async load(): Promise<{ entries: Entry[]; damagedIds: string[] }> {
       const entries: Entry[] = [];
       const damagedIds: string[] = [];
-      for (const [key, text] of await storage.entries(prefix)) {
+      for (const [key, text] of await storage.entries(logPrefix)) {
         const entry = decodeEntry(text);
         if (entry) entries.push(entry);
-        else damagedIds.push(key.slice(prefix.length));
+        else damagedIds.push(key.slice(logPrefix.length));
+      }
+      for (const [journalKey, text] of await storage.entries(journalPrefix)) {
+        const loadedIds = new Set(entries.map(({ change }) => change.id));
+        const journaled = text.split('\n').flatMap((line) => decodeEntry(line) ?? []);
+        const missing = journaled.filter(({ change }) => !loadedIds.has(change.id));
+        entries.push(...missing);
+        await flushJournal(journalKey, missing);
       }
       return { entries, damagedIds };
     },
-    save: (entries: readonly Entry[]) =>
-      storage.set(entries.map((entry) => [prefix + entry.change.id, encodeEntry(entry)])),
+
+    /** May be cut short between any two of `entries`. */
+    save,
+
+    /** Stores all of `entries` or none. Several are first written as one journal entry, which is the commit point. */
+    async saveAtomically(entries: readonly Entry[]): Promise<void> {
+      if (entries.length < 2) return save(entries);
+      const journalKey = journalPrefix + entries[0]?.change.id;
+      await storage.set([[journalKey, entries.map(encodeEntry).join('\n')]]);
+      await flushJournal(journalKey, entries);
+    },
+
     async erase(ids: readonly string[]): Promise<void> {
-      if (ids.length > 0) await storage.remove(ids.map((id) => prefix + id));
+      if (ids.length > 0) await storage.remove(ids.map((id) => logPrefix + id));
     },
   };
 }

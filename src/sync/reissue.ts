@@ -43,12 +43,12 @@ function buildFollowUpPatches(change: Change, mapRowId: RowIdMapper): Patch[] {
   );
 }
 
-/** `changes` is a snapshot of the log in stamp order. `issue` signs and stores one new change as `device`. */
+/** `changes` is a snapshot of the log in logical timestamp order. `issue` signs and stores one new change as `device`. */
 export async function reissueChanges(
   changes: readonly Change[],
   device: number,
   displacedIds: ReadonlySet<string>,
-  issue: (patches: Patch[]) => Promise<Change>,
+  issue: (patches: Patch[]) => Promise<Change[]>,
 ): Promise<void> {
   const replacementsById = new Map<string, Change>();
   const mapRowId: RowIdMapper = (id) => {
@@ -63,10 +63,10 @@ export async function reissueChanges(
       ? buildReplacementPatches(change, mapRowId)
       : buildFollowUpPatches(change, mapRowId);
     if (remappedPatches.length === 0) continue;
-    // The new change gets the latest stamp, so it would otherwise override edits made after the original.
+    // The new change gets the latest logical timestamp, so it would otherwise override edits made after the original.
     const patches = omitOverwrittenFields(remappedPatches, changes.slice(index + 1));
     if (patches.length === 0) continue;
-    const newChange = await issue(patches);
-    if (isDisplaced) replacementsById.set(change.id, newChange);
+    const [newChange] = await issue(patches);
+    if (isDisplaced && newChange) replacementsById.set(change.id, newChange);
   }
 }

@@ -1,6 +1,7 @@
 import { encode } from '@msgpack/msgpack';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { signChange } from '@shared/change';
+import { FORMAT } from '@shared/change';
 import { newRow } from '@shared/ids';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
 
@@ -59,7 +60,7 @@ test('a change that comes before its author is admitted takes effect once they a
 test('a change in a newer format is stored and has no effect', async () => {
   const { world, runner } = await twoPhones();
   const { teamId, device, secretKey } = world.credentials[0];
-  const body = encode([2, device, 50, RACE_START, { anything: 'at all' }]);
+  const body = encode([FORMAT + 1, device, 50, RACE_START, { anything: 'at all' }]);
   const signature = ed25519.sign(
     Uint8Array.of(...Buffer.from(`legwork change ${teamId} `), ...body),
     secretKey,
@@ -81,12 +82,12 @@ test('an edit made after seeing another beats it, though its clock is a day behi
   expect([fast, slow].map(({ team }) => team.legs[0].driveMin)).toEqual([45, 45]);
 });
 
-test('of two edits with one stamp, both phones keep that of the higher device number', async () => {
+test('of two edits with one logical timestamp, both phones keep that of the higher device number', async () => {
   const world = createTestTeam({ people: [{}, { role: 'captain' }], legs: 1 });
   const [low, high] = [await world.phone(0), await world.phone(1)];
   const drive = (driveMin) => [{ table: 'legs', id: world.legId(1), set: { driveMin } }];
   const changes = [(await low.save(drive(30))).change, (await high.save(drive(45))).change];
-  expect(changes[0].stamp).toBe(changes[1].stamp);
+  expect(changes[0].logicalTimestamp).toBe(changes[1].logicalTimestamp);
   for (const { replica } of [low, high]) await replica.receiveFromPeer(bytesOf(...changes));
   expect([low, high].map(({ team }) => team.legs[0].driveMin)).toEqual([45, 45]);
 });
@@ -123,7 +124,7 @@ test('a tap that reuses the number of a voided change is issued again', async ()
   const { world, runner } = await twoPhones();
   const { change } = await runner.save([world.record(1, RACE_START + 1000)]);
   const refusal = world.signer.sign([
-    { table: 'voids', id: change.id, set: { reason: 'role', stamp: change.stamp - 1 } },
+    { table: 'voids', id: change.id, set: { reason: 'role', stamp: change.logicalTimestamp - 1 } },
     { table: 'voids', id: `${change.device}.${change.seq + 1}`, set: { reason: 'role', stamp: 1 } },
   ]);
   await runner.replica.receiveFromPeer(bytesOf(refusal));
@@ -204,6 +205,6 @@ test('the 401st leg is refused, and a handoff is not', async () => {
 
 test('half an emoji is saved as text that any database can hold', async () => {
   const { world, captain } = await twoPhones();
-  await captain.save([{ table: 'legs', id: world.legId(1), set: { exchangeName: 'Mill 🏃'.slice(0, -1) } }]);
-  expect(captain.team.legs[0].exchangeName).toMatch(/^Mill \ufffd+$/);
+  await captain.save([{ table: 'legs', id: world.legId(1), set: { endName: 'Mill 🏃'.slice(0, -1) } }]);
+  expect(captain.team.legs[0].endName).toMatch(/^Mill \ufffd+$/);
 });

@@ -1,7 +1,14 @@
 // One phone's copy of a team. Its own changes, and those from Bluetooth, texts and the cloud, all go through
 // `apply`: store first, then show, then send.
 import { equalBytes } from '@noble/curves/utils.js';
-import { byStamp, type Change, isSignedBy, nextStamp, readChange, signChange } from '@shared/change';
+import {
+  compareChanges,
+  type Change,
+  isSignedBy,
+  getNextLogicalTimestamp,
+  readChange,
+  signChange,
+} from '@shared/change';
 import { originOf, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, VoidReason } from '@shared/tables';
 import type { Team } from '@/domain/entities';
@@ -10,7 +17,7 @@ import { createQueue } from '@/lib/queue';
 import { createSignal } from '@/lib/signal';
 import { ChangeLog, type ReadonlyLog, serverPatches } from './changeLog';
 import type { Credentials } from './credentials';
-import { addHandoffPreconditions, faultInDraft, SaveError, withoutBlanks } from './drafting';
+import { addHandoffPreconditions, faultInDraft, SaveError, splitDraft, withoutBlanks } from './drafting';
 import { createLogStorage, type Entry } from './logStorage';
 import { deriveTeam } from './merge';
 import { reissueChanges } from './reissue';
@@ -28,14 +35,14 @@ export interface Update {
   dropped: readonly { change: Change; reason: VoidReason | null }[];
 }
 
-type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'breathe'> & { verify?: Verify };
+type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'yieldToEventLoop'> & { verify?: Verify };
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
 export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   const { teamId, device, memberId, secretKey } = credentials;
   const disk = createLogStorage(host.storage, teamId);
-  const verifier = createVerifier(credentials, host.verify ?? isSignedBy, host.breathe);
+  const verifier = createVerifier(credentials, host.verify ?? isSignedBy, host.yieldToEventLoop);
   const log = new ChangeLog();
   const updates = createSignal<Update>();
   const writing = createQueue();
@@ -43,7 +50,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   let closed = false;
 
   function remember(entries: Entry[]): void {
-    for (const { change, confirmed } of entries.sort((a, b) => byStamp(a.change, b.change))) {
+    for (const { change, confirmed } of entries.sort((a, b) => compareChanges(a.change, b.change))) {
       log.put(change, confirmed);
       verifier.learnFrom(change);
     }
@@ -66,7 +73,9 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   function voidedBy(voids: readonly Patch<'voids'>[]): Update['dropped'] {
     return voids.flatMap(({ id, set: { reason = null, stamp } }) => {
       const change = log.get(id);
-      return change ? [{ change, reason: (stamp ?? change.stamp) === change.stamp ? reason : null }] : [];
+      return change
+        ? [{ change, reason: (stamp ?? change.logicalTimestamp) === change.logicalTimestamp ? reason : null }]
+        : [];
     });
   }
 
@@ -93,15 +102,16 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
       await reissueChanges([...log.changes], device, displacedIds, (patches) => issue(patches, takenIds));
     }
 
-    await disk.save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
+    const save = source === 'local' ? disk.saveAtomically : disk.save;
+    await save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
     remember(entries);
     if (news.length > 0) team = deriveTeam(log.changes);
     updates.emit({ source, added: news.filter(({ id }) => log.get(id)), dropped });
     await eraseVoided(voids.map(({ id }) => id));
   }
 
-  async function issue(patches: readonly Patch[], takenIds: string[] = []): Promise<Change> {
-    const madeAt = host.clock.now();
+  async function issue(patches: readonly Patch[], takenIds: string[] = []): Promise<Change[]> {
+    const createdAt = host.clock.now();
     // A damaged entry's number may be known to other phones, so it is not used again either.
     const seq = [...damagedIds, ...takenIds]
       .map(originOf)
@@ -109,15 +119,18 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
         (next, id) => (id.device === device ? Math.max(next, id.seq + 1) : next),
         log.lastSeq(device) + 1,
       );
-    const stamp = nextStamp(madeAt, log.changes.at(-1)?.stamp ?? 0);
-    let change: Change;
+    const logicalTimestamp = getNextLogicalTimestamp(createdAt, log.changes.at(-1)?.logicalTimestamp ?? 0);
+    const changes: Change[] = [];
     try {
-      change = signChange({ device, seq, stamp, madeAt, patches }, teamId, secretKey);
+      for (const draft of splitDraft({ device, seq, logicalTimestamp, createdAt, patches })) {
+        if (changes.length > 0) await host.yieldToEventLoop();
+        changes.push(signChange(draft, teamId, secretKey));
+      }
     } catch (cause) {
       throw new SaveError('invalid', cause);
     }
-    await apply([change], 'local');
-    return change;
+    await apply(changes, 'local');
+    return changes;
   }
 
   /** The server's changes go first, since they admit the authors of the rest. */
@@ -163,11 +176,11 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
       );
     },
 
-    /** Signs and stores one user action. Null if it sets nothing. Rejects with a SaveError. */
-    commit: (draft: readonly Patch[]): Promise<Change | null> =>
+    /** Signs one user action and stores all its changes or none. Empty if it sets nothing. Rejects with a SaveError. */
+    commit: (draft: readonly Patch[]): Promise<Change[]> =>
       writing(async () => {
         const patches = withoutBlanks(draft);
-        if (patches.length === 0) return null;
+        if (patches.length === 0) return [];
         const fault = faultInDraft(team, memberId, patches);
         if (fault) throw new SaveError(fault);
         return issue(addHandoffPreconditions(team, patches));

@@ -1,7 +1,7 @@
 import { rowId } from '@shared/ids';
 import { deleteRecordPatch, moveRecordPatch } from '@/domain/handoffs';
 import { latestRealHandoff } from '@/domain/race';
-import { estimatePatches } from '@/projection/recording';
+import { buildEstimatePatches } from '@/projection/recording';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { applyUpdate, composeUpdate } from './textUpdate';
 
@@ -72,7 +72,7 @@ test('an update fits in two segments after a tap and two estimates were undone',
   const { world, sender, sleeper, tap, send } = await vans();
   await world.clock.advance(RACE_START + 7_200_000 - world.clock.now());
   const tapId = await tap(3);
-  const { change: estimates } = await sender.save(estimatePatches(sender.team, 3));
+  const { change: estimates } = await sender.save(buildEstimatePatches(sender.team, 3));
   await world.clock.advance(17_000);
   await sender.save([tapId, rowId(estimates, 0), rowId(estimates, 1)].map((id) => deleteRecordPatch(id)));
   await tap(1);

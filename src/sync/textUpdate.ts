@@ -52,12 +52,12 @@ function changesBehind({ changes, records }: Team, handoff: Handoff): Change[] {
       change.patches.some(({ id, set }) => id === handoff.id && 'legId' in set),
   );
   const withdrawn = records.filter(
-    (record) => record.standing === 'deleted' && record.exchangeNumber >= handoff.exchangeNumber,
+    (record) => record.recordStatus === 'deleted' && record.exchangeNumber >= handoff.exchangeNumber,
   );
-  const cleared = changes.findLast(({ patches, madeAt }) =>
+  const cleared = changes.findLast(({ patches, createdAt }) =>
     withdrawn.some(
       (record) =>
-        madeAt - record.madeAt > UNDONE_AT_ONCE_MS &&
+        createdAt - record.createdAt > UNDONE_AT_ONCE_MS &&
         patches.some(({ id, set }) => id === record.id && 'deleted' in set),
     ),
   );

@@ -14,7 +14,7 @@ export type Verify = typeof isSignedBy;
 export function createVerifier(
   { teamId, serverKey }: Credentials,
   verify: Verify,
-  breathe: () => Promise<void>,
+  yieldToEventLoop: () => Promise<void>,
 ) {
   const keys = new Map([[SERVER_DEVICE, serverKey]]);
   /** Changes that came before their author's admission. Nothing vouches for them yet, so they are not stored. */
@@ -41,7 +41,7 @@ export function createVerifier(
         hold(change);
         return 'unknownDevice';
       }
-      await breathe();
+      await yieldToEventLoop();
       return verify(change, teamId, key) ? 'signed' : 'forged';
     },
 

@@ -2,16 +2,18 @@ import { madeUpTempC, startForecastServer } from '@dev/forecast/server';
 import { FORECAST_CREDIT } from '@dev/supabase/cli';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { limits } from '@shared/limits';
+import { buildExchangePatch } from '@/domain/exchange';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 import { patch, tap, teamWith, times } from './support';
 
-const placeOf = (index) => ({ startLat: 10 + index / 10, startLon: -100 });
+const placeOf = (index) => ({ lat: 10 + index / 10, lon: -100 });
 
 /** A team whose legs are ten minutes apart, the first `dueInMs` from now. */
 async function teamOnTheRoad(legCount = 3, dueInMs = HOUR_MS) {
   const team = await teamWith(['runner'], { legCount });
   const { teamId, captain, others, legIds, settled } = team;
-  await captain.save(legIds.map((id, index) => patch('legs', id, placeOf(index))));
+  const course = await captain.pull();
+  await captain.save(legIds.map((_, index) => buildExchangePatch(course, index, placeOf(index))));
   const legs = legIds.map((id, index) => ({ id, at: Date.now() + dueInMs + index * 600_000 + 0.25 }));
   return {
     ...team,
@@ -101,7 +103,7 @@ describeWithSupabase('the forecast', () => {
     const { captain, legIds, ask, temperatures, expected } = await teamOnTheRoad();
     expect([(await ask(30 * DAY_MS)).legsUpdated, source.requests]).toEqual([0, []]);
     await ask();
-    await captain.save([patch('legs', legIds[0], { startLat: null, startLon: null })]);
+    await captain.save([patch('race', '', { startLat: null, startLon: null })]);
     await ask();
     expect(await temperatures()).toEqual([null, expected[1], expected[2]]);
     await ask(30 * DAY_MS);

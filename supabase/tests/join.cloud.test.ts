@@ -206,15 +206,18 @@ describeWithSupabase('claims', () => {
   test("the server's word beats an edit from a clock that is a year fast", async () => {
     const { teamId, captain, others, settled } = await teamWith(['runner']);
     const [runner] = others;
-    const stamp = Date.now() + 365 * 86_400_000;
+    const logicalTimestamp = Date.now() + 365 * 86_400_000;
     await captain.save([patch('members', runner.memberId, { van: 1, deleted: false })], {
-      stamp,
-      madeAt: stamp,
+      logicalTimestamp,
+      createdAt: logicalTimestamp,
     });
     await captain.pull();
     await runner.account.act('claim', { teamId, entryId: await addEntry(captain, 'Sam', { van: 2 }) });
     const team = await settled();
     expect(team.membersById.get(runner.memberId).van).toBe(2);
-    expect(team.changes.at(-1)).toMatchObject({ device: 0, stamp: team.changes.at(-2).stamp + 1 });
+    expect(team.changes.at(-1)).toMatchObject({
+      device: 0,
+      logicalTimestamp: team.changes.at(-2).logicalTimestamp + 1,
+    });
   });
 });

@@ -24,7 +24,7 @@ describeWithSupabase('leaving and removal', () => {
     const seen = await lead.pull();
     expect([seen.name, seen.devices.get(lead.device).revoked]).toEqual(['Night Owls', true]);
     expect(await lead.push(mistake, ...unsent)).toEqual(['applied', 'applied', 'applied', 'removed']);
-    expect((await settled()).records.map(({ standing }) => standing)).toEqual(['winner', 'deleted']);
+    expect((await settled()).records.map(({ recordStatus }) => recordStatus)).toEqual(['winner', 'deleted']);
   });
 
   test('undoing a removal gives the phones back, unless the member has joined afresh', async () => {

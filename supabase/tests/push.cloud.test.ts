@@ -2,16 +2,16 @@ import { encode } from '@msgpack/msgpack';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { base64 } from '@scure/base';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
-import { isSignedBy, signChange } from '@shared/change';
+import { FORMAT, isSignedBy, signChange } from '@shared/change';
 import { newRow, rowId } from '@shared/ids';
 import { packPatch } from '@shared/patches';
 import { EFFORT, patch, pushInSql, tap, teamWith, times } from './support';
 
 /** Well signed, but past the checks that the app makes before it signs. */
-function signUnchecked({ device, teamId, secretKey }, seq, patches, format = 1) {
-  const madeAt = Date.now();
-  const packed = patches.map((each) => packPatch(each, { device, seq, madeAt }));
-  const body = encode([format, device, seq, madeAt, 0, ...packed]);
+function signUnchecked({ device, teamId, secretKey }, seq, patches, format = FORMAT) {
+  const createdAt = Date.now();
+  const packed = patches.map((each) => packPatch(each, { device, seq, createdAt }));
+  const body = encode([format, device, seq, createdAt, 0, ...packed]);
   const signature = ed25519.sign(Buffer.concat([Buffer.from(`legwork change ${teamId} `), body]), secretKey);
   return { bytes: Buffer.concat([body, signature]) };
 }
@@ -80,7 +80,7 @@ describeWithSupabase('push', () => {
       patch('legs', legIds[0], { distanceKm: 30.001 }),
       patch('fitness', captain.memberId, { ...EFFORT, distanceKm: 2, durationSec: 240 }),
     ].map((each, index) => signUnchecked(captain, 100 + index, [each]));
-    const newer = signUnchecked(captain, 200, [tap(legIds[0])], 2);
+    const newer = signUnchecked(captain, 200, [tap(legIds[0])], FORMAT + 1);
     const name = `{"Owls 🦉": "'); drop table legs; -- %s $1 \\"}`;
 
     const outcomes = await captain.push(...bad, newer, captain.sign([patch('team', '', { name })]));
@@ -133,7 +133,7 @@ describeWithSupabase('push', () => {
     expect((await settled()).members.map(({ role }) => role)).toEqual(['captain', 'captain', 'vanLead']);
   });
 
-  test('roles count as they are at delivery, and an old stamp does not slip past them', async () => {
+  test('roles count as they are at delivery, and an old logical timestamp does not slip past them', async () => {
     const { captain, others, legIds, settled } = await teamWith(['captain']);
     const [demoted] = others;
     const edit = demoted.sign([patch('legs', legIds[0], { distanceKm: 5 })]);
@@ -141,7 +141,7 @@ describeWithSupabase('push', () => {
       patch('legs', legIds[0], { distanceKm: 9 }),
       patch('members', demoted.memberId, { role: 'runner' }),
     ]);
-    const ancient = demoted.sign([patch('legs', legIds[0], { distanceKm: 4 })], { stamp: 1 });
+    const ancient = demoted.sign([patch('legs', legIds[0], { distanceKm: 4 })], { logicalTimestamp: 1 });
     expect(await demoted.push(ancient, edit)).toEqual(['role', 'role']);
     expect((await settled()).legs[0].distanceKm).toBe(9);
   });
@@ -168,7 +168,7 @@ describeWithSupabase('push', () => {
       await runner.save([
         patch('handoffs', recordId, { at: tappedAt + preconditionOffsetMs, deleted: true }),
       ]);
-      expect((await settled()).records).toMatchObject([{ at: tappedAt, standing: expectedStanding }]);
+      expect((await settled()).records).toMatchObject([{ at: tappedAt, recordStatus: expectedStanding }]);
     },
   );
 

@@ -44,7 +44,7 @@ describeWithSupabase('many at once', () => {
     for (let turn = 0; turn < 360; turn++) {
       const phone = pick([captain, pick(phones)]);
       const made = pick(makers)();
-      const change = phone.sign([made], { stamp: start + below(40) });
+      const change = phone.sign([made], { logicalTimestamp: start + below(40) });
       if (made.id === newRow()) ids[made.table] = [...ids[made.table], rowId(change)];
       for (const courier of new Set([phone, pick(phones)])) queues.get(courier).push(change);
     }

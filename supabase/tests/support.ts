@@ -4,7 +4,7 @@ import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { supabase } from '@dev/supabase/testWithSupabase';
 import { MOST_CHANGES_IN_PUSH } from '@shared/api';
 import { newRow, rowId } from '@shared/ids';
-import { isTapOrUndo } from '@shared/patches';
+import { toDelivered } from '../functions/push/authenticate';
 
 export const EFFORT = { distanceKm: 10, durationSec: 3000, runDate: '2026-12-01' };
 
@@ -20,10 +20,30 @@ export const SAMPLES = {
     finishName: 'x'.repeat(160),
     finishLat: -90,
     finishLon: 0.000001,
+    startName: 'x'.repeat(160),
+    startLat: -90,
+    startLon: 0.000001,
+    startNote: 'Gate 2',
+    van1DriveMin: 0,
+    van2DriveMin: 600,
+    delayedStartAt: 1_800_000_000_002,
+    terrain: 'trail',
+    runningOrder: ['0.2.0'],
+    legsPerTurn: 3,
+    vanCount: 0,
   },
-  members: { role: 'captain', van: 2, deleted: false, hasAccount: true, claimedBy: null, outFromLeg: 20 },
+  members: {
+    role: 'captain',
+    van: 2,
+    deleted: false,
+    hasAccount: true,
+    claimedBy: null,
+    outFromLeg: 20,
+    isDriver: true,
+    isPinned: true,
+  },
   names: { name: 'Zoë' },
-  fitness: EFFORT,
+  fitness: { ...EFFORT, deleted: true },
   legs: {
     position: -0.001,
     distanceKm: 30,
@@ -45,10 +65,22 @@ export const SAMPLES = {
     skipped: true,
     deleted: true,
     holdEndsAt: 1_800_000_600_001,
+    endName: 'Mist',
+    endLat: 45.996123,
+    endLon: -180,
+    closesAt: 1_800_000_900_001,
+    van1DriveMin: 600,
+    van2DriveMin: 0,
+    reopenedAt: 1_700_000_000_001,
+    firstRunnerId: '0.2.0',
+    firstRunnerKm: 0.001,
+    name: 'Red loop',
   },
-  handoffs: { legId: null, at: 0, kind: 'tap', deleted: true, reopened: true },
+  handoffs: { legId: null, at: 0, kind: 'tap', deleted: true, reopened: true, sourceId: null },
   devices: { memberId: '0.2.0', publicKey: new Uint8Array(32), platform: 'web', revoked: true },
   voids: { reason: 'role', stamp: 1 },
+  contacts: { phone: '+1 503 555 0100', note: 'Vegetarian' },
+  preferences: { maxKm: 21.5, avoidsClimbs: true, avoidsDescents: false, rideWithId: '0.2.0' },
 };
 
 export const patch = (table, id, set) => ({ table, id, set });
@@ -100,11 +132,7 @@ export async function addEntry(captain, name, set = {}) {
 
 /** Pushes inside a transaction that the test controls. Resolves with the verdicts. */
 export async function pushInSql(sql, { account, teamId }, changes) {
-  const delivered = changes.map((change) => ({
-    ...change,
-    bytes: Buffer.from(change.bytes).toString('base64'),
-    isTapOrUndo: isTapOrUndo(change),
-  }));
+  const delivered = changes.map(toDelivered);
   const [{ reply }] =
     await sql`select push_changes(${account.id}, ${teamId}, ${sql.json({ changes: delivered })}) as reply`;
   return reply.verdicts;

@@ -5,10 +5,10 @@ export type Act =
   | { what: 'undo'; of: string }
   | { what: 'write'; cell: string; value: unknown };
 
-export type Deed = Act & { id: string; stamp: number; device: number };
+export type Deed = Act & { id: string; logicalTimestamp: number; device: number };
 
 export function plainMerge(deeds: readonly Deed[], exchanges: number) {
-  const inOrder = [...deeds].sort((a, b) => a.stamp - b.stamp || a.device - b.device);
+  const inOrder = [...deeds].sort((a, b) => a.logicalTimestamp - b.logicalTimestamp || a.device - b.device);
   const undone = deeds.map((deed) => deed.what === 'undo' && deed.of);
 
   const handoffs = Array.from({ length: exchanges }, (_, exchange) => {
@@ -16,7 +16,9 @@ export function plainMerge(deeds: readonly Deed[], exchanges: number) {
       inOrder.flatMap((deed) =>
         deed.what === what && deed.exchange === exchange && !undone.includes(deed.id) ? [deed] : [],
       );
-    const [correction] = times('correction').sort((a, b) => b.stamp - a.stamp || (a.id < b.id ? -1 : 1));
+    const [correction] = times('correction').sort(
+      (a, b) => b.logicalTimestamp - a.logicalTimestamp || (a.id < b.id ? -1 : 1),
+    );
     const [tap] = times('tap').sort((a, b) => a.at - b.at);
     return (correction ?? tap)?.at ?? null;
   });

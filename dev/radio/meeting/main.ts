@@ -15,8 +15,8 @@ const log = ROLES.map(credentialsOf).map(({ teamId, device, secretKey }) => {
   const draft = {
     device: SERVER_DEVICE,
     seq: device,
-    stamp: MEETING_AT - 1,
-    madeAt: MEETING_AT - 1,
+    logicalTimestamp: MEETING_AT - 1,
+    createdAt: MEETING_AT - 1,
     patches,
   };
   return signChange(draft, teamId, secretOf('server')).bytes;

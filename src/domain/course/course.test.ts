@@ -1,7 +1,7 @@
 // Edits, moves and imports, each saved through a phone's real stores.
 import { into, testTeamAfter } from '@dev/testing/teamAfter';
 import { deriveTeam } from '@/sync/merge';
-import { exchangeAt } from '../race';
+import { getExchange } from '../exchange';
 import { legPatches, legValues, placePatch } from './edits';
 import { importPatches } from './importLegs';
 import { deletePatches, movePatches } from './order';
@@ -9,9 +9,9 @@ import { courseTotals } from './totals';
 
 const plan = {
   people: 4,
-  race: { finishName: 'Sea' },
-  legs: ['Park', 'Mill', 'Ferry', 'Inn'].map((exchangeName, at) => ({
-    exchangeName,
+  race: { startName: 'Park' },
+  legs: ['Mill', 'Ferry', 'Inn', 'Sea'].map((endName, at) => ({
+    endName,
     distanceKm: at + 1,
     gainM: 50,
   })),
@@ -19,7 +19,7 @@ const plan = {
 
 const captain = (records, changes) => testTeamAfter({ ...plan, ...changes }, records).phone(0);
 const lengths = ({ team }) => team.legs.map((leg) => leg.distanceKm);
-const places = ({ team }) => team.handoffs.map((_, number) => exchangeAt(team, number).name);
+const places = ({ team }) => team.handoffs.map((_, number) => getExchange(team, number).name);
 const move = (phone, from, to) => phone.save(movePatches(phone.team, phone.team.legs[from - 1], to));
 const imported = (number, distanceKm, more) => ({ number, distanceKm, start: {}, end: {}, ...more });
 
@@ -29,7 +29,7 @@ async function undo({ stores, save }) {
 }
 
 describe('the leg form', () => {
-  test('puts the place where a leg ends on the next leg, or on the finish', async () => {
+  test('the place where a leg ends is where the next one starts', async () => {
     const phone = await captain();
     await phone.save(
       legPatches(phone.team, phone.team.legs[0], { endName: 'Barn', endPoint: '45.5 N, 121 W' }),
@@ -40,16 +40,16 @@ describe('the leg form', () => {
   });
 
   test('stores cleared coordinates as none, never as 0, 0', async () => {
-    const phone = await captain([], { race: { finishLat: 45, finishLon: -121 } });
-    await phone.save([placePatch(phone.team, 4, { point: '' })]);
-    expect(phone.team.race).toMatchObject({ finishLat: null, finishLon: null });
+    const phone = await captain([], { race: { startLat: 45, startLon: -121 } });
+    await phone.save([placePatch(phone.team, 0, { point: '' })]);
+    expect(phone.team.race).toMatchObject({ startLat: null, startLon: null });
   });
 
   test('starts a new leg where the course ended, and deleting it puts the finish back', async () => {
     const phone = await captain();
     await phone.save(legPatches(phone.team, undefined, { distanceKm: 5 }));
-    expect(phone.team.legs[4]).toMatchObject({ number: 5, exchangeName: 'Sea', gainM: 0, driveMin: 20 });
-    expect(phone.team.race.finishName).toBe('');
+    expect(phone.team.legs[4]).toMatchObject({ number: 5, gainM: 0, driveMin: 20 });
+    expect(places(phone).slice(4)).toEqual(['Sea', '']);
     await phone.save(deletePatches(phone.team, phone.team.legs[4]));
     expect(places(phone)).toEqual(['Park', 'Mill', 'Ferry', 'Inn', 'Sea']);
   });
@@ -101,7 +101,7 @@ describe('an import', () => {
     const [first] = phone.team.legs;
     const legs = [imported(1, 9, { end: { name: 'Barn' } })];
     await phone.save(importPatches(phone.team, legs));
-    expect(phone.team.legs[0]).toEqual({ ...first, distanceKm: 9 });
+    expect(phone.team.legs[0]).toEqual({ ...first, distanceKm: 9, endName: 'Barn' });
     expect(phone.team.handoffs[1].at).toBe(into(300));
     expect(places(phone)).toEqual(['Park', 'Barn', 'Ferry', 'Inn', 'Sea']);
     expect(importPatches(phone.team, legs)).toEqual([]);

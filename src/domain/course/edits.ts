@@ -1,9 +1,8 @@
-// What the leg form holds, and where each value is stored: a leg keeps the place where it starts, so the place
-// where it ends goes on the next leg, or on the race.
-import { newRow, ONLY_ROW } from '@shared/ids';
+// What the leg form holds, and the patches that store it.
+import { newRow } from '@shared/ids';
 import { blankLeg } from '../blanks';
 import type { Leg, Patch, Team } from '../entities';
-import { exchangeAt } from '../race';
+import { buildExchangePatch, type ExchangeValues, getExchange, toEndFields } from '../exchange';
 import { parsePoint, pointAt, writePoint } from './coordinates';
 import { positionAfterLast } from './order';
 
@@ -20,7 +19,7 @@ export interface LegValues extends Pick<Leg, 'distanceKm' | 'driveMin' | 'note' 
 }
 
 export function placeValues(team: Team, exchangeNumber: number): PlaceValues {
-  const { name, lat, lon } = exchangeAt(team, exchangeNumber);
+  const { name, lat, lon } = getExchange(team, exchangeNumber);
   return { name, point: writePoint(pointAt(lat, lon)) };
 }
 
@@ -43,22 +42,13 @@ export function legValues(team: Team, leg: Leg | undefined): LegValues {
   };
 }
 
-function storedPlace({ name, point }: Partial<PlaceValues>) {
-  const { lat, lon } =
-    point === undefined
-      ? { lat: undefined, lon: undefined }
-      : (parsePoint(point) ?? { lat: null, lon: null });
-  return {
-    onLeg: { exchangeName: name, startLat: lat, startLon: lon },
-    onRace: { finishName: name, finishLat: lat, finishLon: lon },
-  };
+function parsePlace({ name, point }: Partial<PlaceValues>): Partial<ExchangeValues> {
+  if (point === undefined) return { name };
+  return { name, ...(parsePoint(point) ?? { lat: null, lon: null }) };
 }
 
-export function placePatch(team: Team, exchangeNumber: number, changed: Partial<PlaceValues>): Patch {
-  const next = team.legs[exchangeNumber];
-  const { onLeg, onRace } = storedPlace(changed);
-  return next ? { table: 'legs', id: next.id, set: onLeg } : { table: 'race', id: ONLY_ROW, set: onRace };
-}
+export const placePatch = (team: Team, exchangeNumber: number, changed: Partial<PlaceValues>): Patch =>
+  buildExchangePatch(team, exchangeNumber, parsePlace(changed));
 
 /** With no `leg`, adds one at the end. */
 export function legPatches(
@@ -66,18 +56,16 @@ export function legPatches(
   leg: Leg | undefined,
   changed: Partial<LegValues & Pick<Leg, 'profile'>>,
 ): Patch[] {
-  const { startName, startPoint, endName, endPoint, gainM, lossM, ...rest } = leg
-    ? changed
-    : { ...legValues(team, leg), ...changed };
+  const { startName, startPoint, endName, endPoint, gainM, lossM, ...rest } = changed;
   const set = {
     ...rest,
-    ...storedPlace({ name: startName, point: startPoint }).onLeg,
+    ...toEndFields(parsePlace({ name: endName, point: endPoint })),
     gainM: gainM === null ? 0 : gainM,
     lossM: lossM === null ? 0 : lossM,
     position: leg ? undefined : positionAfterLast(team),
   };
   return [
     { table: 'legs', id: leg?.id ?? newRow(), set },
-    placePatch(team, leg?.number ?? team.legs.length, { name: endName, point: endPoint }),
+    placePatch(team, leg ? leg.number - 1 : team.legs.length, { name: startName, point: startPoint }),
   ];
 }

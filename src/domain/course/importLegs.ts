@@ -1,7 +1,6 @@
 // An import, from a table or from GPX files, as one change. It fills the legs that are there, so they keep their
 // runners and handoffs, and leaves alone whatever it has no value for.
 import { newRow, ONLY_ROW } from '@shared/ids';
-import type { Row } from '@shared/tables';
 import { blankLeg } from '../blanks';
 import type { Leg, Patch, Team } from '../entities';
 import type { Point } from './coordinates';
@@ -51,31 +50,31 @@ export function importPatches(team: Team, imported: readonly ImportedLeg[], remo
   const legs = Array.from({ length: count }, (_, index): Patch => {
     const existing = team.legs[index];
     const { distanceKm, gainM, lossM, profile, driveMin, note } = byNumber.get(index + 1) ?? {};
-    const { name, point } = exchange(index);
+    const { name, point } = exchange(index + 1);
     const isRerouted =
       !!distanceKm && Math.abs(distanceKm / (existing?.distanceKm ?? distanceKm) - 1) > SAME_ROUTE_SHARE;
-    const set = changesOnly<Omit<Row<'legs'>, 'deleted'>>(existing ?? blankLeg, {
+    const set = changesOnly<Omit<Leg, 'id' | 'number'>>(existing ?? blankLeg, {
       distanceKm,
       gainM,
       lossM,
       driveMin,
       note,
       profile: profile ?? (isRerouted ? null : undefined),
-      exchangeName: name,
-      startLat: point?.lat,
-      startLon: point?.lon,
+      endName: name,
+      endLat: point?.lat,
+      endLon: point?.lon,
     });
     if (existing) return { table: 'legs', id: existing.id, set };
     const added = index - team.legs.length;
     return { table: 'legs', id: newRow(added), set: { ...set, position: positionAfterLast(team) + added } };
   });
 
-  const { name, point } = exchange(count);
-  const finish = changesOnly(team.race, { finishName: name, finishLat: point?.lat, finishLon: point?.lon });
+  const { name, point } = exchange(0);
+  const start = changesOnly(team.race, { startName: name, startLat: point?.lat, startLon: point?.lon });
   const patches: Patch[] = [
     ...legs,
     ...removed.map(({ id }): Patch => ({ table: 'legs', id, set: { deleted: true } })),
-    { table: 'race', id: ONLY_ROW, set: finish },
+    { table: 'race', id: ONLY_ROW, set: start },
   ];
   return patches.filter(({ set }) => Object.keys(set).length > 0);
 }

@@ -1,5 +1,4 @@
 // The running order of the legs.
-import { ONLY_ROW } from '@shared/ids';
 import { roundTo } from '@/lib/number';
 import type { Leg, Patch, Team } from '../entities';
 
@@ -28,14 +27,6 @@ export function movePatches(team: Team, leg: Leg, to: number): Patch[] {
   }));
 }
 
-/** The finish stays where it is. If it has no place, it takes the one at which the course now ends. */
-export function deletePatches(team: Team, leg: Leg): Patch[] {
-  if (leg.number <= lockedLegs(team)) return [];
-  const deletion: Patch = { table: 'legs', id: leg.id, set: { deleted: true } };
-  if (leg.number < team.legs.length || team.race.finishName || team.race.finishLat !== null)
-    return [deletion];
-  const set = { finishName: leg.exchangeName, finishLat: leg.startLat, finishLon: leg.startLon };
-  return leg.exchangeName || leg.startLat !== null
-    ? [deletion, { table: 'race', id: ONLY_ROW, set }]
-    : [deletion];
-}
+/** The exchange at the leg's end goes with it. */
+export const deletePatches = (team: Team, leg: Leg): Patch[] =>
+  leg.number <= lockedLegs(team) ? [] : [{ table: 'legs', id: leg.id, set: { deleted: true } }];

@@ -2,7 +2,7 @@
 import { blankLeg } from '../blanks';
 import type { Handoff, Leg, Member, Patch, Team } from '../entities';
 import { realHandoff } from '../race';
-import { mayWrite } from '../roles';
+import { canWrite } from '../roles';
 import { assignPatches } from '../roster/assignments';
 
 const adjustments = ['skipped', 'leftAt', 'holdEndsAt', 'paceSecPerKm', 'outOfForm'] as const;
@@ -34,8 +34,8 @@ const buildUnskipPatches = ({ id }: Leg): Patch[] => [
 export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] =>
   kind === 'skipped' ? buildUnskipPatches(leg) : adjustPatches(leg, kind, blankLeg[kind]);
 
-export const mayAdjust = ({ id, role }: Member, leg: Leg, kind: Adjustment): boolean =>
-  mayWrite(role, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } }, () => leg.runnerId === id);
+export const canAdjustLeg = (team: Team, editor: Member, leg: Leg, kind: Adjustment): boolean =>
+  canWrite(team, editor, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } });
 
 /** In course order. */
 export const adjustmentsInEffect = (team: Team): { leg: Leg; kind: Adjustment }[] =>

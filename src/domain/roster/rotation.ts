@@ -1,7 +1,6 @@
 // The usual plan: runners take the legs in turn, and the first half of them ride in van 1.
-import { SERVER_DEVICE } from '@shared/ids';
+import { ONLY_ROW } from '@shared/ids';
 import type { Leg, Member, Patch, Team, Van } from '../entities';
-import { personOf } from '../race';
 import { assignPatches, legsOf, legsToRun } from './assignments';
 import { backInPatches } from './members';
 
@@ -13,28 +12,10 @@ export const usualVanCount = (runnerCount: number): Van => (runnerCount > VAN_SE
 export const vanAt = (place: number, runnerCount: number, vanCount = usualVanCount(runnerCount)): Van =>
   place < runnerCount / vanCount ? 1 : 2;
 
-/**
- * No field holds the running order, but the log does: a paste or a rotation seats its people in one change, in
- * order. Anyone else who was given a leg follows, by the first that they got.
- */
-function lineUp(team: Team): Member[] {
-  const legNumbers = new Map(team.legs.map(({ id, number }) => [id, number]));
-  const seated = new Set<string>();
-  const firstLegs = new Map<string, number>();
-  for (const { device, patches } of team.changes) {
-    const seats = patches.filter((patch) => patch.table === 'members' && patch.set.van);
-    for (const { id } of device === SERVER_DEVICE || seats.length < 2 ? [] : seats) {
-      seated.delete(id);
-      seated.add(id);
-    }
-    for (const { table, id, set } of patches) {
-      const number = legNumbers.get(id);
-      if (table === 'legs' && number && set.runnerId && !firstLegs.has(set.runnerId))
-        firstLegs.set(set.runnerId, number);
-    }
-  }
-  const given = [...firstLegs].sort((a, b) => a[1] - b[1]).map(([id]) => id);
-  return [...seated, ...given].flatMap((id) => personOf(team, id) ?? []);
+/** The stored running order, then anyone else who has a leg, by their first leg. */
+function lineUp({ race, legs, membersById }: Team): Member[] {
+  const ids = new Set([...race.runningOrder, ...legs.flatMap(({ runnerId }) => runnerId ?? [])]);
+  return [...ids].flatMap((id) => membersById.get(id) ?? []);
 }
 
 /** Everyone, van by van. It holds still while single legs change hands. */
@@ -61,12 +42,14 @@ export function usualRunners(team: Team): Member[] {
 export const legsAt = (team: Team, place: number, runnerCount: number): Leg[] =>
   legsToRun(team).filter(({ number }) => (number - 1) % runnerCount === place);
 
-export const rotationPatches = (team: Team, runners: readonly Member[], vanCount?: Van): Patch[] =>
-  runners.flatMap((runner, place): Patch[] => [
+export const rotationPatches = (team: Team, runners: readonly Member[], vanCount?: Van): Patch[] => [
+  { table: 'race', id: ONLY_ROW, set: { runningOrder: runners.map(({ id }) => id) } },
+  ...runners.flatMap((runner, place): Patch[] => [
     { table: 'members', id: runner.id, set: { van: vanAt(place, runners.length, vanCount) } },
     ...backInPatches(runner),
     ...legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id)),
-  ]);
+  ]),
+];
 
 /** A runner changes places with whoever is there, someone new pushes in, and no place takes them out. */
 export function withPlace(order: readonly string[], id: string, place: number | null): string[] {

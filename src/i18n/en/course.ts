@@ -113,6 +113,7 @@ export const course = {
     },
   },
   reorder: {
+    destination: 'To {{place}}',
     title: 'Reorder legs',
     hint: 'Drag a handle or use the arrows. A leg keeps its runner and its start place.',
     detail: '{{distance}} · {{runner}}',

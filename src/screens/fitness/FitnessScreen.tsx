@@ -116,7 +116,8 @@ function EffortForm({ runner }: { runner: Member }) {
 export function FitnessScreen({ route }: { route: { params?: { memberId: string } } }) {
   const { t } = useTranslation();
   const me = useMe();
-  const runner = useTeam().membersById.get(route.params?.memberId ?? me.id);
-  if (runner && canEditFitness(me, runner.id)) return <EffortForm key={runner.id} runner={runner} />;
+  const team = useTeam();
+  const runner = team.membersById.get(route.params?.memberId ?? me.id);
+  if (runner && canEditFitness(team, me, runner.id)) return <EffortForm key={runner.id} runner={runner} />;
   return <Unavailable title={t('fitness.theirs')} lost={runner ? 'role' : 'member'} />;
 }

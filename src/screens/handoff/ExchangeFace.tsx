@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Stack, Text } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { exchangeAt, runnerOf } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
+import { runnerOf } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
@@ -33,7 +34,7 @@ interface Props {
 
 export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: Props) {
   const { t } = useTranslation();
-  const { incoming, outgoing } = exchangeAt(useTeam(), exchangeNumber);
+  const { incoming, outgoing } = getExchange(useTeam(), exchangeNumber);
   const { short, place } = useExchangeText(exchangeNumber);
   const where = [incoming && t('handoff.endOfLeg', { number: exchangeNumber }), place]
     .filter(Boolean)

@@ -1,17 +1,15 @@
 // The recorder's state: the exchange on show, the tap that can still be undone, and any question about it.
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { rowId } from '@shared/ids';
-import type { Patch } from '@/domain/entities';
 import { deleteRecordPatch, missingBefore, moveRecordPatch, recordPatch } from '@/domain/handoffs';
 import { realHandoff } from '@/domain/race';
-import { undoPatches } from '@/domain/undo';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { projectTeam, vanStops } from '@/projection';
 import {
   type Doubt,
   doubtAboutTap,
-  estimatePatches,
+  buildEstimatePatches,
   type Opening,
   recorderOpening,
 } from '@/projection/recording';
@@ -27,8 +25,6 @@ export interface Tap {
   recordId: string;
   exchangeNumber: number;
   at: number;
-  /** Deletes the estimates that were recorded along with this tap. */
-  estimateUndoPatches: Patch[];
   doubt: Doubt | null;
   /** The five seconds of undo start once any question is answered. */
   step: 'askToEstimate' | 'askWhere' | 'undoable' | 'settled';
@@ -77,9 +73,9 @@ export function useRecorder(openAt: number | undefined) {
   // A phone that slept with the recorder open wakes as if it had just been opened.
   useEffect(() => {
     let leftAt = Infinity;
-    return foreground.subscribe((isInFront) => {
-      if (isInFront && clock.now() - leftAt > SLEPT_MS) setShown(opening());
-      leftAt = isInFront ? Infinity : clock.now();
+    return foreground.subscribe((isForeground) => {
+      if (isForeground && clock.now() - leftAt > SLEPT_MS) setShown(opening());
+      leftAt = isForeground ? Infinity : clock.now();
     });
   }, [foreground, clock, opening]);
 
@@ -103,15 +99,13 @@ export function useRecorder(openAt: number | undefined) {
         recordId: rowId(saved.change),
         exchangeNumber,
         at,
-        estimateUndoPatches: [],
         doubt: doubtAboutTap(team, exchangeNumber, at),
         step: stepAt(exchangeNumber),
       });
     },
 
     async undo() {
-      if (!tap || !(await save([deleteRecordPatch(tap.recordId, tap.at), ...tap.estimateUndoPatches])))
-        return;
+      if (!tap || !(await save([deleteRecordPatch(tap.recordId, tap.at)]))) return;
       setTap(null);
       // The five seconds may have run out during the save, and moved the recorder on.
       setShown(shown);
@@ -120,21 +114,13 @@ export function useRecorder(openAt: number | undefined) {
     goTo: (step: Tap['step']) => setTap((current) => current && { ...current, step }),
 
     async estimate() {
-      const saved = tap && (await save(estimatePatches(team, tap.exchangeNumber)));
-      if (saved)
-        setTap({
-          ...tap,
-          step: 'undoable',
-          estimateUndoPatches: undoPatches(team, saved.change?.patches ?? []),
-        });
+      const saved = tap && (await save(buildEstimatePatches(team, tap.exchangeNumber)));
+      if (saved) setTap({ ...tap, step: 'undoable' });
     },
 
     async move(exchangeNumber: number) {
       if (!tap) return;
-      const patches = [
-        moveRecordPatch(team, tap.recordId, exchangeNumber, tap.at),
-        ...tap.estimateUndoPatches,
-      ];
+      const patches = [moveRecordPatch(team, tap.recordId, exchangeNumber, tap.at)];
       if (exchangeNumber !== tap.exchangeNumber && !(await save(patches))) return;
       setTap({ ...tap, exchangeNumber, doubt: null, step: stepAt(exchangeNumber) });
       setShown(chosen(exchangeNumber));

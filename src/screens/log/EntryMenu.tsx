@@ -10,7 +10,7 @@ import { useStores } from '@/hooks/useStores';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { describeChange } from '@/i18n/describeChange';
 import { exchangeText } from '@/i18n/exchange';
-import { revertPatches } from '@/sync/revert';
+import { buildUndoPatches } from '@/sync/revert';
 
 interface MenuItem {
   label: string;
@@ -28,29 +28,28 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
   const save = useSave();
   const format = useFormat();
 
-  function recordItems({ id, exchangeNumber, standing }: Handoff): MenuItem[] {
-    const restore = () =>
-      save([{ table: 'handoffs', id, set: { [standing]: false } }], t('log.actions.restored'));
-    return [
+  function recordItems({ id, exchangeNumber, kind, recordStatus }: Handoff): MenuItem[] {
+    const items: MenuItem[] = [
       {
         label: t('log.actions.correct'),
         icon: 'clock-edit-outline',
         run: () => navigate('CorrectTime', { exchangeNumber }),
       },
-      isWithdrawn({ standing })
-        ? { label: t('log.actions.restore'), icon: 'restore', run: restore }
-        : {
-            label: t('log.actions.delete'),
-            icon: 'trash-can-outline',
-            tone: 'error',
-            run: () => save([deleteRecordPatch(id)], t('log.actions.deleted')),
-          },
     ];
+    if (!isWithdrawn({ recordStatus })) {
+      const run = () => save([deleteRecordPatch(id)], t('log.actions.deleted'));
+      items.push({ label: t('log.actions.delete'), icon: 'trash-can-outline', tone: 'error', run });
+    }
+    if (recordStatus === 'deleted' && kind !== 'estimate') {
+      const run = () => save([{ table: 'handoffs', id, set: { deleted: false } }], t('log.actions.restored'));
+      items.push({ label: t('log.actions.restore'), icon: 'restore', run });
+    }
+    return items;
   }
 
   function editItems(): MenuItem[] {
     function revert() {
-      const patches = revertPatches(team, change);
+      const patches = buildUndoPatches(team, [change]);
       if (patches.length > 0) return save(patches, t('log.actions.reverted'));
       notices.getState().show({ text: t('log.actions.nothingToRevert') });
     }

@@ -13,20 +13,24 @@ const kindTones = { tap: 'primary', estimate: 'accent', correction: 'info', hear
   Tone
 >;
 
-const toneOf = ({ kind, standing }: Handoff): Tone => (standing === 'winner' ? kindTones[kind] : 'faint');
+const toneOf = ({ kind, recordStatus }: Handoff): Tone =>
+  recordStatus === 'winner' ? kindTones[kind] : 'faint';
 
 function RecordSummary({ record }: { record: Handoff }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, runners } = useExchangeText(record.exchangeNumber);
-  const { standing } = record;
+  const { recordStatus } = record;
   return (
     <>
       <Row wrap justify="space-between">
         <Row gap="xs">
           <Tag label={t(`log.kind.${record.kind}`)} tone={toneOf(record)} />
-          {standing !== 'winner' && (
-            <Tag label={t(`log.standing.${standing}`)} tone={standing === 'deleted' ? 'error' : 'warning'} />
+          {recordStatus !== 'winner' && (
+            <Tag
+              label={t(`log.recordStatus.${recordStatus}`)}
+              tone={recordStatus === 'deleted' ? 'error' : 'warning'}
+            />
           )}
         </Row>
         <Text variant="subheading" tone={toneOf(record)}>
@@ -61,7 +65,7 @@ export function LogCard({ entry: { change, record }, onPress, ...rail }: Props) 
             <Text
               variant="small"
               tone="secondary"
-            >{`${format.date(change.madeAt, { year: false })}, ${format.clock(change.madeAt)}`}</Text>
+            >{`${format.date(change.createdAt, { year: false })}, ${format.clock(change.createdAt)}`}</Text>
             <Text variant="strong">{describeChange(change, team, format)}</Text>
           </>
         )}

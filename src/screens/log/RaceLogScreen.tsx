@@ -35,7 +35,7 @@ export function RaceLogScreen() {
     return { all, handoffs: all.filter(({ record }) => record), edits: all.filter(({ record }) => !record) };
   }, [team]);
   const entries = lists[filter];
-  const duplicates = team.records.filter(({ standing }) => standing === 'duplicate');
+  const duplicates = team.records.filter(({ recordStatus }) => recordStatus === 'duplicate');
 
   const header = (
     <Stack>

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { legOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section } from '@/components/ui';
-import { adjustmentsInEffect, clearPatches, mayAdjust } from '@/domain/mishaps/adjustments';
+import { adjustmentsInEffect, clearPatches, canAdjustLeg } from '@/domain/mishaps/adjustments';
 import { can } from '@/domain/roles';
 import { backInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
@@ -58,7 +58,7 @@ export function InEffect() {
             time: format.clock(startAt, { weekday: true }),
             pace: format.pace(leg.paceSecPerKm),
           });
-          const remove = mayAdjust(me, leg, kind) && (
+          const remove = canAdjustLeg(team, me, leg, kind) && (
             <Button
               variant="text"
               size="small"

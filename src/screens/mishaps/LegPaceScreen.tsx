@@ -8,7 +8,7 @@ import { FormMeasure, useSchemaForm } from '@/components/forms';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FilterChips } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { adjustPatches, clearPatches, mayAdjust } from '@/domain/mishaps/adjustments';
+import { adjustPatches, clearPatches, canAdjustLeg } from '@/domain/mishaps/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import { dotted, runnerText, terrainText } from '@/i18n/roster';
@@ -23,8 +23,9 @@ const allowed = bounds.legPaceSecPerKm;
 export function LegPaceScreen({ route: { params } }: { route: { params: { legId: string } } }) {
   const { t } = useTranslation();
   const me = useMe();
-  const leg = useRemedyTeam().legs.find(({ id }) => id === params.legId);
-  if (leg && mayAdjust(me, leg, 'paceSecPerKm')) return <PaceForm leg={leg} />;
+  const team = useRemedyTeam();
+  const leg = team.legs.find(({ id }) => id === params.legId);
+  if (leg && canAdjustLeg(team, me, leg, 'paceSecPerKm')) return <PaceForm leg={leg} />;
   return <Unavailable title={t('mishaps.LegPace.title')} lost={leg ? 'role' : 'leg'} />;
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { legOption, memberOption } from '@/components/roster/options';
 import { DetailScreen, ListGroup, ListRow, PickerSheet, Section, Text } from '@/components/ui';
-import { mayAdjust } from '@/domain/mishaps/adjustments';
+import { canAdjustLeg } from '@/domain/mishaps/adjustments';
 import { legsLeftFor } from '@/domain/mishaps/runnerOut';
 import { raceStatus, runnerOf } from '@/domain/race';
 import { can } from '@/domain/roles';
@@ -25,7 +25,7 @@ export function MishapsScreen() {
   const [asking, setAsking] = useState<'RunnerOut' | 'LegPace' | null>(null);
   if (team.legs.length === 0) return <NothingToMend title={t('mishaps.title')} lacking="course" />;
 
-  const legs = ahead.filter((leg) => mayAdjust(me, leg, 'paceSecPerKm'));
+  const legs = ahead.filter((leg) => canAdjustLeg(team, me, leg, 'paceSecPerKm'));
   // Whoever is running now comes first.
   const runners = [...new Set(legs.flatMap((leg) => runnerOf(team, leg) ?? []))];
   const isMoot: Partial<Record<Mishap, boolean>> = {

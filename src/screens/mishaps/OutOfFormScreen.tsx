@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { adjustPatches, mayAdjust } from '@/domain/mishaps/adjustments';
+import { adjustPatches, canAdjustLeg } from '@/domain/mishaps/adjustments';
 import { useMe } from '@/hooks/useTeam';
 import { projectTeam } from '@/projection';
 import { LegField } from './LegField';
@@ -14,7 +14,8 @@ export function OutOfFormScreen() {
   const legs = team.legs
     .filter(
       (leg) =>
-        projectTeam(team).legs[leg.number - 1]?.formUse === 'counted' && mayAdjust(me, leg, 'outOfForm'),
+        projectTeam(team).legs[leg.number - 1]?.formUse === 'counted' &&
+        canAdjustLeg(team, me, leg, 'outOfForm'),
     )
     .reverse();
   const [legId, setLegId] = useState(legs[0]?.id);

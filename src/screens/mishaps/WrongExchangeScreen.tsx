@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteRecordPatch, isWithdrawn, orderClash } from '@/domain/handoffs';
-import { refilePatches } from '@/domain/mishaps/times';
+import { deleteRecordPatch, isWithdrawn, moveRecordPatch, orderClash } from '@/domain/handoffs';
 import { ownerOfDevice } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
-import { useMe } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { likeliestExchange } from '@/projection/misfiled';
 import { clashText } from './clashText';
@@ -17,7 +15,6 @@ export function WrongExchangeScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useRemedyTeam();
-  const me = useMe();
   const taps = team.records
     .filter((record) => record.kind !== 'estimate' && !isWithdrawn(record))
     .sort((a, b) => b.at - a.at);
@@ -32,7 +29,7 @@ export function WrongExchangeScreen() {
     <MishapFrame
       mishap="WrongExchange"
       intro={t('mishaps.WrongExchange.intro')}
-      patches={isMoved ? refilePatches(team, me, tap, target) : []}
+      patches={isMoved ? [moveRecordPatch(team, tap.id, target)] : []}
       problem={isMoved ? clashText(team, orderClash(without, target, tap.at), format) : null}
       doneText={t('mishaps.WrongExchange.done', { exchange: exchangeText(team, target).short })}
     >

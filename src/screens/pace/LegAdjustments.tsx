@@ -5,16 +5,17 @@ import { ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
 import { adjustPatches } from '@/domain/mishaps/adjustments';
 import { canEditFitness } from '@/domain/roles';
 import { useProjection } from '@/hooks/useProjection';
-import { useMe, useSave } from '@/hooks/useTeam';
+import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import type { ScheduledLeg } from '@/projection';
 
 export function LegAdjustments({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSave();
+  const team = useTeam();
   const me = useMe();
   const { reached } = useProjection();
-  if (!runner || !canEditFitness(me, runner.id)) return null;
+  if (!runner || !canEditFitness(team, me, runner.id)) return null;
 
   const { formUse } = times;
   const count = (counts: boolean) =>

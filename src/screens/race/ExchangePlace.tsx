@@ -1,7 +1,7 @@
 // Where to go: the exchange said whole, its note, and the way to the phone's maps app.
 import { useTranslation } from 'react-i18next';
 import { Fact, IconButton, Row, Stack, Text } from '@/components/ui';
-import { exchangeAt } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
@@ -11,7 +11,7 @@ import { openInMaps } from '@/services/device/maps';
 export function ExchangePlace({ number }: { number: number }) {
   const { t } = useTranslation();
   const { notices } = useStores();
-  const { lat, lon, incoming } = exchangeAt(useTeam(), number);
+  const { lat, lon, incoming } = getExchange(useTeam(), number);
   const { short, title, place, runners } = useExchangeText(number);
 
   async function showOnMap(latitude: number, longitude: number) {

@@ -1,7 +1,8 @@
 // The card that laps over the header. Which one it is follows from the state of the race and of the van.
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, Row, Stack, Text, VanTag } from '@/components/ui';
-import { exchangeAt, runnerOf } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
+import { runnerOf } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useMe, useTeam } from '@/hooks/useTeam';
@@ -64,7 +65,7 @@ export function LeadCard({ now, status, outlook }: RaceNow) {
   if (status === 'finished') return <ResultCard />;
 
   // The van with the first runner goes to the start, and must not take its first Leave by for that.
-  const startsTheRace = runnerOf(team, exchangeAt(team, 0).outgoing)?.van === van;
+  const startsTheRace = runnerOf(team, getExchange(team, 0).outgoing)?.van === van;
   const isTimed = !!outlook && outlook.stop.arrival.leaveByAt !== null;
   if (status === 'planning' && (startsTheRace || !isTimed)) {
     return (

@@ -2,9 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, Stack, Text, useConfirm } from '@/components/ui';
-import { reopenPatches } from '@/domain/handoffs';
+import { buildReopenPatches } from '@/domain/handoffs';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
+import { useStores } from '@/hooks/useStores';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
 import { SECOND_MS } from '@/lib/time';
 import { HeroFigure } from './Figures';
@@ -16,6 +17,7 @@ export function ResultCard() {
   const confirm = useConfirm();
   const save = useSave();
   const team = useTeam();
+  const { clock } = useStores();
   const canReopen = useCan('editRace');
   const { startAt, finish } = useProjection();
   const finishedAt = finish?.actualArrivalAt ?? startAt;
@@ -27,7 +29,7 @@ export function ResultCard() {
       text: t('race.reopen.text', { time }),
       confirmLabel: t('race.reopen.confirm'),
     };
-    if (await confirm(question)) await save(reopenPatches(team), t('race.reopen.done'));
+    if (await confirm(question)) await save(buildReopenPatches(team, clock.now()), t('race.reopen.done'));
   }
 
   return (

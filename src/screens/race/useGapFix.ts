@@ -14,7 +14,7 @@ export function useGapFix() {
       return () => navigation.navigate('AssignLeg', { legId });
     if (cause === 'noDistance' && legId && can(me.role, 'editCourse'))
       return () => navigation.navigate('LegForm', { legId });
-    if (cause === 'noFitness' && runnerId && canEditFitness(me, runnerId))
+    if (cause === 'noFitness' && runnerId && canEditFitness(team, me, runnerId))
       return () => navigation.navigate('Fitness', { memberId: runnerId });
   };
 }

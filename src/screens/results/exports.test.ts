@@ -10,7 +10,8 @@ const metric = createFormat('metric', 'America/Los_Angeles');
 const team = teamAfter(
   {
     people: [{ name: 'Ana' }, { name: 'Ben' }],
-    legs: [{ exchangeName: 'Lodge' }, { exchangeName: 'Mill' }, {}, {}, { skipped: true }],
+    race: { startName: 'Lodge' },
+    legs: [{ endName: 'Mill' }, {}, {}, {}, { skipped: true }],
   },
   [
     [1, 2300],
@@ -50,8 +51,12 @@ test('a race with no handoff, or one tapped before the start, has no time', () =
 });
 
 test('a van’s sheet has the exchanges where it drops or collects, each at the end of its leg', () => {
-  const legs = [{ runner: 0 }, { runner: 0, exchangeName: 'Mill' }, { runner: 1, exchangeName: 'Quarry' }];
-  const { rows } = vanSheet(teamAfter({ people: 2, legs, race: { finishName: 'Pier' } }), 2, metric, into(0));
+  const legs = [
+    { runner: 0, endName: 'Mill' },
+    { runner: 0, endName: 'Quarry' },
+    { runner: 1, endName: 'Pier' },
+  ];
+  const { rows } = vanSheet(teamAfter({ people: 2, legs }), 2, metric, into(0));
   expect(rows).toMatchObject([
     { number: 2, exchange: { place: 'Quarry' }, leaveBy: 'Fri 06:52', expected: 'Fri 07:18', actual: '' },
     { number: 3, exchange: { place: 'Pier' } },
@@ -69,8 +74,8 @@ test('no text that a user typed reaches the page as markup', () => {
   const text = '"></title><script>';
   const plan = {
     people: [{ name: text }],
-    legs: [{ exchangeName: text, note: text }],
-    race: { name: text, finishName: text },
+    legs: [{ endName: text, note: text }],
+    race: { name: text, startName: text },
   };
   const html = vanSheetHtml(vanSheet({ ...teamAfter(plan), name: text }, 'team', metric, into(0)), '0');
   expect(html).not.toContain('<script>');

@@ -1,6 +1,6 @@
 // One row a leg. Every length of time has hours, since a spreadsheet reads "39:28" as 39 hours.
 import type { Team } from '@/domain/entities';
-import { exchangeAt } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { type CsvCell, writeCsv } from '@/lib/csv';
@@ -29,8 +29,8 @@ export function resultsCsv(team: Team, { units, unit, timeZone: zone }: Format):
     [t('results.csv.leg'), ({ leg }) => leg.number],
     [t('results.csv.runner'), ({ runner }) => runner && runner.name],
     [t('results.csv.van'), ({ runner }) => runner && runner.van],
-    [t('results.csv.from'), ({ leg }) => leg.exchangeName],
-    [t('results.csv.to'), ({ leg }) => exchangeAt(team, leg.number).name],
+    [t('results.csv.from'), ({ leg }) => getExchange(team, leg.number - 1).name],
+    [t('results.csv.to'), ({ leg }) => getExchange(team, leg.number).name],
     [
       t('results.csv.distance', { unit: unit.distance }),
       ({ leg }) => leg.distanceKm && roundTo(fromMetric('distance', leg.distanceKm, units), 2),

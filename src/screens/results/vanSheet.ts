@@ -1,6 +1,6 @@
 // What the van sheet says, as plain text, for both the page and its preview.
 import type { Team, Van } from '@/domain/entities';
-import { exchangeAt } from '@/domain/race';
+import { getExchange } from '@/domain/exchange';
 import { totalKm } from '@/domain/roster/assignments';
 import { i18n } from '@/i18n';
 import { type ExchangeText, exchangeText } from '@/i18n/exchange';
@@ -65,7 +65,7 @@ function breakText(previous: ScheduledLeg | undefined, { leg, times }: Scheduled
 }
 
 function rowOf(team: Team, { leg, runner, times, isNight }: ScheduledLeg, format: Format) {
-  const { lat, lon } = exchangeAt(team, leg.number);
+  const { lat, lon } = getExchange(team, leg.number);
   return {
     number: leg.number,
     isNight,

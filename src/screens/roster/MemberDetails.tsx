@@ -29,7 +29,7 @@ export function MemberDetails({ member }: { member: Member }) {
           tone={member.fitness ? 'primary' : 'warning'}
           title={t('roster.member.fitness')}
           detail={member.fitness ? effortText(member.fitness, format) : t('roster.member.noFitness')}
-          onPress={canEditFitness(me, member.id) ? editFitness : undefined}
+          onPress={canEditFitness(team, me, member.id) ? editFitness : undefined}
         />
       </ListGroup>
       {workload.legs.length > 0 && (

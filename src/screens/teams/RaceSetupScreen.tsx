@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { lastFilledLeg, raceSetupPatches } from '@/domain/raceSetup';
+import { lastFilledLeg, buildRaceSetupPatches } from '@/domain/raceSetup';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { RaceSetupForm } from './RaceSetupForm';
 
@@ -17,7 +17,7 @@ export function RaceSetupScreen() {
       asksName={false}
       lastFilledLeg={lastFilledLeg(team)}
       onSave={async (_values, changed) => {
-        if (await save(raceSetupPatches(team, changed), t('teams.setup.saved'))) navigation.goBack();
+        if (await save(buildRaceSetupPatches(team, changed), t('teams.setup.saved'))) navigation.goBack();
         return null;
       }}
     />

@@ -1,14 +1,14 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 import type { ServerSettings } from '@/config/server';
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import type { Server } from '@/sync/cloud/server';
 import { storage } from '../device/storage';
 import { createSupabaseServer } from './supabaseServer';
 
 export interface CloudService extends Server {
   /** The phone's network came, went or changed. That prompts a sync, and never prevents one. */
-  onNetworkChange(listener: () => void): Stop;
+  onNetworkChange(listener: () => void): Unsubscribe;
 }
 
 /**

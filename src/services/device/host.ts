@@ -6,7 +6,7 @@ import { storage } from './storage';
 import { vault } from './vault';
 
 const foreground: Foreground = {
-  isInFront: () => AppState.currentState !== 'background',
+  isForeground: () => AppState.currentState !== 'background',
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
     return () => subscription.remove();
@@ -14,8 +14,8 @@ const foreground: Foreground = {
 };
 
 /** Android stops timers in the background, so leaving the screen also ends the wait. */
-async function breathe(): Promise<void> {
-  if (!foreground.isInFront()) return;
+async function yieldToEventLoop(): Promise<void> {
+  if (!foreground.isForeground()) return;
   await new Promise<void>((resolve) => {
     const stops = [clock.after(0, done), foreground.subscribe(done)];
     function done() {
@@ -32,5 +32,5 @@ export const host: Host = {
   storage,
   vault,
   foreground,
-  breathe,
+  yieldToEventLoop,
 };

@@ -27,7 +27,7 @@ async function setUp({ plan, person = 7, obstacles } = {}) {
 }
 
 test('alarms say where to be, and move with the projection and the lead time', async () => {
-  const legs = Array.from({ length: 36 }, (_, index) => ({ exchangeName: `Mill ${index}` }));
+  const legs = Array.from({ length: 36 }, (_, index) => ({ endName: `Mill ${index + 1}` }));
   const { alarms, phone, hear, record, settle } = await setUp({ plan: { legs } });
   const [first] = alarms.pending();
   expect(first.text).toBe(
@@ -199,7 +199,7 @@ test('a long race stays under the iOS limit, and is topped up as it goes', async
   const { alarms, phone, clock, settle } = await setUp({ plan: { legs: 360 } });
   expect(alarms.pending()).toHaveLength(60);
   await clock.advance(DAY_MS);
-  phone.host.setInFront(true);
+  phone.host.setForeground(true);
   await settle();
   expect(alarms.rung().length).toBeGreaterThan(20);
   expect(alarms.pending()).toHaveLength(60);
@@ -216,7 +216,7 @@ test('the system is not asked until the user says so, and alarms are set anew on
   expect(alarms.calls).toHaveLength(1 + 24);
 
   alarms.obstacles = [];
-  phone.host.setInFront(true);
+  phone.host.setForeground(true);
   await settle();
   expect(alarms.calls).toHaveLength(1 + 24 + 24);
 });
@@ -231,7 +231,7 @@ test('a refused alarm is reported once and tried again, and a full disk stops no
 
   refusal.mockRestore();
   phone.host.storage.writesLeft = 0;
-  phone.host.setInFront(false);
+  phone.host.setForeground(false);
   await settle();
   expect(alarms.pending()[0].at).toBe(at - 10 * MINUTE_MS);
 });
@@ -245,7 +245,7 @@ test('the practice race rings while it is on screen, and sets nothing for the ni
   expect(alarms.pending()[0].text).toMatch(/^Practice · /);
   expect(alarms.pending().at(-1).at).toBeLessThanOrEqual(clock.now() + 10 * MINUTE_MS);
 
-  phone.host.setInFront(false);
+  phone.host.setForeground(false);
   await clock.advance(DAY_MS);
   expect(alarms.rung()).toEqual([]);
 });

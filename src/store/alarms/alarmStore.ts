@@ -3,7 +3,7 @@ import { hex } from '@scure/base';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
 import { createFormat } from '@/i18n/format';
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { planAlarms } from '@/projection/alarms';
@@ -38,7 +38,7 @@ export const canRing = (obstacles: AlarmState['obstacles']): boolean =>
   !!obstacles && !obstacles.includes('unasked') && !obstacles.includes('blocked');
 
 export function createAlarmStore(services: Services, { team, settings, notices }: CoreStores) {
-  const { alarms, clock, foreground, breathe } = services;
+  const { alarms, clock, foreground, yieldToEventLoop } = services;
   const scheduler = alarms && createScheduler(alarms.notifier, services);
   const { show } = notices.getState();
   const complain = () => show({ text: i18n.t('alarms.failed'), isProblem: true });
@@ -46,7 +46,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
   let isQueued = false;
   let wereAllSet = true;
   let lastOwner: string | null = null;
-  let stopTimer: Stop | null = null;
+  let stopTimer: Unsubscribe | null = null;
 
   const store = createStore<AlarmState>()((_, get) => ({
     isAvailable: alarms !== null,
@@ -95,7 +95,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
   function currentOwner(): string | null {
     const { replica, isPractice } = team.getState();
     const isOn = settings.getState().notifications && canRing(store.getState().obstacles);
-    if (!replica || !isOn || (isPractice && !foreground.isInFront())) return null;
+    if (!replica || !isOn || (isPractice && !foreground.isForeground())) return null;
     return `${hex.encode(replica.credentials.serverKey.slice(0, 4))}.${replica.credentials.device}`;
   }
 
@@ -117,7 +117,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
 
   async function update(): Promise<void> {
     // The tap that caused this is shown first.
-    await breathe();
+    await yieldToEventLoop();
     isQueued = false;
     const owner = currentOwner();
     const isFresh = owner !== lastOwner;
@@ -140,8 +140,8 @@ export function createAlarmStore(services: Services, { team, settings, notices }
   if (alarms) {
     team.subscribe(refresh);
     settings.subscribe(refresh);
-    foreground.subscribe((isInFront) => {
-      if (isInFront) void inTurn(askSystem);
+    foreground.subscribe((isForeground) => {
+      if (isForeground) void inTurn(askSystem);
       refresh();
     });
     void inTurn(askSystem);

@@ -100,7 +100,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     };
   });
   // The user may be back from the system's settings.
-  foreground.subscribe((isInFront) => isInFront && void inTurn(review));
+  foreground.subscribe((isForeground) => isForeground && void inTurn(review));
   void inTurn(review);
 
   return store;

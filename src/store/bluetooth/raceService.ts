@@ -15,16 +15,16 @@ export function keepRunningDuringRace(
   function review(): void {
     const { isRaceOn } = store.getState().status;
     // Android refuses to start the service from a pocket.
-    if (isRaceOn === isRunning || (isRaceOn && !foreground.isInFront())) return;
+    if (isRaceOn === isRunning || (isRaceOn && !foreground.isForeground())) return;
     isRunning = isRaceOn;
     const notice = isRaceOn ? i18n.t('sync.service', { returnObjects: true }) : null;
     bluetooth.keepRunning(notice).catch(() => (isRunning = false));
   }
 
   store.subscribe(review);
-  foreground.subscribe((isInFront) => {
+  foreground.subscribe((isForeground) => {
     // The system may have ended the service meanwhile, and starting it twice is harmless.
-    if (isInFront) isRunning = false;
+    if (isForeground) isRunning = false;
     review();
   });
 }

@@ -7,8 +7,8 @@ import { isForecastStale } from '@/projection';
 
 describeWithSupabase('the phone’s forecast', () => {
   const startAt = (Math.floor(Date.now() / DAY_MS) + 3) * DAY_MS;
-  const place = { startLat: 45, startLon: -122 };
-  const tempAt = (hours) => madeUpTempC(place.startLat, place.startLon, startAt + hours * HOUR_MS);
+  const place = { endLat: 45, endLon: -122 };
+  const tempAt = (hours) => madeUpTempC(place.endLat, place.endLon, startAt + hours * HOUR_MS);
   let source;
 
   beforeEach(async () => {
@@ -20,7 +20,8 @@ describeWithSupabase('the phone’s forecast', () => {
   async function planned() {
     const { captain: phone, clock } = await createCloudTeam(supabase, {
       people: 1,
-      legs: [place, place, {}],
+      legs: [place, {}, {}],
+      race: { startLat: place.endLat, startLon: place.endLon },
       startAt,
     });
     await phone.network.quiet();

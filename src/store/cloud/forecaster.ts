@@ -4,6 +4,7 @@ import type { Change } from '@shared/change';
 import type { Team } from '@/domain/entities';
 import { storedValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { getExchange } from '@/domain/exchange';
 import { projectTeam } from '@/projection';
 import { teamPrefix } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
@@ -14,12 +15,14 @@ const FORECAST_REACH_MS = 16 * DAY_MS;
 const LEAST_GAP_MS = MINUTE_MS / 2;
 const RETRY_MS = 10 * MINUTE_MS;
 
-const movesALeg = ({ patches }: Change) => patches.some(({ set }) => 'startLat' in set || 'startLon' in set);
+const movesALeg = ({ patches }: Change) =>
+  patches.some(({ set }) => ['startLat', 'startLon', 'endLat', 'endLon'].some((field) => field in set));
 
 /** A leg that holds a forecast is asked about even where it can no longer have one, so that the server blanks it. */
 function comingLegs(team: Team, now: number) {
   const projection = projectTeam(team);
-  return team.legs.slice(projection.reached).flatMap(({ id, number, startLat, startLon, forecastTempC }) => {
+  return team.legs.slice(projection.reached).flatMap(({ id, number, forecastTempC }) => {
+    const { lat: startLat, lon: startLon } = getExchange(team, number - 1);
     const { startAt = null, bestArrivalAt = null } = projection.legs[number - 1] ?? {};
     if (startAt === null) return [];
     const at = Math.round((startAt + (bestArrivalAt ?? startAt)) / 2);

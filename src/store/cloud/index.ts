@@ -26,7 +26,7 @@ export async function createCloudStores(services: Services, core: CoreStores) {
   }
   if (services.cloud) {
     services.cloud.onNetworkChange(wake);
-    services.foreground.subscribe((isInFront) => isInFront && wake());
+    services.foreground.subscribe((isForeground) => isForeground && wake());
     services.clock.after(SETTLE_MS, accountSync.nudge);
   }
 

@@ -135,7 +135,7 @@ describeWithSupabase('teams and accounts', () => {
     expect(teamState(world.captain).me.name).toBe('Zoë');
 
     const phone = await world.captain.restart();
-    phone.host.setInFront(true);
+    phone.host.setForeground(true);
     await phone.network.quiet();
     expect((await onServer(world)).members[0].name).toBe('Zoë');
     expect((await world.newPhone(undefined, phone.account().identity.email)).account().displayName).toBe(
@@ -166,7 +166,7 @@ describeWithSupabase('teams and accounts', () => {
     const tablet = await newPhone(undefined, captain.account().identity.email);
     await tablet.actions.openTeam(teamId);
     await captain.stores.online.leaveTeam();
-    tablet.host.setInFront(true);
+    tablet.host.setForeground(true);
     await tablet.network.quiet();
     expect(teamState(tablet).replica).toBeNull();
     expect(storedBytes(tablet).includes(teamId)).toBe(false);

@@ -54,13 +54,13 @@ function startSyncing(
   }
 
   const restMs = () =>
-    pullEveryMs[host.foreground.isInFront() ? 'inFront' : 'inPocket'][
+    pullEveryMs[host.foreground.isForeground() ? 'inFront' : 'inPocket'][
       raceStatus(replica.team, host.clock.now())
     ];
   const routine = createRoutine(host, sync, restMs);
   const unsubscribe = replica.subscribe(({ source }) => {
     // The screen shows a tap before any time goes on sending it.
-    if (source !== 'server') void host.breathe().then(routine.nudge);
+    if (source !== 'server') void host.yieldToEventLoop().then(routine.nudge);
   });
   keeper.showBusy();
   routine.nudge();

@@ -4,11 +4,11 @@ import { ownerOfDevice } from '@/domain/race';
 import { i18n } from '@/i18n';
 import { describeChange } from '@/i18n/describeChange';
 import { createFormat } from '@/i18n/format';
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import type { Replica } from '@/sync/replica';
 import type { CloudContext } from './context';
 
-export function announceRefusals({ tell, settings }: CloudContext, replica: Replica): Stop {
+export function announceRefusals({ tell, settings }: CloudContext, replica: Replica): Unsubscribe {
   let latest = replica.team;
   return replica.subscribe(({ dropped }) => {
     // A change is described against the team that still had it.

@@ -60,12 +60,12 @@ describeWithSupabase('one phone with a signal', () => {
     const tap = (exchange) => captain.save([record(exchange, clock.now())]).then(captain.sync);
 
     await tap(1);
-    runner.host.setInFront(false);
+    runner.host.setForeground(false);
     expect([await tapsSeenAfter(2400), await tapsSeenAfter(100)]).toEqual([0, 1]);
     await tap(2);
     expect([await tapsSeenAfter(29_900), await tapsSeenAfter(100)]).toEqual([1, 2]);
     await tap(3);
-    runner.host.setInFront(true);
+    runner.host.setForeground(true);
     expect(await tapsSeenAfter(0)).toBe(3);
   });
 

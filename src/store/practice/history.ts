@@ -28,11 +28,11 @@ function plan(startAt: number, timeZone: string, runnerIds: string[]): Patch[] {
   // The course lies where this phone's hours match the sun's, so that its night legs fall at night.
   const longitude = Math.min(178, Math.max(-178, -new Date(startAt).getTimezoneOffset() / 4));
   const place = (exchange: number) => ({ lat: 45 + exchange * 0.02, lon: longitude + 1 - exchange * 0.06 });
-  const finish = place(sampleLegs.length);
-  const legs = sampleLegs.map(([exchangeName, distanceKm, gainM, lossM, driveMin], index): Patch => {
+  const start = place(0);
+  const legs = sampleLegs.map(([endName, distanceKm, gainM, lossM, driveMin], index): Patch => {
     const startM = sampleLegs.slice(index).reduce((height, leg) => height - leg[2] + leg[3], 5);
-    const { lat: startLat, lon: startLon } = place(index);
-    const route = { exchangeName, distanceKm, gainM, lossM, driveMin, startLat, startLon };
+    const { lat: endLat, lon: endLon } = place(index + 1);
+    const route = { endName, distanceKm, gainM, lossM, driveMin, endLat, endLon };
     return {
       table: 'legs',
       id: newRow(index),
@@ -45,10 +45,16 @@ function plan(startAt: number, timeZone: string, runnerIds: string[]): Patch[] {
       },
     };
   });
-  const race = { name: sampleNames.race, startAt, timeZone, finishName: sampleNames.finish };
+  const race = {
+    name: sampleNames.race,
+    startAt,
+    timeZone,
+    startName: sampleNames.start,
+    runningOrder: runnerIds,
+  };
   return [
     { table: 'team', id: ONLY_ROW, set: { name: sampleNames.team } },
-    { table: 'race', id: ONLY_ROW, set: { ...race, finishLat: finish.lat, finishLon: finish.lon } },
+    { table: 'race', id: ONLY_ROW, set: { ...race, startLat: start.lat, startLon: start.lon } },
     ...legs,
   ];
 }

@@ -10,14 +10,14 @@ import { writePracticeHistory } from './history';
 const keyOf = (device: number) => `${teamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
 
 export function createPractice(
-  { storage, clock, randomBytes, breathe, localTimeZone }: Services,
+  { storage, clock, randomBytes, yieldToEventLoop, localTimeZone }: Services,
   { team, notices }: CoreStores,
 ) {
   const { open, enter, forget } = team.getState();
   const complain = () => notices.getState().show({ text: i18n.t('storage.fault.storage'), isProblem: true });
 
   async function begin(): Promise<void> {
-    await breathe();
+    await yieldToEventLoop();
     const { changes, people, captain } = writePracticeHistory(clock.now(), localTimeZone, randomBytes);
     await forget(PRACTICE_TEAM_ID);
     await storage.set(people.map(({ device, secretKey }) => [keyOf(device), base64.encode(secretKey)]));

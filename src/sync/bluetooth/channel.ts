@@ -19,7 +19,7 @@ export type Ending = Parting | 'lost';
 export interface ChannelSetting {
   keys: TeamKeys;
   curves: Curves;
-  host: Pick<Host, 'randomBytes' | 'breathe'>;
+  host: Pick<Host, 'randomBytes' | 'yieldToEventLoop'>;
 }
 
 interface ChannelListener {
@@ -83,7 +83,7 @@ export function openChannel(
   }
 
   async function offerKey(): Promise<void> {
-    await host.breathe();
+    await host.yieldToEventLoop();
     const offer = handshake.write(Uint8Array.of(WIRE_VERSION));
     outbound.add(() => transmit(offer));
   }
@@ -93,7 +93,7 @@ export function openChannel(
       const message = decodeMessage(session.open(bytes));
       return message.kind === 'goodbye' ? close(message.parting, true) : listener.onMessage(message);
     }
-    await host.breathe();
+    await host.yieldToEventLoop();
     // Each side offers its newest version, and the older of the two is spoken.
     const [version = 0] = handshake.read(bytes);
     insist(version >= WIRE_VERSION, 'a version is shared');

@@ -1,6 +1,6 @@
 // When to dial. A phone short of links dials anyone; any phone dials an address that it does not know, which may
 // be the other van; and now and then it dials a teammate it has no link to, so that no two groups stay apart.
-import type { Host, Stop } from '@/lib/ports';
+import type { Host, Unsubscribe } from '@/lib/ports';
 import type { AddressBook, Entry } from './addressBook';
 import type { Link } from './link';
 import { isRelay, LINKS } from './linkChoice';
@@ -33,7 +33,7 @@ export function createDialler({
   accept,
   onFail,
 }: DiallerSetting) {
-  const dials = new Map<Entry, { startedAt: number; isGuess: boolean; stop: Stop }>();
+  const dials = new Map<Entry, { startedAt: number; isGuess: boolean; stop: Unsubscribe }>();
   let dialledAt = 0;
   let rotationMs = jittered(ROTATION_MS.usual);
 

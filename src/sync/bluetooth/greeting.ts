@@ -12,7 +12,7 @@ import type { About, Message, Send } from './messages';
 export interface GreetingSetting {
   replica: Replica;
   curves: Curves;
-  host: Pick<Host, 'breathe'>;
+  host: Pick<Host, 'yieldToEventLoop'>;
   about(): About;
 }
 
@@ -33,7 +33,7 @@ export function createGreeting(
   let claim: Message<'hello'> | null = null;
 
   async function judge({ device, proof }: Message<'hello'>): Promise<number | 'refused'> {
-    await host.breathe();
+    await host.yieldToEventLoop();
     const known = replica.team.devices.get(device);
     const isWelcome = known && !known.revoked && device !== ownDevice;
     return isWelcome && curves.verify(proof, theirText, known.publicKey) ? device : 'refused';
@@ -42,7 +42,7 @@ export function createGreeting(
   return {
     async sayHello(handshakeHash: Uint8Array): Promise<void> {
       theirText = proofText(handshakeHash, !isPeripheral);
-      await host.breathe();
+      await host.yieldToEventLoop();
       const proof = curves.sign(proofText(handshakeHash, isPeripheral), secretKey);
       send({ kind: 'hello', device: ownDevice, proof, ...about() });
     },

@@ -1,6 +1,6 @@
 // Phone-to-phone sync for one open team. Timers stop on a phone in a pocket, so nothing here waits on one: every
 // rule is a deadline that `tick` checks, and a frame, a sighting or a tap runs it just as the timer does.
-import type { Clock, Host, Stop } from '@/lib/ports';
+import type { Clock, Host, Unsubscribe } from '@/lib/ports';
 import type { Replica } from '../replica';
 import { createContacts } from './contacts';
 import { type Curves, nobleCurves } from './curves';
@@ -48,7 +48,7 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
   let advertising: AdvertisingState = peripheral ? 'starting' : 'unsupported';
   let reported = JSON.stringify(startingStatus);
   let tickedAt = 0;
-  let stopTimer: Stop | null = null;
+  let stopTimer: Unsubscribe | null = null;
   let isAwake = false;
   let isStopped = false;
 
@@ -65,7 +65,7 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
 
   /** Unless it is scanning hard in front, an iPhone reports each phone once, and must start again to hear of it. */
   function onLoss(): void {
-    if (host.platform === 'ios' && !(scanner.pace() === 'hard' && host.foreground.isInFront()))
+    if (host.platform === 'ios' && !(scanner.pace() === 'hard' && host.foreground.isForeground()))
       scanner.renew();
     wake();
   }
@@ -75,7 +75,7 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
     if (isStopped) return;
     tickedAt = elapsed();
     const isRacing = isRaceOn(replica.team, host.clock.now());
-    const isSeeking = state === 'on' && (isRacing || host.foreground.isInFront());
+    const isSeeking = state === 'on' && (isRacing || host.foreground.isForeground());
     mesh.tick(isSeeking);
     scanner.tick(isSeeking ? paceFor(mesh.proved()) : 'off');
     report(isRacing);
@@ -108,9 +108,9 @@ export function startBluetoothSync({ replica, radio, host, onStatus, curves = no
       mesh.follow(update);
       contacts.follow(update);
       // The screen shows a tap before any time goes on sending it.
-      void host.breathe().then(wake);
+      void host.yieldToEventLoop().then(wake);
     }),
-    host.foreground.subscribe((isInFront) => (isInFront ? searchNow() : wake())),
+    host.foreground.subscribe((isForeground) => (isForeground ? searchNow() : wake())),
     central.watch((next) => {
       state = next;
       wake();

@@ -18,7 +18,7 @@ const REFRESH_MS = 30_000;
 const MOST_MESSAGE_BYTES = { stranger: 2048, teammate: 128 * 1024 };
 
 export interface LinkSetting extends ChannelSetting, GreetingSetting, ExchangeSetting {
-  host: Pick<Host, 'clock' | 'randomBytes' | 'breathe'>;
+  host: Pick<Host, 'clock' | 'randomBytes' | 'yieldToEventLoop'>;
   /** Milliseconds that never run backwards. */
   elapsed(): number;
 }

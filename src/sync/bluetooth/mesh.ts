@@ -20,7 +20,7 @@ interface MeshSetting {
   central: Central;
   keys: TeamKeys;
   curves: Curves;
-  host: Pick<Host, 'platform' | 'clock' | 'randomBytes' | 'foreground' | 'breathe'>;
+  host: Pick<Host, 'platform' | 'clock' | 'randomBytes' | 'foreground' | 'yieldToEventLoop'>;
   elapsed(): number;
   /** Something has happened that may make other things due. */
   onEvent(): void;
@@ -33,7 +33,7 @@ export function createMesh(setting: MeshSetting) {
   /** Oldest first. */
   let links: readonly Link[] = [];
   const proved = () => links.filter(({ peer }) => peer.device !== null);
-  const isHidden = () => host.platform === 'ios' && !host.foreground.isInFront();
+  const isHidden = () => host.platform === 'ios' && !host.foreground.isForeground();
   /** From three to five quarters of the time, so that phones do not act in step. */
   const jittered = (ms: number) => ms * (0.75 + (host.randomBytes(1)[0] ?? 0) / 512);
 

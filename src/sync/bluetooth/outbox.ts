@@ -1,6 +1,6 @@
 // Sends one peer what it lacks, most urgent first. One small batch is out at a time and is stored before the next
 // goes, so a cut loses about a second's work and a new tap never queues behind a backlog.
-import { byStamp, type Change } from '@shared/change';
+import { compareChanges, type Change } from '@shared/change';
 import { serverPatches } from '../changeLog';
 import { MOST_BATCH_CHANGES, packBatch } from './batches';
 import { insist } from './breach';
@@ -21,7 +21,7 @@ function urgency(change: Change): number {
 const mostUrgentLast = (changes: Change[]): Change[] =>
   changes
     .map((change) => ({ change, urgency: urgency(change) }))
-    .sort((a, b) => a.urgency - b.urgency || byStamp(b.change, a.change))
+    .sort((a, b) => a.urgency - b.urgency || compareChanges(b.change, a.change))
     .map(({ change }) => change);
 
 /** A tap goes down every link, and a course goes in many pieces. Either is deflated once. */

@@ -1,5 +1,5 @@
 // What the protocol needs from a radio: ways to find, dial and be dialled, and pipes that move frames in order.
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 
 export type RadioState = 'starting' | 'on' | 'off' | 'denied' | 'unsupported';
 export type AdvertisingState = RadioState | 'failed';
@@ -24,14 +24,14 @@ export interface PipeListener {
 export type Accept = (pipe: Pipe) => PipeListener;
 
 export interface Central {
-  watch(onState: (state: RadioState) => void): Stop;
+  watch(onState: (state: RadioState) => void): Unsubscribe;
   scan(
     service: string,
     pace: ScanPace,
     listener: { onSighting(address: string): void; onFault(fault: ScanFault): void },
-  ): Stop;
+  ): Unsubscribe;
   /** Calls back once, and never before it returns, unless the dial is stopped first. */
-  dial(service: string, address: string, listener: { accept: Accept; onFail(): void }): Stop;
+  dial(service: string, address: string, listener: { accept: Accept; onFail(): void }): Unsubscribe;
 }
 
 export interface Peripheral {
@@ -42,7 +42,7 @@ export interface Peripheral {
   serve(
     service: string,
     listener: { accept: Accept; onState(state: AdvertisingState): void; onTick(): void },
-  ): Stop;
+  ): Unsubscribe;
 }
 
 export interface Radio {

@@ -1,5 +1,5 @@
 // Keeps a scan running at the pace that is wanted, within what phones allow.
-import type { Stop } from '@/lib/ports';
+import type { Unsubscribe } from '@/lib/ports';
 import type { Central, ScanFault, ScanPace } from './radio';
 
 /** A gentle scan on iOS reports each phone once, and Android lets a long scan go quiet. A new one mends both. */
@@ -14,7 +14,7 @@ export function createScanner(
   { elapsed, uptime }: Record<'elapsed' | 'uptime', () => number>,
   onSighting: (address: string) => void,
 ) {
-  let running: { pace: ScanPace; startedAt: number; stop: Stop } | null = null;
+  let running: { pace: ScanPace; startedAt: number; stop: Unsubscribe } | null = null;
   let fault: ScanFault | null = null;
   let faultAt = 0;
   let starts: number[] = [];

@@ -53,7 +53,7 @@ test('check 10 over Bluetooth alone: the earlier of two taps stands, and the oth
 
   for (const { team } of [ana.replica, ben.replica]) {
     expect(team.handoffs[3].at).toBe(tenOClock + 5000);
-    expect(team.records.filter(({ standing }) => standing === 'duplicate')).toMatchObject([
+    expect(team.records.filter(({ recordStatus }) => recordStatus === 'duplicate')).toMatchObject([
       { at: tenOClock + 40_000 },
     ]);
   }
@@ -188,7 +188,7 @@ test('two changes under one number are reported, cause no loop, and are settled 
 
   await ana.replica.receiveFromServer([servers.bytes]);
   await scene.until(() => inStep(ana, ben));
-  expect(ben.replica.team.handoffs[1].at).toBe(hers.madeAt);
+  expect(ben.replica.team.handoffs[1].at).toBe(hers.createdAt);
 });
 
 test('a backlog survives cuts: what has crossed is kept and not sent again', async () => {

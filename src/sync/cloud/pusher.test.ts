@@ -22,7 +22,7 @@ async function queueAnswered(verdictOn) {
   };
 }
 
-test('batches keep stamp order, hold at most 50 changes, and a large change travels alone', async () => {
+test('batches keep logical timestamp order, hold at most 50 changes, and a large change travels alone', async () => {
   const { phone, batches, push, edit } = await queueAnswered(() => ({ verdict: 'applied' }));
   for (let gainM = 0; gainM < 60; gainM++) await edit({ gainM });
   await edit({ note: 'é'.repeat(500) }, 36);

@@ -1,5 +1,5 @@
 // Runs one task again and again, never twice at once: after a rest, sooner when asked, and with backoff while it fails.
-import type { Host, Stop } from '@/lib/ports';
+import type { Host, Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { SECOND_MS } from '@/lib/time';
 
@@ -16,7 +16,7 @@ export function createRoutine(
 ) {
   const inTurn = createQueue();
   let next: Promise<void> | null = null;
-  let cancelTimer: Stop | null = null;
+  let cancelTimer: Unsubscribe | null = null;
   let failures = 0;
   let isStopped = false;
 

@@ -1,63 +1,107 @@
-// The legs in running order, and the standing of every handoff record along them.
+// The legs in running order, and the status of every handoff record along them.
+import type { Row } from '@shared/tables';
 import { judgeExchange } from '@shared/winner';
 import type { Handoff, Leg, Team } from '@/domain/entities';
-import { isWithdrawn } from '@/domain/handoffs';
 import { addTo } from '@/lib/collections';
 import { resolveRunner } from './roster';
-import type { Rows } from './rows';
+import type { Authored, Rows } from './rows';
 
-type Judged = Omit<Handoff, 'exchangeNumber'> & { stamp: number };
+type RecordRow = Authored<Row<'handoffs'>>;
 type Weather = Partial<Pick<Leg, 'typedTempC' | 'forecastTempC' | 'forecastFetchedAt'>>;
 
-function recordsByLeg(rows: Rows): Map<string | null, Judged[]> {
-  const records = [...rows.handoffs].map(([id, row]) => ({ id, ...row }));
-  const groups = new Map<string | null, typeof records>();
-  for (const record of records) addTo(groups, record.legId, record);
-  return new Map([...groups].map(([legId, group]) => [legId, judgeExchange(group)]));
+/** Format 1 flagged each reopened record. Later formats store the reopening on the leg. */
+export function isReopened(rows: Rows, { legId, reopened, logicalTimestamp }: RecordRow): boolean {
+  const reopenedAt = legId === null ? null : rows.legs.get(legId)?.reopenedAt;
+  return reopened || logicalTimestamp < (reopenedAt ?? 0);
 }
 
-/** The stamp at which a leg was first known to be over, or Infinity while it is not. */
-function finishedAtStamp(records: Judged[] = []): number {
-  const real = records.filter((record) => record.kind !== 'estimate' && !isWithdrawn(record));
-  return real.reduce((first, { stamp }) => Math.min(first, stamp), Infinity);
+const isLiveRealRecord = (rows: Rows, record: RecordRow): boolean =>
+  record.kind !== 'estimate' && !record.deleted && !isReopened(rows, record);
+
+/** By leg id, the logical timestamp at which each finished leg was first recorded. */
+function getFinishTimestamps(rows: Rows): Map<string | null, number> {
+  const timestamps = new Map<string | null, number>();
+  for (const record of rows.handoffs.values())
+    if (!timestamps.has(record.legId) && isLiveRealRecord(rows, record))
+      timestamps.set(record.legId, record.logicalTimestamp);
+  return timestamps;
+}
+
+/** One phone may delete a leg while another records it. The record wins. */
+export function getOrderedLegRows(rows: Rows): [id: string, row: Row<'legs'>][] {
+  const finishTimestamps = getFinishTimestamps(rows);
+  return [...rows.legs]
+    .filter(([id, { deleted }]) => !deleted || finishTimestamps.has(id))
+    .sort(([aId, a], [bId, b]) => a.position - b.position || (aId < bId ? -1 : 1));
 }
 
 /** A finished leg keeps the temperature it had. */
-function weatherByLeg(rows: Rows, byLeg: Map<string | null, Judged[]>): Map<string, Weather> {
+function getWeatherByLeg(rows: Rows): Map<string, Weather> {
+  const finishTimestamps = getFinishTimestamps(rows);
   const weather = new Map<string, Weather>();
-  for (const { stamp, patch } of rows.temperatures) {
-    if (stamp < finishedAtStamp(byLeg.get(patch.id)))
+  for (const { logicalTimestamp, patch } of rows.temperatures) {
+    if (logicalTimestamp < (finishTimestamps.get(patch.id) ?? Infinity))
       weather.set(patch.id, { ...weather.get(patch.id), ...patch.set });
   }
   return weather;
 }
 
-export function deriveCourse(rows: Rows): Pick<Team, 'legs' | 'handoffs' | 'records'> {
-  const byLeg = recordsByLeg(rows);
-  const weather = weatherByLeg(rows, byLeg);
-  const legs = [...rows.legs]
-    // One phone may delete a leg while another records it. The tap wins.
-    .filter(([id, { deleted }]) => !deleted || finishedAtStamp(byLeg.get(id)) < Infinity)
-    .sort(([aId, a], [bId, b]) => a.position - b.position || (aId < bId ? -1 : 1))
-    .map(([id, { deleted, ...row }], index): Leg => {
-      const { typedTempC = null, forecastTempC = null, forecastFetchedAt = null } = weather.get(id) ?? {};
-      const runnerId = resolveRunner(rows, row.runnerId);
-      // The id comes first: V8 gives a literal that opens with a spread a shape of its own, which slows every reader.
-      return { id, number: index + 1, ...row, runnerId, typedTempC, forecastTempC, forecastFetchedAt };
-    });
-
-  const byExchange = [null, ...legs.map(({ id }) => id)].map((legId, exchangeNumber) =>
-    (byLeg.get(legId) ?? []).map(({ id, at, kind, standing, device, madeAt }): Handoff => ({
+function deriveLegs(rows: Rows): Leg[] {
+  const weather = getWeatherByLeg(rows);
+  return getOrderedLegRows(rows).map(([id, { deleted, exchangeName, startLat, startLon, ...row }], index) => {
+    const { typedTempC = null, forecastTempC = null, forecastFetchedAt = null } = weather.get(id) ?? {};
+    // The id comes first: V8 gives a literal that opens with a spread a shape of its own, which slows every reader.
+    return {
       id,
-      legId,
-      exchangeNumber,
-      at,
-      kind,
-      standing,
-      device,
-      madeAt,
-    })),
+      number: index + 1,
+      ...row,
+      runnerId: resolveRunner(rows, row.runnerId),
+      firstRunnerId: resolveRunner(rows, row.firstRunnerId),
+      typedTempC,
+      forecastTempC,
+      forecastFetchedAt,
+    };
+  });
+}
+
+/** The records of each exchange, by exchange number. */
+function deriveRecords(rows: Rows, legs: readonly Leg[]): Handoff[][] {
+  const legIds = [null, ...legs.map(({ id }) => id)];
+
+  /** An estimate fills a gap before its source record, and expires if that record is withdrawn or moved before it. */
+  function isExpiredEstimate({ kind, legId, sourceId }: RecordRow): boolean {
+    if (kind !== 'estimate' || sourceId === null) return false;
+    const source = rows.handoffs.get(sourceId);
+    if (!source || !isLiveRealRecord(rows, source)) return true;
+    return legIds.indexOf(source.legId) < legIds.indexOf(legId);
+  }
+
+  const candidatesByLeg = new Map<string | null, (RecordRow & { id: string })[]>();
+  for (const [id, row] of rows.handoffs) {
+    const deleted = row.deleted || isExpiredEstimate(row);
+    addTo(candidatesByLeg, row.legId, { id, ...row, deleted, reopened: isReopened(rows, row) });
+  }
+  return legIds.map((legId, exchangeNumber) =>
+    judgeExchange(candidatesByLeg.get(legId) ?? []).map(
+      ({ id, at, kind, recordStatus, device, createdAt }) => ({
+        id,
+        legId,
+        exchangeNumber,
+        at,
+        kind,
+        recordStatus,
+        device,
+        createdAt,
+      }),
+    ),
   );
-  const handoffs = byExchange.map((records) => records.find(({ standing }) => standing === 'winner') ?? null);
-  return { legs, handoffs, records: byExchange.flat() };
+}
+
+export function deriveCourse(rows: Rows): Pick<Team, 'legs' | 'handoffs' | 'records'> {
+  const legs = deriveLegs(rows);
+  const recordsByExchange = deriveRecords(rows, legs);
+  const handoffs = recordsByExchange.map(
+    (records) => records.find(({ recordStatus }) => recordStatus === 'winner') ?? null,
+  );
+  return { legs, handoffs, records: recordsByExchange.flat() };
 }

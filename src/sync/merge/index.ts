@@ -1,18 +1,25 @@
 import type { Change } from '@shared/change';
-import type { Team } from '@/domain/entities';
+import type { Race, Team } from '@/domain/entities';
 import { deriveCourse } from './course';
-import { deriveMembers } from './roster';
-import { foldRows } from './rows';
+import { foldMigratedRows } from './format1';
+import { deriveMembers, resolveRunner } from './roster';
+import type { Rows } from './rows';
 import { effectiveChanges } from './trust';
 
-/** A team is a pure function of its changes. Pass them in stamp order, less the voided ones. */
+function deriveRace(rows: Rows): Race {
+  const { finishName, finishLat, finishLon, ...race } = rows.race;
+  const runnerIds = race.runningOrder.flatMap((id) => resolveRunner(rows, id) ?? []);
+  return { ...race, runningOrder: [...new Set(runnerIds)] };
+}
+
+/** A team is a pure function of its changes. Pass them in logical timestamp order, less the voided ones. */
 export function deriveTeam(held: readonly Change[]): Team {
   const changes = effectiveChanges(held);
-  const rows = foldRows(changes);
+  const rows = foldMigratedRows(changes);
   const members = deriveMembers(rows);
   return {
     ...rows.team,
-    race: rows.race,
+    race: deriveRace(rows),
     members,
     membersById: new Map(members.map((member) => [member.id, member])),
     ...deriveCourse(rows),

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { newRow, rowId } from '@shared/ids';
-import { deleteRecordPatch, moveRecordPatch, reopenPatches, rivalTap } from '@/domain/handoffs';
+import { deleteRecordPatch, moveRecordPatch, buildReopenPatches, rivalTap } from '@/domain/handoffs';
 import { raceStatus } from '@/domain/race';
-import { undoPatches } from '@/domain/undo';
+import { buildUndoPatches } from '../revert';
 import { seeded } from '@dev/testing/seeded';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
 
@@ -17,7 +17,7 @@ function setUp() {
   const leg = (number, set) => ({ table: 'legs', id: world.legId(number), set });
   const idOf = (person) => world.credentials[person].memberId;
   const member = (person, set) => ({ table: 'members', id: idOf(person), set });
-  const standings = () => world.derive().records.map(({ standing }) => standing);
+  const standings = () => world.derive().records.map(({ recordStatus }) => recordStatus);
   return { ...world, as, leg, idOf, member, standings };
 }
 
@@ -66,7 +66,7 @@ describe('handoffs', () => {
     as(RUNNER, record(4, at(100)));
     as(OTHER, record(4, at(101)));
     expect(status()).toBe('finished');
-    as(CAPTAIN, ...reopenPatches(derive()));
+    as(CAPTAIN, ...buildReopenPatches(derive(), 0));
     expect(raceStatus(derive(), at(200))).toBe('live');
     as(RUNNER, record(4, at(300)));
     expect([status(), derive().handoffs[4].at]).toEqual(['finished', at(300)]);
@@ -197,7 +197,8 @@ describe('properties', () => {
       world.as(RUNNER, world.record(1, at(3)));
       const before = world.derive();
       const change = world.as(CAPTAIN, randomPatch(world, random));
-      world.as(CAPTAIN, ...undoPatches(before, change.patches));
+      const patches = buildUndoPatches(world.derive(), [change]);
+      if (patches.length > 0) world.as(CAPTAIN, ...patches);
       expect(withoutLog(world.derive())).toEqual(withoutLog(before));
     });
     fc.assert(property, { seed: 2, numRuns: 60 });

@@ -1,32 +1,48 @@
 // The people of a team, with each claimed roster entry folded into the member who claimed it.
+import { blankContact, blankPreferences } from '@/domain/blanks';
 import type { Fitness, Member } from '@/domain/entities';
-import type { Rows } from './rows';
+import type { Authored, Rows } from './rows';
 
-/** The newer of the member's own effort and that of the entry they claimed. */
-function fitnessOf(rows: Rows, ids: string[]): Fitness | null {
-  const [latest] = ids.flatMap((id) => rows.fitness.get(id) ?? []).sort((a, b) => b.stamp - a.stamp);
+/** The most recently written of the rows in `table` that have one of `ids`. */
+const findLatestRow = <T>(table: Map<string, Authored<T>>, ids: string[]): Authored<T> | undefined =>
+  ids.flatMap((id) => table.get(id) ?? []).sort((a, b) => b.logicalTimestamp - a.logicalTimestamp)[0];
+
+function deriveFitness(rows: Rows, ids: string[]): Fitness | null {
+  const liveIds = ids.filter((id) => !rows.fitness.get(id)?.deleted);
+  const latest = findLatestRow(rows.fitness, liveIds);
   if (!latest) return null;
-  const { distanceKm, durationSec, runDate, device, madeAt } = latest;
+  const { distanceKm, durationSec, runDate, device, createdAt } = latest;
   return {
     distanceKm,
     durationSec,
     runDate,
     updatedBy: rows.devices.get(device)?.memberId ?? null,
-    updatedAt: madeAt,
+    updatedAt: createdAt,
   };
 }
 
+/** Of a member's personal data and that of the entry which they claimed, the newer applies. */
 export function deriveMembers(rows: Rows): Member[] {
   const present = [...rows.members].filter(([, { deleted }]) => !deleted);
-  const entryOf = new Map(present.map(([id, { claimedBy }]) => [claimedBy, id]));
-  const nameOf = (id: string) => rows.names.get(id) ?? '';
+  const entryIdsByClaimer = new Map(present.map(([id, { claimedBy }]) => [claimedBy, id]));
+  const getName = (id: string) => rows.names.get(id)?.name ?? '';
   return present
     .filter(([, { claimedBy }]) => claimedBy === null)
-    .map(([id, { role, van, hasAccount, outFromLeg }]) => {
-      const entryId = entryOf.get(id);
-      const claimedEntry = entryId ? { id: entryId, name: nameOf(entryId) } : null;
-      const fitness = fitnessOf(rows, entryId ? [id, entryId] : [id]);
-      return { id, name: nameOf(id), role, van, hasAccount, outFromLeg, claimedEntry, fitness };
+    .map(([id, { deleted, claimedBy, ...row }]) => {
+      const entryId = entryIdsByClaimer.get(id);
+      const ids = entryId ? [id, entryId] : [id];
+      const { phone, note } = findLatestRow(rows.contacts, ids) ?? blankContact;
+      const { maxKm, avoidsClimbs, avoidsDescents, rideWithId } =
+        findLatestRow(rows.preferences, ids) ?? blankPreferences;
+      return {
+        id,
+        name: getName(id),
+        ...row,
+        claimedEntry: entryId ? { id: entryId, name: getName(entryId) } : null,
+        fitness: deriveFitness(rows, ids),
+        contact: { phone, note },
+        preferences: { maxKm, avoidsClimbs, avoidsDescents, rideWithId: resolveRunner(rows, rideWithId) },
+      };
     });
 }
 

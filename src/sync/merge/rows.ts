@@ -1,23 +1,25 @@
-// Folds changes, taken in stamp order, into rows: the last writer of each field wins.
+// Folds changes, taken in logical timestamp order, into rows: the last writer of each field wins.
 import type { Change } from '@shared/change';
 import { isCreatedBy } from '@shared/ids';
 import { failsPrecondition } from '@shared/patches';
 import type { Patch, Row } from '@shared/tables';
 import { blankLeg, blankMember, blankRace } from '@/domain/blanks';
 
-type Authored<T> = T & Pick<Change, 'device' | 'stamp' | 'madeAt'>;
+export type Authored<T> = T & Pick<Change, 'device' | 'logicalTimestamp' | 'createdAt'>;
 
 export interface Rows {
   team: Row<'team'>;
   race: Row<'race'>;
   members: Map<string, Row<'members'>>;
-  names: Map<string, string>;
+  names: Map<string, Row<'names'>>;
   fitness: Map<string, Authored<Row<'fitness'>>>;
+  contacts: Map<string, Authored<Row<'contacts'>>>;
+  preferences: Map<string, Authored<Row<'preferences'>>>;
   legs: Map<string, Row<'legs'>>;
   handoffs: Map<string, Authored<Row<'handoffs'>>>;
   devices: Map<number, Row<'devices'>>;
   /** Every setting of a temperature, so that a finished leg can keep the one it had. */
-  temperatures: { stamp: number; patch: Patch<'legs'> }[];
+  temperatures: { logicalTimestamp: number; patch: Patch<'legs'> }[];
 }
 
 /** A patch to a row whose creation has not arrived waits: the log is folded afresh when it does. */
@@ -27,11 +29,12 @@ function update<K, T extends object>(table: Map<K, T>, id: K, set: Partial<T>, c
   else if (created) table.set(id, { ...created, ...set });
 }
 
-// The casts rest on the format: efforts and new handoffs are unpacked whole or not at all, and the server
-// admits a device with all its fields.
+// The casts rest on the format: personal rows and new handoffs are unpacked whole or not at all, and the server
+// registers a device with all its fields.
 function apply(rows: Rows, patch: Patch, change: Change): void {
   const { id } = patch;
-  const author = { device: change.device, stamp: change.stamp, madeAt: change.madeAt };
+  const { device, logicalTimestamp, createdAt } = change;
+  const author = { device, logicalTimestamp, createdAt };
   const ifNew = <T>(blank: T) => (isCreatedBy(id, change) ? blank : null);
   switch (patch.table) {
     case 'team':
@@ -42,21 +45,32 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
       update(rows.members, id, patch.set, ifNew(blankMember));
       break;
     case 'names':
-      rows.names.set(id, patch.set.name ?? '');
+      rows.names.set(id, patch.set as Row<'names'>);
       break;
     case 'fitness':
       rows.fitness.set(id, { ...(patch.set as Row<'fitness'>), ...author });
       break;
+    case 'contacts':
+      rows.contacts.set(id, { ...(patch.set as Row<'contacts'>), ...author });
+      break;
+    case 'preferences':
+      rows.preferences.set(id, { ...(patch.set as Row<'preferences'>), ...author });
+      break;
     case 'legs':
       update(rows.legs, id, patch.set, ifNew(blankLeg));
       if ('typedTempC' in patch.set || 'forecastTempC' in patch.set)
-        rows.temperatures.push({ stamp: change.stamp, patch });
+        rows.temperatures.push({ logicalTimestamp, patch });
       break;
     case 'handoffs': {
       const existing = rows.handoffs.get(id);
       if (existing && failsPrecondition(patch, existing)) break;
-      const record = { ...(patch.set as Row<'handoffs'>), ...author, deleted: false, reopened: false };
-      update(rows.handoffs, id, patch.set, ifNew(record));
+      const defaults = { deleted: false, reopened: false, sourceId: null };
+      update(
+        rows.handoffs,
+        id,
+        patch.set,
+        ifNew({ ...(patch.set as Row<'handoffs'>), ...author, ...defaults }),
+      );
       break;
     }
     case 'devices':
@@ -80,6 +94,8 @@ export function foldRows(changes: readonly Change[]): Rows {
     members: new Map(),
     names: new Map(),
     fitness: new Map(),
+    contacts: new Map(),
+    preferences: new Map(),
     legs: new Map(),
     handoffs: new Map(),
     devices: new Map(),

@@ -12,7 +12,15 @@ export const admin = createClient(
   { auth: { persistSession: false, autoRefreshToken: false } },
 );
 
-export interface Delivered extends Omit<Change, 'bytes'> {
+/** SQL's names for a change's `logicalTimestamp` and `createdAt`. */
+interface SqlTimestamps {
+  stamp: number;
+  madeAt: number;
+}
+
+type StoredDraft = Pick<Draft, 'device' | 'seq' | 'patches'> & SqlTimestamps;
+
+export interface Delivered extends Omit<Change, 'bytes'>, SqlTimestamps {
   bytes: string;
   subject: string | null;
   isTapOrUndo: boolean;
@@ -33,7 +41,7 @@ type LegHours = InTeam & { hours: Record<string, number> };
 
 interface Procedures {
   unsigned_changes(args: { team?: string }): {
-    teams: { teamId: string; signingKey: string; drafts: Draft[] }[];
+    teams: { teamId: string; signingKey: string; drafts: StoredDraft[] }[];
   };
   publish_signed(args: { team: string; signed: Record<number, string> }): void;
   device_keys(args: InTeam): Record<number, string>;

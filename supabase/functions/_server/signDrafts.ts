@@ -15,9 +15,9 @@ export async function signDrafts(team?: string): Promise<void> {
   const { teams } = await call('unsigned_changes', { team });
   for (const { teamId, signingKey, drafts } of teams) {
     const key = base64.decode(signingKey);
-    const signed = drafts.map((draft) => {
+    const signed = drafts.map(({ stamp, madeAt, ...draft }) => {
       const { seq, bytes } = signChange(
-        { ...draft, patches: draft.patches.map(withKeyAsBytes) },
+        { ...draft, logicalTimestamp: stamp, createdAt: madeAt, patches: draft.patches.map(withKeyAsBytes) },
         teamId,
         key,
       );

@@ -108,7 +108,7 @@ export type Verdict =
   /** Unreadable, or not signed by an admitted phone. Nothing is stored and nothing is voided. */
   | { verdict: 'discarded' };
 
-/** Changes in stamp order. With none, a push only asks whether the caller is still a member. */
+/** Changes in logical timestamp order. With none, a push only asks whether the caller is still a member. */
 export interface PushRequest {
   teamId: string;
   changes: string[];

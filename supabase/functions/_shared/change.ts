@@ -1,26 +1,29 @@
 // One user action as signed bytes. Storage, Bluetooth, text messages and the cloud all carry the same ones:
-// MessagePack [format, device, seq, stamp, stamp - madeAt, ...patches], then 64 bytes of Ed25519 signature.
+// MessagePack [format, device, seq, logicalTimestamp, logicalTimestamp - createdAt, ...patches], then 64 bytes of
+// Ed25519 signature.
 import { Decoder, Encoder } from '@msgpack/msgpack';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { decimal, demand, instant, isCount, type Origin } from './fields.ts';
+import { decimal, assertValid, instant, isCount, type Origin } from './fields.ts';
 import { changeId } from './ids.ts';
 import { bounds, limits } from './limits.ts';
-import { packPatch, unpackPatches } from './patches.ts';
+import { hasRetiredField, packPatch, unpackPatches } from './patches.ts';
 import type { Patch } from './tables.ts';
 
-const FORMAT = 1;
+/** The format that is written. Appending a table or a field does not raise it, because readers skip those. */
+export const FORMAT = 2;
 export const SIGNATURE_BYTES = 64;
 export const SECRET_KEY_BYTES = 32;
 
-/** `madeAt` is what the author's clock read. `stamp` orders edits, and runs ahead of a slow clock. */
+/** `createdAt` is what the author's clock read. `logicalTimestamp` orders edits, and runs ahead of a slow clock. */
 export interface Draft extends Origin {
-  stamp: number;
+  logicalTimestamp: number;
   patches: readonly Patch[];
 }
 
 export interface Change extends Draft {
   id: string;
+  format: number;
   bytes: Uint8Array;
   /** A faulty change has no patches, but it is still stored and passed on. */
   fault: 'newerFormat' | 'invalid' | null;
@@ -28,15 +31,15 @@ export interface Change extends Draft {
 
 const encoder = new Encoder();
 const decoder = new Decoder({ maxArrayLength: 4096, maxMapLength: 4096 });
-const stampField = decimal(bounds.instant);
+const timestampField = decimal(bounds.instant);
 
-/** A hybrid logical clock in one number: the time, unless that would not be after every stamp seen. */
-export const nextStamp = (now: number, latestSeen: number): number =>
+/** A hybrid logical clock in one number: the time, unless that would not be after every timestamp seen. */
+export const getNextLogicalTimestamp = (now: number, latestSeen: number): number =>
   Math.min(Math.max(Math.round(now), latestSeen + 1), bounds.instant.max);
 
 /** The one order in which edits merge, on every phone and on the server. */
-export const byStamp = (a: Draft, b: Draft): number =>
-  a.stamp - b.stamp || a.device - b.device || a.seq - b.seq;
+export const compareChanges = (a: Draft, b: Draft): number =>
+  a.logicalTimestamp - b.logicalTimestamp || a.device - b.device || a.seq - b.seq;
 
 export const publicKeyOf = (secretKey: Uint8Array): Uint8Array => ed25519.getPublicKey(secretKey);
 
@@ -47,18 +50,34 @@ const signedText = (teamId: string, body: Uint8Array) =>
 export function readChange(bytes: Uint8Array): Change | null {
   let change: Change | null = null;
   try {
-    demand(bytes.length <= limits.changeBytes);
+    assertValid(bytes.length <= limits.changeBytes, bytes.length);
     const body = decoder.decode(bytes.subarray(0, -SIGNATURE_BYTES));
-    demand(Array.isArray(body));
-    const [format, device, seq, rawStamp, lead, ...patches]: unknown[] = body;
-    demand(isCount(format) && format > 0 && isCount(device) && isCount(seq) && seq > 0);
-    const stamp = stampField.unpack(rawStamp, { device, seq, madeAt: 0 });
+    assertValid(Array.isArray(body), body);
+    const [format, device, seq, rawTimestamp, lead, ...rawPatches]: unknown[] = body;
+    assertValid(isCount(format) && format > 0 && isCount(device) && isCount(seq) && seq > 0, [
+      format,
+      device,
+      seq,
+    ]);
+    const logicalTimestamp = timestampField.unpack(rawTimestamp, { device, seq, createdAt: 0 });
     const id = changeId({ device, seq });
     const fault = format > FORMAT ? 'newerFormat' : 'invalid';
-    change = { id, device, seq, stamp, madeAt: stamp, patches: [], bytes, fault };
-    demand(format === FORMAT && typeof lead === 'number');
-    change.madeAt = instant.unpack(-lead, change);
-    change.patches = unpackPatches(patches, change);
+    change = {
+      id,
+      format,
+      device,
+      seq,
+      logicalTimestamp,
+      createdAt: logicalTimestamp,
+      patches: [],
+      bytes,
+      fault,
+    };
+    assertValid(format <= FORMAT && typeof lead === 'number', [format, lead]);
+    change.createdAt = instant.unpack(-lead, change);
+    const patches = unpackPatches(rawPatches, change);
+    assertValid(format === 1 || !patches.some(hasRetiredField), patches);
+    change.patches = patches;
     change.fault = null;
   } catch {
     // What was read up to the fault is the answer.
@@ -68,12 +87,19 @@ export function readChange(bytes: Uint8Array): Change | null {
 
 /** Throws if the draft holds a value that its readers would refuse. */
 export function signChange(draft: Draft, teamId: string, secretKey: Uint8Array): Change {
-  const { device, seq, stamp } = draft;
-  const origin = { device, seq, madeAt: Math.round(draft.madeAt) };
+  const { device, seq, logicalTimestamp } = draft;
+  const origin = { device, seq, createdAt: Math.round(draft.createdAt) };
   const patches = draft.patches.map((patch) => packPatch(patch, origin));
-  const body = encoder.encode([FORMAT, device, seq, stamp, stamp - origin.madeAt, ...patches]);
+  const body = encoder.encode([
+    FORMAT,
+    device,
+    seq,
+    logicalTimestamp,
+    logicalTimestamp - origin.createdAt,
+    ...patches,
+  ]);
   const change = readChange(concatBytes(body, ed25519.sign(signedText(teamId, body), secretKey)));
-  demand(change !== null && change.fault === null);
+  assertValid(change !== null && change.fault === null, draft);
   return change;
 }
 

@@ -3,7 +3,7 @@ import { type ChangeNumber, isNewRow, rowId } from './ids.ts';
 import { type Bounds, bounds } from './limits.ts';
 
 export interface Origin extends ChangeNumber {
-  madeAt: number;
+  createdAt: number;
 }
 
 export interface Field<T> {
@@ -12,8 +12,9 @@ export interface Field<T> {
   unpack(raw: unknown, origin: Origin): T;
 }
 
-export function demand(holds: boolean): asserts holds {
-  if (!holds) throw new RangeError('A change holds a value that its field does not allow');
+export function assertValid(isValid: boolean, value: unknown): asserts isValid {
+  if (!isValid)
+    throw new RangeError('A change holds a value that its field does not allow', { cause: value });
 }
 
 export const isCount = (raw: unknown): raw is number =>
@@ -22,19 +23,19 @@ export const isCount = (raw: unknown): raw is number =>
 export const isWithin = (value: number, { min, max }: Bounds): boolean => value >= min && value <= max;
 
 function whole(raw: unknown): number {
-  demand(typeof raw === 'number' && Number.isSafeInteger(raw));
+  assertValid(typeof raw === 'number' && Number.isSafeInteger(raw), raw);
   return raw;
 }
 
 function within(value: number, range: Bounds): number {
-  demand(isWithin(value, range));
+  assertValid(isWithin(value, range), value);
   return value;
 }
 
 const verbatim = <T>(allows: (raw: unknown) => raw is T): Field<T> => ({
   pack: (value) => value,
   unpack(raw) {
-    demand(allows(raw));
+    assertValid(allows(raw), raw);
     return raw;
   },
 });
@@ -63,15 +64,15 @@ export const decimal = (range: Bounds, places = 0): Field<number> => ({
 
 /** Travels as its distance from the moment the change was made, so a tap's time takes one byte. */
 export const instant: Field<number> = {
-  pack: (value, { madeAt }) => Math.round(value) - madeAt,
-  unpack: (raw, { madeAt }) => within(whole(raw) + madeAt, bounds.instant),
+  pack: (value, { createdAt }) => Math.round(value) - createdAt,
+  unpack: (raw, { createdAt }) => within(whole(raw) + createdAt, bounds.instant),
 };
 
 export const oneOf = <const T>(...values: T[]): Field<T> => ({
   pack: (value) => values.indexOf(value),
   unpack(raw) {
     const value = values[whole(raw)];
-    demand(value !== undefined);
+    assertValid(value !== undefined, raw);
     return value;
   },
 });
@@ -79,7 +80,7 @@ export const oneOf = <const T>(...values: T[]): Field<T> => ({
 export const listOf = <T>(item: Field<T>, maxLength: number): Field<readonly T[]> => ({
   pack: (values, origin) => values.map((value) => item.pack(value, origin)),
   unpack(raw, origin) {
-    demand(Array.isArray(raw) && raw.length <= maxLength);
+    assertValid(Array.isArray(raw) && raw.length <= maxLength, raw);
     return raw.map((value) => item.unpack(value, origin));
   },
 });
@@ -92,7 +93,7 @@ export const orNull = <T>(field: Field<T>): Field<T | null> => ({
 export const dottedId = (parts: number): Field<string> => ({
   pack: (id) => (id ? id.split('.').map(Number) : []),
   unpack(raw) {
-    demand(Array.isArray(raw) && raw.length === parts && raw.every(isCount));
+    assertValid(Array.isArray(raw) && raw.length === parts && raw.every(isCount), raw);
     return raw.join('.');
   },
 });

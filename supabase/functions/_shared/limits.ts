@@ -19,6 +19,9 @@ export const bounds = {
   tempC: { min: -60, max: 60 },
   driveMin: { min: 0, max: 600 },
   bufferPct: { min: 0, max: 50 },
+  legsPerTurn: { min: 1, max: 3 },
+  /** A runner's cap on their total distance. */
+  maxKm: { min: 1, max: 1000 },
   /** Milliseconds since 1970, up to the end of the year 9999. */
   instant: { min: 0, max: 253_402_300_799_999 },
 } as const satisfies Record<string, Bounds>;
@@ -31,5 +34,6 @@ export const limits = {
   nameChars: 80,
   placeChars: 160,
   noteChars: 500,
+  phoneChars: 40,
   profilePoints: 64,
 } as const;

@@ -1,42 +1,55 @@
 // A patch on the wire is [table, id, mask, ...values], with one bit of the mask for each field that is set.
-import { demand, type Field, isCount, type Origin } from './fields.ts';
+// A reader skips a table or a field that it does not know, so a later release may append either.
+import { assertValid, type Field, isCount, type Origin } from './fields.ts';
 import { isCreatedBy, originOf } from './ids.ts';
 import { bounds } from './limits.ts';
-import { type Patch, type Table, tables } from './tables.ts';
+import { isRetiredField, type Patch, personalTables, type Table, tables } from './tables.ts';
 
 const layouts = Object.entries(tables).map(([table, { id, fields }]) => ({
   table: table as Table,
   id,
-  fields: Object.entries(fields as Record<string, Field<unknown>>),
+  fields: Object.entries(fields as Record<string, Field<unknown>>).map(([name, codec]) => ({ name, codec })),
 }));
 
+// The mask uses arithmetic, since bitwise operators would limit a table to 31 fields.
 export function packPatch(patch: Patch, origin: Origin): unknown[] {
-  const number = layouts.findIndex(({ table }) => table === patch.table);
-  const layout = layouts[number];
-  demand(layout !== undefined);
+  const tableIndex = layouts.findIndex(({ table }) => table === patch.table);
+  const layout = layouts[tableIndex];
+  assertValid(layout !== undefined, patch.table);
   const set: Record<string, unknown> = patch.set;
   const values: unknown[] = [];
   let mask = 0;
-  layout.fields.forEach(([name, field], bit) => {
+  layout.fields.forEach(({ name, codec }, bit) => {
     if (set[name] === undefined) return;
-    mask |= 1 << bit;
-    values.push(field.pack(set[name], origin));
+    mask += 2 ** bit;
+    values.push(codec.pack(set[name], origin));
   });
-  return [number, layout.id.pack(patch.id, origin), mask, ...values];
+  return [tableIndex, layout.id.pack(patch.id, origin), mask, ...values];
 }
 
-function unpackPatch(raw: unknown, origin: Origin): Patch {
-  demand(Array.isArray(raw));
-  const [number, id, mask]: unknown[] = raw;
-  const layout = isCount(number) ? layouts[number] : undefined;
-  demand(layout !== undefined && isCount(mask) && mask > 0 && mask < 1 << layout.fields.length);
+/** Null if the patch's table is unknown, or if it only updates unknown fields. */
+function unpackPatch(raw: unknown, origin: Origin): Patch | null {
+  assertValid(Array.isArray(raw), raw);
+  const [tableIndex, rawId, mask]: unknown[] = raw;
+  assertValid(isCount(tableIndex), tableIndex);
+  const layout = layouts[tableIndex];
+  if (!layout) return null;
+  assertValid(typeof mask === 'number' && Number.isSafeInteger(mask) && mask > 0, mask);
   const set: Record<string, unknown> = {};
-  let next = 3;
-  layout.fields.forEach(([name, field], bit) => {
-    if (mask & (1 << bit)) set[name] = field.unpack(raw[next++], origin);
-  });
-  demand(next === raw.length);
-  return { table: layout.table, id: layout.id.unpack(id, origin), set };
+  let valueIndex = 3;
+  for (let bits = mask, bit = 0; bits > 0; bits = Math.floor(bits / 2), bit++) {
+    if (bits % 2 === 0) continue;
+    const field = layout.fields[bit];
+    if (field) set[field.name] = field.codec.unpack(raw[valueIndex], origin);
+    valueIndex++;
+  }
+  assertValid(valueIndex === raw.length, raw);
+  const id = layout.id.unpack(rawId, origin);
+  const hasKnownField = mask % 2 ** layout.fields.length > 0;
+  if (!hasKnownField && !isCreatedBy(id, origin)) return null;
+  // Setting an effort restores one that was deleted.
+  if (layout.table === 'fitness') set.deleted ??= false;
+  return { table: layout.table, id, set };
 }
 
 /** Compared in whole metres, as stored, so that a pace exactly on a bound is inside it. */
@@ -47,19 +60,24 @@ export function isPlausibleEffort(distanceKm: number, durationSec: number): bool
 }
 
 /**
- * A fitness patch sets every field. So does a patch that creates a handoff, whose `at` and `kind` are then immutable.
- * In a handoff update, `at` is a precondition: the patch is ignored unless it equals the record's `at`.
+ * A patch to `fitness`, `contacts` or `preferences` sets the whole row. A patch that creates a handoff sets its `legId`,
+ * `at` and `kind`. In a handoff update, `at` is a precondition: the patch is ignored unless it equals the record's `at`.
  */
 function hasValidFields(patch: Patch, origin: Origin): boolean {
   if (patch.table === 'fitness') {
     const { distanceKm, durationSec, runDate } = patch.set;
     return !!distanceKm && !!durationSec && !!runDate && isPlausibleEffort(distanceKm, durationSec);
   }
+  if (patch.table === 'contacts') return ![patch.set.phone, patch.set.note].includes(undefined);
+  if (patch.table === 'preferences') {
+    const { maxKm, avoidsClimbs, avoidsDescents, rideWithId } = patch.set;
+    return ![maxKm, avoidsClimbs, avoidsDescents, rideWithId].includes(undefined);
+  }
   if (patch.table === 'handoffs') {
-    const { legId, at, kind } = patch.set;
+    const { legId, at, kind, sourceId } = patch.set;
     return isCreatedBy(patch.id, origin)
       ? legId !== undefined && at !== undefined && kind !== undefined
-      : kind === undefined;
+      : kind === undefined && sourceId === undefined;
   }
   return true;
 }
@@ -68,12 +86,18 @@ function hasValidFields(patch: Patch, origin: Origin): boolean {
 export const failsPrecondition = ({ set }: Patch<'handoffs'>, record: { at: number }): boolean =>
   set.at !== undefined && set.at !== record.at;
 
-/** The member whose name or fitness the patches hold, if any. Erasure goes by this. */
+export const hasRetiredField = ({ table, set }: Patch): boolean =>
+  Object.keys(set).some((field) => isRetiredField(table, field));
+
+export const isPersonalPatch = ({ table }: Patch): boolean => personalTables.includes(table);
+
+/** The member whose personal data the patches hold, if any. Erasure goes by this. */
 export const subjectOf = (patches: readonly Patch[]): string | null =>
-  patches.find(({ table }) => table === 'names' || table === 'fitness')?.id ?? null;
+  patches.find(isPersonalPatch)?.id ?? null;
 
 /** Taps and their undoing: accepted from any device that was once admitted, even after its member has left. */
 export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] }): boolean =>
+  change.patches.length > 0 &&
   change.patches.every(
     (patch) =>
       patch.table === 'handoffs' &&
@@ -85,9 +109,13 @@ export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] 
 
 /** Throws unless every value is allowed. */
 export function unpackPatches(raws: unknown[], origin: Origin): Patch[] {
-  const patches = raws.map((raw) => unpackPatch(raw, origin));
-  demand(patches.length > 0 && patches.every((patch) => hasValidFields(patch, origin)));
+  const patches = raws.map((raw) => unpackPatch(raw, origin)).filter((patch) => patch !== null);
+  assertValid(raws.length > 0 && patches.every((patch) => hasValidFields(patch, origin)), patches);
   // Personal data travels alone, so that erasing it takes nothing else along.
-  demand(patches.length === 1 || subjectOf(patches) === null);
+  assertValid(raws.length === 1 || subjectOf(patches) === null, patches);
   return patches;
 }
+
+/** `patches` as a reader of the change `origin` gets them: values rounded, and each `newRow` replaced by its id. */
+export const resolvePatches = (patches: readonly Patch[], origin: Origin): Patch[] =>
+  patches.flatMap((patch) => unpackPatches([packPatch(patch, origin)], origin));

@@ -1,4 +1,5 @@
-// What a change can say. The order of the tables, of their fields and of each `oneOf` is part of format 1.
+// What a change can say. The order of the tables, of their fields and of each `oneOf` is part of the format.
+// Append a new table or field at the end, and never remove one.
 import {
   day,
   decimal,
@@ -22,6 +23,9 @@ const latitude = orNull(decimal(bounds.latitude, 6));
 const longitude = orNull(decimal(bounds.longitude, 6));
 const climb = decimal(bounds.climbM, 1);
 const temperature = orNull(decimal(bounds.tempC, 1));
+const note = text(limits.noteChars);
+/** One van's own drive to an exchange, from where it rests. Null until someone states it. */
+const vanDriveMin = orNull(decimal(bounds.driveMin));
 
 export const tables = {
   team: {
@@ -40,6 +44,20 @@ export const tables = {
       finishName: place,
       finishLat: latitude,
       finishLon: longitude,
+      /** Exchange 0. Every other exchange is stored on the leg that ends there. */
+      startName: place,
+      startLat: latitude,
+      startLon: longitude,
+      startNote: note,
+      van1DriveMin: vanDriveMin,
+      van2DriveMin: vanDriveMin,
+      /** Replaces the team's start time. An edit of the start time clears it, so the later of the two wins. */
+      delayedStartAt: orNull(instant),
+      terrain: oneOf('road', 'trail'),
+      /** Member ids. It is one value, so that concurrent edits never put two runners in one slot. */
+      runningOrder: listOf(row, limits.members),
+      legsPerTurn: decimal(bounds.legsPerTurn),
+      vanCount: oneOf(0, 1, 2),
     },
   },
   members: {
@@ -54,6 +72,9 @@ export const tables = {
       claimedBy: orNull(row),
       /** Hurt or ill, and not to be given this leg or any later one. */
       outFromLeg: orNull(decimal({ min: 1, max: limits.legs })),
+      isDriver: flag,
+      /** A suggested order keeps this runner in their slot. */
+      isPinned: flag,
     },
   },
   /** Keyed by member. */
@@ -65,6 +86,7 @@ export const tables = {
       distanceKm: decimal(bounds.effortKm, 3),
       durationSec: decimal({ min: 1, max: bounds.effortKm.max * bounds.effortPaceSecPerKm.max }),
       runDate: day,
+      deleted: flag,
     },
   },
   legs: {
@@ -75,7 +97,6 @@ export const tables = {
       distanceKm: orNull(decimal(bounds.legKm, 3)),
       gainM: climb,
       lossM: climb,
-      /** Where the leg starts. */
       exchangeName: place,
       startLat: latitude,
       startLon: longitude,
@@ -83,7 +104,7 @@ export const tables = {
       /** The drive to the exchange where the leg ends. */
       driveMin: decimal(bounds.driveMin),
       /** About the exchange where the leg ends. */
-      note: text(limits.noteChars),
+      note,
       /** Heights in metres at even steps along the leg. */
       profile: orNull(listOf(decimal(bounds.heightM), limits.profilePoints)),
       typedTempC: temperature,
@@ -98,6 +119,20 @@ export const tables = {
       deleted: flag,
       /** Hold: the leg starts at the later of this time and the incoming runner's arrival. */
       holdEndsAt: orNull(instant),
+      /** The exchange where the leg ends. It moves, and is deleted, with the leg. */
+      endName: place,
+      endLat: latitude,
+      endLon: longitude,
+      closesAt: orNull(instant),
+      van1DriveMin: vanDriveMin,
+      van2DriveMin: vanDriveMin,
+      /** A logical timestamp. Records of this leg's end that were created before it no longer count. */
+      reopenedAt: orNull(instant),
+      /** On a leg shared by two runners: who started it and how far they ran. `runnerId` finishes it. */
+      firstRunnerId: orNull(row),
+      firstRunnerKm: orNull(decimal(bounds.legKm, 3)),
+      /** The leg's own name, such as a trail loop's. */
+      name,
     },
   },
   handoffs: {
@@ -109,8 +144,9 @@ export const tables = {
       /** `heard` is a time passed on by phone or radio. */
       kind: oneOf('tap', 'estimate', 'correction', 'heard'),
       deleted: flag,
-      /** Set on each finish record when the captain reopens the race. */
       reopened: flag,
+      /** On an estimate: the record that caused it. It counts only while that one counts at a later exchange. */
+      sourceId: orNull(row),
     },
   },
   /** Keyed by device number. */
@@ -127,9 +163,35 @@ export const tables = {
       stamp: decimal(bounds.instant),
     },
   },
+  /** Keyed by member. */
+  contacts: { id: row, fields: { phone: text(limits.phoneChars), note } },
+  /** Keyed by member: what a runner asks of the running order. */
+  preferences: {
+    id: row,
+    fields: {
+      maxKm: orNull(decimal(bounds.maxKm, 3)),
+      avoidsClimbs: flag,
+      avoidsDescents: flag,
+      rideWithId: orNull(row),
+    },
+  },
 };
 
 export type Table = keyof typeof tables;
+
+/** A patch to one of these is a change of its own, so that it can be erased. */
+export const personalTables: readonly Table[] = ['names', 'fitness', 'contacts', 'preferences'];
+
+/** Only format 1 changes write these. It stored an exchange's place on the leg that starts there. */
+const retiredFields: Partial<Record<Table, readonly string[]>> = {
+  race: ['finishName', 'finishLat', 'finishLon'],
+  legs: ['exchangeName', 'startLat', 'startLon'],
+  handoffs: ['reopened'],
+};
+
+export const isRetiredField = (table: Table, field: string): boolean =>
+  retiredFields[table]?.includes(field) ?? false;
+
 type Fields<T extends Table> = (typeof tables)[T]['fields'];
 
 export type Row<T extends Table> = {

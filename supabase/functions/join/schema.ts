@@ -6,7 +6,7 @@ import type { Field } from '../_shared/fields.ts';
 import { limits } from '../_shared/limits.ts';
 import { type DevicePlatform, tables } from '../_shared/tables.ts';
 
-const anyOrigin = { device: 0, seq: 1, madeAt: 0 };
+const anyOrigin = { device: 0, seq: 1, createdAt: 0 };
 
 /** Gives the value as phones will read it, rounding included. */
 const storable = <T>(type: z.ZodType<T>, field: Field<T>) =>

@@ -5,7 +5,7 @@ import { judgeExchange } from '../_shared/winner.ts';
 export async function markDuplicates(team: string, { contested, pushNumber }: Pushed): Promise<void> {
   const flipped = contested
     .flatMap(judgeExchange)
-    .filter(({ standing, duplicate }) => duplicate !== (standing === 'duplicate'));
+    .filter(({ recordStatus, duplicate }) => duplicate !== (recordStatus === 'duplicate'));
   if (flipped.length === 0) return;
   const marks = Object.fromEntries(flipped.map(({ id, duplicate }) => [id, !duplicate]));
   await call('mark_duplicates', { team, push_number: pushNumber, marks });

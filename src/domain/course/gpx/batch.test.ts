@@ -94,5 +94,5 @@ testWithData('Reach the Beach’s 36 files go in as one change, close to the pub
     );
   });
   expect(close.length).toBeGreaterThanOrEqual(34);
-  expect(phone.team.legs.filter((leg) => leg.profile && leg.startLat && leg.runnerId)).toHaveLength(36);
+  expect(phone.team.legs.filter((leg) => leg.profile && leg.endLat && leg.runnerId)).toHaveLength(36);
 });

@@ -5,25 +5,25 @@ import { blankLeg, blankRace } from '../../blanks';
 import { importPatches } from '../importLegs';
 import { writeTable } from './writeTable';
 
-const race = { finishName: '@the beach', finishLat: 45.99312, finishLon: -123.92265 };
+const race = { startName: '@the beach', startLat: 45.99312, startLon: -123.92265 };
 const legs = [
   {
     distanceKm: 8.437,
     gainM: 1200.4,
     lossM: 80,
-    exchangeName: '=HYPERLINK("x")',
-    startLat: 45.3311,
-    startLon: -121.7113,
+    endName: '=HYPERLINK("x")',
+    endLat: 45.3311,
+    endLon: -121.7113,
   },
   {
     distanceKm: 30,
     gainM: 0,
     lossM: 0.3,
-    exchangeName: 'Mill Rd, Sandy; OR',
+    endName: 'Mill Rd, Sandy; OR',
     driveMin: 0,
     note: '- Gravel\n- "Quiet" hours',
   },
-  { distanceKm: 0.4, exchangeName: 'Veľká Lodina 🦉', driveMin: 95 },
+  { distanceKm: 0.4, endName: 'Veľká Lodina 🦉', driveMin: 95 },
 ];
 
 test.each(['metric', 'imperial'])('a course exported in %s units imports as it was', async (units) => {
@@ -38,7 +38,7 @@ test('names that look like headings, totals or figures survive an export', () =>
   const leg = fc.record({
     distanceKm: fc.integer({ min: 1, max: 30_000 }).map((metres) => metres / 1000),
     gainM: fc.nat(3000),
-    exchangeName: fc.constantFrom(
+    endName: fc.constantFrom(
       '',
       'Total',
       'Start',
@@ -64,10 +64,10 @@ test('names that look like headings, totals or figures survive an export', () =>
       };
       const read = readTableText(writeTable(team, 'metric')).legs;
       expect(
-        read.map(({ distanceKm, gainM, start, note = '' }) => ({
+        read.map(({ distanceKm, gainM, end, note = '' }) => ({
           distanceKm,
           gainM,
-          exchangeName: start.name ?? '',
+          endName: end.name ?? '',
           note,
         })),
       ).toEqual(plan);

@@ -2,7 +2,7 @@ import { type CsvCell, writeCsv } from '@/lib/csv';
 import { roundTo } from '@/lib/number';
 import { fromMetric, type Units } from '@/lib/units';
 import type { Team } from '../../entities';
-import { exchangeAt } from '../../race';
+import { getExchange } from '../../exchange';
 
 /**
  * The course, with nothing about the team, in a form that `readTable` takes without a question. The headings are
@@ -12,7 +12,7 @@ export function writeTable(team: Team, units: Units): string {
   const [length, height] = units === 'metric' ? ['km', 'm'] : ['mi', 'ft'];
   const placeHeadings = (side: string) => [`${side} name`, `${side} latitude`, `${side} longitude`];
   const place = (number: number): CsvCell[] => {
-    const { name, lat, lon } = exchangeAt(team, number);
+    const { name, lat, lon } = getExchange(team, number);
     return [name, lat, lon];
   };
   const climb = (metres: number) => roundTo(fromMetric('height', metres, units), 1);

@@ -39,7 +39,7 @@ export function useGpxReading(
   options: { multiple: boolean },
   read: (files: [PickedFile, ...PickedFile[]], pacing: Pacing) => Promise<void>,
 ) {
-  const { clock, breathe } = useStores();
+  const { clock, yieldToEventLoop } = useStores();
   const pickFiles = usePickFiles();
   const [reading, setReading] = useState<Reading>();
   const latest = useRef<AbortController>(null);
@@ -54,7 +54,7 @@ export function useGpxReading(
     async function pause(progress: number) {
       if (Math.abs(clock.now() - breathedAt) < SLICE_MS) return;
       share.setState(progress);
-      await breathe();
+      await yieldToEventLoop();
       breathedAt = clock.now();
     }
     setReading({ count: others.length + 1, share, cancel: () => controller.abort() });

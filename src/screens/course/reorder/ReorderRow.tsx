@@ -34,7 +34,9 @@ function Face({ leg, number, handle, isLifted, children }: FaceProps) {
       <TextDisc text={`${number}`} size={36} tone={runner ? vanTone(runner.van) : 'secondary'} />
       <Stack gap="none" grow style={styles.words}>
         <Text variant="strong" numberOfLines={1}>
-          {leg.exchangeName || t('course.leg', { number: leg.number })}
+          {leg.endName
+            ? t('course.reorder.destination', { place: leg.endName })
+            : t('course.leg', { number: leg.number })}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1}>
           {t('course.reorder.detail', {

@@ -1,0 +1,79 @@
+// Migrates the facts that format 1 stored in other fields, or left implicit in the log. Signed changes cannot be
+// rewritten, so every phone computes the same values from them. A format 2 write to a field overrides its migrated value.
+import type { Change } from '@shared/change';
+import { ONLY_ROW, SERVER_DEVICE } from '@shared/ids';
+import type { Patch, Row } from '@shared/tables';
+import { omitOverwrittenFields } from '../drafting';
+import { getOrderedLegRows } from './course';
+import { foldRows, type Rows } from './rows';
+
+type LegRows = [id: string, row: Row<'legs'>][];
+type MigrationPatch = Patch<'race' | 'legs'>;
+
+/** Format 1 stored the place of exchange n on leg n + 1, and that of the finish on the race. */
+function migratePlaces(race: Row<'race'>, legs: LegRows): MigrationPatch[] {
+  const places = [
+    ...legs.map(([, leg]) => ({ name: leg.exchangeName, lat: leg.startLat, lon: leg.startLon })),
+    { name: race.finishName, lat: race.finishLat, lon: race.finishLon },
+  ];
+  return places.map(({ name, lat, lon }, exchangeNumber) => {
+    const incomingId = legs[exchangeNumber - 1]?.[0];
+    return incomingId
+      ? { table: 'legs', id: incomingId, set: { endName: name, endLat: lat, endLon: lon } }
+      : { table: 'race', id: ONLY_ROW, set: { startName: name, startLat: lat, startLon: lon } };
+  });
+}
+
+/** Format 1 stored a delayed start as a hold or a restart of the first leg that is run. */
+function migrateDelayedStart(legs: LegRows): MigrationPatch[] {
+  const [id, firstLeg] = legs.find(([, { skipped }]) => !skipped) ?? [];
+  const delayedStartAt = firstLeg?.holdEndsAt ?? firstLeg?.leftAt ?? null;
+  if (id === undefined || delayedStartAt === null) return [];
+  return [
+    { table: 'race', id: ONLY_ROW, set: { delayedStartAt } },
+    { table: 'legs', id, set: { holdEndsAt: null, leftAt: null } },
+  ];
+}
+
+/**
+ * In format 1, a paste or a rotation set the vans of its members in one change, in running order. Other runners
+ * followed, ordered by the first leg assigned to each.
+ */
+function migrateRunningOrder(changes: readonly Change[], legs: LegRows): MigrationPatch {
+  const legIndexes = new Map(legs.map(([id], index) => [id, index]));
+  const orderedIds = new Set<string>();
+  const firstLegIndexes = new Map<string, number>();
+  for (const { device, patches } of changes) {
+    const vanPatches = patches.filter((patch) => patch.table === 'members' && patch.set.van);
+    for (const { id } of device === SERVER_DEVICE || vanPatches.length < 2 ? [] : vanPatches) {
+      orderedIds.delete(id);
+      orderedIds.add(id);
+    }
+    for (const { table, id, set } of patches) {
+      const legIndex = legIndexes.get(id);
+      if (table === 'legs' && legIndex !== undefined && set.runnerId && !firstLegIndexes.has(set.runnerId))
+        firstLegIndexes.set(set.runnerId, legIndex);
+    }
+  }
+  for (const [id] of [...firstLegIndexes].sort((a, b) => a[1] - b[1])) orderedIds.add(id);
+  return { table: 'race', id: ONLY_ROW, set: { runningOrder: [...orderedIds] } };
+}
+
+/** `foldRows`, with the format 1 changes migrated. */
+export function foldMigratedRows(changes: readonly Change[]): Rows {
+  const rows = foldRows(changes);
+  const format1Changes = changes.filter(({ format }) => format === 1);
+  if (format1Changes.length === 0) return rows;
+
+  const format1Rows = foldRows(format1Changes);
+  const legs = getOrderedLegRows(format1Rows);
+  const patches = [
+    ...migratePlaces(format1Rows.race, legs),
+    ...migrateDelayedStart(legs),
+    migrateRunningOrder(format1Changes, legs),
+  ];
+  const laterFormatChanges = changes.filter(({ format }) => format > 1);
+  for (const { table, id, set } of omitOverwrittenFields(patches, laterFormatChanges))
+    Object.assign((table === 'race' ? rows.race : rows.legs.get(id)) ?? {}, set);
+  return rows;
+}
