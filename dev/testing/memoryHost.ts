@@ -1,4 +1,5 @@
 // A phone's storage, keychain and screen state, in memory. Reusing one across two sets of stores is a restart.
+import { createDiagnostics } from '@/lib/diagnostics';
 import type { Clock, KeyValueStore } from '@/lib/ports';
 import { createSignal } from '@/lib/signal';
 import type { Services } from '@/services';
@@ -53,6 +54,7 @@ export function createMemoryHost(clock: Clock, seed: number | string): MemoryHos
     },
     foreground: { isForeground: () => inFront, subscribe: front.subscribe },
     setForeground: (isForeground) => front.emit((inFront = isForeground)),
+    diagnostics: createDiagnostics(clock),
     yieldToEventLoop: async () => {},
     localUnits: 'metric',
     localTimeZone: 'UTC',

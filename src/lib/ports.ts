@@ -1,4 +1,5 @@
 // What the headless core needs from the device that it runs on.
+import type { Diagnostics } from './diagnostics';
 
 export type Unsubscribe = () => void;
 
@@ -39,6 +40,7 @@ export interface Host {
   storage: KeyValueStore;
   vault: Vault;
   foreground: Foreground;
+  diagnostics: Diagnostics;
   /** Lets touches and frames through between slices of heavy work. Needs no timer in the background. */
   yieldToEventLoop(): Promise<void>;
 }

@@ -12,6 +12,7 @@ export function createCoreStores(services: Services) {
     clock: services.clock,
     foreground: services.foreground,
     yieldToEventLoop: services.yieldToEventLoop,
+    diagnostics: services.diagnostics,
     notices,
     settings: createSettingsStore(services, notices),
     team: createTeamStore(services, notices),

@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
+import { createDiagnostics } from '@/lib/diagnostics';
 import type { Foreground, Host } from '@/lib/ports';
 import { clock } from './clock';
 import { storage } from './storage';
@@ -32,5 +33,6 @@ export const host: Host = {
   storage,
   vault,
   foreground,
+  diagnostics: createDiagnostics(clock),
   yieldToEventLoop,
 };

@@ -1,0 +1,31 @@
+import { createDiagnostics, MAX_DIAGNOSTIC_LINES } from './diagnostics';
+
+const createLog = () => createDiagnostics({ now: () => 0 });
+
+test('an event is one line with its time and values', () => {
+  const diagnostics = createLog();
+  diagnostics.logEvent('link.closed', { device: 3, reason: 'timeout' });
+  expect(diagnostics.getLines()).toEqual(['1970-01-01T00:00:00.000Z link.closed device=3 reason=timeout']);
+});
+
+test('an error is logged as its names and codes, without its message', () => {
+  const diagnostics = createLog();
+  const cause = Object.assign(new TypeError('No user ana@example.com'), { code: 'otp_expired', status: 403 });
+  diagnostics.logError('cloud.failed', new Error('Ana Lopez', { cause }));
+  expect(diagnostics.getLines()).toEqual([
+    '1970-01-01T00:00:00.000Z cloud.failed error=Error<TypeError/otp_expired/403',
+  ]);
+});
+
+test('a value that is not an identifier is redacted', () => {
+  const diagnostics = createLog();
+  diagnostics.logEvent('auth.sent', { to: 'ana@example.com' });
+  expect(diagnostics.getLines()[0]).toMatch(/ to=\[redacted]$/);
+});
+
+test('the oldest line is dropped at the limit', () => {
+  const diagnostics = createLog();
+  for (let index = 0; index <= MAX_DIAGNOSTIC_LINES; index++) diagnostics.logEvent('test.event', { index });
+  expect(diagnostics.getLines()).toHaveLength(MAX_DIAGNOSTIC_LINES);
+  expect(diagnostics.getLines()[0]).toMatch(/index=1$/);
+});
