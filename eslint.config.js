@@ -21,7 +21,8 @@ const layers = [
   ['store', 'theme'],
   ['services'],
   ['i18n'],
-  ['sync', 'projection'],
+  ['sync', 'raceDay'],
+  ['projection'],
   ['domain'],
   ['lib', 'config'],
 ];
@@ -88,7 +89,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{lib,domain,projection,sync,store}/**/*.ts'],
+    files: ['src/{lib,domain,projection,raceDay,sync,store}/**/*.ts'],
     ignores: tests,
     rules: {
       '@typescript-eslint/no-restricted-imports': [

@@ -2,7 +2,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { createSignal } from '@/lib/signal';
 
-export type Mishap = 'lostRequest' | 'lostReply' | 'serverError' | 'rateLimit' | 'portal';
+export type Incident = 'lostRequest' | 'lostReply' | 'serverError' | 'rateLimit' | 'portal';
 
 export interface SentRequest {
   /** With its query, as in `/auth/v1/token?grant_type=refresh_token`. */
@@ -16,10 +16,10 @@ const refusal = (status: number) => Response.json({ message: 'Made to fail' }, {
 const failed = () => new TypeError('Network request failed');
 
 async function deliver(
-  mishap: Mishap | null,
+  incident: Incident | null,
   ...[url, options]: Parameters<typeof fetch>
 ): Promise<Response> {
-  switch (mishap) {
+  switch (incident) {
     case 'lostRequest':
       throw failed();
     case 'serverError':
@@ -31,7 +31,7 @@ async function deliver(
   }
   const response = await fetch(url, options);
   const body = await response.text();
-  if (mishap === 'lostReply') throw failed();
+  if (incident === 'lostReply') throw failed();
   return new Response(body || null, response);
 }
 
@@ -44,7 +44,7 @@ export function createNetwork() {
 
   const network = {
     /** Decides what befalls each request while there is a signal. */
-    mishap: (_request: SentRequest): Mishap | null => null,
+    incident: (_request: SentRequest): Incident | null => null,
     /** Every request that the phone tried to make. */
     requests: [] as SentRequest[],
     onChange: changes.subscribe,
@@ -60,7 +60,7 @@ export function createNetwork() {
       const token = new Headers(options?.headers).get('Authorization')?.replace('Bearer ', '') ?? '';
       const request = { path: pathname + search, token, body: String(options?.body ?? '') };
       network.requests.push(request);
-      const reply = deliver(isOn ? network.mishap(request) : 'lostRequest', url, options);
+      const reply = deliver(isOn ? network.incident(request) : 'lostRequest', url, options);
       inFlight.add(reply);
       return reply.finally(() => inFlight.delete(reply));
     },

@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 /** A string is a tab, and a pattern is a button. Each way starts on Race home. */
 export type Step = string | RegExp;
 
-const mishap = (...steps: RegExp[]) => [/^Something went wrong/, ...steps];
+const incident = (...steps: RegExp[]) => [/^Something went wrong/, ...steps];
 const courseTool = (tool: RegExp) => ['Course', /^Course tools/, tool];
 
 export const tour: Record<string, Step[]> = {
@@ -29,16 +29,16 @@ export const tour: Record<string, Step[]> = {
   AssignLeg: ['Roster', /^Leg \d+/],
   PasteRunners: ['Roster', /^Paste/],
   RunningOrder: ['Roster', /^Running order/],
-  Mishaps: mishap(),
-  RunnerOut: mishap(/^A runner is out/, /^Runner \d/),
-  SwapLegs: mishap(/^Swap two legs/),
-  LegPace: mishap(/^A slower pace/, /^Leg \d/),
-  OutOfForm: mishap(/^Leave a leg out/),
-  Hold: mishap(/^A hold or restart/),
-  SkipLeg: mishap(/^Skip a leg/),
-  LateStart: mishap(/^A late start/),
-  LateTap: mishap(/^It was two minutes ago/),
-  WrongExchange: mishap(/^A tap at the wrong/),
+  Incidents: incident(),
+  RunnerOut: incident(/^A runner is out/, /^Runner \d/),
+  SwapLegs: incident(/^Swap two legs/),
+  LegPace: incident(/^A slower pace/, /^Leg \d/),
+  OutOfForm: incident(/^Leave a leg out/),
+  Hold: incident(/^A hold or restart/),
+  SkipLeg: incident(/^Skip a leg/),
+  LateStart: incident(/^A late start/),
+  LateTap: incident(/^It was two minutes ago/),
+  WrongExchange: incident(/^A tap at the wrong/),
   RaceSetup: ['Settings', /^Race setup/],
   Sync: ['Settings', /^Sync/],
   DisplayName: ['Settings', /^Change your name/],

@@ -22,7 +22,7 @@ function describeMember(
   if (set.claimedBy !== undefined)
     return i18n.t(set.claimedBy ? 'log.change.claimed' : 'log.change.unclaimed', { name });
   if (set.outFromLeg !== undefined)
-    return i18n.t(set.outFromLeg ? 'mishaps.RunnerOut.heading' : 'mishaps.RunnerOut.back', { name });
+    return i18n.t(set.outFromLeg ? 'incidents.RunnerOut.heading' : 'incidents.RunnerOut.back', { name });
   return set.role ? i18n.t('log.change.role', { name, role: format.role(set.role).toLowerCase() }) : null;
 }
 

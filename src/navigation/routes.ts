@@ -5,7 +5,7 @@ import { type CourseRoutes, courseScreens } from '@/screens/course';
 import { type FitnessRoutes, fitnessScreens } from '@/screens/fitness';
 import { type HandoffRoutes, handoffScreens } from '@/screens/handoff';
 import { type LogRoutes, logScreens } from '@/screens/log';
-import { type MishapsRoutes, mishapsScreens } from '@/screens/mishaps';
+import { type IncidentsRoutes, incidentsScreens } from '@/screens/incidents';
 import { type PaceRoutes, paceScreens } from '@/screens/pace';
 import { type RaceRoutes, raceScreens } from '@/screens/race';
 import { type ResultsRoutes, resultsScreens } from '@/screens/results';
@@ -24,7 +24,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Au
   FitnessRoutes &
   CourseRoutes &
   RosterRoutes &
-  MishapsRoutes &
+  IncidentsRoutes &
   HandoffRoutes &
   LogRoutes &
   SyncRoutes &
@@ -49,7 +49,7 @@ export const screensWhen = {
     ...fitnessScreens,
     ...courseScreens,
     ...rosterScreens,
-    ...mishapsScreens,
+    ...incidentsScreens,
     ...handoffScreens,
     ...logScreens,
     ...syncScreens,

@@ -9,7 +9,7 @@ import { isOverdue } from './news';
 import { projectTeam } from './projectTeam';
 import { recorderOpening } from './recording';
 
-/** Time for word of a mishap to reach the other van. */
+/** Time for word of an incident to reach the other van. */
 const WORD_TAKES_MS = 30 * MINUTE_MS;
 
 /** Those of the exchanges that have a time, real or projected, the nearest to `at` first. */

@@ -1,6 +1,6 @@
 // A real team's 36 legs on twelve phones: the app's stores, the simulated radio and the real local Supabase.
 import { recordPatch, rivalTap } from '@/domain/handoffs';
-import { coverPatches, shareOut } from '@/domain/mishaps/runnerOut';
+import { coverPatches, shareOut } from '@/domain/incidents/runnerOut';
 import { raceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';

@@ -20,7 +20,7 @@ export function createEvents(scene: Scene, phones: readonly RadioPhone[], random
   const { team, air, clock } = scene;
   /** Every change whose save was confirmed to its author. */
   const confirmed: (Deed & Change)[] = [];
-  const mishaps = { cutsMidMessage: 0, killsMidWrite: 0, framesLost: 0 };
+  const incidents = { cutsMidMessage: 0, killsMidWrite: 0, framesLost: 0 };
   const roleOf = ({ replica }: RadioPhone) =>
     replica.team.membersById.get(replica.credentials.memberId)?.role;
 
@@ -94,7 +94,7 @@ export function createEvents(scene: Scene, phones: readonly RadioPhone[], random
       air.interfere(({ connection, bytes }) => {
         if ((kind === 'cutsMidMessage' && bytes.length < connection.frameBytes()) || spared-- !== 0)
           return [bytes];
-        mishaps[kind]++;
+        incidents[kind]++;
         if (kind === 'cutsMidMessage') connection.cut();
         return [];
       });
@@ -113,7 +113,7 @@ export function createEvents(scene: Scene, phones: readonly RadioPhone[], random
       phone.storage.writesLeft = random.below(3);
       if (random.below(2)) await edit(phone);
       else phone.handset.moveTo(...PLACES);
-      if (await clock.advanceUntil(() => phone.storage.writesLeft < 0, 5000)) mishaps.killsMidWrite++;
+      if (await clock.advanceUntil(() => phone.storage.writesLeft < 0, 5000)) incidents.killsMidWrite++;
       phone.storage.writesLeft = Infinity;
       await phone.restart();
     },
@@ -121,7 +121,7 @@ export function createEvents(scene: Scene, phones: readonly RadioPhone[], random
 
   return {
     confirmed,
-    mishaps,
+    incidents,
     befall: (phone: RadioPhone) => (random.below(2) ? edit : random.pick(troubles))(phone),
   };
 }

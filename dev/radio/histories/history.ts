@@ -48,7 +48,7 @@ export async function runHistory(seed: number) {
     download: team.signer.changes.slice(0, person === informed ? undefined : -1),
   }));
 
-  const { confirmed, mishaps, befall } = createEvents(scene, phones, random);
+  const { confirmed, incidents, befall } = createEvents(scene, phones, random);
   for (let steps = 12 + size + random.below(12); steps > 0; steps--) {
     await befall(random.pick(phones));
     await scene.clock.advance(random.below(random.pick([100, 1000, 4000])));
@@ -74,5 +74,5 @@ export async function runHistory(seed: number) {
     for (const [cell, value] of Object.entries(cells)) equal(shown.get(cell), value);
   }
   equal(scene.air.misuses.join(), '');
-  return { size, settleSec, changes: confirmed.length, ...mishaps };
+  return { size, settleSec, changes: confirmed.length, ...incidents };
 }

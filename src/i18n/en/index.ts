@@ -9,7 +9,7 @@ import { forms } from './forms';
 import { handoff } from './handoff';
 import { imports } from './imports';
 import { log } from './log';
-import { mishaps } from './mishaps';
+import { incidents } from './incidents';
 import { pace } from './pace';
 import { practice } from './practice';
 import { race } from './race';
@@ -34,7 +34,7 @@ export const en = {
   handoff,
   imports,
   log,
-  mishaps,
+  incidents,
   pace,
   practice,
   race,

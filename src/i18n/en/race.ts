@@ -126,7 +126,7 @@ export const race = {
   links: {
     title: 'In the glovebox',
     TextUpdate: { title: 'Text update', detail: 'News for the other van, by SMS' },
-    Mishaps: { title: 'Something went wrong', detail: 'An injury, a hold or a wrong time' },
+    Incidents: { title: 'Something went wrong', detail: 'An injury, a hold or a wrong time' },
     Fitness: { title: 'My fitness', detail: 'The effort behind your paces' },
     RaceLog: { title: 'Race log', detail: 'Who recorded and changed what' },
     VanSheet: { title: 'Van sheet', detail: 'The plan on paper' },

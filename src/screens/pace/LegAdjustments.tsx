@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
-import { adjustPatches } from '@/domain/mishaps/adjustments';
+import { adjustPatches } from '@/domain/incidents/adjustments';
 import { canEditFitness } from '@/domain/roles';
 import { useProjection } from '@/hooks/useProjection';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';

@@ -7,7 +7,7 @@ import type { RaceStatus } from '@/domain/entities';
 
 const looks = {
   TextUpdate: { icon: 'message-text-outline', tone: 'info' },
-  Mishaps: { icon: 'lifebuoy', tone: 'warning' },
+  Incidents: { icon: 'lifebuoy', tone: 'warning' },
   Fitness: { icon: 'run-fast', tone: 'primary' },
   RaceLog: { icon: 'format-list-bulleted', tone: 'accent' },
   VanSheet: { icon: 'printer-outline', tone: 'accent' },
@@ -15,9 +15,9 @@ const looks = {
 } as const;
 
 const routesWhen: Record<RaceStatus, (keyof typeof looks)[]> = {
-  planning: ['Fitness', 'VanSheet', 'Mishaps', 'RaceLog'],
-  live: ['TextUpdate', 'Mishaps', 'Fitness', 'RaceLog', 'VanSheet', 'Results'],
-  finished: ['TextUpdate', 'RaceLog', 'Mishaps', 'Fitness', 'VanSheet'],
+  planning: ['Fitness', 'VanSheet', 'Incidents', 'RaceLog'],
+  live: ['TextUpdate', 'Incidents', 'Fitness', 'RaceLog', 'VanSheet', 'Results'],
+  finished: ['TextUpdate', 'RaceLog', 'Incidents', 'Fitness', 'VanSheet'],
 };
 
 export const RaceLinks = memo(function RaceLinks({ status }: { status: RaceStatus }) {

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { strandedLegs } from '@/domain/mishaps/runnerOut';
+import { strandedLegs } from '@/domain/incidents/runnerOut';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { legNumbersText } from '@/i18n/roster';

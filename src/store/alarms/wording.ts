@@ -24,7 +24,7 @@ export function alarmText(
   const startAt = holdEndsAt ?? setsOffAt;
   if (!startAt || !outgoing) return text;
   const startKind = holdEndsAt ? 'hold' : 'restart';
-  const startText = i18n.t(`mishaps.Hold.${startKind}.done`, {
+  const startText = i18n.t(`incidents.Hold.${startKind}.done`, {
     number: outgoing.number,
     time: format.clock(startAt),
   });

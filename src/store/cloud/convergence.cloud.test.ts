@@ -32,7 +32,7 @@ describeWithSupabase('reconciliation', () => {
     ];
     phones.forEach(({ network }, person) => {
       const luck = seeded(`network ${person}`);
-      network.mishap = () => luck.pick(['lostReply', 'lostRequest', 'serverError', null, null, null, null]);
+      network.incident = () => luck.pick(['lostReply', 'lostRequest', 'serverError', null, null, null, null]);
     });
 
     const saved = [];
@@ -45,7 +45,7 @@ describeWithSupabase('reconciliation', () => {
       await clock.advance(1000);
       await Promise.all(phones.map(({ network }) => network.quiet()));
     }
-    for (const { network } of phones) network.mishap = () => null;
+    for (const { network } of phones) network.incident = () => null;
     for (const phone of [...phones, ...phones]) await phone.sync();
 
     const truth = outline(await assertTablesMatchLog(supabase.sql, teamId));
@@ -71,7 +71,7 @@ describeWithSupabase('reconciliation', () => {
     captain.network.setSignal(true, false);
     await captain.sync();
 
-    runner.network.mishap = () => (runner.network.requests.length % 4 === 0 ? 'lostReply' : null);
+    runner.network.incident = () => (runner.network.requests.length % 4 === 0 ? 'lostReply' : null);
     runner.network.requests.length = 2;
     for (let tries = 0; tries < 10 && !(await runner.stores.online.syncNow()); tries++);
     const truth = outline(await assertTablesMatchLog(supabase.sql, teamId));

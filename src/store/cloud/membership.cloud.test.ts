@@ -20,7 +20,7 @@ const earlyBirds = { teamName: 'Early Birds', displayName: 'Sam', legCount: 3, r
 
 function loseOneReply(phone, path) {
   let isLost = false;
-  phone.network.mishap = (request) =>
+  phone.network.incident = (request) =>
     !isLost && request.path.includes(path) && (isLost = true) ? 'lostReply' : null;
 }
 

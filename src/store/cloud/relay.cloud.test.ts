@@ -112,7 +112,7 @@ describeWithSupabase('one phone with a signal', () => {
     await captain.save(distance(1, 12));
     await captain.save(member(1, { deleted: true }));
     await findSignal(captain);
-    runner.network.mishap = ({ path }) => (path.endsWith('/push') ? 'lostRequest' : null);
+    runner.network.incident = ({ path }) => (path.endsWith('/push') ? 'lostRequest' : null);
     await findSignal(runner);
     expect(runner.team.devices.get(runner.replica.credentials.device).revoked).toBe(true);
 

@@ -67,16 +67,16 @@ describeWithSupabase('signing in', () => {
 
   test.each(['rateLimit', 'portal', 'serverError', 'lostRequest', 'lostReply'])(
     'a refresh that meets %s keeps the sign-in and the queue, and the next try works at once',
-    async (mishap) => {
+    async (incident) => {
       const { captain: phone, record, clock } = await createCloudTeam(supabase, { people: 1 });
       phone.expireToken();
-      phone.network.mishap = (request) => (isRefresh(request) ? mishap : null);
+      phone.network.incident = (request) => (isRefresh(request) ? incident : null);
       await phone.save([record(1, clock.now())]);
       await phone.network.quiet();
       expect(phone.network.requests.filter(isRefresh)).toHaveLength(1);
       expect(phone.status()).toMatchObject({ isOnline: false, pendingCount: 1, needsSignIn: false });
 
-      phone.network.mishap = () => null;
+      phone.network.incident = () => null;
       await phone.sync();
       expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0 });
       expect(sentAsAnon(phone)).toEqual([]);

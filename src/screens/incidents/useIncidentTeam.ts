@@ -1,5 +1,5 @@
-// The team that a remedy's screen works on. It stands still while the remedy is saved: otherwise the screen would
-// slide away already proposing the same remedy a second time.
+// The team that an adjustment's screen works on. It stands still while the adjustment is saved: otherwise the screen would
+// slide away already proposing the same adjustment a second time.
 import { useState } from 'react';
 import { create } from 'zustand';
 import type { Leg, Patch, Team } from '@/domain/entities';
@@ -17,19 +17,19 @@ export async function holdingTeam(team: Team, saveAndLeave: () => Promise<void>)
 
 export const useIsSaving = (): boolean => useHeld().team !== null;
 
-export function useRemedyTeam(): Team {
+export function useIncidentTeam(): Team {
   const team = useTeam();
   return useHeld().team ?? team;
 }
 
-/** A remedy's "now", which holds still so that what is proposed does not change under the user's thumb. */
+/** An adjustment's "now", which holds still so that what is proposed does not change under the user's thumb. */
 export const useOpenedAt = (): number => useState(useStores().clock.now)[0];
 
-export const useLegsAhead = (): Leg[] => legsAhead(useRemedyTeam(), useMe().van, useOpenedAt());
+export const useLegsAhead = (): Leg[] => legsAhead(useIncidentTeam(), useMe().van, useOpenedAt());
 
 /** The team as it would be after the patches. */
 export function usePreview(patches: readonly Patch[]): Team {
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const now = useOpenedAt();
   return patches.length > 0 ? previewTeam(team, patches, now) : team;
 }

@@ -19,7 +19,7 @@ async function pick(page, field, option) {
   await page.getByRole('dialog').getByText(option).click();
 }
 
-async function openMishaps(openPhone, options) {
+async function openIncidents(openPhone, options) {
   const page = await openTeam(openPhone, { plan, records: onTime(19), atSec: 19.5 * LEG, ...options });
   await page.clock.setFixedTime(into(options?.atSec ?? 19.5 * LEG));
   const finishText = await finish(page).textContent();
@@ -83,7 +83,7 @@ test('a leg left with a runner who is out is flagged until it is covered, and th
 test('race day: after a one-hour hold, the finish moves by an hour and no form factor moves', async ({
   openPhone,
 }) => {
-  const { page, finishText } = await openMishaps(openPhone, { records: slowLeg19, person: 6 });
+  const { page, finishText } = await openIncidents(openPhone, { records: slowLeg19, person: 6 });
   expect(finishText).toBe('Sat 12:15');
   await press(page, 'A hold or restart');
   await choose(page, '+1 h');
@@ -111,7 +111,7 @@ for (const { kind, expectedFinish } of [
     openPhone,
   }) => {
     const twoLegPlan = { people: 2, legs: plan.legs.slice(0, 2) };
-    const { page } = await openMishaps(openPhone, { plan: twoLegPlan, records: [], atSec: 600 });
+    const { page } = await openIncidents(openPhone, { plan: twoLegPlan, records: [], atSec: 600 });
     await press(page, 'A hold or restart');
     await pick(page, /^Leg/, 'Leg 2');
     await choose(page, '+15 min');
@@ -131,7 +131,7 @@ for (const { kind, expectedFinish } of [
 test('a time before the incoming runner is due requires a choice of hold or restart', async ({
   openPhone,
 }) => {
-  const { page } = await openMishaps(openPhone);
+  const { page } = await openIncidents(openPhone);
   await press(page, 'A hold or restart');
   await pick(page, /^Leg/, 'Leg 21');
   await choose(page, 'Now');
@@ -139,7 +139,7 @@ test('a time before the incoming runner is due requires a choice of hold or rest
   await expect(page.getByRole('button', { name: 'Set the time' })).toBeDisabled();
 });
 
-const remedies = {
+const adjustments = {
   'a restart before the incoming runner is due': {
     race: { person: 6 },
     async enter(page) {
@@ -236,9 +236,9 @@ const remedies = {
   },
 };
 
-for (const [name, { race, enter, shows, confirm, finishes }] of Object.entries(remedies)) {
+for (const [name, { race, enter, shows, confirm, finishes }] of Object.entries(adjustments)) {
   test(`${name} is previewed, applied and undone`, async ({ openPhone }) => {
-    const { page, finishText } = await openMishaps(openPhone, race);
+    const { page, finishText } = await openIncidents(openPhone, race);
     expect(finishText).not.toBe(finishes);
     await enter(page);
     await expect(preview(page)).toContainText(shows);
@@ -251,7 +251,7 @@ for (const [name, { race, enter, shows, confirm, finishes }] of Object.entries(r
 }
 
 test('a start after the first handoff is refused with its cause', async ({ openPhone }) => {
-  const { page } = await openMishaps(openPhone);
+  const { page } = await openIncidents(openPhone);
   await press(page, 'A late start');
   await page.getByRole('textbox', { name: 'Your start' }).fill('07:00');
   await expect(page.getByRole('alert')).toContainText('out of order with Exchange 1, at Fri 06:50:00');
@@ -265,11 +265,13 @@ for (const [role, person, offered] of [
   ['van lead', 6, forLeads],
   ['runner', 7, own],
 ]) {
-  test(`a ${role} is offered their own remedies only, and can remove only those`, async ({ openPhone }) => {
+  test(`a ${role} is offered their own adjustments only, and can remove only those`, async ({
+    openPhone,
+  }) => {
     const legs = plan.legs
       .with(19, { distanceKm: 10, paceSecPerKm: 420 })
       .with(24, { distanceKm: 10, skipped: true });
-    const { page } = await openMishaps(openPhone, { plan: { legs }, person });
+    const { page } = await openIncidents(openPhone, { plan: { legs }, person });
     await expect(shown(page, 'Skipped')).toBeVisible();
     await expect(page.getByRole('button').filter({ hasText: /\w/ })).toHaveText(['Remove', ...offered]);
     await press(page, 'Remove from leg 20');

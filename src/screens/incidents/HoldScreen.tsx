@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, Segmented } from '@/components/ui';
-import { buildLegStartPatches, holdClash } from '@/domain/mishaps/adjustments';
+import { buildLegStartPatches, holdClash } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { projectTeam } from '@/projection';
 import { clashText } from './clashText';
 import { DelayForm } from './DelayForm';
 import { LegField } from './LegField';
-import { NothingToMend } from './MishapFrame';
-import { useLegsAhead, usePreview, useRemedyTeam } from './useRemedyTeam';
+import { NothingToMend } from './IncidentFrame';
+import { useLegsAhead, usePreview, useIncidentTeam } from './useIncidentTeam';
 
 const START_KINDS = ['hold', 'restart'] as const;
 
@@ -17,14 +17,14 @@ type StartKind = (typeof START_KINDS)[number];
 export function HoldScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   // A hold can also be entered once its leg is over, so those legs follow, latest first.
   const legs = [...new Set([...useLegsAhead(), ...team.legs.filter(({ skipped }) => !skipped).reverse()])];
   const [legId, setLegId] = useState(legs[0]?.id);
   const [selectedKind, setSelectedKind] = useState<StartKind>();
   const leg = legs.find(({ id }) => id === legId) ?? legs[0];
   const teamWithoutOverride = usePreview(leg ? buildLegStartPatches(leg, {}) : []);
-  if (!leg) return <NothingToMend title={t('mishaps.Hold.title')} lacking="course" />;
+  if (!leg) return <NothingToMend title={t('incidents.Hold.title')} lacking="course" />;
   const { number } = leg;
   const dueAt = projectTeam(teamWithoutOverride).legs[number - 1]?.startAt ?? null;
 
@@ -36,23 +36,23 @@ export function HoldScreen() {
     return dueAt !== null && at >= dueAt ? 'hold' : null;
   };
 
-  const buildRemedy = (at: number) => {
+  const buildAdjustment = (at: number) => {
     const kind = getKind(at);
-    if (!kind) return { patches: [], problem: t('mishaps.Hold.kindRequired'), doneText: '' };
+    if (!kind) return { patches: [], problem: t('incidents.Hold.kindRequired'), doneText: '' };
     return {
       patches: buildLegStartPatches(leg, kind === 'hold' ? { holdEndsAt: at } : { leftAt: at }),
       problem: clashText(team, holdClash(team, leg, at), format),
-      doneText: t(`mishaps.Hold.${kind}.done`, { number, time: format.clock(at, { weekday: true }) }),
+      doneText: t(`incidents.Hold.${kind}.done`, { number, time: format.clock(at, { weekday: true }) }),
     };
   };
 
   const renderKindField = (at: number) => {
     const kind = getKind(at);
     return (
-      <Field label={t('mishaps.Hold.kind')} hint={kind ? t(`mishaps.Hold.${kind}.hint`) : undefined}>
+      <Field label={t('incidents.Hold.kind')} hint={kind ? t(`incidents.Hold.${kind}.hint`) : undefined}>
         <Segmented
-          label={t('mishaps.Hold.kind')}
-          options={START_KINDS.map((value) => ({ value, label: t(`mishaps.Hold.${value}.label`) }))}
+          label={t('incidents.Hold.kind')}
+          options={START_KINDS.map((value) => ({ value, label: t(`incidents.Hold.${value}.label`) }))}
           value={kind}
           onChange={setSelectedKind}
         />
@@ -68,11 +68,11 @@ export function HoldScreen() {
   return (
     <DelayForm
       key={leg.id}
-      mishap="Hold"
+      incident="Hold"
       dueAt={dueAt}
       setAt={leg.holdEndsAt ?? leg.leftAt}
       delaysMin={[15, 30, 60]}
-      remedy={buildRemedy}
+      adjustment={buildAdjustment}
       renderExtraFields={renderKindField}
     >
       <LegField legs={legs} value={leg.id} onChange={selectLeg} />

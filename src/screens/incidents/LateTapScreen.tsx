@@ -12,8 +12,8 @@ import { MINUTE_MS } from '@/lib/time';
 import { exchangeJustPassed } from '@/projection/misfiled';
 import { clashText } from './clashText';
 import { ExchangeField } from './ExchangeField';
-import { MishapFrame } from './MishapFrame';
-import { useOpenedAt, useRemedyTeam } from './useRemedyTeam';
+import { IncidentFrame } from './IncidentFrame';
+import { useOpenedAt, useIncidentTeam } from './useIncidentTeam';
 
 const MINUTES = [1, 2, 3, 5, 10];
 
@@ -21,7 +21,7 @@ export function LateTapScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const { van } = useMe();
   const openedAt = useOpenedAt();
   const [exchangeNumber, setExchangeNumber] = useState(() => exchangeJustPassed(team, van, openedAt));
@@ -30,27 +30,29 @@ export function LateTapScreen() {
   const at = (recorded?.at ?? openedAt) - minutes * MINUTE_MS;
   const time = format.clock(at, { weekday: true, seconds: true });
   const question = recorded
-    ? t('mishaps.LateTap.recorded', { time: format.clock(recorded.at, { seconds: true }) })
-    : t('mishaps.LateTap.unrecorded');
+    ? t('incidents.LateTap.recorded', { time: format.clock(recorded.at, { seconds: true }) })
+    : t('incidents.LateTap.unrecorded');
   return (
-    <MishapFrame
-      mishap="LateTap"
+    <IncidentFrame
+      incident="LateTap"
       patches={[recordPatch(team, exchangeNumber, at, 'correction')]}
       problem={clashText(team, orderClash(team, exchangeNumber, at), format)}
       doneText={t('handoff.correct.saved', { exchange: exchangeText(team, exchangeNumber).short, time })}
     >
       <ExchangeField
-        label={t('mishaps.exchange')}
+        label={t('incidents.exchange')}
         near={exchangeNumber}
         value={exchangeNumber}
         onChange={setExchangeNumber}
       />
-      <Field label={question} hint={t('mishaps.LateTap.result', { time })}>
+      <Field label={question} hint={t('incidents.LateTap.result', { time })}>
         <FilterChips
           label={question}
           options={MINUTES.map((value) => ({
             value,
-            label: t(recorded ? 'mishaps.LateTap.earlier' : 'format.ago', { span: format.span(value * 60) }),
+            label: t(recorded ? 'incidents.LateTap.earlier' : 'format.ago', {
+              span: format.span(value * 60),
+            }),
           }))}
           value={minutes}
           onChange={setMinutes}
@@ -59,9 +61,9 @@ export function LateTapScreen() {
       <Button
         variant="outline"
         size="small"
-        label={t('mishaps.LateTap.exact')}
+        label={t('incidents.LateTap.exact')}
         onPress={() => navigation.dispatch(StackActions.replace('CorrectTime', { exchangeNumber }))}
       />
-    </MishapFrame>
+    </IncidentFrame>
   );
 }

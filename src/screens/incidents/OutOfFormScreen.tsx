@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { adjustPatches, canAdjustLeg } from '@/domain/mishaps/adjustments';
+import { adjustPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useMe } from '@/hooks/useTeam';
 import { projectTeam } from '@/projection';
 import { LegField } from './LegField';
-import { MishapFrame, NothingToMend } from './MishapFrame';
-import { useRemedyTeam } from './useRemedyTeam';
+import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { useIncidentTeam } from './useIncidentTeam';
 
 export function OutOfFormScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const legs = team.legs
     .filter(
       (leg) =>
@@ -19,16 +19,16 @@ export function OutOfFormScreen() {
     )
     .reverse();
   const [legId, setLegId] = useState(legs[0]?.id);
-  if (legs.length === 0) return <NothingToMend title={t('mishaps.OutOfForm.title')} lacking="finished" />;
+  if (legs.length === 0) return <NothingToMend title={t('incidents.OutOfForm.title')} lacking="finished" />;
   const leg = legs.find(({ id }) => id === legId);
   return (
-    <MishapFrame
-      mishap="OutOfForm"
-      intro={t('mishaps.OutOfForm.intro')}
+    <IncidentFrame
+      incident="OutOfForm"
+      intro={t('incidents.OutOfForm.intro')}
       patches={leg ? adjustPatches(leg, 'outOfForm', true) : []}
-      doneText={t('mishaps.OutOfForm.done', { number: leg?.number ?? 0 })}
+      doneText={t('incidents.OutOfForm.done', { number: leg?.number ?? 0 })}
     >
       <LegField legs={legs} value={legId} onChange={setLegId} />
-    </MishapFrame>
+    </IncidentFrame>
   );
 }

@@ -1,41 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { orderClash } from '@/domain/handoffs';
-import { buildRaceStartPatches } from '@/domain/mishaps/times';
+import { buildRaceStartPatches } from '@/domain/incidents/times';
 import { latestRealHandoff, realHandoff, teamStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { MINUTE_MS } from '@/lib/time';
 import { clashText } from './clashText';
 import { DelayForm } from './DelayForm';
-import { usePreview, useRemedyTeam } from './useRemedyTeam';
+import { usePreview, useIncidentTeam } from './useIncidentTeam';
 
 export function LateStartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const { clock } = useStores();
   const teamWithoutOverride = usePreview(buildRaceStartPatches(team, teamStartAt(team.race), false));
   const started = realHandoff(team, 0);
 
-  function remedy(at: number) {
+  function adjustment(at: number) {
     const isInFuture = at > clock.now() + MINUTE_MS;
     return {
       patches: buildRaceStartPatches(team, at, isInFuture),
       problem:
         isInFuture && latestRealHandoff(team)
-          ? t('mishaps.LateStart.future')
+          ? t('incidents.LateStart.future')
           : clashText(team, orderClash(teamWithoutOverride, 0, at), format),
-      doneText: t('mishaps.LateStart.done', { time: format.clock(at, { weekday: true }) }),
+      doneText: t('incidents.LateStart.done', { time: format.clock(at, { weekday: true }) }),
     };
   }
 
   return (
     <DelayForm
-      mishap="LateStart"
+      incident="LateStart"
       dueAt={teamStartAt(team.race)}
       setAt={started?.at ?? null}
       delaysMin={[5, 15, 30]}
-      remedy={remedy}
+      adjustment={adjustment}
     />
   );
 }

@@ -1,8 +1,8 @@
-// Every remedy that stands, for anyone to see and for those who may to remove.
+// Every adjustment that stands, for anyone to see and for those who may to remove.
 import { useTranslation } from 'react-i18next';
 import { legOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section } from '@/components/ui';
-import { adjustmentsInEffect, clearPatches, canAdjustLeg } from '@/domain/mishaps/adjustments';
+import { adjustmentsInEffect, clearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { can } from '@/domain/roles';
 import { backInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,7 +28,7 @@ export function InEffect() {
   const dropouts = team.members.filter(({ outFromLeg }) => outFromLeg);
   if (adjustments.length + dropouts.length === 0) return null;
   return (
-    <Section title={t('mishaps.inEffect.title')}>
+    <Section title={t('incidents.inEffect.title')}>
       <ListGroup>
         {dropouts.map((member) => {
           const name = format.name(member);
@@ -36,9 +36,9 @@ export function InEffect() {
             <Button
               variant="text"
               size="small"
-              label={t('mishaps.inEffect.backIn')}
-              accessibilityLabel={t('mishaps.RunnerOut.back', { name })}
-              onPress={() => save(backInPatches(member), t('mishaps.inEffect.removed.out', { name }))}
+              label={t('incidents.inEffect.backIn')}
+              accessibilityLabel={t('incidents.RunnerOut.back', { name })}
+              onPress={() => save(backInPatches(member), t('incidents.inEffect.removed.out', { name }))}
             />
           );
           return (
@@ -54,7 +54,7 @@ export function InEffect() {
         {adjustments.map(({ leg, kind }) => {
           const { number } = leg;
           const startAt = kind === 'holdEndsAt' ? leg.holdEndsAt : (leg.leftAt ?? leg.holdEndsAt);
-          const description = t(`mishaps.inEffect.${leg.skipped && startAt ? 'skippedUntil' : kind}`, {
+          const description = t(`incidents.inEffect.${leg.skipped && startAt ? 'skippedUntil' : kind}`, {
             time: format.clock(startAt, { weekday: true }),
             pace: format.pace(leg.paceSecPerKm),
           });
@@ -62,9 +62,11 @@ export function InEffect() {
             <Button
               variant="text"
               size="small"
-              label={t('mishaps.inEffect.remove')}
-              accessibilityLabel={t('mishaps.inEffect.removeLabel', { number, what: description })}
-              onPress={() => save(clearPatches(leg, kind), t(`mishaps.inEffect.removed.${kind}`, { number }))}
+              label={t('incidents.inEffect.remove')}
+              accessibilityLabel={t('incidents.inEffect.removeLabel', { number, what: description })}
+              onPress={() =>
+                save(clearPatches(leg, kind), t(`incidents.inEffect.removed.${kind}`, { number }))
+              }
             />
           );
           return (

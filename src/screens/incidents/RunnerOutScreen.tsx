@@ -11,12 +11,12 @@ import {
   shareOut,
   shiftRotation,
   strandedLegs,
-} from '@/domain/mishaps/runnerOut';
+} from '@/domain/incidents/runnerOut';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { hasBegun } from '@/projection/misfiled';
-import { MishapFrame, NothingToMend } from './MishapFrame';
-import { useLegsAhead, useOpenedAt, useRemedyTeam } from './useRemedyTeam';
+import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { useLegsAhead, useOpenedAt, useIncidentTeam } from './useIncidentTeam';
 
 const ways = ['share', 'shift'] as const;
 const MOST_FIRST_LEGS = 6;
@@ -24,7 +24,7 @@ const MOST_FIRST_LEGS = 6;
 export function RunnerOutScreen({ route: { params } }: { route: { params: { memberId: string } } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const now = useOpenedAt();
   const ahead = useLegsAhead();
   const [way, setWay] = useState<(typeof ways)[number]>('share');
@@ -32,10 +32,10 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
   const [chosen, setChosen] = useState<Record<string, string>>({});
   const [choosingFor, setChoosingFor] = useState<Leg>();
   const out = team.membersById.get(params.memberId);
-  if (!out) return <Unavailable title={t('mishaps.RunnerOut.title')} lost="member" />;
+  if (!out) return <Unavailable title={t('incidents.RunnerOut.title')} lost="member" />;
 
   const name = format.name(out);
-  const title = t('mishaps.RunnerOut.heading', { name });
+  const title = t('incidents.RunnerOut.heading', { name });
   const legs = legsLeftFor(team, out.id);
   const first =
     legs.find(({ id }) => id === firstId) ??
@@ -56,18 +56,18 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
     );
 
   return (
-    <MishapFrame
-      mishap="RunnerOut"
+    <IncidentFrame
+      incident="RunnerOut"
       title={title}
-      intro={isUnderWay ? t('mishaps.RunnerOut.underWay', { number: first.number }) : undefined}
+      intro={isUnderWay ? t('incidents.RunnerOut.underWay', { number: first.number }) : undefined}
       patches={coverPatches(out, cover, isUnderWay ? first : null)}
-      doneText={t('mishaps.RunnerOut.done', { name })}
+      doneText={t('incidents.RunnerOut.done', { name })}
       onPressLeg={way === 'share' && others.length > 0 ? setChoosingFor : undefined}
     >
       {legs.length > 1 && (
-        <Field label={t('mishaps.RunnerOut.from')}>
+        <Field label={t('incidents.RunnerOut.from')}>
           <FilterChips
-            label={t('mishaps.RunnerOut.from')}
+            label={t('incidents.RunnerOut.from')}
             options={legs
               .slice(0, MOST_FIRST_LEGS)
               .map(({ id, number }) => ({ value: id, label: t('roster.leg', { number }) }))}
@@ -76,10 +76,10 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
           />
         </Field>
       )}
-      <Field label={t('mishaps.RunnerOut.how')} hint={t(`mishaps.RunnerOut.${way}Hint`)}>
+      <Field label={t('incidents.RunnerOut.how')} hint={t(`incidents.RunnerOut.${way}Hint`)}>
         <Segmented
-          label={t('mishaps.RunnerOut.how')}
-          options={ways.map((value) => ({ value, label: t(`mishaps.RunnerOut.${value}`) }))}
+          label={t('incidents.RunnerOut.how')}
+          options={ways.map((value) => ({ value, label: t(`incidents.RunnerOut.${value}`) }))}
           value={way}
           onChange={setWay}
         />
@@ -93,6 +93,6 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
           onClose={() => setChoosingFor(undefined)}
         />
       )}
-    </MishapFrame>
+    </IncidentFrame>
   );
 }

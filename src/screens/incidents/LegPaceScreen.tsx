@@ -8,13 +8,13 @@ import { FormMeasure, useSchemaForm } from '@/components/forms';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FilterChips } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { adjustPatches, clearPatches, canAdjustLeg } from '@/domain/mishaps/adjustments';
+import { adjustPatches, clearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import { dotted, runnerText, terrainText } from '@/i18n/roster';
 import { projectTeam } from '@/projection';
-import { MishapFrame } from './MishapFrame';
-import { usePreview, useRemedyTeam } from './useRemedyTeam';
+import { IncidentFrame } from './IncidentFrame';
+import { usePreview, useIncidentTeam } from './useIncidentTeam';
 
 const SLOWER_PERCENTS = [10, 25];
 const WALK_SEC_PER_KM = 690;
@@ -23,21 +23,21 @@ const allowed = bounds.legPaceSecPerKm;
 export function LegPaceScreen({ route: { params } }: { route: { params: { legId: string } } }) {
   const { t } = useTranslation();
   const me = useMe();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const leg = team.legs.find(({ id }) => id === params.legId);
   if (leg && canAdjustLeg(team, me, leg, 'paceSecPerKm')) return <PaceForm leg={leg} />;
-  return <Unavailable title={t('mishaps.LegPace.title')} lost={leg ? 'role' : 'leg'} />;
+  return <Unavailable title={t('incidents.LegPace.title')} lost={leg ? 'role' : 'leg'} />;
 }
 
 function PaceForm({ leg }: { leg: Leg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const { number } = leg;
   const projected = projectTeam(usePreview(clearPatches(leg, 'paceSecPerKm'))).legs[number - 1]
     ?.bestPaceSecPerKm;
-  const error = t('mishaps.LegPace.bounds', {
+  const error = t('incidents.LegPace.bounds', {
     fastest: format.pace(allowed.min),
     slowest: format.pace(allowed.max),
   });
@@ -49,26 +49,26 @@ function PaceForm({ leg }: { leg: Leg }) {
   const pace = useWatch({ control, name: 'pace' });
 
   const suggestions = [
-    ...(leg.paceSecPerKm === null ? [] : [{ label: t('mishaps.LegPace.clear'), value: null }]),
+    ...(leg.paceSecPerKm === null ? [] : [{ label: t('incidents.LegPace.clear'), value: null }]),
     ...SLOWER_PERCENTS.flatMap((percent) =>
       projected
         ? {
-            label: t('mishaps.LegPace.slower', { percent }),
+            label: t('incidents.LegPace.slower', { percent }),
             value: Math.round(projected * (1 + percent / 100)),
           }
         : [],
     ),
-    { label: t('mishaps.LegPace.walk'), value: WALK_SEC_PER_KM },
+    { label: t('incidents.LegPace.walk'), value: WALK_SEC_PER_KM },
   ];
 
   return (
-    <MishapFrame
-      mishap="LegPace"
-      title={t('mishaps.LegPace.heading', { number })}
+    <IncidentFrame
+      incident="LegPace"
+      title={t('incidents.LegPace.heading', { number })}
       subtitle={dotted(runnerText(team, leg, format), terrainText([leg], format))}
-      intro={t('mishaps.LegPace.intro')}
+      intro={t('incidents.LegPace.intro')}
       patches={isAllowed(pace) ? adjustPatches(leg, 'paceSecPerKm', pace) : []}
-      doneText={t(pace ? 'mishaps.LegPace.done' : 'mishaps.inEffect.removed.paceSecPerKm', {
+      doneText={t(pace ? 'incidents.LegPace.done' : 'incidents.inEffect.removed.paceSecPerKm', {
         number,
         pace: format.pace(pace),
       })}
@@ -79,16 +79,16 @@ function PaceForm({ leg }: { leg: Leg }) {
         control={control}
         name="pace"
         measure="pace"
-        label={t('mishaps.LegPace.field')}
+        label={t('incidents.LegPace.field')}
         placeholder={t('forms.paceShape')}
-        hint={t('mishaps.LegPace.projected', { pace: format.pace(projected) })}
+        hint={t('incidents.LegPace.projected', { pace: format.pace(projected) })}
       />
       <FilterChips
-        label={t('mishaps.suggestions')}
+        label={t('incidents.suggestions')}
         options={suggestions}
         value={pace}
         onChange={(value) => setValue('pace', value, { shouldValidate: true })}
       />
-    </MishapFrame>
+    </IncidentFrame>
   );
 }

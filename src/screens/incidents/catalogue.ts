@@ -16,4 +16,4 @@ export const catalogue = {
   LateStart: { group: 'times', icon: 'clock-start', needs: 'correctTimes' },
 } as const satisfies Record<string, { group: keyof typeof groupTones; icon: IconName; needs: Capability }>;
 
-export type Mishap = keyof typeof catalogue;
+export type Incident = keyof typeof catalogue;

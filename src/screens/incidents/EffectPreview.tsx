@@ -11,7 +11,7 @@ import { dotted, runnerText } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
 import { type Effect, effectOf, type Shift } from '@/projection/effect';
 import { comingStops } from '@/projection/vans';
-import { usePreview, useRemedyTeam } from './useRemedyTeam';
+import { usePreview, useIncidentTeam } from './useIncidentTeam';
 
 const FIRST_LEGS_SHOWN = 4;
 
@@ -23,7 +23,7 @@ interface Props {
 export function EffectPreview({ patches, onPressLeg }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const after = usePreview(patches);
   const { runners, forms, next, leaveBys, finish } = effectOf(team, after);
@@ -35,7 +35,7 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
   }
 
   return (
-    <Section title={t('mishaps.effect.title')}>
+    <Section title={t('incidents.effect.title')}>
       {runners.length > 0 && (
         <ListGroup>
           {shown.map((shift) => (
@@ -49,7 +49,7 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
           {shown.length < runners.length && (
             <Button
               variant="text"
-              label={t('mishaps.effect.showAll', { count: runners.length })}
+              label={t('incidents.effect.showAll', { count: runners.length })}
               onPress={() => setIsUnfolded(true)}
             />
           )}
@@ -59,28 +59,32 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
         {forms.map(({ member, from, to }) => (
           <ListRow
             key={member.id}
-            title={t('mishaps.effect.form', { name: format.name(member) })}
+            title={t('incidents.effect.form', { name: format.name(member) })}
             right={
               <Outcome
                 value={`×${to.toFixed(2)}`}
-                note={t('mishaps.effect.was', { value: `×${from.toFixed(2)}` })}
+                note={t('incidents.effect.was', { value: `×${from.toFixed(2)}` })}
               />
             }
           />
         ))}
         {next && (
-          <ListRow title={t('mishaps.effect.next')} detail={placeOf(next)} right={<TimeShift {...next} />} />
+          <ListRow
+            title={t('incidents.effect.next')}
+            detail={placeOf(next)}
+            right={<TimeShift {...next} />}
+          />
         )}
         {leaveBys.map((leaveBy) => (
           <ListRow
             key={leaveBy.van}
-            title={t('mishaps.effect.leaveBy', { van: leaveBy.van })}
+            title={t('incidents.effect.leaveBy', { van: leaveBy.van })}
             detail={placeOf(leaveBy)}
             right={<LeaveByShift {...leaveBy} />}
           />
         ))}
         <ListRow
-          title={t('mishaps.effect.finish')}
+          title={t('incidents.effect.finish')}
           detail={exchangeText(after, finish.exchangeNumber).place}
           right={<TimeShift {...finish} />}
         />
@@ -96,9 +100,9 @@ function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; o
   const isBackToBack = legs.some(({ number }) => Math.abs(number - to.number) === 1);
   const lines = [
     from.runnerId &&
-      t('mishaps.effect.takesOver', { number: to.number, name: runnerText(after, from, format) }),
+      t('incidents.effect.takesOver', { number: to.number, name: runnerText(after, from, format) }),
     dotted(
-      to.runnerId && t('mishaps.effect.total', { distance: format.distance(totalKm(legs)) }),
+      to.runnerId && t('incidents.effect.total', { distance: format.distance(totalKm(legs)) }),
       isBackToBack && t('roster.noRest'),
     ),
   ];
@@ -116,10 +120,10 @@ function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; o
 function LeaveByShift({ van, exchangeNumber, ...times }: Effect['leaveBys'][number]) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const before = comingStops(team, van)[0]?.exchange.number ?? exchangeNumber;
   if (before === exchangeNumber) return <TimeShift {...times} />;
-  const note = t('mishaps.effect.was', { value: exchangeText(team, before).short });
+  const note = t('incidents.effect.was', { value: exchangeText(team, before).short });
   return <Outcome value={format.clock(times.to, { weekday: true })} note={note} />;
 }
 
@@ -128,12 +132,16 @@ function TimeShift({ from, to }: Shift) {
   const format = useFormat();
   const value = format.clock(to, { weekday: true });
   if (from === null || to === null)
-    return <Outcome value={value} note={t('mishaps.effect.was', { value: format.clock(from) })} />;
+    return <Outcome value={value} note={t('incidents.effect.was', { value: format.clock(from) })} />;
   // Counted on the clock's minutes, so that it agrees with the two times as they are shown.
   const minutes = Math.floor(to / MINUTE_MS) - Math.floor(from / MINUTE_MS);
   const way = minutes === 0 ? 'same' : minutes > 0 ? 'later' : 'sooner';
   return (
-    <Outcome value={value} note={t(`mishaps.effect.${way}`, { span: format.span(minutes * 60) })} way={way} />
+    <Outcome
+      value={value}
+      note={t(`incidents.effect.${way}`, { span: format.span(minutes * 60) })}
+      way={way}
+    />
   );
 }
 

@@ -8,21 +8,29 @@ import { FilterChips } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { MINUTE_MS } from '@/lib/time';
-import { MishapFrame, type MishapFrameProps } from './MishapFrame';
+import { IncidentFrame, type IncidentFrameProps } from './IncidentFrame';
 
 interface Props {
-  mishap: 'Hold' | 'LateStart';
+  incident: 'Hold' | 'LateStart';
   dueAt: number | null;
   /** What is set already. */
   setAt: number | null;
   delaysMin: readonly number[];
-  remedy(at: number): Pick<MishapFrameProps, 'patches' | 'problem' | 'doneText'>;
+  adjustment(at: number): Pick<IncidentFrameProps, 'patches' | 'problem' | 'doneText'>;
   /** Renders the fields below the time input. Called only once `at` has a value. */
   renderExtraFields?(at: number): ReactNode;
   children?: ReactNode;
 }
 
-export function DelayForm({ mishap, dueAt, setAt, delaysMin, remedy, renderExtraFields, children }: Props) {
+export function DelayForm({
+  incident,
+  dueAt,
+  setAt,
+  delaysMin,
+  adjustment,
+  renderExtraFields,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { clock } = useStores();
@@ -32,31 +40,34 @@ export function DelayForm({ mishap, dueAt, setAt, delaysMin, remedy, renderExtra
   const at = useWatch({ control, name: 'at' });
   const delays = delaysMin.flatMap((minutes) =>
     dueAt
-      ? { label: t('mishaps.delay', { span: format.span(minutes * 60) }), value: dueAt + minutes * MINUTE_MS }
+      ? {
+          label: t('incidents.delay', { span: format.span(minutes * 60) }),
+          value: dueAt + minutes * MINUTE_MS,
+        }
       : [],
   );
   return (
-    <MishapFrame
-      mishap={mishap}
-      intro={t(`mishaps.${mishap}.intro`)}
+    <IncidentFrame
+      incident={incident}
+      intro={t(`incidents.${incident}.intro`)}
       form={{ handleSubmit, isDirty: formState.isDirty }}
-      {...(at ? remedy(at) : { patches: [], doneText: '' })}
+      {...(at ? adjustment(at) : { patches: [], doneText: '' })}
     >
       {children}
       <FormClock
         control={control}
         name="at"
         reference={dueAt ?? clock.now()}
-        label={t(`mishaps.${mishap}.field`)}
-        hint={t(`mishaps.${mishap}.hint`, { time: format.clock(dueAt, { weekday: true }) })}
+        label={t(`incidents.${incident}.field`)}
+        hint={t(`incidents.${incident}.hint`, { time: format.clock(dueAt, { weekday: true }) })}
       />
       <FilterChips<number | 'now'>
-        label={t('mishaps.suggestions')}
-        options={[{ label: t('mishaps.now'), value: 'now' }, ...delays]}
+        label={t('incidents.suggestions')}
+        options={[{ label: t('incidents.now'), value: 'now' }, ...delays]}
         value={at}
         onChange={(value) => setValue('at', value === 'now' ? clock.now() : value, { shouldValidate: true })}
       />
       {!!at && renderExtraFields?.(at)}
-    </MishapFrame>
+    </IncidentFrame>
   );
 }

@@ -1,4 +1,4 @@
-export const mishaps = {
+export const incidents = {
   title: 'Something went wrong',
   intro: 'All of this works with no signal. You see what changes first, and you can undo it.',
   groups: { runners: 'Runners', course: 'On the course', times: 'Times' },

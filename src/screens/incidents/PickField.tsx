@@ -19,7 +19,7 @@ export function PickField<Value>({ label, options, value, onChange }: Props<Valu
         label={label}
         value={chosen?.label ?? ''}
         hint={chosen?.detail}
-        placeholder={t('mishaps.choose')}
+        placeholder={t('incidents.choose')}
         onPress={() => setIsOpen(true)}
       />
       <PickerSheet

@@ -1,4 +1,4 @@
-// What every remedy has: its questions, a preview of its effect, and one button that applies it with an undo.
+// What every adjustment has: its questions, a preview of its effect, and one button that applies it with an undo.
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +6,12 @@ import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, Button, DetailScreen, EmptyState, Text, useDiscardGuard } from '@/components/ui';
 import type { Leg, Patch } from '@/domain/entities';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
-import { catalogue, type Mishap } from './catalogue';
+import { catalogue, type Incident } from './catalogue';
 import { EffectPreview } from './EffectPreview';
-import { holdingTeam, useIsSaving } from './useRemedyTeam';
+import { holdingTeam, useIsSaving } from './useIncidentTeam';
 
-export interface MishapFrameProps {
-  mishap: Mishap;
+export interface IncidentFrameProps {
+  incident: Incident;
   title?: string;
   subtitle?: string;
   intro?: string;
@@ -29,16 +29,16 @@ export interface MishapFrameProps {
   children: ReactNode;
 }
 
-export function MishapFrame(props: MishapFrameProps) {
-  const { mishap, title, subtitle, intro, patches, problem, doneText, form, onPressLeg, onDone } = props;
+export function IncidentFrame(props: IncidentFrameProps) {
+  const { incident, title, subtitle, intro, patches, problem, doneText, form, onPressLeg, onDone } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const team = useTeam();
   const save = useSave();
-  const isAllowed = useCan(catalogue[mishap].needs);
+  const isAllowed = useCan(catalogue[incident].needs);
   const unguarded = useDiscardGuard(!!form?.isDirty);
   const isSaving = useIsSaving();
-  const heading = title ?? t(`mishaps.${mishap}.title`);
+  const heading = title ?? t(`incidents.${incident}.title`);
   if (!isAllowed) return <Unavailable title={heading} lost="role" />;
 
   const leave = onDone ?? (() => navigation.dispatch(StackActions.popToTop()));
@@ -49,7 +49,7 @@ export function MishapFrame(props: MishapFrameProps) {
     <Button
       size="large"
       haptic="commit"
-      label={t(`mishaps.${mishap}.confirm`)}
+      label={t(`incidents.${incident}.confirm`)}
       loading={isSaving}
       disabled={!!problem || (!form && patches.length === 0)}
       onPress={form?.handleSubmit(apply) ?? apply}
@@ -78,8 +78,8 @@ export function NothingToMend({
     <DetailScreen title={title}>
       <EmptyState
         icon="lifebuoy"
-        title={t(`mishaps.nothing.${lacking}.title`)}
-        text={t(`mishaps.nothing.${lacking}.text`)}
+        title={t(`incidents.nothing.${lacking}.title`)}
+        text={t(`incidents.nothing.${lacking}.text`)}
       />
     </DetailScreen>
   );

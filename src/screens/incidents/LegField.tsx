@@ -3,7 +3,7 @@ import { legOption } from '@/components/roster/options';
 import type { Leg } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { PickField } from './PickField';
-import { useRemedyTeam } from './useRemedyTeam';
+import { useIncidentTeam } from './useIncidentTeam';
 
 interface Props {
   label?: string;
@@ -15,7 +15,7 @@ interface Props {
 export function LegField({ label, legs, ...field }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const options = legs.map((leg) => legOption(team, leg, format));
-  return <PickField label={label ?? t('mishaps.leg')} options={options} {...field} />;
+  return <PickField label={label ?? t('incidents.leg')} options={options} {...field} />;
 }

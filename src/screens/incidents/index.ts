@@ -3,15 +3,15 @@ import { HoldScreen } from './HoldScreen';
 import { LateStartScreen } from './LateStartScreen';
 import { LateTapScreen } from './LateTapScreen';
 import { LegPaceScreen } from './LegPaceScreen';
-import { MishapsScreen } from './MishapsScreen';
+import { IncidentsScreen } from './IncidentsScreen';
 import { OutOfFormScreen } from './OutOfFormScreen';
 import { RunnerOutScreen } from './RunnerOutScreen';
 import { SkipLegScreen } from './SkipLegScreen';
 import { SwapLegsScreen } from './SwapLegsScreen';
 import { WrongExchangeScreen } from './WrongExchangeScreen';
 
-export type MishapsRoutes = {
-  Mishaps: undefined;
+export type IncidentsRoutes = {
+  Incidents: undefined;
   RunnerOut: { memberId: string };
   SwapLegs: undefined;
   LegPace: { legId: string };
@@ -23,8 +23,8 @@ export type MishapsRoutes = {
   WrongExchange: undefined;
 };
 
-export const mishapsScreens: Screens<MishapsRoutes> = {
-  Mishaps: { screen: MishapsScreen },
+export const incidentsScreens: Screens<IncidentsRoutes> = {
+  Incidents: { screen: IncidentsScreen },
   RunnerOut: { screen: RunnerOutScreen },
   SwapLegs: { screen: SwapLegsScreen },
   LegPace: { screen: LegPaceScreen },

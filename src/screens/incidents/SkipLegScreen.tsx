@@ -1,27 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Field, FilterChips } from '@/components/ui';
-import { buildSkipPatches } from '@/domain/mishaps/adjustments';
+import { buildSkipPatches } from '@/domain/incidents/adjustments';
 import { finishNumber } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { hasBegun } from '@/projection/misfiled';
 import { LegField } from './LegField';
-import { MishapFrame, NothingToMend } from './MishapFrame';
-import { useLegsAhead, useOpenedAt, useRemedyTeam } from './useRemedyTeam';
+import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { useLegsAhead, useOpenedAt, useIncidentTeam } from './useIncidentTeam';
 
 const restarts = ['now', 'afterDrive', 'atHandoff'] as const;
 
 export function SkipLegScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useRemedyTeam();
+  const team = useIncidentTeam();
   const legs = useLegsAhead();
   const now = useOpenedAt();
   const [legId, setLegId] = useState(legs[0]?.id);
   const [restart, setRestart] = useState<(typeof restarts)[number]>('now');
-  if (legs.length === 0) return <NothingToMend title={t('mishaps.SkipLeg.title')} lacking="legsToRun" />;
+  if (legs.length === 0) return <NothingToMend title={t('incidents.SkipLeg.title')} lacking="legsToRun" />;
 
   const leg = legs.find(({ id }) => id === legId);
   const { number = 0, driveMin = 0 } = leg ?? {};
@@ -34,24 +34,26 @@ export function SkipLegScreen() {
     time: format.clock(projectTeam(team).legs[number - 1]?.startAt),
   };
   return (
-    <MishapFrame
-      mishap="SkipLeg"
-      intro={t('mishaps.SkipLeg.intro')}
+    <IncidentFrame
+      incident="SkipLeg"
+      intro={t('incidents.SkipLeg.intro')}
       patches={leg ? buildSkipPatches(leg, asksRestart ? restartAt : undefined) : []}
-      doneText={t('mishaps.SkipLeg.done', { number })}
+      doneText={t('incidents.SkipLeg.done', { number })}
     >
       <LegField legs={legs} value={legId} onChange={setLegId} />
-      {isLast && <Banner tone="warning" text={t(`mishaps.SkipLeg.${legs.length === 1 ? 'ends' : 'last'}`)} />}
+      {isLast && (
+        <Banner tone="warning" text={t(`incidents.SkipLeg.${legs.length === 1 ? 'ends' : 'last'}`)} />
+      )}
       {asksRestart && (
-        <Field label={t('mishaps.SkipLeg.restart')}>
+        <Field label={t('incidents.SkipLeg.restart')}>
           <FilterChips
-            label={t('mishaps.SkipLeg.restart')}
-            options={restarts.map((value) => ({ value, label: t(`mishaps.SkipLeg.${value}`, figures) }))}
+            label={t('incidents.SkipLeg.restart')}
+            options={restarts.map((value) => ({ value, label: t(`incidents.SkipLeg.${value}`, figures) }))}
             value={restart}
             onChange={setRestart}
           />
         </Field>
       )}
-    </MishapFrame>
+    </IncidentFrame>
   );
 }

@@ -5,7 +5,7 @@ import type { Format } from '@/i18n/format';
 
 export const clashText = (team: Team, clash: Handoff | null, format: Format): string | null =>
   clash &&
-  i18n.t('mishaps.clash', {
+  i18n.t('incidents.clash', {
     exchange: exchangeText(team, clash.exchangeNumber).short,
     time: format.clock(clash.at, { weekday: true, seconds: true }),
   });

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { swapPatches } from '@/domain/incidents/adjustments';
+import { LegField } from './LegField';
+import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { useLegsAhead } from './useIncidentTeam';
+
+export function SwapLegsScreen() {
+  const { t } = useTranslation();
+  const [firstId, setFirstId] = useState<string>();
+  const [secondId, setSecondId] = useState<string>();
+  const legs = useLegsAhead();
+  if (new Set(legs.map(({ runnerId }) => runnerId)).size < 2)
+    return <NothingToMend title={t('incidents.SwapLegs.title')} lacking="legsToRun" />;
+
+  const first = legs.find(({ id }) => id === firstId);
+  const others = legs.filter(({ runnerId }) => runnerId !== first?.runnerId);
+  const second = others.find(({ id }) => id === secondId);
+  return (
+    <IncidentFrame
+      incident="SwapLegs"
+      intro={t('incidents.SwapLegs.intro')}
+      patches={first && second ? swapPatches(first, second) : []}
+      doneText={t('incidents.SwapLegs.done', { first: first?.number ?? 0, second: second?.number ?? 0 })}
+    >
+      <LegField label={t('incidents.SwapLegs.first')} legs={legs} value={firstId} onChange={setFirstId} />
+      <LegField
+        label={t('incidents.SwapLegs.second')}
+        legs={others}
+        value={secondId}
+        onChange={setSecondId}
+      />
+    </IncidentFrame>
+  );
+}
