@@ -1,7 +1,6 @@
 import { encode } from '@msgpack/msgpack';
 import { ed25519 } from '@noble/curves/ed25519.js';
-import { signChange } from '@shared/change';
-import { FORMAT } from '@shared/change';
+import { FORMAT, signChange } from '@shared/change';
 import { newRow } from '@shared/ids';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
 

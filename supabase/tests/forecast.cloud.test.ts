@@ -100,7 +100,7 @@ describeWithSupabase('the forecast', () => {
   });
 
   test('is withdrawn from a leg that loses its place or moves out of reach', async () => {
-    const { captain, legIds, ask, temperatures, expected } = await teamOnTheRoad();
+    const { captain, ask, temperatures, expected } = await teamOnTheRoad();
     expect([(await ask(30 * DAY_MS)).legsUpdated, source.requests]).toEqual([0, []]);
     await ask();
     await captain.save([patch('race', '', { startLat: null, startLon: null })]);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readTableText } from '@dev/testing/readTableText';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { blankLeg, blankRace } from '../../blanks';
-import { importPatches } from '../importLegs';
+import { exchangeBetween, importPatches } from '../importLegs';
 import { writeTable } from './writeTable';
 
 const race = { startName: '@the beach', startLat: 45.99312, startLon: -123.92265 };
@@ -64,10 +64,10 @@ test('names that look like headings, totals or figures survive an export', () =>
       };
       const read = readTableText(writeTable(team, 'metric')).legs;
       expect(
-        read.map(({ distanceKm, gainM, end, note = '' }) => ({
+        read.map(({ distanceKm, gainM, note = '' }, index) => ({
           distanceKm,
           gainM,
-          endName: end.name ?? '',
+          endName: exchangeBetween(read[index], read[index + 1]).name ?? '',
           note,
         })),
       ).toEqual(plan);
