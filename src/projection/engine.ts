@@ -3,7 +3,16 @@ import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { type Form, formAfter, FRESH_FORM } from './form';
 import { breakDown } from './legTime';
 import { marginSec, NO_STRETCH, SPREADS, type Stretch, stretchedBy } from './likely';
-import type { FormUse, Gap, GapCause, LegInput, LegProjection, Projection, RaceInput, Span } from './types';
+import type {
+  FormUse,
+  Gap,
+  GapCause,
+  LegInput,
+  LegProjection,
+  LikelyArrival,
+  Projection,
+  RaceInput,
+} from './types';
 
 /** An arrival this close to the next leg's `holdEndsAt` was probably tapped when the held runner left. */
 const HOLD_END_TOLERANCE_MS = 3 * MINUTE_MS;
@@ -69,7 +78,8 @@ function getFormUse(
 const after = ({ at }: Anchor, stretch: Stretch | null, share = 1) =>
   stretch && at + stretch.sec * share * SECOND_MS;
 
-const likelyAfter = ({ at }: Anchor, stretch: Stretch): Span => ({
+const likelyAfter = ({ at }: Anchor, stretch: Stretch): LikelyArrival => ({
+  at: at + stretch.sec * SECOND_MS,
   from: at + (stretch.sec - marginSec(stretch, SPREADS.sooner)) * SECOND_MS,
   to: at + (stretch.sec + marginSec(stretch, SPREADS.later)) * SECOND_MS,
 });

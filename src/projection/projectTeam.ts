@@ -19,6 +19,7 @@ function getRestartAt(team: Team, leg: Leg): number | null {
 export const buildRaceInput = (team: Team): RaceInput => ({
   startAt: getRaceStartAt(team),
   bufferPct: team.race.bufferPct,
+  terrain: team.race.terrain,
   legs: team.legs.map((leg) => ({
     runnerId: leg.runnerId,
     effort: runnerOf(team, leg)?.fitness ?? null,

@@ -1,4 +1,5 @@
 // What the engine takes and gives. Instants (`…At`) are milliseconds, nothing is rounded, and null is unknown.
+import type { Race } from '@/domain/entities';
 import type { Form } from './form';
 import type { Breakdown, RecentEffort, Terrain } from './legTime';
 
@@ -19,12 +20,19 @@ export interface LegInput extends Terrain {
 export interface RaceInput {
   startAt: number;
   bufferPct: number;
+  /** Affects only the likely arrivals. Defaults to `road`. */
+  terrain?: Race['terrain'];
   legs: readonly LegInput[];
 }
 
 export interface Span {
   from: number;
   to: number;
+}
+
+/** The median arrival, and the range that holds about nine arrivals in ten. */
+export interface LikelyArrival extends Span {
+  at: number;
 }
 
 export type GapCause = 'noRunner' | 'noDistance' | 'noFitness';
@@ -61,7 +69,7 @@ export interface LegProjection {
   isHeld: boolean;
   earlyArrivalAt: number | null;
   bestArrivalAt: number | null;
-  likely: Span | null;
+  likely: LikelyArrival | null;
   leaveByAt: number | null;
   actualArrivalAt: number | null;
   /** Needs a real time at the leg's own start, and an arrival after it. */
