@@ -4,7 +4,7 @@ import type { Clock } from '@/lib/ports';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { SESSION_KEY } from '@/services/cloud/connection';
 import { createSupabaseServer } from '@/services/cloud/supabaseServer';
-import type { Fault } from '@/sync/cloud/server';
+import type { CloudErrorCode } from '@/sync/cloud/server';
 import { type LocalSupabase, newEmail } from '../supabase/connect';
 import { createMemoryHost, type MemoryHost } from '../testing/memoryHost';
 import { bootPhone, type TestPhone } from '../testing/testTeam';
@@ -13,9 +13,9 @@ import { createNetwork, type Network } from './network';
 /** The server knows a repeat by the phone's key, and the database outlives a run, so no two hosts share a seed. */
 export const freshHost = (clock: Clock): MemoryHost => createMemoryHost(clock, randomUUID());
 
-export async function succeed(action: Promise<Fault | null>): Promise<void> {
-  const fault = await action;
-  if (fault) throw new Error(`The action failed: ${fault}`);
+export async function succeed(action: Promise<CloudErrorCode | null>): Promise<void> {
+  const errorCode = await action;
+  if (errorCode) throw new Error(`The action failed: ${errorCode}`);
 }
 
 export interface CloudPhone extends TestPhone {

@@ -51,7 +51,7 @@ export function signFixture(laps = 1) {
   for (const { id, displayName: name, createdAt, author } of rowsOf('users')) {
     const { role = 'runner', van = 1 } = rowsOf('memberships').find(({ userId }) => userId === id) ?? {};
     now = Date.parse(createdAt);
-    credentials[author] = signer.admit({ name, role, van, platform: author % 2 ? 'android' : 'ios' });
+    credentials[author] = signer.addMember({ name, role, van, platform: author % 2 ? 'android' : 'ios' });
     memberOfUser.set(id, credentials[author].memberId);
   }
   for (const { distanceKm, durationSec, runDate, updatedAt, author } of rowsOf('fitness')) {

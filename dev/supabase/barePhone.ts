@@ -1,7 +1,7 @@
 // A phone cut down to a key and a counter. Unlike the app it signs whatever it is told to, allowed or not.
 import { randomBytes } from 'node:crypto';
 import { base64 } from '@scure/base';
-import { type Admission, type NewPhone, type NewRace, PULL_PAGE_SIZE, selectChanges } from '@shared/api';
+import { type Registration, type NewPhone, type NewRace, PULL_PAGE_SIZE, selectChanges } from '@shared/api';
 import {
   type Change,
   type Draft,
@@ -32,7 +32,7 @@ export function putRows(log: ChangeLog, rows: readonly { bytes: string }[]): voi
 
 type BarePhone = Awaited<ReturnType<typeof admitted>>;
 
-async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Admission>) {
+async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Registration>) {
   const { secretKey, phone } = newKey();
   const admission = await ask(phone);
   const { teamId, device } = admission;

@@ -109,7 +109,10 @@ export async function assertTablesMatchLog(sql: Sql, teamId: string): Promise<Te
 
   const voided =
     await sql`select device, seq, void_reason from changes where team_id = ${teamId} and bytes is null`;
-  assert.deepEqual(new Map(voided.map((row) => [`${row.device}.${row.seq}`, row.void_reason])), log.voids);
+  assert.deepEqual(
+    new Map(voided.map((row) => [`${row.device}.${row.seq}`, row.void_reason])),
+    log.tombstones,
+  );
 
   for (const [table, [key, rows]] of Object.entries(expectedTables(teamId, team))) {
     const expected = new Map(rows);

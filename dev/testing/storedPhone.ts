@@ -21,7 +21,7 @@ export function getPhoneContents({ team, replica, stores }: TestPhone) {
   return {
     team: { name, inviteCode, race, members, legs, records, handoffs },
     me: stores.team.getState().me.id,
-    unsent: replica.pending().map(({ id }) => id),
+    unsent: replica.listUnsent().map(({ id }) => id),
     account: { identity, displayName, teamIds: teams?.map(({ teamId }) => teamId) },
     settings: stores.settings.getState(),
   };

@@ -3,7 +3,7 @@ import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 import type { Effort, HandoffKind, Leg, Patch, Race } from '@/domain/entities';
 import type { Services } from '@/services';
 import { createStores } from '@/store';
-import { createLocalSigner, type Newcomer } from '@/sync/localSigner';
+import { createLocalSigner, type NewMember } from '@/sync/localSigner';
 import { deriveTeam } from '@/sync/merge';
 import { createMemoryHost, type MemoryHost } from './memoryHost';
 import { seeded } from './seeded';
@@ -15,7 +15,7 @@ export const RACE_START = Date.UTC(2027, 7, 27, 13);
 export interface TeamPlan {
   seed?: number;
   /** By default the first is captain, the second half ride in van 2 under its first as lead, and all run 10 km in 50:00. */
-  people?: number | (Partial<Newcomer> & { effort?: Partial<Effort> | null })[];
+  people?: number | (Partial<NewMember> & { effort?: Partial<Effort> | null })[];
   /** By default flat, 8 km and in rotation. `runner` is an index into `people`. */
   legs?: number | (Partial<Leg> & { runner?: number | null })[];
   race?: Partial<Race>;
@@ -62,7 +62,7 @@ export function createTestTeam({ seed = 1, people = 12, legs = 36, race }: TeamP
   const credentials = listed(people).map(({ effort, ...person }, index, { length }) => {
     const half = Math.ceil(length / 2);
     const role = index === 0 ? 'captain' : index === half ? 'vanLead' : 'runner';
-    const admitted = signer.admit({
+    const admitted = signer.addMember({
       name: `Runner ${index + 1}`,
       role,
       van: index < half ? 1 : 2,

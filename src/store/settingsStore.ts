@@ -34,7 +34,7 @@ export function createSettingsStore({ storage, localUnits }: Services, notices: 
       set(settings);
       await stored
         .write(schema.parse(get()))
-        .catch(() => notices.getState().show({ text: i18n.t('storage.fault.storage'), isProblem: true }));
+        .catch(() => notices.getState().show({ text: i18n.t('storage.error.storage'), isProblem: true }));
     },
   }));
 }

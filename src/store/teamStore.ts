@@ -81,7 +81,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         // A full phone still opens the race; it only fails to remember which one was open.
         await host.storage.set([[LAST_TEAM_KEY, credentials.teamId]]).catch(() => {});
         set({ ...view(replica), arrival });
-        const count = replica.damagedCount();
+        const count = replica.countDamaged();
         if (count > 0) show({ text: i18n.t('storage.damaged', { count }), isProblem: true });
       } catch (error) {
         await shut();
@@ -143,7 +143,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
           return { change };
         } catch (error) {
           if (!(error instanceof SaveError)) throw error;
-          show({ text: i18n.t(`storage.fault.${error.fault}`, limits), isProblem: true });
+          show({ text: i18n.t(`storage.error.${error.errorCode}`, limits), isProblem: true });
           return false;
         }
       },

@@ -152,7 +152,7 @@ describeWithSupabase('a whole race', () => {
       const summary = ({ changes, devices, ...rest }) => ({ ...rest, ids: changes.map(({ id }) => id) });
       for (const phone of phones) {
         expect(summary(phone.team)).toEqual(summary(onServer));
-        expect(phone.status()).toMatchObject({ pendingCount: 0, needsSignIn: false });
+        expect(phone.status()).toMatchObject({ unsentCount: 0, needsSignIn: false });
         expect(phone.noticeTexts()).toEqual([]);
         phone.switchOff();
       }

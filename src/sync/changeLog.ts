@@ -1,10 +1,10 @@
 // The changes that a phone holds, in memory: by id, in logical timestamp order, and with what the server has said of them.
 import { compareChanges, type Change } from '@shared/change';
 import { originOf, SERVER_DEVICE } from '@shared/ids';
-import type { Patch, Table, VoidReason } from '@shared/tables';
+import type { Patch, Table, TombstoneReason } from '@shared/tables';
 
 /** The patches to one table that a change holds, if the server wrote it. */
-export const serverPatches = <T extends Table>(change: Change, table: T): Patch<T>[] =>
+export const getServerPatches = <T extends Table>(change: Change, table: T): Patch<T>[] =>
   change.device === SERVER_DEVICE
     ? (change.patches.filter((patch) => patch.table === table) as Patch<T>[])
     : [];
@@ -13,7 +13,7 @@ export interface ReadonlyLog {
   /** In logical timestamp order, with or without effect. Voided changes are gone. */
   readonly changes: readonly Change[];
   /** The ids whose bodies are gone for good. Their numbers count as filled. */
-  readonly voids: ReadonlyMap<string, VoidReason>;
+  readonly tombstones: ReadonlyMap<string, TombstoneReason>;
   /** The ids that the server has not answered for. */
   readonly unconfirmed: ReadonlySet<string>;
   get(id: string): Change | undefined;
@@ -21,7 +21,7 @@ export interface ReadonlyLog {
 
 export class ChangeLog implements ReadonlyLog {
   readonly changes: Change[] = [];
-  readonly voids = new Map<string, VoidReason>();
+  readonly tombstones = new Map<string, TombstoneReason>();
   readonly unconfirmed = new Set<string>();
   private readonly byId = new Map<string, Change>();
   private readonly lastSeqs = new Map<number, number>();
@@ -36,7 +36,7 @@ export class ChangeLog implements ReadonlyLog {
 
   /** Replaces any change of the same id, and drops those that this one voids. */
   put(change: Change, confirmed: boolean): void {
-    if (this.voids.has(change.id)) return;
+    if (this.tombstones.has(change.id)) return;
     this.vacate(change.id);
     this.byId.set(change.id, change);
     // New changes nearly always belong at the end, so search from there.
@@ -46,9 +46,9 @@ export class ChangeLog implements ReadonlyLog {
       change,
     );
     if (!confirmed) this.unconfirmed.add(change.id);
-    for (const { id, set } of serverPatches(change, 'voids')) {
+    for (const { id, set } of getServerPatches(change, 'voids')) {
       this.vacate(id);
-      this.voids.set(id, set.reason ?? 'invalid');
+      this.tombstones.set(id, set.reason ?? 'invalid');
     }
   }
 

@@ -6,15 +6,15 @@ import { failsPrecondition, isPersonalPatch, resolvePatches } from '@shared/patc
 import type { Handoff, Patch, Team } from '@/domain/entities';
 import { canWrite } from '@/domain/roles';
 
-type SaveFault = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
+type SaveErrorCode = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
 
 /** Nothing was saved, shown or sent. */
 export class SaveError extends Error {
   constructor(
-    readonly fault: SaveFault,
+    readonly errorCode: SaveErrorCode,
     cause?: unknown,
   ) {
-    super(`The change was not saved: ${fault}`, { cause });
+    super(`The change was not saved: ${errorCode}`, { cause });
   }
 }
 
@@ -28,7 +28,7 @@ function overflows(team: Team, patches: readonly Patch[], table: 'legs' | 'membe
   return growth > 0 && team[table].length + growth > limits[table];
 }
 
-export function faultInDraft(team: Team, memberId: string, patches: readonly Patch[]): SaveFault | null {
+export function validateDraft(team: Team, memberId: string, patches: readonly Patch[]): SaveErrorCode | null {
   const role = team.membersById.get(memberId)?.role ?? 'runner';
   if (!patches.every((patch) => canWrite(team, { id: memberId, role }, patch))) return 'role';
   if (patches.every(({ table }) => table === 'handoffs')) return null;

@@ -33,11 +33,11 @@ test('an unknown table is skipped, and the other patches apply', () => {
 
 test('an update of only unknown fields is valid and writes nothing', () => {
   const packed = packWithUnknownField({ table: 'names', id: '0.1.0', set: {} });
-  expect(readPackedPatches(packed)).toMatchObject({ fault: null, patches: [] });
+  expect(readPackedPatches(packed)).toMatchObject({ errorCode: null, patches: [] });
 });
 
 test('a patch with more values than its mask has bits is invalid', () => {
-  expect(readPackedPatches([...packPatch(legPatch, origin), 'extra']).fault).toBe('invalid');
+  expect(readPackedPatches([...packPatch(legPatch, origin), 'extra']).errorCode).toBe('invalid');
 });
 
 test('a retired field cannot be written', () => {

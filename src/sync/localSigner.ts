@@ -13,7 +13,7 @@ import type { Credentials } from './credentials';
 
 type Author = Pick<Credentials, 'device' | 'secretKey'>;
 
-export interface Newcomer {
+export interface NewMember {
   name: string;
   role: Role;
   van: Van;
@@ -40,10 +40,10 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
   }
 
   /** Adds a member together with their phone. */
-  function admit({ name, role, van, platform }: Newcomer): Credentials {
+  function addMember({ name, role, van, platform }: NewMember): Credentials {
     const device = lastSeqs.push(0) - 1;
     const secretKey = randomBytes(SECRET_KEY_BYTES);
-    const admission = sign([
+    const registration = sign([
       { table: 'members', id: newRow(), set: { role, van, hasAccount: true } },
       {
         table: 'devices',
@@ -51,10 +51,10 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
         set: { memberId: newRow(), publicKey: publicKeyOf(secretKey), platform },
       },
     ]);
-    const memberId = rowId(admission);
+    const memberId = rowId(registration);
     sign([{ table: 'names', id: memberId, set: { name } }]);
     return { ...shared, memberId, device, secretKey };
   }
 
-  return { changes: changes as readonly Change[], sign, admit };
+  return { changes: changes as readonly Change[], sign, addMember };
 }

@@ -15,7 +15,7 @@ export function previewTeam(team: Team, draft: readonly Patch[], now: number): T
     logicalTimestamp: getNextLogicalTimestamp(now, team.changes.at(-1)?.logicalTimestamp ?? 0),
     patches: resolvePatches(withoutBlanks(draft), origin),
     bytes: new Uint8Array(),
-    fault: null,
+    errorCode: null,
   };
   return deriveTeam([...team.changes, change]);
 }

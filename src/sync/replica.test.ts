@@ -20,7 +20,7 @@ test('a tap is stored before it is shown, and survives a restart', async () => {
   expect(storedWhenShown).toEqual([before + 1]);
   const again = await bootPhone(runner.host);
   expect(again.team.handoffs[1].at).toBe(RACE_START + 5000);
-  expect(again.replica.pending()).toHaveLength(1);
+  expect(again.replica.listUnsent()).toHaveLength(1);
 });
 
 test('a forged change is discarded and does not block the real one', async () => {
@@ -48,7 +48,7 @@ test('a change signed for another team is refused', async () => {
 
 test('a change that comes before its author is admitted takes effect once they are', async () => {
   const { world, captain } = await twoPhones();
-  const late = world.signer.admit({ name: 'Late Joiner', role: 'runner', van: 1, platform: 'android' });
+  const late = world.signer.addMember({ name: 'Late Joiner', role: 'runner', van: 1, platform: 'android' });
   const admission = world.signer.changes.at(-2);
   const tap = world.signer.sign([world.record(1, RACE_START + 9000)], late);
   expect(await captain.replica.receiveFromPeer(bytesOf(tap))).toEqual(['unknownDevice']);
@@ -67,7 +67,7 @@ test('a change in a newer format is stored and has no effect', async () => {
   const before = runner.team.changes;
   expect(await runner.replica.receiveFromPeer([Uint8Array.of(...body, ...signature)])).toEqual(['added']);
   const again = await bootPhone(runner.host);
-  expect(again.replica.log.get(`${device}.50`).fault).toBe('newerFormat');
+  expect(again.replica.log.get(`${device}.50`).errorCode).toBe('newerFormat');
   expect(again.team.changes).toHaveLength(before.length);
 });
 
@@ -116,7 +116,7 @@ test("where two changes share a number, the server's stands and the other is iss
   expect(local.id).toBe(onServer.id);
   await runner.replica.receiveFromServer(bytesOf(onServer));
   expect(runner.team.records.map(({ at }) => at - RACE_START)).toEqual([1000, 2000]);
-  expect(runner.replica.pending().map(({ seq }) => seq)).toEqual([local.seq + 1]);
+  expect(runner.replica.listUnsent().map(({ seq }) => seq)).toEqual([local.seq + 1]);
 });
 
 test('a tap that reuses the number of a voided change is issued again', async () => {
@@ -128,7 +128,7 @@ test('a tap that reuses the number of a voided change is issued again', async ()
   ]);
   await runner.replica.receiveFromPeer(bytesOf(refusal));
   expect(runner.team.records.map(({ at }) => at)).toEqual([RACE_START + 1000]);
-  expect(runner.replica.pending().map(({ seq }) => seq)).toEqual([change.seq + 2]);
+  expect(runner.replica.listUnsent().map(({ seq }) => seq)).toEqual([change.seq + 2]);
 });
 
 test('undo leaves alone what a teammate has set since', async () => {
@@ -191,7 +191,7 @@ test.each([
 ])('%s is never signed', async (_, set) => {
   const { world, captain } = await twoPhones();
   expect(await captain.save([{ table: 'legs', id: world.legId(1), set }])).toBe(false);
-  expect(captain.replica.pending()).toEqual([]);
+  expect(captain.replica.listUnsent()).toEqual([]);
 });
 
 test('the 401st leg is refused, and a handoff is not', async () => {

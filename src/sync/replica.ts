@@ -10,14 +10,14 @@ import {
   signChange,
 } from '@shared/change';
 import { originOf, SERVER_DEVICE } from '@shared/ids';
-import type { Patch, VoidReason } from '@shared/tables';
+import type { Patch, TombstoneReason } from '@shared/tables';
 import type { Team } from '@/domain/entities';
 import type { Host } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { createSignal } from '@/lib/signal';
-import { ChangeLog, type ReadonlyLog, serverPatches } from './changeLog';
+import { ChangeLog, type ReadonlyLog, getServerPatches } from './changeLog';
 import type { Credentials } from './credentials';
-import { addHandoffPreconditions, faultInDraft, SaveError, splitDraft, withoutBlanks } from './drafting';
+import { addHandoffPreconditions, validateDraft, SaveError, splitDraft, withoutBlanks } from './drafting';
 import { createLogStorage, type Entry } from './logStorage';
 import { deriveTeam } from './merge';
 import { reissueChanges } from './reissue';
@@ -32,7 +32,7 @@ export interface Update {
   source: Source;
   added: readonly Change[];
   /** The changes that a void just took away, with their bodies for the last time. With no reason, it meant another. */
-  dropped: readonly { change: Change; reason: VoidReason | null }[];
+  dropped: readonly { change: Change; reason: TombstoneReason | null }[];
 }
 
 type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'yieldToEventLoop'> & { verify?: Verify };
@@ -57,7 +57,8 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   }
 
   /** A voided body is ignored wherever it lies, so a failure here only leaves the erasing to the next start. */
-  const eraseVoided = (ids: string[]) => disk.erase(ids.filter((id) => log.voids.has(id))).catch(() => {});
+  const eraseVoided = (ids: string[]) =>
+    disk.erase(ids.filter((id) => log.tombstones.has(id))).catch(() => {});
 
   const { entries: stored, damagedIds } = await disk.load();
   remember(stored);
@@ -67,7 +68,9 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   /** Where two changes share a number, only the server's word displaces the one that is held. */
   function isNews(change: Change, source: Source): boolean {
     const held = log.get(change.id);
-    return held ? source === 'server' && !equalBytes(held.bytes, change.bytes) : !log.voids.has(change.id);
+    return held
+      ? source === 'server' && !equalBytes(held.bytes, change.bytes)
+      : !log.tombstones.has(change.id);
   }
 
   function voidedBy(voids: readonly Patch<'voids'>[]): Update['dropped'] {
@@ -89,7 +92,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     }));
     if (entries.length === 0) return;
     if (closed) throw new SaveError('storage');
-    const voids = news.flatMap((change) => serverPatches(change, 'voids'));
+    const voids = news.flatMap((change) => getServerPatches(change, 'voids'));
     const dropped = voidedBy(voids);
 
     const displacedIds = new Set([
@@ -161,14 +164,14 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     },
 
     /** How many stored changes could not be read and have not come back from a teammate or the server. */
-    damagedCount: (): number => damagedIds.filter((id) => !log.get(id) && !log.voids.has(id)).length,
+    countDamaged: (): number => damagedIds.filter((id) => !log.get(id) && !log.tombstones.has(id)).length,
 
     /**
      * The cloud's queue: what the server has not answered for. A teammate's change joins it only once it has effect
      * here, since the promotion that it rests on may be yet to come. One of our own that has lost its effect is sent
      * to be voided, or it would return with the next promotion.
      */
-    pending(): Change[] {
+    listUnsent(): Change[] {
       if (log.unconfirmed.size === 0) return [];
       const effective = new Set(team.changes);
       return log.changes.filter(
@@ -181,8 +184,8 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
       writing(async () => {
         const patches = withoutBlanks(draft);
         if (patches.length === 0) return [];
-        const fault = faultInDraft(team, memberId, patches);
-        if (fault) throw new SaveError(fault);
+        const errorCode = validateDraft(team, memberId, patches);
+        if (errorCode) throw new SaveError(errorCode);
         return issue(addHandoffPreconditions(team, patches));
       }),
 

@@ -25,7 +25,7 @@ test('an update fits one segment, applies once, and joins the cloud queue', asyn
   expect(await applyUpdate(sleeper.replica, `Fwd: "${text}". Wake up!`)).toBe('applied');
   expect(await applyUpdate(sleeper.replica, text)).toBe('known');
   expect(sleeper.team.records).toEqual(sender.team.records);
-  expect(sleeper.replica.pending()).toHaveLength(1);
+  expect(sleeper.replica.listUnsent()).toHaveLength(1);
 });
 
 test('a link with any one character changed, or cut anywhere, is called damaged and changes nothing', async () => {

@@ -4,7 +4,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import type { Change, isSignedBy } from '@shared/change';
 import { SERVER_DEVICE } from '@shared/ids';
-import { serverPatches } from './changeLog';
+import { getServerPatches } from './changeLog';
 import type { Credentials } from './credentials';
 
 const MOST_WAITING_BYTES = 1024 * 1024;
@@ -31,7 +31,7 @@ export function createVerifier(
   return {
     /** Takes the keys of the devices that a trusted change admits. */
     learnFrom(change: Change): void {
-      for (const { id, set } of serverPatches(change, 'devices'))
+      for (const { id, set } of getServerPatches(change, 'devices'))
         if (set.publicKey) keys.set(Number(id), set.publicKey);
     },
 

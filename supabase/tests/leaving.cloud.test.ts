@@ -166,7 +166,7 @@ describeWithSupabase('deleting an account', () => {
       select ${teamId}, ${device}, seq, 1, 1, -seq, 'AAAA', ${memberId} from generate_series(1, 4200) as seq`;
     await account.call('delete-account', {});
     expect(await captain.pull()).toEqual(await settled());
-    expect(captain.log.voids.size).toBe(4201);
+    expect(captain.log.tombstones.size).toBe(4201);
   });
 
   test("a user deleted by the operator is erased too, and phones hear at the team's next push", async () => {
@@ -178,6 +178,6 @@ describeWithSupabase('deleting an account', () => {
     expect(await search([name])).toEqual([[]]);
     await captain.push();
     expect(await captain.pull()).toEqual(await settled());
-    expect([...captain.log.voids.values()]).toEqual(['erased']);
+    expect([...captain.log.tombstones.values()]).toEqual(['erased']);
   });
 });

@@ -67,7 +67,7 @@ describeWithSupabase('push', () => {
 
     expect((await settled()).records).toMatchObject([{ exchangeNumber: 2 }]);
     await captain.pull();
-    expect([...captain.log.voids]).toEqual([[mixed.id, 'role']]);
+    expect([...captain.log.tombstones]).toEqual([[mixed.id, 'role']]);
     for (const change of captain.log.changes.filter(({ device }) => device === 0))
       expect(isSignedBy(change, teamId, base64.decode(captain.serverKey))).toBe(true);
   });

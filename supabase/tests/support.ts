@@ -2,7 +2,7 @@
 import { createTeam, joinTeam } from '@dev/supabase/barePhone';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { supabase } from '@dev/supabase/testWithSupabase';
-import { MOST_CHANGES_IN_PUSH } from '@shared/api';
+import { MAX_CHANGES_PER_PUSH } from '@shared/api';
 import { newRow, rowId } from '@shared/ids';
 import { toDelivered } from '../functions/push/authenticate';
 
@@ -118,7 +118,7 @@ export async function pushAll(phone, changes) {
   const outcomes = [];
   while (outcomes.length < changes.length)
     outcomes.push(
-      ...(await phone.push(...changes.slice(outcomes.length, outcomes.length + MOST_CHANGES_IN_PUSH))),
+      ...(await phone.push(...changes.slice(outcomes.length, outcomes.length + MAX_CHANGES_PER_PUSH))),
     );
   return outcomes;
 }

@@ -28,7 +28,7 @@ export function createEvents(scene: Scene, phones: readonly RadioPhone[], random
     try {
       confirmed.push({ ...(await phone.save(patch)), ...act });
     } catch (error) {
-      if (!(error instanceof SaveError && error.fault === 'storage')) throw error;
+      if (!(error instanceof SaveError && error.errorCode === 'storage')) throw error;
     }
   }
 

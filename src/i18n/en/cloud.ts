@@ -14,7 +14,7 @@ export const cloud = {
       lastCaptain: 'It would leave the team without a captain.',
     },
   },
-  fault: {
+  error: {
     offline: 'Legwork can’t reach the server. Try again when you have a signal.',
     noServer: 'No server is set in this build of Legwork.',
     practice: 'That needs a real team. The practice race never reaches a server.',

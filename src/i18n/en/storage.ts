@@ -6,7 +6,7 @@ export const storage = {
     '1 saved change is damaged. Everything else is here, and it comes back when you sync with a phone or server that has it.',
   damaged_other:
     '{{count}} saved changes are damaged. Everything else is here, and they come back when you sync with a phone or server that has them.',
-  fault: {
+  error: {
     storage: 'Not saved: this phone’s storage is full or failing. Free some space and try again.',
     role: 'Not saved: your role on this team does not allow that.',
     invalid: 'Not saved: a value is out of range, too long or holds a character that cannot be stored.',

@@ -10,9 +10,9 @@ import { useBusy } from '@/hooks/useBusy';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
-import { faultText } from '@/i18n/faultText';
+import { getErrorText } from '@/i18n/errorText';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import type { Fault } from '@/sync/cloud/server';
+import type { CloudErrorCode } from '@/sync/cloud/server';
 import { StepHeading } from './StepHeading';
 
 /** An operator may choose 6 to 10 digits. The code stays text, since it can start with a zero. */
@@ -49,7 +49,7 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
   const { sendCode, signIn } = useAccountActions();
   const { control, handleSubmit, setError, reset, formState } = useSchemaForm(schema, { code: '' });
   const [sent, setSent] = useState(() => ({ at: clock.now(), isAgain: false }));
-  const [fault, setFault] = useState<Fault | null>(null);
+  const [errorCode, setErrorCode] = useState<CloudErrorCode | null>(null);
 
   // Both steps share a route, so Android's back button would otherwise close the app.
   useEffect(() => {
@@ -62,16 +62,17 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
   }, [onOtherAddress]);
 
   const submit = handleSubmit(async ({ code }) => {
-    setFault(null);
+    setErrorCode(null);
     const failure = await signIn(email, code);
-    if (failure === 'badSignInCode') setError('code', { message: faultText(failure) }, { shouldFocus: true });
-    else if (failure) setFault(failure);
+    if (failure === 'badSignInCode')
+      setError('code', { message: getErrorText(failure) }, { shouldFocus: true });
+    else if (failure) setErrorCode(failure);
     else onSignedIn?.();
   });
 
   async function resend() {
     const failure = await sendCode(email);
-    setFault(failure);
+    setErrorCode(failure);
     if (failure) return;
     reset();
     setSent({ at: clock.now(), isAgain: true });
@@ -92,7 +93,7 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
         enterKeyHint="done"
         onSubmitEditing={() => formState.isSubmitting || submit()}
       />
-      {fault && <Banner tone="error" text={faultText(fault)} />}
+      {errorCode && <Banner tone="error" text={getErrorText(errorCode)} />}
       <Button label={t('auth.code.submit')} loading={formState.isSubmitting} onPress={() => submit()} />
       <Stack gap="xs">
         <Resend sentAt={sent.at} onResend={resend} />

@@ -5,8 +5,8 @@ import { FormText, useSchemaForm } from '@/components/forms';
 import { Banner, Button, Text } from '@/components/ui';
 import { useAccountActions } from '@/hooks/useAccount';
 import { i18n } from '@/i18n';
-import { faultText } from '@/i18n/faultText';
-import type { Fault } from '@/sync/cloud/server';
+import { getErrorText } from '@/i18n/errorText';
+import type { CloudErrorCode } from '@/sync/cloud/server';
 import { StepHeading } from './StepHeading';
 
 const schema = z.object({
@@ -27,13 +27,13 @@ export function EmailStep({ email: known, isFixed, onSent }: Props) {
   const { t } = useTranslation();
   const { sendCode } = useAccountActions();
   const { control, handleSubmit, setError, formState } = useSchemaForm(schema, { email: known });
-  const [fault, setFault] = useState<Fault | null>(null);
+  const [errorCode, setErrorCode] = useState<CloudErrorCode | null>(null);
 
   const send = handleSubmit(async ({ email }) => {
-    setFault(null);
+    setErrorCode(null);
     const failure = await sendCode(email);
-    if (failure === 'badEmail') setError('email', { message: faultText(failure) });
-    else if (failure) setFault(failure);
+    if (failure === 'badEmail') setError('email', { message: getErrorText(failure) });
+    else if (failure) setErrorCode(failure);
     else onSent(email);
   });
 
@@ -59,10 +59,10 @@ export function EmailStep({ email: known, isFixed, onSent }: Props) {
           />
         </>
       )}
-      {fault && <Banner tone="error" text={faultText(fault)} />}
+      {errorCode && <Banner tone="error" text={getErrorText(errorCode)} />}
       <Button label={t('auth.email.send')} loading={formState.isSubmitting} onPress={() => send()} />
       {/* A code may have come all the same: from an earlier try, or with only the reply lost. */}
-      {fault && (
+      {errorCode && (
         <Button
           label={t('auth.email.haveCode')}
           variant="text"

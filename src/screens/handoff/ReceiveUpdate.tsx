@@ -39,7 +39,7 @@ export function ReceiveUpdate({ opened }: { opened?: { link: string } }) {
       {outcome && (
         <Banner
           tone={tones[outcome] ?? 'error'}
-          text={outcome === 'notSaved' ? t('storage.fault.storage') : t(`updates.outcome.${outcome}`)}
+          text={outcome === 'notSaved' ? t('storage.error.storage') : t(`updates.outcome.${outcome}`)}
         />
       )}
       <TextField

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
 import { effectOfLeaving } from '@/domain/leaving';
 import { useStores } from '@/hooks/useStores';
-import { faultText } from '@/i18n/faultText';
-import type { Fault } from '@/sync/cloud/server';
+import { getErrorText } from '@/i18n/errorText';
+import type { CloudErrorCode } from '@/sync/cloud/server';
 
 export type Farewell = 'signOut' | 'leaveTeam' | 'deleteAccount';
 
@@ -17,7 +17,7 @@ export function useFarewells() {
   const { accountActions: actions, online, cloudStatus, notices, team: teamStore } = useStores();
   const [busyWith, setBusyWith] = useState<Farewell | null>(null);
   const { show } = notices.getState();
-  const complain = (fault: Fault) => show({ text: faultText(fault), isProblem: true });
+  const complain = (errorCode: CloudErrorCode) => show({ text: getErrorText(errorCode), isProblem: true });
 
   async function askAndDo(
     kind: Farewell,
@@ -49,25 +49,25 @@ export function useFarewells() {
     const { team, me } = teamStore.getState();
     const effect = effectOfLeaving(team, me);
     if (effect === 'noCaptain') {
-      const question = { title: t('settings.leaveTeam.handOver'), text: faultText('lastCaptain') };
+      const question = { title: t('settings.leaveTeam.handOver'), text: getErrorText('lastCaptain') };
       if (await confirm({ ...question, confirmLabel: t('settings.leaveTeam.openRoster') }))
         navigation.navigate('Tabs', { screen: 'Roster' });
       return;
     }
     const alone = { body: t('settings.leaveTeam.alone'), label: t('settings.leaveTeam.aloneLabel') };
-    const { pendingCount } = cloudStatus.getState();
-    await askAndDo('leaveTeam', pendingCount, online.leaveTeam, effect === 'deletesTeam' ? alone : undefined);
+    const { unsentCount } = cloudStatus.getState();
+    await askAndDo('leaveTeam', unsentCount, online.leaveTeam, effect === 'deletesTeam' ? alone : undefined);
   }
 
   const signOut = async () =>
     askAndDo('signOut', await actions.countUnsent(), () =>
-      actions.signOut().then((fault) => fault && complain(fault)),
+      actions.signOut().then((errorCode) => errorCode && complain(errorCode)),
     );
 
   const deleteAccount = async () =>
     askAndDo('deleteAccount', await actions.countUnsent(), async () => {
-      const fault = await actions.deleteAccount();
-      if (fault) complain(fault);
+      const errorCode = await actions.deleteAccount();
+      if (errorCode) complain(errorCode);
       else show({ text: t('settings.deleteAccount.done') });
     });
 

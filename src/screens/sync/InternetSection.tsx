@@ -11,7 +11,7 @@ export function InternetSection() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const { isOnline, isSyncing, lastSyncAt, pendingCount } = useCloudStatus();
+  const { isOnline, isSyncing, lastSyncAt, unsentCount } = useCloudStatus();
   const { syncNow } = useOnlineActions();
   const { access, status } = useBluetooth();
   const count = status.unshared.length;
@@ -35,11 +35,11 @@ export function InternetSection() {
               : t('sync.internet.lastSync', { ago: format.ago(lastSyncAt, now) })
           }
         />
-        {pendingCount > 0 ? (
+        {unsentCount > 0 ? (
           <ListRow
             icon="tray-arrow-up"
             tone="warning"
-            title={t('sync.internet.pending', { count: pendingCount })}
+            title={t('sync.internet.pending', { count: unsentCount })}
             detail={whereElse}
           />
         ) : (

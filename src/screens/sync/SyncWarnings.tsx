@@ -23,7 +23,7 @@ export function SyncWarnings() {
   const clashing = useHeardPhones().filter(({ hasClash }) => hasClash);
   const newerCount = useStore(
     useStores().team,
-    ({ replica }) => replica?.log.changes.filter(({ fault }) => fault === 'newerFormat').length ?? 0,
+    ({ replica }) => replica?.log.changes.filter(({ errorCode }) => errorCode === 'newerFormat').length ?? 0,
   );
   return (
     <>

@@ -5,7 +5,7 @@ import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { FormText, useSchemaForm } from '@/components/forms';
 import { Banner, Card, FormScreen, IconDisc, Row, Text } from '@/components/ui';
 import { useAccount, useAccountActions } from '@/hooks/useAccount';
-import { faultText } from '@/i18n/faultText';
+import { getErrorText } from '@/i18n/errorText';
 import { joinSchema } from './schemas';
 
 export function JoinTeamScreen() {
@@ -19,8 +19,9 @@ export function JoinTeamScreen() {
   const problem = formState.errors.root?.message;
 
   const join = handleSubmit(async ({ code, displayName }) => {
-    const fault = await joinTeam(code, displayName);
-    if (fault) setError(fault === 'wrongCode' ? 'code' : 'root', { message: faultText(fault) });
+    const errorCode = await joinTeam(code, displayName);
+    if (errorCode)
+      setError(errorCode === 'wrongCode' ? 'code' : 'root', { message: getErrorText(errorCode) });
   });
   const joinOnEnter = {
     enterKeyHint: 'go',

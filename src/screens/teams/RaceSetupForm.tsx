@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { changedValues, FormDateTime, FormNumber, FormText, useSchemaForm } from '@/components/forms';
 import { Banner, FormScreen, ListGroup, Section, SwitchRow } from '@/components/ui';
-import { faultText } from '@/i18n/faultText';
+import { getErrorText } from '@/i18n/errorText';
 import { fromWallTime, toWallTime } from '@/lib/time';
-import type { Fault } from '@/sync/cloud/server';
+import type { CloudErrorCode } from '@/sync/cloud/server';
 import { type SetupRules, setupSchema, type SetupValues } from './schemas';
 import { TimeZoneField } from './TimeZoneField';
 
 interface Props extends SetupRules {
   initial: SetupValues;
   saveLabel?: string;
-  onSave(values: SetupValues, changed: Partial<SetupValues>): Promise<Fault | null>;
+  onSave(values: SetupValues, changed: Partial<SetupValues>): Promise<CloudErrorCode | null>;
 }
 
 const dirty = { shouldDirty: true };
@@ -27,9 +27,9 @@ export function RaceSetupForm({ initial, saveLabel, onSave, ...rules }: Props) {
     control,
     name: ['timeZone', 'startAt', 'teamStartAt'],
   });
-  const [fault, setFault] = useState<Fault | null>(null);
+  const [errorCode, setErrorCode] = useState<CloudErrorCode | null>(null);
   const save = form.handleSubmit(async (values) =>
-    setFault(await onSave(values, changedValues(form, values))),
+    setErrorCode(await onSave(values, changedValues(form, values))),
   );
 
   /** A 06:00 start stays a 06:00 start, in the new zone. */
@@ -46,7 +46,7 @@ export function RaceSetupForm({ initial, saveLabel, onSave, ...rules }: Props) {
       saveLabel={saveLabel}
       isDirty={form.formState.isDirty}
       onSave={save}
-      footer={fault && <Banner tone="error" text={faultText(fault)} />}
+      footer={errorCode && <Banner tone="error" text={getErrorText(errorCode)} />}
     >
       {rules.asksName && <DisplayNameField control={control} name="displayName" />}
       <FormText

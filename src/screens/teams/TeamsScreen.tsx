@@ -17,7 +17,7 @@ import { useAccount, useAccountActions } from '@/hooks/useAccount';
 import { useBusy } from '@/hooks/useBusy';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
-import { faultText } from '@/i18n/faultText';
+import { getErrorText } from '@/i18n/errorText';
 import { MINUTE_MS } from '@/lib/time';
 import { SignInEndedBanner } from '../auth/SignInEndedBanner';
 
@@ -25,7 +25,7 @@ export function TeamsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice, notices } = useStores();
-  const { identity, teams, listFault } = useAccount();
+  const { identity, teams, listErrorCode } = useAccount();
   const { refreshTeams, openTeam } = useAccountActions();
   const [isStarting, startPractice] = useBusy(practice.start);
   const [openingId, setOpeningId] = useState<string | null>(null);
@@ -35,10 +35,12 @@ export function TeamsScreen() {
   async function open(teamId: string) {
     if (openingId) return;
     setOpeningId(teamId);
-    const fault = await openTeam(teamId);
+    const errorCode = await openTeam(teamId);
     setOpeningId(null);
-    if (fault)
-      notices.getState().show({ text: fault === 'offline' ? t('teams.notOnPhone') : faultText(fault) });
+    if (errorCode)
+      notices
+        .getState()
+        .show({ text: errorCode === 'offline' ? t('teams.notOnPhone') : getErrorText(errorCode) });
   }
 
   const nearestFirst = [...(teams ?? [])].sort(
@@ -74,12 +76,12 @@ export function TeamsScreen() {
   return (
     <TabScreen title={t('teams.title')} subtitle={identity?.email} action={accountButton}>
       <SignInEndedBanner />
-      {teams && listFault === 'offline' && (
+      {teams && listErrorCode === 'offline' && (
         <Banner icon="cloud-off-outline" text={t(teams.length > 0 ? 'teams.stale' : 'teams.offline')} />
       )}
-      {!teams && !listFault && <Loading label={t('teams.loading')} />}
-      {!teams && listFault && (
-        <EmptyState icon="cloud-off-outline" title={t('teams.unlisted')} text={faultText(listFault)}>
+      {!teams && !listErrorCode && <Loading label={t('teams.loading')} />}
+      {!teams && listErrorCode && (
+        <EmptyState icon="cloud-off-outline" title={t('teams.unlisted')} text={getErrorText(listErrorCode)}>
           <Button label={t('teams.retry')} onPress={refreshTeams} />
         </EmptyState>
       )}

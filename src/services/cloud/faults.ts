@@ -1,7 +1,7 @@
 // Reads the SDK's failures as the app's own.
 import type { AuthError } from '@supabase/supabase-js';
 import { errorStatuses, isErrorCode } from '@shared/api';
-import { CloudError, type CloudFault } from '@/sync/cloud/server';
+import { CloudError, type CloudErrorCode } from '@/sync/cloud/server';
 import { OUTAGE_STATUS } from './guardedFetch';
 
 const TOO_MANY_REQUESTS = 429;
@@ -16,7 +16,7 @@ export async function functionError(response: Response | undefined): Promise<Clo
   return isErrorCode(code) ? new CloudError(code) : statusError(response?.status);
 }
 
-function authFault({ status = 0 }: AuthError): CloudFault | null {
+function authFault({ status = 0 }: AuthError): CloudErrorCode | null {
   if (status === 0 || status === OUTAGE_STATUS) return 'offline';
   return status === TOO_MANY_REQUESTS ? 'tooManyTries' : null;
 }
@@ -27,7 +27,7 @@ export function sendingError(error: AuthError): CloudError {
 }
 
 /** `refusal` is what it means when Auth says no. */
-export function authError(error: AuthError, refusal: CloudFault): CloudError {
+export function authError(error: AuthError, refusal: CloudErrorCode): CloudError {
   const isServers = (error.status ?? 0) >= errorStatuses.serverFault;
   return new CloudError(authFault(error) ?? (isServers ? 'serverFault' : refusal));
 }

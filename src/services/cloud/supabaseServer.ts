@@ -3,7 +3,7 @@ import type { PostgrestSingleResponse, SupabaseClient } from '@supabase/supabase
 import { type Functions, selectChanges, selectProfile, selectTeams } from '@shared/api';
 import type { ServerSettings } from '@/config/server';
 import type { KeyValueStore } from '@/lib/ports';
-import { CloudError, isFault, type Server } from '@/sync/cloud/server';
+import { CloudError, hasErrorCode, type Server } from '@/sync/cloud/server';
 import { createConnection } from './connection';
 import { authError, functionError, sendingError, statusError } from './faults';
 
@@ -22,7 +22,7 @@ export function createSupabaseServer(
     withClient(async (client) => {
       if (!(await client.auth.getSession()).data.session) throw new CloudError('signedOut');
       return work(client).catch(async (error: unknown) => {
-        if (!isFault(error, 'signedOut')) throw error;
+        if (!hasErrorCode(error, 'signedOut')) throw error;
         if ((await client.auth.refreshSession()).data.session) return work(client);
         // Otherwise pulls would go on working, and the phone would seem online.
         await client.auth.signOut({ scope: 'local' });

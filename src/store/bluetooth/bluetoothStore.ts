@@ -83,7 +83,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
   function choose(chosen: 'on' | 'off'): Promise<void> {
     return inTurn(async () => {
       choice = Promise.resolve(chosen);
-      await storage.set([[CHOICE_KEY, chosen]]).catch(() => complain(i18n.t('storage.fault.storage')));
+      await storage.set([[CHOICE_KEY, chosen]]).catch(() => complain(i18n.t('storage.error.storage')));
       // A prompt that fails leaves the permission missing, which the review then reports.
       if (chosen === 'on') await bluetooth?.askPermission().catch(() => {});
       await review();

@@ -1,6 +1,6 @@
 // Signing in and out, the display name, and deleting the account.
 import type { Routine } from '@/sync/cloud/routine';
-import { isFault } from '@/sync/cloud/server';
+import { hasErrorCode } from '@/sync/cloud/server';
 import { noAccount } from './accountStore';
 import type { ClosedTeams } from './closedTeams';
 import type { CloudContext } from './context';
@@ -44,7 +44,7 @@ export function createAccountActions(
       }),
 
     refreshTeams(): void {
-      if (!account().teams) context.account.setState({ listFault: null });
+      if (!account().teams) context.account.setState({ listErrorCode: null });
       accountSync.nudge();
     },
 
@@ -73,7 +73,7 @@ export function createAccountActions(
           await server().deleteAccount();
         } catch (error) {
           // The sign-in worked just before the request that went unanswered, so it was the deletion that ended it.
-          if (!isFault(error, 'signedOut') || !userId || doomedUserId !== userId) throw error;
+          if (!hasErrorCode(error, 'signedOut') || !userId || doomedUserId !== userId) throw error;
         }
         await clearPhone();
       }),

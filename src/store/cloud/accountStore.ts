@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { raceStatus, teamStartAt } from '@/domain/race';
 import type { KeyValueStore } from '@/lib/ports';
 import { storedValue } from '@/lib/storedValue';
-import type { Fault } from '@/sync/cloud/server';
+import type { CloudErrorCode } from '@/sync/cloud/server';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 
@@ -35,7 +35,7 @@ type Account = z.infer<typeof accountShape>;
 
 interface AccountState extends Account {
   /** Why the list of teams could not be refreshed, the last time that was tried. */
-  listFault: Fault | null;
+  listErrorCode: CloudErrorCode | null;
   update(changes: Partial<Account>): Promise<void>;
   /** The phone's own copy of a team may be ahead of the server's list. */
   noteTeam(replica: Replica): Promise<void>;
@@ -44,7 +44,7 @@ interface AccountState extends Account {
 
 export const noAccount: Account = { identity: null, displayName: '', isNameUnsent: false, teams: null };
 
-const cardOf = ({ team, credentials, pending }: Replica): TeamCard => ({
+const cardOf = ({ team, credentials, listUnsent }: Replica): TeamCard => ({
   teamId: credentials.teamId,
   teamName: team.name,
   raceName: team.race.name,
@@ -54,7 +54,7 @@ const cardOf = ({ team, credentials, pending }: Replica): TeamCard => ({
   memberCount: team.members.length,
   legCount: team.legs.length,
   isFinished: raceStatus(team, 0) === 'finished',
-  unsentCount: pending().length,
+  unsentCount: listUnsent().length,
 });
 
 export async function createAccountStore(storage: KeyValueStore) {
@@ -64,7 +64,7 @@ export async function createAccountStore(storage: KeyValueStore) {
     const otherTeams = (teamId: string) => get().teams?.filter((card) => card.teamId !== teamId) ?? [];
     return {
       ...account,
-      listFault: null,
+      listErrorCode: null,
       async update(changes) {
         set(changes);
         // On a full phone the account still works until the app is closed.

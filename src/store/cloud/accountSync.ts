@@ -33,7 +33,7 @@ export function createAccountSync(
     if (identity !== before.identity) return null;
     const unsentIn = (teamId: string) => teams?.find((card) => card.teamId === teamId)?.unsentCount ?? 0;
     const isServersName = !isNameUnsent && account().displayName === before.displayName;
-    context.account.setState({ listFault: null });
+    context.account.setState({ listErrorCode: null });
     await update({
       teams: listed.map((summary) => ({ ...summary, unsentCount: unsentIn(summary.teamId) })),
       ...(isServersName && { displayName }),
@@ -44,7 +44,7 @@ export function createAccountSync(
   async function sync(): Promise<void> {
     if (!account().identity) return;
     const listed = await refreshList().catch((error: unknown) => {
-      if (account().identity) context.account.setState({ listFault: context.faultOf(error) });
+      if (account().identity) context.account.setState({ listErrorCode: context.getErrorCode(error) });
       throw error;
     });
     if (!listed) return;

@@ -1,6 +1,6 @@
 // What the parts of the cloud stores share.
 import type { Services } from '@/services';
-import { CloudError, type Fault, type Server } from '@/sync/cloud/server';
+import { CloudError, type CloudErrorCode, type Server } from '@/sync/cloud/server';
 import type { CoreStores } from '../coreStores';
 import type { Notice } from '../noticeStore';
 import { createAccountStore } from './accountStore';
@@ -12,10 +12,10 @@ export async function createCloudContext(host: Services, { team, settings, notic
   const status = createStatusStore();
 
   /** The server's failures all come as CloudErrors, which leaves the phone's own storage. */
-  function faultOf(error: unknown): Fault {
-    const fault = error instanceof CloudError ? error.fault : 'storage';
-    if (fault === 'signedOut') status.setState({ needsSignIn: true });
-    return fault;
+  function getErrorCode(error: unknown): CloudErrorCode {
+    const errorCode = error instanceof CloudError ? error.errorCode : 'storage';
+    if (errorCode === 'signedOut') status.setState({ needsSignIn: true });
+    return errorCode;
   }
 
   return {
@@ -25,12 +25,12 @@ export async function createCloudContext(host: Services, { team, settings, notic
     notices,
     status,
     account: await createAccountStore(host.storage),
-    faultOf,
+    getErrorCode,
     /** Null means that it worked. */
-    attempt: (work: () => Promise<unknown>): Promise<Fault | null> =>
+    attempt: (work: () => Promise<unknown>): Promise<CloudErrorCode | null> =>
       Promise.resolve()
         .then(work)
-        .then(() => null, faultOf),
+        .then(() => null, getErrorCode),
     tell: (notice: Omit<Notice, 'id'>) => notices.getState().show(notice),
     isOpen: (teamId: string) => team.getState().replica?.credentials.teamId === teamId,
     server(): Server {

@@ -51,13 +51,14 @@ describeWithSupabase('reconciliation', () => {
     const truth = outline(await assertTablesMatchLog(supabase.sql, teamId));
     for (const phone of phones) {
       expect(outline(phone.team)).toEqual(truth);
-      expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0 });
+      expect(phone.status()).toMatchObject({ isOnline: true, unsentCount: 0 });
     }
     const gone = saved.filter((change) => change && !truth.changes.includes(change.id));
     expect(saved.filter(Boolean).length - gone.length).toBeGreaterThan(100);
     expect(
       gone.filter(
-        ({ id, patches }) => patches[0].set.kind === 'tap' || phones[0].replica.log.voids.get(id) !== 'role',
+        ({ id, patches }) =>
+          patches[0].set.kind === 'tap' || phones[0].replica.log.tombstones.get(id) !== 'role',
       ),
     ).toEqual([]);
   }, 300_000);

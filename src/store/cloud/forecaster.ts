@@ -46,7 +46,7 @@ export function createForecaster({ host, status, team, server }: CloudContext, r
       const now = host.clock.now();
       const age = Math.abs(now - last.at);
       // The server takes each leg's place from its own tables.
-      if (age < LEAST_GAP_MS || replica.pending().some(movesALeg)) return false;
+      if (age < LEAST_GAP_MS || replica.listUnsent().some(movesALeg)) return false;
       return comingLegs(replica.team, now).some(
         ({ place, at }) => age >= last.goodForMs || Math.abs(at - (last.hours.get(place) ?? 0)) > HOUR_MS / 2,
       );

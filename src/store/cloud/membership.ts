@@ -1,9 +1,9 @@
 // Getting into a team, and out of it.
 import { base64 } from '@scure/base';
-import type { Admission, JoinActions, NewPhone } from '@shared/api';
+import type { Registration, JoinActions, NewPhone } from '@shared/api';
 import { publicKeyOf, SECRET_KEY_BYTES } from '@shared/change';
 import { i18n } from '@/i18n';
-import { isFault } from '@/sync/cloud/server';
+import { hasErrorCode } from '@/sync/cloud/server';
 import type { ClosedTeams } from './closedTeams';
 import type { CloudContext } from './context';
 import type { OnOusted } from './openTeam';
@@ -18,7 +18,7 @@ export function createMembership(context: CloudContext, closed: ClosedTeams) {
   async function getAdmitted(
     arrival: Parameters<ClosedTeams['enter']>[1],
     request: object,
-    ask: (phone: NewPhone) => Promise<Admission>,
+    ask: (phone: NewPhone) => Promise<Registration>,
   ): Promise<void> {
     const name = JSON.stringify([account.getState().identity?.userId, request]);
     const secretKey = keysInUse.get(name) ?? host.randomBytes(SECRET_KEY_BYTES);
@@ -38,7 +38,7 @@ export function createMembership(context: CloudContext, closed: ClosedTeams) {
     try {
       await getAdmitted('returned', { teamId }, (phone) => server().ask('admit', { teamId, phone }));
     } catch (error) {
-      if (isFault(error, 'notMember')) await closed.clear(teamId);
+      if (hasErrorCode(error, 'notMember')) await closed.clear(teamId);
       throw error;
     }
   }

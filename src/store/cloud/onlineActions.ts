@@ -1,7 +1,7 @@
 // What only the server can do for the open team. False means that it failed and the user has been told.
 import { i18n } from '@/i18n';
-import { faultText } from '@/i18n/faultText';
-import { isFault } from '@/sync/cloud/server';
+import { getErrorText } from '@/i18n/errorText';
+import { hasErrorCode } from '@/sync/cloud/server';
 import type { ClosedTeams } from './closedTeams';
 import type { CloudContext } from './context';
 import type { OpenTeam } from './openTeam';
@@ -12,9 +12,9 @@ export function createOnlineActions(
   closed: ClosedTeams,
 ) {
   async function orTell(work: () => Promise<unknown>): Promise<boolean> {
-    const fault = await attempt(work);
-    if (fault) tell({ text: faultText(fault), isProblem: fault !== 'offline' });
-    return !fault;
+    const errorCode = await attempt(work);
+    if (errorCode) tell({ text: getErrorText(errorCode), isProblem: errorCode !== 'offline' });
+    return !errorCode;
   }
 
   /** The server judges by its own tables, so the queue goes first. What it did comes back by a pull. */
@@ -52,7 +52,7 @@ export function createOnlineActions(
         await sync();
         await server()
           .ask('leave', { teamId })
-          .catch((error: unknown) => isFault(error, 'notMember') || Promise.reject(error));
+          .catch((error: unknown) => hasErrorCode(error, 'notMember') || Promise.reject(error));
         await closed.clear(teamId);
         tell({ text: i18n.t('cloud.left', { team: name }) });
       }),

@@ -39,12 +39,12 @@ function startSyncing(
     } catch (error) {
       keeper.failed();
       if (
-        context.faultOf(error) === 'storage' &&
+        context.getErrorCode(error) === 'storage' &&
         !hasToldOfStorage &&
         context.team.getState().replica === replica
       ) {
         hasToldOfStorage = true;
-        context.tell({ text: i18n.t('cloud.fault.storage'), isProblem: true });
+        context.tell({ text: i18n.t('cloud.error.storage'), isProblem: true });
       }
       throw error;
     }

@@ -30,14 +30,14 @@ describeWithSupabase('one phone with a signal', () => {
     await passOn(dead, captain);
     dead.switchOff();
     await passOn(captain, runner);
-    expect(runner.status().pendingCount).toBe(2);
+    expect(runner.status().unsentCount).toBe(2);
 
     await findSignal(runner);
     const team = await onServer();
     expect(team.legs[1].distanceKm).toBe(11.5);
     expect(team.handoffs[1].device).toBe(dead.replica.credentials.device);
     await findSignal(captain);
-    expect([runner, captain].map(({ status }) => status().pendingCount)).toEqual([0, 0]);
+    expect([runner, captain].map(({ status }) => status().unsentCount)).toEqual([0, 0]);
   });
 
   test('what arrives from a teammate is pushed at once, with no timer', async () => {
@@ -129,7 +129,7 @@ describeWithSupabase('one phone with a signal', () => {
     const backup = [...data];
     const { change: refused } = await captain.save(member(0, { role: 'runner' }));
     await findSignal(captain);
-    expect(captain.replica.log.voids.get(refused.id)).toBe('lastCaptain');
+    expect(captain.replica.log.tombstones.get(refused.id)).toBe('lastCaptain');
     data.clear();
     for (const entry of backup) data.set(...entry);
 
@@ -138,7 +138,7 @@ describeWithSupabase('one phone with a signal', () => {
     expect((await restored.save([record(1, clock.now())])).change.id).toBe(refused.id);
     await findSignal(restored);
     expect((await onServer()).handoffs[1].at).toBe(clock.now());
-    expect([restored.status().pendingCount, restored.noticeTexts()]).toEqual([0, []]);
+    expect([restored.status().unsentCount, restored.noticeTexts()]).toEqual([0, []]);
   });
 
   test('an offline promotion and the edits made under it all land', async () => {

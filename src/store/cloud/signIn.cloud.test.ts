@@ -53,13 +53,13 @@ describeWithSupabase('signing in', () => {
     expect(phone.status()).toMatchObject({
       isOnline: false,
       offlineSince: lastSyncAt,
-      pendingCount: 1,
+      unsentCount: 1,
       needsSignIn: false,
     });
 
     phone.network.setSignal(true);
     await phone.network.quiet();
-    expect(phone.status()).toMatchObject({ isOnline: true, offlineSince: null, pendingCount: 0 });
+    expect(phone.status()).toMatchObject({ isOnline: true, offlineSince: null, unsentCount: 0 });
     expect((await onServer(world)).handoffs[1].at).toBe(phone.team.handoffs[1].at);
     expect(sentAsAnon(phone)).toEqual([]);
     expect(phone.noticeTexts()).toEqual([]);
@@ -74,11 +74,11 @@ describeWithSupabase('signing in', () => {
       await phone.save([record(1, clock.now())]);
       await phone.network.quiet();
       expect(phone.network.requests.filter(isRefresh)).toHaveLength(1);
-      expect(phone.status()).toMatchObject({ isOnline: false, pendingCount: 1, needsSignIn: false });
+      expect(phone.status()).toMatchObject({ isOnline: false, unsentCount: 1, needsSignIn: false });
 
       phone.network.incident = () => null;
       await phone.sync();
-      expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0 });
+      expect(phone.status()).toMatchObject({ isOnline: true, unsentCount: 0 });
       expect(sentAsAnon(phone)).toEqual([]);
     },
   );
@@ -91,7 +91,7 @@ describeWithSupabase('signing in', () => {
     await phone.save([record(1, clock.now())]);
     await phone.network.quiet();
     expect(phone.network.requests.filter(isRefresh)).toHaveLength(2);
-    expect(phone.status()).toMatchObject({ isOnline: true, pendingCount: 0, needsSignIn: false });
+    expect(phone.status()).toMatchObject({ isOnline: true, unsentCount: 0, needsSignIn: false });
   });
 
   test('a phone whose clock is hours fast refreshes once, and not for every request', async () => {
@@ -110,15 +110,15 @@ describeWithSupabase('signing in', () => {
     await endSession(world.captain);
     await world.captain.save([world.record(1, world.clock.now())]);
     await world.captain.network.quiet();
-    expect(world.captain.status()).toMatchObject({ isOnline: false, needsSignIn: true, pendingCount: 1 });
+    expect(world.captain.status()).toMatchObject({ isOnline: false, needsSignIn: true, unsentCount: 1 });
 
     const phone = await world.captain.restart();
     await phone.network.quiet();
     const { replica } = phone;
-    expect(phone.status()).toMatchObject({ needsSignIn: true, pendingCount: 1 });
+    expect(phone.status()).toMatchObject({ needsSignIn: true, unsentCount: 1 });
     await phone.signIn(phone.account().identity.email);
     expect(phone.replica).toBe(replica);
-    expect(phone.status()).toMatchObject({ isOnline: true, needsSignIn: false, pendingCount: 0 });
+    expect(phone.status()).toMatchObject({ isOnline: true, needsSignIn: false, unsentCount: 0 });
     expect((await onServer(world)).handoffs[1]).not.toBeNull();
   });
 

@@ -14,7 +14,7 @@ export function createStatusKeeper({ host: { storage, clock }, status }: CloudCo
   let isStopped = false;
   const set = (changes: Partial<CloudStatus>) => isStopped || status.setState(changes);
   const goOffline = () => set({ isOnline: false, offlineSince: status.getState().lastSyncAt ?? openedAt });
-  const countPending = () => set({ pendingCount: replica.pending().length });
+  const countPending = () => set({ unsentCount: replica.listUnsent().length });
 
   goOffline();
   countPending();

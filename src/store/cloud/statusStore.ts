@@ -8,7 +8,7 @@ export interface CloudStatus {
   offlineSince: number | null;
   lastSyncAt: number | null;
   /** Changes that the server has not answered for, teammates' included. */
-  pendingCount: number;
+  unsentCount: number;
   /** True for the first sync after opening and for one that the user asked for, but not for routine pulls. */
   isSyncing: boolean;
   /** The server has ended the sign-in. Everything else works, and the queue waits for the same account. */
@@ -21,7 +21,7 @@ export const idleStatus: CloudStatus = {
   isOnline: false,
   offlineSince: null,
   lastSyncAt: null,
-  pendingCount: 0,
+  unsentCount: 0,
   isSyncing: false,
   needsSignIn: false,
   forecastCredit: null,

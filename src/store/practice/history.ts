@@ -67,7 +67,7 @@ export function writePracticeHistory(now: number, timeZone: string, randomBytes:
 
   const people = sampleRunners.map(({ name, role, effortKm, effortSec }, index) => {
     const van = index < sampleRunners.length / 2 ? 1 : 2;
-    const credentials = signer.admit({ name, role, van, platform: index % 3 ? 'ios' : 'android' });
+    const credentials = signer.addMember({ name, role, van, platform: index % 3 ? 'ios' : 'android' });
     const runDate = new Date(startAt - (index + 5) * DAY_MS).toISOString().slice(0, 10);
     const set = { distanceKm: effortKm, durationSec: effortSec, runDate };
     signer.sign([{ table: 'fitness', id: credentials.memberId, set }], credentials);

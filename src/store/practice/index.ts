@@ -14,7 +14,7 @@ export function createPractice(
   { team, notices }: CoreStores,
 ) {
   const { open, enter, forget } = team.getState();
-  const complain = () => notices.getState().show({ text: i18n.t('storage.fault.storage'), isProblem: true });
+  const complain = () => notices.getState().show({ text: i18n.t('storage.error.storage'), isProblem: true });
 
   async function begin(): Promise<void> {
     await yieldToEventLoop();

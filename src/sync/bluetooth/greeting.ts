@@ -3,7 +3,7 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { type Change, readChange } from '@shared/change';
 import type { Host } from '@/lib/ports';
-import { serverPatches } from '../changeLog';
+import { getServerPatches } from '../changeLog';
 import type { Replica } from '../replica';
 import { insist } from './breach';
 import type { Curves } from './curves';
@@ -21,7 +21,7 @@ export const proofText = (handshakeHash: Uint8Array, isPeripheral: boolean): Uin
   concatBytes(utf8ToBytes(`legwork link ${isPeripheral ? 'peripheral' : 'central'} `), handshakeHash);
 
 const admits = (change: Change, device: number) =>
-  serverPatches(change, 'devices').some(({ id, set }) => Number(id) === device && set.publicKey);
+  getServerPatches(change, 'devices').some(({ id, set }) => Number(id) === device && set.publicKey);
 
 export function createGreeting(
   { replica, curves, host, about }: GreetingSetting,

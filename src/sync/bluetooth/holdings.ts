@@ -1,7 +1,7 @@
 // What this phone holds, in the two forms that peers compare, kept up change by change.
 import type { Change } from '@shared/change';
 import { changeId, type ChangeNumber, originOf } from '@shared/ids';
-import { type ReadonlyLog, serverPatches } from '../changeLog';
+import { type ReadonlyLog, getServerPatches } from '../changeLog';
 import type { Update } from '../replica';
 import { DIGEST_BYTES } from './messages';
 import { difference, type Ranges, withNumbers } from './ranges';
@@ -11,7 +11,7 @@ const MARK_FROM_END = 32;
 
 /** The changes' own numbers, and those that they void. */
 export const filledBy = (changes: readonly Change[]): ChangeNumber[] =>
-  changes.flatMap((change) => [change, ...serverPatches(change, 'voids').map(({ id }) => originOf(id))]);
+  changes.flatMap((change) => [change, ...getServerPatches(change, 'voids').map(({ id }) => originOf(id))]);
 
 export type Holdings = ReturnType<typeof createHoldings>;
 

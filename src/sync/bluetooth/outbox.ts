@@ -1,7 +1,7 @@
 // Sends one peer what it lacks, most urgent first. One small batch is out at a time and is stored before the next
 // goes, so a cut loses about a second's work and a new tap never queues behind a backlog.
 import { compareChanges, type Change } from '@shared/change';
-import { serverPatches } from '../changeLog';
+import { getServerPatches } from '../changeLog';
 import { MOST_BATCH_CHANGES, packBatch } from './batches';
 import { insist } from './breach';
 import { filledBy, type Holdings } from './holdings';
@@ -14,7 +14,7 @@ const MOST_BATCH_BYTES = 4096;
 
 /** Admissions and voids decide what the rest mean. Handoffs are what a van is waiting for. */
 function urgency(change: Change): number {
-  if (serverPatches(change, 'devices').length + serverPatches(change, 'voids').length > 0) return 2;
+  if (getServerPatches(change, 'devices').length + getServerPatches(change, 'voids').length > 0) return 2;
   return change.patches.some(({ table }) => table === 'handoffs') ? 1 : 0;
 }
 

@@ -66,7 +66,12 @@ describe('who is refused', () => {
   test('an admission that the server did not sign', async () => {
     const { scene, victim, runner } = await setUp();
     const { signer } = createTestTeam({ seed: 2, people: 8 });
-    const { device, secretKey } = signer.admit({ name: 'Mallory', role: 'captain', van: 1, platform: 'ios' });
+    const { device, secretKey } = signer.addMember({
+      name: 'Mallory',
+      role: 'captain',
+      van: 1,
+      platform: 'ios',
+    });
     const admission = signChange(signer.changes.at(-2), runner.teamId, secretKey);
     const rogue = await dialAs(scene, victim, { ...runner, device, secretKey });
     await rogue.say({ kind: 'admission', change: admission.bytes });
@@ -117,7 +122,7 @@ describe('which changes are refused', () => {
     const tap = team.signer.sign([team.record(1, scene.clock.now())], runner);
     await (await dialAs(scene, victim, runner)).offer(edit, tap);
     expect(victim.replica.team.legs[0].distanceKm).toBe(8);
-    expect(victim.replica.pending().map(({ id }) => id)).toEqual([tap.id]);
+    expect(victim.replica.listUnsent().map(({ id }) => id)).toEqual([tap.id]);
   });
 
   test.each([

@@ -70,7 +70,7 @@ test('a tap and its undo pass along a chain of phones at once, and join the last
   expect(await scene.until(() => last.holds(tap))).toBeLessThan(0.5);
   const undo = await first.save({ table: 'handoffs', id: rowId(tap), set: { deleted: true } });
   expect(await scene.until(() => last.replica.team.handoffs[1] === null)).toBeLessThan(0.5);
-  expect(last.replica.pending().map(({ bytes }) => bytes)).toEqual([tap.bytes, undo.bytes]);
+  expect(last.replica.listUnsent().map(({ bytes }) => bytes)).toEqual([tap.bytes, undo.bytes]);
 });
 
 test('a runner carries news from one van to the other', async () => {
@@ -144,7 +144,7 @@ test('a void travels: the body goes from the other phone, is not sent back, and 
 test('a teammate who joined after this phone lost signal shows their admission and is let in', async () => {
   const scene = createScene();
   const ana = await scene.phone(0);
-  const credentials = scene.team.signer.admit({
+  const credentials = scene.team.signer.addMember({
     name: 'Late Sub',
     role: 'runner',
     van: 2,
@@ -162,7 +162,7 @@ test('two latecomers who have not heard of each other both show their admissions
   const base = [...signer.changes];
   const phones = [];
   for (const person of [0, 1]) {
-    const credentials = signer.admit({ name: 'Late Sub', role: 'runner', van: 2, platform: 'ios' });
+    const credentials = signer.addMember({ name: 'Late Sub', role: 'runner', van: 2, platform: 'ios' });
     phones.push(await scene.phone(person, { credentials, download: [...base, ...signer.changes.slice(-2)] }));
   }
   expect(await scene.until(() => phones.every((phone) => phone.holds(...signer.changes)))).toBeLessThan(5);

@@ -20,14 +20,14 @@ export const isRevoked = ({ team, credentials }: Replica): boolean =>
 export function createPuller(replica: Replica, server: Pick<Server, 'pull'>, storage: KeyValueStore) {
   const { teamId } = replica.credentials;
   const cursor = storedValue(storage, `${teamPrefix(teamId)}cursor`, cursorShape);
-  const heldCount = () => replica.log.changes.length + replica.log.voids.size;
+  const heldCount = () => replica.log.changes.length + replica.log.tombstones.size;
   const heldAtStart = heldCount();
   let position: number | null = null;
   let pageSize = PULL_PAGE_SIZE;
 
   async function startingPosition(): Promise<number> {
     const stored = await cursor.read();
-    return stored && stored.heldCount <= heldAtStart && replica.damagedCount() === 0 ? stored.position : 0;
+    return stored && stored.heldCount <= heldAtStart && replica.countDamaged() === 0 ? stored.position : 0;
   }
 
   return async function pull(): Promise<void> {

@@ -27,11 +27,11 @@ test('batches keep logical timestamp order, hold at most 50 changes, and a large
   for (let gainM = 0; gainM < 60; gainM++) await edit({ gainM });
   await edit({ note: 'é'.repeat(500) }, 36);
   await edit({ gainM: 1 });
-  const queue = phone.replica.pending();
+  const queue = phone.replica.listUnsent();
   await push();
   expect(batches.map(({ length }) => length)).toEqual([50, 10, 1, 1]);
   expect(batches.flat()).toEqual(queue);
-  expect(phone.replica.pending()).toEqual([]);
+  expect(phone.replica.listUnsent()).toEqual([]);
 });
 
 test.each(['notYet', 'discarded', 'refused'])(
@@ -50,7 +50,7 @@ test.each(['notYet', 'discarded', 'refused'])(
     await push();
     const tables = (batch) => batch.map(({ patches }) => patches[0].table);
     expect(batches.slice(14).map(tables)).toEqual([['handoffs'], ['legs', 'legs']]);
-    expect(phone.replica.pending()).toHaveLength(1);
+    expect(phone.replica.listUnsent()).toHaveLength(1);
     expect(phone.team.legs[0].gainM).toBe(99);
   },
 );
@@ -78,5 +78,5 @@ test('a tap whose number the server has given to another change is issued again 
   await push();
   await push();
   expect(phone.team.records.map(({ at }) => at - RACE_START)).toEqual([1000, 2000]);
-  expect(phone.replica.pending()).toEqual([]);
+  expect(phone.replica.listUnsent()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 // Delivers the queue. Nothing is rolled back here: a refusal comes down as a void, like any other change.
 import { base64 } from '@scure/base';
-import { MOST_CHANGES_IN_PUSH } from '@shared/api';
+import { MAX_CHANGES_PER_PUSH } from '@shared/api';
 import type { Change } from '@shared/change';
 import { isTapOrUndo } from '@shared/patches';
 import type { Clock } from '@/lib/ports';
@@ -34,7 +34,7 @@ export function createPusher(replica: Replica, server: Pick<Server, 'push'>, clo
 
   /** Taps go past what is resting. An edit takes it along, in order, since either may be what the other needs. */
   function due(): Change[] {
-    const pending = replica.pending();
+    const pending = replica.listUnsent();
     const ready = pending.filter(isRested);
     return ready.every(isTapOrUndo) ? ready : pending;
   }
@@ -61,8 +61,8 @@ export function createPusher(replica: Replica, server: Pick<Server, 'push'>, clo
     // The server holds back the edits made under a promotion that it has put off, but only within one batch.
     let carried: Change[] = [];
     for (const queue = due(); queue.length > 0;) {
-      const waiting = await send([...carried, ...takeBatch(queue, MOST_CHANGES_IN_PUSH - carried.length)]);
-      carried = waiting.filter(grantsARight).slice(0, MOST_CHANGES_IN_PUSH / 2);
+      const waiting = await send([...carried, ...takeBatch(queue, MAX_CHANGES_PER_PUSH - carried.length)]);
+      carried = waiting.filter(grantsARight).slice(0, MAX_CHANGES_PER_PUSH / 2);
     }
   };
 }

@@ -31,7 +31,7 @@ test('a tap made during the last round is delivered, however long ago the remova
 
   server.pull.mockImplementationOnce(() => tap().then(() => []));
   expect([await run(), await run()]).toEqual(['member', 'removed']);
-  expect(phone.replica.pending()).toEqual([]);
+  expect(phone.replica.listUnsent()).toEqual([]);
 });
 
 test('a tap that the server keeps putting off holds the team for five minutes', async () => {

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/lib/time';
 import type { Replica } from '../replica';
 import { createPuller, isRevoked } from './puller';
 import { createPusher } from './pusher';
-import { CloudError, isFault, type Server } from './server';
+import { CloudError, hasErrorCode, type Server } from './server';
 
 /** `revoked` is a member's phone whose key is of no more use, because they left and joined again. */
 export type Belonging = 'member' | 'removed' | 'revoked';
@@ -30,14 +30,14 @@ export function createReconciler(
   const pull = createPuller(replica, line, storage);
   const isMember = async () => (await line.push({ teamId, changes: [] })).isMember;
   const holdsOwnTap = () =>
-    replica.pending().some((change) => change.device === device && isTapOrUndo(change));
+    replica.listUnsent().some((change) => change.device === device && isTapOrUndo(change));
   let tapHeldSince: number | null = null;
 
   async function round(isInDoubt: boolean): Promise<Belonging> {
     // A push that keeps failing must not also keep the news from this phone.
     const pushFault = await push().then(
       () => null,
-      (error: unknown) => (isFault(error, 'offline') ? Promise.reject(error) : error),
+      (error: unknown) => (hasErrorCode(error, 'offline') ? Promise.reject(error) : error),
     );
     if (!isRevoked(replica) || !holdsOwnTap()) tapHeldSince = null;
     await pull();
@@ -61,7 +61,7 @@ export function createReconciler(
     /** Never run two at once. Pass `isInDoubt` for a team that is missing from the account's list. */
     run: (isInDoubt = false): Promise<Belonging> =>
       round(isInDoubt).catch((error: unknown) =>
-        isFault(error, 'notMember') ? 'removed' : Promise.reject(error),
+        hasErrorCode(error, 'notMember') ? 'removed' : Promise.reject(error),
       ),
     stop: (): void => void (isStopped = true),
   };

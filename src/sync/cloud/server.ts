@@ -12,7 +12,7 @@ import type {
 } from '@shared/api';
 
 /** `offline` is any failure that is not the server's own word: no signal, a timeout, a captive portal. */
-export type CloudFault =
+export type CloudErrorCode =
   | ErrorCode
   | 'offline'
   | 'noServer'
@@ -20,19 +20,17 @@ export type CloudFault =
   | 'badEmail'
   | 'codeNotSent'
   | 'badSignInCode'
-  | 'tooManyTries';
-
-/** Why something that needs the server failed. */
-export type Fault = CloudFault | 'storage';
+  | 'tooManyTries'
+  | 'storage';
 
 export class CloudError extends Error {
-  constructor(readonly fault: CloudFault) {
-    super(`The server did not do it: ${fault}`);
+  constructor(readonly errorCode: CloudErrorCode) {
+    super(`The server did not do it: ${errorCode}`);
   }
 }
 
-export const isFault = (error: unknown, fault: CloudFault): boolean =>
-  error instanceof CloudError && error.fault === fault;
+export const hasErrorCode = (error: unknown, errorCode: CloudErrorCode): boolean =>
+  error instanceof CloudError && error.errorCode === errorCode;
 
 interface Identity {
   userId: string;

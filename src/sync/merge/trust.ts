@@ -44,7 +44,7 @@ export function effectiveChanges(changes: readonly Change[]): Change[] {
   for (let before = Infinity; denied.size < before;) {
     before = denied.size;
     for (const change of denied) {
-      if (change.fault || !isAllowed(change)) continue;
+      if (change.errorCode || !isAllowed(change)) continue;
       denied.delete(change);
       change.patches.forEach(learnFrom);
     }

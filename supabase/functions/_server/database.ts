@@ -1,6 +1,12 @@
 // The functions' own client, and the SQL functions that it may call. Each call is one transaction.
 import { createClient } from '@supabase/supabase-js';
-import { type Admission, isErrorCode, type NewPhone, type NewRace, type PushReply } from '../_shared/api.ts';
+import {
+  type Registration,
+  isErrorCode,
+  type NewPhone,
+  type NewRace,
+  type PushReply,
+} from '../_shared/api.ts';
 import type { Change, Draft } from '../_shared/change.ts';
 import type { Candidate } from '../_shared/winner.ts';
 import { Refusal } from './refusal.ts';
@@ -22,6 +28,8 @@ type StoredDraft = Pick<Draft, 'device' | 'seq' | 'patches'> & SqlTimestamps;
 
 export interface Delivered extends Omit<Change, 'bytes'>, SqlTimestamps {
   bytes: string;
+  /** SQL's name for `errorCode`. */
+  fault: Change['errorCode'];
   subject: string | null;
   isTapOrUndo: boolean;
 }
@@ -52,9 +60,9 @@ interface Procedures {
     phone: NewPhone;
     plan: { teamName: string; race: NewRace; legCount: number };
     keys: Record<'signingKey' | 'serverKey' | 'teamSecret', string>;
-  }): Admission;
-  join_team(args: { person: Person; phone: NewPhone; code: string }): Admission | { error: 'wrongCode' };
-  admit_phone(args: InTeam & { phone: NewPhone }): Admission;
+  }): Registration;
+  join_team(args: { person: Person; phone: NewPhone; code: string }): Registration | { error: 'wrongCode' };
+  admit_phone(args: InTeam & { phone: NewPhone }): Registration;
   replace_invite_code(args: InTeam & { old_code: string }): { inviteCode: string };
   rename_person(args: { person: Person }): void;
   claim_entry(args: InTeam & { entry_id: string; member_id?: string }): void;

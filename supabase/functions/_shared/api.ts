@@ -1,10 +1,10 @@
 // What the app and the server say to each other: four Edge Functions and three selects. Bytes travel as base64.
 // Every call is safe to repeat, so a lost reply is answered by sending the same request again.
 import type { SupabaseClient } from '@supabase/supabase-js';
-import type { DevicePlatform, Role, Row, VoidReason } from './tables.ts';
+import type { DevicePlatform, Role, Row, TombstoneReason } from './tables.ts';
 
 export const INVITE_CODE_LENGTH = 6;
-export const MOST_CHANGES_IN_PUSH = 50;
+export const MAX_CHANGES_PER_PUSH = 50;
 /** A shorter page is the last. */
 export const PULL_PAGE_SIZE = 500;
 
@@ -50,7 +50,7 @@ export interface NewPhone {
 }
 
 /** With the phone's secret key, these are its credentials. The team itself arrives by a pull from 0. */
-export interface Admission {
+export interface Registration {
   teamId: string;
   serverKey: string;
   teamSecret: string;
@@ -72,12 +72,12 @@ export interface JoinActions {
   /** The caller becomes captain of a team with `legCount` draft legs. `displayName` is kept for the account. */
   create: Call<
     { teamName: string; race: NewRace; legCount: number; displayName: string; phone: NewPhone },
-    Admission
+    Registration
   >;
   /** The caller becomes a runner in van 1. For someone who is already a member it only admits the phone. */
-  join: Call<{ code: string; displayName: string; phone: NewPhone }, Admission>;
+  join: Call<{ code: string; displayName: string; phone: NewPhone }, Registration>;
   /** A member's new phone. */
-  admit: Call<{ teamId: string; phone: NewPhone }, Admission>;
+  admit: Call<{ teamId: string; phone: NewPhone }, Registration>;
   /** Without `memberId` the caller claims the entry. A captain may link it to any member with an account. */
   claim: Call<{ teamId: string; entryId: string; memberId?: string }>;
   /** Captains only. */
@@ -100,7 +100,7 @@ export type Verdict =
   /** The server holds these very bytes. */
   | { verdict: 'applied' }
   /** Its void is in the log, and the next pull brings it. */
-  | { verdict: 'refused'; reason: VoidReason }
+  | { verdict: 'refused'; reason: TombstoneReason }
   /** A row that it edits has not arrived, its format is newer, or a fault got in the way. Send it again later. */
   | { verdict: 'notYet' }
   /** Another change already has its number. `held` stands, and this one's author issues it again. */

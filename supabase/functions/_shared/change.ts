@@ -25,8 +25,8 @@ export interface Change extends Draft {
   id: string;
   format: number;
   bytes: Uint8Array;
-  /** A faulty change has no patches, but it is still stored and passed on. */
-  fault: 'newerFormat' | 'invalid' | null;
+  /** A change with an `errorCode` has no patches, but it is still stored and passed on. */
+  errorCode: 'newerFormat' | 'invalid' | null;
 }
 
 const encoder = new Encoder();
@@ -61,7 +61,7 @@ export function readChange(bytes: Uint8Array): Change | null {
     ]);
     const logicalTimestamp = timestampField.unpack(rawTimestamp, { device, seq, createdAt: 0 });
     const id = changeId({ device, seq });
-    const fault = format > FORMAT ? 'newerFormat' : 'invalid';
+    const errorCode = format > FORMAT ? 'newerFormat' : 'invalid';
     change = {
       id,
       format,
@@ -71,16 +71,16 @@ export function readChange(bytes: Uint8Array): Change | null {
       createdAt: logicalTimestamp,
       patches: [],
       bytes,
-      fault,
+      errorCode,
     };
     assertValid(format <= FORMAT && typeof lead === 'number', [format, lead]);
     change.createdAt = instant.unpack(-lead, change);
     const patches = unpackPatches(rawPatches, change);
     assertValid(format === 1 || !patches.some(hasRetiredField), patches);
     change.patches = patches;
-    change.fault = null;
+    change.errorCode = null;
   } catch {
-    // What was read up to the fault is the answer.
+    // `change` holds what was read before the error.
   }
   return change;
 }
@@ -99,7 +99,7 @@ export function signChange(draft: Draft, teamId: string, secretKey: Uint8Array):
     ...patches,
   ]);
   const change = readChange(concatBytes(body, ed25519.sign(signedText(teamId, body), secretKey)));
-  assertValid(change !== null && change.fault === null, draft);
+  assertValid(change !== null && change.errorCode === null, draft);
   return change;
 }
 

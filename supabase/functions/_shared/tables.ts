@@ -204,4 +204,4 @@ export type Role = Row<'members'>['role'];
 export type Van = Row<'members'>['van'];
 export type HandoffKind = Row<'handoffs'>['kind'];
 export type DevicePlatform = Row<'devices'>['platform'];
-export type VoidReason = Row<'voids'>['reason'];
+export type TombstoneReason = Row<'voids'>['reason'];

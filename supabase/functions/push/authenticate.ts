@@ -10,6 +10,7 @@ export const toDelivered = (change: Change): Delivered => ({
   ...change,
   stamp: change.logicalTimestamp,
   madeAt: change.createdAt,
+  fault: change.errorCode,
   bytes: base64.encode(change.bytes),
   subject: subjectOf(change.patches),
   isTapOrUndo: isTapOrUndo(change),

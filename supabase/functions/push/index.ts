@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { call } from '../_server/database.ts';
 import { serve } from '../_server/serve.ts';
 import { signDrafts } from '../_server/signDrafts.ts';
-import { MOST_CHANGES_IN_PUSH, type Verdict } from '../_shared/api.ts';
+import { MAX_CHANGES_PER_PUSH, type Verdict } from '../_shared/api.ts';
 import { authenticate } from './authenticate.ts';
 import { markDuplicates } from './duplicates.ts';
 
-const schema = z.object({ teamId: z.guid(), changes: z.array(z.string()).max(MOST_CHANGES_IN_PUSH) });
+const schema = z.object({ teamId: z.guid(), changes: z.array(z.string()).max(MAX_CHANGES_PER_PUSH) });
 
 serve('push', schema, async ({ teamId, changes }, { id: caller }) => {
   const keys = await call('device_keys', { caller, team: teamId });
