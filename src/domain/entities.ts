@@ -69,6 +69,6 @@ export interface Team {
   /** Every record, whatever its status, in exchange order. */
   records: readonly Handoff[];
   devices: ReadonlyMap<number, Device>;
-  /** The changes that have effect, in logical timestamp order. */
+  /** The changes that have effect, in logical timestamp order. A copy from a summary has no `bytes`. */
   changes: readonly Change[];
 }

@@ -14,6 +14,7 @@ export interface LogEntry {
 export function logEntries({ changes, records }: Team): LogEntry[] {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   return changes
+    .filter(({ patches }) => patches[0]?.table !== 'summaries')
     .flatMap((change): LogEntry[] => {
       const made = change.patches.flatMap(
         ({ table, id }) => (table === 'handoffs' && isCreatedBy(id, change) && recordsById.get(id)) || [],

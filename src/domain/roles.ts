@@ -57,6 +57,7 @@ const needs: { [T in Table]: { rest: Need } & Partial<Record<keyof Row<T>, Need>
   },
   devices: { rest: 'server' },
   voids: { rest: 'server' },
+  summaries: { rest: 'recordHandoff' },
 };
 
 /** Only leads type times, and only a captain brings back a deleted record. */
@@ -73,6 +74,7 @@ export interface Author {
 export function isPatchAllowed(author: Author, patch: Patch, ownership: Ownership): boolean {
   const { id, role } = author;
   if (patch.table === 'handoffs' && !can(role, neededForValues(patch))) return false;
+  if (patch.table === 'summaries' && outranks(patch.set.role ?? 'captain', role)) return false;
   const table: { rest: Need } & Partial<Record<string, Need>> = needs[patch.table];
   return Object.keys(patch.set).every((field) => {
     const need = table[field] ?? table.rest;

@@ -9,10 +9,10 @@ import { foldMigratedRows } from './merge/format1';
 import type { Rows } from './merge/rows';
 
 type Values = Record<string, unknown>;
-type EditableTable = Exclude<Table, 'devices' | 'voids'>;
+type EditableTable = Exclude<Table, 'devices' | 'voids' | 'summaries'>;
 
 const editableTables = Object.keys(tables).filter(
-  (table): table is EditableTable => table !== 'devices' && table !== 'voids',
+  (table): table is EditableTable => !['devices', 'voids', 'summaries'].includes(table),
 );
 
 /** These have rules of their own, such as the last captain and the locked legs, which their screens keep. */

@@ -81,6 +81,7 @@ export const SAMPLES = {
   voids: { reason: 'role', stamp: 1 },
   contacts: { phone: '+1 503 555 0100', note: 'Vegetarian' },
   preferences: { maxKm: 21.5, avoidsClimbs: true, avoidsDescents: false, rideWithId: '0.2.0' },
+  summaries: { role: 'vanLead', changes: new Uint8Array(1) },
 };
 
 export const patch = (table, id, set) => ({ table, id, set });

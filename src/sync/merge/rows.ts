@@ -82,7 +82,8 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
       );
       break;
     case 'voids':
-      // The log has already dropped what they name.
+    case 'summaries':
+      // These remove or add whole changes, which is done before the fold.
       break;
   }
 }

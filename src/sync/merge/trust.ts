@@ -1,11 +1,32 @@
 // Which changes have effect. A phone asks only whether the author was ever given the role needed, so the answer
 // does not depend on the order of arrival. The server judges by the roles at delivery and voids the difference.
-import type { Change } from '@shared/change';
+import { type Change, compareChanges } from '@shared/change';
 import { SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Role, Van } from '@shared/tables';
 import type { Ownership } from '@/domain/ownership';
 import { isPatchAllowed, outranks } from '@/domain/roles';
 import { addTo } from '@/lib/collections';
+import { getServerPatches } from '../changeLog';
+import { canSummarize, getCopies, getSummaryPatch } from './summaries';
+
+/** Adds the copies in the summaries among `originals`, except those whose original or tombstone is there too. */
+function addSummarizedCopies(originals: Change[], ownership: Ownership): Change[] {
+  const summaries = originals.filter(getSummaryPatch);
+  if (summaries.length === 0) return originals;
+  const tombstones = originals.flatMap((change) => getServerPatches(change, 'voids'));
+  const takenIds = new Set([...originals, ...tombstones].map(({ id }) => id));
+  const changes = [...originals];
+  for (const summary of summaries) {
+    const id = ownership.getDeviceOwnerId(summary.device) ?? '';
+    const role = getSummaryPatch(summary)?.set.role ?? 'runner';
+    for (const copy of getCopies(summary)) {
+      if (takenIds.has(copy.id) || !canSummarize({ id, role }, copy, ownership)) continue;
+      takenIds.add(copy.id);
+      changes.push(copy);
+    }
+  }
+  return changes.sort(compareChanges);
+}
 
 export function effectiveChanges(changes: readonly Change[]): Change[] {
   const memberOfDevice = new Map<number, string>();
@@ -49,5 +70,6 @@ export function effectiveChanges(changes: readonly Change[]): Change[] {
       change.patches.forEach(learnFrom);
     }
   }
-  return changes.filter((change) => !denied.has(change));
+  const originals = changes.filter((change) => !denied.has(change));
+  return addSummarizedCopies(originals, historicalOwnership);
 }

@@ -44,6 +44,8 @@ export const flag = verbatim((raw) => typeof raw === 'boolean');
 
 export const publicKey = verbatim((raw): raw is Uint8Array => raw instanceof Uint8Array && raw.length === 32);
 
+export const binary = verbatim((raw): raw is Uint8Array => raw instanceof Uint8Array);
+
 export const textThat = (passes: (text: string) => boolean): Field<string> =>
   verbatim((raw): raw is string => typeof raw === 'string' && passes(raw));
 

@@ -68,6 +68,7 @@ function hasValidFields(patch: Patch, origin: Origin): boolean {
     const { distanceKm, durationSec, runDate } = patch.set;
     return !!distanceKm && !!durationSec && !!runDate && isPlausibleEffort(distanceKm, durationSec);
   }
+  if (patch.table === 'summaries') return !!patch.set.role && !!patch.set.changes;
   if (patch.table === 'contacts') return ![patch.set.phone, patch.set.note].includes(undefined);
   if (patch.table === 'preferences') {
     const { maxKm, avoidsClimbs, avoidsDescents, rideWithId } = patch.set;
@@ -112,7 +113,8 @@ export function unpackPatches(raws: unknown[], origin: Origin): Patch[] {
   const patches = raws.map((raw) => unpackPatch(raw, origin)).filter((patch) => patch !== null);
   assertValid(raws.length > 0 && patches.every((patch) => hasValidFields(patch, origin)), patches);
   // Personal data travels alone, so that erasing it takes nothing else along.
-  assertValid(raws.length === 1 || subjectOf(patches) === null, patches);
+  const mustBeAlone = patches.some((patch) => isPersonalPatch(patch) || patch.table === 'summaries');
+  assertValid(raws.length === 1 || !mustBeAlone, patches);
   return patches;
 }
 

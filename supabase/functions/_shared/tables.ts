@@ -1,6 +1,7 @@
 // What a change can say. The order of the tables, of their fields and of each `oneOf` is part of the format.
 // Append a new table or field at the end, and never remove one.
 import {
+  binary,
   day,
   decimal,
   dottedId,
@@ -23,6 +24,7 @@ const latitude = orNull(decimal(bounds.latitude, 6));
 const longitude = orNull(decimal(bounds.longitude, 6));
 const climb = decimal(bounds.climbM, 1);
 const temperature = orNull(decimal(bounds.tempC, 1));
+const role = oneOf('runner', 'vanLead', 'captain');
 const note = text(limits.noteChars);
 /** One van's own drive to an exchange, from where it rests. Null until someone states it. */
 const vanDriveMin = orNull(decimal(bounds.driveMin));
@@ -63,7 +65,7 @@ export const tables = {
   members: {
     id: row,
     fields: {
-      role: oneOf('runner', 'vanLead', 'captain'),
+      role,
       van: oneOf(1, 2),
       deleted: flag,
       /** False for a roster entry that the captain added by name. */
@@ -175,6 +177,11 @@ export const tables = {
       rideWithId: orNull(row),
     },
   },
+  /**
+   * Unsigned copies of other changes, which the author passes on under one signature and on the authority of `role`.
+   * It writes no row, and is always alone in its change.
+   */
+  summaries: { id: dottedId(0), fields: { role, changes: binary } },
 };
 
 export type Table = keyof typeof tables;
