@@ -34,7 +34,7 @@ test('a captain alone plans a real 36-leg race with two pastes and under 30 taps
   const copy = (text) => page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
 
   await createTeam(page);
-  await press(page, 'Paste a leg table');
+  await press(page, 'Import the course');
   await copy(readFileSync(dataPath('courses/hood-to-coast-2026/legs.csv'), 'utf8'));
   await press(page, /^Paste$/);
   await press(page, /^Import$/);

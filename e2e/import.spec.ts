@@ -78,7 +78,7 @@ test('a pasted table asks for its units, names a bad row, and lets a column be c
   const page = await openCourse(openPhone, { plan: { legs: drafts(36) } });
   const table = (miles) =>
     `Coast Relay\nLeg\tDistance\tGain\tLoss\tWhere\n1\t5\t328\t-100\tThe Mill\n2\t${miles}\t0\t0\tThe Pier`;
-  await press(page, 'Paste a leg table');
+  await press(page, 'Import the course');
   await field(page, 'Your table').fill(table('four'));
   await expect(page.getByRole('button', { name: IMPORT })).toBeDisabled();
   await pick(page, 'Miles');
@@ -101,7 +101,7 @@ test('a file that is not UTF-8 asks for its spelling, and one past the limit is 
   openPhone,
 }) => {
   const page = await openCourse(openPhone, { plan: { legs: 0 } });
-  await press(page, 'Paste a leg table');
+  await press(page, 'Import the course');
   await chooseFiles(page, 'Choose a file', { 'huge.csv': '8.5\n'.repeat(600_000) });
   await expect(shown(page, /^This is larger than 2 MB/)).toBeVisible();
   await press(page, 'Start again');
@@ -118,7 +118,7 @@ test('an exported course imports on another team’s phone', async ({ openPhone 
   const one = await openCourse(openPhone, { plan, units: 'imperial' });
   const [download] = await Promise.all([one.waitForEvent('download'), openTool(one, 'Export the course')]);
   const other = await openCourse(openPhone, { plan: { seed: 2, legs: 0 } });
-  await press(other, 'Paste a leg table');
+  await press(other, 'Import the course');
   await chooseFiles(other, 'Choose a file', {
     [download.suggestedFilename()]: readFileSync(await download.path()),
   });

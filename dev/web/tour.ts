@@ -21,7 +21,7 @@ export const tour: Record<string, Step[]> = {
   Results: [/^Results/],
   LegBreakdown: ['Pace', /^Leg \d+,/],
   LegForm: ['Course', /^Add a leg/],
-  ImportTable: courseTool(/choose a CSV file/),
+  ImportCourse: courseTool(/Import the course/),
   ImportGpx: courseTool(/GPX/),
   ReorderLegs: courseTool(/Drag them into place/),
   Temperatures: courseTool(/One low and high/),

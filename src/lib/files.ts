@@ -7,6 +7,12 @@ export interface PickedFile {
   read(): Promise<Uint8Array>;
 }
 
+/** A file that another app handed over. It is serialisable, so that it can be a route parameter. */
+export interface SharedFile {
+  name: string;
+  uri: string;
+}
+
 export const fileTypes = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },

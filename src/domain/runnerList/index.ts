@@ -16,6 +16,10 @@ export interface ListedRunner {
   member: Member | null;
   van: Van | null;
   effort: Effort | null;
+  /** Empty if the row gives none. */
+  phone: string;
+  note: string;
+  isDriver: boolean;
   /** Why the row's effort is not taken. The runner still is, so that the order holds. */
   refusal: EffortRefusal | null;
 }
@@ -70,7 +74,16 @@ export function readRunnerList(text: string, team: Team, today: string, answers:
     const found = effortFrom(clues, reading);
     const outcome =
       typeof found === 'string' ? { effort: null, refusal: found } : { effort: found, refusal: null };
-    list.runners.push({ row, name, van, member: memberNamed(team, foldText(name), names), ...outcome });
+    list.runners.push({
+      row,
+      name,
+      van,
+      phone: '',
+      note: '',
+      isDriver: false,
+      member: memberNamed(team, foldText(name), names),
+      ...outcome,
+    });
     list.asksUnits ||= lacksUnits(clues, answers);
     list.asksDistance ||= lacksDistance(clues);
   });

@@ -20,8 +20,7 @@ export const course = {
   },
   empty: {
     title: 'Set out the course',
-    text: 'Paste the leg table from the race’s handbook or your spreadsheet, and every leg fills in at once.',
-    paste: 'Paste a leg table',
+    text: 'Bring the leg table, workbook or map that the organiser published, and every leg fills in at once.',
     byHand: 'Type the legs in',
     waitingTitle: 'No course yet',
     waitingText: 'The legs will show here once your captain has set them out.',
@@ -39,8 +38,6 @@ export const course = {
   tools: {
     short: 'Tools',
     open: 'Course tools',
-    table: 'Paste it, or choose a CSV file',
-    gpx: 'Distance, hills and coordinates',
     reorder: 'Drag them into place',
     temperatures: 'One low and high for the race',
     export: 'Export the course',

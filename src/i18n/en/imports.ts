@@ -1,4 +1,6 @@
 export const imports = {
+  title: 'Import the course',
+  formats: 'From a table, a workbook or a map',
   refusal: {
     tooLarge: 'This is larger than {{limitMB}} MB, which is the most that Legwork reads.',
     unreadable: 'This file could not be opened. If it is in cloud storage, download it first.',
@@ -86,7 +88,6 @@ export const imports = {
   replaces_one: 'This replaces the figures of 1 leg. It keeps its runner.',
   replaces_other: 'This replaces the figures of {{count}} legs. They keep their runners.',
   table: {
-    title: 'Import a leg table',
     heading: 'Leg table',
     intro:
       'Copy the legs from the race’s handbook, its website or your spreadsheet. You’ll see them before anything changes.',

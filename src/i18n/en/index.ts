@@ -15,6 +15,7 @@ import { practice } from './practice';
 import { race } from './race';
 import { results } from './results';
 import { roster } from './roster';
+import { runnerList } from './runnerList';
 import { settings } from './settings';
 import { storage } from './storage';
 import { sync } from './sync';
@@ -40,6 +41,7 @@ export const en = {
   race,
   results,
   roster,
+  runnerList,
   settings,
   storage,
   sync,

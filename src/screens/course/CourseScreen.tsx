@@ -33,15 +33,9 @@ export function CourseScreen() {
         {canEdit ? (
           <EmptyState icon="map-marker-path" title={t('course.empty.title')} text={t('course.empty.text')}>
             <Button
-              icon="content-paste"
-              label={t('course.empty.paste')}
-              onPress={() => navigate('ImportTable')}
-            />
-            <Button
-              variant="tonal"
-              icon="file-multiple-outline"
-              label={t('imports.gpx.title')}
-              onPress={() => navigate('ImportGpx')}
+              icon="file-import-outline"
+              label={t('imports.title')}
+              onPress={() => navigate('ImportCourse')}
             />
             <Button variant="text" label={t('course.empty.byHand')} onPress={typeByHand} />
           </EmptyState>

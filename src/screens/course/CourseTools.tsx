@@ -10,7 +10,7 @@ import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 import { shareTextFile } from '@/services/device/share';
 
-type Tool = 'ImportTable' | 'ImportGpx' | 'ReorderLegs' | 'Temperatures' | 'export';
+type Tool = 'ImportCourse' | 'ImportGpx' | 'ReorderLegs' | 'Temperatures' | 'export';
 
 export function CourseTools() {
   const { t } = useTranslation();
@@ -31,16 +31,16 @@ export function CourseTools() {
 
   const tools: PickerOption<Tool>[] = [
     {
-      value: 'ImportTable',
+      value: 'ImportCourse',
       icon: 'table-arrow-down',
-      label: t('imports.table.title'),
-      detail: t('course.tools.table'),
+      label: t('imports.title'),
+      detail: t('imports.formats'),
     },
     {
       value: 'ImportGpx',
       icon: 'file-multiple-outline',
       label: t('imports.gpx.title'),
-      detail: t('course.tools.gpx'),
+      detail: t('imports.gpx.emptyTitle'),
     },
     {
       value: 'ReorderLegs',

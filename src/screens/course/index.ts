@@ -1,3 +1,4 @@
+import type { SharedFile } from '@/lib/files';
 import type { Screens } from '../screenTypes';
 import { captainOnly } from './captainOnly';
 import { FinishFormScreen } from './form/FinishFormScreen';
@@ -14,7 +15,8 @@ export type CourseRoutes = {
   LegForm: { legId: string } | undefined;
   FinishForm: undefined;
   ReorderLegs: undefined;
-  ImportTable: undefined;
+  /** `files` are read at once, as if they had been picked. */
+  ImportCourse: { files?: SharedFile[] } | undefined;
   ImportGpx: undefined;
   Temperatures: undefined;
 };
@@ -23,7 +25,7 @@ export const courseScreens: Screens<CourseRoutes> = {
   LegForm: captainOnly(LegFormScreen),
   FinishForm: captainOnly(FinishFormScreen),
   ReorderLegs: captainOnly(ReorderScreen),
-  ImportTable: captainOnly(ImportTableScreen),
+  ImportCourse: captainOnly(ImportTableScreen),
   ImportGpx: captainOnly(ImportGpxScreen),
   Temperatures: captainOnly(TemperaturesScreen),
 };

@@ -19,13 +19,13 @@ export function PastePreview({ runners, leftOut, today }: RunnerList & { today: 
       case 'future':
         return effortProblemText(refusal, format);
       default:
-        return t(`roster.paste.refusal.${refusal}`);
+        return t(`runnerList.refusal.${refusal}`);
     }
   }
 
   const detailOf = ({ row, van, effort, refusal }: ListedRunner) =>
     refusal
-      ? t('roster.paste.row', { row, cause: causeOf(refusal) })
+      ? t('runnerList.row', { row, cause: causeOf(refusal) })
       : dotted(
           van && format.van(van),
           effort ? effortText(effort, format) : t('roster.noEffort'),
@@ -33,17 +33,15 @@ export function PastePreview({ runners, leftOut, today }: RunnerList & { today: 
         );
 
   const leftOutLines = leftOut.map(({ row, cause }) =>
-    t('roster.paste.row', { row, cause: t(`roster.paste.cause.${cause}`, limits) }),
+    t('runnerList.row', { row, cause: t(`runnerList.cause.${cause}`, limits) }),
   );
 
   return (
     <>
-      {leftOut.length > 0 && <Banner title={t('roster.paste.leftOut')} text={leftOutLines.join('\n')} />}
-      {refusedCount > 0 && (
-        <Banner tone="warning" text={t('roster.paste.refused', { count: refusedCount })} />
-      )}
+      {leftOut.length > 0 && <Banner title={t('runnerList.leftOut')} text={leftOutLines.join('\n')} />}
+      {refusedCount > 0 && <Banner tone="warning" text={t('runnerList.refused', { count: refusedCount })} />}
       {runners.length > 0 && (
-        <Section title={t('roster.paste.preview', { count: runners.length })}>
+        <Section title={t('runnerList.preview', { count: runners.length })}>
           <ListGroup>
             {runners.map((runner, index) => (
               <ListRow
@@ -58,7 +56,7 @@ export function PastePreview({ runners, leftOut, today }: RunnerList & { today: 
                 }
                 title={runner.member?.name || runner.name}
                 detail={detailOf(runner)}
-                right={runner.member && <Tag label={t('roster.paste.known')} tone="info" />}
+                right={runner.member && <Tag label={t('runnerList.known')} tone="info" />}
               />
             ))}
           </ListGroup>

@@ -14,12 +14,12 @@ export function PasteQuestions({ list, answers, onChange }: Props) {
   return (
     <>
       {list.asksDistance && (
-        <Field label={t('roster.paste.distance')}>
+        <Field label={t('runnerList.distance')}>
           <Segmented
-            label={t('roster.paste.distance')}
+            label={t('runnerList.distance')}
             options={(['five', 'ten', 'half'] as const).map((race) => ({
               value: usualRacesKm[race],
-              label: t(`roster.paste.${race}`),
+              label: t(`runnerList.${race}`),
             }))}
             value={answers.distanceKm}
             onChange={(distanceKm) => onChange({ ...answers, distanceKm })}
@@ -27,12 +27,12 @@ export function PasteQuestions({ list, answers, onChange }: Props) {
         </Field>
       )}
       {list.asksUnits && (
-        <Field label={t('roster.paste.units')}>
+        <Field label={t('runnerList.units')}>
           <Segmented
-            label={t('roster.paste.units')}
+            label={t('runnerList.units')}
             options={(['metric', 'imperial'] as const).map((value) => ({
               value,
-              label: t(`roster.paste.${value}`),
+              label: t(`runnerList.${value}`),
             }))}
             value={answers.units}
             onChange={(units) => onChange({ ...answers, units })}

@@ -25,34 +25,34 @@ export function PasteRunnersScreen() {
   const today = localDay(useNow(MINUTE_MS));
   const [text, setText] = useState('');
   const [answers, setAnswers] = useState<Answers>({});
-  if (!canEdit) return <Unavailable title={t('roster.paste.title')} lost="role" />;
+  if (!canEdit) return <Unavailable title={t('runnerList.title')} lost="role" />;
   const list = readRunnerList(text, team, today, answers);
   const { runners, asksUnits, fault } = list;
 
   async function paste() {
     const pasted = await pasteText();
     if (pasted) setText(pasted);
-    else stores.notices.getState().show({ text: t('roster.paste.emptyClipboard') });
+    else stores.notices.getState().show({ text: t('runnerList.emptyClipboard') });
   }
 
   async function add() {
-    if (await addRunners(stores, runners, t('roster.paste.done', { count: runners.length })))
+    if (await addRunners(stores, runners, t('runnerList.done', { count: runners.length })))
       navigation.goBack();
   }
 
   return (
     <FormScreen
-      title={t('roster.paste.title')}
-      saveLabel={t('roster.paste.save')}
+      title={t('runnerList.title')}
+      saveLabel={t('runnerList.save')}
       saveDisabled={runners.length === 0 || !!fault || (asksUnits && !answers.units)}
       isDirty={text.trim() !== ''}
       onSave={add}
     >
       <TextField
         multiline
-        label={t('roster.paste.label')}
-        hint={t('roster.paste.hint')}
-        placeholder={t('roster.paste.example')}
+        label={t('runnerList.label')}
+        hint={t('runnerList.hint')}
+        placeholder={t('runnerList.example')}
         inputStyle={styles.list}
         autoCapitalize="words"
         autoCorrect={false}
@@ -60,14 +60,9 @@ export function PasteRunnersScreen() {
         onChangeText={setText}
       />
       {!text && (
-        <Button
-          variant="tonal"
-          icon="content-paste"
-          label={t('roster.paste.fromClipboard')}
-          onPress={paste}
-        />
+        <Button variant="tonal" icon="content-paste" label={t('runnerList.fromClipboard')} onPress={paste} />
       )}
-      {fault && <Banner tone="error" text={t(`roster.paste.fault.${fault}`, limits)} />}
+      {fault && <Banner tone="error" text={t(`runnerList.fault.${fault}`, limits)} />}
       {!fault && <PasteQuestions list={list} answers={answers} onChange={setAnswers} />}
       {!fault && <PastePreview {...list} today={today} />}
     </FormScreen>
