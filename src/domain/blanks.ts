@@ -49,6 +49,7 @@ export const createBlankMember = (id: string): Member => ({
   ...blankMember,
   id,
   name: '',
+  hasLeft: false,
   claimedEntry: null,
   fitness: null,
   contact: blankContact,

@@ -18,11 +18,13 @@ export interface Fitness extends Effort {
 
 export interface Member {
   id: string;
-  /** Empty until the change that holds it arrives. */
+  /** Unique among listed members. Empty until the change that holds it arrives, and after erasure. */
   name: string;
   role: Role;
+  /** Always 1 unless `race.vanCount` is 2. */
   van: Van;
   hasAccount: boolean;
+  hasLeft: boolean;
   outFromLeg: number | null;
   isDriver: boolean;
   isPinned: boolean;
@@ -33,7 +35,7 @@ export interface Member {
   preferences: Row<'preferences'>;
 }
 
-/** `runnerId` is a listed member or null: claims are followed, and a removed member's legs have no runner. */
+/** `runnerId` follows claims. A former member keeps the legs that they finished, and their others have no runner. */
 export interface Leg extends Omit<Row<'legs'>, 'deleted' | 'exchangeName' | 'startLat' | 'startLon'> {
   id: string;
   /** From 1. The leg ends at the exchange of the same number. */
@@ -62,6 +64,8 @@ export interface Team {
   members: readonly Member[];
   /** The same people. An id that is missing here is a former member's. */
   membersById: ReadonlyMap<string, Member>;
+  /** Those who left or were removed. */
+  formerMembersById: ReadonlyMap<string, Member>;
   /** In running order: leg n is at index n - 1. */
   legs: readonly Leg[];
   /** The record that counts for each exchange, by exchange number. It may be an estimate. */

@@ -28,11 +28,14 @@ export function raceStatus(team: Team, now: number): RaceStatus {
 }
 
 export const runnerOf = (team: Team, leg: Leg | null | undefined): Member | null =>
-  (leg?.runnerId && team.membersById.get(leg.runnerId)) || null;
+  leg?.runnerId ? personOf(team, leg.runnerId) : null;
 
 /** The member that an id in an old change means today: themselves, or whoever has claimed that roster entry. */
 export const personOf = (team: Team, id: string): Member | null =>
-  team.membersById.get(id) ?? team.members.find(({ claimedEntry }) => claimedEntry?.id === id) ?? null;
+  team.membersById.get(id) ??
+  team.members.find(({ claimedEntry }) => claimedEntry?.id === id) ??
+  team.formerMembersById.get(id) ??
+  null;
 
 /** Null for the server, and for a former member's phone. */
 export function ownerOfDevice(team: Team, device: number): Member | null {

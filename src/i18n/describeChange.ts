@@ -18,7 +18,10 @@ function describeMember(
   const name = format.name(personOf(team, set.claimedBy ?? id));
   if (set.hasAccount) return i18n.t('log.change.joined', { name });
   if (isCreatedBy(id, change) || set.deleted === false) return i18n.t('log.change.memberAdded', { name });
-  if (set.deleted) return i18n.t('log.change.memberRemoved');
+  if (set.deleted)
+    return i18n.t(change.device === SERVER_DEVICE ? 'log.change.memberLeft' : 'log.change.memberRemoved', {
+      name,
+    });
   if (set.claimedBy !== undefined)
     return i18n.t(set.claimedBy ? 'log.change.claimed' : 'log.change.unclaimed', { name });
   if (set.outFromLeg !== undefined)

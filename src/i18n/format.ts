@@ -1,5 +1,5 @@
 // Every figure as the user reads it: in their units and the race's time zone, with a dash for what is not known.
-import type { Member, Role, Van } from '@/domain/entities';
+import type { Role, Van } from '@/domain/entities';
 import { formatClock, formatDuration } from '@/lib/duration';
 import { roundTo } from '@/lib/number';
 import { dayWriter, MINUTE_MS, SECOND_MS, toWallTime } from '@/lib/time';
@@ -67,9 +67,9 @@ const plain = {
     if (minutes < 1) return i18n.t('format.justNow');
     return i18n.t('format.ago', { span: span((minutes * MINUTE_MS) / SECOND_MS) });
   }),
-  /** Someone missing from the roster is a former member. */
-  name: (member: Pick<Member, 'name'> | null | undefined): string =>
-    member ? member.name || i18n.t('format.unnamed') : i18n.t('format.formerMember'),
+  /** A former member has no name once their account is deleted. */
+  name: (member: { name: string; hasLeft?: boolean } | null | undefined): string =>
+    member?.name || i18n.t(member && !member.hasLeft ? 'format.unnamed' : 'format.formerMember'),
   role: (role: Role): string => i18n.t(`format.role.${role}`),
   van: (van: Van): string => i18n.t('format.van', { van }),
   /** "8, 20 and 32". */

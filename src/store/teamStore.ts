@@ -4,6 +4,7 @@ import { type Change, publicKeyOf } from '@shared/change';
 import { limits } from '@shared/limits';
 import { createBlankMember } from '@/domain/blanks';
 import type { Member, Patch, Team } from '@/domain/entities';
+import { redirectToClaimedEntries } from '@/domain/roster/claims';
 import { i18n } from '@/i18n';
 import type { Host, Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
@@ -133,7 +134,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         const { replica } = get();
         if (!replica) return false;
         try {
-          const changes = await replica.commit(patches);
+          const changes = await replica.commit(redirectToClaimedEntries(replica.team, patches));
           const [change = null] = changes;
           if (change && undoText) {
             const run = () =>

@@ -14,6 +14,22 @@ export const legsToRun = (team: Team): Leg[] =>
 export const totalKm = (legs: readonly Leg[]): number =>
   legs.reduce((sum, leg) => sum + (leg.distanceKm ?? 0), 0);
 
+/** The part of `leg` that `runnerId` runs. On a shared leg, `firstRunnerId` runs `firstRunnerKm` and `runnerId` the rest. */
+export function getRunnerLegKm(leg: Leg, runnerId: string): number {
+  const distanceKm = leg.distanceKm ?? 0;
+  const firstKm = Math.min(leg.firstRunnerKm ?? 0, distanceKm);
+  return (
+    (leg.firstRunnerId === runnerId ? firstKm : 0) + (leg.runnerId === runnerId ? distanceKm - firstKm : 0)
+  );
+}
+
+/** The legs that `runnerId` runs, whole or in part. */
+export const listRunnerLegs = (team: Team, runnerId: string): Leg[] =>
+  team.legs.filter((leg) => !leg.skipped && (leg.runnerId === runnerId || leg.firstRunnerId === runnerId));
+
+export const getRunnerTotalKm = (team: Team, runnerId: string): number =>
+  listRunnerLegs(team, runnerId).reduce((sum, leg) => sum + getRunnerLegKm(leg, runnerId), 0);
+
 export const totalGainM = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.gainM, 0);
 
 /** A pace that was set for the leg belonged to its last runner, so it goes with them. */

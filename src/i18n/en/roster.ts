@@ -28,6 +28,13 @@ export const roster = {
     people_other: 'people',
     inVan: '{{count}} in van {{van}}',
   },
+  contact: {
+    tel: 'Call',
+    sms: 'Text',
+    telPerson: 'Call {{name}}',
+    smsPerson: 'Text {{name}}',
+    failed: 'This device can’t call or text. The number is {{phone}}.',
+  },
   invite: {
     label: 'Invite code',
     share: 'Share',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { memberOption } from '@/components/roster/options';
 import { Banner, PickerSheet } from '@/components/ui';
 import { legsOf } from '@/domain/roster/assignments';
-import { mayClaim, unclaimedEntries } from '@/domain/roster/members';
+import { canClaim, listUnclaimedEntries } from '@/domain/roster/claims';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsPractice, useMe, useTeam } from '@/hooks/useTeam';
 
@@ -12,8 +12,8 @@ export function ClaimBanner({ isBusy, onFind }: { isBusy: boolean; onFind(): voi
   const team = useTeam();
   const me = useMe();
   const isPractice = useIsPractice();
-  const isNewcomer = mayClaim(me) && me.role !== 'captain' && legsOf(team, me.id).length === 0;
-  if (isPractice || !isNewcomer || unclaimedEntries(team).length === 0) return null;
+  const isNewcomer = canClaim(me) && me.role !== 'captain' && legsOf(team, me.id).length === 0;
+  if (isPractice || !isNewcomer || listUnclaimedEntries(team).length === 0) return null;
 
   return (
     <Banner
@@ -30,6 +30,6 @@ export function ClaimPicker(picker: { onPick(entryId: string): unknown; onClose(
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
-  const options = unclaimedEntries(team).map((entry) => memberOption(team, entry, format));
+  const options = listUnclaimedEntries(team).map((entry) => memberOption(team, entry, format));
   return <PickerSheet title={t('roster.claim.pick')} options={options} {...picker} />;
 }

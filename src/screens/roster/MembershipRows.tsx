@@ -6,7 +6,7 @@ import { memberOption } from '@/components/roster/options';
 import { ListGroup, ListRow, PickerSheet, useConfirm } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { legsOf } from '@/domain/roster/assignments';
-import { mayClaim } from '@/domain/roster/members';
+import { canClaim } from '@/domain/roster/claims';
 import { useCloudStatus } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useIsPractice, useMe, useSave, useTeam } from '@/hooks/useTeam';
@@ -27,7 +27,7 @@ export function MembershipRows({ member }: { member: Member }) {
   const [isPicking, setIsPicking] = useState(false);
   const { id, hasAccount, claimedEntry } = member;
   const name = format.name(member);
-  const teammates = team.members.filter((other) => other.id !== me.id && mayClaim(other));
+  const teammates = team.members.filter((other) => other.id !== me.id && canClaim(other));
 
   const leaveIf = (isDone: unknown) =>
     isDone && navigation.isFocused() && navigation.dispatch(StackActions.popToTop());
@@ -57,7 +57,7 @@ export function MembershipRows({ member }: { member: Member }) {
   return (
     <>
       <ListGroup>
-        {hasServer && !hasAccount && mayClaim(me) && (
+        {hasServer && !hasAccount && canClaim(me) && (
           <ListRow
             icon="account-check-outline"
             title={t('roster.claim.mine')}

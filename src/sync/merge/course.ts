@@ -46,17 +46,32 @@ function getWeatherByLeg(rows: Rows): Map<string, Weather> {
   return weather;
 }
 
+/** By leg index, the logical timestamp of the first real record at or beyond the leg's end. */
+function getPassedTimestamps(rows: Rows, legIds: readonly string[]): number[] {
+  const finishTimestamps = getFinishTimestamps(rows);
+  let earliest = Infinity;
+  return [...legIds]
+    .reverse()
+    .map((id) => (earliest = Math.min(earliest, finishTimestamps.get(id) ?? Infinity)))
+    .reverse();
+}
+
 function deriveLegs(rows: Rows): Leg[] {
   const weather = getWeatherByLeg(rows);
-  return getOrderedLegRows(rows).map(([id, { deleted, exchangeName, startLat, startLon, ...row }], index) => {
+  const legRows = getOrderedLegRows(rows);
+  const passedTimestamps = getPassedTimestamps(
+    rows,
+    legRows.map(([id]) => id),
+  );
+  return legRows.map(([id, { deleted, exchangeName, startLat, startLon, ...row }], index) => {
     const { typedTempC = null, forecastTempC = null, forecastFetchedAt = null } = weather.get(id) ?? {};
     // The id comes first: V8 gives a literal that opens with a spread a shape of its own, which slows every reader.
     return {
       id,
       number: index + 1,
       ...row,
-      runnerId: resolveRunner(rows, row.runnerId),
-      firstRunnerId: resolveRunner(rows, row.firstRunnerId),
+      runnerId: resolveRunner(rows, row.runnerId, passedTimestamps[index]),
+      firstRunnerId: resolveRunner(rows, row.firstRunnerId, passedTimestamps[index]),
       typedTempC,
       forecastTempC,
       forecastFetchedAt,

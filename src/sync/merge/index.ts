@@ -2,7 +2,7 @@ import type { Change } from '@shared/change';
 import type { Race, Team } from '@/domain/entities';
 import { deriveCourse } from './course';
 import { foldMigratedRows } from './format1';
-import { deriveMembers, resolveRunner } from './roster';
+import { deriveRoster, resolveRunner } from './roster';
 import type { Rows } from './rows';
 import { effectiveChanges } from './trust';
 
@@ -16,12 +16,10 @@ function deriveRace(rows: Rows): Race {
 export function deriveTeam(held: readonly Change[]): Team {
   const changes = effectiveChanges(held);
   const rows = foldMigratedRows(changes);
-  const members = deriveMembers(rows);
   return {
     ...rows.team,
     race: deriveRace(rows),
-    members,
-    membersById: new Map(members.map((member) => [member.id, member])),
+    ...deriveRoster(rows),
     ...deriveCourse(rows),
     devices: new Map([...rows.devices].map(([number, device]) => [number, { ...device, number }])),
     changes,

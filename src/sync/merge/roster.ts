@@ -1,11 +1,34 @@
-// The people of a team, with each claimed roster entry folded into the member who claimed it.
+// The people of a team. A claimed roster entry is folded into the member who claimed it, and is listed again if they leave.
+import type { Row } from '@shared/tables';
 import { blankContact, blankPreferences } from '@/domain/blanks';
-import type { Fitness, Member } from '@/domain/entities';
+import type { Fitness, Member, Team } from '@/domain/entities';
+import { createNameDeduplicator } from '@/domain/roster/names';
 import type { Authored, Rows } from './rows';
 
 /** The most recently written of the rows in `table` that have one of `ids`. */
 const findLatestRow = <T>(table: Map<string, Authored<T>>, ids: string[]): Authored<T> | undefined =>
   ids.flatMap((id) => table.get(id) ?? []).sort((a, b) => b.logicalTimestamp - a.logicalTimestamp)[0];
+
+const isPresent = (rows: Rows, id: string): boolean => rows.members.get(id)?.deleted === false;
+
+/** The current or former member that a stored `id` stands for. */
+function resolvePerson(rows: Rows, id: string): string {
+  const rowId = isPresent(rows, id) ? id : (rows.claimedEntryIds.get(id) ?? id);
+  const row = rows.members.get(rowId);
+  if (!row || row.deleted || row.claimedBy === null) return rowId;
+  // An entry whose name was erased with its claimer's account does not return.
+  return isPresent(rows, row.claimedBy) || !rows.names.has(rowId) ? row.claimedBy : rowId;
+}
+
+/**
+ * The listed member that a stored `runnerId` stands for, if any. It may be a former member if `finishedAt`, the
+ * logical timestamp at which their leg was finished, is before they left.
+ */
+export function resolveRunner(rows: Rows, runnerId: string | null, finishedAt = Infinity): string | null {
+  if (runnerId === null) return null;
+  const id = resolvePerson(rows, runnerId);
+  return isPresent(rows, id) || finishedAt < (rows.removalTimestamps.get(id) ?? 0) ? id : null;
+}
 
 function deriveFitness(rows: Rows, ids: string[]): Fitness | null {
   const liveIds = ids.filter((id) => !rows.fitness.get(id)?.deleted);
@@ -21,35 +44,46 @@ function deriveFitness(rows: Rows, ids: string[]): Fitness | null {
   };
 }
 
-/** Of a member's personal data and that of the entry which they claimed, the newer applies. */
-export function deriveMembers(rows: Rows): Member[] {
-  const present = [...rows.members].filter(([, { deleted }]) => !deleted);
-  const entryIdsByClaimer = new Map(present.map(([id, { claimedBy }]) => [claimedBy, id]));
-  const getName = (id: string) => rows.names.get(id)?.name ?? '';
-  return present
-    .filter(([, { claimedBy }]) => claimedBy === null)
-    .map(([id, { deleted, claimedBy, ...row }]) => {
-      const entryId = entryIdsByClaimer.get(id);
-      const ids = entryId ? [id, entryId] : [id];
-      const { phone, note } = findLatestRow(rows.contacts, ids) ?? blankContact;
-      const { maxKm, avoidsClimbs, avoidsDescents, rideWithId } =
-        findLatestRow(rows.preferences, ids) ?? blankPreferences;
-      return {
-        id,
-        name: getName(id),
-        ...row,
-        claimedEntry: entryId ? { id: entryId, name: getName(entryId) } : null,
-        fitness: deriveFitness(rows, ids),
-        contact: { phone, note },
-        preferences: { maxKm, avoidsClimbs, avoidsDescents, rideWithId: resolveRunner(rows, rideWithId) },
-      };
-    });
+function findClaimedEntry(rows: Rows, memberId: string) {
+  const id = rows.claimedEntryIds.get(memberId) ?? '';
+  const row = rows.members.get(id);
+  return row && !row.deleted && row.claimedBy === memberId ? { id, ...row } : null;
 }
 
-/** The listed member that a leg's stored runner stands for, if any. */
-export function resolveRunner(rows: Rows, runnerId: string | null): string | null {
-  const row = runnerId ? rows.members.get(runnerId) : undefined;
-  if (!row || row.deleted) return null;
-  if (row.claimedBy === null) return runnerId;
-  return rows.members.get(row.claimedBy)?.deleted === false ? row.claimedBy : null;
+/** Of a member's personal data and that of the entry which they claimed, the newer applies. */
+function deriveMember(rows: Rows, id: string, row: Row<'members'>, name: string): Member {
+  const entry = findClaimedEntry(rows, id);
+  const ids = entry ? [id, entry.id] : [id];
+  const { phone, note } = findLatestRow(rows.contacts, ids) ?? blankContact;
+  const { maxKm, avoidsClimbs, avoidsDescents, rideWithId } =
+    findLatestRow(rows.preferences, ids) ?? blankPreferences;
+  return {
+    id,
+    name,
+    role: row.role,
+    van: rows.race.vanCount === 2 ? row.van : 1,
+    hasAccount: row.hasAccount,
+    hasLeft: row.deleted,
+    outFromLeg: row.outFromLeg ?? entry?.outFromLeg ?? null,
+    isDriver: row.isDriver || !!entry?.isDriver,
+    isPinned: row.isPinned || !!entry?.isPinned,
+    claimedEntry: entry && { id: entry.id, name: rows.names.get(entry.id)?.name ?? '' },
+    fitness: deriveFitness(rows, ids),
+    contact: row.deleted ? blankContact : { phone, note },
+    preferences: { maxKm, avoidsClimbs, avoidsDescents, rideWithId: resolveRunner(rows, rideWithId) },
+  };
+}
+
+export function deriveRoster(rows: Rows): Pick<Team, 'members' | 'membersById' | 'formerMembersById'> {
+  // Forms reject a duplicate name, but two phones can each add one offline, and a join is never refused for one.
+  const deduplicateName = createNameDeduplicator();
+  const membersById = new Map<string, Member>();
+  const formerMembersById = new Map<string, Member>();
+  for (const [id, row] of rows.members) {
+    const name = rows.names.get(id)?.name ?? '';
+    if (row.deleted) formerMembersById.set(id, deriveMember(rows, id, row, name));
+    else if (resolvePerson(rows, id) === id)
+      membersById.set(id, deriveMember(rows, id, row, deduplicateName(name)));
+  }
+  return { members: [...membersById.values()], membersById, formerMembersById };
 }

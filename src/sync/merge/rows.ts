@@ -18,6 +18,10 @@ export interface Rows {
   legs: Map<string, Row<'legs'>>;
   handoffs: Map<string, Authored<Row<'handoffs'>>>;
   devices: Map<number, Row<'devices'>>;
+  /** By member id, the roster entry that they claimed. It is kept when they leave, and dropped if the claim is undone. */
+  claimedEntryIds: Map<string, string>;
+  /** By member id, the logical timestamp of their latest removal. */
+  removalTimestamps: Map<string, number>;
   /** Every setting of a temperature, so that a finished leg can keep the one it had. */
   temperatures: { logicalTimestamp: number; patch: Patch<'legs'> }[];
 }
@@ -27,6 +31,13 @@ function update<K, T extends object>(table: Map<K, T>, id: K, set: Partial<T>, c
   const row = table.get(id);
   if (row) Object.assign(row, set);
   else if (created) table.set(id, { ...created, ...set });
+}
+
+function trackMembership(rows: Rows, { id, set }: Patch<'members'>, logicalTimestamp: number): void {
+  if (set.deleted) rows.removalTimestamps.set(id, logicalTimestamp);
+  if (set.claimedBy) rows.claimedEntryIds.set(set.claimedBy, id);
+  const claimerId = set.claimedBy === null && rows.members.get(id)?.claimedBy;
+  if (claimerId && !rows.members.get(claimerId)?.deleted) rows.claimedEntryIds.delete(claimerId);
 }
 
 // The casts rest on the format: personal rows and new handoffs are unpacked whole or not at all, and the server
@@ -42,6 +53,7 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
       Object.assign(rows[patch.table], patch.set);
       break;
     case 'members':
+      trackMembership(rows, patch, logicalTimestamp);
       update(rows.members, id, patch.set, ifNew(blankMember));
       break;
     case 'names':
@@ -100,6 +112,8 @@ export function foldRows(changes: readonly Change[]): Rows {
     legs: new Map(),
     handoffs: new Map(),
     devices: new Map(),
+    claimedEntryIds: new Map(),
+    removalTimestamps: new Map(),
     temperatures: [],
   };
   for (const change of changes) for (const patch of change.patches) apply(rows, patch, change);

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { type JoinRequest, tidyInviteCode } from '../_shared/api.ts';
 import type { Field } from '../_shared/fields.ts';
 import { limits } from '../_shared/limits.ts';
+import { hasVisibleText } from '../_shared/names.ts';
 import { type DevicePlatform, tables } from '../_shared/tables.ts';
 
 const anyOrigin = { device: 0, seq: 1, createdAt: 0 };
@@ -21,7 +22,7 @@ const storable = <T>(type: z.ZodType<T>, field: Field<T>) =>
 
 const raceFields = tables.race.fields;
 const words = z.string().trim().min(1);
-const displayName = storable(words, tables.names.fields.name);
+const displayName = storable(words.refine(hasVisibleText), tables.names.fields.name);
 const teamId = z.guid();
 const memberId = z.string().regex(/^\d{1,10}\.\d{1,10}\.\d{1,10}$/);
 
