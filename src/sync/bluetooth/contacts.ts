@@ -7,6 +7,7 @@ import { storedValue } from '@/lib/storedValue';
 import { teamPrefix } from '../logStorage';
 import type { Replica, Update } from '../replica';
 import type { Link } from './link';
+import { packRanges } from './ranges';
 import type { BluetoothStatus, PeerStatus } from './status';
 
 const NEAR_MS = 15_000;
@@ -18,7 +19,9 @@ const saved = z.object({ heard: z.array(z.tuple([z.number(), z.number()])), shar
 
 const noWarning = { clockOffsetMs: null, hasClash: false };
 
-type Contact = Pick<PeerStatus, 'lastHeardAt' | 'clockOffsetMs' | 'hasClash'> & { heardAt: number };
+type Contact = Pick<PeerStatus, 'lastHeardAt' | 'clockOffsetMs' | 'hasClash' | 'heldRanges'> & {
+  heardAt: number;
+};
 
 export function createContacts(
   replica: Replica,
@@ -46,7 +49,8 @@ export function createContacts(
     const { heard, shared } = (await stored.read()) ?? { heard: [], shared: [] };
     shared.forEach((id) => unshared.delete(id));
     for (const [device, lastHeardAt] of heard)
-      if (!contacts.has(device)) contacts.set(device, { lastHeardAt, heardAt: -Infinity, ...noWarning });
+      if (!contacts.has(device))
+        contacts.set(device, { lastHeardAt, heardAt: -Infinity, heldRanges: [], ...noWarning });
   }
 
   return {
@@ -65,7 +69,15 @@ export function createContacts(
         const before = contacts.get(device);
         const isNews = before?.heardAt !== heardAt;
         const lastHeardAt = isNews ? host.clock.now() - (elapsed() - heardAt) : before.lastHeardAt;
-        contacts.set(device, { heardAt, lastHeardAt, clockOffsetMs, hasClash: exchange.hasClash() });
+        const ranges = exchange.getPeerRanges();
+        const heldRanges = ranges ? packRanges(ranges) : (before?.heldRanges ?? []);
+        contacts.set(device, {
+          heardAt,
+          lastHeardAt,
+          heldRanges,
+          clockOffsetMs,
+          hasClash: exchange.hasClash(),
+        });
         isWorthSaving ||= !before || (isNews && elapsed() - savedAt >= SAVE_EVERY_MS);
       }
       for (const id of unshared) {
@@ -81,12 +93,13 @@ export function createContacts(
       const peers = [...contacts]
         .filter(([device]) => !replica.team.devices.get(device)?.revoked)
         .sort(([a], [b]) => a - b)
-        .map(([device, { heardAt, lastHeardAt, clockOffsetMs, hasClash }]) => ({
+        .map(([device, { heldRanges, heardAt, lastHeardAt, clockOffsetMs, hasClash }]) => ({
           device,
           isNear: isRadioOn && now - heardAt <= NEAR_MS,
           isInStep:
             !hasClash && links.some(({ peer, exchange }) => peer.device === device && exchange.isLevel()),
           lastHeardAt,
+          heldRanges,
           ...(now - heardAt <= WARN_MS ? { clockOffsetMs, hasClash } : noWarning),
         }));
       return { peers, unshared: [...unshared] };

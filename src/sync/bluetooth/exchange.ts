@@ -63,6 +63,7 @@ export function createExchange(
 
   return {
     flush: outbox.flush,
+    getPeerRanges: outbox.theirs,
     isWaiting: (): boolean => compared !== null || outbox.isWaiting(),
     hasClash: (): boolean => hasClash,
 

@@ -6,7 +6,7 @@ import type { Message } from './messages';
 /** Never changed in place. Runs ascend and never touch, so equal sets have equal lists. */
 export type Ranges = ReadonlyMap<number, readonly number[]>;
 
-type Packed = Message<'ranges'>['ranges'];
+export type PackedRanges = Message<'ranges'>['ranges'];
 
 /** The index of the first run that ends at or after `seq`. */
 function runReaching(runs: readonly number[], seq: number): number {
@@ -60,7 +60,7 @@ export const areEqual = (a: Ranges, b: Ranges): boolean =>
   a === b || (difference(a, b).length === 0 && difference(b, a).length === 0);
 
 /** By device number. The usual case, 1 to n with no gap, is n alone. */
-export function packRanges(ranges: Ranges): Packed {
+export function packRanges(ranges: Ranges): PackedRanges {
   return Array.from({ length: Math.max(-1, ...ranges.keys()) + 1 }, (_, device) => {
     const runs = ranges.get(device) ?? [];
     const [from = 1, to = 0] = runs;
@@ -68,7 +68,7 @@ export function packRanges(ranges: Ranges): Packed {
   });
 }
 
-export function unpackRanges(packed: Packed): Ranges {
+export function unpackRanges(packed: PackedRanges): Ranges {
   const ranges = new Map<number, number[]>();
   packed.forEach((entry, device) => {
     if (entry === 0) return;

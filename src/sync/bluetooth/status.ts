@@ -1,4 +1,5 @@
 // What the Sync screen and the badge are told.
+import type { PackedRanges } from './ranges';
 import type { AdvertisingState, RadioState, ScanFault, ScanPace } from './radio';
 
 export interface PeerStatus {
@@ -13,6 +14,8 @@ export interface PeerStatus {
   clockOffsetMs: number | null;
   /** It holds a different change under a number that this phone holds too. Only the server can settle that. */
   hasClash: boolean;
+  /** The change numbers that it has confirmed storing, as of the last contact. */
+  heldRanges: PackedRanges;
 }
 
 export interface BluetoothStatus {
