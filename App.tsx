@@ -19,7 +19,11 @@ interface Launch {
   isOpenElsewhere?: boolean;
 }
 
-function Content({ stores, error, isOpenElsewhere, onRetry }: Launch & { onRetry(): void }) {
+interface AppRootProps extends Launch {
+  onRetry(): void;
+}
+
+function Content({ stores, error, isOpenElsewhere, onRetry }: AppRootProps) {
   const hasContent = !!(stores || error || isOpenElsewhere);
   useEffect(() => {
     if (hasContent) hideSplash();
@@ -32,6 +36,20 @@ function Content({ stores, error, isOpenElsewhere, onRetry }: Launch & { onRetry
       <RootNavigator />
       <NoticeHost />
     </StoresContext>
+  );
+}
+
+export function AppRoot(props: AppRootProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <UiProvider settings={props.stores?.settings}>
+            <Content {...props} />
+          </UiProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
@@ -52,17 +70,6 @@ export function createApp(services: Services) {
   void start();
 
   return function App() {
-    const launch = useLaunch();
-    return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <I18nextProvider i18n={i18n}>
-            <UiProvider settings={launch.stores?.settings}>
-              <Content {...launch} onRetry={start} />
-            </UiProvider>
-          </I18nextProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    );
+    return <AppRoot {...useLaunch()} onRetry={start} />;
   };
 }
