@@ -1,7 +1,8 @@
 // Facts about a race that follow from its plan and its handoffs.
 import type { Handoff, Leg, Member, Race, RaceStatus, Team } from './entities';
 
-export const teamStartAt = (race: Race): number => race.teamStartAt ?? race.startAt;
+/** The start time in Race setup. `getRaceStartAt` gives the one that is in effect. */
+export const getPlannedStartAt = (race: Race): number => race.teamStartAt ?? race.startAt;
 
 /** The time that counts at an exchange, unless it is only an estimate. */
 export function realHandoff(team: Team, exchangeNumber: number): Handoff | null {
@@ -21,14 +22,22 @@ export function latestRealHandoff(team: Team): Handoff | null {
 /** The exchange that ends the race: that of the last leg which is not skipped, or 0 with no such leg. */
 export const finishNumber = (team: Team): number => team.legs.findLast((leg) => !leg.skipped)?.number ?? 0;
 
-export function raceStatus(team: Team, now: number): RaceStatus {
+/** When the team started or will start: a recorded start, else a delayed one, else the planned one. */
+export const getRaceStartAt = (team: Team): number =>
+  realHandoff(team, 0)?.at ?? team.race.delayedStartAt ?? getPlannedStartAt(team.race);
+
+export function getRaceStatus(team: Team, now: number): RaceStatus {
   const finish = finishNumber(team);
   if (finish > 0 && realHandoff(team, finish)) return 'finished';
-  return now >= teamStartAt(team.race) || latestRealHandoff(team) ? 'live' : 'planning';
+  return now >= getRaceStartAt(team) || latestRealHandoff(team) ? 'live' : 'planning';
 }
 
 export const runnerOf = (team: Team, leg: Leg | null | undefined): Member | null =>
   leg?.runnerId ? personOf(team, leg.runnerId) : null;
+
+/** Who sets off on `leg`: its runner, or on a shared leg the first of the two. */
+export const getStartingRunner = (team: Team, leg: Leg | null): Member | null =>
+  (leg?.firstRunnerId && personOf(team, leg.firstRunnerId)) || runnerOf(team, leg);
 
 /** The member that an id in an old change means today: themselves, or whoever has claimed that roster entry. */
 export const personOf = (team: Team, id: string): Member | null =>

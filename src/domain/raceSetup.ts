@@ -1,7 +1,7 @@
 // What Race setup edits, and the patches that follow from it.
 import { newRow, ONLY_ROW } from '@shared/ids';
 import type { Patch, Race, Team } from './entities';
-import { teamStartAt } from './race';
+import { getPlannedStartAt } from './race';
 
 export interface RaceSetup extends Pick<Race, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'> {
   teamName: string;
@@ -40,7 +40,7 @@ export function buildRaceSetupPatches(
   team: Team,
   { teamName, legCount, ...race }: Partial<RaceSetup>,
 ): Patch[] {
-  const isStartEdited = teamStartAt({ ...team.race, ...race }) !== teamStartAt(team.race);
+  const isStartEdited = getPlannedStartAt({ ...team.race, ...race }) !== getPlannedStartAt(team.race);
   return [
     { table: 'team', id: ONLY_ROW, set: { name: teamName } },
     { table: 'race', id: ONLY_ROW, set: isStartEdited ? { ...race, delayedStartAt: null } : race },

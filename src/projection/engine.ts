@@ -1,7 +1,7 @@
 // Projects a whole race in one pass along the course, chaining arrivals from the last known time.
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { type Form, formAfter, FRESH_FORM } from './form';
-import { breakDown } from './legTime';
+import { getLegDuration } from './legDuration';
 import { marginSec, NO_STRETCH, SPREADS, type Stretch, stretchedBy } from './likely';
 import type {
   FormUse,
@@ -14,22 +14,14 @@ import type {
   RaceInput,
 } from './types';
 
-/** An arrival this close to the next leg's `holdEndsAt` was probably tapped when the held runner left. */
-const HOLD_END_TOLERANCE_MS = 3 * MINUTE_MS;
+/** An arrival within this offset of the next leg's `holdEndsAt` was probably tapped when the held runner left. */
+const HOLD_END_WINDOW_MS = { from: -MINUTE_MS, to: 3 * MINUTE_MS };
 
 function gapOf(leg: LegInput): GapCause | null {
   if (leg.skipped) return null;
   if (leg.runnerId === null) return 'noRunner';
   if (!leg.distanceKm) return 'noDistance';
   return leg.effort || leg.paceSecPerKm ? null : 'noFitness';
-}
-
-function timeLeg(leg: LegInput, form: Form) {
-  const { distanceKm: km, effort, paceSecPerKm } = leg;
-  if (leg.skipped || leg.runnerId === null || !km) return null;
-  if (paceSecPerKm) return { sec: paceSecPerKm * km, km, breakdown: null };
-  const breakdown = effort && breakDown(effort, km, leg, form.factor);
-  return breakdown && { sec: breakdown.unadjustedSec * form.factor, km, breakdown };
 }
 
 /** If an `arrivedAt` is not after the previous one, either may be wrong, so both exchange numbers are returned. */
@@ -53,25 +45,27 @@ interface Anchor {
   trust: 'counted' | 'noRealStart' | 'outOfOrder';
 }
 
-function isTappedAtHoldEnd({ arrivedAt }: LegInput, nextLeg: LegInput | undefined): boolean {
+/** False for a runner who was not due until the hold's end, and so cannot have waited. */
+function isTappedAtHoldEnd({ arrivedAt }: LegInput, nextLeg: LegInput | undefined, dueAt: number): boolean {
   const holdEndsAt = nextLeg?.holdEndsAt ?? null;
-  return (
-    arrivedAt !== null && holdEndsAt !== null && Math.abs(arrivedAt - holdEndsAt) <= HOLD_END_TOLERANCE_MS
-  );
+  if (arrivedAt === null || holdEndsAt === null || holdEndsAt - dueAt <= HOLD_END_WINDOW_MS.to) return false;
+  const offsetMs = arrivedAt - holdEndsAt;
+  return offsetMs > HOLD_END_WINDOW_MS.from && offsetMs <= HOLD_END_WINDOW_MS.to;
 }
 
 function getFormUse(
   leg: LegInput,
   nextLeg: LegInput | undefined,
-  { trust }: Anchor,
+  { at, trust }: Anchor,
   isEndOutOfOrder: boolean,
   unadjustedSec = 0,
 ): FormUse {
   if (isEndOutOfOrder) return 'outOfOrder';
   if (trust !== 'counted') return trust;
+  if (leg.firstPart) return 'shared';
   if (leg.paceSecPerKm) return 'setPace';
   if (unadjustedSec === 0) return 'noProjection';
-  if (isTappedAtHoldEnd(leg, nextLeg)) return 'tappedAtHoldEnd';
+  if (isTappedAtHoldEnd(leg, nextLeg, at + unadjustedSec * SECOND_MS)) return 'tappedAtHoldEnd';
   return leg.outOfForm ? 'leftOut' : 'counted';
 }
 
@@ -110,7 +104,7 @@ export function project(race: RaceInput): Projection {
     }
     const gap = gapOf(leg);
     const form = (runnerId !== null && forms.get(runnerId)) || FRESH_FORM;
-    const time = timeLeg(leg, form);
+    const time = getLegDuration(leg, forms);
     const toEnd =
       stretch && time && stretchedBy(stretch, time.sec, !time.breakdown || form.legsCounted === 0);
     const earlyArrivalAt = after(anchor, toEnd, earlyShare);

@@ -6,5 +6,5 @@ export { isNightLeg, nightSpans } from './night';
 export { projectTeam, projectWithEffort } from './projectTeam';
 export { resultsOf, type RunnerResult } from './results';
 export { type ScheduledLeg, scheduleOf } from './schedule';
-export type { Gap, Projection, Span } from './types';
+export type { Gap, LegProjection, Projection, Span } from './types';
 export { comingStops, type VanOutlook, vanOutlook, vanStops } from './vans';

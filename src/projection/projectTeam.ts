@@ -1,19 +1,22 @@
 // Feeds a team to the engine.
 import type { Leg, Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { legTempC, realHandoff, runnerOf, teamStartAt } from '@/domain/race';
+import { getRaceStartAt, getStartingRunner, legTempC, realHandoff, runnerOf } from '@/domain/race';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
-import type { Projection, RaceInput } from './types';
-
-const getRaceStartAt = (team: Team): number =>
-  realHandoff(team, 0)?.at ?? team.race.delayedStartAt ?? teamStartAt(team.race);
+import type { LegInput, Projection, RaceInput } from './types';
 
 /** On the first leg, a recorded start that is later than `leftAt` replaces it. */
 function getRestartAt(team: Team, leg: Leg): number | null {
   if (leg.leftAt === null || leg !== getExchange(team, 0).outgoing) return leg.leftAt;
   return Math.max(leg.leftAt, realHandoff(team, 0)?.at ?? 0);
+}
+
+function getFirstPart(team: Team, leg: Leg): LegInput['firstPart'] {
+  if (!leg.firstRunnerKm) return null;
+  const runner = getStartingRunner(team, leg);
+  return runner && { runnerId: runner.id, effort: runner.fitness, distanceKm: leg.firstRunnerKm };
 }
 
 export const buildRaceInput = (team: Team): RaceInput => ({
@@ -32,6 +35,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     holdEndsAt: leg.holdEndsAt,
     paceSecPerKm: leg.paceSecPerKm,
     driveMin: leg.driveMin,
+    firstPart: getFirstPart(team, leg),
     outOfForm: leg.outOfForm,
     skipped: leg.skipped,
   })),

@@ -13,6 +13,8 @@ export interface LegInput extends Terrain {
   holdEndsAt?: number | null;
   paceSecPerKm?: number | null;
   driveMin?: number;
+  /** On a leg shared by two runners, the part that another ran before `runnerId` took over. */
+  firstPart?: { runnerId: string; effort: RecentEffort | null; distanceKm: number } | null;
   outOfForm?: boolean;
   skipped?: boolean;
 }
@@ -45,7 +47,14 @@ export interface Gap {
 
 /** Whether a finished leg counts toward its runner's form, or else why not. */
 export type FormUse =
-  'counted' | 'leftOut' | 'setPace' | 'noRealStart' | 'outOfOrder' | 'noProjection' | 'tappedAtHoldEnd';
+  | 'counted'
+  | 'leftOut'
+  | 'shared'
+  | 'setPace'
+  | 'noRealStart'
+  | 'outOfOrder'
+  | 'noProjection'
+  | 'tappedAtHoldEnd';
 
 export interface LegProjection {
   /** From 1. The leg ends at the exchange of the same number. */
@@ -57,7 +66,7 @@ export interface LegProjection {
   earlySec: number | null;
   bestPaceSecPerKm: number | null;
   earlyPaceSecPerKm: number | null;
-  /** Null too where a set pace replaces the formula. */
+  /** Null too where a set pace replaces the formula. On a shared leg, the sum of the two parts. */
   breakdown: Breakdown | null;
   /** The runner's form going into this leg. */
   form: Form;

@@ -1,4 +1,4 @@
-import { raceStatus } from '@/domain/race';
+import { getRaceStatus } from '@/domain/race';
 import { projectTeam } from '@/projection';
 import { doubtAboutTap, recorderOpening } from '@/projection/recording';
 import { racesIn } from '@dev/backtest/splits';
@@ -40,5 +40,5 @@ testWithData("a real team's race, tapped leg by leg with restarts on the way, lo
   expect(projectTeam(phone.team).legs.map(({ actualSec }) => actualSec)).toEqual(
     legs.map(({ actualSec }) => actualSec),
   );
-  expect(raceStatus(phone.team, clock.now())).toBe('finished');
+  expect(getRaceStatus(phone.team, clock.now())).toBe('finished');
 });

@@ -1,7 +1,7 @@
 // A real team's 36 legs on twelve phones: the app's stores, the simulated radio and the real local Supabase.
 import { recordPatch, rivalTap } from '@/domain/handoffs';
 import { coverPatches, shareOut } from '@/domain/incidents/runnerOut';
-import { raceStatus } from '@/domain/race';
+import { getRaceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { buildEstimatePatches } from '@/projection/recording';
@@ -144,7 +144,7 @@ describeWithSupabase('a whole race', () => {
       expect(projectTeam(onServer).legs.map(({ actualSec }) => actualSec)).toEqual(
         race.legs.map(({ actualSec }) => actualSec),
       );
-      expect(raceStatus(onServer, clock.now())).toBe('finished');
+      expect(getRaceStatus(onServer, clock.now())).toBe('finished');
       expect(
         onServer.records.filter(({ recordStatus }) => recordStatus === 'duplicate').length,
       ).toBeGreaterThan(10);

@@ -125,6 +125,7 @@ export const pace = {
     formUse: {
       counted: 'Turn this off after a wrong turn or a long stop.',
       leftOut: 'This leg has no effect on the runner’s later ones.',
+      shared: 'Two runners shared this leg, so it counts toward neither’s form.',
       setPace: 'A leg with a set pace doesn’t count toward form.',
       noRealStart: 'This leg doesn’t count toward form, as its start wasn’t recorded.',
       outOfOrder:

@@ -16,7 +16,7 @@ import {
   useConfirm,
 } from '@/components/ui';
 import { orderClash, recordPatch, recordsAt } from '@/domain/handoffs';
-import { realHandoff, teamStartAt } from '@/domain/race';
+import { realHandoff, getPlannedStartAt } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
@@ -58,7 +58,7 @@ function TimeForm({ exchangeNumber, wasHeard, pressedAt }: HandoffRoutes['Correc
   // The projection picks the day, not the recorded time, which may be the work of a clock that is a day out.
   const [reference] = useState(
     () =>
-      (exchangeNumber === 0 ? teamStartAt(team.race) : legs[exchangeNumber - 1]?.bestArrivalAt) ??
+      (exchangeNumber === 0 ? getPlannedStartAt(team.race) : legs[exchangeNumber - 1]?.bestArrivalAt) ??
       clock.now(),
   );
 

@@ -5,7 +5,7 @@ import { legOption, memberOption } from '@/components/roster/options';
 import { DetailScreen, ListGroup, ListRow, PickerSheet, Section, Text } from '@/components/ui';
 import { canAdjustLeg } from '@/domain/incidents/adjustments';
 import { legsLeftFor } from '@/domain/incidents/runnerOut';
-import { raceStatus, runnerOf } from '@/domain/race';
+import { getRaceStatus, runnerOf } from '@/domain/race';
 import { can } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
@@ -21,7 +21,7 @@ export function IncidentsScreen() {
   const team = useTeam();
   const me = useMe();
   const ahead = useLegsAhead();
-  const status = raceStatus(team, useOpenedAt());
+  const status = getRaceStatus(team, useOpenedAt());
   const [asking, setAsking] = useState<'RunnerOut' | 'LegPace' | null>(null);
   if (team.legs.length === 0) return <NothingToMend title={t('incidents.title')} lacking="course" />;
 

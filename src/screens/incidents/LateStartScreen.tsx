@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { orderClash } from '@/domain/handoffs';
 import { buildRaceStartPatches } from '@/domain/incidents/times';
-import { latestRealHandoff, realHandoff, teamStartAt } from '@/domain/race';
+import { latestRealHandoff, realHandoff, getPlannedStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { MINUTE_MS } from '@/lib/time';
@@ -14,7 +14,7 @@ export function LateStartScreen() {
   const format = useFormat();
   const team = useIncidentTeam();
   const { clock } = useStores();
-  const teamWithoutOverride = usePreview(buildRaceStartPatches(team, teamStartAt(team.race), false));
+  const teamWithoutOverride = usePreview(buildRaceStartPatches(team, getPlannedStartAt(team.race), false));
   const started = realHandoff(team, 0);
 
   function adjustment(at: number) {
@@ -32,7 +32,7 @@ export function LateStartScreen() {
   return (
     <DelayForm
       incident="LateStart"
-      dueAt={teamStartAt(team.race)}
+      dueAt={getPlannedStartAt(team.race)}
       setAt={started?.at ?? null}
       delaysMin={[5, 15, 30]}
       adjustment={adjustment}

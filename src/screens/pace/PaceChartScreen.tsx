@@ -12,7 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import type { Van } from '@/domain/entities';
-import { raceStatus } from '@/domain/race';
+import { getRaceStatus } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useCan, useMe, useTeam } from '@/hooks/useTeam';
@@ -85,7 +85,7 @@ export function PaceChartScreen() {
   const { rows, chips } = useLegFilter(scheduleOf(team));
   if (rows.length === 0) return <NoLegs />;
 
-  const status = raceStatus(team, now);
+  const status = getRaceStatus(team, now);
   const current = status === 'live' ? whereabouts(team, now)?.probable.number : undefined;
   const time = format.clock(finish?.actualArrivalAt ?? finish?.bestArrivalAt, { weekday: true });
   return (

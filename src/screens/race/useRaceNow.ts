@@ -1,5 +1,5 @@
 // The race as this phone's van sees it at this moment.
-import { raceStatus } from '@/domain/race';
+import { getRaceStatus } from '@/domain/race';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
 import { useMe, useTeam } from '@/hooks/useTeam';
@@ -13,7 +13,7 @@ export function useRaceNow() {
   const { van } = useMe();
   const { wakeLeadMin } = useSettings();
   const now = useNow(10 * SECOND_MS);
-  const status = raceStatus(team, now);
+  const status = getRaceStatus(team, now);
   const outlook = vanOutlook(team, van, now, wakeLeadMin);
   const news = status === 'live' ? whereabouts(team, now) : null;
   // The race cannot have gone past an exchange where this van is still waiting.

@@ -1,7 +1,7 @@
 // Who is signed in and their teams, kept on the phone so that nothing ever waits for Auth or a network.
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { raceStatus, teamStartAt } from '@/domain/race';
+import { getRaceStatus, getRaceStartAt } from '@/domain/race';
 import type { KeyValueStore } from '@/lib/ports';
 import { storedValue } from '@/lib/storedValue';
 import type { CloudErrorCode } from '@/sync/cloud/server';
@@ -48,12 +48,12 @@ const cardOf = ({ team, credentials, listUnsent }: Replica): TeamCard => ({
   teamId: credentials.teamId,
   teamName: team.name,
   raceName: team.race.name,
-  startAt: teamStartAt(team.race),
+  startAt: getRaceStartAt(team),
   timeZone: team.race.timeZone,
   role: team.membersById.get(credentials.memberId)?.role ?? 'runner',
   memberCount: team.members.length,
   legCount: team.legs.length,
-  isFinished: raceStatus(team, 0) === 'finished',
+  isFinished: getRaceStatus(team, 0) === 'finished',
   unsentCount: listUnsent().length,
 });
 

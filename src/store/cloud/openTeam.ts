@@ -1,5 +1,5 @@
 // Keeps the open team in step with the server.
-import { raceStatus } from '@/domain/race';
+import { getRaceStatus } from '@/domain/race';
 import { i18n } from '@/i18n';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { type Belonging, createReconciler } from '@/sync/cloud/reconciler';
@@ -55,7 +55,7 @@ function startSyncing(
 
   const restMs = () =>
     pullEveryMs[host.foreground.isForeground() ? 'inFront' : 'inPocket'][
-      raceStatus(replica.team, host.clock.now())
+      getRaceStatus(replica.team, host.clock.now())
     ];
   const routine = createRoutine(host, sync, restMs);
   const unsubscribe = replica.subscribe(({ source }) => {

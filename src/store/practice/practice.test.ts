@@ -1,4 +1,4 @@
-import { latestRealHandoff, raceStatus } from '@/domain/race';
+import { latestRealHandoff, getRaceStatus } from '@/domain/race';
 import { createMemoryHost } from '@dev/testing/memoryHost';
 import { bootPhone, RACE_START } from '@dev/testing/testTeam';
 import { createVirtualClock } from '@dev/testing/virtualClock';
@@ -18,7 +18,7 @@ async function practising() {
 
 test('it opens under way, fully planned, and starts no sync', async () => {
   const { phone, startSync } = await practising();
-  expect(raceStatus(phone.team, RACE_START)).toBe('live');
+  expect(getRaceStatus(phone.team, RACE_START)).toBe('live');
   expect(latestRealHandoff(phone.team).at).toBeLessThan(RACE_START);
   expect(phone.team.legs.filter(({ runnerId }) => phone.team.membersById.get(runnerId).fitness)).toHaveLength(
     36,

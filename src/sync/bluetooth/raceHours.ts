@@ -1,6 +1,6 @@
 // When a phone in a pocket is worth the battery that searching for its team costs.
 import type { Team } from '@/domain/entities';
-import { latestRealHandoff, raceStatus, teamStartAt } from '@/domain/race';
+import { latestRealHandoff, getRaceStatus, getRaceStartAt } from '@/domain/race';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 
 /** A locked phone cannot wake itself for the start, so a look at the app shortly before it counts. */
@@ -9,7 +9,7 @@ const HEAD_START_MS = HOUR_MS;
 const ABANDONED_MS = DAY_MS;
 
 export const isRaceOn = (team: Team, now: number): boolean =>
-  raceStatus(team, now) !== 'finished' &&
-  [teamStartAt(team.race), latestRealHandoff(team)?.at].some(
+  getRaceStatus(team, now) !== 'finished' &&
+  [getRaceStartAt(team), latestRealHandoff(team)?.at].some(
     (at) => at !== undefined && now >= at - HEAD_START_MS && now < at + ABANDONED_MS,
   );

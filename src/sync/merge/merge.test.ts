@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { newRow, rowId } from '@shared/ids';
 import { deleteRecordPatch, moveRecordPatch, buildReopenPatches, rivalTap } from '@/domain/handoffs';
-import { raceStatus } from '@/domain/race';
+import { getRaceStatus } from '@/domain/race';
 import { buildUndoPatches } from '../revert';
 import { seeded } from '@dev/testing/seeded';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
@@ -56,8 +56,8 @@ describe('handoffs', () => {
 
   test('status follows from the records and the clock', () => {
     const { as, record, derive } = setUp();
-    const status = () => raceStatus(derive(), at(-600));
-    expect([status(), raceStatus(derive(), at(0))]).toEqual(['planning', 'live']);
+    const status = () => getRaceStatus(derive(), at(-600));
+    expect([status(), getRaceStatus(derive(), at(0))]).toEqual(['planning', 'live']);
     const stray = as(RUNNER, record(1, at(-700)));
     expect(status()).toBe('live');
     as(RUNNER, deleteRecordPatch(rowId(stray)));
@@ -67,7 +67,7 @@ describe('handoffs', () => {
     as(OTHER, record(4, at(101)));
     expect(status()).toBe('finished');
     as(CAPTAIN, ...buildReopenPatches(derive(), 0));
-    expect(raceStatus(derive(), at(200))).toBe('live');
+    expect(getRaceStatus(derive(), at(200))).toBe('live');
     as(RUNNER, record(4, at(300)));
     expect([status(), derive().handoffs[4].at]).toEqual(['finished', at(300)]);
   });

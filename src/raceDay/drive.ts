@@ -1,0 +1,53 @@
+// How long a van needs to reach a stop.
+import type { Leg, Patch, Team, Van } from '@/domain/entities';
+import { buildExchangePatch, type Exchange } from '@/domain/exchange';
+import { totalKm } from '@/domain/roster/assignments';
+
+const ESTIMATE_SPEED_KMH = 50;
+const ESTIMATE_OVERHEAD_MIN = 10;
+
+const VAN_DRIVE_FIELDS = { 1: 'van1DriveMin', 2: 'van2DriveMin' } as const;
+
+export type Drive =
+  /** The team has no vans, and `minutes` is 0. */
+  | { source: 'none'; minutes: number }
+  /** The van follows the course from its previous stop, so the course's drive times apply. */
+  | { source: 'course'; minutes: number }
+  /** The van's own drive time. 0 means that it is already there. */
+  | { source: 'stated'; minutes: number }
+  /** From `distanceKm`, the course distance since the van's previous stop. */
+  | { source: 'estimated'; minutes: number; distanceKm: number }
+  /** The van's first stop, before which its location is unknown. `minutes` is the exchange's drive time. */
+  | { source: 'assumed'; minutes: number };
+
+export const sumDriveMin = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.driveMin, 0);
+
+/** `fromExchange` is the number of the van's previous stop, or null before its first. */
+export function getDrive(
+  team: Team,
+  van: Van,
+  fromExchange: number | null,
+  exchange: Exchange,
+  endsRest: boolean,
+): Drive {
+  if (team.race.vanCount === 0) return { source: 'none', minutes: 0 };
+  const legs = team.legs.slice(fromExchange ?? 0, exchange.number);
+  const followsCourse = legs.length === 1 || legs.every(({ skipped }) => skipped);
+  if (fromExchange !== null && followsCourse && !endsRest)
+    return { source: 'course', minutes: sumDriveMin(legs) };
+
+  const statedMin = exchange[VAN_DRIVE_FIELDS[van]];
+  if (statedMin !== null) return { source: 'stated', minutes: statedMin };
+  if (fromExchange === null) return { source: 'assumed', minutes: exchange.driveMin };
+  const distanceKm = totalKm(legs);
+  const estimatedMin = Math.ceil((distanceKm * 60) / ESTIMATE_SPEED_KMH) + ESTIMATE_OVERHEAD_MIN;
+  return { source: 'estimated', minutes: Math.max(exchange.driveMin, estimatedMin), distanceKm };
+}
+
+/** Sets one van's own drive to an exchange. Null `minutes` returns to the estimate. */
+export const buildVanDrivePatch = (
+  team: Team,
+  van: Van,
+  exchangeNumber: number,
+  minutes: number | null,
+): Patch => buildExchangePatch(team, exchangeNumber, { [VAN_DRIVE_FIELDS[van]]: minutes });

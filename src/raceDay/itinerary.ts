@@ -1,0 +1,110 @@
+// Each van's stops: where it must be, by when, for whom and why.
+import type { Team, Van } from '@/domain/entities';
+import { type Exchange, listExchanges } from '@/domain/exchange';
+import { finishNumber, getRaceStartAt } from '@/domain/race';
+import { MINUTE_MS } from '@/lib/time';
+import { perTeam } from '@/projection/perTeam';
+import { type Drive, getDrive } from './drive';
+import { type LegPlan, type LegStart, listLegPlans } from './legPlans';
+
+/** Less running than this by others is a wait, not a rest. */
+const MIN_REST_SEC = 90 * 60;
+/** Stands in for a leg with no projection when a rest is measured. */
+const DEFAULT_LEG_SEC = 45 * 60;
+
+export interface VanStop {
+  van: Van;
+  exchange: Exchange;
+  reason: LegStart['reason'] | 'finish';
+  /** The leg that ends here, whoever runs it. Null at the start and at the end of a skipped leg. */
+  incoming: LegPlan | null;
+  /** The runner of `incoming` is this van's. */
+  collects: boolean;
+  /** The leg whose runner this van drops here. */
+  drop: LegPlan | null;
+  /** The van comes from a rest, so it needs waking. */
+  endsRest: boolean;
+  drive: Drive;
+  /** When the van must be here: the early arrival, or its runner's early start if that is sooner. */
+  dueAt: number | null;
+  /** The best arrival of `incoming`, or without one the start of `drop`. */
+  expectedAt: number | null;
+  /** `dueAt` less the drive. */
+  leaveByAt: number | null;
+  /** Earlier than `leaveByAt`, and set only while the team is ahead of its efforts. */
+  saferLeaveAt: number | null;
+}
+
+/** Whether `legs` take long enough for those who are not running them to sleep. */
+export const isRest = (legs: readonly LegPlan[]): boolean =>
+  legs.reduce((sum, { times }) => sum + (times.bestSec ?? DEFAULT_LEG_SEC), 0) >= MIN_REST_SEC;
+
+function getDueAt(team: Team, incoming: LegPlan | null, drop: LegPlan | null, collects: boolean) {
+  if (!drop) return incoming?.times.earlyArrivalAt ?? null;
+  const { reason, holdEndsAt, restartAt } = drop.start;
+  const { earlyStartAt } = drop.times;
+  // Once the other van's runner is in, only the held or restarted runner's own start matters.
+  if (!collects && incoming?.times.actualArrivalAt && (holdEndsAt ?? restartAt)) return earlyStartAt;
+  const arrivalAt = reason === 'start' ? getRaceStartAt(team) : (incoming?.times.earlyArrivalAt ?? null);
+  if (arrivalAt === null || earlyStartAt === null) return arrivalAt ?? earlyStartAt;
+  return Math.min(arrivalAt, earlyStartAt);
+}
+
+function buildStops(team: Team, van: Van): VanStop[] {
+  const plans = listLegPlans(team);
+  if (!plans.some((plan) => plan.van === van || plan.start.van === van)) return [];
+  const plansByNumber = new Map(plans.map((plan) => [plan.leg.number, plan]));
+  const finishExchange = finishNumber(team);
+  const stops: VanStop[] = [];
+  let idleLegs: LegPlan[] = [];
+  for (const exchange of listExchanges(team)) {
+    const incoming = plansByNumber.get(exchange.number) ?? null;
+    const outgoing = plansByNumber.get(exchange.number + 1);
+    const collects = incoming?.van === van;
+    const drop = outgoing?.start.van === van ? outgoing : null;
+    const isFinish = exchange.number === finishExchange;
+    if (incoming && !collects) idleLegs.push(incoming);
+    if (!collects && !drop && !isFinish) continue;
+
+    const endsRest = isRest(idleLegs);
+    const drive = getDrive(team, van, stops.at(-1)?.exchange.number ?? null, exchange, endsRest);
+    const driveMs = drive.minutes * MINUTE_MS;
+    const dueAt = getDueAt(team, incoming, drop, collects);
+    const saferDueAt = incoming ? incoming.saferArrivalAt : (drop?.start.readyByAt ?? null);
+    stops.push({
+      van,
+      exchange,
+      reason: isFinish ? 'finish' : (drop?.start.reason ?? 'handoff'),
+      incoming,
+      collects,
+      drop,
+      endsRest,
+      drive,
+      dueAt,
+      expectedAt: incoming ? incoming.times.bestArrivalAt : (drop?.start.expectedAt ?? null),
+      leaveByAt: dueAt === null ? null : dueAt - driveMs,
+      saferLeaveAt: saferDueAt !== null && dueAt !== null && saferDueAt < dueAt ? saferDueAt - driveMs : null,
+    });
+    idleLegs = [];
+  }
+  return stops;
+}
+
+const getItineraries = perTeam((team) => ({ 1: buildStops(team, 1), 2: buildStops(team, 2) }));
+
+/** All of a van's stops, past ones included, in course order. Empty for a van with no legs. */
+export const listVanStops = (team: Team, van: Van): readonly VanStop[] => getItineraries(team)[van];
+
+/** The vans that have an itinerary. */
+export const listActiveVans = (team: Team): Van[] =>
+  ([1, 2] as const).filter((van) => getItineraries(team)[van].length > 0);
+
+/** The time that the van's state and its alarms go by. */
+export const getDepartureAt = ({ saferLeaveAt, leaveByAt }: VanStop): number | null =>
+  saferLeaveAt ?? leaveByAt;
+
+/** Null unless `stop` ends a rest and has a departure time. */
+export function getWakeAt(stop: VanStop, wakeLeadMin: number): number | null {
+  const departureAt = getDepartureAt(stop);
+  return stop.endsRest && departureAt !== null ? departureAt - wakeLeadMin * MINUTE_MS : null;
+}

@@ -1,0 +1,140 @@
+// When, where and why each leg starts, and the window in which it should end.
+import type { Leg, Member, Team, Van } from '@/domain/entities';
+import { type Exchange, getExchange } from '@/domain/exchange';
+import { getStartingRunner } from '@/domain/race';
+import { MINUTE_MS } from '@/lib/time';
+import { type LegProjection, projectTeam } from '@/projection';
+import { perTeam } from '@/projection/perTeam';
+import { sumDriveMin } from './drive';
+import { getLegVan } from './legVans';
+
+/** How far the likely range must begin before the early arrival for a van to be warned. */
+const MIN_SAFER_LEAD_MS = 10 * MINUTE_MS;
+
+export interface LegStart {
+  /** Always the exchange before the leg's end, also after a skipped leg. */
+  exchange: Exchange;
+  reason: 'start' | 'handoff' | 'restart' | 'skippedLeg';
+  /** Who sets off. On a shared leg, the first of its two runners. */
+  runner: Member | null;
+  /** The van that drops `runner`. */
+  van: Van | null;
+  /** The last leg before this one that is run. */
+  previousLeg: Leg | null;
+  /** `runner` arrives here from the previous leg and runs on. */
+  isContinuation: boolean;
+  expectedAt: number | null;
+  /** The early start, or the previous leg's `saferArrivalAt` where that applies. */
+  readyByAt: number | null;
+  restartAt: number | null;
+  /** Null unless a hold can delay the start. */
+  holdEndsAt: number | null;
+  /** When the runner counts as having set off without a record. Null if only a handoff starts the leg. */
+  releasedAt: number | null;
+}
+
+export interface LegPlan {
+  leg: Leg;
+  times: LegProjection;
+  /** The van that collects the runner. */
+  van: Van | null;
+  start: LegStart;
+  /** Set if finished legs show that the runner may arrive well before the early arrival. */
+  saferArrivalAt: number | null;
+  /** The end of the likely range, plus any drive around a skipped leg since the last known time. */
+  overdueAt: number | null;
+}
+
+function getStartReason(previous: LegPlan | undefined, skippedLegs: Leg[], isRestart: boolean) {
+  if (!previous) return 'start';
+  if (skippedLegs.length > 0) return 'skippedLeg';
+  return isRestart ? 'restart' : 'handoff';
+}
+
+/** `legs` are any skipped legs and the leg after them, which inherits their holds and restarts. */
+function getStartOverrides(legs: Leg[], { startAt, earlyStartAt }: LegProjection) {
+  const restartIndex = legs.findLastIndex(({ leftAt }) => leftAt !== null);
+  const holdEndsAt = Math.max(...legs.slice(Math.max(0, restartIndex)).map((leg) => leg.holdEndsAt ?? -1));
+  return {
+    restartAt: restartIndex >= 0 ? startAt : null,
+    holdEndsAt: holdEndsAt >= (earlyStartAt ?? 0) ? holdEndsAt : null,
+  };
+}
+
+/** The likely end of the drive around `skippedLegs`, which begins when the `previous` leg ends. */
+function getTransferEndAt({ times }: LegPlan, skippedLegs: Leg[], holdEndsAt: number | null): number | null {
+  const arrivalAt = times.actualArrivalAt ?? times.likely?.at;
+  if (arrivalAt === undefined) return null;
+  return Math.max(arrivalAt + sumDriveMin(skippedLegs) * MINUTE_MS, holdEndsAt ?? 0);
+}
+
+function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: LegPlan | undefined): LegStart {
+  const { startAt, earlyStartAt } = times;
+  const skippedLegs = team.legs.slice(previous?.leg.number ?? 0, leg.number - 1);
+  const { restartAt, holdEndsAt } = getStartOverrides([...skippedLegs, leg], times);
+  const reason = getStartReason(previous, skippedLegs, restartAt !== null);
+  const runner = getStartingRunner(team, leg);
+  const hasFixedTime = !previous || restartAt !== null;
+  const saferStartAt = hasFixedTime ? null : previous.saferArrivalAt;
+  const transferEndAt =
+    previous && reason === 'skippedLeg' ? getTransferEndAt(previous, skippedLegs, holdEndsAt) : null;
+  return {
+    exchange: getExchange(team, leg.number - 1),
+    reason,
+    runner,
+    van: runner?.van ?? getLegVan(team, leg),
+    previousLeg: previous?.leg ?? null,
+    isContinuation: reason === 'handoff' && runner !== null && runner.id === previous?.leg.runnerId,
+    expectedAt: startAt,
+    readyByAt: saferStartAt === null ? earlyStartAt : Math.max(saferStartAt, holdEndsAt ?? 0),
+    restartAt,
+    holdEndsAt,
+    releasedAt: hasFixedTime ? startAt : transferEndAt,
+  };
+}
+
+function getSaferArrivalAt({ number, earlyArrivalAt, likely }: LegProjection, reached: number) {
+  if (reached === 0 || number <= reached || earlyArrivalAt === null || !likely) return null;
+  return likely.from <= earlyArrivalAt - MIN_SAFER_LEAD_MS ? likely.from : null;
+}
+
+/** Every leg that is run, in course order. */
+export const listLegPlans = perTeam((team): readonly LegPlan[] => {
+  const { legs, reached } = projectTeam(team);
+  const plans: LegPlan[] = [];
+  let transferMs = 0;
+  for (const times of legs) {
+    const leg = team.legs[times.number - 1];
+    const previous = plans.at(-1);
+    if (!leg) continue;
+    if (leg.skipped) {
+      if (previous) transferMs += leg.driveMin * MINUTE_MS;
+      continue;
+    }
+    const start = buildLegStart(team, leg, times, previous);
+    if (start.restartAt !== null) transferMs = 0;
+    plans.push({
+      leg,
+      times,
+      van: getLegVan(team, leg),
+      start,
+      saferArrivalAt: getSaferArrivalAt(times, reached),
+      overdueAt: times.likely && times.likely.to + transferMs,
+    });
+    if (times.actualArrivalAt !== null) transferMs = 0;
+  }
+  return plans;
+});
+
+/** Null for a skipped leg. */
+export const getLegPlan = (team: Team, legNumber: number): LegPlan | null =>
+  listLegPlans(team).find(({ leg }) => leg.number === legNumber) ?? null;
+
+export const isLegOverdue = ({ times, overdueAt }: LegPlan, now: number): boolean =>
+  times.actualArrivalAt === null && overdueAt !== null && now > overdueAt;
+
+/** The end of the hold, or the restart time, for which the runner is still waiting at `now`. */
+export function getHeldUntil({ holdEndsAt, restartAt }: LegStart, now: number): number | null {
+  const setsOffAt = holdEndsAt ?? restartAt;
+  return setsOffAt !== null && setsOffAt > now ? setsOffAt : null;
+}
