@@ -77,7 +77,7 @@ test('a live race says when to leave and for where, then "Leave now"', async ({ 
     'leave-by': '07:41',
     expected: 'Fri 08:00',
     'projected-finish': 'Sat 06:00',
-    elapsed: /^1:25:/,
+    elapsed: /^1h 25m/,
   });
   await expectShown(page, 'Leg 3 of 36', 'in 16 min', 'Exchange 3 · end of leg 3', 'Tin Cup Bridge');
   await expectShown(page, 'Runner 3 hands to Runner 4', 'Park in the field', 'Leg 13 starts Fri 14:00');
@@ -185,7 +185,7 @@ test('a van with no legs left is sent to the finish', async ({ openPhone }) => {
 test('a finished race shows the team’s time, and only a captain reopens it', async ({ openPhone }) => {
   const finished = { done: 36, afterMs: 36 * LEG_MS + MINUTE_MS };
   const lead = await openRace(openPhone, { ...finished, person: VAN_2_LEAD });
-  await expectFigures(lead, { 'team-time': '24:00:00' });
+  await expectFigures(lead, { 'team-time': '24h 00m 00s' });
   await expect(button(lead, 'Reopen the race')).toHaveCount(0);
 
   const captain = await openRace(openPhone, finished);
@@ -193,7 +193,7 @@ test('a finished race shows the team’s time, and only a captain reopens it', a
   await press(captain, /^Reopen$/);
   await expectShown(captain, 'Leg 36 of 36');
   await press(captain, 'Undo');
-  await expectFigures(captain, { 'team-time': '24:00:00' });
+  await expectFigures(captain, { 'team-time': '24h 00m 00s' });
 });
 
 test('race day: times hold over midnight and a daylight-saving change, on a phone in another zone', async ({
@@ -213,9 +213,9 @@ test('race day: times hold over midnight and a daylight-saving change, on a phon
   await expectShown(beforeMidnight, 'In the race’s time zone, now Sat 23:45', '24 h');
 
   const page = await openRace(openPhone, { ...away, done: 4, afterMs: 165 * MINUTE_MS });
-  await expectFigures(page, { 'leave-by': '01:56', expected: 'Sun 01:20', elapsed: /^2:45:/ });
+  await expectFigures(page, { 'leave-by': '01:56', expected: 'Sun 01:20', elapsed: /^2h 45m/ });
   await page.clock.fastForward(30 * MINUTE_MS);
-  await expectFigures(page, { 'leave-by': 'Leave now', elapsed: /^3:15:/ });
+  await expectFigures(page, { 'leave-by': 'Leave now', elapsed: /^3h 15m/ });
   await expectShown(page, 'In the race’s time zone, now Sun 01:15');
   await page.clock.fastForward(22 * HOUR_MS);
   await expectFigures(page, { elapsed: /^25:1\d:/ });

@@ -58,6 +58,7 @@ export function createMemoryHost(clock: Clock, seed: number | string): MemoryHos
     yieldToEventLoop: async () => {},
     localUnits: 'metric',
     localTimeZone: 'UTC',
+    getSystemClockFormat: () => '24h',
     cloud: null,
     bluetooth: null,
     alarms: null,

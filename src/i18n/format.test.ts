@@ -24,6 +24,44 @@ test('clock times are in the race’s zone, and a range names the second day onl
   expect(metric.date(lateFriday)).toBe('Fri 17 Sep 2027');
 });
 
+describe('on a 12-hour clock', () => {
+  const format = createFormat('imperial', 'America/New_York', '12h');
+  const parseFriday = (time) => Date.parse(`2027-09-17T${time}-04:00`);
+
+  test.each([
+    ['00:05', '12:05am'],
+    ['09:30', '9:30am'],
+    ['12:00', '12:00pm'],
+    ['23:59', '11:59pm'],
+  ])('%s is %s', (time, expected) => expect(format.clock(parseFriday(time))).toBe(expected));
+
+  test('the digits and the period are available apart', () => {
+    expect(format.clockParts(lateFriday)).toEqual({ digits: '11:50', period: 'pm' });
+  });
+
+  test.each([
+    ['12:05', '13:40', {}, '12:05–1:40pm'],
+    ['11:50', '12:10', {}, '11:50am–12:10pm'],
+    ['12:05', '13:40', { bare: true }, '12:05–1:40'],
+  ])('the range from %s to %s with %j is %s', (from, to, options, expected) => {
+    expect(format.range(parseFriday(from), parseFriday(to), options)).toBe(expected);
+  });
+
+  test('a range over two days keeps both periods', () => {
+    expect(format.range(lateFriday, lateFriday + 86_400_000, { weekday: true })).toBe(
+      'Fri 11:50pm–Sat 11:50pm',
+    );
+  });
+});
+
+test('elapsed time has units, so it cannot be read as a clock time', () => {
+  expect([1390.9, 5103, 93_850].map((seconds) => metric.elapsed(seconds))).toEqual([
+    '23m 10s',
+    '1h 25m 03s',
+    '26h 04m 10s',
+  ]);
+});
+
 test('variances carry their sign, and ages their unit', () => {
   expect([65, -42, 0.2].map((seconds) => metric.variance(seconds))).toEqual(['+1:05', '−0:42', '±0:00']);
   expect([-5, 59, 719, 7200, 8100].map((seconds) => metric.ago(0, seconds * 1000))).toEqual([

@@ -1,6 +1,13 @@
 // Every figure as the user reads it: in their units and the race's time zone, with a dash for what is not known.
 import type { Role, Van } from '@/domain/entities';
-import { formatClock, formatDuration } from '@/lib/duration';
+import {
+  type ClockFormat,
+  type DayPeriod,
+  formatClock,
+  formatClock12,
+  formatDuration,
+  getDayPeriod,
+} from '@/lib/duration';
 import { roundTo } from '@/lib/number';
 import { dayWriter, MINUTE_MS, SECOND_MS, toWallTime } from '@/lib/time';
 import { fromMetric, type Measure, type Units } from '@/lib/units';
@@ -21,9 +28,20 @@ interface ClockOptions {
   weekday?: boolean;
 }
 
-const weekdayOf = dayWriter('EEE');
-const shortDateOf = dayWriter('EEE d MMM');
-const dateOf = dayWriter('EEE d MMM yyyy');
+interface RangeOptions extends Pick<ClockOptions, 'weekday'> {
+  /** Leaves am and pm off, for a range that stands beside a full clock time. */
+  bare?: boolean;
+}
+
+interface ClockParts {
+  digits: string;
+  /** Empty on the 24-hour clock. */
+  period: DayPeriod | '';
+}
+
+const formatWeekday = dayWriter('EEE');
+const formatShortDate = dayWriter('EEE d MMM');
+const formatDate = dayWriter('EEE d MMM yyyy');
 
 const isKnown = (figure: Figure): figure is number => Number.isFinite(figure);
 
@@ -48,12 +66,19 @@ function span(seconds: number): string {
   return i18n.t(minutes === 0 ? 'format.hours' : 'format.hoursAndMinutes', { hours, minutes });
 }
 
+function formatElapsed(totalSeconds: number): string {
+  const [seconds = '', minutes = '', hours = ''] = formatDuration(Math.max(0, Math.floor(totalSeconds)))
+    .split(':')
+    .reverse();
+  return i18n.t(hours ? 'format.elapsedHours' : 'format.elapsedMinutes', { hours, minutes, seconds });
+}
+
 /** The part that depends on neither units nor zone. */
 const plain = {
-  /** From seconds: "39:28", "26:04:10". */
+  /** From seconds: "39:28". It resembles a clock time, so it needs a label, as in "10 km in 50:00" or a "Best time" column. */
   duration: orDash((seconds) => formatDuration(seconds)),
-  /** From seconds, always with hours: "0:39:28". */
-  elapsed: orDash((seconds) => formatDuration(Math.max(0, Math.floor(seconds)), true)),
+  /** From seconds, rounded down and with units: "39m 28s", "26h 04m 10s". */
+  elapsed: orDash(formatElapsed),
   /** From seconds: "+1:05", "−0:42". */
   variance: orDash((seconds) => {
     const sign = Math.abs(seconds) < 0.5 ? '±' : seconds > 0 ? '+' : '−';
@@ -79,7 +104,7 @@ const plain = {
       : i18n.t('format.and', { most: items.slice(0, -1).join(', '), last: `${items.at(-1)}` }),
 };
 
-export function createFormat(units: Units, timeZone: string) {
+export function createFormat(units: Units, timeZone: string, clockFormat: ClockFormat = '24h') {
   const unit: Record<Measure, string> = i18n.t(`format.${units}`, { returnObjects: true });
 
   const measure = (kind: Measure, usualPlaces: number) =>
@@ -88,18 +113,38 @@ export function createFormat(units: Units, timeZone: string) {
       return bare ? text : `${text} ${unit[kind]}`;
     });
 
-  const dayAt = (at: number) => toWallTime(at, timeZone).day;
+  const getDay = (at: number) => toWallTime(at, timeZone).day;
 
-  const clock = orDash((at, { seconds, weekday }: ClockOptions = {}) => {
+  function getClockParts(at: Figure, { seconds, weekday }: ClockOptions = {}): ClockParts {
+    if (!isKnown(at)) return { digits: DASH, period: '' };
     const { day, secondOfDay } = toWallTime(at, timeZone);
-    const time = formatClock(secondOfDay, seconds);
-    return weekday ? `${weekdayOf(day)} ${time}` : time;
-  });
+    const prefix = weekday ? `${formatWeekday(day)} ` : '';
+    return clockFormat === '12h'
+      ? { digits: prefix + formatClock12(secondOfDay, seconds), period: getDayPeriod(secondOfDay) }
+      : { digits: prefix + formatClock(secondOfDay, seconds), period: '' };
+  }
+
+  // With no space before the period, a time never wraps and stays within the SMS character set.
+  function formatTime(at: Figure, options?: ClockOptions): string {
+    const parts = getClockParts(at, options);
+    return parts.digits + parts.period;
+  }
+
+  function formatRange(from: Figure, to: Figure, { weekday, bare }: RangeOptions = {}): string {
+    if (!isKnown(from) || !isKnown(to)) return DASH;
+    const isSameDay = getDay(from) === getDay(to);
+    const start = getClockParts(from, { weekday });
+    const end = getClockParts(to, { weekday: weekday && !isSameDay });
+    if (bare) return `${start.digits}–${end.digits}`;
+    const startPeriod = isSameDay && start.period === end.period ? '' : start.period;
+    return `${start.digits}${startPeriod}–${end.digits}${end.period}`;
+  }
 
   return {
     ...plain,
     units,
     timeZone,
+    clockFormat,
     unit,
     /** From kilometres: "8.0 km". */
     distance: measure('distance', 1),
@@ -112,19 +157,20 @@ export function createFormat(units: Units, timeZone: string) {
       (secPerKm, { bare }: Pick<MeasureOptions, 'bare'> = {}) =>
         formatDuration(fromMetric('pace', secPerKm, units)) + (bare ? '' : unit.pace),
     ),
-    /** "03:12", or up to "Sat 03:12:40". */
-    clock,
-    /** "03:05–03:20". With `weekday`, the end names its own only where that differs. */
-    range(from: Figure, to: Figure, { weekday }: Pick<ClockOptions, 'weekday'> = {}): string {
-      if (!isKnown(from) || !isKnown(to)) return DASH;
-      return `${clock(from, { weekday })}–${clock(to, { weekday: weekday && dayAt(from) !== dayAt(to) })}`;
-    },
+    /** "15:12" or "3:12pm", up to "Sat 3:12:40pm". */
+    clock: formatTime,
+    /** The same in two parts, for a layout that sets the period apart. */
+    clockParts: getClockParts,
+    /** "15:05–15:20" or "3:05–3:20pm". A weekday or period that both ends share is written once. */
+    range: formatRange,
     /** "Sat". */
-    weekday: orDash((at) => weekdayOf(dayAt(at))),
+    weekday: orDash((at) => formatWeekday(getDay(at))),
     /** "Sat 18 Sep 2027". */
-    date: orDash((at, { year = true }: { year?: boolean } = {}) => (year ? dateOf : shortDateOf)(dayAt(at))),
+    date: orDash((at, { year = true }: { year?: boolean } = {}) =>
+      (year ? formatDate : formatShortDate)(getDay(at)),
+    ),
     /** The same for a yyyy-mm-dd, which belongs to no zone. */
-    day: (day: string | null | undefined): string => (day ? dateOf(day) : DASH),
+    day: (day: string | null | undefined): string => (day ? formatDate(day) : DASH),
   };
 }
 

@@ -1,5 +1,15 @@
 import fc from 'fast-check';
-import { formatClock, formatDuration, parseClock, parseDuration } from './duration';
+import {
+  formatClock,
+  formatClock12,
+  formatDuration,
+  getDayPeriod,
+  parseClock,
+  parseDuration,
+} from './duration';
+
+const readClock = (text, clockFormat) =>
+  parseClock(text, clockFormat).map((second) => formatClock(second, true));
 
 test.each([
   ['50:00', 3000],
@@ -32,17 +42,28 @@ test.each([
   ['14.05.30', '14:05:30'],
   ['2:05 PM', '14:05:00'],
   ['12:10am', '00:10:00'],
-])('the clock time "%s" is %s', (text, clock) => expect(formatClock(parseClock(text), true)).toBe(clock));
+])('the clock time "%s" is %s', (text, clock) => expect(readClock(text, '24h')).toEqual([clock]));
+
+test.each([
+  ['1:05', ['01:05:00', '13:05:00']],
+  ['12:10', ['00:10:00', '12:10:00']],
+  ['1:05pm', ['13:05:00']],
+  ['13:05', ['13:05:00']],
+  ['0:30', ['00:30:00']],
+])('on a 12-hour clock, "%s" can mean %j', (text, expected) =>
+  expect(readClock(text, '12h')).toEqual(expected),
+);
 
 test.each(['', '14', '24:00', '10:5', '10:60', '13:00 pm'])('"%s" is no clock time', (text) =>
-  expect(parseClock(text)).toBeNull(),
+  expect(parseClock(text, '12h')).toEqual([]),
 );
 
 test('whatever is written reads back the same', () => {
   fc.assert(
     fc.property(fc.nat(86_399), (seconds) => {
       expect(parseDuration(formatDuration(seconds * 3))).toBe(seconds * 3);
-      expect(parseClock(formatClock(seconds, true))).toBe(seconds);
+      expect(parseClock(formatClock(seconds, true), '24h')).toEqual([seconds]);
+      expect(parseClock(formatClock12(seconds, true) + getDayPeriod(seconds), '12h')).toEqual([seconds]);
     }),
     { seed: 1 },
   );

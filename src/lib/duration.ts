@@ -34,15 +34,38 @@ export function formatClock(secondOfDay: number, withSeconds = false): string {
   return withSeconds ? `${clock}:${pad(secondOfDay % 60)}` : clock;
 }
 
+export type ClockFormat = '12h' | '24h';
+export type DayPeriod = 'am' | 'pm';
+
+const HALF_DAY_SEC = 12 * 3600;
+
+export const getDayPeriod = (secondOfDay: number): DayPeriod => (secondOfDay < HALF_DAY_SEC ? 'am' : 'pm');
+
+/** The second of the day that has the same 12-hour digits as `secondOfDay`, in `period`. */
+export const setDayPeriod = (secondOfDay: number, period: DayPeriod): number =>
+  (secondOfDay % HALF_DAY_SEC) + (period === 'pm' ? HALF_DAY_SEC : 0);
+
+/** On the 12-hour clock, without the day period: "2:05". */
+export function formatClock12(secondOfDay: number, withSeconds = false): string {
+  const hour = Math.floor(secondOfDay / 3600) % 12 || 12;
+  return formatClock(secondOfDay, withSeconds).replace(/^\d+/, `${hour}`);
+}
+
 const CLOCK = /^(\d{1,2}?)(?:[:.h]?([0-5]\d)(?:[:.]?([0-5]\d))?)?\s*(?:([ap])\.?m?\.?)?$/;
 
-/** The second of the day in "14:05", "14.05.30", "1405" or "2:05 pm". Null for anything else. */
-export function parseClock(text: string): number | null {
-  const [, hours, minutes, seconds, half] = CLOCK.exec(text.trim().toLowerCase()) ?? [];
+/**
+ * Every second of the day that `text` can mean, for "14:05", "14.05.30", "1405" or "2:05 pm". With the `12h` format,
+ * "2:05" has two. Unreadable text has none.
+ */
+export function parseClock(text: string, clockFormat: ClockFormat): number[] {
+  const [, hours, minutes, seconds, periodLetter] = CLOCK.exec(text.trim().toLowerCase()) ?? [];
   const hour = Number(hours);
-  if (half) {
-    if (!(hour >= 1 && hour <= 12)) return null;
-    return toSeconds(`${(hour % 12) + (half === 'p' ? 12 : 0)}`, minutes, seconds);
-  }
-  return minutes && hour < 24 ? toSeconds(hours, minutes, seconds) : null;
+  const secondOfDay = toSeconds(hours, minutes, seconds);
+  const is12HourValue = hour >= 1 && hour <= 12;
+  if (periodLetter)
+    return is12HourValue ? [setDayPeriod(secondOfDay, periodLetter === 'a' ? 'am' : 'pm')] : [];
+  if (!minutes || hour >= 24) return [];
+  return clockFormat === '12h' && is12HourValue
+    ? [setDayPeriod(secondOfDay, 'am'), setDayPeriod(secondOfDay, 'pm')]
+    : [secondOfDay];
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { canonicalZone, fromWallTime, HOUR_MS, localDay, nearestInstant, toWallTime } from './time';
+import { canonicalZone, findNearestInstant, fromWallTime, HOUR_MS, localDay, toWallTime } from './time';
 
 const NEW_YORK = 'America/New_York';
 const utc = (text) => Date.parse(`${text}Z`);
@@ -31,16 +31,16 @@ test('a time that spring skips becomes the one an hour on', () => {
 });
 
 test('a typed time falls on the day nearest the reference, on either side of midnight', () => {
-  expect(nearestInstant(23 * 3600 + 58 * 60, utc('2027-09-18T04:05'), NEW_YORK)).toBe(
+  expect(findNearestInstant([23 * 3600 + 58 * 60], utc('2027-09-18T04:05'), NEW_YORK)).toBe(
     utc('2027-09-18T03:58'),
   );
-  expect(nearestInstant(120, utc('2027-09-18T03:50'), NEW_YORK)).toBe(utc('2027-09-18T04:02'));
+  expect(findNearestInstant([120], utc('2027-09-18T03:50'), NEW_YORK)).toBe(utc('2027-09-18T04:02'));
 });
 
 test('a typed time in the repeated hour is the nearer of the two', () => {
   const first = utc('2027-11-07T05:30');
-  expect(nearestInstant(1.5 * 3600, first + 60_000, NEW_YORK)).toBe(first);
-  expect(nearestInstant(1.5 * 3600, first + HOUR_MS - 60_000, NEW_YORK)).toBe(first + HOUR_MS);
+  expect(findNearestInstant([1.5 * 3600], first + 60_000, NEW_YORK)).toBe(first);
+  expect(findNearestInstant([1.5 * 3600], first + HOUR_MS - 60_000, NEW_YORK)).toBe(first + HOUR_MS);
 });
 
 test('an alias gives way to the listed name of its zone', () => {

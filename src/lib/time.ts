@@ -61,16 +61,18 @@ function instantsShowing(wallMs: number, zone: string): [number, ...number[]] {
   return shows(before) ? [before, after] : [after];
 }
 
-const wallMsOf = ({ day, secondOfDay }: WallTime) => Date.parse(day) + secondOfDay * SECOND_MS;
+const toWallMs = ({ day, secondOfDay }: WallTime) => Date.parse(day) + secondOfDay * SECOND_MS;
 
 export const fromWallTime = (wall: WallTime, zone: string): number =>
-  instantsShowing(wallMsOf(wall), zone)[0];
+  instantsShowing(toWallMs(wall), zone)[0];
 
-/** The moment nearest to `reference` at which the zone's clocks show that time. */
-export function nearestInstant(secondOfDay: number, reference: number, zone: string): number {
-  const wallMs = wallMsOf({ day: toWallTime(reference, zone).day, secondOfDay });
-  return [-DAY_MS, 0, DAY_MS]
-    .flatMap((shift) => instantsShowing(wallMs + shift, zone))
+/** The instant nearest to `reference` at which the zone's clocks show one of `secondsOfDay`, which must not be empty. */
+export function findNearestInstant(secondsOfDay: readonly number[], reference: number, zone: string): number {
+  const { day } = toWallTime(reference, zone);
+  return secondsOfDay
+    .map((secondOfDay) => toWallMs({ day, secondOfDay }))
+    .flatMap((wallMs) => [wallMs - DAY_MS, wallMs, wallMs + DAY_MS])
+    .flatMap((wallMs) => instantsShowing(wallMs, zone))
     .reduce((best, at) => (Math.abs(at - reference) < Math.abs(best - reference) ? at : best));
 }
 

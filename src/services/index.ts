@@ -1,15 +1,18 @@
 // Everything that the stores need from the device and the outside world.
 import { getCalendars, getLocales } from 'expo-localization';
 import type { ServerSettings } from '@/config/server';
+import type { ClockFormat } from '@/lib/duration';
 import type { Host } from '@/lib/ports';
 import { type AlarmService, createAlarmService } from './alarms';
 import { type BluetoothService, createBluetoothService } from './bluetooth';
 import { type CloudService, createCloudService } from './cloud';
+import { getSystemClockFormat } from './device/clockFormat';
 import { host } from './device/host';
 
 export interface Services extends Host {
   localUnits: 'metric' | 'imperial';
   localTimeZone: string;
+  getSystemClockFormat(): ClockFormat;
   /** Each of these is null where the build or the platform has none. */
   cloud: CloudService | null;
   bluetooth: BluetoothService | null;
@@ -20,6 +23,7 @@ export const createServices = (server: ServerSettings | null): Services => ({
   ...host,
   localUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
   localTimeZone: getCalendars()[0].timeZone ?? 'UTC',
+  getSystemClockFormat,
   cloud: server && createCloudService(server),
   bluetooth: createBluetoothService(),
   alarms: createAlarmService(),

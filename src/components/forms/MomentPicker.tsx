@@ -7,6 +7,9 @@ import { MINUTE_MS, usableZone } from '@/lib/time';
 import { useTheme } from '@/theme';
 import { type MomentPickerProps, usePickerBox } from './pickerBox';
 
+/** The iOS picker has no 24-hour option: it takes its clock format from a locale. */
+const IOS_LOCALES = { '12h': 'en_US_POSIX', '24h': 'en_GB' };
+
 export function MomentPicker({ mode, label, at, latest, timeZone, onChange }: MomentPickerProps) {
   const { colors, isDark } = useTheme();
   const format = useFormat(timeZone);
@@ -25,6 +28,7 @@ export function MomentPicker({ mode, label, at, latest, timeZone, onChange }: Mo
         <DateTimePicker
           {...picker}
           display="compact"
+          locale={mode === 'time' ? IOS_LOCALES[format.clockFormat] : undefined}
           accessibilityLabel={label}
           accentColor={colors.primary}
           themeVariant={isDark ? 'dark' : 'light'}
@@ -38,7 +42,7 @@ export function MomentPicker({ mode, label, at, latest, timeZone, onChange }: Mo
     <Tappable
       aria-label={`${label}, ${text}`}
       style={box}
-      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: format.clockFormat === '24h' })}
     >
       <Text>{text}</Text>
       <Icon name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} />

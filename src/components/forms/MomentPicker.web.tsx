@@ -15,8 +15,8 @@ export function MomentPicker({ mode, label, at, latest, timeZone, onChange }: Mo
 
   function change(text: string) {
     const day = mode === 'date' ? text : wall.day;
-    const secondOfDay = mode === 'date' ? wall.secondOfDay : parseClock(text);
-    const isWhole = WHOLE_DAY.test(day) && secondOfDay !== null;
+    const secondOfDay = mode === 'date' ? wall.secondOfDay : parseClock(text, '24h')[0];
+    const isWhole = WHOLE_DAY.test(day) && secondOfDay !== undefined;
     setUnfinished(isWhole ? null : text);
     if (isWhole) onChange(fromWallTime({ day, secondOfDay }, timeZone));
   }

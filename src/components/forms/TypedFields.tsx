@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { TextField, type TextFieldProps } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { formatDuration, parseClock, parseDuration } from '@/lib/duration';
+import { formatDuration, parseDuration } from '@/lib/duration';
 import { parseLargeNumber, parseNumber, roundTo } from '@/lib/number';
-import { nearestInstant } from '@/lib/time';
 import { fromMetric, type Measure, toMetric } from '@/lib/units';
-import { maskClock, maskDuration } from './masks';
+import { maskDuration } from './masks';
 import { type Binding, type Notation, useBoundField, useTypedNumber } from './useBoundField';
 
-type Props<Values extends FieldValues, Output> = Binding<Values, Output> &
+export type TypedFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> &
   Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'>;
 
 type Keypad = Pick<TextFieldProps, 'inputMode' | 'keyboardType'>;
@@ -29,17 +28,17 @@ export function FormText<Values extends FieldValues, Output>({
   control,
   name,
   ...input
-}: Props<Values, Output>) {
+}: TypedFieldProps<Values, Output>) {
   const { onChange, initial, ...field } = useBoundField({ control, name });
   return <TextField {...field} onChangeText={onChange} {...input} />;
 }
 
-function Typed<Values extends FieldValues, Output>({
+export function TypedField<Values extends FieldValues, Output>({
   control,
   name,
   notation,
   ...input
-}: Props<Values, Output> & { notation: Notation }) {
+}: TypedFieldProps<Values, Output> & { notation: Notation }) {
   const field = useTypedNumber({ control, name }, notation);
   // An iPhone's number pad has no key that closes it, unless one is asked for.
   return (
@@ -66,11 +65,16 @@ export function FormNumber<Values extends FieldValues, Output>({
   signed,
   places = 6,
   ...input
-}: Props<Values, Output> & { unit?: string; signed?: boolean; places?: number }) {
+}: TypedFieldProps<Values, Output> & { unit?: string; signed?: boolean; places?: number }) {
   const { t } = useTranslation();
   const keypad = signed ? signedPad : places > 0 ? decimalPad : digitPad;
   return (
-    <Typed notation={{ ...decimals(places), help: t('forms.number') }} suffix={unit} {...keypad} {...input} />
+    <TypedField
+      notation={{ ...decimals(places), help: t('forms.number') }}
+      suffix={unit}
+      {...keypad}
+      {...input}
+    />
   );
 }
 
@@ -85,7 +89,7 @@ const measures = {
 export function FormMeasure<Values extends FieldValues, Output>({
   measure,
   ...input
-}: Props<Values, Output> & { measure: Measure }) {
+}: TypedFieldProps<Values, Output> & { measure: Measure }) {
   const { t } = useTranslation();
   const { units, unit } = useFormat();
   const { keypad, write, read, ...rest } = measures[measure];
@@ -98,35 +102,12 @@ export function FormMeasure<Values extends FieldValues, Output>({
       return value === null ? null : toMetric(measure, value, units);
     },
   };
-  return <Typed key={units} notation={notation} suffix={unit[measure]} {...keypad} {...input} />;
+  return <TypedField key={units} notation={notation} suffix={unit[measure]} {...keypad} {...input} />;
 }
 
 /** Holds seconds. */
-export function FormDuration<Values extends FieldValues, Output>(input: Props<Values, Output>) {
+export function FormDuration<Values extends FieldValues, Output>(input: TypedFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const notation = { ...stopwatch, help: t('forms.duration') };
-  return <Typed notation={notation} placeholder={t('forms.durationShape')} {...digitPad} {...input} />;
-}
-
-/** A time on the race's clock. It holds the instant on the day nearest to `reference`, and names that day. */
-export function FormClock<Values extends FieldValues, Output>({
-  reference,
-  ...input
-}: Props<Values, Output> & { reference: number }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { value } = useBoundField(input);
-  const notation: Notation = {
-    mask: maskClock,
-    help: t('forms.clock'),
-    write: (at) => format.clock(at, { seconds: true }),
-    read(text) {
-      const secondOfDay = parseClock(text);
-      return secondOfDay === null ? null : nearestInstant(secondOfDay, reference, format.timeZone);
-    },
-  };
-  const suffix = format.weekday(value || reference);
-  return (
-    <Typed notation={notation} placeholder={t('forms.clockShape')} suffix={suffix} {...digitPad} {...input} />
-  );
+  return <TypedField notation={notation} placeholder={t('forms.durationShape')} {...digitPad} {...input} />;
 }

@@ -1,4 +1,5 @@
 // Fields bound to react-hook-form and zod.
+export { FormClock } from './FormClock';
 export { FormChoice, FormDateTime, FormDay } from './PickedFields';
-export { FormClock, FormDuration, FormMeasure, FormNumber, FormText } from './TypedFields';
+export { FormDuration, FormMeasure, FormNumber, FormText } from './TypedFields';
 export { changedValues, useSchemaForm } from './useSchemaForm';

@@ -12,13 +12,19 @@ test('a duration gets its colons whether or not they are typed', () => {
   expect(maskDuration('50:0', '50:00')).toBe('5:00');
 });
 
-test('a clock time gets its colons and its leading zero', () => {
-  expect(['140530', '305', '2:05', '0205'].map((keys) => type(maskClock, keys))).toEqual([
-    '14:05:30',
-    '03:05',
-    '02:05',
-    '02:05',
-  ]);
+test.each([
+  ['130', '1:30'],
+  ['305', '3:05'],
+  ['1305', '13:05'],
+  ['0205', '02:05'],
+  ['170', '17:0'],
+  ['10530', '1:05:30'],
+  ['140530', '14:05:30'],
+  ['2:05', '2:05'],
+])('the keys %s make the clock time %s', (keys, expected) => expect(type(maskClock, keys)).toBe(expected));
+
+test('a backspace in a clock time leaves the other digits in their groups', () => {
+  expect(maskClock('14:05:3', '14:05:30')).toBe('14:05:3');
   expect(maskClock('14:05:', '14:05:3')).toBe('14:05');
 });
 

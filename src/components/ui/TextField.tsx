@@ -82,6 +82,9 @@ export function TextField({
           {...input}
           onFocus={(event) => {
             setIsFocused(true);
+            // iOS applies `selectTextOnFocus` only in the focus() command, which `autoFocus` bypasses.
+            if (Platform.OS === 'ios' && input.selectTextOnFocus)
+              box.current?.setSelection(0, input.value?.length ?? 0);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {

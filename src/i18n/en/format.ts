@@ -8,6 +8,8 @@ export const format = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  elapsedMinutes: '{{minutes}}m {{seconds}}s',
+  elapsedHours: '{{hours}}h {{minutes}}m {{seconds}}s',
   days: '{{days}} days',
   justNow: 'just now',
   ago: '{{span}} ago',

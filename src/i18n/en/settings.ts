@@ -31,6 +31,7 @@ export const settings = {
     metricHint: 'With climbs in metres and temperatures in °C.',
     imperialHint: 'With climbs in feet and temperatures in °F.',
   },
+  clock: { title: 'Clock', system: 'Auto', '12h': '12-hour', '24h': '24-hour' },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   account: {
     title: 'Account',

@@ -25,8 +25,11 @@ interface Column {
 
 const blank: Cell = { text: DASH, tone: 'faint' };
 
-const clock = (format: Format, at: number | null, look?: Omit<Cell, 'text'>): Cell =>
-  at === null ? blank : { text: format.clock(at), note: format.weekday(at), ...look };
+/** A column is five digits wide, so am or pm goes in the note. */
+function clock(format: Format, at: number | null, look?: Omit<Cell, 'text'>): Cell {
+  const { digits, period } = format.clockParts(at);
+  return at === null ? blank : { text: digits, note: `${format.weekday(at)} ${period}`.trim(), ...look };
+}
 
 const duration = (format: Format, sec: number | null, note: string): Cell =>
   sec === null ? blank : { text: format.duration(sec), note };

@@ -41,7 +41,7 @@ function MyLeg({ leg, isUnderWay }: { leg: Leg; isUnderWay: boolean }) {
       <Facts>
         <Fact icon="map-marker-distance" text={format.distance(leg.distanceKm)} />
         <Fact icon="trending-up" text={format.height(leg.gainM)} />
-        <Fact icon="timer-outline" text={format.duration(times?.bestSec)} />
+        <Fact icon="timer-outline" text={format.span(times?.bestSec)} />
         {isNightLeg(team, number) && <Fact icon="weather-night" tone="info" text={t('race.mine.night')} />}
       </Facts>
     </Card>

@@ -29,6 +29,17 @@ export function Preferences() {
           </Text>
         </Stack>
       </Section>
+      <Section title={t('settings.clock.title')}>
+        <Segmented
+          label={t('settings.clock.title')}
+          options={(['system', '12h', '24h'] as const).map((value) => ({
+            value,
+            label: t(`settings.clock.${value}`),
+          }))}
+          value={settings.clockFormat}
+          onChange={(clockFormat) => settings.change({ clockFormat })}
+        />
+      </Section>
       <Section title={t('settings.appearance.title')}>
         <ChoiceTiles
           label={t('settings.appearance.title')}

@@ -2,7 +2,6 @@
 import { hex } from '@scure/base';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
-import { createFormat } from '@/i18n/format';
 import type { Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
@@ -10,6 +9,7 @@ import { planAlarms } from '@/projection/alarms';
 import type { Services } from '@/services';
 import type { AlarmObstacle } from '@/services/alarms';
 import type { CoreStores } from '../coreStores';
+import { createUserFormat } from '../settingsStore';
 import { createScheduler, type PlannedAlarm, type SetAlarm } from './scheduler';
 import { alarmText } from './wording';
 
@@ -101,8 +101,8 @@ export function createAlarmStore(services: Services, { team, settings, notices }
 
   function planFor(owner: string): PlannedAlarm[] {
     const { team: open, me, isPractice } = team.getState();
-    const { units, wakeLeadMin } = settings.getState();
-    const format = createFormat(units, open.race.timeZone);
+    const { wakeLeadMin } = settings.getState();
+    const format = createUserFormat(settings.getState(), open.race.timeZone);
     const horizon = isPractice ? clock.now() + PRACTICE_HORIZON_MS : Infinity;
     const prefix = isPractice ? i18n.t('alarms.practice') : '';
     return planAlarms(open, me, wakeLeadMin, clock.now())

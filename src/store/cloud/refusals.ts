@@ -3,9 +3,9 @@ import type { Change } from '@shared/change';
 import { ownerOfDevice } from '@/domain/race';
 import { i18n } from '@/i18n';
 import { describeChange } from '@/i18n/describeChange';
-import { createFormat } from '@/i18n/format';
 import type { Unsubscribe } from '@/lib/ports';
 import type { Replica } from '@/sync/replica';
+import { createUserFormat } from '../settingsStore';
 import type { CloudContext } from './context';
 
 export function announceRefusals({ tell, settings }: CloudContext, replica: Replica): Unsubscribe {
@@ -24,7 +24,7 @@ export function announceRefusals({ tell, settings }: CloudContext, replica: Repl
     const mine = refused.find(({ author }) => author?.id === replica.credentials.memberId);
     const told = mine ?? refused[0];
     if (!told) return;
-    const format = createFormat(settings.getState().units, team.race.timeZone);
+    const format = createUserFormat(settings.getState(), team.race.timeZone);
     const text = i18n.t(mine ? 'cloud.refusal.mine' : 'cloud.refusal.theirs', {
       name: format.name(told.author),
       what: describeChange(told.change, team, format),
