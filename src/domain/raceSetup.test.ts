@@ -21,6 +21,12 @@ test('the exchange count adds drafts at the end, and drops only drafts', async (
   expect(ids()).toEqual(before.slice(0, 4));
 });
 
+test('a lower exchange count keeps a leg that has only a runner', async () => {
+  const phone = await createTestTeam({ people: 2, legs: [{}, { distanceKm: null }, draft] }).phone(0);
+  await phone.save(buildRaceSetupPatches(phone.team, { legCount: 1 }));
+  expect(phone.team.legs).toHaveLength(2);
+});
+
 test('only what was changed is written', async () => {
   const phone = await createTestTeam({ people: 1, legs: 1 }).phone(0);
   const { change } = await phone.save(

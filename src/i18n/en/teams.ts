@@ -55,6 +55,15 @@ export const teams = {
     timeZone: 'Time zone',
     timeZoneHint: 'Where the race is. Every phone shows this time.',
     timeZoneSearch: 'Big city, country or zone',
+    moveStart: {
+      title: 'The race has started. Move its start too?',
+      earlier:
+        'The same clock time in this zone is {{span}} earlier. Projections and alarms would move with it; recorded handoffs would not.',
+      later:
+        'The same clock time in this zone is {{span}} later. Projections and alarms would move with it; recorded handoffs would not.',
+      confirm: 'Move the start',
+      cancel: 'Change only the zone',
+    },
     universal: 'UTC · Coordinated Universal Time',
     raceStart: 'Race start',
     hasWave: 'We start in a later wave',

@@ -4,9 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { changedValues, FormDateTime, FormNumber, FormText, useSchemaForm } from '@/components/forms';
-import { Banner, FormScreen, ListGroup, Section, SwitchRow } from '@/components/ui';
+import { Banner, FormScreen, ListGroup, Section, SwitchRow, useConfirm } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { getErrorText } from '@/i18n/errorText';
-import { fromWallTime, toWallTime } from '@/lib/time';
+import { fromWallTime, SECOND_MS, toWallTime } from '@/lib/time';
 import type { CloudErrorCode } from '@/sync/cloud/server';
 import { type SetupRules, setupSchema, type SetupValues } from './schemas';
 import { TimeZoneField } from './TimeZoneField';
@@ -14,13 +15,16 @@ import { TimeZoneField } from './TimeZoneField';
 interface Props extends SetupRules {
   initial: SetupValues;
   saveLabel?: string;
+  hasStarted?: boolean;
   onSave(values: SetupValues, changed: Partial<SetupValues>): Promise<CloudErrorCode | null>;
 }
 
 const dirty = { shouldDirty: true };
 
-export function RaceSetupForm({ initial, saveLabel, onSave, ...rules }: Props) {
+export function RaceSetupForm({ initial, saveLabel, hasStarted, onSave, ...rules }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
   const form = useSchemaForm(setupSchema(rules), initial);
   const { control, setValue } = form;
   const [timeZone, startAt, teamStartAt] = useWatch({
@@ -32,12 +36,21 @@ export function RaceSetupForm({ initial, saveLabel, onSave, ...rules }: Props) {
     setErrorCode(await onSave(values, changedValues(form, values))),
   );
 
-  /** A 06:00 start stays a 06:00 start, in the new zone. */
-  function moveTo(zone: string) {
-    const moved = (at: number) => fromWallTime(toWallTime(at, timeZone), zone);
+  /** A 06:00 start stays 06:00 in `zone`. Once the race has started, that shift needs confirmation. */
+  async function changeTimeZone(zone: string) {
+    const shiftToZone = (at: number) => fromWallTime(toWallTime(at, timeZone), zone);
+    const shiftSec = (shiftToZone(startAt) - startAt) / SECOND_MS;
+    const question = {
+      title: t('teams.setup.moveStart.title'),
+      text: t(`teams.setup.moveStart.${shiftSec < 0 ? 'earlier' : 'later'}`, { span: format.span(shiftSec) }),
+      confirmLabel: t('teams.setup.moveStart.confirm'),
+      cancelLabel: t('teams.setup.moveStart.cancel'),
+      destructive: true,
+    };
     setValue('timeZone', zone, dirty);
-    setValue('startAt', moved(startAt), dirty);
-    if (teamStartAt !== null) setValue('teamStartAt', moved(teamStartAt), dirty);
+    if (Math.abs(shiftSec) < 1 || (hasStarted && !(await confirm(question)))) return;
+    setValue('startAt', shiftToZone(startAt), dirty);
+    if (teamStartAt !== null) setValue('teamStartAt', shiftToZone(teamStartAt), dirty);
   }
 
   return (
@@ -65,7 +78,7 @@ export function RaceSetupForm({ initial, saveLabel, onSave, ...rules }: Props) {
       />
 
       <Section title={t('teams.setup.start')} />
-      <TimeZoneField value={timeZone} onChange={moveTo} />
+      <TimeZoneField value={timeZone} onChange={changeTimeZone} />
       <FormDateTime control={control} name="startAt" label={t('teams.setup.raceStart')} timeZone={timeZone} />
       <ListGroup>
         <SwitchRow
