@@ -31,10 +31,10 @@ interface TeamState {
   me: Member;
   isPractice: boolean;
   arrival: Arrival;
-  /** Opens a team from storage alone. False where this phone has yet to be admitted to it. */
+  /** Opens a team from storage alone. False where this phone has yet to be registered with it. */
   open(teamId: string): Promise<boolean>;
   openLast(): Promise<boolean>;
-  /** Keeps a new admission and the server's changes that came with it, then opens the team. */
+  /** Keeps a new registration and the server's changes that came with it, then opens the team. */
   enter(credentials: Credentials, changes: readonly Uint8Array[], arrival?: Arrival): Promise<void>;
   close(): Promise<void>;
   /** Clears a team from this phone, unsent changes included. */
@@ -80,7 +80,9 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         await prepare?.(replica);
         replica.subscribe(() => get().replica === replica && set(view(replica)));
         // A full phone still opens the race; it only fails to remember which one was open.
-        await host.storage.set([[LAST_TEAM_KEY, credentials.teamId]]).catch(() => {});
+        await host.storage
+          .set([[LAST_TEAM_KEY, credentials.teamId]])
+          .catch((error) => host.diagnostics.logError('log.lastTeamUnsaved', error));
         set({ ...view(replica), arrival });
         const count = replica.countDamaged();
         if (count > 0) show({ text: i18n.t('storage.damaged', { count }), isProblem: true });

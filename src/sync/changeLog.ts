@@ -1,22 +1,39 @@
-// The changes that a phone holds, in memory: by id, in logical timestamp order, and with what the server has said of them.
+// The changes that a phone holds, in memory: by id, in logical timestamp order, and with the server's verdicts.
 import { compareChanges, type Change } from '@shared/change';
 import { originOf, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Table, TombstoneReason } from '@shared/tables';
 
-/** The patches to one table that a change holds, if the server wrote it. */
+/** The patches to `table` in `change`, if the server wrote it. */
 export const getServerPatches = <T extends Table>(change: Change, table: T): Patch<T>[] =>
   change.device === SERVER_DEVICE
     ? (change.patches.filter((patch) => patch.table === table) as Patch<T>[])
     : [];
 
 export interface ReadonlyLog {
-  /** In logical timestamp order, with or without effect. Voided changes are gone. */
+  /** In logical timestamp order, with or without effect. Tombstoned changes are excluded. */
   readonly changes: readonly Change[];
-  /** The ids whose bodies are gone for good. Their numbers count as filled. */
+  /** The ids whose bodies are permanently deleted. Their sequence numbers count as used. */
   readonly tombstones: ReadonlyMap<string, TombstoneReason>;
-  /** The ids that the server has not answered for. */
+  /** The ids of the changes that the server is not known to hold. */
   readonly unconfirmed: ReadonlySet<string>;
   get(id: string): Change | undefined;
+}
+
+/**
+ * The changes that a phone has yet to deliver. A teammate's change counts only once it is in `effectiveChanges`, since
+ * the promotion that it depends on may arrive later. One by `ownDevice` always counts: without a tombstone from the
+ * server, it would regain its effect with the next promotion.
+ */
+export function listUnsentChanges(
+  log: ReadonlyLog,
+  effectiveChanges: readonly Change[],
+  ownDevice?: number,
+): Change[] {
+  if (log.unconfirmed.size === 0) return [];
+  const effective = new Set(effectiveChanges);
+  return log.changes.filter(
+    (change) => log.unconfirmed.has(change.id) && (change.device === ownDevice || effective.has(change)),
+  );
 }
 
 export class ChangeLog implements ReadonlyLog {
@@ -30,14 +47,14 @@ export class ChangeLog implements ReadonlyLog {
     return this.byId.get(id);
   }
 
-  lastSeq(device: number): number {
+  getLastSeq(device: number): number {
     return this.lastSeqs.get(device) ?? 0;
   }
 
-  /** Replaces any change of the same id, and drops those that this one voids. */
+  /** Replaces any change with the same id, and deletes those that `change` tombstones. */
   put(change: Change, confirmed: boolean): void {
     if (this.tombstones.has(change.id)) return;
-    this.vacate(change.id);
+    this.remove(change.id);
     this.byId.set(change.id, change);
     // New changes nearly always belong at the end, so search from there.
     this.changes.splice(
@@ -47,18 +64,18 @@ export class ChangeLog implements ReadonlyLog {
     );
     if (!confirmed) this.unconfirmed.add(change.id);
     for (const { id, set } of getServerPatches(change, 'voids')) {
-      this.vacate(id);
+      this.remove(id);
       this.tombstones.set(id, set.reason ?? 'invalid');
     }
   }
 
-  /** Empties a number and marks it as used. */
-  private vacate(id: string): void {
+  /** Deletes the change `id`, if it is held, and marks its sequence number as used. */
+  private remove(id: string): void {
     const held = this.byId.get(id);
     if (held) this.changes.splice(this.changes.lastIndexOf(held), 1);
     this.byId.delete(id);
     this.unconfirmed.delete(id);
     const { device, seq } = originOf(id);
-    this.lastSeqs.set(device, Math.max(seq, this.lastSeq(device)));
+    this.lastSeqs.set(device, Math.max(seq, this.getLastSeq(device)));
   }
 }

@@ -1,6 +1,7 @@
-// What a phone is given when it is admitted to a team, and where it keeps that.
+// What a phone is given when it is registered with a team, and where it keeps that.
 import { base64 } from '@scure/base';
 import { z } from 'zod';
+import { changeId, originOf } from '@shared/ids';
 import type { Host } from '@/lib/ports';
 import { teamPrefix, TEAMS_ROOT } from './logStorage';
 
@@ -23,27 +24,48 @@ const stored = z.object({
 
 export type Credentials = z.output<typeof stored>;
 
-const vaultKey = (teamId: string) => `legwork.1.team.${teamId}`;
-const deviceKey = (teamId: string) => `${teamPrefix(teamId)}device`;
+const getCredentialsKey = (teamId: string) => `legwork.1.team.${teamId}`;
+const getSequenceKey = (teamId: string) => `legwork.1.sequence.${teamId}`;
+const getDeviceKey = (teamId: string) => `${teamPrefix(teamId)}device`;
 
-export function createKeyring({ storage, vault }: Pick<Host, 'storage' | 'vault'>) {
+export function createKeyring({
+  storage,
+  vault,
+  diagnostics,
+}: Pick<Host, 'storage' | 'vault' | 'diagnostics'>) {
   return {
     async save(credentials: Credentials): Promise<void> {
-      await vault.set(vaultKey(credentials.teamId), JSON.stringify(stored.encode(credentials)));
-      await storage.set([[deviceKey(credentials.teamId), String(credentials.device)]]);
+      await vault.set(getCredentialsKey(credentials.teamId), JSON.stringify(stored.encode(credentials)));
+      await storage.set([[getDeviceKey(credentials.teamId), String(credentials.device)]]);
     },
 
     /**
-     * Null where the phone needs admitting. The iOS keychain outlives a reinstall and the log does not, and a key
-     * without its log would use sequence numbers twice. So a key counts only with its mark beside the log.
+     * Null if the phone must be registered. The iOS keychain outlives a reinstall and the log does not, so a key is
+     * valid only with its mark beside the log.
      */
     async load(teamId: string): Promise<Credentials | null> {
-      const [secret, mark] = await Promise.all([vault.get(vaultKey(teamId)), storage.get(deviceKey(teamId))]);
+      const [secret, mark] = await Promise.all([
+        vault.get(getCredentialsKey(teamId)),
+        storage.get(getDeviceKey(teamId)),
+      ]);
       try {
         return secret && mark ? stored.decode(JSON.parse(secret)) : null;
-      } catch {
+      } catch (error) {
+        diagnostics.logError('log.credentialsDamaged', error);
         return null;
       }
+    },
+
+    /**
+     * Call before a change numbered `seq` is stored. The keychain is a separate store from the log, so a log that loses
+     * its last entries gets a gap, and no sequence number is used twice.
+     */
+    reserveSeq: ({ teamId, device }: Credentials, seq: number): Promise<void> =>
+      vault.set(getSequenceKey(teamId), changeId({ device, seq })),
+
+    async loadReservedSeq({ teamId, device }: Credentials): Promise<number> {
+      const reserved = originOf((await vault.get(getSequenceKey(teamId))) ?? '');
+      return reserved.device === device ? reserved.seq : 0;
     },
 
     /** Every team that has anything stored on this phone. */
@@ -56,7 +78,8 @@ export function createKeyring({ storage, vault }: Pick<Host, 'storage' | 'vault'
 
     /** The key goes first, so that a kill half way never leaves it beside part of a log. */
     async erase(teamId: string): Promise<void> {
-      await vault.remove(vaultKey(teamId));
+      await vault.remove(getCredentialsKey(teamId));
+      await vault.remove(getSequenceKey(teamId));
       await storage.remove(await storage.keys(teamPrefix(teamId)));
     },
   };

@@ -1,12 +1,13 @@
 // What a phone checks before it signs a change of its own.
 import type { Change, Draft } from '@shared/change';
-import { isNewRow, originOf } from '@shared/ids';
+import { isCreatedBy, isNewRow, newRow } from '@shared/ids';
 import { limits } from '@shared/limits';
-import { failsPrecondition, isPersonalPatch, resolvePatches } from '@shared/patches';
-import type { Handoff, Patch, Team } from '@/domain/entities';
+import { isPersonalPatch, resolvePatches } from '@shared/patches';
+import type { Patch, Team } from '@/domain/entities';
 import { canWrite } from '@/domain/roles';
 
-type SaveErrorCode = 'storage' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
+type SaveErrorCode =
+  'storage' | 'closed' | 'role' | 'invalid' | 'tooManyChanges' | 'tooManyLegs' | 'tooManyMembers';
 
 /** Nothing was saved, shown or sent. */
 export class SaveError extends Error {
@@ -18,7 +19,7 @@ export class SaveError extends Error {
   }
 }
 
-function overflows(team: Team, patches: readonly Patch[], table: 'legs' | 'members'): boolean {
+function exceedsLimit(team: Team, patches: readonly Patch[], table: 'legs' | 'members'): boolean {
   let growth = 0;
   for (const patch of patches) {
     if (patch.table !== table) continue;
@@ -33,15 +34,15 @@ export function validateDraft(team: Team, memberId: string, patches: readonly Pa
   if (!patches.every((patch) => canWrite(team, { id: memberId, role }, patch))) return 'role';
   if (patches.every(({ table }) => table === 'handoffs')) return null;
   if (team.changes.length >= limits.changes) return 'tooManyChanges';
-  if (overflows(team, patches, 'legs')) return 'tooManyLegs';
-  return overflows(team, patches, 'members') ? 'tooManyMembers' : null;
+  if (exceedsLimit(team, patches, 'legs')) return 'tooManyLegs';
+  return exceedsLimit(team, patches, 'members') ? 'tooManyMembers' : null;
 }
 
-/** Drops fields that are undefined, then patches that write nothing. A handoff's `at` alone is not a write. */
+/** Drops fields that are undefined, then patches that write nothing. */
 export const withoutBlanks = (patches: readonly Patch[]): Patch[] =>
   patches.flatMap((patch) => {
     const fields = Object.entries(patch.set).filter(([, value]) => value !== undefined);
-    return fields.some(([field]) => field !== 'at') ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
+    return fields.length > 0 ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
   });
 
 /**
@@ -56,7 +57,7 @@ export function splitDraft(draft: Draft): Draft[] {
     .map((patches, index) => ({ ...draft, seq: draft.seq + index, patches }));
 }
 
-/** Removes from `patches` each field that one of `laterChanges` writes on the same row. Keeps a handoff's `at`. */
+/** Removes from `patches` each field that one of `laterChanges` writes on the same row. */
 export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: readonly Change[]): Patch[] {
   const getFieldKey = ({ table, id }: Patch, field: string) => `${table} ${id} ${field}`;
   const overwrittenKeys = new Set(
@@ -67,26 +68,18 @@ export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: r
   return withoutBlanks(
     patches.map((patch) => {
       const fields = Object.entries(patch.set).filter(
-        ([field]) => field === 'at' || !overwrittenKeys.has(getFieldKey(patch, field)),
+        ([field]) => !overwrittenKeys.has(getFieldKey(patch, field)),
       );
       return { ...patch, set: Object.fromEntries(fields) };
     }),
   );
 }
 
-/** If `set.at` is given, it also finds a record that has been reissued under a new id. */
-function findTargetRecord({ records }: Team, patch: Patch<'handoffs'>): Handoff | undefined {
-  const { id, set } = patch;
-  const recordById = records.find((record) => record.id === id);
-  if (recordById && !failsPrecondition(patch, recordById)) return recordById;
-  return records.find(({ device, at }) => device === originOf(id).device && at === set.at);
-}
-
-/** Adds the record's `at` to each handoff update, so that it cannot apply to another record with the same id. */
-export function addHandoffPreconditions(team: Team, patches: readonly Patch[]): Patch[] {
-  return patches.map((patch) => {
-    if (patch.table !== 'handoffs' || isNewRow(patch.id)) return patch;
-    const record = findTargetRecord(team, patch);
-    return record ? { ...patch, id: record.id, set: { ...patch.set, at: record.at } } : patch;
-  });
+/** Patches that record again, as new rows, the taps that `change` created and that are not deleted or reopened. */
+export function copyLiveTaps({ records }: Team, change: Change): Patch[] {
+  return records.flatMap(({ id, legId, at, kind, recordStatus }, index) =>
+    isCreatedBy(id, change) && kind === 'tap' && recordStatus !== 'deleted' && recordStatus !== 'reopened'
+      ? [{ table: 'handoffs', id: newRow(index), set: { legId, at, kind } }]
+      : [],
+  );
 }

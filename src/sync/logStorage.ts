@@ -1,11 +1,11 @@
-// A team's log on the phone. Each change is an entry of its own, so that saving is an append, a void erases
+// A team's log on the phone. Each change is an entry of its own, so that saving is an append, a tombstone erases
 // exactly one body, and damage to one entry costs no other.
 import { equalBytes } from '@noble/curves/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import { type Change, readChange } from '@shared/change';
-import type { KeyValueStore } from '@/lib/ports';
+import type { Host } from '@/lib/ports';
 
 export interface Entry {
   change: Change;
@@ -42,7 +42,10 @@ function decodeEntry(text: string): Entry | null {
   }
 }
 
-export function createLogStorage(storage: KeyValueStore, teamId: string) {
+export function createLogStorage(
+  { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,
+  teamId: string,
+) {
   const logPrefix = `${teamPrefix(teamId)}log/`;
   const journalPrefix = `${teamPrefix(teamId)}journal/`;
 
@@ -53,7 +56,7 @@ export function createLogStorage(storage: KeyValueStore, teamId: string) {
   const flushJournal = (journalKey: string, entries: readonly Entry[]) =>
     save(entries)
       .then(() => storage.remove([journalKey]))
-      .catch(() => {});
+      .catch((error) => diagnostics.logError('log.flushFailed', error));
 
   return {
     /** `damagedIds` name the entries that could not be read. They stay until a good copy replaces them. */

@@ -15,113 +15,135 @@ import type { Team } from '@/domain/entities';
 import type { Host } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { createSignal } from '@/lib/signal';
-import { ChangeLog, type ReadonlyLog, getServerPatches } from './changeLog';
-import type { Credentials } from './credentials';
-import { addHandoffPreconditions, validateDraft, SaveError, splitDraft, withoutBlanks } from './drafting';
+import { ChangeLog, getServerPatches, listUnsentChanges, type ReadonlyLog } from './changeLog';
+import { createKeyring, type Credentials } from './credentials';
+import { copyLiveTaps, SaveError, splitDraft, validateDraft, withoutBlanks } from './drafting';
 import { createLogStorage, type Entry } from './logStorage';
 import { deriveTeam } from './merge';
-import { reissueChanges } from './reissue';
 import { createVerifier, type Verify } from './verifier';
 
 type Source = 'local' | 'peer' | 'server';
 
-/** `known` covers a voided number too. An `unknownDevice` change is tried again when its admission arrives. */
+/** `known` includes a tombstoned id. An `unknownDevice` change is verified again when its registration arrives. */
 type Receipt = 'added' | 'known' | 'unreadable' | 'forged' | 'unknownDevice';
+
+interface DroppedChange {
+  change: Change;
+  /** `conflict` means that the server has a different change with the same id. */
+  reason: TombstoneReason | 'conflict';
+}
 
 export interface Update {
   source: Source;
   added: readonly Change[];
-  /** The changes that a void just took away, with their bodies for the last time. With no reason, it meant another. */
-  dropped: readonly { change: Change; reason: TombstoneReason | null }[];
+  dropped: readonly DroppedChange[];
 }
 
-type ReplicaHost = Pick<Host, 'storage' | 'clock' | 'yieldToEventLoop'> & { verify?: Verify };
+type ReplicaHost = Pick<Host, 'storage' | 'vault' | 'clock' | 'diagnostics' | 'yieldToEventLoop'> & {
+  verify?: Verify;
+};
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
+const throwStorageError = (cause: unknown) => Promise.reject(new SaveError('storage', cause));
+
 export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   const { teamId, device, memberId, secretKey } = credentials;
-  const disk = createLogStorage(host.storage, teamId);
+  const logStorage = createLogStorage(host, teamId);
+  const keyring = createKeyring(host);
   const verifier = createVerifier(credentials, host.verify ?? isSignedBy, host.yieldToEventLoop);
   const log = new ChangeLog();
   const updates = createSignal<Update>();
-  const writing = createQueue();
-  const verifying = createQueue();
-  let closed = false;
+  const writeQueue = createQueue();
+  const verifyQueue = createQueue();
+  let isClosed = false;
 
-  function remember(entries: Entry[]): void {
+  function addToLog(entries: Entry[]): void {
     for (const { change, confirmed } of entries.sort((a, b) => compareChanges(a.change, b.change))) {
       log.put(change, confirmed);
-      verifier.learnFrom(change);
+      verifier.addDeviceKeys(change);
     }
   }
 
-  /** A voided body is ignored wherever it lies, so a failure here only leaves the erasing to the next start. */
-  const eraseVoided = (ids: string[]) =>
-    disk.erase(ids.filter((id) => log.tombstones.has(id))).catch(() => {});
+  /** A tombstoned entry is ignored on load, so a failure here only postpones its deletion to the next start. */
+  const eraseTombstoned = (ids: string[]) =>
+    logStorage
+      .erase(ids.filter((id) => log.tombstones.has(id)))
+      .catch((error) => host.diagnostics.logError('log.eraseFailed', error));
 
-  const { entries: stored, damagedIds } = await disk.load();
-  remember(stored);
-  await eraseVoided([...stored.map(({ change }) => change.id), ...damagedIds]);
+  /** The highest sequence number among those of `ids` that belong to this device. */
+  const getMaxOwnSeq = (ids: readonly string[]): number =>
+    ids.map(originOf).reduce((max, id) => (id.device === device ? Math.max(max, id.seq) : max), 0);
+
+  const { entries: storedEntries, damagedIds } = await logStorage.load();
+  let reservedSeq = Math.max(await keyring.loadReservedSeq(credentials), getMaxOwnSeq(damagedIds));
+  addToLog(storedEntries);
+  await eraseTombstoned([...storedEntries.map(({ change }) => change.id), ...damagedIds]);
   let team = deriveTeam(log.changes);
 
-  /** Where two changes share a number, only the server's word displaces the one that is held. */
-  function isNews(change: Change, source: Source): boolean {
+  /** Only the server's change replaces a different one with the same id. */
+  function isNewChange(change: Change, source: Source): boolean {
     const held = log.get(change.id);
     return held
       ? source === 'server' && !equalBytes(held.bytes, change.bytes)
       : !log.tombstones.has(change.id);
   }
 
-  function voidedBy(voids: readonly Patch<'voids'>[]): Update['dropped'] {
-    return voids.flatMap(({ id, set: { reason = null, stamp } }) => {
+  /** The held changes that `newChanges` replace, or that `tombstones` delete. */
+  function listDropped(newChanges: readonly Change[], tombstones: readonly Patch<'voids'>[]) {
+    const dropped: DroppedChange[] = [];
+    for (const { id } of newChanges) {
       const change = log.get(id);
-      return change
-        ? [{ change, reason: (stamp ?? change.logicalTimestamp) === change.logicalTimestamp ? reason : null }]
-        : [];
-    });
+      if (change) dropped.push({ change, reason: 'conflict' });
+    }
+    for (const { id, set } of tombstones) {
+      const change = log.get(id);
+      if (!change) continue;
+      const { reason = 'invalid', stamp = change.logicalTimestamp } = set;
+      dropped.push({ change, reason: stamp === change.logicalTimestamp ? reason : 'conflict' });
+    }
+    return dropped;
   }
 
-  /** Call only inside the `writing` queue. */
-  async function apply(changes: readonly Change[], source: Source): Promise<void> {
-    const news = changes.filter((change) => isNews(change, source));
-    const answered = source === 'server' ? changes.filter(({ id }) => log.unconfirmed.has(id)) : [];
-    const entries = [...new Set([...news, ...answered])].map((change) => ({
+  async function storeEntries(entries: Entry[], isAtomic = false): Promise<void> {
+    if (isClosed) throw new SaveError('closed');
+    await (isAtomic ? logStorage.saveAtomically(entries) : logStorage.save(entries)).catch(throwStorageError);
+    addToLog(entries);
+  }
+
+  /** Call only inside `writeQueue`. */
+  async function apply(changes: readonly Change[], source: Source, isAtomic = false): Promise<void> {
+    const newChanges = changes.filter((change) => isNewChange(change, source));
+    const confirmedChanges = source === 'server' ? changes.filter(({ id }) => log.unconfirmed.has(id)) : [];
+    const entries = [...new Set([...newChanges, ...confirmedChanges])].map((change) => ({
       change,
       confirmed: source === 'server' || change.device === SERVER_DEVICE,
     }));
     if (entries.length === 0) return;
-    if (closed) throw new SaveError('storage');
-    const voids = news.flatMap((change) => getServerPatches(change, 'voids'));
-    const dropped = voidedBy(voids);
+    const tombstones = newChanges.flatMap((change) => getServerPatches(change, 'voids'));
+    const dropped = listDropped(newChanges, tombstones);
 
-    const displacedIds = new Set([
-      ...news.filter(({ id }) => log.get(id)).map(({ id }) => id),
-      ...dropped.filter(({ reason }) => reason === null).map(({ change }) => change.id),
-    ]);
-    // Reissue before `disk.save` overwrites the displaced entries, so that a crash between the two loses nothing.
-    if (displacedIds.size > 0) {
-      const takenIds = [...news, ...voids].map(({ id }) => id);
-      await reissueChanges([...log.changes], device, displacedIds, (patches) => issue(patches, takenIds));
+    // Release 1.0.0 could reuse an id, and so can a copied browser profile. The taps in such a change are signed
+    // again before its entry is overwritten. A tap has no effect on other rows, so a repeat is only a duplicate.
+    const conflicts = dropped.filter(
+      ({ change, reason }) => reason === 'conflict' && change.device === device,
+    );
+    const tapCopies = conflicts.flatMap(({ change }) => copyLiveTaps(team, change));
+    if (tapCopies.length > 0) {
+      reservedSeq = Math.max(reservedSeq, getMaxOwnSeq([...newChanges, ...tombstones].map(({ id }) => id)));
+      await signAndApply(tapCopies);
     }
 
-    const save = source === 'local' ? disk.saveAtomically : disk.save;
-    await save(entries).catch((cause) => Promise.reject(new SaveError('storage', cause)));
-    remember(entries);
-    if (news.length > 0) team = deriveTeam(log.changes);
-    updates.emit({ source, added: news.filter(({ id }) => log.get(id)), dropped });
-    await eraseVoided(voids.map(({ id }) => id));
+    await storeEntries(entries, isAtomic);
+    if (newChanges.length > 0) team = deriveTeam(log.changes);
+    updates.emit({ source, added: newChanges.filter(({ id }) => log.get(id)), dropped });
+    await eraseTombstoned(tombstones.map(({ id }) => id));
   }
 
-  async function issue(patches: readonly Patch[], takenIds: string[] = []): Promise<Change[]> {
+  async function signAndApply(patches: readonly Patch[]): Promise<Change[]> {
+    if (isClosed) throw new SaveError('closed');
     const createdAt = host.clock.now();
-    // A damaged entry's number may be known to other phones, so it is not used again either.
-    const seq = [...damagedIds, ...takenIds]
-      .map(originOf)
-      .reduce(
-        (next, id) => (id.device === device ? Math.max(next, id.seq + 1) : next),
-        log.lastSeq(device) + 1,
-      );
+    const seq = Math.max(reservedSeq, log.getLastSeq(device)) + 1;
     const logicalTimestamp = getNextLogicalTimestamp(createdAt, log.changes.at(-1)?.logicalTimestamp ?? 0);
     const changes: Change[] = [];
     try {
@@ -132,26 +154,33 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     } catch (cause) {
       throw new SaveError('invalid', cause);
     }
-    await apply(changes, 'local');
+    reservedSeq = seq + changes.length - 1;
+    await keyring.reserveSeq(credentials, reservedSeq).catch(throwStorageError);
+    await apply(changes, 'local', true);
     return changes;
   }
 
-  /** The server's changes go first, since they admit the authors of the rest. */
-  async function verifyAndApply(changes: readonly Change[]): Promise<Map<Change, Receipt>> {
-    const receipts = new Map<Change, Receipt>();
-    const signed = new Map<string, Change>();
-    async function examine(change: Change): Promise<void> {
-      const verdict =
-        signed.has(change.id) || !isNews(change, 'peer') ? 'known' : await verifier.check(change);
-      receipts.set(change, verdict === 'signed' ? 'added' : verdict);
-      if (verdict !== 'signed') return;
-      signed.set(change.id, change);
-      verifier.learnFrom(change);
+  /** The server's changes are verified first, since they register the authors of the rest. */
+  async function verifyAndApply(changes: readonly (Change | null)[], isAtomic = false): Promise<Receipt[]> {
+    const receiptsByChange = new Map<Change | null, Receipt>();
+    const verifiedById = new Map<string, Change>();
+    async function verifyChange(change: Change): Promise<void> {
+      const isKnown = verifiedById.has(change.id) || !isNewChange(change, 'peer');
+      const result = isKnown ? 'known' : await verifier.checkSignature(change);
+      receiptsByChange.set(change, result === 'signed' ? 'added' : result);
+      if (result === 'unknownDevice' && !isAtomic) verifier.defer(change);
+      if (result !== 'signed') return;
+      verifiedById.set(change.id, change);
+      verifier.addDeviceKeys(change);
     }
-    for (const change of changes) if (change.device === SERVER_DEVICE) await examine(change);
-    for (const change of [...changes, ...verifier.release()])
-      if (!receipts.has(change)) await examine(change);
-    if (signed.size > 0) await writing(() => apply([...signed.values()], 'peer'));
+    for (const change of changes) if (change?.device === SERVER_DEVICE) await verifyChange(change);
+    for (const change of isAtomic ? changes : [...changes, ...verifier.takeVerifiable()])
+      if (change && !receiptsByChange.has(change)) await verifyChange(change);
+
+    const receipts = changes.map((change) => receiptsByChange.get(change) ?? 'unreadable');
+    const isRejected = isAtomic && receipts.some((receipt) => receipt !== 'added' && receipt !== 'known');
+    if (verifiedById.size > 0 && !isRejected)
+      await writeQueue(() => apply([...verifiedById.values()], 'peer', isAtomic));
     return receipts;
   }
 
@@ -166,44 +195,42 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     /** How many stored changes could not be read and have not come back from a teammate or the server. */
     countDamaged: (): number => damagedIds.filter((id) => !log.get(id) && !log.tombstones.has(id)).length,
 
-    /**
-     * The cloud's queue: what the server has not answered for. A teammate's change joins it only once it has effect
-     * here, since the promotion that it rests on may be yet to come. One of our own that has lost its effect is sent
-     * to be voided, or it would return with the next promotion.
-     */
-    listUnsent(): Change[] {
-      if (log.unconfirmed.size === 0) return [];
-      const effective = new Set(team.changes);
-      return log.changes.filter(
-        (change) => log.unconfirmed.has(change.id) && (change.device === device || effective.has(change)),
-      );
-    },
+    listUnsent: (): Change[] => listUnsentChanges(log, team.changes, device),
 
     /** Signs one user action and stores all its changes or none. Empty if it sets nothing. Rejects with a SaveError. */
     commit: (draft: readonly Patch[]): Promise<Change[]> =>
-      writing(async () => {
+      writeQueue(async () => {
         const patches = withoutBlanks(draft);
         if (patches.length === 0) return [];
         const errorCode = validateDraft(team, memberId, patches);
         if (errorCode) throw new SaveError(errorCode);
-        return issue(addHandoffPreconditions(team, patches));
+        return signAndApply(patches);
       }),
 
-    /** For bytes from Bluetooth or a text. Gives a receipt for each. Rejects with a SaveError. */
-    async receiveFromPeer(batch: readonly Uint8Array[]): Promise<Receipt[]> {
-      const changes = batch.map(readChange);
-      const receipts = await verifying(() => verifyAndApply(changes.filter((change) => change !== null)));
-      return changes.map((change) => (change && receipts.get(change)) ?? 'unreadable');
+    /**
+     * For bytes from Bluetooth or a text. Resolves with a receipt for each, or rejects with a SaveError. With
+     * `isAtomic`, the batch is stored whole, and only if every receipt is `added` or `known`.
+     */
+    receiveFromPeer: (batch: readonly Uint8Array[], { isAtomic = false } = {}): Promise<Receipt[]> =>
+      verifyQueue(() => verifyAndApply(batch.map(readChange), isAtomic)),
+
+    /** For changes that the server holds: pulled ones, and pushed ones that it applied. */
+    async receiveFromServer(batch: readonly Uint8Array[]): Promise<Change[]> {
+      const changes = batch.map(readChange).filter((change) => change !== null);
+      await writeQueue(() => apply(changes, 'server'));
+      await verifyQueue(() => verifyAndApply([]));
+      return changes;
     },
 
-    /** For changes that the server holds: pulled ones, and pushed ones that it applied. They leave the queue. */
-    async receiveFromServer(batch: readonly Uint8Array[]): Promise<void> {
-      const changes = batch.map(readChange).filter((change) => change !== null);
-      await writing(() => apply(changes, 'server'));
-      await verifying(() => verifyAndApply([]));
-    },
+    /** For changes that the server has lost. They become unsent again. */
+    markUnconfirmed: (ids: readonly string[]): Promise<void> =>
+      writeQueue(async () => {
+        const changes = ids.flatMap((id) => log.get(id) ?? []);
+        await storeEntries(changes.map((change) => ({ change, confirmed: false })));
+        updates.emit({ source: 'server', added: [], dropped: [] });
+      }),
 
     /** Resolves once the last write is done. Nothing is written after. */
-    close: (): Promise<void> => writing(async () => void (closed = true)),
+    close: (): Promise<void> => writeQueue(async () => void (isClosed = true)),
   };
 }

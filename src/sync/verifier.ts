@@ -1,5 +1,5 @@
 // Checks the signatures of changes from other phones. A check takes about 24 ms on Hermes, so they run one at a
-// time with a breath between, outside the queue that taps are saved through.
+// time, yield to the event loop between, and stay outside the queue that taps are saved through.
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import type { Change, isSignedBy } from '@shared/change';
@@ -7,7 +7,7 @@ import { SERVER_DEVICE } from '@shared/ids';
 import { getServerPatches } from './changeLog';
 import type { Credentials } from './credentials';
 
-const MOST_WAITING_BYTES = 1024 * 1024;
+const MAX_DEFERRED_BYTES = 1024 * 1024;
 
 export type Verify = typeof isSignedBy;
 
@@ -16,43 +16,40 @@ export function createVerifier(
   verify: Verify,
   yieldToEventLoop: () => Promise<void>,
 ) {
-  const keys = new Map([[SERVER_DEVICE, serverKey]]);
-  /** Changes that came before their author's admission. Nothing vouches for them yet, so they are not stored. */
-  const waiting = new Map<string, Change>();
-  let waitingBytes = 0;
-
-  function hold(change: Change): void {
-    const hash = bytesToHex(sha256(change.bytes));
-    if (waiting.has(hash) || waitingBytes + change.bytes.length > MOST_WAITING_BYTES) return;
-    waiting.set(hash, change);
-    waitingBytes += change.bytes.length;
-  }
+  const keysByDevice = new Map([[SERVER_DEVICE, serverKey]]);
+  const deferredByHash = new Map<string, Change>();
+  let deferredBytes = 0;
 
   return {
-    /** Takes the keys of the devices that a trusted change admits. */
-    learnFrom(change: Change): void {
+    /** Adds the keys of the devices that a trusted `change` registers. */
+    addDeviceKeys(change: Change): void {
       for (const { id, set } of getServerPatches(change, 'devices'))
-        if (set.publicKey) keys.set(Number(id), set.publicKey);
+        if (set.publicKey) keysByDevice.set(Number(id), set.publicKey);
     },
 
-    async check(change: Change): Promise<'signed' | 'forged' | 'unknownDevice'> {
-      const key = keys.get(change.device);
-      if (!key) {
-        hold(change);
-        return 'unknownDevice';
-      }
+    async checkSignature(change: Change): Promise<'signed' | 'forged' | 'unknownDevice'> {
+      const key = keysByDevice.get(change.device);
+      if (!key) return 'unknownDevice';
       await yieldToEventLoop();
       return verify(change, teamId, key) ? 'signed' : 'forged';
     },
 
-    /** Hands back the waiting changes whose authors have since been admitted. */
-    release(): Change[] {
-      const ready = [...waiting].filter(([, { device }]) => keys.has(device));
-      for (const [hash, { bytes }] of ready) {
-        waiting.delete(hash);
-        waitingBytes -= bytes.length;
+    /** Keeps, in memory only, a change that arrived before its author's registration. */
+    defer(change: Change): void {
+      const hash = bytesToHex(sha256(change.bytes));
+      if (deferredByHash.has(hash) || deferredBytes + change.bytes.length > MAX_DEFERRED_BYTES) return;
+      deferredByHash.set(hash, change);
+      deferredBytes += change.bytes.length;
+    },
+
+    /** Removes and returns the deferred changes whose authors have since been registered. */
+    takeVerifiable(): Change[] {
+      const verifiable = [...deferredByHash].filter(([, { device }]) => keysByDevice.has(device));
+      for (const [hash, { bytes }] of verifiable) {
+        deferredByHash.delete(hash);
+        deferredBytes -= bytes.length;
       }
-      return ready.map(([, change]) => change);
+      return verifiable.map(([, change]) => change);
     },
   };
 }

@@ -11,6 +11,8 @@ export const cloud = {
       removed: 'By the time it reached the server, its author was no longer on the team.',
       invalid: 'It holds a value that the server does not accept.',
       limit: 'It would take the team past its size limit.',
+      conflict:
+        'It clashed with an earlier change from this phone. Any handoff that you tapped in it still counts.',
       lastCaptain: 'It would leave the team without a captain.',
     },
   },

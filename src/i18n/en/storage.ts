@@ -8,6 +8,7 @@ export const storage = {
     '{{count}} saved changes are damaged. Everything else is here, and they come back when you sync with a phone or server that has them.',
   error: {
     storage: 'Not saved: this phone’s storage is full or failing. Free some space and try again.',
+    closed: 'Not saved: the team was closed on this phone. Open it and try again.',
     role: 'Not saved: your role on this team does not allow that.',
     invalid: 'Not saved: a value is out of range, too long or holds a character that cannot be stored.',
     tooManyChanges: 'Not saved: a team holds at most {{changes}} changes. Handoffs can still be recorded.',

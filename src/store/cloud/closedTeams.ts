@@ -100,9 +100,7 @@ export function createClosedTeams(context: CloudContext) {
 
     /** In every real team on the phone: open, closed, or left without its key by a restore from backup. */
     async countUnsent(): Promise<number> {
-      const logs = await Promise.all(
-        (await realTeamIds()).map((id) => createLogStorage(host.storage, id).load()),
-      );
+      const logs = await Promise.all((await realTeamIds()).map((id) => createLogStorage(host, id).load()));
       return logs.flatMap(({ entries }) => entries).filter(({ confirmed }) => !confirmed).length;
     },
   };

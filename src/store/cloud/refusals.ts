@@ -17,7 +17,7 @@ export function announceRefusals({ tell, settings }: CloudContext, replica: Repl
     const wasShown = (change: Change) =>
       change.device === replica.credentials.device || team.changes.includes(change);
     const refused = dropped.flatMap(({ change, reason }) =>
-      reason === null || reason === 'erased' || !wasShown(change)
+      reason === 'erased' || !wasShown(change)
         ? []
         : [{ change, reason, author: ownerOfDevice(team, change.device) }],
     );
