@@ -1,95 +1,141 @@
-// Fits the likely range: of all ranges within the width limits, the one that real arrivals miss by least.
+// Fits the priors by coordinate descent: the means for the least error, then the range for the best coverage.
 import { addTo } from '@/lib/collections';
-import { marginSec, type Spread, type Spreads, type Stretch } from '@/projection/likely';
+import { roundTo } from '@/lib/number';
+import { PRIORS, type Priors } from '@/projection/likely/priors';
 import type { SplitRace } from './races';
-import { type Horizon, replay, type Sample } from './replay';
-import { meanOf } from './score';
+import { listSamples, listSnapshots, type Sample, type Snapshot } from './replay';
+import { getMean } from './score';
+import { getEventName, hasKnownRunners } from './splits';
 
-/** The most that the range's mean width may be, as a share of the time remaining, once every runner has run. */
-const WIDTH_LIMITS: [Horizon, number][] = [
-  ['next', 0.32],
-  ['sixAhead', 0.16],
-  ['finish', 0.13],
-];
-/** Width depends a little on the course, so the fit stays this far inside each limit. */
-const HEADROOM = 0.003;
-/** A judgement: a whole team can have a good night, though one overnight team is too few to measure it by. */
-const LEAST_TEAM_SHARE = 0.02;
-const UNTRIED_COVERAGE = 0.95;
+type Terrain = keyof typeof PRIORS;
 
-/** The road races of even years. Odd years and every trail race are kept for testing. */
-export const isFittedOn = ({ race }: SplitRace): boolean =>
-  /^(Seneca7 201[68]|The Run Slovakia 2018)/.test(race ?? '');
+/** A fit starts from small effects and a narrow range, never from the shipped values. */
+const INITIAL_VALUES = { fatigue: 0.02, hills: 1, night: 0, legDeviation: 0.07, conditionsDeviation: 0.01 };
+export type FittedValues = typeof INITIAL_VALUES;
+type Steps = Partial<FittedValues>;
 
-const halfPercentsUpTo = (most: number) => Array.from({ length: most * 2 + 1 }, (_, step) => step / 200);
+const MEAN_STEPS: Record<Terrain, Steps> = {
+  road: { fatigue: 0.002, hills: 0.5 },
+  trail: { fatigue: 0.01, hills: 1, night: 0.01 },
+};
+const RANGE_STEPS: Steps = { legDeviation: 0.002, conditionsDeviation: 0.002 };
+const FITTED_HORIZONS = ['next', 'sixAhead', 'finish'] as const;
+/** Limits on the road range's mean width, a little inside the published 30%, 14% and 12%. */
+const MAX_ROAD_WIDTHS = { next: 0.297, sixAhead: 0.139, finish: 0.119 };
+/** In the interval score, the cost of a miss relative to width: 2 ÷ (1 − 90%). */
+const MISS_PENALTY = 20;
+/** Each event is sampled down to this many handoffs, which keeps a fit to seconds. */
+const MAX_SNAPSHOTS = { finish: 150, other: 400 };
 
-/** The mean margin, and the mean distance by which arrivals fall outside it, on one side. */
-function tryOut(spread: Spread, arrivals: { stretch: Stretch; offSec: number }[]) {
-  let [width, miss] = [0, 0];
-  for (const { stretch, offSec } of arrivals) {
-    const margin = marginSec(stretch, spread);
-    width += margin / stretch.sec;
-    if (offSec > margin) miss += (offSec - margin) / stretch.sec;
-  }
-  return { width: width / arrivals.length, miss: miss / arrivals.length };
+export const buildPriors = (terrain: Terrain, { fatigue, hills, night, ...range }: FittedValues): Priors => ({
+  ...PRIORS[terrain],
+  ...range,
+  means: { ...PRIORS[terrain].means, fatigue, hills, night },
+});
+
+interface Metrics {
+  count: number;
+  error: number;
+  width: number;
+  /** The mean distance from the range to the actual arrival, which is 0 inside it. */
+  miss: number;
 }
 
-/** Every candidate for one side. Each race weighs the same, however many teams it had. */
-function candidates(races: Sample[][], direction: 1 | -1) {
-  const byHorizon = WIDTH_LIMITS.map(([asked]) =>
-    races.map((samples) =>
-      samples
-        .filter(({ horizon, hasEveryoneRun }) => hasEveryoneRun && horizon === asked)
-        .map(({ stretch, actualSec, bestSec }) => ({ stretch, offSec: direction * (actualSec - bestSec) })),
+const measureSamples = (samples: Sample[]): Metrics => ({
+  count: samples.length,
+  error: getMean(samples, ({ likelySec, actualSec }) => Math.abs(likelySec / actualSec - 1)),
+  width: getMean(
+    samples,
+    ({ likelyFromSec, likelyToSec, bestSec }) => (likelyToSec - likelyFromSec) / bestSec,
+  ),
+  miss: getMean(
+    samples,
+    ({ likelyFromSec, likelyToSec, actualSec, bestSec }) =>
+      Math.max(0, likelyFromSec - actualSec, actualSec - likelyToSec) / bestSec,
+  ),
+});
+
+function poolMetrics(parts: Metrics[]): Metrics {
+  const nonEmpty = parts.filter(({ count }) => count > 0);
+  const count = nonEmpty.reduce((sum, part) => sum + part.count, 0);
+  const pool = (key: keyof Metrics) =>
+    nonEmpty.reduce((sum, part) => sum + (part[key] * part.count) / count, 0);
+  return { count, error: pool('error'), width: pool('width'), miss: pool('miss') };
+}
+
+function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  const getBucket = (index: number) => Math.floor((index * maxCount) / items.length);
+  return items.filter((_, index) => getBucket(index) !== getBucket(index - 1));
+}
+
+function listFittedSnapshots(teams: SplitRace[]): Snapshot[] {
+  const snapshots = teams.flatMap((team) =>
+    listSnapshots(team).flatMap((snapshot) => {
+      const targets = snapshot.targets.filter(
+        ({ hasEveryoneRun, horizon }) => hasEveryoneRun && (horizon !== 'next' || hasKnownRunners(team)),
+      );
+      return targets.length > 0 ? { ...snapshot, targets } : [];
+    }),
+  );
+  const hasFinish = ({ targets }: Snapshot) => targets.some(({ horizon }) => horizon === 'finish');
+  return [
+    ...sampleEvenly(snapshots.filter(hasFinish), MAX_SNAPSHOTS.finish),
+    ...sampleEvenly(
+      snapshots.filter((snapshot) => !hasFinish(snapshot)),
+      MAX_SNAPSHOTS.other,
     ),
-  );
-  return halfPercentsUpTo(25).flatMap((leg) =>
-    halfPercentsUpTo(12)
-      .filter((team) => team >= LEAST_TEAM_SHARE)
-      .map((team) => {
-        const spread = { leg, team, untried: 0 };
-        const trials = byHorizon.map((groups) => groups.map((arrivals) => tryOut(spread, arrivals)));
-        return {
-          spread,
-          miss: trials.flat().reduce((sum, { miss }) => sum + miss, 0),
-          widths: trials.map((byRace) => Math.max(...byRace.map(({ width }) => width))),
-        };
-      }),
-  );
+  ];
 }
 
-function withUntried(sooner: Spread, later: Spread, samples: Sample[]): Spreads {
-  const covering = halfPercentsUpTo(50)
-    .map((untried) => ({ sooner: { ...sooner, untried }, later: { ...later, untried } }))
-    .find((spreads) => {
-      const covers = ({ stretch, actualSec, bestSec }: Sample) =>
-        Math.abs(actualSec - bestSec) <=
-        marginSec(stretch, actualSec < bestSec ? spreads.sooner : spreads.later);
-      return meanOf(samples, covers) >= UNTRIED_COVERAGE;
-    });
-  if (!covering) throw new Error('The fit needs the reference splits, with their declared efforts.');
-  return covering;
+/** Takes the single step that lowers `getLoss` most, until none does. */
+function descend(
+  initial: FittedValues,
+  steps: Steps,
+  getLoss: (values: FittedValues) => number,
+): FittedValues {
+  const neighbors = (Object.entries(steps) as [keyof FittedValues, number][]).flatMap(([key, step]) =>
+    [step, -step].map((change) => ({ ...initial, [key]: Math.max(0, roundTo(initial[key] + change, 3)) })),
+  );
+  const best = neighbors.reduce((a, b) => (getLoss(b) < getLoss(a) ? b : a), initial);
+  return best === initial ? best : descend(best, steps, getLoss);
 }
 
-export function fit(races: readonly SplitRace[]): Spreads {
-  const teamsByRace = new Map<unknown, SplitRace[]>();
-  for (const race of races.filter(isFittedOn)) addTo(teamsByRace, race.race, race);
-  const samples = [...teamsByRace.values()].map((teams) => teams.flatMap(replay));
-  const laters = candidates(samples, 1);
-  const none = { leg: 0, team: 0, untried: 0 };
-  let best = { miss: Infinity, sooner: none, later: none };
-  for (const sooner of candidates(samples, -1)) {
-    for (const later of laters) {
-      const miss = sooner.miss + later.miss;
-      const isNarrow = ([, limit]: [Horizon, number], index: number) =>
-        (sooner.widths[index] ?? 0) + (later.widths[index] ?? 0) <= limit - HEADROOM;
-      if (miss < best.miss && WIDTH_LIMITS.every(isNarrow))
-        best = { miss, sooner: sooner.spread, later: later.spread };
+/** Returns a function that fits on the `terrain` events in `races`, leaving out `excludedEvent`. */
+export function createFitter(races: readonly SplitRace[], terrain: Terrain) {
+  const teamsByEvent = new Map<string, SplitRace[]>();
+  for (const race of races) if (race.terrain === terrain) addTo(teamsByEvent, getEventName(race), race);
+
+  // Fits that leave out different events try mostly the same values, so each event caches its metrics.
+  const events = [...teamsByEvent].map(([name, teams]) => {
+    const snapshots = listFittedSnapshots(teams);
+    const cache = new Map<string, Metrics[]>();
+    function measure(values: FittedValues): Metrics[] {
+      const key = JSON.stringify(values);
+      const cached = cache.get(key);
+      if (cached) return cached;
+      const samples = listSamples(snapshots, buildPriors(terrain, values));
+      const metrics = FITTED_HORIZONS.map((horizon) =>
+        measureSamples(samples.filter((sample) => sample.horizon === horizon)),
+      );
+      cache.set(key, metrics);
+      return metrics;
     }
-  }
-  return withUntried(
-    best.sooner,
-    best.later,
-    samples.flat().filter(({ hasEveryoneRun }) => !hasEveryoneRun),
-  );
+    return { name, measure };
+  });
+
+  return (excludedEvent?: string): FittedValues => {
+    const included = events.filter(({ name }) => name !== excludedEvent);
+    const sumOverHorizons =
+      (getLoss: (metrics: Metrics, maxWidth: number) => number) => (values: FittedValues) =>
+        FITTED_HORIZONS.reduce((sum, horizon, index) => {
+          const metrics = poolMetrics(included.flatMap(({ measure }) => measure(values)[index] ?? []));
+          return sum + getLoss(metrics, MAX_ROAD_WIDTHS[horizon]);
+        }, 0);
+    const getMeanLoss = sumOverHorizons(({ error }) => error);
+    const getRangeLoss = sumOverHorizons(({ width, miss }, maxWidth) => {
+      if (terrain === 'trail') return width + MISS_PENALTY * miss;
+      return width > maxWidth ? Infinity : miss;
+    });
+    return descend(descend(INITIAL_VALUES, MEAN_STEPS[terrain], getMeanLoss), RANGE_STEPS, getRangeLoss);
+  };
 }

@@ -3,15 +3,24 @@ import { readFileSync } from 'node:fs';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 import { blankRace } from '@/domain/blanks';
-import { SECOND_MS } from '@/lib/time';
+import { HOUR_MS, SECOND_MS } from '@/lib/time';
+import { isNightHour } from '@/projection/darkness';
 import type { RecentEffort } from '@/projection/legTime';
 import type { RaceInput } from '@/projection/types';
+
+/** A file has no times of day. Trail relays, where darkness counts, start their teams around this hour. */
+const ASSUMED_START_HOUR = 13;
 
 const id = z.union([z.string(), z.number()], 'Expected a name or a number').transform(String);
 const amount = z.number().min(0).max(1e9).nullish();
 
 const raceSchema = z.object({
   race: z.string().nullish(),
+  terrain: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['road', 'trail']))
+    .nullish(),
   runners: z.array(z.object({ id, effortKm: amount, effortSec: amount })),
   legs: z
     .array(
@@ -45,7 +54,7 @@ function readLine(line: string, number: number): SplitRace | { error: string } {
   }
 }
 
-/** One race or one refusal for each line that is not blank. */
+/** One race or one error for each line that is not blank. */
 export function readRaces(file: string): (SplitRace | { error: string })[] {
   const races = legacyHookDecode(readFileSync(file))
     .split(/\r\n?|\n/)
@@ -54,7 +63,7 @@ export function readRaces(file: string): (SplitRace | { error: string })[] {
 }
 
 /** A leg with a time ended in a real tap. The clock stands still through a leg with none. */
-export function inputOf({ runners, legs }: SplitRace): RaceInput {
+export function buildSplitInput({ runners, legs, terrain }: SplitRace): RaceInput {
   const efforts = new Map<string | null, RecentEffort>();
   for (const { id, effortKm, effortSec } of runners) {
     if (effortKm && effortSec) efforts.set(id, { distanceKm: effortKm, durationSec: effortSec });
@@ -63,6 +72,8 @@ export function inputOf({ runners, legs }: SplitRace): RaceInput {
   return {
     startAt: 0,
     bufferPct: blankRace.bufferPct,
+    terrain: terrain ?? blankRace.terrain,
+    isDark: (_legNumber, at) => isNightHour((ASSUMED_START_HOUR + at / HOUR_MS) % 24),
     legs: legs.map(({ runner = null, km = null, gainM, lossM, tempC = null, actualSec = null }) => {
       clockSec += actualSec ?? 0;
       return {

@@ -1,33 +1,46 @@
-// Replays a race: after each handoff, what the engine and two plain rivals would have said, and what happened.
+// Replays a race: after each handoff, what the engine and two spreadsheet baselines predict, and what happened.
 import { SECOND_MS } from '@/lib/time';
 import { project } from '@/projection/engine';
 import { heatFactorAt, hillsSecOf } from '@/projection/legTime';
-import { NO_STRETCH, type Stretch, stretchedBy } from '@/projection/likely';
-import type { LegInput, LegProjection, RaceInput } from '@/projection/types';
-import { inputOf, type SplitRace } from './races';
+import { estimateLikelyArrivals } from '@/projection/likely/arrivals';
+import type { Priors } from '@/projection/likely/priors';
+import type { LegProjection, RaceInput } from '@/projection/types';
+import { buildSplitInput, type SplitRace } from './races';
 
-/** `finish` is asked once, as its phase begins; `finishThroughout` after every handoff. */
+/** `finish` is predicted once, as its phase begins; `finishThroughout` after every handoff. */
 export const HORIZONS = ['next', 'sixAhead', 'finish', 'finishThroughout'] as const;
 export type Horizon = (typeof HORIZONS)[number];
 
-/** Seconds are counted from the handoff at which the question was asked. */
-export interface Sample {
+/** One arrival to predict. Seconds are counted from the handoff at which the prediction is made. */
+interface Target {
   horizon: Horizon;
+  legIndex: number;
   hasEveryoneRun: boolean;
   actualSec: number;
   bestSec: number;
   earlySec: number;
-  likelyFromSec: number;
-  likelyToSec: number;
   /** The pace of the effort, or else of the runner's first leg, × distance. */
   flatSec: number;
   /** The runner's average pace so far × distance. */
   updatedSec: number;
-  stretch: Stretch;
+}
+
+export interface Sample extends Target {
+  likelySec: number;
+  likelyFromSec: number;
+  likelyToSec: number;
+}
+
+/** The race as known at one handoff. It does not depend on the priors, so a fit reuses it. */
+export interface Snapshot {
+  input: RaceInput;
+  legs: readonly LegProjection[];
+  handoffAt: number;
+  targets: Target[];
 }
 
 /** For a runner with no effort, the one that gives exactly their first leg. */
-function withSolvedEfforts(race: SplitRace): SplitRace {
+export function solveEfforts(race: SplitRace): SplitRace {
   const runners = race.runners.map((runner) => {
     const first = race.legs.find((leg) => leg.runner === runner.id);
     if ((runner.effortKm && runner.effortSec) || !first?.actualSec) return runner;
@@ -38,89 +51,92 @@ function withSolvedEfforts(race: SplitRace): SplitRace {
   return { ...race, runners };
 }
 
-/** How many legs it takes for all these runners to have run. */
-const legsUntilAllRun = ({ legs }: SplitRace, runners: SplitRace['runners']): number =>
+const countLegsUntilAllRun = ({ legs }: SplitRace, runners: SplitRace['runners']): number =>
   Math.max(0, ...runners.map(({ id }) => legs.findIndex(({ runner }) => runner === id) + 1));
 
-/** As a spreadsheet would have them, with nothing taken out for hills. */
-const flatPaces = ({ runners, legs }: SplitRace) =>
-  new Map<string | null, number>(
+/** Cumulative times from leg `doneCount`, as a spreadsheet has them. They end before the first untimed leg. */
+function listBaselines({ runners, legs }: SplitRace, doneCount: number) {
+  const getPace = (timed: SplitRace['legs']) =>
+    timed.reduce((sum, { actualSec }) => sum + (actualSec ?? 0), 0) /
+    timed.reduce((sum, { km }) => sum + (km ?? 0), 0);
+  const paces = new Map(
     runners.map(({ id, effortKm, effortSec }) => {
-      const first = legs.find(({ runner }) => runner === id);
-      return [id, effortKm && effortSec ? effortSec / effortKm : (first?.actualSec ?? 0) / (first?.km ?? 1)];
+      const finished = legs.slice(0, doneCount).filter((leg) => leg.runner === id && leg.actualSec && leg.km);
+      const flat = effortKm && effortSec ? effortSec / effortKm : getPace(finished.slice(0, 1));
+      return [id, { flat, updated: finished.length > 0 ? getPace(finished) : flat }];
     }),
   );
-
-type Answer = Omit<Sample, 'horizon' | 'hasEveryoneRun'>;
-
-/** One answer for each leg still to run, or null where its arrival is unknown or cannot be projected. */
-function answersAfter(
-  input: RaceInput,
-  paces: Map<string | null, number>,
-  done: number,
-  fromAt: number,
-): (Answer | null)[] {
-  const legs = input.legs.map((leg, index) => (index < done ? leg : { ...leg, arrivedAt: null }));
-  const projected = project({ ...input, legs }).legs;
-  const soFar = new Map<string | null, { sec: number; km: number }>();
-  const since = (at: number) => (at - fromAt) / SECOND_MS;
-  let [flatSec, updatedSec, stretch] = [0, 0, NO_STRETCH];
-
-  function answer({ runnerId, distanceKm, arrivedAt }: LegInput, leg?: LegProjection): Answer | null {
-    if (!leg || !distanceKm || leg.bestSec === null) return null;
-    const run = soFar.get(runnerId);
-    if (leg.number <= done) {
-      if (leg.actualSec)
-        soFar.set(runnerId, { sec: (run?.sec ?? 0) + leg.actualSec, km: (run?.km ?? 0) + distanceKm });
-      return null;
-    }
-    const effortPace = paces.get(runnerId) ?? 0;
-    flatSec += effortPace * distanceKm;
-    updatedSec += (run ? run.sec / run.km : effortPace) * distanceKm;
-    stretch = stretchedBy(stretch, leg.bestSec, leg.form.legsCounted === 0);
-    if (arrivedAt === null || arrivedAt <= fromAt || stretch.sec === 0) return null;
-    if (!leg.likely || !leg.bestArrivalAt || !leg.earlyArrivalAt) return null;
-    return {
-      actualSec: since(arrivedAt),
-      bestSec: since(leg.bestArrivalAt),
-      earlySec: since(leg.earlyArrivalAt),
-      likelyFromSec: since(leg.likely.from),
-      likelyToSec: since(leg.likely.to),
-      flatSec,
-      updatedSec,
-      stretch,
-    };
+  const baselines = [];
+  let [actualSec, flatSec, updatedSec] = [0, 0, 0];
+  for (const leg of legs.slice(doneCount)) {
+    const pace = paces.get(leg.runner ?? '');
+    if (!pace || !leg.km || !leg.actualSec) break;
+    actualSec += leg.actualSec;
+    flatSec += pace.flat * leg.km;
+    updatedSec += pace.updated * leg.km;
+    baselines.push({ actualSec, flatSec, updatedSec });
   }
-  return input.legs.map((leg, index) => answer(leg, projected[index])).slice(done);
+  return baselines;
 }
 
-export function replay(race: SplitRace): Sample[] {
-  const input = inputOf(withSolvedEfforts(race));
-  const paces = flatPaces(race);
-  const allRun = legsUntilAllRun(race, race.runners);
-  // A solved effort gives its leg away, so nothing is asked until the last such leg is over.
-  const firstAsked = legsUntilAllRun(
+export function listSnapshots(race: SplitRace): Snapshot[] {
+  const fullInput = buildSplitInput(solveEfforts(race));
+  const allRunCount = countLegsUntilAllRun(race, race.runners);
+  // A solved effort reveals its leg's time, so predictions start after the last such leg.
+  const firstCount = countLegsUntilAllRun(
     race,
     race.runners.filter(({ effortKm, effortSec }) => !effortKm || !effortSec),
   );
-  const samples: Sample[] = [];
-  for (let done = firstAsked; done < input.legs.length; done++) {
-    const fromAt = done === 0 ? input.startAt : (input.legs[done - 1]?.arrivedAt ?? null);
-    if (fromAt === null) continue;
-    // Past a leg with no time, the time that remained is not known.
-    const untimed = race.legs.slice(done).findIndex(({ actualSec }) => !actualSec);
-    const answers = answersAfter(input, paces, done, fromAt);
-    if (untimed >= 0) answers.fill(null, untimed);
-    const asked: Record<Horizon, Answer | null | undefined> = {
-      next: answers[0],
-      sixAhead: answers[5],
-      finish: done === firstAsked || done === allRun ? answers.at(-1) : null,
-      finishThroughout: answers.at(-1),
+  const snapshots: Snapshot[] = [];
+  for (let doneCount = firstCount; doneCount < race.legs.length; doneCount++) {
+    const handoffAt =
+      doneCount === 0 ? fullInput.startAt : (fullInput.legs[doneCount - 1]?.arrivedAt ?? null);
+    if (handoffAt === null) continue;
+    const input = {
+      ...fullInput,
+      legs: fullInput.legs.map((leg, index) => (index < doneCount ? leg : { ...leg, arrivedAt: null })),
     };
-    for (const horizon of HORIZONS) {
-      const answer = asked[horizon];
-      if (answer) samples.push({ ...answer, horizon, hasEveryoneRun: done >= allRun });
-    }
+    const { legs } = project(input);
+    const baselines = listBaselines(race, doneCount);
+    const legIndexes: Record<Horizon, number> = {
+      next: doneCount,
+      sixAhead: doneCount + 5,
+      finish: doneCount === firstCount || doneCount === allRunCount ? legs.length - 1 : -1,
+      finishThroughout: legs.length - 1,
+    };
+    const targets = HORIZONS.flatMap((horizon) => {
+      const legIndex = legIndexes[horizon];
+      const baseline = baselines[legIndex - doneCount];
+      const { bestArrivalAt, earlyArrivalAt } = legs[legIndex] ?? {};
+      if (!baseline || !bestArrivalAt || !earlyArrivalAt) return [];
+      return {
+        horizon,
+        legIndex,
+        hasEveryoneRun: doneCount >= allRunCount,
+        bestSec: (bestArrivalAt - handoffAt) / SECOND_MS,
+        earlySec: (earlyArrivalAt - handoffAt) / SECOND_MS,
+        ...baseline,
+      };
+    });
+    snapshots.push({ input, legs, handoffAt, targets });
   }
-  return samples;
+  return snapshots;
 }
+
+/** Adds the likely arrival to each target, by `priors` or else by the shipped ones. */
+export const listSamples = (snapshots: readonly Snapshot[], priors?: Priors): Sample[] =>
+  snapshots.flatMap(({ input, legs, handoffAt, targets }) => {
+    const arrivals = priors
+      ? estimateLikelyArrivals(input, legs, priors).arrivals
+      : legs.map(({ likely }) => likely);
+    return targets.flatMap((target) => {
+      const likely = arrivals[target.legIndex];
+      if (!likely) return [];
+      return {
+        likelySec: (likely.at - handoffAt) / SECOND_MS,
+        likelyFromSec: (likely.from - handoffAt) / SECOND_MS,
+        likelyToSec: (likely.to - handoffAt) / SECOND_MS,
+        ...target,
+      };
+    });
+  });

@@ -1,24 +1,28 @@
-// How close the answers came. Every figure is a share of 1.
+// Accuracy metrics. Every value is a fraction of 1.
 import type { Sample } from './replay';
 
-export const meanOf = (samples: readonly Sample[], value: (sample: Sample) => number | boolean): number =>
-  samples.reduce((sum, sample) => sum + Number(value(sample)), 0) / samples.length;
+export const METHODS = ['likely', 'best', 'flat', 'updated'] as const;
 
-/** Shares of the time that really remained. A bias below 0 means that runners came later than was said. */
-function accuracy(samples: readonly Sample[], method: 'bestSec' | 'flatSec' | 'updatedSec') {
-  const errorOf = (sample: Sample) => sample[method] / sample.actualSec - 1;
-  return { error: meanOf(samples, (sample) => Math.abs(errorOf(sample))), bias: meanOf(samples, errorOf) };
+export const getMean = <Item>(items: readonly Item[], getValue: (item: Item) => number | boolean): number =>
+  items.reduce((sum, item) => sum + Number(getValue(item)), 0) / items.length;
+
+/** Fractions of the time that really remained. A bias below 0 means that runners came later than predicted. */
+function getAccuracy(samples: readonly Sample[], method: (typeof METHODS)[number]) {
+  const key = `${method}Sec` as const;
+  const errors = samples.map((sample) => sample[key] / sample.actualSec - 1);
+  return { error: getMean(errors, Math.abs), bias: getMean(errors, Number) };
 }
 
-export const score = (samples: readonly Sample[]) => ({
-  best: accuracy(samples, 'bestSec'),
-  flat: accuracy(samples, 'flatSec'),
-  updated: accuracy(samples, 'updatedSec'),
-  beatEarly: meanOf(samples, ({ actualSec, earlySec }) => actualSec < earlySec),
-  covered: meanOf(
+export const scoreSamples = (samples: readonly Sample[]) => ({
+  likely: getAccuracy(samples, 'likely'),
+  best: getAccuracy(samples, 'best'),
+  flat: getAccuracy(samples, 'flat'),
+  updated: getAccuracy(samples, 'updated'),
+  beatEarly: getMean(samples, ({ actualSec, earlySec }) => actualSec < earlySec),
+  coverage: getMean(
     samples,
-    (sample) => sample.actualSec >= sample.likelyFromSec && sample.actualSec <= sample.likelyToSec,
+    ({ actualSec, likelyFromSec, likelyToSec }) => actualSec >= likelyFromSec && actualSec <= likelyToSec,
   ),
-  /** A share of the projected time remaining. */
-  width: meanOf(samples, (sample) => (sample.likelyToSec - sample.likelyFromSec) / sample.bestSec),
+  /** A fraction of the best time remaining. */
+  width: getMean(samples, (sample) => (sample.likelyToSec - sample.likelyFromSec) / sample.bestSec),
 });

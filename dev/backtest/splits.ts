@@ -1,21 +1,37 @@
+// Finds and reads files of real splits, and classifies their races by name.
 import { readdirSync, statSync } from 'node:fs';
 import { dataPath } from '../testing/referenceData';
 import { readRaces, type SplitRace } from './races';
 
-export function referenceSplits(): string[] {
-  if (!statSync(dataPath('splits'), { throwIfNoEntry: false }))
-    throw new Error('Name a file of splits, or set LEGWORK_DATA to a folder that holds splits/*.jsonl.');
-  return readdirSync(dataPath('splits'))
-    .filter((name) => name.endsWith('.jsonl'))
-    .map((name) => dataPath('splits', name));
-}
+const REFERENCE_DIRECTORIES = ['splits', 'splits-vltava'];
 
-/** Throws on a bad line, since a score that quietly left races out would mislead. */
-export function racesIn(file: string): SplitRace[] {
+/** The files that the shipped priors were fitted on. Empty where the reference data is absent. */
+export const listReferenceFiles = (): string[] =>
+  REFERENCE_DIRECTORIES.filter((directory) =>
+    statSync(dataPath(directory), { throwIfNoEntry: false }),
+  ).flatMap((directory) =>
+    readdirSync(dataPath(directory))
+      .filter((name) => name.endsWith('.jsonl'))
+      .map((name) => dataPath(directory, name)),
+  );
+
+/**
+ * Throws on a bad line, since a score that silently left races out would mislead. A race with no `terrain` is trail
+ * if its name says so.
+ */
+export function readSplits(file: string): SplitRace[] {
   if (statSync(file, { throwIfNoEntry: false })?.isDirectory() ?? true)
     throw new Error(`There is no file at ${file}.`);
   return readRaces(file).map((race) => {
     if ('error' in race) throw new Error(`${file}: ${race.error}`);
-    return race;
+    return { ...race, terrain: race.terrain ?? (/\btrail\b/i.test(race.race ?? '') ? 'trail' : 'road') };
   });
 }
+
+/** One race in one year: "Vltava Run 2019" for "Vltava Run 2019, rotation assumed (36 legs, 12 runners)". */
+export const getEventName = ({ race }: Pick<SplitRace, 'race'>): string =>
+  race?.split(/[,(]/)[0]?.trim() || 'Unnamed race';
+
+/** False where the source only guesses who ran each leg, which makes single-leg scores meaningless. */
+export const hasKnownRunners = ({ race }: Pick<SplitRace, 'race'>): boolean =>
+  !race?.includes('rotation assumed');

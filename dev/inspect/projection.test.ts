@@ -25,10 +25,26 @@ test('gives each leg’s figures in seconds from the start, free of the forms’
     earlySec: expect.closeTo(3036),
     bestArrivalSec: expect.closeTo(6600),
     earlyArrivalSec: expect.closeTo(6336),
-    likelyFromSec: expect.closeTo(6600 - 3300 * Math.hypot(0.105, 0.02)),
-    likelyToSec: expect.closeTo(6600 + 3300 * Math.hypot(0.195, 0.07)),
+    likelySec: expect.any(Number),
+    likelyFromSec: expect.any(Number),
+    likelyToSec: expect.any(Number),
   });
-  expect(Object.values(legs[2])).toEqual([3, null, null, null, null, null, null]);
+  expect(Object.values(legs[2])).toEqual([3, null, null, null, null, null, null, null]);
+});
+
+test('a first flat leg is likely to take its best time, within a range that is symmetric in ratio', async () => {
+  const [{ legs }] = await inspected(line({}));
+  expect(legs[0].likelySec).toBe(3000);
+  expect(legs[0].likelyToSec / 3000).toBeCloseTo(3000 / legs[0].likelyFromSec, 5);
+});
+
+test('trail terrain changes the likely arrival of a hilly leg, and not its best time', async () => {
+  const race = JSON.parse(line({ gainM: 100 }));
+  const [road, trail] = await inspected(
+    [race, { ...race, terrain: 'trail' }].map((one) => JSON.stringify(one)).join('\n'),
+  );
+  expect(trail.legs[0].bestSec).toBe(road.legs[0].bestSec);
+  expect(trail.legs[0].likelySec).toBeGreaterThan(road.legs[0].likelySec);
 });
 
 test('a time after a leg with none moves the clock on, and not the form', async () => {

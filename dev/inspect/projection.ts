@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/lib/time';
 import { project } from '@/projection/engine';
-import { inputOf, readRaces, type SplitRace } from '../backtest/races';
+import { buildSplitInput, readRaces, type SplitRace } from '../backtest/races';
 import type { Inspector } from './inspector';
 
 /** A file gives lengths of time and not times of day, so an untimed leg before a tap is taken at its best time. */
@@ -12,13 +12,14 @@ function projected(race: SplitRace) {
     const sec = (at ?? NaN) / SECOND_MS + untimedBeforeTapSec;
     return Number.isNaN(sec) ? null : sec;
   }
-  const legs = project(inputOf(race)).legs.map((leg, index) => {
+  const legs = project(buildSplitInput(race)).legs.map((leg, index) => {
     const figures = {
       number: race.legs[index]?.number,
       bestSec: leg.bestSec,
       earlySec: leg.earlySec,
       bestArrivalSec: fromStart(leg.bestArrivalAt),
       earlyArrivalSec: fromStart(leg.earlyArrivalAt),
+      likelySec: fromStart(leg.likely?.at),
       likelyFromSec: fromStart(leg.likely?.from),
       likelyToSec: fromStart(leg.likely?.to),
     };

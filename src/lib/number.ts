@@ -19,3 +19,5 @@ export function parseLargeNumber(text: string): number | null {
 /** Never gives minus zero. */
 export const roundTo = (value: number, places = 0): number =>
   Math.round(value * 10 ** places) / 10 ** places + 0;
+
+export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));

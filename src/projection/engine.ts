@@ -2,17 +2,8 @@
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { type Form, formAfter, FRESH_FORM } from './form';
 import { getLegDuration } from './legDuration';
-import { marginSec, NO_STRETCH, SPREADS, type Stretch, stretchedBy } from './likely';
-import type {
-  FormUse,
-  Gap,
-  GapCause,
-  LegInput,
-  LegProjection,
-  LikelyArrival,
-  Projection,
-  RaceInput,
-} from './types';
+import { estimateLikelyArrivals } from './likely/arrivals';
+import type { FormUse, Gap, GapCause, LegInput, LegProjection, Projection, RaceInput } from './types';
 
 /** An arrival within this offset of the next leg's `holdEndsAt` was probably tapped when the held runner left. */
 const HOLD_END_WINDOW_MS = { from: -MINUTE_MS, to: 3 * MINUTE_MS };
@@ -69,14 +60,8 @@ function getFormUse(
   return leg.outOfForm ? 'leftOut' : 'counted';
 }
 
-const after = ({ at }: Anchor, stretch: Stretch | null, share = 1) =>
-  stretch && at + stretch.sec * share * SECOND_MS;
-
-const likelyAfter = ({ at }: Anchor, stretch: Stretch): LikelyArrival => ({
-  at: at + stretch.sec * SECOND_MS,
-  from: at + (stretch.sec - marginSec(stretch, SPREADS.sooner)) * SECOND_MS,
-  to: at + (stretch.sec + marginSec(stretch, SPREADS.later)) * SECOND_MS,
-});
+const after = ({ at }: Anchor, sec: number | null, share = 1) =>
+  sec === null ? null : at + sec * share * SECOND_MS;
 
 export function project(race: RaceInput): Projection {
   const earlyShare = 1 - race.bufferPct / 100;
@@ -85,7 +70,7 @@ export function project(race: RaceInput): Projection {
   let gaps: Gap[] = [];
   let anchor: Anchor = { at: race.startAt, trust: 'counted' };
   // Null once a gap has broken the chain.
-  let stretch: Stretch | null = NO_STRETCH;
+  let chainSec: number | null = 0;
   let isStartKnown = true;
 
   const legs = race.legs.map((leg, index): LegProjection => {
@@ -93,20 +78,19 @@ export function project(race: RaceInput): Projection {
     const number = index + 1;
     if (leftAt !== null) {
       anchor = { at: leftAt, trust: 'counted' };
-      stretch = NO_STRETCH;
+      chainSec = 0;
       isStartKnown = true;
     }
-    const isHeld = holdEndsAt !== null && holdEndsAt > (after(anchor, stretch) ?? Infinity);
+    const isHeld = holdEndsAt !== null && holdEndsAt > (after(anchor, chainSec) ?? Infinity);
     if (isHeld) {
       // `holdEndsAt` is only a lower bound, so the start stays a projection until the incoming arrival is recorded.
       anchor = { at: holdEndsAt, trust: isStartKnown ? 'counted' : 'noRealStart' };
-      stretch = NO_STRETCH;
+      chainSec = 0;
     }
     const gap = gapOf(leg);
     const form = (runnerId !== null && forms.get(runnerId)) || FRESH_FORM;
     const time = getLegDuration(leg, forms);
-    const toEnd =
-      stretch && time && stretchedBy(stretch, time.sec, !time.breakdown || form.legsCounted === 0);
+    const toEnd = chainSec === null || !time ? null : chainSec + time.sec;
     const earlyArrivalAt = after(anchor, toEnd, earlyShare);
     const isFinished = arrivedAt !== null && !skipped;
     const isTimed = isFinished && anchor.trust !== 'noRealStart' && arrivedAt > anchor.at;
@@ -122,13 +106,13 @@ export function project(race: RaceInput): Projection {
       earlyPaceSecPerKm: time && (time.sec * earlyShare) / time.km,
       breakdown: time && time.breakdown,
       form,
-      startAt: after(anchor, stretch),
-      earlyStartAt: after(anchor, stretch, earlyShare),
+      startAt: after(anchor, chainSec),
+      earlyStartAt: after(anchor, chainSec, earlyShare),
       isStartKnown,
       isHeld,
       earlyArrivalAt,
       bestArrivalAt: after(anchor, toEnd),
-      likely: toEnd && likelyAfter(anchor, toEnd),
+      likely: null,
       leaveByAt: earlyArrivalAt === null ? null : earlyArrivalAt - driveMin * MINUTE_MS,
       actualArrivalAt: arrivedAt,
       actualSec,
@@ -143,14 +127,14 @@ export function project(race: RaceInput): Projection {
       forms.set(runnerId, formAfter(form, actualSec / unadjustedSec));
     if (arrivedAt !== null) {
       anchor = { at: arrivedAt, trust: outOfOrderExchanges.has(number) ? 'outOfOrder' : 'counted' };
-      stretch = NO_STRETCH;
+      chainSec = 0;
       isStartKnown = true;
       gaps = [];
     } else {
       // After a skipped leg too: the drive round it is no part of the next runner's time.
       anchor = { at: anchor.at, trust: 'noRealStart' };
       if (!skipped) {
-        stretch = toEnd;
+        chainSec = toEnd;
         isStartKnown = false;
       }
       if (gap) gaps.push({ legNumber: number, cause: gap, runnerId });
@@ -158,7 +142,10 @@ export function project(race: RaceInput): Projection {
     return projected;
   });
 
+  const { arrivals, trend } = estimateLikelyArrivals(race, legs);
+  legs.forEach((leg, index) => (leg.likely = arrivals[index] ?? null));
+
   const reached = legs.findLast(({ actualArrivalAt }) => actualArrivalAt !== null)?.number ?? 0;
   const finish = legs.findLast(({ skipped }) => !skipped) ?? null;
-  return { startAt: race.startAt, legs, reached, finish, forms, gaps };
+  return { startAt: race.startAt, legs, reached, finish, forms, gaps, trend };
 }

@@ -37,6 +37,12 @@ export const heatFactorAt = (tempC: number | null): number =>
 export const hillsSecOf = ({ gainM, lossM }: Terrain): number =>
   gainM * CLIMB_SEC_PER_M - lossM * DESCENT_SEC_PER_M;
 
+/** Riegel's time for `km` that follow `coveredKm` with no rest, over his time for `km` alone. */
+export function getContinuationFactor(coveredKm: number, km: number): number {
+  if (coveredKm === 0) return 1;
+  return ((coveredKm + km) ** RIEGEL_EXPONENT - coveredKm ** RIEGEL_EXPONENT) / km ** RIEGEL_EXPONENT;
+}
+
 export function breakDown(effort: RecentEffort, km: number, terrain: Terrain, formFactor: number): Breakdown {
   const share = km / effort.distanceKm;
   const effortSec = effort.durationSec * share;

@@ -1,30 +1,12 @@
 // Which parts of the race fall between sunset and sunrise.
-import { getPosition } from 'suncalc';
 import type { Team } from '@/domain/entities';
-import { MINUTE_MS, toWallTime } from '@/lib/time';
-import { listExchanges } from '@/domain/exchange';
+import { MINUTE_MS } from '@/lib/time';
+import { isDarkOnLeg } from './darkness';
 import { perTeam } from './perTeam';
 import { projectTeam } from './projectTeam';
 import type { Span } from './types';
 
-/** The sun's apparent altitude, in degrees, as its top edge meets the horizon. */
-const SUNSET_ALTITUDE = -0.3;
-/** For a course with no coordinates at all. */
-const NIGHT_HOURS = { from: 19, to: 6 };
-
 type IsDark = (at: number) => boolean;
-
-const darkBySun = (lat: number | null, lon: number | null): IsDark | null =>
-  lat === null || lon === null
-    ? null
-    : (at) => getPosition(new Date(at), lat, lon).altitude < SUNSET_ALTITUDE;
-
-const darkByClock =
-  (zone: string): IsDark =>
-  (at) => {
-    const hour = toWallTime(at, zone).secondOfDay / 3600;
-    return hour >= NIGHT_HOURS.from || hour < NIGHT_HOURS.to;
-  };
 
 /** A leg is short enough to hold one sunset or sunrise at most. */
 function darkPartOf({ from, to }: Span, isDark: IsDark): Span | null {
@@ -40,13 +22,11 @@ function darkPartOf({ from, to }: Span, isDark: IsDark): Span | null {
 }
 
 const nightOf = perTeam((team) => {
-  const places = listExchanges(team).map(({ lat, lon }) => darkBySun(lat, lon));
-  let isDark = places.find(Boolean) ?? darkByClock(team.race.timeZone);
   const spans: Span[] = [];
   const legNumbers = new Set<number>();
   let open: Span | null = null;
   for (const { number, startAt, actualArrivalAt, bestArrivalAt, skipped } of projectTeam(team).legs) {
-    isDark = places[number - 1] ?? isDark;
+    const isDark: IsDark = (at) => isDarkOnLeg(team, number, at);
     const endAt = actualArrivalAt ?? bestArrivalAt;
     if (skipped || endAt === null) continue;
     const dark = darkPartOf({ from: Math.min(startAt ?? endAt, endAt), to: endAt }, isDark);

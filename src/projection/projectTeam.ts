@@ -2,6 +2,7 @@
 import type { Leg, Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
 import { getRaceStartAt, getStartingRunner, legTempC, realHandoff, runnerOf } from '@/domain/race';
+import { isDarkOnLeg } from './darkness';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
@@ -23,6 +24,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
   startAt: getRaceStartAt(team),
   bufferPct: team.race.bufferPct,
   terrain: team.race.terrain,
+  isDark: (legNumber, at) => isDarkOnLeg(team, legNumber, at),
   legs: team.legs.map((leg) => ({
     runnerId: leg.runnerId,
     effort: runnerOf(team, leg)?.fitness ?? null,

@@ -24,6 +24,8 @@ export interface RaceInput {
   bufferPct: number;
   /** Affects only the likely arrivals. Defaults to `road`. */
   terrain?: Race['terrain'];
+  /** Read only on trail. Without it, every leg is run in daylight. */
+  isDark?(legNumber: number, at: number): boolean;
   legs: readonly LegInput[];
 }
 
@@ -35,6 +37,20 @@ export interface Span {
 /** The median arrival, and the range that holds about nine arrivals in ten. */
 export interface LikelyArrival extends Span {
   at: number;
+  /**
+   * When a van should be at the leg's end. Null unless finished legs show that the runner may well arrive ten minutes
+   * or more before `earlyArrivalAt`.
+   */
+  safeAt: number | null;
+}
+
+/** What the likely arrivals have learned from the finished legs. */
+export interface Trend {
+  legCount: number;
+  /** The team's time over its efforts' time: 0.94 is 6% faster. Null until a leg counts. */
+  paceRatio: number | null;
+  /** A runner's time over their time one run earlier, on equal legs. */
+  fatigueRatio: number;
 }
 
 export type GapCause = 'noRunner' | 'noDistance' | 'noFitness';
@@ -103,4 +119,5 @@ export interface Projection {
   forms: ReadonlyMap<string, Form>;
   /** The gaps past the latest real handoff, in course order. Earlier ones block nothing any more. */
   gaps: readonly Gap[];
+  trend: Trend;
 }

@@ -1,13 +1,13 @@
 import { getRaceStatus } from '@/domain/race';
 import { projectTeam } from '@/projection';
 import { doubtAboutTap, recorderOpening } from '@/projection/recording';
-import { racesIn } from '@dev/backtest/splits';
+import { readSplits } from '@dev/backtest/splits';
 import { dataPath } from '@dev/testing/referenceData';
 import { bootPhone, createTestTeam } from '@dev/testing/testTeam';
 import { testWithData } from '@dev/testing/testWithData';
 
 testWithData("a real team's race, tapped leg by leg with restarts on the way, loses nothing", async () => {
-  const [{ runners, legs }] = racesIn(dataPath('splits/overnight-road.jsonl'));
+  const [{ runners, legs }] = readSplits(dataPath('splits/overnight-road.jsonl'));
   const {
     clock,
     record,

@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { buildEstimatePatches } from '@/projection/recording';
 import { simulatedBluetooth } from '@dev/app/simulatedBluetooth';
-import { racesIn } from '@dev/backtest/splits';
+import { readSplits } from '@dev/backtest/splits';
 import { freshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { createAir } from '@dev/radio/air';
@@ -60,7 +60,7 @@ describeWithSupabase('a whole race', () => {
   testWithData(
     'ends with the true times on every phone and on the server, through a night that goes wrong',
     async () => {
-      const race = racesIn(dataPath('splits/overnight-road.jsonl')).find(({ legs }) => legs.length === 36);
+      const race = readSplits(dataPath('splits/overnight-road.jsonl')).find(({ legs }) => legs.length === 36);
       const { clock, air, phones, handsets, hostFor, personOn, teamId, memberIds } = await plannedTeam(race);
       const startAt = clock.now();
       const trueTimes = race.legs.reduce(

@@ -1,0 +1,86 @@
+// Formats backtest results as plain-text tables.
+import { type RaceResult, TERRAINS } from './heldOut';
+import { type Horizon, HORIZONS, type Sample } from './replay';
+import { METHODS, scoreSamples } from './score';
+
+const HORIZON_NAMES: Record<Horizon, string> = {
+  next: 'next arrival',
+  sixAhead: 'six legs ahead',
+  finish: 'finish, first asked',
+  finishThroughout: 'finish, at every handoff',
+};
+
+const LEGEND = `Error (mean absolute) and bias are percentages of the time that remained; a bias below 0 means that runners came later.
+Flat is the pace of the effort, or else of the first leg, × distance. Updated is the runner's average pace so far × distance.
+Width is a percentage of the best time remaining. A missing effort is solved from the runner's first leg, which is not scored.
+A race whose rotation is assumed is left out of the next arrival.`;
+
+export const formatPercent = (fraction: number): string => `${(fraction * 100).toFixed(1)}%`;
+
+export const formatRow = (name: string, cells: (string | number)[]): string =>
+  name.padEnd(28) + cells.map((cell) => String(cell).padStart(9)).join('');
+
+const HEADER = [
+  formatRow('', ['', ...METHODS.flatMap((method) => [method, method]), 'beat', 'likely', 'likely']),
+  formatRow('', [
+    'arrivals',
+    ...METHODS.flatMap(() => ['error', 'bias']),
+    'early',
+    'coverage',
+    'width',
+    'closest',
+  ]),
+];
+
+function writeScoreRow(horizon: Horizon, samples: Sample[]): string {
+  const score = scoreSamples(samples);
+  const fractions = [
+    ...METHODS.flatMap((method) => [score[method].error, score[method].bias]),
+    score.beatEarly,
+    score.coverage,
+    score.width,
+  ];
+  const closest = METHODS.reduce((a, b) => (score[b].error < score[a].error ? b : a));
+  return formatRow(`  ${HORIZON_NAMES[horizon]}`, [samples.length, ...fractions.map(formatPercent), closest]);
+}
+
+function writePhase(title: string, samples: Sample[]): string[] {
+  const rows = HORIZONS.flatMap((horizon) => {
+    const matching = samples.filter((sample) => sample.horizon === horizon);
+    return matching.length > 0 ? writeScoreRow(horizon, matching) : [];
+  });
+  return rows.length > 0 ? [title, ...rows] : [];
+}
+
+function writeTable(name: string, results: RaceResult[], note: string): string {
+  const teamCount = results.reduce((sum, result) => sum + result.teamCount, 0);
+  const title = `${name}: ${teamCount} ${teamCount === 1 ? 'team' : 'teams'}, ${note}`;
+  const samples = results.flatMap((result) => result.samples);
+  if (samples.length === 0)
+    return `${title}\nNo leg has both a projection and an actual time to score it by.`;
+  const before = samples.filter(({ hasEveryoneRun }) => !hasEveryoneRun);
+  const after = samples.filter(({ hasEveryoneRun }) => hasEveryoneRun);
+  return [
+    title,
+    ...HEADER,
+    ...writePhase('Before every runner has run', before),
+    ...writePhase('Once every runner has run', after),
+  ].join('\n');
+}
+
+export function writeReport(results: RaceResult[]): string {
+  const raceTables = results.map((result) =>
+    writeTable(
+      result.name,
+      [result],
+      result.refittedValues
+        ? `held out of a refit that gave ${JSON.stringify(result.refittedValues)}`
+        : 'with the shipped priors',
+    ),
+  );
+  const pooledTables = TERRAINS.flatMap((terrain) => {
+    const matching = results.filter((result) => result.terrain === terrain);
+    return matching.length > 1 ? writeTable(`All ${terrain} races`, matching, 'each scored as above') : [];
+  });
+  return [...raceTables, ...pooledTables, LEGEND].join('\n\n');
+}

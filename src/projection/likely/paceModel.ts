@@ -1,0 +1,106 @@
+// A Gaussian linear model of a leg's time, updated one finished leg at a time by a Kalman filter:
+//
+//   log(actual ÷ formula) = shared terms · features + runner's term + noise
+//
+// Given the shared terms, runners are independent. Each runner's term is therefore stored conditionally, as
+// `logRatio − shared terms · features`, and an update costs the same for 60 runners as for 6.
+import type { Trend } from '../types';
+import type { Priors } from './priors';
+import {
+  addOuterProduct,
+  addScaled,
+  createCovariance,
+  getDotProduct,
+  type Matrix,
+  multiplyMatrix,
+  type Terms,
+  ZERO_TERMS,
+} from './terms';
+
+interface RunnerState {
+  /** Means over the runner's finished legs, shrunk toward 0 by the prior. */
+  logRatio: number;
+  features: Terms;
+  variance: number;
+  /** 1 if the runner's last leg was a slow outlier, -1 if it was a fast one, else 0. */
+  outlierSign: number;
+}
+
+export interface PaceModel {
+  priors: Priors;
+  means: Terms;
+  covariance: Matrix;
+  runners: Map<string, RunnerState>;
+  /** The `outlierSign` of the team's last two finished legs. */
+  outlierSigns: [number, number];
+  /** Sums over the finished legs. */
+  totals: { legCount: number; weight: number; weightedLogRatio: number };
+}
+
+export interface Prediction {
+  logRatio: number;
+  /** The derivative of `logRatio` by each shared term. */
+  gradient: Terms;
+  runnerVariance: number;
+}
+
+export const createPaceModel = (priors: Priors): PaceModel => ({
+  priors,
+  means: priors.means,
+  covariance: createCovariance(priors.deviations),
+  runners: new Map(),
+  outlierSigns: [0, 0],
+  totals: { legCount: 0, weight: 0, weightedLogRatio: 0 },
+});
+
+const getRunnerState = ({ runners, priors }: PaceModel, runnerId: string): RunnerState =>
+  runners.get(runnerId) ?? {
+    logRatio: 0,
+    features: ZERO_TERMS,
+    variance: priors.runnerDeviation ** 2,
+    outlierSign: 0,
+  };
+
+export function predictLeg(model: PaceModel, runnerId: string, features: Terms): Prediction {
+  const runner = getRunnerState(model, runnerId);
+  const gradient = addScaled(features, runner.features, -1);
+  const logRatio = runner.logRatio + getDotProduct(model.means, gradient);
+  return { logRatio, gradient, runnerVariance: runner.variance };
+}
+
+/**
+ * Updates `model` in place with a finished leg. An outlier has less weight the larger its residual is, unless it
+ * repeats the direction of its runner's last leg or of the team's last two legs.
+ */
+export function observeLeg(model: PaceModel, runnerId: string, features: Terms, logRatio: number): void {
+  const { noiseDeviation, outlierThreshold } = model.priors;
+  const runner = getRunnerState(model, runnerId);
+  const { logRatio: predicted, gradient } = predictLeg(model, runnerId, features);
+  const residual = logRatio - predicted;
+
+  const outlierSign = Math.abs(residual) > outlierThreshold ? Math.sign(residual) : 0;
+  const isRepeated =
+    runner.outlierSign === outlierSign || model.outlierSigns.every((sign) => sign === outlierSign);
+  const weight = outlierSign === 0 || isRepeated ? 1 : (outlierThreshold / residual) ** 2;
+  model.outlierSigns = [model.outlierSigns[1], outlierSign];
+
+  const covariances = multiplyMatrix(model.covariance, gradient);
+  const sharedVariance = getDotProduct(covariances, gradient);
+  const residualVariance = (sharedVariance + runner.variance + noiseDeviation ** 2) / weight;
+  model.means = addScaled(model.means, covariances, residual / residualVariance);
+  model.covariance = addOuterProduct(model.covariance, covariances, -1 / residualVariance);
+
+  const gain = runner.variance / (residualVariance - sharedVariance);
+  model.runners.set(runnerId, {
+    logRatio: runner.logRatio + gain * (logRatio - runner.logRatio),
+    features: addScaled(runner.features, gradient, gain),
+    variance: runner.variance * (1 - gain),
+    outlierSign,
+  });
+  model.totals.legCount += 1;
+  model.totals.weight += weight;
+  model.totals.weightedLogRatio += weight * logRatio;
+}
+
+export const getPaceRatio = ({ totals }: PaceModel): Trend['paceRatio'] =>
+  totals.legCount > 0 ? Math.exp(totals.weightedLogRatio / totals.weight) : null;
