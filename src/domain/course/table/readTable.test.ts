@@ -161,6 +161,10 @@ test('the dashes between a message’s parts are not in its places', () => {
   expect(places(read(message, { placeSide: 'end' }))).toEqual(['>Mill Lane', '>Ferry - north']);
 });
 
+test('keeps a leg from a place called Total whose length is the sum of the legs before it', () => {
+  expect(lengths(read('Leg,km,From,To\n1,3,Park,Mill\n2,4,Mill,Total\n3,7,Total,Sea'))).toEqual([3, 4, 7]);
+});
+
 test('names the rows that it leaves out', () => {
   expect(read(`Title\n${HEAD}\n${ROWS}\n\nTotal,21.5,1235,305\nBring a torch`).skippedRows).toEqual([7, 8]);
 });

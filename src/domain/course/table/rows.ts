@@ -22,6 +22,7 @@ export interface SortedRows {
 
 const SUMMARY_ROWS = 5;
 const MOST_LABELS = 6;
+const textRoles = ['startName', 'endName', 'note'] as const;
 
 const isNear = (km: number, otherKm: number) => Math.abs(km - otherKm) <= otherKm * 0.005;
 const labelsOf = ({ cells }: CellRow) =>
@@ -51,6 +52,13 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
   const isNumbered = read.has('number');
   let isBelowTotal = false;
 
+  /** A place or a note may be called "Total", so that label alone never drops a row that is valid as a leg. */
+  function isNumberedTotal(row: CellRow, number: number, km: number): boolean {
+    if (!sumsUp(legs, km, 2) || !says(row, 'total')) return false;
+    const isValidLeg = km <= bounds.legKm.max && legs.every((leg) => leg.number !== number);
+    return !isValidLeg || !textRoles.some((role) => isSummaryLabel(read.text(row, role), 'total'));
+  }
+
   function kindOf(
     row: CellRow,
     number: number | null,
@@ -59,7 +67,7 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
     const text = read.distanceText(row);
     const isEmpty = km === 0 || isBlank(text);
     const names = (side: 'start' | 'end') => labelsOf(row).some((cell) => namesLandmark(cell, side));
-    if (number) return km !== null && sumsUp(legs, km, 2) && says(row, 'total') ? 'other' : 'leg';
+    if (number) return km !== null && isNumberedTotal(row, number, km) ? 'other' : 'leg';
     if (legs.length === 0 && isEmpty && (number === 0 || km === 0 || names('start'))) return 'start';
     if (says(row, 'total')) return 'other';
     // With no leg numbers to go by, "Max" may be a runner and "Average" a rating.

@@ -72,6 +72,6 @@ test('names that look like headings, totals or figures survive an export', () =>
         })),
       ).toEqual(plan);
     }),
-    { seed: 1, numRuns: 300 },
+    { seed: 1, numRuns: 300, endOnFailure: true },
   );
 });
