@@ -2,6 +2,14 @@ export const practice = {
   title: 'Practice race',
   about: 'This team and course are made up, and nothing you do here leaves this phone. Try anything.',
   stale: 'The clock ran on while you were away',
+  failed: 'The practice race could not be saved on this phone. Try again.',
+  stages: {
+    title: 'Start again from',
+    beforeStart: { title: 'Before the start', detail: 'Forty minutes to go' },
+    underWay: { title: 'The first legs', detail: 'Your own leg is next' },
+    night: { title: 'The night', detail: 'Van 1 is asleep, somewhere that it is dark now' },
+    finish: { title: 'The finish', detail: 'The last runner is nearly in' },
+  },
   viewAs: {
     title: 'View it as',
     text: 'Borrow a teammate’s phone to see what their role and their van see.',
@@ -9,7 +17,6 @@ export const practice = {
   },
   reset: {
     title: 'Reset the practice race',
-    detail: 'Back to how it began',
     question: 'Reset the practice race?',
     text: 'The handoffs and edits that you made here are cleared.',
     confirm: 'Reset',

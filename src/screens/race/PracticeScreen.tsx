@@ -1,4 +1,4 @@
-// The practice race's own controls: take a teammate's phone, start again, or leave.
+// The practice race's own controls: take a teammate's phone, jump to a stage of the race, or leave.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import {
   Banner,
   DetailScreen,
   Field,
+  type IconName,
   ListGroup,
   ListRow,
   Loading,
@@ -16,8 +17,16 @@ import {
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useTeam } from '@/hooks/useTeam';
+import type { PracticeStage } from '@/store/practice/stages';
 import { vanTone } from '@/theme';
 import { useConfirmReset } from './useConfirmReset';
+
+const STAGE_ICONS: [PracticeStage, IconName][] = [
+  ['beforeStart', 'timer-sand'],
+  ['underWay', 'run'],
+  ['night', 'weather-night'],
+  ['finish', 'flag-checkered'],
+];
 
 export function PracticeScreen() {
   const { t } = useTranslation();
@@ -35,8 +44,8 @@ export function PracticeScreen() {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  async function reset() {
-    if (await confirmReset()) await thenShowRace(stores.practice.reset);
+  async function resetRace(stage: PracticeStage) {
+    if (await confirmReset()) await thenShowRace(() => stores.practice.reset(stage));
   }
 
   async function viewAs(memberId: string) {
@@ -59,14 +68,20 @@ export function PracticeScreen() {
   return (
     <DetailScreen title={t('practice.title')}>
       <Banner text={t('practice.about')} />
+      <Section title={t('practice.stages.title')}>
+        <ListGroup>
+          {STAGE_ICONS.map(([stage, icon]) => (
+            <ListRow
+              key={stage}
+              icon={icon}
+              title={t(`practice.stages.${stage}.title`)}
+              detail={t(`practice.stages.${stage}.detail`)}
+              onPress={() => resetRace(stage)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
       <ListGroup>
-        <ListRow
-          icon="restart"
-          tone="accent"
-          title={t('practice.reset.title')}
-          detail={t('practice.reset.detail')}
-          onPress={reset}
-        />
         <ListRow
           icon="exit-to-app"
           tone="accent"

@@ -6,19 +6,22 @@ import { teamPrefix } from '@/sync/logStorage';
 import type { CoreStores } from '../coreStores';
 import { PRACTICE_TEAM_ID } from '../teamStore';
 import { writePracticeHistory } from './history';
+import { getStageSchedule, type PracticeStage } from './stages';
 
 const keyOf = (device: number) => `${teamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
 
-export function createPractice(
-  { storage, clock, randomBytes, yieldToEventLoop, localTimeZone }: Services,
-  { team, notices }: CoreStores,
-) {
+export function createPractice(services: Services, { team, notices }: CoreStores) {
+  const { storage, clock, localTimeZone, diagnostics } = services;
   const { open, enter, forget } = team.getState();
-  const complain = () => notices.getState().show({ text: i18n.t('storage.error.storage'), isProblem: true });
 
-  async function begin(): Promise<void> {
-    await yieldToEventLoop();
-    const { changes, people, captain } = writePracticeHistory(clock.now(), localTimeZone, randomBytes);
+  function showError(error: unknown): void {
+    diagnostics.logError('practice.failed', error);
+    notices.getState().show({ text: i18n.t('practice.failed'), isProblem: true });
+  }
+
+  async function createRace(stage: PracticeStage): Promise<void> {
+    const schedule = getStageSchedule(stage, clock.now(), localTimeZone);
+    const { changes, people, captain } = await writePracticeHistory(schedule, services);
     await forget(PRACTICE_TEAM_ID);
     await storage.set(people.map(({ device, secretKey }) => [keyOf(device), base64.encode(secretKey)]));
     await enter(
@@ -41,10 +44,10 @@ export function createPractice(
     /** Carries on where the practice was left, or begins it. */
     start: (): Promise<void> =>
       open(PRACTICE_TEAM_ID)
-        .then((resumed) => (resumed ? undefined : begin()))
-        .catch(complain),
-    reset: (): Promise<void> => begin().catch(complain),
+        .then((resumed) => (resumed ? undefined : createRace('underWay')))
+        .catch(showError),
+    reset: (stage: PracticeStage = 'underWay'): Promise<void> => createRace(stage).catch(showError),
     /** Takes over one teammate's phone, with their role and van. */
-    viewAs: (memberId: string): Promise<void> => become(memberId).catch(complain),
+    viewAs: (memberId: string): Promise<void> => become(memberId).catch(showError),
   };
 }

@@ -2,6 +2,9 @@ import { latestRealHandoff, getRaceStatus } from '@/domain/race';
 import { createMemoryHost } from '@dev/testing/memoryHost';
 import { bootPhone, RACE_START } from '@dev/testing/testTeam';
 import { createVirtualClock } from '@dev/testing/virtualClock';
+import { isNightLeg } from '@/projection';
+import { HOUR_MS } from '@/lib/time';
+import { getRacePosition, getVanStatus } from '@/raceDay';
 import { whileRealTeamOpen } from '../teamStore';
 
 async function practising() {
@@ -41,4 +44,28 @@ test('it keeps edits until it is reset', async () => {
   expect(phone.team.legs[4].distanceKm).toBe(9);
   await phone.stores.practice.reset();
   expect(phone.team.legs[4].distanceKm).toBe(8);
+});
+
+async function jumpToStage(stage, now = RACE_START) {
+  const phone = await bootPhone(createMemoryHost(createVirtualClock(now), 1));
+  await phone.stores.practice.reset(stage);
+  return phone.team;
+}
+
+test('it can jump to before the start', async () => {
+  expect(getRaceStatus(await jumpToStage('beforeStart'), RACE_START)).toBe('planning');
+});
+
+test.each([0, 5, 10, 15, 20])(
+  'it can jump to a night with van 1 asleep, %i hours into any day',
+  async (hours) => {
+    const now = RACE_START + hours * HOUR_MS;
+    const team = await jumpToStage('night', now);
+    expect(isNightLeg(team, getRacePosition(team, 1, now).current.leg.number)).toBe(true);
+    expect(getVanStatus(team, 1, now, 20).state).toBe('sleeping');
+  },
+);
+
+test('it can jump to the finish', async () => {
+  expect(getVanStatus(await jumpToStage('finish'), 2, RACE_START, 20).stop.reason).toBe('finish');
 });

@@ -62,5 +62,8 @@ export const sampleLegs: [end: string, km: number, gainM: number, lossM: number,
   ['Gull Harbour Pier', 8.1, 125, 165, 25],
 ];
 
-/** The legs that are already run when the practice race opens. */
-export const sampleSplitsSec = [2338, 2706, 1861];
+/** How long the team takes over each leg but the last. */
+export const sampleSplitsSec = [
+  2338, 2706, 1861, 3791, 2354, 2953, 2535, 3144, 2626, 2093, 2013, 3218, 2374, 3824, 3167, 2061, 3982, 2453,
+  2873, 3534, 2394, 2973, 2313, 2341, 1850, 2816, 3299, 2194, 3082, 2506, 1957, 2313, 4240, 1760, 4189,
+];
