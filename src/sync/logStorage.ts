@@ -1,19 +1,9 @@
 // A team's log on the phone. Each change is an entry of its own, so that saving is an append, a tombstone erases
 // exactly one body, and damage to one entry costs no other.
-import { equalBytes } from '@noble/curves/utils.js';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { concatBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
-import { type Change, readChange } from '@shared/change';
 import type { Host } from '@/lib/ports';
+import { decodeEntry, encodeEntry, type Entry } from './logEntry';
 
-export interface Entry {
-  change: Change;
-  /** The server holds it. */
-  confirmed: boolean;
-}
-
-const CHECKSUM_BYTES = 4;
+export type { Entry };
 
 /** The 1 is the version of the key layout. Each change carries its own format. */
 export const STORAGE_ROOT = 'legwork/1/';
@@ -21,26 +11,6 @@ export const TEAMS_ROOT = `${STORAGE_ROOT}teams/`;
 
 /** Whatever is stored under this prefix goes when the team is cleared from the phone. */
 export const teamPrefix = (teamId: string): string => `${TEAMS_ROOT}${teamId}/`;
-
-const checksum = (bytes: Uint8Array) => sha256(bytes).subarray(0, CHECKSUM_BYTES);
-
-/** Base64 of a checksum, a byte that says "confirmed", and the change. */
-function encodeEntry({ change, confirmed }: Entry): string {
-  const payload = concatBytes(Uint8Array.of(Number(confirmed)), change.bytes);
-  return base64.encode(concatBytes(checksum(payload), payload));
-}
-
-function decodeEntry(text: string): Entry | null {
-  try {
-    const bytes = base64.decode(text);
-    const payload = bytes.subarray(CHECKSUM_BYTES);
-    if (!equalBytes(checksum(payload), bytes.subarray(0, CHECKSUM_BYTES))) return null;
-    const change = readChange(payload.subarray(1));
-    return change && { change, confirmed: payload[0] === 1 };
-  } catch {
-    return null;
-  }
-}
 
 export function createLogStorage(
   { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,

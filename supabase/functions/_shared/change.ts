@@ -29,6 +29,10 @@ export interface Change extends Draft {
   errorCode: 'newerFormat' | 'invalid' | null;
 }
 
+// The first use of a key builds a table in one blocking call. On Hermes that takes 170 ms with the default window size
+// of 6, and 70 ms with 4, which makes each signature 2 ms slower.
+ed25519.Point.BASE.precompute(4);
+
 const encoder = new Encoder();
 const decoder = new Decoder({ maxArrayLength: 4096, maxMapLength: 4096 });
 const timestampField = decimal(bounds.instant);

@@ -59,10 +59,17 @@ export const day = textThat(
 );
 
 /** Travels as a whole number, which takes a third to a half of the room of a float. */
-export const decimal = (range: Bounds, places = 0): Field<number> => ({
-  pack: (value) => Math.round(value * 10 ** places),
-  unpack: (raw) => within(whole(raw) / 10 ** places, range),
-});
+export function decimal({ min, max }: Bounds, places = 0): Field<number> {
+  const scale = 10 ** places;
+  return {
+    pack: (value) => Math.round(value * scale),
+    unpack(raw) {
+      const value = whole(raw) / scale;
+      assertValid(value >= min && value <= max, value);
+      return value;
+    },
+  };
+}
 
 /** Travels as its distance from the moment the change was made, so a tap's time takes one byte. */
 export const instant: Field<number> = {

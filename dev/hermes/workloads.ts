@@ -1,0 +1,91 @@
+// What the Hermes benchmark and the engine comparison run. It runs on Node too, and imports nothing from it.
+import { base64 } from '@scure/base';
+import { readGpx } from '@/domain/course/gpx/readGpx';
+import { recordPatch } from '@/domain/handoffs';
+import { projectTeam } from '@/projection';
+import { createCoreStores } from '@/store/coreStores';
+import { createPractice } from '@/store/practice';
+import { longGpx, pickedFile } from '../testing/gpxFiles';
+import type { StoredPhone } from '../testing/storedPhone';
+import { createTimedHost } from './timedHost';
+
+const GPX_POINT_COUNT = 50_000;
+
+export interface WorkloadInput {
+  phone: StoredPhone;
+  now: number;
+  /** Base64 of the changes that a teammate's phone delivers in the catch-up. */
+  missedChanges: string[];
+}
+
+function createPhone({ phone, now }: WorkloadInput) {
+  const timedHost = createTimedHost(phone, now);
+  const stores = createCoreStores(timedHost.host);
+  // A screen projects the team whenever it changes.
+  stores.team.subscribe(({ team }) => projectTeam(team));
+
+  async function openTeam() {
+    await stores.team.getState().openLast();
+    const { replica } = stores.team.getState();
+    if (!replica) throw new Error('The stored phone has no team to open');
+    return replica;
+  }
+  return { ...timedHost, stores, openTeam };
+}
+
+export const workloads = {
+  async derive(input: WorkloadInput) {
+    const { team } = await createPhone(input).openTeam();
+    const { race, members, legs, records } = team;
+    return { team: { race, members, legs, records }, projectedLegs: projectTeam(team).legs };
+  },
+
+  open(input: WorkloadInput) {
+    const { measure, openTeam } = createPhone(input);
+    return measure(openTeam);
+  },
+
+  /** Includes the signer's warm-up, which a timer starts after the opening. */
+  async firstTap(input: WorkloadInput) {
+    const { measure, openTeam, runTimers } = createPhone(input);
+    const replica = await openTeam();
+    return measure(async () => {
+      await runTimers();
+      await replica.commit([recordPatch(replica.team, replica.team.legs.length, input.now, 'tap')]);
+    });
+  },
+
+  async catchUp(input: WorkloadInput) {
+    const { measure, openTeam, runTimers } = createPhone(input);
+    const replica = await openTeam();
+    await runTimers();
+    const batch = input.missedChanges.map((text) => base64.decode(text));
+    return measure(async () => {
+      const receipts = await replica.receiveFromPeer(batch);
+      if (receipts.some((receipt) => receipt !== 'added'))
+        throw new Error(`Unexpected receipts: ${receipts}`);
+    });
+  },
+
+  practice(input: WorkloadInput) {
+    const { measure, host, stores } = createPhone(input);
+    return measure(async () => {
+      await createPractice(host, stores).start();
+      if (!stores.team.getState().isPractice)
+        throw new Error(`No practice race: ${host.diagnostics.getLines()}`);
+    });
+  },
+
+  gpx(input: WorkloadInput) {
+    const { measure, host } = createPhone(input);
+    const file = pickedFile(longGpx(GPX_POINT_COUNT, 'watch'));
+    return measure(async () => {
+      const result = await readGpx(file, { pause: host.yieldToEventLoop });
+      if ('cause' in result) throw new Error(`The GPX file was rejected: ${result.cause}`);
+    });
+  },
+};
+
+export type WorkloadResults = {
+  [Name in keyof typeof workloads]: Awaited<ReturnType<(typeof workloads)[Name]>>;
+};
