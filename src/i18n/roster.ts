@@ -1,8 +1,11 @@
 // Short lines about legs and the people who run them.
+import { enUS } from 'date-fns/locale/en-US';
 import type { Effort, Leg, Member, Team } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
-import { totalGainM, totalKm } from '@/domain/roster/assignments';
+import { sumLoad } from '@/domain/roster/assignments';
 import { projectTeam } from '@/projection';
+import type { SlotDetails } from '@/projection/runningOrder/slots';
+import type { Goal, Suggestion } from '@/projection/runningOrder/suggest';
 import { i18n } from '.';
 import type { Format } from './format';
 
@@ -24,14 +27,50 @@ export const legsText = (legs: readonly Leg[], format: Format): string =>
     ? i18n.t('roster.noLegs')
     : i18n.t('roster.legs', { count: legs.length, numbers: legNumbersText(legs, format) });
 
-/** "24.0 km · 310 m up", and nothing for no legs. */
-export const terrainText = (legs: readonly Leg[], format: Format): string =>
-  legs.length === 0
-    ? ''
-    : dotted(
-        format.distance(totalKm(legs) || null),
-        i18n.t('roster.climb', { height: format.height(totalGainM(legs)) }),
-      );
+/** "24.0 km · 310 m up · 95 m down", and nothing for no legs. */
+export function terrainText(legs: readonly Leg[], format: Format): string {
+  if (legs.length === 0) return '';
+  const { distanceKm, gainM, lossM } = sumLoad(legs);
+  return dotted(
+    format.distance(distanceKm || null),
+    i18n.t('roster.climb', { height: format.height(gainM) }),
+    lossM > 0 && i18n.t('roster.descent', { height: format.height(lossM) }),
+  );
+}
+
+/** "at most 24.0 km", "a van with Ana". */
+export function describeWish(
+  team: Team,
+  { preferences }: Member,
+  kind: keyof Member['preferences'],
+  format: Format,
+): string {
+  return i18n.t(`roster.wishes.summary.${kind}`, {
+    distance: format.distance(preferences.maxKm),
+    name: format.name(team.membersById.get(preferences.rideWithId ?? '')),
+  });
+}
+
+/** "Would like at most 24.0 km and little climbing", and nothing for no wishes. */
+export function describeWishes(team: Team, member: Member, format: Format): string {
+  const wishes = (['maxKm', 'avoidsClimbs', 'avoidsDescents', 'rideWithId'] as const)
+    .filter((kind) => member.preferences[kind] && (kind !== 'rideWithId' || team.race.vanCount === 2))
+    .map((kind) => describeWish(team, member, kind, format));
+  return wishes.length === 0 ? '' : i18n.t('roster.wishes.list', { wishes: format.list(wishes) });
+}
+
+/** "Fastest runner, 2nd hardest legs". */
+export function describeSlotReason(
+  { goal, ranks }: Suggestion,
+  { isPinned, runner }: SlotDetails,
+  index: number,
+): string {
+  if (isPinned) return i18n.t('roster.suggest.pinned');
+  const { speed = 1, demand = 1 } = ranks[index] ?? {};
+  const describeRank = (kind: 'speed' | Goal, count: number) =>
+    i18n.t(`roster.suggest.rank.${kind}`, { count, ordinalRank: enUS.localize.ordinalNumber(count) });
+  return `${runner.fitness ? describeRank('speed', speed) : i18n.t('roster.noEffort')}, ${describeRank(goal, demand)}`;
+}
 
 /** "Fri 06:00", and nothing while it cannot be projected. */
 export function startText(team: Team, leg: Leg, format: Format): string {

@@ -1,36 +1,51 @@
 // What the plan asks of one runner.
 import type { Leg, Team } from '@/domain/entities';
-import { legsOf, totalGainM, totalKm } from '@/domain/roster/assignments';
+import { getRunnerTotalKm, listRunnerLegs, type Load, sumLoad, totalKm } from '@/domain/roster/assignments';
+import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
 import { isNightLeg } from './night';
 import { projectTeam } from './projectTeam';
 
-export interface Workload {
+export interface Workload extends Load {
   legs: readonly Leg[];
-  distanceKm: number;
-  gainM: number;
-  /** From the end of one of their legs to the start of their next. Null with one leg, or with a time unknown. */
+  /** A turn is `race.legsPerTurn` consecutive legs. */
+  longestTurn: { distanceKm: number; legCount: number };
+  /** From the end of one turn to the start of the next. Null with one turn, or with a time unknown. */
   shortestRestSec: number | null;
   nightLegCount: number;
 }
 
-function shortestRestSec(team: Team, legs: readonly Leg[]): number | null {
-  const times = legs.map(({ number }) => projectTeam(team).legs[number - 1]);
-  const restsMs = times.slice(1).map((next, index) => {
-    const last = times[index];
-    return (next?.startAt ?? NaN) - (last?.actualArrivalAt ?? last?.bestArrivalAt ?? NaN);
+function groupByTurn(team: Team, legs: readonly Leg[]): Leg[][] {
+  const turns = new Map<number, Leg[]>();
+  for (const leg of legs) addTo(turns, Math.ceil(leg.number / team.race.legsPerTurn), leg);
+  return [...turns.values()];
+}
+
+function getShortestRestSec(team: Team, turns: readonly Leg[][]): number | null {
+  const getTimes = (leg: Leg | undefined) => leg && projectTeam(team).legs[leg.number - 1];
+  const restsMs = turns.slice(1).map(([firstLeg], index) => {
+    const previous = getTimes(turns[index]?.at(-1));
+    return (
+      (getTimes(firstLeg)?.startAt ?? NaN) - (previous?.actualArrivalAt ?? previous?.bestArrivalAt ?? NaN)
+    );
   });
   const shortestMs = Math.min(...restsMs);
   return Number.isFinite(shortestMs) ? Math.max(0, shortestMs / SECOND_MS) : null;
 }
 
-export function workloadOf(team: Team, runnerId: string): Workload {
-  const legs = legsOf(team, runnerId);
+export function getLegsWorkload(team: Team, legs: readonly Leg[]): Workload {
+  const turns = groupByTurn(team, legs);
+  const [longestTurn = []] = [...turns].sort((a, b) => totalKm(b) - totalKm(a));
   return {
     legs,
-    distanceKm: totalKm(legs),
-    gainM: totalGainM(legs),
-    shortestRestSec: shortestRestSec(team, legs),
+    ...sumLoad(legs),
+    longestTurn: { distanceKm: totalKm(longestTurn), legCount: longestTurn.length },
+    shortestRestSec: getShortestRestSec(team, turns),
     nightLegCount: legs.filter(({ number }) => isNightLeg(team, number)).length,
   };
 }
+
+export const getWorkload = (team: Team, runnerId: string): Workload => ({
+  ...getLegsWorkload(team, listRunnerLegs(team, runnerId)),
+  distanceKm: getRunnerTotalKm(team, runnerId),
+});

@@ -3,6 +3,7 @@ import { Avatar, type PickerOption, TextDisc } from '@/components/ui';
 import type { Leg, Member, Team } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
 import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
@@ -19,9 +20,9 @@ export function memberOption(
     value: member.id,
     label: format.name(member),
     detail: dotted(
-      format.van(member.van),
+      hasTwoVans(team) && format.van(member.van),
       outText(member),
-      legsText(legs, format),
+      member.isDriver ? i18n.t('roster.driver') : legsText(legs, format),
       legs.length > 0 && format.distance(totalKm(legs)),
     ),
     left: <Avatar name={member.name} tone={vanTone(member.van)} size={40} />,

@@ -3,11 +3,11 @@ import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { projectTeam, resultsOf } from '@/projection';
 import { effectOf } from '@/projection/effect';
 import { exchangeJustPassed, legsAhead, likeliestExchange } from '@/projection/misfiled';
-import { workloadOf } from '@/projection/workload';
+import { getWorkload } from '@/projection/workload';
 import { previewTeam } from '@/sync/preview';
 import { buildUndoPatches } from '@/sync/revert';
 import { deleteRecordPatch, recordPatch } from '../handoffs';
-import { usualRunners } from '../roster/rotation';
+import { getRotation } from '../roster/rotation';
 import {
   adjustmentsInEffect,
   adjustPatches,
@@ -102,7 +102,7 @@ describe('a runner is out', () => {
     const covered = apply(team, takeOut(team, 8, 20));
     const hurt = apply(covered, takeOut(covered, 12, 36));
     expect(Object.values(takers(shareOut(hurt, runner(10), 22)))).not.toContain(12);
-    expect(usualRunners(hurt)).toHaveLength(10);
+    expect(getRotation(hurt).slots).toHaveLength(10);
   });
 
   test('a leg that two captains, apart, leave with a runner who is out is found and can be covered', () => {
@@ -246,7 +246,7 @@ test('"two minutes ago" means the last tap just after it, and the awaited exchan
 
 test('a runner’s load shows what covering costs them', () => {
   const covered = apply(team, coverPatches(runner(8), shareOut(team, runner(8), 20), null));
-  expect([team, covered].map((plan) => workloadOf(plan, runner(12).id))).toMatchObject([
+  expect([team, covered].map((plan) => getWorkload(plan, runner(12).id))).toMatchObject([
     { distanceKm: 24, nightLegCount: 2, shortestRestSec: expect.closeTo((11 * LEG_MS) / 1000, 0) },
     { distanceKm: 32, nightLegCount: 3, shortestRestSec: expect.closeTo((3 * LEG_MS) / 1000, 0) },
   ]);

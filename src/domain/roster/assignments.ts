@@ -30,7 +30,17 @@ export const listRunnerLegs = (team: Team, runnerId: string): Leg[] =>
 export const getRunnerTotalKm = (team: Team, runnerId: string): number =>
   listRunnerLegs(team, runnerId).reduce((sum, leg) => sum + getRunnerLegKm(leg, runnerId), 0);
 
-export const totalGainM = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.gainM, 0);
+export interface Load {
+  distanceKm: number;
+  gainM: number;
+  lossM: number;
+}
+
+export const sumLoad = (legs: readonly Leg[]): Load => ({
+  distanceKm: totalKm(legs),
+  gainM: legs.reduce((sum, leg) => sum + leg.gainM, 0),
+  lossM: legs.reduce((sum, leg) => sum + leg.lossM, 0),
+});
 
 /** A pace that was set for the leg belonged to its last runner, so it goes with them. */
 export function assignPatches(leg: Leg, runnerId: string | null): Patch<'legs'>[] {

@@ -1,5 +1,6 @@
 // Roster entries, which a captain adds by name, and the members who claim them.
 import type { Member, Patch, Team } from '../entities';
+import { listRunnerLegs } from './assignments';
 import { getNameKey } from './names';
 
 export const listUnclaimedEntries = (team: Team): Member[] =>
@@ -7,6 +8,15 @@ export const listUnclaimedEntries = (team: Team): Member[] =>
 
 /** A member can claim at most one roster entry. */
 export const canClaim = (member: Member): boolean => member.hasAccount && member.claimedEntry === null;
+
+/** True if `member` has joined but has no part in the plan, while an entry that may be theirs is unclaimed. */
+export const shouldOfferClaim = (team: Team, member: Member): boolean =>
+  canClaim(member) &&
+  member.role !== 'captain' &&
+  !member.isDriver &&
+  !team.race.runningOrder.includes(member.id) &&
+  listRunnerLegs(team, member.id).length === 0 &&
+  listUnclaimedEntries(team).length > 0;
 
 const splitName = (name: string): string[] =>
   getNameKey(name)
@@ -57,7 +67,7 @@ export function redirectToClaimedEntries(team: Team, patches: readonly Patch[]):
         const { van, isDriver, isPinned, outFromLeg } = patch.set;
         const id = getStoredId(patch.id);
         const isWritten = patches.some((other) => other.table === 'members' && other.id === id);
-        return isWritten ? patch : [patch, { ...patch, id, set: { van, isDriver, isPinned, outFromLeg } }];
+        return isWritten ? patch : [{ ...patch, id, set: { van, isDriver, isPinned, outFromLeg } }, patch];
       }
       default:
         return patch;

@@ -1,59 +1,103 @@
-// The usual plan: runners take the legs in turn, and the first half of them ride in van 1.
+// The rotation: runners take the legs in turn, in the stored running order.
 import { ONLY_ROW } from '@shared/ids';
-import type { Leg, Member, Patch, Team, Van } from '../entities';
-import { assignPatches, legsOf, legsToRun } from './assignments';
-import { backInPatches } from './members';
+import type { Leg, Member, Patch, Race, Team, Van } from '../entities';
+import { assignPatches, legsToRun } from './assignments';
+import { buildVanCountPatches, getDefaultVan } from './vans';
 
-const VAN_SEATS = 6;
-const LEAST_SHARE_RUNNING = 0.75;
-
-export const usualVanCount = (runnerCount: number): Van => (runnerCount > VAN_SEATS ? 2 : 1);
-
-export const vanAt = (place: number, runnerCount: number, vanCount = usualVanCount(runnerCount)): Van =>
-  place < runnerCount / vanCount ? 1 : 2;
-
-/** The stored running order, then anyone else who has a leg, by their first leg. */
-function lineUp({ race, legs, membersById }: Team): Member[] {
-  const ids = new Set([...race.runningOrder, ...legs.flatMap(({ runnerId }) => runnerId ?? [])]);
-  return [...ids].flatMap((id) => membersById.get(id) ?? []);
+/** One position in the running order. */
+export interface Slot {
+  runnerId: string;
+  van: Van;
+  isPinned: boolean;
 }
 
-/** Everyone, van by van. It holds still while single legs change hands. */
-export const runningOrder = (team: Team): Member[] =>
-  [...new Set([...lineUp(team), ...team.members])].sort((a, b) => a.van - b.van);
-
-/**
- * Those who have legs, once every leg is given out. Until then everyone, bar a few who look like drivers, being
- * in no line-up and having no effort. Even they run where that makes the legs share out evenly.
- */
-export function usualRunners(team: Team): Member[] {
-  const everyone = runningOrder(team).filter(({ outFromLeg }) => !outFromLeg);
-  const running = everyone.filter(({ id }) => legsOf(team, id).length > 0);
-  if (running.length > 0 && legsOf(team, null).length === 0) return running;
-  const linedUp = lineUp(team);
-  const listed = everyone.filter((member) => linedUp.includes(member));
-  const likely = everyone.filter((member) => member.fitness || linedUp.includes(member));
-  const fits = ({ length }: Member[]) =>
-    length >= everyone.length * LEAST_SHARE_RUNNING && team.legs.length % length === 0;
-  return [everyone, likely, listed].find(fits) ?? everyone;
+export interface Rotation extends Pick<Race, 'legsPerTurn' | 'vanCount'> {
+  slots: readonly Slot[];
 }
 
-/** The legs still to run that fall to one place in the order, counted from 0. */
-export const legsAt = (team: Team, place: number, runnerCount: number): Leg[] =>
-  legsToRun(team).filter(({ number }) => (number - 1) % runnerCount === place);
+const listOrderedMembers = ({ race, membersById }: Team): Member[] =>
+  race.runningOrder.flatMap((id) => membersById.get(id) ?? []);
 
-export const rotationPatches = (team: Team, runners: readonly Member[], vanCount?: Van): Patch[] => [
-  { table: 'race', id: ONLY_ROW, set: { runningOrder: runners.map(({ id }) => id) } },
-  ...runners.flatMap((runner, place): Patch[] => [
-    { table: 'members', id: runner.id, set: { van: vanAt(place, runners.length, vanCount) } },
-    ...backInPatches(runner),
-    ...legsAt(team, place, runners.length).flatMap((leg) => assignPatches(leg, runner.id)),
-  ]),
-];
+export const canRun = ({ isDriver, outFromLeg }: Member): boolean => !isDriver && outFromLeg === null;
 
-/** A runner changes places with whoever is there, someone new pushes in, and no place takes them out. */
-export function withPlace(order: readonly string[], id: string, place: number | null): string[] {
-  if (place === null) return order.filter((other) => other !== id);
-  if (!order.includes(id)) return [...order.slice(0, place), id, ...order.slice(place)];
-  return order.map((other, at) => (at === place ? id : other === id ? (order[place] ?? id) : other));
+export const toSlot = ({ id, van, isPinned }: Member): Slot => ({ runnerId: id, van, isPinned });
+
+/** Everyone, van by van: the running order, then other runners, then drivers. */
+export const listRosterMembers = (team: Team): Member[] =>
+  [...new Set([...listOrderedMembers(team), ...team.members])].sort(
+    (a, b) => a.van - b.van || Number(a.isDriver) - Number(b.isDriver),
+  );
+
+export const getRotation = (team: Team): Rotation => ({
+  slots: listOrderedMembers(team).filter(canRun).map(toSlot),
+  legsPerTurn: team.race.legsPerTurn,
+  vanCount: team.race.vanCount,
+});
+
+export const getSlotIndex = ({ slots, legsPerTurn }: Rotation, leg: Leg): number =>
+  Math.floor((leg.number - 1) / legsPerTurn) % slots.length;
+
+/** The legs still to run that belong to the slot at `slotIndex`. */
+export const listSlotLegs = (team: Team, rotation: Rotation, slotIndex: number): Leg[] =>
+  legsToRun(team).filter((leg) => getSlotIndex(rotation, leg) === slotIndex);
+
+/** Sets only what differs, so that a teammate's concurrent edit stands. */
+function buildSlotMemberPatches(member: Member, { van, isPinned }: Slot): Patch[] {
+  const set = {
+    van: van === member.van ? undefined : van,
+    isPinned: isPinned === member.isPinned ? undefined : isPinned,
+    outFromLeg: member.outFromLeg === null ? undefined : null,
+  };
+  return [{ table: 'members', id: member.id, set }];
 }
+
+export function buildRotationPatches(team: Team, rotation: Rotation): Patch[] {
+  const { slots, legsPerTurn, vanCount } = rotation;
+  const runningOrder = slots.map(({ runnerId }) => runnerId);
+  return [
+    { table: 'race', id: ONLY_ROW, set: { runningOrder, legsPerTurn, vanCount } },
+    ...buildVanCountPatches(team, vanCount).filter(({ id }) => !runningOrder.includes(id)),
+    ...slots.flatMap((slot, slotIndex) => {
+      const member = team.membersById.get(slot.runnerId);
+      return [
+        ...(member ? buildSlotMemberPatches(member, slot) : []),
+        ...listSlotLegs(team, rotation, slotIndex).flatMap((leg) => assignPatches(leg, slot.runnerId)),
+      ];
+    }),
+  ];
+}
+
+/** Puts the runners of `slots` in the order of `runnerIds`. Each slot keeps its van, and each runner their pin. */
+export const reorderSlots = (slots: readonly Slot[], runnerIds: readonly string[]): Slot[] =>
+  slots.map((slot, index) => ({
+    ...(slots.find(({ runnerId }) => runnerId === runnerIds[index]) ?? slot),
+    van: slot.van,
+  }));
+
+/** Swaps `member` with the runner at `index`, or inserts them there if they have no slot. Null removes them. */
+export function moveRunner(slots: readonly Slot[], member: Member, index: number | null): Slot[] {
+  if (index === null) return slots.filter(({ runnerId }) => runnerId !== member.id);
+  const runnerIds = slots.map(({ runnerId }) => runnerId);
+  const currentIndex = runnerIds.indexOf(member.id);
+  if (currentIndex < 0) {
+    const van = (slots[index] ?? slots.at(-1))?.van ?? 1;
+    return [...slots.slice(0, index), { ...toSlot(member), van }, ...slots.slice(index)];
+  }
+  runnerIds[currentIndex] = runnerIds[index] ?? member.id;
+  runnerIds[index] = member.id;
+  return reorderSlots(slots, runnerIds);
+}
+
+/** Adds `members` at the end. Unless anyone has been put in van 2, they get the default vans. */
+export function appendRunners({ slots, vanCount }: Rotation, members: readonly Member[]): Slot[] {
+  const addedSlots = members.map(toSlot).sort((a, b) => a.van - b.van);
+  const allSlots = [...slots, ...addedSlots];
+  if (vanCount === 2 && allSlots.some(({ van }) => van === 2)) return allSlots;
+  return allSlots.map((slot, index) => ({ ...slot, van: getDefaultVan(index, allSlots.length, vanCount) }));
+}
+
+/** Gives van 1 the first slots and van 2 the rest, in equal shares, moving as few runners between vans as possible. */
+export const arrangeVans = (slots: readonly Slot[], vanCount: Race['vanCount']): Slot[] =>
+  [...slots]
+    .sort((a, b) => (vanCount === 2 ? a.van - b.van : 0))
+    .map((slot, index) => ({ ...slot, van: vanCount === 2 && index >= slots.length / 2 ? 2 : 1 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { asRow, memberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, DetailScreen, ListGroup, ListRow } from '@/components/ui';
-import { runningOrder } from '@/domain/roster/rotation';
+import { listRosterMembers } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useCan, useTeam } from '@/hooks/useTeam';
@@ -35,9 +35,11 @@ export function AssignLegScreen({ route: { params } }: { route: { params: { legI
     >
       {leg.number <= projection.reached && <Banner text={t('roster.assign.finished')} />}
       <ListGroup>
-        {runningOrder(team).map((member) => (
-          <ListRow key={member.id} {...asRow(memberOption(team, member, format))} {...choice(member.id)} />
-        ))}
+        {listRosterMembers(team)
+          .filter(({ isDriver }) => !isDriver)
+          .map((member) => (
+            <ListRow key={member.id} {...asRow(memberOption(team, member, format))} {...choice(member.id)} />
+          ))}
       </ListGroup>
       <ListGroup>
         <ListRow

@@ -17,11 +17,11 @@ export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
   const { reached } = useProjection();
   return (
     <Row wrap>
-      {legs.map(({ id, number, distanceKm }) => {
+      {legs.map(({ id, number, name, distanceKm }) => {
         const mark = number <= reached ? 'finished' : isNightLeg(team, number) && 'atNight';
         return (
           <View key={id} style={styles.third}>
-            <LegChip {...{ id, number, distanceKm, mark, tone }} />
+            <LegChip {...{ id, number, name, distanceKm, mark, tone }} />
           </View>
         );
       })}
@@ -29,12 +29,12 @@ export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
   );
 }
 
-interface ChipProps extends Pick<Leg, 'id' | 'number' | 'distanceKm'> {
+interface ChipProps extends Pick<Leg, 'id' | 'number' | 'name' | 'distanceKm'> {
   mark: 'finished' | 'atNight' | false;
   tone: Tone;
 }
 
-const LegChip = memo(function LegChip({ id, number, distanceKm, mark, tone }: ChipProps) {
+const LegChip = memo(function LegChip({ id, number, name, distanceKm, mark, tone }: ChipProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -44,7 +44,7 @@ const LegChip = memo(function LegChip({ id, number, distanceKm, mark, tone }: Ch
   const look = [styles.chip, { backgroundColor: tone === 'warning' ? colors.raised : tint(colors[tone]) }];
   const title = t('roster.leg', { number });
   const distance = format.distance(distanceKm);
-  const label = [title, distance, mark && t(`roster.${mark}`)].filter(Boolean).join(', ');
+  const label = [title, name, distance, mark && t(`roster.${mark}`)].filter(Boolean).join(', ');
   const content = (
     <>
       <Row gap="xs">
@@ -53,6 +53,11 @@ const LegChip = memo(function LegChip({ id, number, distanceKm, mark, tone }: Ch
         </Text>
         {mark && <Icon name={mark === 'finished' ? 'check-bold' : 'weather-night'} size={14} tone={tone} />}
       </Row>
+      {!!name && (
+        <Text variant="small" numberOfLines={1}>
+          {name}
+        </Text>
+      )}
       <Text variant="small">{distance}</Text>
     </>
   );

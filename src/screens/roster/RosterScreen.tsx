@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getVanChoices } from '@/components/roster/choices';
 import { Button, type Choice, EmptyState, FilterChips, Row, Stack, TabScreen, Text } from '@/components/ui';
 import type { Van } from '@/domain/entities';
 import { isUnplanned } from '@/domain/roster/assignments';
-import { runningOrder } from '@/domain/roster/rotation';
+import { shouldOfferClaim } from '@/domain/roster/claims';
+import { listRosterMembers } from '@/domain/roster/rotation';
+import { hasTwoVans, listVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
-import { useCan, useTeam } from '@/hooks/useTeam';
-import { vanChoices } from './choices';
-import { ClaimBanner, ClaimPicker } from './ClaimBanner';
+import { useCan, useIsPractice, useMe, useTeam } from '@/hooks/useTeam';
+import { ClaimCard, ClaimPicker } from './ClaimCard';
 import { DragArea } from './drag/DragArea';
 import { MemberCard } from './MemberCard';
 import { StrandedLegs } from './StrandedLegs';
@@ -22,15 +24,20 @@ export function RosterScreen() {
   const format = useFormat();
   const team = useTeam();
   const canEdit = useCan('editRoster');
-  const { claim, isBusy } = useClaims();
+  const me = useMe();
+  const isPractice = useIsPractice();
+  const { claim, confirmClaim, isBusy } = useClaims();
+  const [isClaimDeclined, setIsClaimDeclined] = useState(false);
   const [isClaiming, setIsClaiming] = useState(false);
   const [van, setVan] = useState<Van | 'all'>('all');
   const isPlanned = !isUnplanned(team);
   const isAlone = canEdit && team.members.length === 1 && !isPlanned;
-  const members = runningOrder(team).filter((member) => isAlone || van === 'all' || member.van === van);
+  const members = listRosterMembers(team).filter(
+    (member) => !hasTwoVans(team) || van === 'all' || member.van === van,
+  );
   const filters: Choice<Van | 'all'>[] = [
     { value: 'all', label: t('roster.filter.all') },
-    ...vanChoices(format),
+    ...getVanChoices(listVans(team), format),
   ];
   const paste = { icon: 'content-paste', onPress: () => navigation.navigate('PasteRunners') } as const;
 
@@ -50,18 +57,20 @@ export function RosterScreen() {
         icon="plus"
         label={t('roster.add')}
         accessibilityLabel={t('roster.addRunner')}
-        onPress={() => navigation.navigate('Member')}
+        onPress={() => navigation.navigate('MemberForm')}
       />
     </>
   );
 
   const header = (
     <Stack gap="md">
+      {!isPractice && !isClaimDeclined && shouldOfferClaim(team, me) && (
+        <ClaimCard isBusy={isBusy} onClaim={claim} onFind={() => setIsClaiming(true)} />
+      )}
       <SummaryCard />
-      <ClaimBanner isBusy={isBusy} onFind={() => setIsClaiming(true)} />
       <StrandedLegs />
       {!isAlone && <UnassignedLegs />}
-      {!isAlone && (
+      {hasTwoVans(team) && (
         <FilterChips label={t('roster.filter.label')} options={filters} value={van} onChange={setVan} />
       )}
       {canEdit && isPlanned && (
@@ -92,14 +101,14 @@ export function RosterScreen() {
         data={members}
         renderItem={({ item }) => <MemberCard member={item} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Text tone="secondary" align="center">
-            {t('roster.filter.emptyVan')}
-          </Text>
-        }
         ListFooterComponent={isAlone ? invitation : null}
       />
-      {isClaiming && <ClaimPicker onPick={claim} onClose={() => setIsClaiming(false)} />}
+      {isClaiming && (
+        <ClaimPicker
+          onPick={(entryId) => (entryId ? confirmClaim(entryId) : setIsClaimDeclined(true))}
+          onClose={() => setIsClaiming(false)}
+        />
+      )}
     </TabScreen>
   );
 }

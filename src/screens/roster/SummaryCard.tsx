@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Divider, IconButton, Row, Stack, Tag, Text, useConfirm } from '@/components/ui';
+import { hasTwoVans, listVans } from '@/domain/roster/vans';
 import { useOnlineActions } from '@/hooks/useAccount';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
@@ -11,7 +12,9 @@ import { fonts, vanTone } from '@/theme';
 
 export function SummaryCard() {
   const { t } = useTranslation();
-  const { members } = useTeam();
+  const team = useTeam();
+  const { members } = team;
+  const driverCount = members.filter(({ isDriver }) => isDriver).length;
   const isPractice = useIsPractice();
   return (
     <Card raised gap="md">
@@ -24,15 +27,13 @@ export function SummaryCard() {
             {t('roster.summary.people', { count: members.length })}
           </Text>
         </Row>
-        <Row gap="xs">
-          {([1, 2] as const).map((van) => {
-            const count = members.filter((member) => member.van === van).length;
-            return (
-              count > 0 && (
-                <Tag key={van} label={t('roster.summary.inVan', { van, count })} tone={vanTone(van)} />
-              )
-            );
-          })}
+        <Row wrap gap="xs" style={styles.tags}>
+          {hasTwoVans(team) &&
+            listVans(team).map((van) => {
+              const count = members.filter((member) => member.van === van).length;
+              return <Tag key={van} label={t('roster.summary.inVan', { van, count })} tone={vanTone(van)} />;
+            })}
+          {driverCount > 0 && <Tag label={t('roster.summary.drivers', { count: driverCount })} tone="info" />}
         </Row>
       </Row>
       {!isPractice && <Divider />}
@@ -108,4 +109,7 @@ function Invite() {
   );
 }
 
-const styles = StyleSheet.create({ code: { fontFamily: fonts.mono, letterSpacing: 2 } });
+const styles = StyleSheet.create({
+  tags: { flexShrink: 1 },
+  code: { fontFamily: fonts.mono, letterSpacing: 2 },
+});

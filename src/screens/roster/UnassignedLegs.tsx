@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, Row, Text } from '@/components/ui';
 import { isUnplanned, legsOf } from '@/domain/roster/assignments';
-import { rotationPatches, usualRunners } from '@/domain/roster/rotation';
+import { buildRotationPatches, canRun, getRotation } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
 import { legNumbersText } from '@/i18n/roster';
@@ -45,23 +45,36 @@ function RotationOffer() {
   const format = useFormat();
   const team = useTeam();
   const save = useSave();
-  const runners = usualRunners(team);
+  const rotation = getRotation(team);
+  const runners = rotation.slots.map(({ runnerId }) => team.membersById.get(runnerId));
+  const omittedNames = team.members
+    .filter((member) => canRun(member) && !runners.includes(member))
+    .map(format.name);
+  const chooseOrder = { label: t('roster.order.open'), onPress: () => navigation.navigate('RunningOrder') };
+  if (runners.length === 0)
+    return (
+      <>
+        <Text>{t('roster.unassigned.noOrder')}</Text>
+        <Button {...chooseOrder} />
+      </>
+    );
+
   const ends = { first: format.name(runners[0]), last: format.name(runners.at(-1)) };
   return (
     <>
       <Text>{t('roster.unassigned.rotation', { count: runners.length, ...ends })}</Text>
+      {omittedNames.length > 0 && (
+        <Text>
+          {t('roster.unassigned.leftOut', { count: omittedNames.length, names: format.list(omittedNames) })}
+        </Text>
+      )}
       <Button
         icon="autorenew"
         haptic="commit"
         label={t('roster.unassigned.fill')}
-        onPress={() => save(rotationPatches(team, runners), t('roster.order.done'))}
+        onPress={() => save(buildRotationPatches(team, rotation), t('roster.order.done'))}
       />
-      <Button
-        variant="text"
-        size="small"
-        label={t('roster.order.open')}
-        onPress={() => navigation.navigate('RunningOrder')}
-      />
+      <Button variant="text" size="small" {...chooseOrder} />
     </>
   );
 }

@@ -5,17 +5,38 @@ import type { Workload } from '@/projection/workload';
 
 const SHORT_REST_SEC = 2 * 3600;
 
-export function WorkloadFacts({ distanceKm, gainM, shortestRestSec, nightLegCount }: Workload) {
+interface Props {
+  workload: Workload;
+  /** Night legs are always shown. */
+  show: readonly ('totals' | 'longestTurn' | 'rest')[];
+}
+
+export function WorkloadFacts({ workload, show }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { distanceKm, gainM, lossM, longestTurn, shortestRestSec, nightLegCount } = workload;
   return (
     <Facts>
-      <Fact icon="map-marker-distance" text={format.distance(distanceKm)} />
-      <Fact icon="trending-up" text={t('roster.climb', { height: format.height(gainM) })} />
+      {show.includes('totals') && (
+        <>
+          <Fact icon="map-marker-distance" text={format.distance(distanceKm || null)} />
+          <Fact icon="trending-up" text={t('roster.climb', { height: format.height(gainM) })} />
+          <Fact icon="trending-down" text={t('roster.descent', { height: format.height(lossM) })} />
+        </>
+      )}
+      {show.includes('longestTurn') && longestTurn.distanceKm > 0 && (
+        <Fact
+          icon="arrow-expand-horizontal"
+          text={t('roster.longest', {
+            count: longestTurn.legCount,
+            distance: format.distance(longestTurn.distanceKm),
+          })}
+        />
+      )}
       {nightLegCount > 0 && (
         <Fact icon="weather-night" text={t('roster.nightLegs', { count: nightLegCount })} />
       )}
-      {shortestRestSec !== null && (
+      {show.includes('rest') && shortestRestSec !== null && (
         <Fact
           icon="bed-outline"
           tone={shortestRestSec < SHORT_REST_SEC ? 'warning' : undefined}

@@ -1,14 +1,18 @@
 import type { Screens } from '../screenTypes';
 import { AssignLegScreen } from './AssignLegScreen';
-import { MemberScreen } from './MemberScreen';
+import { MemberFormScreen } from './member/MemberFormScreen';
+import { MemberScreen } from './member/MemberScreen';
+import { WishesScreen } from './member/WishesScreen';
+import { RunningOrderScreen } from './order/RunningOrderScreen';
 import { PasteRunnersScreen } from './PasteRunnersScreen';
-import { RunningOrderScreen } from './RunningOrderScreen';
 
 export { RosterScreen } from './RosterScreen';
 
 export type RosterRoutes = {
-  /** With no member, it adds a runner. */
-  Member: { memberId: string } | undefined;
+  Member: { memberId: string };
+  /** With no `memberId`, it adds someone. */
+  MemberForm: { memberId: string } | undefined;
+  Wishes: { memberId: string };
   AssignLeg: { legId: string };
   PasteRunners: undefined;
   RunningOrder: undefined;
@@ -17,7 +21,9 @@ export type RosterRoutes = {
 const options = { animation: 'slide_from_bottom' } as const;
 
 export const rosterScreens: Screens<RosterRoutes> = {
-  Member: { screen: MemberScreen, options },
+  Member: { screen: MemberScreen },
+  MemberForm: { screen: MemberFormScreen, options },
+  Wishes: { screen: WishesScreen, options },
   AssignLeg: { screen: AssignLegScreen, options },
   PasteRunners: { screen: PasteRunnersScreen, options },
   RunningOrder: { screen: RunningOrderScreen, options },

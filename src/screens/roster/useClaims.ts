@@ -15,7 +15,7 @@ export function useClaims() {
   const confirm = useConfirm();
   const { show } = useStores().notices.getState();
   const [isBusy, setIsBusy] = useState(false);
-  const nameOf = (id: string) => format.name(team.membersById.get(id));
+  const getName = (id: string) => format.name(team.membersById.get(id));
 
   async function announce(request: Promise<boolean>, text: string): Promise<boolean> {
     setIsBusy(true);
@@ -25,21 +25,24 @@ export function useClaims() {
     return isDone;
   }
 
+  const claim = (entryId: string) =>
+    announce(online.claim(entryId), t('roster.claim.claimed', { name: getName(entryId) }));
+
   return {
     isBusy,
-    async claim(entryId: string) {
-      const name = nameOf(entryId);
-      const isSure = await confirm({
-        title: t('roster.claim.confirmTitle', { name }),
+    claim,
+    async confirmClaim(entryId: string) {
+      const isConfirmed = await confirm({
+        title: t('roster.claim.confirmTitle', { name: getName(entryId) }),
         text: t('roster.claim.confirmText'),
         confirmLabel: t('roster.claim.mine'),
       });
-      return isSure && announce(online.claim(entryId), t('roster.claim.claimed', { name }));
+      return isConfirmed && claim(entryId);
     },
     link: (entryId: string, memberId: string) =>
       announce(
         online.link(entryId, memberId),
-        t('roster.claim.linked', { name: nameOf(entryId), member: nameOf(memberId) }),
+        t('roster.claim.linked', { name: getName(entryId), member: getName(memberId) }),
       ),
     unclaim: ({ id, name }: { id: string; name: string }) =>
       announce(online.unclaim(id), t('roster.claim.undone', { name })),

@@ -5,6 +5,7 @@ import { ONLY_ROW, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Row } from '@shared/tables';
 import { omitOverwrittenFields } from '../drafting';
 import { getOrderedLegRows } from './course';
+import { resolveRunner } from './roster';
 import { foldRows, type Rows } from './rows';
 
 type LegRows = [id: string, row: Row<'legs'>][];
@@ -37,15 +38,18 @@ function migrateDelayedStart(legs: LegRows): MigrationPatch[] {
 
 /**
  * In format 1, a paste or a rotation set the vans of its members in one change, in running order. Other runners
- * followed, ordered by the first leg assigned to each.
+ * followed, ordered by the first leg assigned to each. It had no drivers: anyone whom a rotation left out, or who
+ * had no leg once all were assigned, was not running.
  */
-function migrateRunningOrder(changes: readonly Change[], legs: LegRows): MigrationPatch {
+function migrateRunningOrder(changes: readonly Change[], rows: Rows, legs: LegRows): MigrationPatch {
   const legIndexes = new Map(legs.map(([id], index) => [id, index]));
   const orderedIds = new Set<string>();
   const firstLegIndexes = new Map<string, number>();
   for (const { device, patches } of changes) {
     const vanPatches = patches.filter((patch) => patch.table === 'members' && patch.set.van);
-    for (const { id } of device === SERVER_DEVICE || vanPatches.length < 2 ? [] : vanPatches) {
+    const statesOrder = device !== SERVER_DEVICE && vanPatches.length > 1;
+    if (statesOrder && patches.some(({ table }) => table === 'legs')) orderedIds.clear();
+    for (const { id } of statesOrder ? vanPatches : []) {
       orderedIds.delete(id);
       orderedIds.add(id);
     }
@@ -56,7 +60,11 @@ function migrateRunningOrder(changes: readonly Change[], legs: LegRows): Migrati
     }
   }
   for (const [id] of [...firstLegIndexes].sort((a, b) => a[1] - b[1])) orderedIds.add(id);
-  return { table: 'race', id: ONLY_ROW, set: { runningOrder: [...orderedIds] } };
+  const runnerIds = new Set(legs.map(([, { runnerId }]) => resolveRunner(rows, runnerId)));
+  const runningOrder = [...orderedIds].filter(
+    (id) => runnerIds.has(null) || runnerIds.has(resolveRunner(rows, id)),
+  );
+  return { table: 'race', id: ONLY_ROW, set: { runningOrder } };
 }
 
 /** `foldRows`, with the format 1 changes migrated. */
@@ -70,7 +78,7 @@ export function foldMigratedRows(changes: readonly Change[]): Rows {
   const patches = [
     ...migratePlaces(format1Rows.race, legs),
     ...migrateDelayedStart(legs),
-    migrateRunningOrder(format1Changes, legs),
+    migrateRunningOrder(format1Changes, format1Rows, legs),
   ];
   const laterFormatChanges = changes.filter(({ format }) => format > 1);
   for (const { table, id, set } of omitOverwrittenFields(patches, laterFormatChanges))

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { memberOption } from '@/components/roster/options';
 import { ListGroup, ListRow, PickerSheet, useConfirm } from '@/components/ui';
 import type { Member } from '@/domain/entities';
-import { legsOf } from '@/domain/roster/assignments';
+import { legsToRun } from '@/domain/roster/assignments';
 import { canClaim } from '@/domain/roster/claims';
 import { useCloudStatus } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useIsPractice, useMe, useSave, useTeam } from '@/hooks/useTeam';
-import { useClaims } from './useClaims';
+import { useClaims } from '../useClaims';
 
 export function MembershipRows({ member }: { member: Member }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function MembershipRows({ member }: { member: Member }) {
   const canEdit = useCan('editRoster');
   const hasServer = !useIsPractice();
   const { isOnline } = useCloudStatus();
-  const { claim, link, unclaim, isBusy } = useClaims();
+  const { confirmClaim, link, unclaim, isBusy } = useClaims();
   const [isPicking, setIsPicking] = useState(false);
   const { id, hasAccount, claimedEntry } = member;
   const name = format.name(member);
@@ -38,10 +38,12 @@ export function MembershipRows({ member }: { member: Member }) {
   });
 
   async function remove() {
-    const count = legsOf(team, id).length;
+    const count = legsToRun(team).filter(({ runnerId }) => runnerId === id).length;
     const text = [
       hasAccount && t('roster.member.removeAccount'),
-      count > 0 && t('roster.member.removeLegs', { count }),
+      claimedEntry
+        ? t('roster.member.removeReturns', claimedEntry)
+        : count > 0 && t('roster.member.removeLegs', { count }),
     ];
     const isSure = await confirm({
       title: t('roster.member.removeTitle', { name }),
@@ -62,7 +64,7 @@ export function MembershipRows({ member }: { member: Member }) {
             icon="account-check-outline"
             title={t('roster.claim.mine')}
             {...onlineRow(t('roster.claim.mineDetail'))}
-            onPress={() => claim(id).then(leaveIf)}
+            onPress={() => confirmClaim(id).then(leaveIf)}
           />
         )}
         {hasServer && !hasAccount && canEdit && teammates.length > 0 && (

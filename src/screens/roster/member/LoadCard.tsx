@@ -1,0 +1,66 @@
+// A member's whole race: the totals, and the profile of each leg.
+import { useTranslation } from 'react-i18next';
+import { LegProfiles } from '@/components/roster/LegProfiles';
+import { Card, Fact, IconDisc, Row, Stack, Text } from '@/components/ui';
+import type { Member } from '@/domain/entities';
+import { useFormat } from '@/hooks/useFormat';
+import { useTeam } from '@/hooks/useTeam';
+import { legsText } from '@/i18n/roster';
+import { isNightLeg } from '@/projection';
+import { getWorkload } from '@/projection/workload';
+import { vanTone } from '@/theme';
+import { WorkloadFacts } from '../WorkloadFacts';
+
+export function LoadCard({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const workload = getWorkload(team, member.id);
+  const { legs, distanceKm, gainM, lossM } = workload;
+
+  if (legs.length === 0)
+    return (
+      <Card raised>
+        <Row gap="md">
+          <IconDisc
+            icon={member.isDriver ? 'steering' : 'run'}
+            tone={member.isDriver ? 'info' : 'accent'}
+            size={48}
+          />
+          <Text tone="secondary" grow>
+            {t(member.isDriver ? 'roster.member.driverHint' : 'roster.member.noLegs')}
+          </Text>
+        </Row>
+      </Card>
+    );
+
+  return (
+    <Card raised gap="md">
+      <Row wrap justify="space-between">
+        <Stack gap="none">
+          <Text variant="fieldName" tone="secondary">
+            {legsText(legs, format)}
+          </Text>
+          <Row align="baseline">
+            <Text variant="display" tone="primary">
+              {format.distance(distanceKm || null, { bare: true })}
+            </Text>
+            <Text variant="subheading" tone="secondary">
+              {format.unit.distance}
+            </Text>
+          </Row>
+        </Stack>
+        <Stack gap="xs">
+          <Fact icon="trending-up" text={t('roster.climb', { height: format.height(gainM) })} />
+          <Fact icon="trending-down" text={t('roster.descent', { height: format.height(lossM) })} />
+        </Stack>
+      </Row>
+      <LegProfiles
+        legs={legs}
+        tone={vanTone(member.van)}
+        isNight={({ number }) => isNightLeg(team, number)}
+      />
+      <WorkloadFacts workload={workload} show={['longestTurn', 'rest']} />
+    </Card>
+  );
+}
