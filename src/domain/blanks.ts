@@ -87,4 +87,5 @@ export const blankLeg: Row<'legs'> = {
   firstRunnerId: null,
   firstRunnerKm: null,
   name: '',
+  resumesAt: null,
 };

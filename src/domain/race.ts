@@ -35,6 +35,10 @@ export function getRaceStatus(team: Team, now: number): RaceStatus {
 export const runnerOf = (team: Team, leg: Leg | null | undefined): Member | null =>
   leg?.runnerId ? personOf(team, leg.runnerId) : null;
 
+/** The restart and hold that apply at the start of `leg`. On a skipped leg they pass to the next runner. */
+export const getLegStartTimes = (leg: Leg): Pick<Leg, 'leftAt' | 'holdEndsAt'> =>
+  leg.skipped && leg.resumesAt !== null ? { leftAt: leg.resumesAt, holdEndsAt: null } : leg;
+
 /** Who sets off on `leg`: its runner, or on a shared leg the first of the two. */
 export const getStartingRunner = (team: Team, leg: Leg | null): Member | null =>
   (leg?.firstRunnerId && personOf(team, leg.firstRunnerId)) || runnerOf(team, leg);

@@ -1,7 +1,8 @@
 // An exchange, said whole. Vans drive to the wrong one when it is only a number.
-import type { Leg, Team } from '@/domain/entities';
-import { getExchange } from '@/domain/exchange';
-import { runnerOf } from '@/domain/race';
+import type { Member, Team } from '@/domain/entities';
+import { type Exchange, getExchange } from '@/domain/exchange';
+import { getStartingRunner, runnerOf } from '@/domain/race';
+import { getLegPlan } from '@/raceDay';
 import { i18n } from '.';
 
 export interface ExchangeText {
@@ -15,20 +16,35 @@ export interface ExchangeText {
   runners: string;
 }
 
+function getRunnerName(runner: Member | null): string {
+  if (!runner) return i18n.t('race.exchange.noRunner');
+  return runner.name || i18n.t(runner.hasLeft ? 'format.formerMember' : 'format.unnamed');
+}
+
+function getEvent(team: Team, { number, incoming, outgoing }: Exchange) {
+  const hasArrival = !!incoming && !incoming.skipped;
+  const start = getLegPlan(team, number + 1)?.start;
+  if (!outgoing) return hasArrival ? 'finish' : 'unused';
+  if (!start) return hasArrival ? 'beforeSkip' : 'startsElsewhere';
+  return start.isContinuation ? 'continuation' : start.reason;
+}
+
 export function exchangeText(team: Team, number: number): ExchangeText {
-  const { name: place, incoming, outgoing } = getExchange(team, number);
+  const exchange = getExchange(team, number);
+  const { name: place, incoming, outgoing } = exchange;
   const kind = number === 0 ? 'start' : outgoing ? 'between' : 'finish';
-  const runnerName = (leg: Leg | null) => {
-    const runner = runnerOf(team, leg);
-    return runner ? runner.name || i18n.t('format.unnamed') : i18n.t('race.exchange.noRunner');
-  };
+  const nextLeg = outgoing?.number ?? 1;
+  const startPlace = getExchange(team, nextLeg - 1).name;
   return {
     short: i18n.t(`race.exchange.${kind}.short`, { number }),
-    title: i18n.t(`race.exchange.${kind}.title`, { number: number || (outgoing?.number ?? 1) }),
+    title: i18n.t(`race.exchange.${kind}.title`, { number }),
     place,
-    runners: i18n.t(`race.exchange.${kind}.runners`, {
-      incoming: runnerName(incoming),
-      outgoing: runnerName(outgoing),
+    runners: i18n.t(`race.exchange.runners.${getEvent(team, exchange)}`, {
+      incoming: getRunnerName(runnerOf(team, incoming)),
+      outgoing: getRunnerName(getStartingRunner(team, outgoing)),
+      number,
+      nextLeg,
+      startExchange: [nextLeg - 1, startPlace].filter(Boolean).join(', '),
     }),
   };
 }

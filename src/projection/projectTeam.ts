@@ -1,17 +1,25 @@
 // Feeds a team to the engine.
 import type { Leg, Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { getRaceStartAt, getStartingRunner, legTempC, realHandoff, runnerOf } from '@/domain/race';
+import {
+  getLegStartTimes,
+  getRaceStartAt,
+  getStartingRunner,
+  legTempC,
+  realHandoff,
+  runnerOf,
+} from '@/domain/race';
 import { isDarkOnLeg } from './darkness';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
 import { perTeam } from './perTeam';
 import type { LegInput, Projection, RaceInput } from './types';
 
-/** On the first leg, a recorded start that is later than `leftAt` replaces it. */
-function getRestartAt(team: Team, leg: Leg): number | null {
-  if (leg.leftAt === null || leg !== getExchange(team, 0).outgoing) return leg.leftAt;
-  return Math.max(leg.leftAt, realHandoff(team, 0)?.at ?? 0);
+function getStartOverrides(team: Team, leg: Leg): Pick<LegInput, 'leftAt' | 'holdEndsAt'> {
+  const { leftAt, holdEndsAt } = getLegStartTimes(leg);
+  if (leftAt === null || leg !== getExchange(team, 0).outgoing) return { leftAt, holdEndsAt };
+  // On the first leg, a recorded start that is later than `leftAt` replaces it.
+  return { leftAt: Math.max(leftAt, realHandoff(team, 0)?.at ?? 0), holdEndsAt };
 }
 
 function getFirstPart(team: Team, leg: Leg): LegInput['firstPart'] {
@@ -33,8 +41,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     lossM: leg.lossM,
     tempC: legTempC(leg),
     arrivedAt: realHandoff(team, leg.number)?.at ?? null,
-    leftAt: getRestartAt(team, leg),
-    holdEndsAt: leg.holdEndsAt,
+    ...getStartOverrides(team, leg),
     paceSecPerKm: leg.paceSecPerKm,
     driveMin: leg.driveMin,
     firstPart: getFirstPart(team, leg),

@@ -20,6 +20,11 @@ export type Drive =
   /** The van's first stop, before which its location is unknown. `minutes` is the exchange's drive time. */
   | { source: 'assumed'; minutes: number };
 
+export const isDriveGuessed = ({ source }: Drive): boolean => source === 'estimated' || source === 'assumed';
+
+/** Whether the van comes from off the course, so that those in it may state the drive. */
+export const hasOwnDrive = (drive: Drive): boolean => drive.source === 'stated' || isDriveGuessed(drive);
+
 export const sumDriveMin = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.driveMin, 0);
 
 /** `fromExchange` is the number of the van's previous stop, or null before its first. */

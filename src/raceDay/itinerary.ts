@@ -103,6 +103,10 @@ export const listActiveVans = (team: Team): Van[] =>
 export const getDepartureAt = ({ saferLeaveAt, leaveByAt }: VanStop): number | null =>
   saferLeaveAt ?? leaveByAt;
 
+/** The last moment to leave for the restart at `stop`. Infinity if it has none. */
+export const getRestartDepartureAt = ({ drop, drive }: VanStop): number =>
+  (drop?.start.restartAt ?? Infinity) - drive.minutes * MINUTE_MS;
+
 /** Null unless `stop` ends a rest and has a departure time. */
 export function getWakeAt(stop: VanStop, wakeLeadMin: number): number | null {
   const departureAt = getDepartureAt(stop);

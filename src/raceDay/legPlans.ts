@@ -1,15 +1,12 @@
 // When, where and why each leg starts, and the window in which it should end.
 import type { Leg, Member, Team, Van } from '@/domain/entities';
 import { type Exchange, getExchange } from '@/domain/exchange';
-import { getStartingRunner } from '@/domain/race';
+import { getLegStartTimes, getStartingRunner } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { type LegProjection, projectTeam } from '@/projection';
 import { perTeam } from '@/projection/perTeam';
 import { sumDriveMin } from './drive';
 import { getLegVan } from './legVans';
-
-/** How far the likely range must begin before the early arrival for a van to be warned. */
-const MIN_SAFER_LEAD_MS = 10 * MINUTE_MS;
 
 export interface LegStart {
   /** Always the exchange before the leg's end, also after a skipped leg. */
@@ -53,8 +50,11 @@ function getStartReason(previous: LegPlan | undefined, skippedLegs: Leg[], isRes
 
 /** `legs` are any skipped legs and the leg after them, which inherits their holds and restarts. */
 function getStartOverrides(legs: Leg[], { startAt, earlyStartAt }: LegProjection) {
-  const restartIndex = legs.findLastIndex(({ leftAt }) => leftAt !== null);
-  const holdEndsAt = Math.max(...legs.slice(Math.max(0, restartIndex)).map((leg) => leg.holdEndsAt ?? -1));
+  const startTimes = legs.map(getLegStartTimes);
+  const restartIndex = startTimes.findLastIndex(({ leftAt }) => leftAt !== null);
+  const holdEndsAt = Math.max(
+    ...startTimes.slice(Math.max(0, restartIndex)).map((times) => times.holdEndsAt ?? -1),
+  );
   return {
     restartAt: restartIndex >= 0 ? startAt : null,
     holdEndsAt: holdEndsAt >= (earlyStartAt ?? 0) ? holdEndsAt : null,
@@ -93,11 +93,6 @@ function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: Leg
   };
 }
 
-function getSaferArrivalAt({ number, earlyArrivalAt, likely }: LegProjection, reached: number) {
-  if (reached === 0 || number <= reached || earlyArrivalAt === null || !likely) return null;
-  return likely.from <= earlyArrivalAt - MIN_SAFER_LEAD_MS ? likely.from : null;
-}
-
 /** Every leg that is run, in course order. */
 export const listLegPlans = perTeam((team): readonly LegPlan[] => {
   const { legs, reached } = projectTeam(team);
@@ -118,7 +113,7 @@ export const listLegPlans = perTeam((team): readonly LegPlan[] => {
       times,
       van: getLegVan(team, leg),
       start,
-      saferArrivalAt: getSaferArrivalAt(times, reached),
+      saferArrivalAt: leg.number > reached ? (times.likely?.safeAt ?? null) : null,
       overdueAt: times.likely && times.likely.to + transferMs,
     });
     if (times.actualArrivalAt !== null) transferMs = 0;

@@ -3,7 +3,8 @@ import type { Member, Team } from '@/domain/entities';
 import { getHeldUntil, type LegPlan } from './legPlans';
 import { listRemainingStops } from './vanStatus';
 
-export interface RunnerLeg extends LegPlan {
+interface RunnerLeg {
+  plan: LegPlan;
   state: 'upcoming' | 'running';
 }
 
@@ -15,6 +16,6 @@ export function listRemainingLegs(team: Team, runner: Member, now: number): Runn
     if (plan?.leg.runnerId !== runner.id || plan.leg.number >= (runner.outFromLeg ?? Infinity)) return [];
     const isAwaitingStart = undelivered.has(plan) && now < (plan.start.releasedAt ?? Infinity);
     const isHeld = getHeldUntil(plan.start, now) !== null;
-    return { ...plan, state: isAwaitingStart || isHeld ? 'upcoming' : 'running' };
+    return { plan, state: isAwaitingStart || isHeld ? 'upcoming' : 'running' };
   });
 }

@@ -4,7 +4,7 @@ import { getRaceStatus, ownerOfDevice, realHandoff } from '@/domain/race';
 import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { clampFutureRecords } from './futureRecords';
-import { getDepartureAt, getWakeAt, listVanStops, type VanStop } from './itinerary';
+import { getDepartureAt, getRestartDepartureAt, getWakeAt, listVanStops, type VanStop } from './itinerary';
 import { getHeldUntil, isLegOverdue } from './legPlans';
 
 /** Long enough that an unreported hold or injury never sends a waiting van away from its exchange. */
@@ -90,4 +90,10 @@ export function getVanStatus(team: Team, van: Van, now: number, wakeLeadMin: num
   // A stop that is only presumed passed may still have a runner out, so the van is not told to sleep.
   const wakeAt = presumedPassed ? null : getWakeAt(stop, wakeLeadMin);
   return { ...getVanState(stop, wakeAt, now), stop, laterStops, presumedPassed };
+}
+
+/** A later stop whose restart requires the van to leave while it may still be waiting at its next one. */
+export function findConflictingRestart({ stop, laterStops }: VanStatus): VanStop | undefined {
+  const busyUntil = stop.incoming?.overdueAt ?? -Infinity;
+  return laterStops.find((later) => getRestartDepartureAt(later) < busyUntil);
 }

@@ -1,6 +1,6 @@
 // A real team's 36 legs on twelve phones: the app's stores, the simulated radio and the real local Supabase.
 import { recordPatch, rivalTap } from '@/domain/handoffs';
-import { coverPatches, shareOut } from '@/domain/incidents/runnerOut';
+import { buildCoverPatches, shareOut } from '@/domain/incidents/runnerOut';
 import { getRaceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
@@ -119,7 +119,7 @@ describeWithSupabase('a whole race', () => {
           const { team, save, status } = phones[CAPTAIN];
           expect(status().isOnline).toBe(false);
           const hurt = team.membersById.get(memberIds[HURT]);
-          await save(coverPatches(hurt, shareOut(team, hurt, 21), null));
+          await save(buildCoverPatches(hurt, shareOut(team, hurt, 21), null));
           await wait(5);
           expect(phones[LEAD].team.legs).toEqual(phones[CAPTAIN].team.legs);
           expect(phones[LEAD].team.handoffs[14].at).toBe(trueTimes[14]);

@@ -65,6 +65,7 @@ export const SAMPLES = {
     skipped: true,
     deleted: true,
     holdEndsAt: 1_800_000_600_001,
+    resumesAt: 1_800_000_900_001,
     endName: 'Mist',
     endLat: 45.996123,
     endLon: -180,

@@ -20,7 +20,7 @@ export interface RibbonShape {
 }
 
 /** Where the leg's runner should be at a time. An overdue runner stays at the leg's end. */
-export function placeOnLeg({ from, to, startAt, endAt }: RibbonLeg, at: number): number {
+function placeOnLeg({ from, to, startAt, endAt }: RibbonLeg, at: number): number {
   if (startAt === null || endAt === null || endAt <= startAt) return from;
   return from + (to - from) * Math.min(1, Math.max(0, (at - startAt) / (endAt - startAt)));
 }

@@ -5,7 +5,14 @@ import { realHandoff } from '../race';
 import { canWrite } from '../roles';
 import { assignPatches } from '../roster/assignments';
 
-const adjustments = ['skipped', 'leftAt', 'holdEndsAt', 'paceSecPerKm', 'outOfForm'] as const;
+const adjustments = [
+  'skipped',
+  'leftAt',
+  'holdEndsAt',
+  'paceSecPerKm',
+  'outOfForm',
+  'firstRunnerKm',
+] as const;
 
 export type Adjustment = (typeof adjustments)[number];
 
@@ -21,28 +28,35 @@ export function buildLegStartPatches(
   return [{ table: 'legs', id: leg.id, set: { leftAt, holdEndsAt } }];
 }
 
-/** `restartAt` is the next runner's start time. If given, it replaces any hold or restart on the skipped leg. */
-export function buildSkipPatches({ id }: Leg, restartAt?: number): Patch[] {
-  const startFields = restartAt === undefined ? {} : { leftAt: restartAt, holdEndsAt: null };
-  return [{ table: 'legs', id, set: { skipped: true, ...startFields } }];
-}
-
-const buildUnskipPatches = ({ id }: Leg): Patch[] => [
-  { table: 'legs', id, set: { skipped: false, leftAt: null, holdEndsAt: null } },
+/** `resumesAt` is the next runner's start time. The leg keeps any hold or restart, for if the skip is removed. */
+export const buildSkipPatches = ({ id }: Leg, resumesAt: number | null = null): Patch[] => [
+  { table: 'legs', id, set: { skipped: true, resumesAt } },
 ];
 
-export const clearPatches = (leg: Leg, kind: Adjustment): Patch[] =>
-  kind === 'skipped' ? buildUnskipPatches(leg) : adjustPatches(leg, kind, blankLeg[kind]);
+/** The fields that are cleared together with an adjustment. */
+const COMPANION_FIELDS: Partial<Record<Adjustment, Patch<'legs'>['set']>> = {
+  skipped: { resumesAt: null },
+  firstRunnerKm: { firstRunnerId: null },
+};
+
+export const buildClearPatches = ({ id }: Leg, kind: Adjustment): Patch[] => [
+  { table: 'legs', id, set: { [kind]: blankLeg[kind], ...COMPANION_FIELDS[kind] } },
+];
 
 export const canAdjustLeg = (team: Team, editor: Member, leg: Leg, kind: Adjustment): boolean =>
   canWrite(team, editor, { table: 'legs', id: leg.id, set: { [kind]: leg[kind] } });
 
-/** In course order. */
-export const adjustmentsInEffect = (team: Team): { leg: Leg; kind: Adjustment }[] =>
+/** A skipped leg's hold or restart passes to the next runner, unless `resumesAt` gives that runner's start. */
+function isInEffect(leg: Leg, kind: Adjustment): boolean {
+  if (leg[kind] === blankLeg[kind]) return false;
+  if (!leg.skipped || kind === 'skipped') return true;
+  return leg.resumesAt === null && (kind === 'leftAt' || kind === 'holdEndsAt');
+}
+
+/** The adjustments that are in effect, in course order. */
+export const listAdjustments = (team: Team): { leg: Leg; kind: Adjustment }[] =>
   team.legs.flatMap((leg) =>
-    adjustments
-      .filter((kind) => (leg.skipped ? kind === 'skipped' : leg[kind] !== blankLeg[kind]))
-      .map((kind) => ({ leg, kind })),
+    adjustments.filter((kind) => isInEffect(leg, kind)).map((kind) => ({ leg, kind })),
   );
 
 export const swapPatches = (one: Leg, other: Leg): Patch[] => [

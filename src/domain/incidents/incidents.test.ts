@@ -9,16 +9,16 @@ import { buildUndoPatches } from '@/sync/revert';
 import { deleteRecordPatch, recordPatch } from '../handoffs';
 import { getRotation } from '../roster/rotation';
 import {
-  adjustmentsInEffect,
+  listAdjustments,
   adjustPatches,
   buildLegStartPatches,
-  clearPatches,
+  buildClearPatches,
   holdClash,
   canAdjustLeg,
   buildSkipPatches,
   swapPatches,
 } from './adjustments';
-import { coverPatches, shareOut, shiftRotation, strandedLegs } from './runnerOut';
+import { buildCoverPatches, shareOut, shiftRotation, strandedLegs } from './runnerOut';
 import { buildRaceStartPatches } from './times';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
@@ -63,9 +63,9 @@ describe('a runner is out', () => {
     const limping = apply(team, adjustPatches(team.legs[19], 'paceSecPerKm', 600));
     const covered = apply(
       limping,
-      coverPatches(runner(8), shareOut(limping, runner(8), 20), limping.legs[19]),
+      buildCoverPatches(runner(8), shareOut(limping, runner(8), 20), limping.legs[19]),
     );
-    expect(adjustmentsInEffect(covered)).toMatchObject([{ leg: { number: 20 }, kind: 'outOfForm' }]);
+    expect(listAdjustments(covered)).toMatchObject([{ leg: { number: 20 }, kind: 'outOfForm' }]);
   });
 
   test('whoever drops out is never given a leg again, no run leg changes, and undo restores the plan', () => {
@@ -80,7 +80,7 @@ describe('a runner is out', () => {
       fc.property(dropouts, (steps) => {
         let current = team;
         steps.forEach(([number, cover], step) => {
-          const patches = coverPatches(runner(number), cover(current, runner(number), 20), null);
+          const patches = buildCoverPatches(runner(number), cover(current, runner(number), 20), null);
           const next = apply(current, patches);
           const gone = [0, ...steps.slice(0, step + 1).map(([out]) => out)];
           expect(next.legs.slice(19).filter(({ runnerId }) => gone.includes(numberOf(runnerId)))).toEqual([]);
@@ -95,7 +95,7 @@ describe('a runner is out', () => {
 
   const takeOut = (race, number, from) => {
     const out = race.members[number - 1];
-    return coverPatches(out, shareOut(race, out, from), null);
+    return buildCoverPatches(out, shareOut(race, out, from), null);
   };
 
   test('someone who covered a leg and then dropped out is not asked again, nor put in a new rotation', () => {
@@ -116,7 +116,7 @@ describe('a runner is out', () => {
   });
 
   test('after an undo, the same people are proposed again', () => {
-    const patches = coverPatches(runner(8), shareOut(team, runner(8), 20), null);
+    const patches = buildCoverPatches(runner(8), shareOut(team, runner(8), 20), null);
     const undone = undoLast(apply(team, patches));
     for (const out of [runner(8), runner(12)])
       expect(takers(shareOut(undone, out, 20))).toEqual(takers(shareOut(team, out, 20)));
@@ -146,7 +146,7 @@ describe('the effect', () => {
     expect(effect(skip).next.to).toBeCloseTo(after(20.75), -1);
     const skipped = apply(team, skip);
     expect(effect([recordPatch(skipped, 21, after(21), 'tap')], skipped).forms).toEqual([]);
-    expect(apply(skipped, clearPatches(skipped.legs[19], 'skipped')).legs).toEqual(team.legs);
+    expect(apply(skipped, buildClearPatches(skipped.legs[19], 'skipped')).legs).toEqual(team.legs);
   });
 
   test('of skipping the last leg is a finish at the exchange before', () => {
@@ -157,7 +157,7 @@ describe('the effect', () => {
   });
 
   test('of a shift is that the resting van leaves a leg sooner, for another exchange', () => {
-    const [resting] = effect(coverPatches(runner(8), shiftRotation(team, runner(8), 20), null)).leaveBys;
+    const [resting] = effect(buildCoverPatches(runner(8), shiftRotation(team, runner(8), 20), null)).leaveBys;
     expect(resting).toMatchObject({ van: 1, exchangeNumber: 23 });
     expect(movedMs(resting)).toBeCloseTo(-0.92 * LEG_MS, -1);
   });
@@ -205,12 +205,12 @@ test('each role may set what the role table allows, and whatever is set can be c
       { leftAt: after(1), holdEndsAt: after(1.5), paceSecPerKm: 400, outOfForm: true },
     ],
   });
-  expect(adjustmentsInEffect(set).map(({ kind }) => kind)).toEqual(kinds);
+  expect(listAdjustments(set).map(({ kind }) => kind)).toEqual(kinds);
   expect(
-    adjustmentsInEffect(
+    listAdjustments(
       apply(
         set,
-        adjustmentsInEffect(set).flatMap(({ leg, kind }) => clearPatches(leg, kind)),
+        listAdjustments(set).flatMap(({ leg, kind }) => buildClearPatches(leg, kind)),
       ),
     ),
   ).toEqual([]);
@@ -219,7 +219,7 @@ test('each role may set what the role table allows, and whatever is set can be c
 test('a hold replaces a restart on the same leg', () => {
   const restarted = raceAt(0, { legs: [{}, { leftAt: after(1) }] });
   const held = apply(restarted, buildLegStartPatches(restarted.legs[1], { holdEndsAt: after(2) }));
-  expect(adjustmentsInEffect(held).map(({ kind }) => kind)).toEqual(['holdEndsAt']);
+  expect(listAdjustments(held).map(({ kind }) => kind)).toEqual(['holdEndsAt']);
 });
 
 test('a restart may come before the last handoff, but not after the leg’s own end', () => {
@@ -245,7 +245,7 @@ test('"two minutes ago" means the last tap just after it, and the awaited exchan
 });
 
 test('a runner’s load shows what covering costs them', () => {
-  const covered = apply(team, coverPatches(runner(8), shareOut(team, runner(8), 20), null));
+  const covered = apply(team, buildCoverPatches(runner(8), shareOut(team, runner(8), 20), null));
   expect([team, covered].map((plan) => getWorkload(plan, runner(12).id))).toMatchObject([
     { distanceKm: 24, nightLegCount: 2, shortestRestSec: expect.closeTo((11 * LEG_MS) / 1000, 0) },
     { distanceKm: 32, nightLegCount: 3, shortestRestSec: expect.closeTo((3 * LEG_MS) / 1000, 0) },

@@ -12,16 +12,19 @@ export const legsLeftFor = (team: Team, runnerId: string, fromNumber = 0): Leg[]
 export const strandedLegs = (team: Team, { id, outFromLeg }: Member): Leg[] =>
   outFromLeg ? legsLeftFor(team, id, outFromLeg) : [];
 
-/** Those with no legs at all are drivers. */
-const ableRunners = (team: Team, out: Member): Member[] =>
-  team.members.filter(({ id, outFromLeg }) => id !== out.id && !outFromLeg && legsOf(team, id).length > 0);
+/** Excludes drivers, and anyone else who has no leg. */
+const listAvailableRunners = (team: Team, out: Member): Member[] =>
+  team.members.filter(
+    ({ id, outFromLeg, isDriver }) =>
+      id !== out.id && !outFromLeg && !isDriver && legsOf(team, id).length > 0,
+  );
 
 /**
  * Each leg goes to the runner with the least distance, and of equals to the best rested. Where it can, it stays
  * in the same van and has nobody run twice in a row.
  */
 export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
-  const loads = ableRunners(team, out).map((runner) => ({ runner, legs: legsOf(team, runner.id) }));
+  const loads = listAvailableRunners(team, out).map((runner) => ({ runner, legs: legsOf(team, runner.id) }));
   const cover = new Map<Leg, string | null>();
   for (const leg of legsLeftFor(team, out.id, fromNumber)) {
     const apart = (legs: Leg[]) =>
@@ -45,7 +48,7 @@ export function shiftRotation(team: Team, out: Member, fromNumber: number): Cove
   const legs = legsToRun(team).filter(({ number }) => number >= fromNumber);
   const queue = legs.map(({ runnerId }) => runnerId).filter((id) => id !== null && id !== out.id);
   const lastLeg = ({ id }: Member) => team.legs.findLastIndex(({ runnerId }) => runnerId === id);
-  const nextRound = ableRunners(team, out).sort((a, b) => lastLeg(a) - lastLeg(b));
+  const nextRound = listAvailableRunners(team, out).sort((a, b) => lastLeg(a) - lastLeg(b));
   return new Map(
     legs.map((leg, index) => [
       leg,
@@ -54,12 +57,23 @@ export function shiftRotation(team: Team, out: Member, fromNumber: number): Cove
   );
 }
 
-/** A leg that is `underWay` is run by two people, so its time says nothing of the form of the one who ends it. */
-export function coverPatches(out: Member, cover: Cover, underWay: Leg | null): Patch[] {
+/** The leg on which a runner dropped out, and how far they had run. */
+interface PartialLeg {
+  leg: Leg;
+  distanceKm: number;
+}
+
+/** A leg stores one change of runner. After a second one, or with no distance run, it is only left out of form. */
+const getSharedLegFields = (out: Member, { leg, distanceKm }: PartialLeg) =>
+  distanceKm > 0 && leg.firstRunnerKm === null
+    ? { firstRunnerId: out.id, firstRunnerKm: distanceKm }
+    : { outOfForm: true };
+
+export function buildCoverPatches(out: Member, cover: Cover, partial: PartialLeg | null): Patch[] {
   const outFromLeg = Math.min(out.outFromLeg ?? Infinity, ...[...cover.keys()].map(({ number }) => number));
   const moves = [...cover].flatMap(([leg, runnerId]) =>
     assignPatches(leg, runnerId).map((patch) =>
-      leg === underWay ? { ...patch, set: { ...patch.set, outOfForm: true } } : patch,
+      leg === partial?.leg ? { ...patch, set: { ...patch.set, ...getSharedLegFields(out, partial) } } : patch,
     ),
   );
   return moves.length > 0 ? [{ table: 'members', id: out.id, set: { outFromLeg } }, ...moves] : [];

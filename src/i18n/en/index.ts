@@ -22,6 +22,7 @@ import { sync } from './sync';
 import { tabs } from './tabs';
 import { teams } from './teams';
 import { updates } from './updates';
+import { vanSheet } from './vanSheet';
 
 export const en = {
   alarms,
@@ -48,4 +49,5 @@ export const en = {
   tabs,
   teams,
   updates,
+  vanSheet,
 } as const;

@@ -126,6 +126,7 @@ export const log = {
     closesAt: 'closing time',
     reopenedAt: 'reopening',
     firstRunnerId: 'runner',
+    resumesAt: 'next runner’s start',
     firstRunnerKm: 'runner',
   },
 } as const;

@@ -13,7 +13,7 @@ import { IncidentFrame, type IncidentFrameProps } from './IncidentFrame';
 interface Props {
   incident: 'Hold' | 'LateStart';
   dueAt: number | null;
-  /** What is set already. */
+  /** The time that is set already. The suggested delays are added to it, or without one to `dueAt`. */
   setAt: number | null;
   delaysMin: readonly number[];
   adjustment(at: number): Pick<IncidentFrameProps, 'patches' | 'problem' | 'doneText'>;
@@ -38,11 +38,12 @@ export function DelayForm({
     at: setAt ?? undefined,
   });
   const at = useWatch({ control, name: 'at' });
+  const baseAt = setAt ?? dueAt;
   const delays = delaysMin.flatMap((minutes) =>
-    dueAt
+    baseAt
       ? {
           label: t('incidents.delay', { span: format.span(minutes * 60) }),
-          value: dueAt + minutes * MINUTE_MS,
+          value: baseAt + minutes * MINUTE_MS,
         }
       : [],
   );
@@ -57,7 +58,7 @@ export function DelayForm({
       <FormClock
         control={control}
         name="at"
-        reference={dueAt ?? clock.now()}
+        reference={baseAt ?? clock.now()}
         label={t(`incidents.${incident}.field`)}
         hint={t(`incidents.${incident}.hint`, { time: format.clock(dueAt, { weekday: true }) })}
       />

@@ -5,13 +5,13 @@ import { legOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section, Stack, Text } from '@/components/ui';
 import type { Leg, Patch, Team } from '@/domain/entities';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { exchangeText } from '@/i18n/exchange';
 import { dotted, runnerText } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
-import { type Effect, effectOf, type Shift } from '@/projection/effect';
-import { comingStops } from '@/projection/vans';
-import { usePreview, useIncidentTeam } from './useIncidentTeam';
+import { type Effect, getEffect, type Shift } from '@/raceDay/effect';
+import { useIncidentTeam, useOpenedAt, usePreview } from './useIncidentTeam';
 
 const FIRST_LEGS_SHOWN = 4;
 
@@ -26,10 +26,10 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
   const team = useIncidentTeam();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const after = usePreview(patches);
-  const { runners, forms, next, leaveBys, finish } = effectOf(team, after);
+  const { runners, forms, next, nextStops, finish } = getEffect(team, after, useOpenedAt());
   const shown = isUnfolded ? runners : runners.slice(0, FIRST_LEGS_SHOWN);
 
-  function placeOf({ exchangeNumber }: { exchangeNumber: number }) {
+  function describeExchange(exchangeNumber: number) {
     const { short, place } = exchangeText(after, exchangeNumber);
     return dotted(short, place);
   }
@@ -71,18 +71,23 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
         {next && (
           <ListRow
             title={t('incidents.effect.next')}
-            detail={placeOf(next)}
+            detail={describeExchange(next.exchangeNumber)}
             right={<TimeShift {...next} />}
           />
         )}
-        {leaveBys.map((leaveBy) => (
-          <ListRow
-            key={leaveBy.van}
-            title={t('incidents.effect.leaveBy', { van: leaveBy.van })}
-            detail={placeOf(leaveBy)}
-            right={<LeaveByShift {...leaveBy} />}
-          />
-        ))}
+        {team.race.vanCount > 0 &&
+          nextStops.map((nextStop) => (
+            <ListRow
+              key={nextStop.van}
+              title={
+                hasTwoVans(team)
+                  ? t('incidents.effect.leaveBy', { van: nextStop.van })
+                  : t('race.stop.leaveBy')
+              }
+              detail={describeExchange(nextStop.to.exchange.number)}
+              right={<LeaveByShift {...nextStop} />}
+            />
+          ))}
         <ListRow
           title={t('incidents.effect.finish')}
           detail={exchangeText(after, finish.exchangeNumber).place}
@@ -117,14 +122,14 @@ function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; o
 }
 
 /** Two times for different exchanges are neither sooner nor later than each other. */
-function LeaveByShift({ van, exchangeNumber, ...times }: Effect['leaveBys'][number]) {
+function LeaveByShift({ to, from = to }: Effect['nextStops'][number]) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useIncidentTeam();
-  const before = comingStops(team, van)[0]?.exchange.number ?? exchangeNumber;
-  if (before === exchangeNumber) return <TimeShift {...times} />;
-  const note = t('incidents.effect.was', { value: exchangeText(team, before).short });
-  return <Outcome value={format.clock(times.to, { weekday: true })} note={note} />;
+  if (from.exchange.number === to.exchange.number)
+    return <TimeShift from={from.leaveByAt} to={to.leaveByAt} />;
+  const note = t('incidents.effect.was', { value: exchangeText(team, from.exchange.number).short });
+  return <Outcome value={format.clock(to.leaveByAt, { weekday: true })} note={note} />;
 }
 
 function TimeShift({ from, to }: Shift) {

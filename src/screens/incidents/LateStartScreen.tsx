@@ -33,7 +33,7 @@ export function LateStartScreen() {
     <DelayForm
       incident="LateStart"
       dueAt={getPlannedStartAt(team.race)}
-      setAt={started?.at ?? null}
+      setAt={started?.at ?? team.race.delayedStartAt}
       delaysMin={[5, 15, 30]}
       adjustment={adjustment}
     />

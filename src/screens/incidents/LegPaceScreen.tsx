@@ -8,7 +8,7 @@ import { FormMeasure, useSchemaForm } from '@/components/forms';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FilterChips } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { adjustPatches, clearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
+import { adjustPatches, buildClearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import { dotted, runnerText, terrainText } from '@/i18n/roster';
@@ -35,7 +35,7 @@ function PaceForm({ leg }: { leg: Leg }) {
   const format = useFormat();
   const team = useIncidentTeam();
   const { number } = leg;
-  const projected = projectTeam(usePreview(clearPatches(leg, 'paceSecPerKm'))).legs[number - 1]
+  const projected = projectTeam(usePreview(buildClearPatches(leg, 'paceSecPerKm'))).legs[number - 1]
     ?.bestPaceSecPerKm;
   const error = t('incidents.LegPace.bounds', {
     fastest: format.pace(allowed.min),

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormMeasure } from '@/components/forms';
 import { memberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Field, FilterChips, PickerSheet, Segmented } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
 import {
   type Cover,
-  coverPatches,
+  buildCoverPatches,
   legsLeftFor,
   shareOut,
   shiftRotation,
@@ -14,41 +15,43 @@ import {
 } from '@/domain/incidents/runnerOut';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
-import { hasBegun } from '@/projection/misfiled';
+import { hasLegBegun } from '@/raceDay';
 import { IncidentFrame, NothingToMend } from './IncidentFrame';
-import { useLegsAhead, useOpenedAt, useIncidentTeam } from './useIncidentTeam';
+import { useLegsAhead, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
+import { usePartialLeg } from './usePartialLeg';
 
 const ways = ['share', 'shift'] as const;
-const MOST_FIRST_LEGS = 6;
+const MAX_FIRST_LEGS = 6;
 
 export function RunnerOutScreen({ route: { params } }: { route: { params: { memberId: string } } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useIncidentTeam();
-  const now = useOpenedAt();
+  const position = useOpeningPosition();
   const ahead = useLegsAhead();
   const [way, setWay] = useState<(typeof ways)[number]>('share');
   const [firstId, setFirstId] = useState<string>();
   const [chosen, setChosen] = useState<Record<string, string>>({});
   const [choosingFor, setChoosingFor] = useState<Leg>();
   const out = team.membersById.get(params.memberId);
+  const legs = legsLeftFor(team, params.memberId);
+  const first =
+    legs.find(({ id }) => id === firstId) ??
+    (out && strandedLegs(team, out)[0]) ??
+    ahead.find((leg) => legs.includes(leg));
+  const isUnderWay = !!first && hasLegBegun(position, first);
+  const { form, estimatedKm, distanceKm } = usePartialLeg(first, position);
   if (!out) return <Unavailable title={t('incidents.RunnerOut.title')} lost="member" />;
 
   const name = format.name(out);
   const title = t('incidents.RunnerOut.heading', { name });
-  const legs = legsLeftFor(team, out.id);
-  const first =
-    legs.find(({ id }) => id === firstId) ??
-    strandedLegs(team, out)[0] ??
-    ahead.find((leg) => legs.includes(leg));
   if (!first) return <NothingToMend title={title} lacking="legsToRun" />;
 
   const withChoices = (cover: Cover) => new Map([...cover].map(([leg, id]) => [leg, chosen[leg.id] ?? id]));
   const cover =
     way === 'share' ? withChoices(shareOut(team, out, first.number)) : shiftRotation(team, out, first.number);
-  const isUnderWay = hasBegun(team, first, now);
   const others = team.members
-    .filter(({ id, outFromLeg }) => id !== out.id && !outFromLeg)
+    .filter(({ id, outFromLeg, isDriver }) => id !== out.id && !outFromLeg && !isDriver)
     .sort(
       (a, b) =>
         Number(a.van !== out.van) - Number(b.van !== out.van) ||
@@ -60,7 +63,8 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
       incident="RunnerOut"
       title={title}
       intro={isUnderWay ? t('incidents.RunnerOut.underWay', { number: first.number }) : undefined}
-      patches={coverPatches(out, cover, isUnderWay ? first : null)}
+      patches={buildCoverPatches(out, cover, isUnderWay ? { leg: first, distanceKm } : null)}
+      form={isUnderWay ? { handleSubmit: form.handleSubmit, isDirty: form.formState.isDirty } : undefined}
       doneText={t('incidents.RunnerOut.done', { name })}
       onPressLeg={way === 'share' && others.length > 0 ? setChoosingFor : undefined}
     >
@@ -69,12 +73,24 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
           <FilterChips
             label={t('incidents.RunnerOut.from')}
             options={legs
-              .slice(0, MOST_FIRST_LEGS)
+              .slice(0, MAX_FIRST_LEGS)
               .map(({ id, number }) => ({ value: id, label: t('roster.leg', { number }) }))}
             value={first.id}
             onChange={setFirstId}
           />
         </Field>
+      )}
+      {isUnderWay && first.firstRunnerKm === null && (
+        <FormMeasure
+          control={form.control}
+          name="distanceKm"
+          measure="distance"
+          label={t('incidents.RunnerOut.distance')}
+          placeholder={t('incidents.RunnerOut.about', {
+            distance: format.distance(estimatedKm, { bare: true }),
+          })}
+          hint={t('incidents.RunnerOut.distanceHint', { total: format.distance(first.distanceKm) })}
+        />
       )}
       <Field label={t('incidents.RunnerOut.how')} hint={t(`incidents.RunnerOut.${way}Hint`)}>
         <Segmented

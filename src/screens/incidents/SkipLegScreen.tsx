@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Field, FilterChips } from '@/components/ui';
+import { Banner, Fact, Field, FilterChips } from '@/components/ui';
+import { getExchange } from '@/domain/exchange';
 import { buildSkipPatches } from '@/domain/incidents/adjustments';
 import { finishNumber } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
+import { exchangeText } from '@/i18n/exchange';
+import { dotted } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
-import { hasBegun } from '@/projection/misfiled';
+import { hasLegBegun } from '@/raceDay';
 import { LegField } from './LegField';
 import { IncidentFrame, NothingToMend } from './IncidentFrame';
-import { useLegsAhead, useOpenedAt, useIncidentTeam } from './useIncidentTeam';
+import { useLegsAhead, useOpenedAt, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
 
 const restarts = ['now', 'afterDrive', 'atHandoff'] as const;
 
@@ -19,6 +22,7 @@ export function SkipLegScreen() {
   const team = useIncidentTeam();
   const legs = useLegsAhead();
   const now = useOpenedAt();
+  const position = useOpeningPosition();
   const [legId, setLegId] = useState(legs[0]?.id);
   const [restart, setRestart] = useState<(typeof restarts)[number]>('now');
   if (legs.length === 0) return <NothingToMend title={t('incidents.SkipLeg.title')} lacking="legsToRun" />;
@@ -27,9 +31,10 @@ export function SkipLegScreen() {
   const { number = 0, driveMin = 0 } = leg ?? {};
   const isLast = number === finishNumber(team);
   // Otherwise the next runner would be timed from a handoff that may be long past.
-  const asksRestart = !!leg && !isLast && hasBegun(team, leg, now);
+  const asksRestart = !!leg && !isLast && hasLegBegun(position, leg);
   const restartAt = { now, afterDrive: now + driveMin * MINUTE_MS, atHandoff: undefined }[restart];
-  const figures = {
+  const { title, place } = exchangeText(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
+  const values = {
     span: format.span(driveMin * 60),
     time: format.clock(projectTeam(team).legs[number - 1]?.startAt),
   };
@@ -44,11 +49,17 @@ export function SkipLegScreen() {
       {isLast && (
         <Banner tone="warning" text={t(`incidents.SkipLeg.${legs.length === 1 ? 'ends' : 'last'}`)} />
       )}
+      {leg && !isLast && (
+        <Fact
+          icon="map-marker-outline"
+          text={t('incidents.SkipLeg.nextStart', { exchange: dotted(title, place) })}
+        />
+      )}
       {asksRestart && (
         <Field label={t('incidents.SkipLeg.restart')}>
           <FilterChips
             label={t('incidents.SkipLeg.restart')}
-            options={restarts.map((value) => ({ value, label: t(`incidents.SkipLeg.${value}`, figures) }))}
+            options={restarts.map((value) => ({ value, label: t(`incidents.SkipLeg.${value}`, values) }))}
             value={restart}
             onChange={setRestart}
           />

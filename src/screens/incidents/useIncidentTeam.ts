@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import type { Leg, Patch, Team } from '@/domain/entities';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { legsAhead } from '@/projection/misfiled';
+import { getRacePosition, listLegsAhead, type RacePosition } from '@/raceDay';
 import { previewTeam } from '@/sync/preview';
 
 const useHeld = create<{ team: Team | null }>(() => ({ team: null }));
@@ -25,7 +25,10 @@ export function useIncidentTeam(): Team {
 /** An adjustment's "now", which holds still so that what is proposed does not change under the user's thumb. */
 export const useOpenedAt = (): number => useState(useStores().clock.now)[0];
 
-export const useLegsAhead = (): Leg[] => legsAhead(useIncidentTeam(), useMe().van, useOpenedAt());
+export const useLegsAhead = (): Leg[] => listLegsAhead(useIncidentTeam(), useMe().van, useOpenedAt());
+
+export const useOpeningPosition = (): RacePosition | null =>
+  getRacePosition(useIncidentTeam(), useMe().van, useOpenedAt());
 
 /** The team as it would be after the patches. */
 export function usePreview(patches: readonly Patch[]): Team {

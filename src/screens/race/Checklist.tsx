@@ -5,10 +5,10 @@ import { Banner, type IconName, ListGroup, ListRow, Section } from '@/components
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useMe, useTeam } from '@/hooks/useTeam';
 import type { Gap } from '@/projection';
-import { readiness } from '@/projection/readiness';
+import { getReadiness } from '@/raceDay/readiness';
 import { useGapFix } from './useGapFix';
 
-const MOST_NAMED = 4;
+const MAX_NAMED = 4;
 
 const icons = {
   myEffort: 'timer-outline',
@@ -17,6 +17,7 @@ const icons = {
   teammates: 'account-multiple-plus-outline',
   runners: 'account-question-outline',
   efforts: 'timer-outline',
+  drives: 'car-clock',
   places: 'map-marker-outline',
   temperatures: 'thermometer',
 } satisfies Record<string, IconName>;
@@ -37,8 +38,16 @@ function useItems(): Item[] {
   const me = useMe();
   const canPlan = useCan('editCourse');
   const fixFor = useGapFix();
-  const { hasCourse, hasTeammates, hasTemperatures, noDistance, noRunner, noFitness, noPlace } =
-    readiness(team);
+  const {
+    hasCourse,
+    hasTeammates,
+    hasTemperatures,
+    noDistance,
+    noRunner,
+    noFitness,
+    noPlace,
+    guessedDrives,
+  } = getReadiness(team);
   const mine = noFitness.find(({ runnerId }) => runnerId === me.id);
   const others = noFitness.filter((gap) => gap !== mine);
   const ifCaptain = (fix: () => void) => (canPlan ? fix : undefined);
@@ -62,6 +71,15 @@ function useItems(): Item[] {
       fix: fixFor(others[0]),
     },
     hasCourse &&
+      guessedDrives.length > 0 && {
+        kind: 'drives',
+        about: guessedDrives.map(({ exchange }) => exchange.number),
+        fix:
+          canPlan || guessedDrives.some(({ van }) => van === me.van)
+            ? () => navigate('DriveTimes')
+            : undefined,
+      },
+    hasCourse &&
       noPlace.length > 0 && { kind: 'places', about: noPlace, fix: tab('Course'), isOptional: true },
     hasCourse &&
       !hasTemperatures && {
@@ -77,10 +95,10 @@ export function Checklist() {
   const { t } = useTranslation();
   const format = useFormat();
   const items = useItems();
-  const named = (all: (string | number)[]) =>
+  const formatList = (all: (string | number)[]) =>
     format.list(
-      all.length > MOST_NAMED
-        ? [...all.slice(0, MOST_NAMED - 1), t('race.todo.more', { count: all.length - MOST_NAMED + 1 })]
+      all.length > MAX_NAMED
+        ? [...all.slice(0, MAX_NAMED - 1), t('race.todo.more', { count: all.length - MAX_NAMED + 1 })]
         : all,
     );
   return (
@@ -93,7 +111,7 @@ export function Checklist() {
               key={kind}
               icon={icons[kind]}
               tone={isOptional ? 'info' : 'warning'}
-              title={t(`race.todo.${kind}.title`, { count: about.length, list: named(about) })}
+              title={t(`race.todo.${kind}.title`, { count: about.length, list: formatList(about) })}
               detail={t(
                 fix
                   ? `race.todo.${kind}.detail`

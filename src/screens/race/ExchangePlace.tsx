@@ -8,11 +8,12 @@ import { useTeam } from '@/hooks/useTeam';
 import { copyText } from '@/services/device/clipboard';
 import { openInMaps } from '@/services/device/maps';
 
-export function ExchangePlace({ number }: { number: number }) {
+/** `runners` replaces the usual line about who hands to whom. */
+export function ExchangePlace({ number, runners }: { number: number; runners?: string }) {
   const { t } = useTranslation();
   const { notices } = useStores();
-  const { lat, lon, incoming } = getExchange(useTeam(), number);
-  const { short, title, place, runners } = useExchangeText(number);
+  const { lat, lon, note } = getExchange(useTeam(), number);
+  const { short, title, place, runners: usualRunners } = useExchangeText(number);
 
   async function showOnMap(latitude: number, longitude: number) {
     if (await openInMaps(latitude, longitude, place || short)) return;
@@ -43,8 +44,8 @@ export function ExchangePlace({ number }: { number: number }) {
           />
         )}
       </Row>
-      <Text tone="secondary">{runners}</Text>
-      {!!incoming?.note && <Fact icon="note-text-outline" tone="accent" text={incoming.note} />}
+      <Text tone="secondary">{runners ?? usualRunners}</Text>
+      {!!note && <Fact icon="note-text-outline" tone="accent" text={note} />}
     </Stack>
   );
 }

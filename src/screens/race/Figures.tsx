@@ -2,7 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { space, type Tone } from '@/theme';
+import { useCountdown } from './useCountdown';
 
 interface Props {
   name: string;
@@ -12,6 +14,8 @@ interface Props {
 
 interface HeroProps extends Props {
   tone: Tone;
+  /** "am" or "pm", set smaller after `value`. */
+  period?: string;
   /** Short lines beside the figure. */
   notes?: string[];
   /** For the right of the name. */
@@ -20,10 +24,13 @@ interface HeroProps extends Props {
   isModest?: boolean;
 }
 
-/** The most characters that fit a narrow phone at the full size. */
-const WIDEST_FIGURE = 7;
+/** A size at which a value of `length` characters fits a phone that is 320 points wide. */
+function getSizeStyle(length: number) {
+  if (length > 9) return styles.longest;
+  return length > 7 && styles.long;
+}
 
-export function HeroFigure({ name, value, tone, notes = [], tag, isModest, testID }: HeroProps) {
+export function HeroFigure({ name, value, period, tone, notes = [], tag, isModest, testID }: HeroProps) {
   return (
     <Stack gap="none">
       <Row justify="space-between">
@@ -37,9 +44,14 @@ export function HeroFigure({ name, value, tone, notes = [], tag, isModest, testI
           testID={testID}
           variant={isModest ? 'display' : 'hero'}
           tone={tone}
-          style={!isModest && value.length > WIDEST_FIGURE && styles.long}
+          style={!isModest && getSizeStyle(value.length)}
         >
           {value}
+          {!!period && (
+            <Text variant="heading" tone={tone}>
+              {period}
+            </Text>
+          )}
         </Text>
         <Stack gap="none" style={styles.notes}>
           {notes.map((note, index) => (
@@ -57,7 +69,15 @@ export function HeroFigure({ name, value, tone, notes = [], tag, isModest, testI
   );
 }
 
-export function Figure({ name, value, testID }: Props) {
+type ClockProps = Omit<HeroProps, 'value' | 'period' | 'notes'> & { at: number | null; now: number };
+
+/** A large clock time, with its day and how far it is from `now`. */
+export function HeroClock({ at, now, ...figure }: ClockProps) {
+  const { digits, period } = useFormat().clockParts(at);
+  return <HeroFigure {...figure} value={digits} period={period} notes={useCountdown(at, now)} />;
+}
+
+export function Figure({ name, value, detail, testID }: Props & { detail?: string }) {
   return (
     <Stack accessible gap="none" style={styles.figure}>
       <Text variant="fieldName" tone="secondary">
@@ -66,12 +86,18 @@ export function Figure({ name, value, testID }: Props) {
       <Text testID={testID} variant="subheading">
         {value}
       </Text>
+      {!!detail && (
+        <Text variant="small" tone="secondary">
+          {detail}
+        </Text>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   long: { fontSize: 46, lineHeight: 64 },
+  longest: { fontSize: 38, lineHeight: 56 },
   notes: { maxWidth: '100%', paddingTop: space.sm },
   figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

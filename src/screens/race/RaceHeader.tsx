@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Fact, Row, Stack, Tag, Tappable, Text } from '@/components/ui';
-import { runnerOf } from '@/domain/race';
+import { getRaceStartAt, runnerOf } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useProjection } from '@/hooks/useProjection';
 import { useIsPractice, useTeam } from '@/hooks/useTeam';
 import { phoneZone, SECOND_MS, toWallTime } from '@/lib/time';
 import { layout, radius } from '@/theme';
@@ -29,10 +28,9 @@ function TeamName() {
   );
 }
 
-function Elapsed() {
+function Elapsed({ startAt }: { startAt: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { startAt } = useProjection();
   const now = useNow(SECOND_MS);
   return (
     <Stack gap="xs" align="flex-end">
@@ -62,14 +60,14 @@ function Headline({ above, title, children }: { above: string; title: string; ch
   );
 }
 
-export function RaceHeader({ now, status, news, current, outlook, heldUntil }: RaceNow) {
+export function RaceHeader({ now, team, status, isRaceDay, position, vanStatus }: RaceNow) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
   const { timeZone } = team.race;
-  const runner = current && runnerOf(team, team.legs[current.number - 1]);
-  const isGuess = !!current && !!news && current.number > news.known.number;
-  const newsAt = news?.isNewsOld || outlook?.isResting ? (news?.lastNewsAt ?? null) : null;
+  const startAt = getRaceStartAt(team);
+  const runner = runnerOf(team, position?.current.leg);
+  const { heldUntil = null, isStale = false } = position ?? {};
+  const latestUpdateAt = isStale || vanStatus?.stop.endsRest ? (position?.latestUpdateAt ?? null) : null;
   const isPhoneElsewhere = toWallTime(now, timeZone).secondOfDay !== toWallTime(now, phoneZone()).secondOfDay;
   return (
     <>
@@ -77,18 +75,24 @@ export function RaceHeader({ now, status, news, current, outlook, heldUntil }: R
         <TeamName />
         <SyncBadge />
       </Row>
-      {current ? (
+      {position ? (
         <Headline
-          above={t(isGuess ? 'race.header.probableLeg' : 'race.header.leg', {
-            number: current.number,
+          above={t(position.isEstimate ? 'race.header.probableLeg' : 'race.header.leg', {
+            number: position.current.leg.number,
             total: team.legs.length,
           })}
           title={runner ? format.name(runner) : t('race.header.noRunner')}
         >
-          <Elapsed />
+          <Elapsed startAt={startAt} />
         </Headline>
       ) : (
         <Headline above={t(`race.header.${status}`)} title={team.race.name || team.name} />
+      )}
+      {status === 'planning' && isRaceDay && vanStatus && vanStatus.stop.reason !== 'start' && (
+        <Fact
+          icon="flag-outline"
+          text={t('race.header.starts', { time: format.clock(startAt, { weekday: true }) })}
+        />
       )}
       {heldUntil !== null && (
         <Fact
@@ -97,13 +101,13 @@ export function RaceHeader({ now, status, news, current, outlook, heldUntil }: R
           text={t('race.header.held', { time: format.clock(heldUntil, { weekday: true }) })}
         />
       )}
-      {newsAt !== null && (
+      {latestUpdateAt !== null && (
         <Fact
           icon="history"
-          tone={news?.isNewsOld ? 'warning' : 'secondary'}
+          tone={isStale ? 'warning' : 'secondary'}
           text={t('race.header.lastNews', {
-            time: format.clock(newsAt, { weekday: true }),
-            ago: format.ago(newsAt, now),
+            time: format.clock(latestUpdateAt, { weekday: true }),
+            ago: format.ago(latestUpdateAt, now),
           })}
         />
       )}

@@ -1,29 +1,26 @@
-// The app's face. One glance answers "when do we leave, and for where?"; everything else lies beneath that.
+// The app's face. One card answers "when do we leave, and for where?" or "when do I run?"; the rest lies beneath it.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, HeroScreen } from '@/components/ui';
 import { totalKm } from '@/domain/roster/assignments';
-import { useProjection } from '@/hooks/useProjection';
-import { useTeam } from '@/hooks/useTeam';
 import { GetReadyPrompt } from '../sync/GetReadyPrompt';
 import { Checklist } from './Checklist';
-import { GapBanner } from './GapBanner';
-import { LateBanner } from './LateBanner';
-import { LeadCard } from './LeadCard';
+import { MainCard } from './MainCard';
 import { MyLegs } from './MyLegs';
+import { RaceBanner } from './RaceBanner';
 import { RaceHeader } from './RaceHeader';
 import { RaceLinks } from './RaceLinks';
-import { StalePractice } from './StalePractice';
+import { StopCard } from './StopCard';
 import { useRaceNow } from './useRaceNow';
 import { WholeRace } from './WholeRace';
 
 export function RaceHomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { finish } = useProjection();
-  const hasCourse = totalKm(useTeam().legs) > 0;
   const race = useRaceNow();
-  const { status } = race;
+  const { now, team, status, position, vanStatus, nearLeg } = race;
+  const hasCourse = totalKm(team.legs) > 0;
+  const isPlanning = status === 'planning';
   const recorder = {
     label: t('race.record'),
     icon: 'gesture-tap',
@@ -31,16 +28,18 @@ export function RaceHomeScreen() {
   } as const;
   return (
     <HeroScreen header={<RaceHeader {...race} />}>
-      <StalePractice {...race} />
-      <LeadCard {...race} />
-      {status === 'live' && finish && <Button {...recorder} tone="urgent" size="large" />}
-      <LateBanner {...race} />
-      {status === 'planning' || !hasCourse ? <Checklist /> : <GapBanner />}
+      <MainCard {...race} />
+      {position && <Button {...recorder} tone="urgent" size="large" />}
+      {!isPlanning && hasCourse && <RaceBanner {...race} />}
+      {position && nearLeg && vanStatus && (
+        <StopCard vanStatus={vanStatus} now={now} isSecondary omitsPlace={vanStatus.stop.drop === nearLeg} />
+      )}
+      {isPlanning && <MyLegs {...race} />}
+      {(isPlanning || !hasCourse) && <Checklist />}
       {status !== 'finished' && <GetReadyPrompt />}
       {hasCourse && <WholeRace {...race} />}
-      {status === 'planning' && hasCourse && <Button {...recorder} variant="tonal" />}
-      <MyLegs runningNumber={race.heldUntil === null ? race.news?.known.number : undefined} />
-      <RaceLinks status={status} />
+      {isPlanning ? hasCourse && <Button {...recorder} variant="tonal" /> : <MyLegs {...race} />}
+      <RaceLinks status={status} hasVans={team.race.vanCount > 0} />
     </HeroScreen>
   );
 }

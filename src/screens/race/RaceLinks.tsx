@@ -9,24 +9,32 @@ const looks = {
   TextUpdate: { icon: 'message-text-outline', tone: 'info' },
   Incidents: { icon: 'lifebuoy', tone: 'warning' },
   Fitness: { icon: 'run-fast', tone: 'primary' },
+  DriveTimes: { icon: 'car-clock', tone: 'primary' },
   RaceLog: { icon: 'format-list-bulleted', tone: 'accent' },
   VanSheet: { icon: 'printer-outline', tone: 'accent' },
   Results: { icon: 'trophy-outline', tone: 'accent' },
 } as const;
 
 const routesWhen: Record<RaceStatus, (keyof typeof looks)[]> = {
-  planning: ['Fitness', 'VanSheet', 'Incidents', 'RaceLog'],
-  live: ['TextUpdate', 'Incidents', 'Fitness', 'RaceLog', 'VanSheet', 'Results'],
+  planning: ['Fitness', 'DriveTimes', 'VanSheet', 'Incidents', 'RaceLog'],
+  live: ['TextUpdate', 'Incidents', 'DriveTimes', 'Fitness', 'RaceLog', 'VanSheet', 'Results'],
   finished: ['TextUpdate', 'RaceLog', 'Incidents', 'Fitness', 'VanSheet'],
 };
 
-export const RaceLinks = memo(function RaceLinks({ status }: { status: RaceStatus }) {
+export const RaceLinks = memo(function RaceLinks({
+  status,
+  hasVans,
+}: {
+  status: RaceStatus;
+  hasVans: boolean;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const routes = routesWhen[status].filter((route) => hasVans || route !== 'DriveTimes');
   return (
     <Section title={t('race.links.title')}>
       <ListGroup>
-        {routesWhen[status].map((route) => (
+        {routes.map((route) => (
           <ListRow
             key={route}
             {...looks[route]}

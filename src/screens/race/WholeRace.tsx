@@ -2,14 +2,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Ribbon } from '@/components/race/Ribbon';
-import { placeOnLeg, ribbonShape } from '@/components/race/ribbonShape';
-import { Card, Fact, Row, Stack, StatTile, StatTiles } from '@/components/ui';
+import { ribbonShape } from '@/components/race/ribbonShape';
+import { Card, Fact, Row, Stack, StatTile, StatTiles, Text } from '@/components/ui';
 import { legsToRun, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjection } from '@/hooks/useProjection';
-import { useTeam } from '@/hooks/useTeam';
 import { SECOND_MS } from '@/lib/time';
-import { isForecastStale, isNightLeg } from '@/projection';
+import { isForecastStale, isNightLeg, projectTeam } from '@/projection';
 import { Figure } from './Figures';
 import type { RaceNow } from './useRaceNow';
 
@@ -19,11 +17,10 @@ const tilesWhen = {
   finished: ['legs', 'inAll', 'atNight'],
 } as const;
 
-export function WholeRace({ now, status, current }: RaceNow) {
+export function WholeRace({ now, team, status, position }: RaceNow) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
-  const { startAt, finish } = useProjection();
+  const { startAt, finish } = projectTeam(team);
   const shape = useMemo(() => ribbonShape(team), [team]);
   const legs = team.legs.filter(({ skipped }) => !skipped);
   if (!finish) return null;
@@ -34,9 +31,9 @@ export function WholeRace({ now, status, current }: RaceNow) {
     total: legs.length,
     night: legs.filter(({ number }) => isNightLeg(team, number)).length,
   };
-  const running = shape.legs.find(({ number }) => number === current?.number);
+  const running = shape.legs.find(({ number }) => number === position?.current.leg.number);
   const endAt = finish.actualArrivalAt ?? finish.bestArrivalAt;
-  const { from, to } = finish.likely ?? {};
+  const { at: likelyAt = null, from, to } = finish.likely ?? {};
   const figures = {
     legs: `${counts.total}`,
     legsDone: t('race.whole.doneOf', counts),
@@ -51,7 +48,7 @@ export function WholeRace({ now, status, current }: RaceNow) {
       <Card gap="md">
         <Ribbon
           shape={shape}
-          mark={running ? placeOnLeg(running, now) : null}
+          mark={position && running ? running.from + (running.to - running.from) * position.progress : null}
           label={t('race.whole.ribbon', counts)}
         />
         {status === 'finished' ? (
@@ -60,13 +57,20 @@ export function WholeRace({ now, status, current }: RaceNow) {
             <Figure name={t('race.whole.ended')} value={clock(endAt)} />
           </Row>
         ) : (
-          <Row wrap>
-            <Figure name={t('race.whole.finish')} value={clock(endAt)} testID="projected-finish" />
-            <Figure
-              name={t('race.whole.likely')}
-              value={format.range(from, to, { weekday: format.weekday(from) !== format.weekday(to) })}
-            />
-          </Row>
+          <>
+            <Row wrap align="flex-start">
+              <Figure name={t('race.whole.finish')} value={clock(endAt)} testID="projected-finish" />
+              <Figure
+                name={t('race.whole.likely')}
+                value={clock(likelyAt)}
+                detail={finish.likely ? `(${format.range(from, to, { bare: true })})` : ''}
+                testID="likely-finish"
+              />
+            </Row>
+            <Text variant="small" tone="secondary">
+              {t('race.whole.key')}
+            </Text>
+          </>
         )}
         {left.some((leg) => isForecastStale(team, leg, now)) && (
           <Fact icon="weather-cloudy-clock" tone="warning" text={t('race.whole.stale')} />

@@ -10,6 +10,6 @@ export function useCountdown(at: number | null, now: number): string[] {
   const day = at - now > 2 * DAY_MS ? format.date(at, { year: false }) : format.weekday(at);
   // Whole clock minutes, so that it agrees with the time shown and the phone's own clock.
   const minutes = Math.floor(at / MINUTE_MS) - Math.floor(now / MINUTE_MS);
-  if (minutes < 0) return [day];
+  if (minutes < 0) return [day, t('format.ago', { span: format.span(minutes * 60) })];
   return [day, minutes === 0 ? t('race.thisMinute') : t('race.within', { span: format.span(minutes * 60) })];
 }

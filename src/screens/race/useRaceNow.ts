@@ -1,25 +1,39 @@
-// The race as this phone's van sees it at this moment.
-import { getRaceStatus } from '@/domain/race';
+// The race-day model's answers for this phone's user at this moment.
+import { useMemo } from 'react';
+import { getRaceStartAt, getRaceStatus } from '@/domain/race';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { SECOND_MS } from '@/lib/time';
-import { vanOutlook, whereabouts } from '@/projection';
+import { HOUR_MS, SECOND_MS } from '@/lib/time';
+import { clampFutureRecords, getRacePosition, getVanStatus, listRemainingLegs } from '@/raceDay';
+
+/** Race day begins this long before the start, so that it includes the evening before an early one. */
+const RACE_DAY_LEAD_MS = 12 * HOUR_MS;
+const NEAR_LEG_LEAD_MS = HOUR_MS;
 
 export type RaceNow = ReturnType<typeof useRaceNow>;
 
 export function useRaceNow() {
-  const team = useTeam();
-  const { van } = useMe();
+  const recordedTeam = useTeam();
+  const me = useMe();
   const { wakeLeadMin } = useSettings();
   const now = useNow(10 * SECOND_MS);
+  const team = useMemo(() => clampFutureRecords(recordedTeam, now), [recordedTeam, now]);
   const status = getRaceStatus(team, now);
-  const outlook = vanOutlook(team, van, now, wakeLeadMin);
-  const news = status === 'live' ? whereabouts(team, now) : null;
-  // The race cannot have gone past an exchange where this van is still waiting.
-  const awaited = outlook?.stop.arrival;
-  const current = news && (awaited && awaited.number < news.probable.number ? awaited : news.probable);
-  const currentLeg = current && team.legs[current.number - 1];
-  const startAt = currentLeg?.holdEndsAt ?? currentLeg?.leftAt ?? now;
-  return { now, status, outlook, news, current, heldUntil: startAt > now ? startAt : null };
+  const vanStatus = getVanStatus(team, me.van, now, wakeLeadMin);
+  const myLegs = listRemainingLegs(team, me, now);
+  const nextLeg = myLegs[0]?.state === 'upcoming' ? myLegs[0].plan : null;
+  const isVanResting = vanStatus?.state === 'sleeping' || vanStatus?.state === 'gettingUp';
+  const isLegNear = !isVanResting && (nextLeg?.start.readyByAt ?? Infinity) - now <= NEAR_LEG_LEAD_MS;
+  return {
+    now,
+    team,
+    status,
+    isRaceDay: status === 'live' || getRaceStartAt(team) - now <= RACE_DAY_LEAD_MS,
+    position: getRacePosition(team, me.van, now),
+    vanStatus,
+    myLegs,
+    /** The user's next leg, once it is near enough to lead the screen. */
+    nearLeg: isLegNear ? nextLeg : null,
+  };
 }

@@ -135,6 +135,8 @@ export const tables = {
       firstRunnerKm: orNull(decimal(bounds.legKm, 3)),
       /** The leg's own name, such as a trail loop's. */
       name,
+      /** On a skipped leg: when the next runner sets off. It replaces the leg's hold or restart while the skip lasts. */
+      resumesAt: orNull(instant),
     },
   },
   handoffs: {

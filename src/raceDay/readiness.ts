@@ -2,13 +2,15 @@
 import type { Leg, Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
 import { legTempC, runnerOf } from '@/domain/race';
-import type { Gap, GapCause } from './types';
+import type { Gap } from '@/projection';
+import { isDriveGuessed } from './drive';
+import { listActiveVans, listVanStops } from './itinerary';
 
-export function readiness(team: Team) {
+export function getReadiness(team: Team) {
   const legs = team.legs.filter(({ skipped }) => !skipped);
-  const gapsWhere = (cause: GapCause, isMissing: (leg: Leg) => boolean): Gap[] =>
+  const findGaps = (cause: Gap['cause'], isMissing: (leg: Leg) => boolean): Gap[] =>
     legs.filter(isMissing).map(({ number, runnerId }) => ({ cause, legNumber: number, runnerId }));
-  const noFitness = gapsWhere(
+  const noFitness = findGaps(
     'noFitness',
     (leg) => leg.paceSecPerKm === null && runnerOf(team, leg)?.fitness === null,
   );
@@ -16,10 +18,15 @@ export function readiness(team: Team) {
     hasCourse: legs.some(({ distanceKm }) => distanceKm !== null),
     hasTeammates: team.members.length > 1,
     // The projection gives only the first cause for each leg. A captain wants them all at once.
-    noDistance: gapsWhere('noDistance', ({ distanceKm }) => distanceKm === null),
-    noRunner: gapsWhere('noRunner', ({ runnerId }) => runnerId === null),
+    noDistance: findGaps('noDistance', ({ distanceKm }) => distanceKm === null),
+    noRunner: findGaps('noRunner', ({ runnerId }) => runnerId === null),
     /** One for each runner. */
     noFitness: [...new Map(noFitness.map((gap) => [gap.runnerId, gap])).values()],
+    /** The stops whose wake-up depends on a drive that nobody has stated. */
+    guessedDrives: listActiveVans(team)
+      .flatMap((van) => listVanStops(team, van))
+      .filter(({ endsRest, drive }) => endsRest && isDriveGuessed(drive))
+      .sort((a, b) => a.exchange.number - b.exchange.number),
     /** Exchanges with neither a name nor coordinates. */
     noPlace: legs
       .map(({ number }) => getExchange(team, number))

@@ -2,8 +2,10 @@
 import escapeHtml from 'escape-html';
 import { markShape } from '@/components/ui/markShape';
 import { i18n } from '@/i18n';
+import { dotted } from '@/i18n/roster';
 import { palettes } from '@/theme/colors';
-import type { SheetRow, VanSheet } from './vanSheet';
+import type { SheetRow } from './sheetRows';
+import type { VanSheet } from './vanSheet';
 
 const { t } = i18n;
 const ink = palettes.light;
@@ -50,42 +52,58 @@ small { display: block; font-size: 10px; color: ${ink.faint}; }
 .night { font-size: 8px; letter-spacing: 0.4px; white-space: nowrap; color: ${ink.text}; }
 .time { font-size: 13px; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .leave { color: ${ink.urgent}; }
+.alert { font-weight: bold; color: ${ink.text}; }
+.contacts { margin-top: 12px; padding: 0 6px; columns: 3; list-style: none; break-inside: avoid; }
+.contacts li { padding: 3px 0; break-inside: avoid; }
 .van1 { color: ${ink.van1}; }
 .van2 { color: ${ink.van2}; }
 .whole { white-space: nowrap; }
 .blank { height: 26px; border: 1px solid ${ink.outline}; border-radius: 6px; line-height: 24px; text-align: center; background: ${ink.raised}; }
 `;
 
-const COLUMN_WIDTHS = [
-  ['leg', 6],
-  ['runner', 20],
-  ['exchange', 38],
-  ['leaveBy', 13],
-  ['expected', 13],
-  ['actual', 10],
-] as const;
+const COLUMN_COUNT = 6;
+
+/** Each column's heading and its width in percent. */
+const listColumns = ({ travel }: VanSheet) =>
+  [
+    [t('vanSheet.column.leg'), 6],
+    [t('vanSheet.column.runner'), 19],
+    [t(`vanSheet.column.exchange.${travel}`), 37],
+    [t(`vanSheet.column.leaveBy.${travel}`), 15],
+    [t('vanSheet.column.expected'), 13],
+    [t('vanSheet.column.actual'), 10],
+  ] as const;
 
 const mark = safe`<svg width="16" height="16" viewBox="0 0 100 100" fill="none" stroke-width="${markShape.strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
 <path d="${markShape.moon}" fill="${ink.onFill}"/><path d="${markShape.road}" stroke="${ink.onFill}"/>
 <path d="${markShape.nextLeg}" stroke="${ink.glow}"/></svg>`;
 
-const tableRow = ({ exchange, ...row }: SheetRow) => safe`
-${row.breakBefore && safe`<tr class="break"><td colspan="${COLUMN_WIDTHS.length}">${row.breakBefore}</td></tr>`}
+const renderDeparture = ({ leaveBy, leaveWithin, leadsWithRelative }: Omit<SheetRow, 'exchange'>) =>
+  leadsWithRelative
+    ? safe`<strong class="leave">${leaveWithin}</strong><small>${t('vanSheet.earliest', { time: leaveBy })}</small>`
+    : safe`<strong class="leave time">${leaveBy}</strong><small>${leaveWithin}</small>`;
+
+const renderContact = ({ member, name, role }: VanSheet['contacts'][number]) =>
+  safe`<li><strong>${name}</strong> <span class="whole">${member.contact.phone}</span><small>${role}</small></li>`;
+
+const renderRow = ({ exchange, ...row }: SheetRow) => safe`
+${row.breakBefore && safe`<tr class="break"><td colspan="${COLUMN_COUNT}">${row.breakBefore}</td></tr>`}
 <tr class="${row.isNight && 'dark'}">
-  <td><div class="number">${row.number}</div>${row.isNight && safe`<div class="night">${t('results.sheet.night')}</div>`}</td>
+  <td><div class="number">${row.number > 0 && row.number}</div>${row.isNight && safe`<div class="night">${t('vanSheet.night')}</div>`}</td>
   <td><strong>${row.runner}</strong><small><strong class="van${row.van ?? ''}">${row.vanName}</strong></small><small>${row.terrain}</small></td>
   <td>
     <strong>${exchange.place || exchange.title}</strong>
     <small>${exchange.place && exchange.title} <span class="whole">${row.coordinates && `(${row.coordinates})`}</span></small>
-    <small>${row.drive} · ${exchange.runners}</small>
+    <small>${dotted(row.drive, exchange.runners)}</small>
     <small><em>${row.note}</em></small>
+    ${row.alerts.map((alert) => safe`<small class="alert">${alert}</small>`)}
   </td>
-  <td class="time"><strong class="leave">${row.leaveBy}</strong><small>${row.leaveAfter}</small></td>
+  <td>${renderDeparture(row)}</td>
   <td class="time">${row.expected}<small>${row.expectedAfter}</small></td>
   <td><div class="blank time">${row.actual}</div></td>
 </tr>`;
 
-export const vanSheetHtml = (sheet: VanSheet, pageMargin: string): string =>
+export const renderVanSheetHtml = (sheet: VanSheet, pageMargin: string): string =>
   write(safe`<!doctype html>
 <html lang="${i18n.language}">
 <head>
@@ -97,15 +115,16 @@ export const vanSheetHtml = (sheet: VanSheet, pageMargin: string): string =>
 </head>
 <body>
   <header>
-    <div class="brand">${mark} ${t('results.sheet.brand')} <span class="scope">${sheet.scopeName}</span></div>
+    <div class="brand">${mark} ${t('vanSheet.brand')} <span class="scope">${sheet.scopeName}</span></div>
     <h1>${sheet.teamName}</h1>
     <p>${sheet.raceLine}</p>
     <dl class="stats">${sheet.stats.map(({ value, label }) => safe`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
   </header>
   <p class="key">${sheet.key} ${sheet.printed}.</p>
   <table>
-    <thead><tr>${COLUMN_WIDTHS.map(([name, width]) => safe`<th style="width: ${width}%">${t(`results.sheet.column.${name}`)}</th>`)}</tr></thead>
-    <tbody>${sheet.rows.map(tableRow)}</tbody>
+    <thead><tr>${listColumns(sheet).map(([heading, width]) => safe`<th style="width: ${width}%">${heading}</th>`)}</tr></thead>
+    <tbody>${sheet.rows.map(renderRow)}</tbody>
   </table>
+  <ul class="contacts">${sheet.contacts.map(renderContact)}</ul>
 </body>
 </html>`);

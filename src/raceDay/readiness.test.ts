@@ -1,7 +1,7 @@
 import { createTestTeam } from '@dev/testing/testTeam';
-import { readiness } from './readiness';
+import { getReadiness } from './readiness';
 
-const check = (plan) => readiness(createTestTeam(plan).derive());
+const check = (plan) => getReadiness(createTestTeam(plan).derive());
 const legNumbers = (gaps) => gaps.map(({ legNumber }) => legNumber);
 
 test('a leg is listed for everything it lacks, and a skipped one for nothing', () => {
@@ -19,7 +19,7 @@ test('an effort is asked for once a runner, and not of a driver or of someone wi
     people: Array(3).fill({ effort: null }),
     legs: [{ runner: 0 }, { runner: 1, paceSecPerKm: 360 }, { runner: 0 }],
   });
-  expect(readiness(team.derive()).noFitness.map(({ runnerId }) => runnerId)).toEqual([
+  expect(getReadiness(team.derive()).noFitness.map(({ runnerId }) => runnerId)).toEqual([
     team.credentials[0].memberId,
   ]);
 });

@@ -1,7 +1,7 @@
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { planAlarms } from './alarms';
-import { projectTeam } from './projectTeam';
+import { projectTeam } from '@/projection';
 
 function setUp(plan) {
   const test = createTestTeam(plan);

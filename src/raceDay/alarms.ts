@@ -1,0 +1,112 @@
+// When one member's phone should ring: to wake their resting van, to leave for a stop, and before they run.
+import type { Member, Team } from '@/domain/entities';
+import type { Exchange } from '@/domain/exchange';
+import { getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { MINUTE_MS } from '@/lib/time';
+import { clampFutureRecords } from './futureRecords';
+import {
+  getDepartureAt,
+  getRestartDepartureAt,
+  getWakeAt,
+  isRest,
+  listVanStops,
+  type VanStop,
+} from './itinerary';
+import { type LegPlan, listLegPlans } from './legPlans';
+import { listRemainingLegs } from './runnerLegs';
+import { hasVanRecorded, listRemainingStops } from './vanStatus';
+
+/** How long before `readyByAt` a runner is called. */
+const UP_NEXT_LEAD_MS = 10 * MINUTE_MS;
+
+export type Alarm = {
+  /** Begins with the kind, and stays the same however the time moves. */
+  id: string;
+  /** It may have passed. Null keeps the time, if any, that the alarm was last set for. */
+  at: number | null;
+  exchange: Exchange;
+} & ({ kind: 'wake' | 'leave'; stop: VanStop } | { kind: 'upNext'; plan: LegPlan });
+
+/** A van that was woken too soon may be asleep again, so the "leave now" that ends its rest is as loud as a wake-up. */
+export const mustWakeSleeper = (alarmId: string): boolean => /^(wake|leave\/rested)\//.test(alarmId);
+
+function createStopAlarm(kind: 'wake' | 'leave', at: number | null, stop: VanStop): Alarm {
+  const { exchange, endsRest } = stop;
+  const id = `${kind === 'leave' && endsRest ? 'leave/rested' : kind}/${exchange.incoming?.id ?? 'start'}`;
+  return { id, kind, at, exchange, stop };
+}
+
+/** A van cannot leave while it may still be waiting at `previous`, except for a restart, which waits for nobody. */
+function getLeaveAlarmAt(stop: VanStop, previous: VanStop | undefined): number | null {
+  const departureAt = getDepartureAt(stop);
+  if (departureAt === null || !previous) return departureAt;
+  const releasedAt = previous.collects ? null : previous.drop?.start.releasedAt;
+  const freeAt = Math.max(
+    releasedAt ?? previous.incoming?.overdueAt ?? 0,
+    previous.drop?.start.holdEndsAt ?? 0,
+  );
+  return Math.min(Math.max(departureAt, freeAt), getRestartDepartureAt(stop));
+}
+
+/** Teams reach the start in their own time for check-in, so it rings only for a drive that someone has stated. */
+function needsLeaveAlarm({ reason, drive, incoming }: VanStop, me: Member): boolean {
+  if (reason === 'start') return drive.source === 'stated' && drive.minutes > 0;
+  return incoming?.leg.runnerId !== me.id;
+}
+
+/** The race has passed the end of this van's rest, and no record from the van shows that it is awake. */
+function planMissedWakeUp(team: Team, next: VanStop, now: number): Alarm[] {
+  const passed = listVanStops(team, next.van).findLast(
+    ({ exchange, endsRest }) => endsRest && exchange.number <= next.exchange.number,
+  );
+  if (!passed || passed === next || hasVanRecorded(team, passed)) return [];
+  const passedAt = Math.max(latestRealHandoff(team)?.at ?? 0, passed.drop?.start.releasedAt ?? 0);
+  // A time after `now`, from a clock that is slightly ahead, would ring a wake-up that has already rung.
+  const { id } = createStopAlarm('wake', null, passed);
+  return [{ ...createStopAlarm('wake', Math.min(passedAt, now), next), id }];
+}
+
+function planVanAlarms(team: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
+  const stops = listRemainingStops(team, me.van, now);
+  return [
+    ...(stops[0] ? planMissedWakeUp(team, stops[0], now) : []),
+    ...stops.flatMap((stop) =>
+      stop.endsRest ? createStopAlarm('wake', getWakeAt(stop, wakeLeadMin), stop) : [],
+    ),
+    ...stops.flatMap((stop, index) =>
+      needsLeaveAlarm(stop, me)
+        ? createStopAlarm('leave', getLeaveAlarmAt(stop, stops[index - 1]), stop)
+        : [],
+    ),
+  ];
+}
+
+/** With no vans, each runner sleeps between their own legs. */
+function planRunnerWakeUp(team: Team, me: Member, plan: LegPlan, wakeLeadMin: number): Alarm[] {
+  const earlierLegs = listLegPlans(team).filter(({ leg }) => leg.number < plan.leg.number);
+  const idleLegs = earlierLegs.slice(earlierLegs.findLastIndex(({ leg }) => leg.runnerId === me.id) + 1);
+  const stop = listVanStops(team, me.van).find(({ drop }) => drop === plan);
+  if (!stop || !isRest(idleLegs)) return [];
+  return [createStopAlarm('wake', getWakeAt({ ...stop, endsRest: true }, wakeLeadMin), stop)];
+}
+
+function planRunnerAlarms(team: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
+  return listRemainingLegs(team, me, now).flatMap(({ plan, state }): Alarm[] => {
+    const { exchange, readyByAt, isContinuation } = plan.start;
+    if (state === 'running' || isContinuation) return [];
+    const at = readyByAt === null ? null : readyByAt - UP_NEXT_LEAD_MS;
+    const wakeUps = team.race.vanCount === 0 ? planRunnerWakeUp(team, me, plan, wakeLeadMin) : [];
+    return [...wakeUps, { id: `upNext/${plan.leg.id}`, kind: 'upNext', at, exchange, plan }];
+  });
+}
+
+/** Soonest first, then those with no time. Empty once the race is finished. */
+export function planAlarms(recordedTeam: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
+  if (!recordedTeam.membersById.has(me.id)) return [];
+  const team = clampFutureRecords(recordedTeam, now);
+  // A gap that opens in mid-race hides the times after it, and must not cancel a sleeper's wake-up too.
+  const keepsUntimedWakeUps = getRaceStatus(team, now) === 'live';
+  return [...planVanAlarms(team, me, wakeLeadMin, now), ...planRunnerAlarms(team, me, wakeLeadMin, now)]
+    .filter(({ at, kind }) => at !== null || (kind === 'wake' && keepsUntimedWakeUps))
+    .sort((a, b) => (a.at ?? Number.MAX_VALUE) - (b.at ?? Number.MAX_VALUE));
+}

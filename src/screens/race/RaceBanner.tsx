@@ -1,0 +1,123 @@
+// Race home shows at most one banner: the first of these that applies.
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Action, Banner } from '@/components/ui';
+import { runnerOf } from '@/domain/race';
+import { useFormat } from '@/hooks/useFormat';
+import { useStores } from '@/hooks/useStores';
+import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
+import { exchangeText } from '@/i18n/exchange';
+import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
+import { HOUR_MS } from '@/lib/time';
+import { findConflictingRestart, listFutureRecords } from '@/raceDay';
+import { useGapBanner } from './GapBanner';
+import { useConfirmReset } from './useConfirmReset';
+import type { RaceNow } from './useRaceNow';
+
+type Candidate = ComponentProps<typeof Banner> | null;
+
+const STALE_PRACTICE_MS = 3 * HOUR_MS;
+
+export function RaceBanner(race: RaceNow) {
+  const candidates: Candidate[] = [
+    useStalePracticeBanner(race),
+    useRestartBanner(race),
+    useOverdueBanner(race),
+    useFutureRecordBanner(race),
+    useGapBanner(),
+  ];
+  const banner = candidates.find(Boolean);
+  return banner ? <Banner {...banner} /> : null;
+}
+
+/** Returns a factory for the action that opens an exchange's time, for those who may correct one. */
+function useFixTimeAction() {
+  const navigation = useNavigation();
+  const canCorrect = useCan('correctTimes');
+  return (label: string, exchangeNumber: number): Action | undefined =>
+    canCorrect ? { label, onPress: () => navigation.navigate('CorrectTime', { exchangeNumber }) } : undefined;
+}
+
+/** The practice race keeps real time, so hours later every runner is overdue. */
+function useStalePracticeBanner({ now, position }: RaceNow): Candidate {
+  const { t } = useTranslation();
+  const { practice } = useStores();
+  const confirmReset = useConfirmReset();
+  if (!useIsPractice() || now - (position?.latestUpdateAt ?? now) < STALE_PRACTICE_MS) return null;
+  const onPress = async () => (await confirmReset()) && practice.reset();
+  return { text: t('practice.stale'), action: { label: t('practice.reset.title'), onPress } };
+}
+
+function useRestartBanner({ team, vanStatus }: RaceNow): Candidate {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stop = vanStatus && findConflictingRestart(vanStatus);
+  if (!stop) return null;
+  const { title, place } = exchangeText(team, stop.exchange.number);
+  return {
+    tone: 'warning',
+    icon: 'call-split',
+    title: describeStartOverride(stop.drop, format),
+    text: t('race.banner.restart', {
+      exchange: [title, place].filter(Boolean).join(', '),
+      label: getLeaveByLabel(stop),
+      time: format.clock(stop.leaveByAt),
+    }),
+  };
+}
+
+function useOverdueBanner({ now, team, vanStatus }: RaceNow): Candidate {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const createAction = useFixTimeAction();
+  const stop = vanStatus?.presumedPassed ?? (vanStatus?.state === 'overdue' ? vanStatus.stop : null);
+  if (!stop?.incoming) return null;
+
+  const { number } = stop.exchange;
+  const action = createAction(t('race.banner.enterTime'), number);
+  if (vanStatus?.presumedPassed)
+    return {
+      icon: 'history',
+      title: t('race.banner.noNews', { number }),
+      text: t('race.banner.presumed'),
+      action,
+    };
+
+  const name = format.name(runnerOf(team, stop.incoming.leg));
+  const holdEndsAt = stop.drop?.start.holdEndsAt ?? Infinity;
+  if (holdEndsAt <= now) {
+    const title = t('race.banner.held', { number: number + 1, time: format.clock(holdEndsAt) });
+    return {
+      tone: 'warning',
+      icon: 'pause-circle-outline',
+      title,
+      text: t('race.banner.heldText', { name }),
+      action,
+    };
+  }
+  const text = t(stop.incoming.times.isStartKnown ? 'race.banner.check' : 'race.banner.maybeEarlier');
+  return {
+    tone: 'warning',
+    icon: 'clock-alert-outline',
+    title: t('race.banner.overdue', { name }),
+    text,
+    action,
+  };
+}
+
+function useFutureRecordBanner({ now }: RaceNow): Candidate {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const recordedTeam = useTeam();
+  const createAction = useFixTimeAction();
+  const record = listFutureRecords(recordedTeam, now).at(-1);
+  if (!record) return null;
+  return {
+    tone: 'warning',
+    icon: 'clock-alert-outline',
+    title: t('race.banner.future', { exchange: exchangeText(recordedTeam, record.exchangeNumber).short }),
+    text: t('race.banner.futureText', { span: format.span((record.at - now) / 1000) }),
+    action: createAction(t('race.banner.fixTime'), record.exchangeNumber),
+  };
+}
