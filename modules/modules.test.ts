@@ -31,7 +31,7 @@ test.each([...sourcesIn('modules', '.swift'), ...sourcesIn('modules', '.kt')])('
 const quoted = (text) => [...text.matchAll(/["'](\w+)["']/g)].map((match) => match[1]);
 const unique = (items) => [...new Set(items)].sort();
 const signature = (name, parameters) =>
-  `${name}(${[...parameters.matchAll(/(\w+): (\w+)/g)].filter((match) => match[2] !== 'Promise').map((match) => `${match[1]}: ${match[2].toLowerCase()}`)})`;
+  `${name}(${[...parameters.matchAll(/(\w+): (\w+)/g)].filter((match) => match[2] !== 'Promise').map((match) => `${match[1]}: ${match[2].replace('Double', 'number').toLowerCase()}`)})`;
 
 function nativeSurface(folder, extension) {
   const text = sourcesIn(folder, extension).map(read).join('\n');
@@ -39,8 +39,8 @@ function nativeSurface(folder, extension) {
   return {
     name: text.match(/\bName\("(\w+)"\)/)[1],
     functions: unique(
-      all(/AsyncFunction(?:<\w+>)?\("(\w+)"\) \{(?: (.*?) (?:->|in\b))?/g).map(([name, parameters = '']) =>
-        signature(name, parameters),
+      all(/AsyncFunction(?:<[\w<>]+>)?\("(\w+)"\) \{(?: (.*?) (?:->|in\b))?/g).map(
+        ([name, parameters = '']) => signature(name, parameters),
       ),
     ),
     events: unique(
@@ -101,9 +101,37 @@ describe('the peripheral', () => {
   });
 });
 
-test('exact alarms have the functions in Kotlin that TypeScript declares', () => {
-  const script = scriptSurface('src/services/alarms/nativeModule.ts');
-  expect(nativeSurface('modules/exact-alarms', '.kt')).toEqual({ ...script, states: [] });
+describe('the alarm module', () => {
+  const script = { ...scriptSurface('src/services/alarms/nativeModule.ts'), states: [] };
+  const kotlinSource = sourcesIn('modules/exact-alarms', '.kt').map(read).join('\n');
+  const androidXml = sourcesIn('modules/exact-alarms', '.xml').map(read).join('\n');
+  const findAll = (text, pattern) => unique([...text.matchAll(pattern)].map((match) => match[1]));
+
+  test('has the functions in Kotlin that TypeScript declares', () => {
+    expect(nativeSurface('modules/exact-alarms', '.kt')).toEqual(script);
+  });
+
+  test('has the same in Swift, except those for full-screen notifications', () => {
+    const functions = script.functions.filter((name) => !name.includes('FullScreen'));
+    expect(nativeSurface('modules/exact-alarms', '.swift')).toEqual({ ...script, functions });
+  });
+
+  test('declares each of its Android components in the manifest', () => {
+    const classNames = findAll(kotlinSource, /class (\w+) : (?:Activity|Service|BroadcastReceiver)\(/g);
+    expect(classNames).toHaveLength(3);
+    expect(findAll(androidXml, /android:name="\.(\w+)"/g)).toEqual(classNames);
+  });
+
+  test('uses exactly the view ids of its layout', () => {
+    expect(findAll(kotlinSource, /R\.id\.(\w+)/g)).toEqual(findAll(androidXml, /@\+id\/(\w+)/g));
+  });
+
+  test('posts only to notification channels that TypeScript creates', () => {
+    const createdIds = findAll(read('src/services/alarms/channels.ts'), /id: '(\w+)'/g);
+    const usedIds = findAll(kotlinSource, /CHANNEL_ID = "(\w+)"/g);
+    expect(usedIds).toHaveLength(2);
+    expect(createdIds).toEqual(expect.arrayContaining(usedIds));
+  });
 });
 
 function autolinked(platform) {
@@ -112,12 +140,13 @@ function autolinked(platform) {
   return modules.filter(({ packageName }) => readdirSync('modules').includes(packageName));
 }
 
-test('iOS links the peripheral, by a class that exists', () => {
-  const [{ pods, modules }, ...others] = autolinked('apple');
-  expect(others).toEqual([]);
-  expect(pods).toMatchObject([{ podName: 'BlePeripheral' }]);
-  const [{ class: name }] = modules;
-  expect(read(join(pods[0].podspecDir, `${name}.swift`))).toContain(`public final class ${name}: Module`);
+test('iOS links the peripheral and the alarms, by classes that exist', () => {
+  const packages = autolinked('apple');
+  expect(packages.map(({ pods }) => pods[0].podName).sort()).toEqual(['BlePeripheral', 'ExactAlarms']);
+  for (const { pods, modules } of packages) {
+    const [{ class: name }] = modules;
+    expect(read(join(pods[0].podspecDir, `${name}.swift`))).toContain(`public final class ${name}: Module`);
+  }
 });
 
 test('Android links both modules, by classes that exist', () => {

@@ -114,6 +114,7 @@ describe('iOS', () => {
       /(?<!LocalNetwork)UsageDescription$/.test(key),
     );
     expect(Object.fromEntries(texts)).toEqual({
+      NSAlarmKitUsageDescription: expect.stringContaining('wake you'),
       NSBluetoothAlwaysUsageDescription: expect.stringContaining('handoffs'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('coordinates'),
       // expo-location links Core Motion, so Apple refuses an upload that lacks this.

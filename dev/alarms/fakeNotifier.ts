@@ -1,6 +1,6 @@
 // A PushNotifier that records its calls, and works out from a clock what a phone would have rung.
 import type { Clock } from '@/lib/ports';
-import type { AlarmObstacle, AlarmService } from '@/services/alarms';
+import type { AlarmDelivery, AlarmObstacle, AlarmService } from '@/services/alarms';
 
 interface FakeAlarm {
   id: string;
@@ -16,6 +16,8 @@ export interface FakeAlarms extends AlarmService {
   obstacles: AlarmObstacle[];
   /** The user's answer when the system asks. */
   willAllow: boolean;
+  /** What `listScheduled` reports for every alarm. */
+  delivery: AlarmDelivery;
   settingsOpened: AlarmObstacle[];
   /** Soonest first. */
   pending(): FakeAlarm[];
@@ -32,9 +34,12 @@ export function createFakeAlarms(clock: Pick<Clock, 'now'>, obstacles: AlarmObst
     calls: [],
     obstacles,
     willAllow: true,
+    delivery:
+      obstacles.includes('late') || obstacles.includes('needsRinger') ? 'notification' : 'systemAlarm',
     settingsOpened: [],
     pending: () => alarms.filter((alarm) => !hasRung(alarm)),
     rung: () => alarms.filter(hasRung),
+    listScheduled: async () => new Map(fake.pending().map(({ id }) => [id, fake.delivery])),
     findObstacles: async () => fake.obstacles,
     openSettings: async (obstacle) => void fake.settingsOpened.push(obstacle),
     notifier: {

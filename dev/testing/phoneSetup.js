@@ -18,6 +18,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+require('react-native').TextInput.prototype.setSelection = jest.fn();
 
 // A phone has no Buffer. Seeing Node's, this library would take Expo's UTF-8-only TextDecoder for a full one.
 const { Buffer } = globalThis;

@@ -26,5 +26,5 @@ export const createServices = (server: ServerSettings | null): Services => ({
   getSystemClockFormat,
   cloud: server && createCloudService(server),
   bluetooth: createBluetoothService(),
-  alarms: createAlarmService(),
+  alarms: createAlarmService(host),
 });

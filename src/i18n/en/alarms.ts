@@ -8,7 +8,9 @@ export const alarms = {
   },
   place: '{{title}}, {{place}}',
   practice: 'Practice · ',
-  channel: { wake: 'Wake-up alarms', prompt: 'Leave now and up next' },
+  channel: { wake: 'Wake-up alarms', prompt: 'Leave now and up next', ringing: 'The alarm’s Stop button' },
+  stop: 'I’m up',
+  tapToStop: 'Tap to stop the alarm.',
   failed: 'Your phone wouldn’t set an alarm. Legwork will keep trying, but set one in your clock app too.',
   title: 'Alarms',
   toggle: { title: 'Notifications', detail: 'Wake up, leave now, up next' },
@@ -23,7 +25,13 @@ export const alarms = {
     leave: 'To leave for the exchange',
     upNext: 'Before you run',
   },
-  wakeUp: { set: 'Your alarm is set', unset: 'No alarm is set for then', action: 'Wake me' },
+  wakeUp: {
+    set: 'Your alarm is set',
+    unset: 'No alarm is set for then',
+    action: 'Wake me',
+    ios: 'Turn the ringer on and Focus off. On silent, this iPhone only vibrates.',
+    android: 'It’s only a notification, so it may be late or silent.',
+  },
   test: {
     title: 'Ring a test alarm',
     detail: 'Try it with your phone locked',
@@ -31,8 +39,9 @@ export const alarms = {
   },
   note: {
     web: 'A browser can’t ring alarms. Use the phone app, or set your clock by “Sleep until” on the Race tab.',
-    ios: 'An iPhone in silent mode only vibrates. Before you sleep, turn the ringer on and allow Legwork in your Sleep Focus.',
-    android: 'Alarms ring at your phone’s alarm volume. Check it before you sleep.',
+    ios: 'From iOS 26, wake-ups ring through silent mode and Focus. Other alarms, and all on an older iPhone, need the ringer on.',
+    android:
+      'Wake-ups ring at your phone’s alarm volume until you stop them. Check the volume before you sleep.',
     practice: 'In the practice race, alarms ring only while Legwork is on screen.',
   },
   obstacle: {
@@ -53,8 +62,18 @@ export const alarms = {
     },
     late: {
       title: 'Alarms may ring late',
-      text: 'Android can hold them for up to an hour unless you allow “Alarms & reminders”.',
+      text: 'Until you allow “Alarms & reminders”, Android can hold them for an hour or keep them silent.',
       action: 'Allow exact alarms',
+    },
+    needsRinger: {
+      title: 'Wake-ups won’t ring on silent',
+      text: 'Allow Legwork to set alarms, and they ring like the Clock app’s.',
+      action: 'Let them ring on silent',
+    },
+    noFullScreen: {
+      title: 'Wake-ups won’t light the screen',
+      text: 'They still ring. Allow full-screen notifications to see when to leave without unlocking.',
+      action: 'Allow full screen',
     },
     doNotDisturb: {
       title: 'Do Not Disturb is on',

@@ -72,7 +72,7 @@ function NextAlarmRow() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const next = useAlarms().set?.find(({ at }) => at > now);
+  const next = useAlarms().scheduled?.find(({ at }) => at > now);
   return (
     <ListRow
       icon="alarm"

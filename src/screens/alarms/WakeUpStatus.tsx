@@ -1,25 +1,59 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Fact, Row } from '@/components/ui';
+import { Platform } from 'react-native';
+import { Button, Fact, Row, Stack } from '@/components/ui';
 import { useAlarms } from '@/hooks/useAlarms';
 import { useIsPractice } from '@/hooks/useTeam';
 
-/** Goes beneath "Sleep until", so that nobody sleeps on a wake-up that this phone does not hold. */
+/** Goes beneath "Sleep until". States whether the system holds that wake-up, and what could still silence it. */
 export function WakeUpStatus({ exchangeNumber }: { exchangeNumber: number }) {
   const { t } = useTranslation();
-  const { set, wakeMe } = useAlarms();
-  if (useIsPractice() || !set) return null;
-  if (set.some(({ kind, exchange }) => kind === 'wake' && exchange.number === exchangeNumber))
-    return <Fact icon="alarm-check" tone="success" text={t('alarms.wakeUp.set')} />;
+  const { scheduled, wakeMe } = useAlarms();
+  if (useIsPractice() || !scheduled) return null;
+  const wakeUp = scheduled.find(
+    ({ kind, exchange }) => kind === 'wake' && exchange.number === exchangeNumber,
+  );
+
+  if (!wakeUp)
+    return (
+      <Row justify="space-between">
+        <Fact icon="alarm-off" tone="warning" text={t('alarms.wakeUp.unset')} />
+        <Button
+          label={t('alarms.wakeUp.action')}
+          size="small"
+          variant="outline"
+          tone="warning"
+          onPress={wakeMe}
+        />
+      </Row>
+    );
   return (
-    <Row justify="space-between">
-      <Fact icon="alarm-off" tone="warning" text={t('alarms.wakeUp.unset')} />
-      <Button
-        label={t('alarms.wakeUp.action')}
-        size="small"
-        variant="outline"
-        tone="warning"
-        onPress={wakeMe}
-      />
-    </Row>
+    <Stack gap="xs" align="flex-start">
+      <Fact icon="alarm-check" tone="success" text={t('alarms.wakeUp.set')} />
+      {wakeUp.delivery === 'notification' && <NotificationWarning />}
+    </Stack>
+  );
+}
+
+function NotificationWarning() {
+  const { t } = useTranslation();
+  const { obstacles, remove } = useAlarms();
+  const obstacle = obstacles?.[0];
+  const text =
+    obstacle === 'silent'
+      ? t('alarms.obstacle.silent.text')
+      : t(`alarms.wakeUp.${Platform.OS === 'ios' ? 'ios' : 'android'}`);
+  return (
+    <>
+      <Fact icon="bell-alert-outline" tone="warning" text={text} />
+      {obstacle && (
+        <Button
+          label={t(`alarms.obstacle.${obstacle}.action`)}
+          size="small"
+          variant="outline"
+          tone="warning"
+          onPress={() => remove(obstacle)}
+        />
+      )}
+    </>
   );
 }

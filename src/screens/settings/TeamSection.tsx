@@ -22,7 +22,7 @@ export function TeamSection() {
       text: t('settings.team.switchBody', { team: team.name }),
       confirmLabel: t('settings.team.switch'),
     };
-    if (!alarms.getState().set?.length || (await confirm(question))) await close();
+    if (!alarms.getState().scheduled?.length || (await confirm(question))) await close();
   }
 
   return (

@@ -6,13 +6,19 @@ export interface PushNotifier {
   cancel(id: string): Promise<void>;
 }
 
-/** Why the system would drop, silence or delay an alarm. */
-export type AlarmObstacle = 'unasked' | 'blocked' | 'silent' | 'late' | 'doNotDisturb';
+/** A `systemAlarm` rings in silent mode until it is stopped. A `notification` depends on the ringer. */
+export type AlarmDelivery = 'systemAlarm' | 'notification';
+
+/** Why the system would drop, silence, delay or hide an alarm. */
+export type AlarmObstacle =
+  'unasked' | 'blocked' | 'silent' | 'late' | 'needsRinger' | 'noFullScreen' | 'doNotDisturb';
 
 export interface AlarmService {
   notifier: PushNotifier;
-  /** The gravest first. It never prompts. */
+  /** Reads the pending alarms from the system, by id. */
+  listScheduled(): Promise<Map<string, AlarmDelivery>>;
+  /** In descending order of severity. It never prompts. */
   findObstacles(): Promise<AlarmObstacle[]>;
-  /** Opens the page of the system's settings that removes an obstacle. */
+  /** Opens the system's prompt or settings page that removes `obstacle`. */
   openSettings(obstacle: AlarmObstacle): Promise<void>;
 }

@@ -10,20 +10,20 @@ import type { Services } from '@/services';
 import type { AlarmObstacle } from '@/services/alarms';
 import type { CoreStores } from '../coreStores';
 import { createUserFormat } from '../settingsStore';
-import { createScheduler, type PlannedAlarm, type SetAlarm } from './scheduler';
+import { createScheduler, type PlannedAlarm, type ScheduledAlarm, TEST_ALARM_ID } from './scheduler';
 import { alarmText } from './wording';
 
-const TEST_ID = 'wake/test';
 const TEST_DELAY_SEC = 5;
 /** Practice alarms are set only this far ahead, so that even a killed app leaves none behind for the night. */
 const PRACTICE_HORIZON_MS = 10 * MINUTE_MS;
+const RETRY_DELAY_MS = MINUTE_MS;
 
 interface AlarmState {
   isAvailable: boolean;
-  /** The gravest first. Null until the system has answered. */
+  /** In descending order of severity. Null until the system has answered. */
   obstacles: readonly AlarmObstacle[] | null;
-  /** What the system holds, soonest first, as of the last change. Null until alarms have first been set. */
-  set: readonly SetAlarm[] | null;
+  /** The alarms that the system confirmed at the last update, soonest first. Null before the first update. */
+  scheduled: readonly ScheduledAlarm[] | null;
   /** Brings up the system's prompt if it has yet to ask. */
   turnOn(): Promise<void>;
   turnOff(): Promise<void>;
@@ -38,20 +38,20 @@ export const canRing = (obstacles: AlarmState['obstacles']): boolean =>
   !!obstacles && !obstacles.includes('unasked') && !obstacles.includes('blocked');
 
 export function createAlarmStore(services: Services, { team, settings, notices }: CoreStores) {
-  const { alarms, clock, foreground, yieldToEventLoop } = services;
-  const scheduler = alarms && createScheduler(alarms.notifier, services);
+  const { alarms, clock, diagnostics, foreground, yieldToEventLoop } = services;
+  const scheduler = alarms && createScheduler(alarms, services);
   const { show } = notices.getState();
-  const complain = () => show({ text: i18n.t('alarms.failed'), isProblem: true });
-  const inTurn = createQueue();
+  const showFailure = () => show({ text: i18n.t('alarms.failed'), isProblem: true });
+  const enqueue = createQueue();
   let isQueued = false;
-  let wereAllSet = true;
+  let wasComplete = true;
   let lastOwner: string | null = null;
-  let stopTimer: Unsubscribe | null = null;
+  let cancelTimer: Unsubscribe | null = null;
 
   const store = createStore<AlarmState>()((_, get) => ({
     isAvailable: alarms !== null,
     obstacles: null,
-    set: null,
+    scheduled: null,
     async turnOn() {
       await settings.getState().change({ notifications: true });
       await register();
@@ -59,47 +59,62 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     turnOff: () => settings.getState().change({ notifications: false }),
     async wakeMe() {
       await get().turnOn();
-      const owner = currentOwner();
+      const owner = getOwner();
       if (!owner) return get().remove('blocked');
-      await inTurn(async () => scheduler?.oweAgain(planFor(owner)));
+      await enqueue(async () => scheduler?.resetRungAlarms(buildPlan(owner)));
       refresh();
     },
     async ringTest() {
       if (!(await register())) return show({ text: i18n.t('alarms.obstacle.blocked.text') });
       await alarms?.notifier
-        .schedule(TEST_ID, clock.now() + TEST_DELAY_SEC * SECOND_MS, i18n.t('alarms.ring.test'))
-        .then(() => show({ text: i18n.t('alarms.test.set', { seconds: TEST_DELAY_SEC }) }), complain);
+        .schedule(TEST_ALARM_ID, clock.now() + TEST_DELAY_SEC * SECOND_MS, i18n.t('alarms.ring.test'))
+        .then(() => show({ text: i18n.t('alarms.test.set', { seconds: TEST_DELAY_SEC }) }), reportError);
     },
     async remove(obstacle) {
-      if (obstacle === 'unasked') await register();
-      else await alarms?.openSettings(obstacle).catch(() => show({ text: i18n.t('sync.noSettings') }));
+      if (obstacle === 'unasked') return void (await register());
+      await alarms?.openSettings(obstacle).catch((error: unknown) => {
+        diagnostics.logError('alarms.openSettingsFailed', error, { obstacle });
+        show({ text: i18n.t('sync.noSettings') });
+      });
+      await enqueue(readObstacles);
+      refresh();
     },
   }));
 
-  async function askSystem(): Promise<void> {
-    const before = store.getState().obstacles;
-    // If the system will not say, the alarms are tried anyway.
-    const obstacles = await alarms?.findObstacles().catch(() => before ?? []);
-    scheduler?.giveAgain();
-    if (obstacles?.join() !== before?.join()) store.setState({ obstacles });
+  function reportError(error: unknown): void {
+    diagnostics.logError('alarms.requestFailed', error);
+    showFailure();
+  }
+
+  async function readObstacles(): Promise<void> {
+    const previous = store.getState().obstacles;
+    const obstacles = await alarms?.findObstacles().catch((error: unknown) => {
+      diagnostics.logError('alarms.findObstaclesFailed', error);
+      // Scheduling is attempted even if the permissions cannot be read.
+      return previous ?? [];
+    });
+    scheduler?.invalidateSubmitted();
+    if (obstacles?.join() === previous?.join()) return;
+    diagnostics.logEvent('alarms.obstaclesChanged', { obstacles: obstacles?.join('-') || 'none' });
+    store.setState({ obstacles });
   }
 
   async function register(): Promise<boolean> {
-    await alarms?.notifier.register().catch(complain);
-    await inTurn(askSystem);
+    await alarms?.notifier.register().catch(reportError);
+    await enqueue(readObstacles);
     refresh();
     return canRing(store.getState().obstacles);
   }
 
   /** Tells one team's alarms from another's, and from those of an earlier practice. Null while none should be set. */
-  function currentOwner(): string | null {
+  function getOwner(): string | null {
     const { replica, isPractice } = team.getState();
     const isOn = settings.getState().notifications && canRing(store.getState().obstacles);
     if (!replica || !isOn || (isPractice && !foreground.isForeground())) return null;
     return `${hex.encode(replica.credentials.serverKey.slice(0, 4))}.${replica.credentials.device}`;
   }
 
-  function planFor(owner: string): PlannedAlarm[] {
+  function buildPlan(owner: string): PlannedAlarm[] {
     const { team: open, me, isPractice } = team.getState();
     const { wakeLeadMin } = settings.getState();
     const format = createUserFormat(settings.getState(), open.race.timeZone);
@@ -111,7 +126,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
         ...alarm,
         id: `${alarm.id}/${owner}`,
         at: alarm.at && Math.floor(alarm.at),
-        word: () => prefix + alarmText(alarm, open, format),
+        getText: () => prefix + alarmText(alarm, open, format),
       }));
   }
 
@@ -119,34 +134,37 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     // The tap that caused this is shown first.
     await yieldToEventLoop();
     isQueued = false;
-    const owner = currentOwner();
-    const isFresh = owner !== lastOwner;
+    const owner = getOwner();
+    const isInitial = owner !== lastOwner;
     lastOwner = owner;
-    stopTimer?.();
-    stopTimer = owner && team.getState().isPractice ? clock.after(PRACTICE_HORIZON_MS / 2, refresh) : null;
-    const outcome = await scheduler?.follow(owner ? planFor(owner) : [], isFresh).catch(() => null);
-    const { set = [], areAllSet = false } = outcome ?? {};
-    store.setState({ set });
-    if (wereAllSet && !areAllSet) complain();
-    wereAllSet = areAllSet;
+    cancelTimer?.();
+    const result = await scheduler
+      ?.applyPlan(owner ? buildPlan(owner) : [], isInitial)
+      .catch((error: unknown) => diagnostics.logError('alarms.updateFailed', error));
+    const { scheduled = [], isComplete = false } = result ?? {};
+    store.setState({ scheduled });
+    if (wasComplete && !isComplete) showFailure();
+    wasComplete = isComplete;
+    if (!isComplete) cancelTimer = clock.after(RETRY_DELAY_MS, refresh);
+    else if (owner && team.getState().isPractice) cancelTimer = clock.after(PRACTICE_HORIZON_MS / 2, refresh);
   }
 
   function refresh(): void {
     if (isQueued || !alarms) return;
     isQueued = true;
-    void inTurn(update);
+    void enqueue(update);
   }
 
   if (alarms) {
     team.subscribe(refresh);
     settings.subscribe(refresh);
     foreground.subscribe((isForeground) => {
-      if (isForeground) void inTurn(askSystem);
+      if (isForeground) void enqueue(readObstacles);
       refresh();
     });
-    void inTurn(askSystem);
+    void enqueue(readObstacles);
     // Should no team reopen, as after a kill while signing out, this clears what was left.
-    stopTimer = clock.after(5 * SECOND_MS, refresh);
+    cancelTimer = clock.after(5 * SECOND_MS, refresh);
   }
   return store;
 }

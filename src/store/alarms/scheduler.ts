@@ -1,83 +1,110 @@
-// Keeps the system's scheduled alarms equal to a plan that keeps moving. The system rings while the app is not
-// running and tells no one, so a stored ledger of the times it was given is how a rung alarm is known.
+// Keeps the system's scheduled alarms equal to a changing plan. The system rings while the app is not running and
+// reports nothing, so a stored ledger of the scheduled times determines which alarms have rung.
 import { z } from 'zod';
+import { MAX_PENDING_NOTIFICATIONS, WAKE_CHAIN_LENGTH } from '@/config/alarms';
 import type { Host } from '@/lib/ports';
 import { storedValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
-import type { Alarm } from '@/projection/alarms';
-import type { PushNotifier } from '@/services/alarms';
+import { type Alarm, mustWakeSleeper } from '@/projection/alarms';
+import type { AlarmDelivery, AlarmService } from '@/services/alarms';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 
+/** The only alarm that is scheduled outside the plan. */
+export const TEST_ALARM_ID = 'wake/test';
+
 const LEDGER_KEY = `${STORAGE_ROOT}alarms`;
-/** iOS keeps only 64. Later alarms are added as earlier ones ring. */
-const MOST_SCHEDULED = 60;
-/** Longer than a tap's undo, so that a slip of the thumb wakes no one. */
+/** Leaves room for one more chain: the test alarm's, or the remainder of one that is ringing. */
+const NOTIFICATION_BUDGET = MAX_PENDING_NOTIFICATIONS - WAKE_CHAIN_LENGTH;
+/** Longer than a tap's undo period, so that an undone tap wakes nobody. */
 const OVERDUE_DELAY_MS = 10 * SECOND_MS;
-/** Longer than the wake-up sound, which the next alarm would cut short. */
+/** Longer than the wake-up sound, which the next alarm would interrupt. */
 const OVERDUE_SPACING_MS = 30 * SECOND_MS;
-const TOO_LATE_MS = 2 * HOUR_MS;
-/** An alarm that has moved this far since it rang went off by mistake, as for a wrong date, and is still owed. */
+const MAX_OVERDUE_MS = 2 * HOUR_MS;
+/** An alarm that moves this much later after ringing, as when a wrong date is corrected, is scheduled again. */
 const FALSE_ALARM_MS = 90 * MINUTE_MS;
 
 export interface PlannedAlarm extends Alarm {
-  word(): string;
+  getText(): string;
 }
 
-export type SetAlarm = PlannedAlarm & { at: number };
+type TimedAlarm = PlannedAlarm & { at: number };
 
-/** The time that each alarm was set for. One that has passed has rung. It holds no text, and so no name. */
+/** An alarm that the system has confirmed. */
+export type ScheduledAlarm = TimedAlarm & { delivery: AlarmDelivery };
+
+/** The scheduled time by alarm id. An alarm whose time has passed has rung. It holds no text, and so no name. */
 type Ledger = Map<string, number>;
 
-export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick<Host, 'storage' | 'clock'>) {
-  const stored = storedValue(storage, LEDGER_KEY, z.array(z.tuple([z.string(), z.number()])));
-  const loading = stored.read().then((entries): Ledger => new Map(entries));
-  let saved = '';
-  /** What the system was given since the app started. A force-stop clears alarms, so each start gives all again. */
-  const given = new Map<string, { at: number; text: string }>();
-  /** Overdue alarms that were not worth ringing. They count again if their time moves back into the future. */
-  let passedOver = new Set<string>();
+/** The longest prefix of `alarms` that fits the budget even if every wake-up is delivered as a chain. */
+function limitToBudget(alarms: readonly TimedAlarm[]): TimedAlarm[] {
+  let notificationCount = 0;
+  return alarms.filter(({ id }) => {
+    notificationCount += mustWakeSleeper(id) ? WAKE_CHAIN_LENGTH : 1;
+    return notificationCount <= NOTIFICATION_BUDGET;
+  });
+}
 
-  /** Of the alarms that have jumped into the past, the first of each kind rings shortly. */
-  function stillToRing(plan: readonly PlannedAlarm[], ledger: Ledger, now: number, isFresh: boolean) {
+export function createScheduler(
+  { notifier, listScheduled }: AlarmService,
+  { storage, clock, diagnostics }: Pick<Host, 'storage' | 'clock' | 'diagnostics'>,
+) {
+  const storedLedger = storedValue(storage, LEDGER_KEY, z.array(z.tuple([z.string(), z.number()])));
+  const loadedLedger = storedLedger.read().then((entries): Ledger => new Map(entries));
+  let savedJson = '';
+  /** What `notifier` accepted since the app started. A force-stop clears alarms, so each start submits all again. */
+  const submitted = new Map<string, { at: number; text: string }>();
+  /** Overdue alarms that were not scheduled. They count again if their time moves back into the future. */
+  let skippedIds = new Set<string>();
+
+  /** Omits alarms that have rung. Of those that moved into the past, the first of each kind rings shortly. */
+  function selectPending(plan: readonly PlannedAlarm[], ledger: Ledger, now: number, isInitial: boolean) {
     const overdueKinds = new Set<string>();
-    const passedOverBefore = passedOver;
-    passedOver = new Set();
-    return plan.flatMap((alarm): SetAlarm | [] => {
-      const setFor = ledger.get(alarm.id);
-      const at = alarm.at ?? setFor;
+    const previouslySkippedIds = skippedIds;
+    skippedIds = new Set();
+    return plan.flatMap((alarm): TimedAlarm | [] => {
+      const ledgerAt = ledger.get(alarm.id);
+      const at = alarm.at ?? ledgerAt;
       if (at === undefined) return [];
-      if (setFor !== undefined && setFor <= now && at <= Math.max(now, setFor + FALSE_ALARM_MS)) return [];
+      if (ledgerAt !== undefined && ledgerAt <= now && at <= Math.max(now, ledgerAt + FALSE_ALARM_MS))
+        return [];
       if (at > now) return { ...alarm, at };
-      const isOldNews = passedOverBefore.has(alarm.id) || (isFresh && setFor === undefined);
-      if (isOldNews || now - at > TOO_LATE_MS || overdueKinds.has(alarm.kind)) {
-        passedOver.add(alarm.id);
+      const wasAlreadyOverdue = previouslySkippedIds.has(alarm.id) || (isInitial && ledgerAt === undefined);
+      if (wasAlreadyOverdue || now - at > MAX_OVERDUE_MS || overdueKinds.has(alarm.kind)) {
+        skippedIds.add(alarm.id);
         return [];
       }
-      const soon = now + OVERDUE_DELAY_MS + overdueKinds.size * OVERDUE_SPACING_MS;
+      const ringAt = now + OVERDUE_DELAY_MS + overdueKinds.size * OVERDUE_SPACING_MS;
       overdueKinds.add(alarm.kind);
-      // One that is about to ring is left alone, or a stream of news would keep putting it off.
-      return { ...alarm, at: setFor !== undefined && setFor <= soon + MINUTE_MS ? setFor : soon };
+      // One that is about to ring keeps its time, or a stream of changes would postpone it indefinitely.
+      return { ...alarm, at: ledgerAt !== undefined && ledgerAt <= ringAt + MINUTE_MS ? ledgerAt : ringAt };
     });
   }
 
   /** A full disk must not stop an alarm: the ledger then lasts only until the next start. */
-  async function save(ledger: Ledger): Promise<void> {
-    const text = JSON.stringify([...ledger]);
-    if (text === saved) return;
-    saved = text;
-    await (ledger.size > 0 ? stored.write([...ledger]) : stored.erase()).catch(() => (saved = ''));
+  async function saveLedger(ledger: Ledger): Promise<void> {
+    const json = JSON.stringify([...ledger]);
+    if (json === savedJson) return;
+    try {
+      await (ledger.size > 0 ? storedLedger.write([...ledger]) : storedLedger.erase());
+      savedJson = json;
+    } catch (error) {
+      diagnostics.logError('alarms.ledgerWriteFailed', error);
+    }
   }
 
-  async function give({ id, at, word }: SetAlarm, ledger: Ledger): Promise<boolean> {
-    const before = given.get(id);
-    const text = word();
-    if (before?.at === at && before.text === text) return true;
+  /** Resolves to false if `notifier` rejects the alarm. */
+  async function submitAlarm({ id, kind, at, getText }: TimedAlarm, ledger: Ledger): Promise<boolean> {
+    const previous = submitted.get(id);
+    const text = getText();
+    if (previous?.at === at && previous.text === text) return true;
     try {
       await notifier.schedule(id, at, text);
-      given.set(id, { at, text });
+      submitted.set(id, { at, text });
+      if (kind === 'wake') diagnostics.logEvent('alarms.wakeUpScheduled', { at });
       return true;
-    } catch {
-      if (before) ledger.set(id, before.at);
+    } catch (error) {
+      diagnostics.logError('alarms.scheduleFailed', error, { kind, at });
+      if (previous) ledger.set(id, previous.at);
       else ledger.delete(id);
       return false;
     }
@@ -85,37 +112,54 @@ export function createScheduler(notifier: PushNotifier, { storage, clock }: Pick
 
   return {
     /**
-     * Takes a plan, soonest first, one call at a time. `isFresh` means that the user has just opened the team or
-     * turned alarms on, and so can see what is overdue.
+     * `plan` is in ascending order of time, and calls must not overlap. `isInitial` means that the user has just
+     * opened the team or turned alarms on, and so can see what is overdue.
      */
-    async follow(plan: readonly PlannedAlarm[], isFresh: boolean) {
-      const ledger = await loading;
+    async applyPlan(plan: readonly PlannedAlarm[], isInitial: boolean) {
+      const ledger = await loadedLedger;
       const now = clock.now();
-      const wanted = stillToRing(plan, ledger, now, isFresh).slice(0, MOST_SCHEDULED);
+      const pending = limitToBudget(selectPending(plan, ledger, now, isInitial));
       for (const [id, at] of ledger) {
-        const isListed = (at > now ? wanted : plan).some((alarm) => alarm.id === id);
+        const isListed = (at > now ? pending : plan).some((alarm) => alarm.id === id);
         if (isListed) continue;
-        // Android may be running late with one whose time has passed.
-        if (given.delete(id) || at > now) await notifier.cancel(id);
+        // One whose time has passed may still be ringing, or delayed by Android.
+        if (submitted.delete(id) || at > now) await notifier.cancel(id);
         if (at > now || at < now - DAY_MS) ledger.delete(id);
       }
-      // The ledger is written first, so that a kill never leaves an alarm that nothing would cancel.
-      for (const { id, at } of wanted) ledger.set(id, at);
-      await save(ledger);
-      const results = await Promise.all(wanted.map((alarm) => give(alarm, ledger)));
-      await save(ledger);
-      return { set: wanted.filter((_, index) => results[index]), areAllSet: results.every(Boolean) };
+      for (const { id, at } of pending) ledger.set(id, at);
+      await saveLedger(ledger);
+      const wasAccepted = await Promise.all(pending.map((alarm) => submitAlarm(alarm, ledger)));
+      await saveLedger(ledger);
+
+      const deliveries = await listScheduled();
+      // The ledger lacks an alarm if its write failed before a restart.
+      for (const id of deliveries.keys()) {
+        const isOrphan = id !== TEST_ALARM_ID && !plan.some((alarm) => alarm.id === id);
+        if (isOrphan) await notifier.cancel(id);
+      }
+
+      const scheduled: ScheduledAlarm[] = [];
+      let isComplete = true;
+      for (const [index, alarm] of pending.entries()) {
+        const delivery = deliveries.get(alarm.id);
+        if (delivery && wasAccepted[index]) scheduled.push({ ...alarm, delivery });
+        else if (alarm.at > clock.now()) {
+          if (!delivery) submitted.delete(alarm.id);
+          isComplete = false;
+        }
+      }
+      return { scheduled, isComplete };
     },
 
-    /** Forgets that alarms have rung, where their time has since moved back into the future. */
-    async oweAgain(plan: readonly PlannedAlarm[]): Promise<void> {
-      const ledger = await loading;
+    /** Lets alarms that have rung ring again, where their time has since moved into the future. */
+    async resetRungAlarms(plan: readonly PlannedAlarm[]): Promise<void> {
+      const ledger = await loadedLedger;
       const now = clock.now();
       for (const { id, at } of plan)
         if (at !== null && at > now && (ledger.get(id) ?? at) <= now) ledger.delete(id);
     },
 
-    /** Has every alarm given again: the system may have dropped some, or begun to allow exact times. */
-    giveAgain: (): void => given.clear(),
+    /** Makes the next `applyPlan` submit every alarm: the system may have dropped some, or granted a permission. */
+    invalidateSubmitted: (): void => submitted.clear(),
   };
 }
