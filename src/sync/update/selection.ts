@@ -1,0 +1,37 @@
+// Which changes another phone may lack. Every phone is assumed to hold the plan that the server had before race day.
+import type { Change } from '@shared/change';
+import { isCreatedBy, SERVER_DEVICE } from '@shared/ids';
+import { isPersonalPatch } from '@shared/patches';
+import type { Patch, Table } from '@shared/tables';
+import { getPlannedStartAt } from '@/domain/race';
+import { HOUR_MS } from '@/lib/time';
+import type { Replica } from '../replica';
+
+/** A van may have been without signal for this long before the start. */
+const TRAVEL_WINDOW_MS = 12 * HOUR_MS;
+
+const IRRELEVANT_TABLES: readonly Table[] = ['team', 'contacts', 'preferences', 'summaries'];
+
+/** A forecast is large, needs the server's own signature, and moves an arrival by seconds. */
+const canMoveTimes = ({ table, set }: Patch): boolean =>
+  !IRRELEVANT_TABLES.includes(table) && !('forecastTempC' in set);
+
+const isPlanningChange = (change: Change): boolean =>
+  change.device === SERVER_DEVICE ||
+  change.patches.some(
+    (patch) => isPersonalPatch(patch) || (patch.table === 'legs' && isCreatedBy(patch.id, change)),
+  );
+
+/** In logical timestamp order. */
+export function listRaceDayChanges({ team, log, credentials }: Replica): Change[] {
+  const startAt = getPlannedStartAt(team.race);
+  const registersThisPhone = ({ table, id }: Patch) =>
+    table === 'devices' && Number(id) === credentials.device;
+  return team.changes.filter((change) => {
+    if (!change.patches.some(canMoveTimes)) return false;
+    const isOnServer = log.get(change.id) !== undefined && !log.unconfirmed.has(change.id);
+    if (!isOnServer || change.createdAt > startAt) return true;
+    if (change.logicalTimestamp < startAt - TRAVEL_WINDOW_MS) return false;
+    return !isPlanningChange(change) || change.patches.some(registersThisPhone);
+  });
+}
