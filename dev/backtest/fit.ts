@@ -9,29 +9,33 @@ import { getEventName, hasKnownRunners } from './splits';
 
 type Terrain = keyof typeof PRIORS;
 
-/** A fit starts from small effects and a narrow range, never from the shipped values. */
-const INITIAL_VALUES = { fatigue: 0.02, hills: 1, night: 0, legDeviation: 0.07, conditionsDeviation: 0.01 };
-export type FittedValues = typeof INITIAL_VALUES;
-type Steps = Partial<FittedValues>;
+export type FittedValues = Partial<
+  Omit<Priors['means'], 'team'> & Pick<Priors, 'legDeviation' | 'conditionsDeviation'>
+>;
 
-const MEAN_STEPS: Record<Terrain, Steps> = {
-  road: { fatigue: 0.002, hills: 0.5 },
-  trail: { fatigue: 0.01, hills: 1, night: 0.01 },
+/**
+ * A fit starts from small effects and a narrow range, never from the shipped values. The trail data is too small to
+ * fit a range on, and only one of its races has elevation.
+ */
+const SEARCHES: Record<Terrain, Record<'initial' | 'meanSteps' | 'rangeSteps', FittedValues>> = {
+  road: {
+    initial: { fatigue: 0.02, hills: 1, legDeviation: 0.07, conditionsDeviation: 0.01 },
+    meanSteps: { fatigue: 0.002, hills: 0.5 },
+    rangeSteps: { legDeviation: 0.002, conditionsDeviation: 0.002 },
+  },
+  trail: { initial: { fatigue: 0.02, night: 0 }, meanSteps: { fatigue: 0.01, night: 0.01 }, rangeSteps: {} },
 };
-const RANGE_STEPS: Steps = { legDeviation: 0.002, conditionsDeviation: 0.002 };
 const FITTED_HORIZONS = ['next', 'sixAhead', 'finish'] as const;
 /** Limits on the road range's mean width, a little inside the published 30%, 14% and 12%. */
 const MAX_ROAD_WIDTHS = { next: 0.297, sixAhead: 0.139, finish: 0.119 };
-/** In the interval score, the cost of a miss relative to width: 2 ÷ (1 − 90%). */
-const MISS_PENALTY = 20;
 /** Each event is sampled down to this many handoffs, which keeps a fit to seconds. */
 const MAX_SNAPSHOTS = { finish: 150, other: 400 };
 
-export const buildPriors = (terrain: Terrain, { fatigue, hills, night, ...range }: FittedValues): Priors => ({
-  ...PRIORS[terrain],
-  ...range,
-  means: { ...PRIORS[terrain].means, fatigue, hills, night },
-});
+export function buildPriors(terrain: Terrain, values: FittedValues): Priors {
+  const shipped = PRIORS[terrain];
+  const { legDeviation = shipped.legDeviation, conditionsDeviation = shipped.conditionsDeviation, ...means } = values;
+  return { ...shipped, legDeviation, conditionsDeviation, means: { ...shipped.means, ...means } };
+}
 
 interface Metrics {
   count: number;
@@ -94,7 +98,7 @@ function descend(
   getLoss: (values: FittedValues) => number,
 ): FittedValues {
   const neighbors = (Object.entries(steps) as [keyof FittedValues, number][]).flatMap(([key, step]) =>
-    [step, -step].map((change) => ({ ...initial, [key]: Math.max(0, roundTo(initial[key] + change, 3)) })),
+    [step, -step].map((change) => ({ ...initial, [key]: Math.max(0, roundTo((initial[key] ?? 0) + change, 3)) })),
   );
   const best = neighbors.reduce((a, b) => (getLoss(b) < getLoss(a) ? b : a), initial);
   return best === initial ? best : descend(best, steps, getLoss);
@@ -132,10 +136,8 @@ export function createFitter(races: readonly SplitRace[], terrain: Terrain) {
           return sum + getLoss(metrics, MAX_ROAD_WIDTHS[horizon]);
         }, 0);
     const getMeanLoss = sumOverHorizons(({ error }) => error);
-    const getRangeLoss = sumOverHorizons(({ width, miss }, maxWidth) => {
-      if (terrain === 'trail') return width + MISS_PENALTY * miss;
-      return width > maxWidth ? Infinity : miss;
-    });
-    return descend(descend(INITIAL_VALUES, MEAN_STEPS[terrain], getMeanLoss), RANGE_STEPS, getRangeLoss);
+    const getRangeLoss = sumOverHorizons(({ width, miss }, maxWidth) => (width > maxWidth ? Infinity : miss));
+    const { initial, meanSteps, rangeSteps } = SEARCHES[terrain];
+    return descend(descend(initial, meanSteps, getMeanLoss), rangeSteps, getRangeLoss);
   };
 }

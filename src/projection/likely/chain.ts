@@ -37,6 +37,10 @@ export const createChain = (startAt: number): Chain => ({
   end: { earliest: startAt, from: startAt, at: startAt, to: startAt },
 });
 
+/** Rounding removes the last-digit differences between JavaScript engines' `Math.exp` and `Math.log`. */
+const getEndAt = ({ startAt, sec }: Chain, logRatio: number): number =>
+  startAt + Math.round(sec * Math.exp(logRatio) * SECOND_MS);
+
 /** Appends a leg to `chain` in place. */
 export function extendChain(chain: Chain, leg: LegEstimate, { covariance, priors }: PaceModel): void {
   if (leg.sec === 0) return;
@@ -53,14 +57,11 @@ export function extendChain(chain: Chain, leg: LegEstimate, { covariance, priors
   const deviation = Math.sqrt(
     (sharedVariance + chain.ownVariance) / chain.sec ** 2 + priors.conditionsDeviation ** 2,
   );
-  // Rounding removes the last-digit differences between JavaScript engines' `Math.exp` and `Math.log`.
-  const getQuantile = (zScore: number) =>
-    chain.startAt + Math.round(chain.sec * Math.exp(zScore * deviation) * SECOND_MS);
   chain.end = {
-    earliest: getQuantile(-EARLIEST_Z_SCORE),
-    from: getQuantile(-RANGE_Z_SCORE),
-    at: getQuantile(0),
-    to: getQuantile(RANGE_Z_SCORE),
+    earliest: getEndAt(chain, -EARLIEST_Z_SCORE * deviation),
+    from: getEndAt(chain, -RANGE_Z_SCORE * deviation),
+    at: getEndAt(chain, 0),
+    to: getEndAt(chain, RANGE_Z_SCORE * deviation),
   };
 }
 

@@ -20,13 +20,13 @@ export interface Priors {
 
 export const PRIORS: Record<Race['terrain'], Priors> = {
   road: {
-    means: { team: 0, fatigue: 0.03, hills: 2, night: 0 },
+    means: { team: 0, fatigue: 0.03, hills: 2.5, night: 0 },
     deviations: { team: 0.07, fatigue: 0.008, hills: 0.3, night: 0 },
     runnerDeviation: 0.06,
     noiseDeviation: 0.04,
     outlierThreshold: 0.15,
-    legDeviation: 0.076,
-    conditionsDeviation: 0.018,
+    legDeviation: 0.078,
+    conditionsDeviation: 0.012,
   },
   trail: {
     means: { team: 0, fatigue: 0.03, hills: 5, night: 0.04 },
