@@ -33,7 +33,11 @@ const MAX_SNAPSHOTS = { finish: 150, other: 400 };
 
 export function buildPriors(terrain: Terrain, values: FittedValues): Priors {
   const shipped = PRIORS[terrain];
-  const { legDeviation = shipped.legDeviation, conditionsDeviation = shipped.conditionsDeviation, ...means } = values;
+  const {
+    legDeviation = shipped.legDeviation,
+    conditionsDeviation = shipped.conditionsDeviation,
+    ...means
+  } = values;
   return { ...shipped, legDeviation, conditionsDeviation, means: { ...shipped.means, ...means } };
 }
 
@@ -94,11 +98,14 @@ function listFittedSnapshots(teams: SplitRace[]): Snapshot[] {
 /** Takes the single step that lowers `getLoss` most, until none does. */
 function descend(
   initial: FittedValues,
-  steps: Steps,
+  steps: FittedValues,
   getLoss: (values: FittedValues) => number,
 ): FittedValues {
   const neighbors = (Object.entries(steps) as [keyof FittedValues, number][]).flatMap(([key, step]) =>
-    [step, -step].map((change) => ({ ...initial, [key]: Math.max(0, roundTo((initial[key] ?? 0) + change, 3)) })),
+    [step, -step].map((change) => ({
+      ...initial,
+      [key]: Math.max(0, roundTo((initial[key] ?? 0) + change, 3)),
+    })),
   );
   const best = neighbors.reduce((a, b) => (getLoss(b) < getLoss(a) ? b : a), initial);
   return best === initial ? best : descend(best, steps, getLoss);

@@ -29,7 +29,7 @@ export const PRIORS: Record<Race['terrain'], Priors> = {
     conditionsDeviation: 0.012,
   },
   trail: {
-    means: { team: 0, fatigue: 0.03, hills: 5, night: 0.04 },
+    means: { team: 0, fatigue: 0.03, hills: 5, night: 0.07 },
     deviations: { team: 0.1, fatigue: 0.02, hills: 1, night: 0.03 },
     runnerDeviation: 0.08,
     noiseDeviation: 0.05,

@@ -37,6 +37,12 @@ export function CourseScreen() {
               label={t('imports.title')}
               onPress={() => navigate('ImportCourse')}
             />
+            <Button
+              variant="tonal"
+              icon="repeat"
+              label={t('course.loops.title')}
+              onPress={() => navigate('Loops')}
+            />
             <Button variant="text" label={t('course.empty.byHand')} onPress={typeByHand} />
           </EmptyState>
         ) : (

@@ -10,7 +10,7 @@ import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 import { shareTextFile } from '@/services/device/share';
 
-type Tool = 'ImportCourse' | 'ImportGpx' | 'ReorderLegs' | 'Temperatures' | 'export';
+type Tool = 'ImportCourse' | 'ImportGpx' | 'Loops' | 'ReorderLegs' | 'Temperatures' | 'export';
 
 export function CourseTools() {
   const { t } = useTranslation();
@@ -42,6 +42,7 @@ export function CourseTools() {
       label: t('imports.gpx.title'),
       detail: t('imports.gpx.emptyTitle'),
     },
+    { value: 'Loops', icon: 'repeat', label: t('course.loops.title'), detail: t('course.tools.loops') },
     {
       value: 'ReorderLegs',
       icon: 'swap-vertical',

@@ -3,6 +3,7 @@ import type { Screens } from '../screenTypes';
 import { captainOnly } from './captainOnly';
 import { FinishFormScreen } from './form/FinishFormScreen';
 import { LegFormScreen } from './form/LegFormScreen';
+import { LoopsScreen } from './form/LoopsScreen';
 import { ImportGpxScreen } from './gpx/ImportGpxScreen';
 import { ReorderScreen } from './reorder/ReorderScreen';
 import { ImportTableScreen } from './table/ImportTableScreen';
@@ -14,6 +15,7 @@ export type CourseRoutes = {
   /** With no leg, it adds one. */
   LegForm: { legId: string } | undefined;
   FinishForm: undefined;
+  Loops: undefined;
   ReorderLegs: undefined;
   /** `files` are read at once, as if they had been picked. */
   ImportCourse: { files?: SharedFile[] } | undefined;
@@ -24,6 +26,7 @@ export type CourseRoutes = {
 export const courseScreens: Screens<CourseRoutes> = {
   LegForm: captainOnly(LegFormScreen),
   FinishForm: captainOnly(FinishFormScreen),
+  Loops: captainOnly(LoopsScreen),
   ReorderLegs: captainOnly(ReorderScreen),
   ImportCourse: captainOnly(ImportTableScreen),
   ImportGpx: captainOnly(ImportGpxScreen),

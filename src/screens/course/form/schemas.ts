@@ -22,14 +22,24 @@ const between = (range: Bounds, write: (value: number) => string) =>
 
 export const placeSchema = () => z.object({ name: words(limits.placeChars), point: point() });
 
+const createRouteShape = (format: Format) => ({
+  distanceKm: within(
+    bounds.legKm,
+    i18n.t('course.form.errors.distance', { most: format.distance(bounds.legKm.max) }),
+  ),
+  gainM: between(bounds.climbM, format.height).nullable(),
+});
+
+export const createLoopsSchema = (format: Format, minLegCount: number) =>
+  z.object({
+    loops: z.array(z.object({ name: words(limits.nameChars).min(1), ...createRouteShape(format) })),
+    legCount: between({ min: minLegCount, max: limits.legs }, String).int(),
+  });
+
 export function legSchema(format: Format) {
   const driveError = i18n.t('course.form.errors.drive', { most: bounds.driveMin.max });
   return z.object({
-    distanceKm: within(
-      bounds.legKm,
-      i18n.t('course.form.errors.distance', { most: format.distance(bounds.legKm.max) }),
-    ),
-    gainM: between(bounds.climbM, format.height).nullable(),
+    ...createRouteShape(format),
     // Handbooks print a loss with a minus.
     lossM: z.number().transform(Math.abs).pipe(between(bounds.climbM, format.height)).nullable(),
     startName: words(limits.placeChars),
