@@ -1,12 +1,7 @@
 export const alarms = {
   ring: {
-    wake: 'Wake up: leave by {{leaveBy}}\n{{place}}. {{runner}} is expected at {{expected}}.',
-    wakeUntimed: 'Wake up\n{{place}}. The plan has a gap, so open Legwork to see when to leave.',
-    leave: 'Leave now\n{{place}}. {{runner}} is expected at {{expected}}.',
-    upNext: 'You’re up next: leg {{leg}}, {{distance}}\n{{place}}. You set off at about {{expected}}.',
     test: 'Test alarm\nThis is how Legwork will wake you.',
   },
-  place: '{{title}}, {{place}}',
   practice: 'Practice · ',
   channel: { wake: 'Wake-up alarms', prompt: 'Leave now and up next', ringing: 'The alarm’s Stop button' },
   stop: 'I’m up',

@@ -6,7 +6,7 @@ import { createFakeSystem } from '@dev/alarms/fakeSystem';
 import { press, renderApp } from '@dev/testing/renderApp';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { mustWakeSleeper } from '@/projection/alarms';
+import { mustWakeSleeper } from '@/raceDay/alarms';
 import { createAlarmService } from '.';
 import { exactAlarms } from './nativeModule';
 

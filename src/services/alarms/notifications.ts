@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { WAKE_CHAIN_LENGTH } from '@/config/alarms';
 import { i18n } from '@/i18n';
 import { SECOND_MS } from '@/lib/time';
-import { mustWakeSleeper } from '@/projection/alarms';
+import { mustWakeSleeper } from '@/raceDay/alarms';
 import { WAKE_SOUND } from './channels';
 
 const REPEAT_INTERVAL_MS = 30 * SECOND_MS;

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 import type { Host } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { SECOND_MS } from '@/lib/time';
-import { mustWakeSleeper } from '@/projection/alarms';
+import { mustWakeSleeper } from '@/raceDay/alarms';
 import { createChannels } from './channels';
 import { exactAlarms } from './nativeModule';
 import {

@@ -2,16 +2,16 @@
 import { hex } from '@scure/base';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
+import { formatAlarmText } from '@/i18n/alarmText';
 import type { Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { planAlarms } from '@/projection/alarms';
+import { planAlarms } from '@/raceDay/alarms';
 import type { Services } from '@/services';
 import type { AlarmObstacle } from '@/services/alarms';
 import type { CoreStores } from '../coreStores';
 import { createUserFormat } from '../settingsStore';
 import { createScheduler, type PlannedAlarm, type ScheduledAlarm, TEST_ALARM_ID } from './scheduler';
-import { alarmText } from './wording';
 
 const TEST_DELAY_SEC = 5;
 /** Practice alarms are set only this far ahead, so that even a killed app leaves none behind for the night. */
@@ -126,7 +126,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
         ...alarm,
         id: `${alarm.id}/${owner}`,
         at: alarm.at && Math.floor(alarm.at),
-        getText: () => prefix + alarmText(alarm, open, format),
+        getText: () => prefix + formatAlarmText(alarm, open, format),
       }));
   }
 

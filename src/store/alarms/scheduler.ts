@@ -5,7 +5,7 @@ import { MAX_PENDING_NOTIFICATIONS, WAKE_CHAIN_LENGTH } from '@/config/alarms';
 import type { Host } from '@/lib/ports';
 import { storedValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { type Alarm, mustWakeSleeper } from '@/projection/alarms';
+import { type Alarm, mustWakeSleeper } from '@/raceDay/alarms';
 import type { AlarmDelivery, AlarmService } from '@/services/alarms';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 
@@ -23,9 +23,7 @@ const MAX_OVERDUE_MS = 2 * HOUR_MS;
 /** An alarm that moves this much later after ringing, as when a wrong date is corrected, is scheduled again. */
 const FALSE_ALARM_MS = 90 * MINUTE_MS;
 
-export interface PlannedAlarm extends Alarm {
-  getText(): string;
-}
+export type PlannedAlarm = Alarm & { getText(): string };
 
 type TimedAlarm = PlannedAlarm & { at: number };
 
