@@ -117,8 +117,9 @@ test('race day: a lead types a time heard by radio', async ({ openPhone }) => {
   const { van2, endOf } = await vansApart(1);
   const page = await openPhone({ phone: van2, time: endOf(17) });
   await press(page, /^Text update/);
-  await press(page, 'Type a time');
-  await press(page, 'Exchange 17 · end of leg 17');
+  await press(page, 'Fix a time');
+  await press(page, /^Exchange, /);
+  await page.getByRole('radio', { name: 'Exchange 17 · end of leg 17' }).click();
   await page.getByRole('textbox', { name: 'Time' }).fill('17:00');
   await press(page, 'Save');
   await press(page, /^Back$/);

@@ -4,8 +4,8 @@ import { newRow } from '@shared/ids';
 import type { Handoff, HandoffKind, Patch, Team } from './entities';
 import { finishNumber, realHandoff } from './race';
 
-/** Taps further apart than this are more likely one mistake than two thumbs. */
-const RIVAL_TAP_MS = 2 * 60_000;
+/** Records of one exchange that are at most this far apart describe the same handoff. */
+const SAME_HANDOFF_MS = 2 * 60_000;
 
 const legIdAt = (team: Team, exchangeNumber: number) => team.legs[exchangeNumber - 1]?.id ?? null;
 
@@ -22,23 +22,17 @@ export const recordPatch = (
   set: { legId: legIdAt(team, exchangeNumber), at, kind },
 });
 
-/** Pass `recordedAt` if `recordId` was saved earlier, because a sync can reissue the record under a new id. */
-export const deleteRecordPatch = (recordId: string, recordedAt?: number): Patch => ({
+export const deleteRecordPatch = (recordId: string): Patch => ({
   table: 'handoffs',
   id: recordId,
-  set: { at: recordedAt, deleted: true },
+  set: { deleted: true },
 });
 
-/** Moves a record to `exchangeNumber` without changing its time. `recordedAt` is as in `deleteRecordPatch`. */
-export const moveRecordPatch = (
-  team: Team,
-  recordId: string,
-  exchangeNumber: number,
-  recordedAt?: number,
-): Patch => ({
+/** Moves a record to `exchangeNumber` without changing its time. */
+export const moveRecordPatch = (team: Team, recordId: string, exchangeNumber: number): Patch => ({
   table: 'handoffs',
   id: recordId,
-  set: { at: recordedAt, legId: legIdAt(team, exchangeNumber) },
+  set: { legId: legIdAt(team, exchangeNumber) },
 });
 
 export const isWithdrawn = ({ recordStatus }: Pick<Handoff, 'recordStatus'>): boolean =>
@@ -46,6 +40,16 @@ export const isWithdrawn = ({ recordStatus }: Pick<Handoff, 'recordStatus'>): bo
 
 export const recordsAt = (team: Team, exchangeNumber: number): Handoff[] =>
   team.records.filter((record) => record.exchangeNumber === exchangeNumber && !isWithdrawn(record));
+
+/** The records at an exchange that a person made, as opposed to estimates. */
+export const listRealRecords = (team: Team, exchangeNumber: number): Handoff[] =>
+  recordsAt(team, exchangeNumber).filter(({ kind }) => kind !== 'estimate');
+
+/** `record` and the other records of the same handoff, such as a second phone's tap. */
+export const listRecordsOfSameHandoff = (team: Team, record: Handoff): Handoff[] =>
+  listRealRecords(team, record.exchangeNumber).filter(
+    ({ at }) => Math.abs(at - record.at) <= SAME_HANDOFF_MS,
+  );
 
 /** Withdraws every finish record created before `now`, including any that has yet to reach this phone. */
 export function buildReopenPatches(team: Team, now: number): Patch[] {
@@ -82,7 +86,7 @@ export function rivalTap(team: Team, exchangeNumber: number): Handoff | null {
   if (winner?.kind !== 'tap') return null;
   return (
     recordsAt(team, exchangeNumber).find(
-      ({ recordStatus, at }) => recordStatus === 'duplicate' && at - winner.at > RIVAL_TAP_MS,
+      ({ recordStatus, at }) => recordStatus === 'duplicate' && at - winner.at > SAME_HANDOFF_MS,
     ) ?? null
   );
 }

@@ -7,10 +7,12 @@ import { projectTeam } from '@/projection';
 /** Phones whose clocks differ by up to this are treated as agreeing. */
 const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
 
+export const isFutureTime = (at: number, now: number): boolean => at > now + CLOCK_SKEW_TOLERANCE_MS;
+
 /** The real records that count and are timed after `now`, in course order. */
 export const listFutureRecords = (team: Team, now: number): Handoff[] =>
   team.handoffs.flatMap((handoff) =>
-    handoff && handoff.kind !== 'estimate' && handoff.at > now + CLOCK_SKEW_TOLERANCE_MS ? handoff : [],
+    handoff && handoff.kind !== 'estimate' && isFutureTime(handoff.at, now) ? handoff : [],
   );
 
 /**

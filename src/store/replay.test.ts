@@ -1,6 +1,7 @@
 import { getRaceStatus } from '@/domain/race';
 import { projectTeam } from '@/projection';
-import { doubtAboutTap, recorderOpening } from '@/projection/recording';
+import { checkRecordTime } from '@/raceDay/recordChecks';
+import { getRecorderTarget } from '@/raceDay/recorderTarget';
 import { readSplits } from '@dev/backtest/splits';
 import { dataPath } from '@dev/testing/referenceData';
 import { bootPhone, createTestTeam } from '@dev/testing/testTeam';
@@ -28,8 +29,8 @@ testWithData("a real team's race, tapped leg by leg with restarts on the way, lo
   const openedOn = [];
   for (const { number, actualSec } of legs) {
     await clock.advance(actualSec * 1000);
-    openedOn.push(recorderOpening(phone.team, 1, clock.now()).exchangeNumber);
-    expect(doubtAboutTap(phone.team, number, clock.now())).toBeNull();
+    openedOn.push(getRecorderTarget(phone.team, 1, clock.now()));
+    expect(checkRecordTime(phone.team, number, clock.now())).toBeNull();
     await phone.save([record(number, clock.now())]);
     if (number % 5 !== 3) continue;
     const before = projectTeam(phone.team);

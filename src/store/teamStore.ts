@@ -57,7 +57,7 @@ function view(replica: Replica | null) {
 
 export function createTeamStore(host: Host, notices: NoticeStore) {
   const keyring = createKeyring(host);
-  const { show, dismiss } = notices.getState();
+  const { show, dismissActions } = notices.getState();
   // Two replicas of one team must never write at once.
   const inTurn = createQueue();
 
@@ -65,7 +65,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
     async function shut(): Promise<void> {
       const { replica } = get();
       set(view(null));
-      for (const { id, action } of notices.getState().notices) if (action) dismiss(id);
+      dismissActions();
       await replica?.close();
     }
 

@@ -1,7 +1,7 @@
 import { rowId } from '@shared/ids';
 import { deleteRecordPatch, moveRecordPatch } from '@/domain/handoffs';
 import { latestRealHandoff } from '@/domain/race';
-import { buildEstimatePatches } from '@/projection/recording';
+import { buildEstimatePatches } from '@/raceDay/estimates';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { applyUpdate, composeUpdate } from './textUpdate';
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { radius, space } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -9,11 +10,13 @@ const WIDEST = 400;
 
 interface Props extends Pick<OverlayProps, 'title' | 'onClose'> {
   text?: string;
+  /** Shown between the text and the actions. */
+  children?: ReactNode;
   /** Stacked, the main one first. The others are quiet unless they name a variant. */
   actions: readonly ButtonProps[];
 }
 
-export function Dialog({ text, actions, ...overlay }: Props) {
+export function Dialog({ text, children, actions, ...overlay }: Props) {
   const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.lg);
   return (
     <Overlay {...overlay} placeStyle={styles.place} panelStyle={[styles.dialog, { width }]}>
@@ -22,6 +25,7 @@ export function Dialog({ text, actions, ...overlay }: Props) {
           {overlay.title}
         </Text>
         {!!text && <Text tone="secondary">{text}</Text>}
+        {children}
         <Stack gap="xs" style={styles.actions}>
           {actions.map((action, index) => (
             <Button key={action.label} variant={index === 0 ? 'filled' : 'text'} {...action} />

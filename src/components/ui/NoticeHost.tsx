@@ -1,4 +1,4 @@
-// Shows the newest notice, above whatever the screen in front keeps along its bottom edge.
+// Shows the notices, above whatever the screen in front keeps along its bottom edge.
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +6,17 @@ import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-n
 import { Surface } from 'react-native-paper';
 import { create, useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
+import { listVisibleNotices, type Notice, NOTICE_DURATION_MS } from '@/store/noticeStore';
 import { layout, palettes, radius, space, ThemeScope } from '@/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const SHOWN_MS = 5000;
-
-const useClearance = create(() => ({ bottom: 0 }));
+const useClearance = create<{ bottom: number | 'inline' }>(() => ({ bottom: 0 }));
 
 /** While this screen is in front, notices stay this far above the bottom of the window. */
-export function useNoticeClearance(bottom: number): void {
+export function useNoticeClearance(bottom: number | 'inline'): void {
   const isFocused = useIsFocused();
   // `useFocusEffect` runs after paint, which would draw a notice at the previous screen's offset for a frame.
   useLayoutEffect(() => {
@@ -25,49 +24,58 @@ export function useNoticeClearance(bottom: number): void {
   }, [isFocused, bottom]);
 }
 
-export function NoticeHost() {
+function NoticeBar({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
-  const stores = useStores();
-  const { notices, dismiss } = useStore(stores.notices);
-  const { bottom } = useClearance();
-  const notice = notices.at(-1);
+  const { clock, notices } = useStores();
+  const { dismiss } = notices.getState();
+  const { id, text, action, isProblem } = notice;
 
   useEffect(() => {
-    if (!notice) return;
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
-    if (!notice.isProblem) return stores.clock.after(SHOWN_MS, () => dismiss(notice.id));
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (!isProblem) return clock.after(NOTICE_DURATION_MS, () => dismiss(id));
     // The keyboard would hide the problem.
     Keyboard.dismiss();
-  }, [notice, dismiss, stores.clock]);
+  }, [id, text, isProblem, dismiss, clock]);
 
-  if (!notice) return null;
-  const { text, action, isProblem } = notice;
-  const close = () => dismiss(notice.id);
-  function act() {
+  const close = () => dismiss(id);
+  function runAction() {
     close();
     action?.run();
   }
   // Dark in every theme, as a pale bar would dazzle at night. Paper's own Snackbar logs a warning in browsers.
   return (
     <ThemeScope name="recorder">
-      <View style={[styles.place, { bottom }]}>
-        <Surface
-          key={notice.id}
-          elevation={3}
-          role={isProblem ? 'alert' : 'status'}
-          aria-live="polite"
-          style={styles.bar}
-        >
-          {isProblem && <Icon name="alert-circle-outline" tone="error" />}
-          <Text grow style={styles.text}>
-            {text}
-          </Text>
-          {action && <Button label={action.label} variant="text" tone="warning" onPress={act} />}
-          {isProblem && <IconButton icon="close" label={t('common.dismiss')} onPress={close} />}
-        </Surface>
-      </View>
+      <Surface elevation={3} role={isProblem ? 'alert' : 'status'} aria-live="polite" style={styles.bar}>
+        {isProblem && <Icon name="alert-circle-outline" tone="error" />}
+        <Text grow style={styles.text}>
+          {text}
+        </Text>
+        {action && <Button label={action.label} variant="text" tone="warning" onPress={runAction} />}
+        {isProblem && <IconButton icon="close" label={t('common.dismiss')} onPress={close} />}
+      </Surface>
     </ThemeScope>
+  );
+}
+
+function NoticeBars() {
+  const { notices } = useStore(useStores().notices);
+  return listVisibleNotices(notices).map((notice) => <NoticeBar key={notice.id} notice={notice} />);
+}
+
+/** Lays the notices out as part of the screen while it is focused, so that they cover none of its controls. */
+export function InlineNotices() {
+  useNoticeClearance('inline');
+  return useIsFocused() && <NoticeBars />;
+}
+
+export function NoticeHost() {
+  const { bottom } = useClearance();
+  if (bottom === 'inline') return null;
+  return (
+    <View style={[styles.place, { bottom }]}>
+      <NoticeBars />
+    </View>
   );
 }
 
@@ -77,6 +85,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: layout.maxWidth,
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingBottom: space.sm,
     pointerEvents: 'box-none',

@@ -16,7 +16,7 @@ export { IconButton } from './IconButton';
 export { Row, Stack } from './Layout';
 export { ListGroup, ListRow, SwitchRow } from './List';
 export { Mark } from './Mark';
-export { NoticeHost, useNoticeClearance } from './NoticeHost';
+export { InlineNotices, NoticeHost, useNoticeClearance } from './NoticeHost';
 export { DetailScreen, HeroScreen, TabScreen } from './Screens';
 export { Section } from './Section';
 export { type PickerOption, PickerSheet } from './Sheet';

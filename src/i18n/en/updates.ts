@@ -38,7 +38,5 @@ export const updates = {
     title: 'Heard a time by phone or radio?',
     text: 'It counts as real until the tap itself reaches you.',
     leadsOnly: 'A van lead or captain can type it in.',
-    button: 'Type a time',
-    pick: 'Which exchange?',
   },
 } as const;

@@ -2,17 +2,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Stack, Text } from '@/components/ui';
-import type { Leg } from '@/domain/entities';
+import type { Member } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { runnerOf } from '@/domain/race';
+import { getStartingRunner, runnerOf } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
+import { getLegPlan } from '@/raceDay';
 
-function Runner({ label, leg }: { label: string; leg: Leg }) {
+function Runner({ label, runner }: { label: string; runner: Member | null }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const runner = runnerOf(useTeam(), leg);
   return (
     <Stack gap="none" align="center" grow style={styles.runner}>
       <Text variant="fieldName" tone="faint">
@@ -25,6 +25,23 @@ function Runner({ label, leg }: { label: string; leg: Leg }) {
   );
 }
 
+function Runners({ exchangeNumber }: { exchangeNumber: number }) {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const { incoming, outgoing } = getExchange(team, exchangeNumber);
+  const runsOn = !!outgoing && !!getLegPlan(team, outgoing.number)?.start.isContinuation;
+  const hasNewRunner = !!outgoing && !runsOn;
+  return (
+    <Row>
+      {incoming && (
+        <Runner label={t(runsOn ? 'handoff.runsOn' : 'handoff.incoming')} runner={runnerOf(team, incoming)} />
+      )}
+      {incoming && hasNewRunner && <Icon name="arrow-right" size={24} tone="urgent" />}
+      {hasNewRunner && <Runner label={t('handoff.outgoing')} runner={getStartingRunner(team, outgoing)} />}
+    </Row>
+  );
+}
+
 interface Props {
   exchangeNumber: number;
   showsRunners: boolean;
@@ -34,7 +51,7 @@ interface Props {
 
 export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: Props) {
   const { t } = useTranslation();
-  const { incoming, outgoing } = getExchange(useTeam(), exchangeNumber);
+  const { incoming } = getExchange(useTeam(), exchangeNumber);
   const { short, place } = useExchangeText(exchangeNumber);
   const where = [incoming && t('handoff.endOfLeg', { number: exchangeNumber }), place]
     .filter(Boolean)
@@ -75,13 +92,7 @@ export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: 
           onPress={() => onStep(1)}
         />
       </Row>
-      {showsRunners && (
-        <Row>
-          {incoming && <Runner label={t('handoff.incoming')} leg={incoming} />}
-          {incoming && outgoing && <Icon name="arrow-right" size={24} tone="urgent" />}
-          {outgoing && <Runner label={t('handoff.outgoing')} leg={outgoing} />}
-        </Row>
-      )}
+      {showsRunners && <Runners exchangeNumber={exchangeNumber} />}
     </Stack>
   );
 }

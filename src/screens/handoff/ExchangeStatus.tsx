@@ -1,39 +1,43 @@
-// What is known of the exchange on show: when it is due or was recorded, and a rival tap for leads to judge.
+// When the exchange shown is due or was recorded, and anything about it that needs the user's attention.
 import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '@/components/ui';
+import { missingBefore } from '@/domain/handoffs';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjection } from '@/hooks/useProjection';
+import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
+import { MINUTE_MS } from '@/lib/time';
+import { clampFutureRecords } from '@/raceDay';
+import { isFutureTime } from '@/raceDay/futureRecords';
+import { getExpectedAt } from '@/raceDay/recordChecks';
 import { RivalTap } from './RivalTap';
 
-export function ExchangeStatus({
-  exchangeNumber,
-  passedOver,
-}: {
-  exchangeNumber: number;
-  passedOver: number | null;
-}) {
+/** `isTarget` is true if the recorder chose the exchange, and false if the user did. */
+export function ExchangeStatus({ exchangeNumber, isTarget }: { exchangeNumber: number; isTarget: boolean }) {
   const { t } = useTranslation();
   const team = useTeam();
   const format = useFormat();
-  const { legs, startAt } = useProjection();
+  const now = useNow(MINUTE_MS);
   const handoff = team.handoffs[exchangeNumber];
-  const due =
-    exchangeNumber === 0
-      ? t('handoff.planned', { time: format.clock(startAt, { weekday: true }) })
-      : t('handoff.expected', {
-          time: format.clock(legs[exchangeNumber - 1]?.bestArrivalAt, { weekday: true }),
-        });
+  const [firstMissing] = missingBefore(team, exchangeNumber);
+  const dueText = t(exchangeNumber === 0 ? 'handoff.planned' : 'handoff.expected', {
+    time: format.clock(getExpectedAt(clampFutureRecords(team, now), exchangeNumber), { weekday: true }),
+  });
+
+  function getNote(): string | null {
+    if (handoff) return isFutureTime(handoff.at, now) ? t('handoff.inFuture') : null;
+    return isTarget && firstMissing ? t('handoff.passedOver', { number: firstMissing }) : null;
+  }
+  const note = getNote();
 
   return (
     <Stack gap="xs" align="center">
       <Text variant="subheading" tone={handoff ? 'success' : 'secondary'} align="center">
-        {handoff ? describeRecordTime(handoff, team, format) : due}
+        {handoff ? describeRecordTime(handoff, team, format) : dueText}
       </Text>
-      {passedOver !== null && !handoff && (
+      {note !== null && (
         <Text variant="small" tone="warning" align="center">
-          {t('handoff.passedOver', { number: passedOver })}
+          {note}
         </Text>
       )}
       <RivalTap exchangeNumber={exchangeNumber} />

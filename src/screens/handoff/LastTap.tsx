@@ -1,17 +1,29 @@
-// The recorder's word on its last tap, which never stands in the way of the next one.
+// The line above the recorder's button, about the last press. It never blocks the next one.
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Text } from '@/components/ui';
 import { realHandoff } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
+import { describeRecordWarning } from '@/i18n/describeRecordWarning';
+import { HOUR_MS } from '@/lib/time';
 import type { Tone } from '@/theme';
 import type { Tap } from './useRecorder';
 
-function Note({ text, tone, label, onPress }: { text: string; tone: Tone; label: string; onPress?(): void }) {
+/** A tap this far from its expected time suggests a wrong phone clock. */
+const CLOCK_ERROR_MS = 6 * HOUR_MS;
+
+interface NoteProps {
+  text: string;
+  tone: Tone;
+  label: string;
+  onPress?(): void;
+}
+
+export function PressNote({ text, tone, label, onPress }: NoteProps) {
   return (
-    <Row justify="center">
-      <Text variant="small" tone={tone}>
+    <Row justify="center" role={tone === 'warning' ? 'alert' : undefined}>
+      <Text variant="smallStrong" tone={tone} grow={!!onPress}>
         {text}
       </Text>
       {onPress && <Button label={label} size="small" variant="outline" tone={tone} onPress={onPress} />}
@@ -21,23 +33,23 @@ function Note({ text, tone, label, onPress }: { text: string; tone: Tone; label:
 
 interface Props {
   tap: Tap;
-  /** The recorder shows another exchange by now. */
-  hasMovedOn: boolean;
   onMove(): void;
-  onCorrect?(): void;
+  onFix?(): void;
 }
 
-/** Why the tap looks misfiled, or else that it was saved, for whoever looks down only after the undo has gone. */
-export function LastTap({ tap, hasMovedOn, onMove, onCorrect }: Props) {
+/** The warning about the tap if it has one, and otherwise, once Undo has gone, that it is saved. */
+export function LastTap({ tap: { record, warning, step }, onMove, onFix }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { short: exchange } = useExchangeText(tap.exchangeNumber);
-  const handoff = realHandoff(useTeam(), tap.exchangeNumber);
-  if (tap.doubt) {
-    const text = t(`handoff.doubt.${tap.doubt}`, { exchange, time: format.clock(tap.at) });
-    return <Note text={text} tone="warning" label={t('handoff.doubt.move')} onPress={onMove} />;
+  const { short: exchange } = useExchangeText(record.exchangeNumber);
+  const handoff = realHandoff(useTeam(), record.exchangeNumber) ?? record;
+  const isCorrected = handoff.kind === 'correction' && handoff.createdAt >= record.createdAt;
+  if (warning && !isCorrected) {
+    const clockHint = Math.abs(warning.offsetMs) >= CLOCK_ERROR_MS ? ` ${t('handoff.checkClock')}` : '';
+    const text = describeRecordWarning(warning, exchange, record.at, format) + clockHint;
+    return <PressNote text={text} tone="warning" label={t('handoff.last.move')} onPress={onMove} />;
   }
-  if (tap.step !== 'settled' || !hasMovedOn || !handoff) return null;
+  if (step !== 'settled') return null;
   const text = t('handoff.last.text', { exchange, time: format.clock(handoff.at, { seconds: true }) });
-  return <Note text={text} tone="success" label={t('handoff.last.change')} onPress={onCorrect} />;
+  return <PressNote text={text} tone="success" label={t('handoff.last.change')} onPress={onFix} />;
 }

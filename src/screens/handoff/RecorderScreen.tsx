@@ -1,11 +1,12 @@
 // The handoff recorder: always dark, kept awake, with one button across its lower half.
 import { type RouteProp, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { HandoffButton } from '@/components/handoff/HandoffButton';
-import { Button, EmptyState, IconButton, LightStatusBar, Row, useNoticeClearance } from '@/components/ui';
+import { Button, EmptyState, IconButton, InlineNotices, LightStatusBar, Row } from '@/components/ui';
 import { recordableExchanges, rivalTap } from '@/domain/handoffs';
 import { finishNumber } from '@/domain/race';
 import { useStayAwake } from '@/hooks/useStayAwake';
@@ -17,13 +18,13 @@ import { ExchangeFace } from './ExchangeFace';
 import { ExchangeStatus } from './ExchangeStatus';
 import { LastTap } from './LastTap';
 import { TapQuestions } from './TapQuestions';
-import { UndoToast } from './UndoToast';
+import { type LongPress, UnsavedPress } from './UnsavedPress';
 import { useRecorder } from './useRecorder';
 
 /** Only the upper half takes swipes, so that a thumb which slips on the button still records. */
 const SWIPE_DISTANCE = 20;
 /** A window shorter than this has no room for the runners' names beside an undo or a warning. */
-const ROOMY_HEIGHT = 700;
+const MIN_TALL_HEIGHT = 700;
 
 export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Recorder'> }) {
   const { t } = useTranslation();
@@ -32,17 +33,16 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
   const team = useTeam();
   const recorder = useRecorder(route.params?.exchangeNumber);
   const { exchangeNumber, tap } = recorder;
-  const { height } = useWindowDimensions();
-  const isRoomy = height >= ROOMY_HEIGHT;
+  const [longPress, setLongPress] = useState<LongPress | null>(null);
+  const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   useStayAwake();
-  useNoticeClearance(height / 2);
 
   const exchanges = recordableExchanges(team);
-  const neighbour = (step: -1 | 1) =>
+  const findNeighbor = (step: -1 | 1) =>
     step === 1
       ? exchanges.find((other) => other > exchangeNumber)
       : exchanges.findLast((other) => other < exchangeNumber);
-  const stepBy = (step: -1 | 1) => recorder.show(neighbour(step) ?? exchangeNumber);
+  const stepBy = (step: -1 | 1) => recorder.selectExchange(findNeighbor(step) ?? exchangeNumber);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
@@ -50,12 +50,16 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
       ({ translationX }) => Math.abs(translationX) > SWIPE_DISTANCE && stepBy(translationX < 0 ? 1 : -1),
     );
 
-  const mayCorrect = useCan('correctTimes') && exchanges.length > 0;
-  const correct = (number: number, pressedAt?: number) =>
-    navigation.navigate('CorrectTime', { exchangeNumber: number, pressedAt, isOverRecorder: true });
-  const isUndoable = tap?.step === 'undoable';
-  const toastSaysAll = isUndoable && team.handoffs[exchangeNumber]?.id === tap.recordId;
-  const isCrowded = isUndoable || !!tap?.doubt || (mayCorrect && !!rivalTap(team, exchangeNumber));
+  const canFix = useCan('correctTimes') && exchanges.length > 0;
+  const openFixTime = (number: number, pressedAt?: number) =>
+    navigation.navigate('FixTime', { exchangeNumber: number, pressedAt, isOverRecorder: true });
+  function handleLongPress(heldMs: number) {
+    const at = clock.now() - heldMs;
+    setLongPress({ exchangeNumber, at });
+    openFixTime(exchangeNumber, at);
+  }
+  const isCrowded =
+    tap?.step === 'undoable' || !!tap?.warning || (canFix && !!rivalTap(team, exchangeNumber));
   const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
 
   return (
@@ -65,13 +69,13 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
         <View style={styles.column}>
           <Row justify="space-between">
             <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
-            {mayCorrect && (
+            {canFix && (
               <Button
-                label={t('handoff.correct.button')}
+                label={t('incidents.FixTime.title')}
                 icon="clock-edit-outline"
                 variant="text"
                 tone="secondary"
-                onPress={() => correct(exchangeNumber)}
+                onPress={() => openFixTime(exchangeNumber)}
               />
             )}
           </Row>
@@ -88,39 +92,42 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                   <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.faceContent}>
                     <ExchangeFace
                       exchangeNumber={exchangeNumber}
-                      canStep={(step) => neighbour(step) !== undefined}
+                      canStep={(step) => findNeighbor(step) !== undefined}
                       onStep={stepBy}
-                      showsRunners={isRoomy || !isCrowded}
+                      showsRunners={isTall || !isCrowded}
                     />
-                    {!toastSaysAll && (
-                      <ExchangeStatus exchangeNumber={exchangeNumber} passedOver={recorder.passedOver} />
-                    )}
-                    {tap && (
-                      <LastTap
-                        tap={tap}
-                        hasMovedOn={tap.exchangeNumber !== exchangeNumber}
-                        onMove={() => recorder.goTo('askWhere')}
-                        onCorrect={mayCorrect ? () => correct(tap.exchangeNumber) : undefined}
-                      />
-                    )}
+                    <ExchangeStatus exchangeNumber={exchangeNumber} isTarget={recorder.isTarget} />
                   </ScrollView>
-                  {isUndoable && <UndoToast tap={tap} onUndo={recorder.undo} />}
+                  {longPress && (
+                    <UnsavedPress
+                      press={longPress}
+                      onRecord={() => recorder.recordTap(longPress.at, longPress.exchangeNumber)}
+                    />
+                  )}
+                  {tap && (
+                    <LastTap
+                      tap={tap}
+                      onMove={() => recorder.setStep('askExchange')}
+                      onFix={canFix ? () => openFixTime(tap.record.exchangeNumber) : undefined}
+                    />
+                  )}
+                  <InlineNotices />
                 </View>
               </GestureDetector>
-              <View style={isRoomy ? styles.button : styles.shortButton}>
+              <View style={isTall ? styles.button : styles.shortButton}>
                 <HandoffButton
                   label={t(`handoff.button.${kind}`)}
-                  onPress={recorder.record}
-                  onLongPress={
-                    mayCorrect ? (heldMs) => correct(exchangeNumber, clock.now() - heldMs) : undefined
-                  }
+                  onPress={() => recorder.recordTap()}
+                  onLongPress={canFix ? handleLongPress : undefined}
                 />
               </View>
             </>
           )}
         </View>
       </SafeAreaView>
-      {tap && <TapQuestions tap={tap} recorder={recorder} />}
+      {(tap?.step === 'askToEstimate' || tap?.step === 'askExchange') && (
+        <TapQuestions tap={tap} recorder={recorder} />
+      )}
     </ThemeScope>
   );
 }
@@ -128,7 +135,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palettes.recorder.page },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: layout.maxWidth, padding: space.md },
-  face: { flex: 1, marginBottom: space.md },
+  face: { flex: 1, gap: space.sm, marginBottom: space.md },
   faceContent: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.sm },
   button: { height: '48%' },
   shortButton: { height: '42%' },

@@ -16,7 +16,7 @@ export function RivalTap({ exchangeNumber }: { exchangeNumber: number }) {
   if (!rival) return null;
   const words = { exchange, time: format.clock(rival.at, { seconds: true }) };
   const onPress = () =>
-    save([recordPatch(team, exchangeNumber, rival.at, 'correction')], t('handoff.correct.saved', words));
+    save([recordPatch(team, exchangeNumber, rival.at, 'correction')], t('handoff.fix.saved', words));
   return (
     <Banner
       tone="warning"

@@ -1,53 +1,82 @@
-// What the recorder asks once a tap is safely saved. Closing either question leaves the tap where it is.
+// What the recorder asks once a tap is saved. It is one dialog whose content changes, because replacing one native
+// modal with another in the same commit can leave iOS unresponsive.
+import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/ui';
+import { exchangeOption } from '@/components/roster/options';
+import { Dialog, ListGroup, ListRow } from '@/components/ui';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { estimatesBefore } from '@/projection/recording';
-import { ExchangePicker } from './ExchangePicker';
+import { estimateMissingTimes } from '@/raceDay/estimates';
 import type { Recorder, Tap } from './useRecorder';
 
-export function TapQuestions({ tap, recorder }: { tap: Tap; recorder: Recorder }) {
+const SUGGESTION_COUNT = 3;
+
+type Question = Omit<ComponentProps<typeof Dialog>, 'onClose'>;
+
+interface Props {
+  tap: Tap;
+  recorder: Recorder;
+}
+
+function useEstimateQuestion({ tap: { record }, recorder }: Props): Question {
   const { t } = useTranslation();
   const format = useFormat();
-  const estimates = estimatesBefore(useTeam(), tap.exchangeNumber);
-  const { short: exchange, runners } = useExchangeText(tap.exchangeNumber);
-  const [first] = estimates;
-  const close = () => recorder.goTo('undoable');
-
-  if (tap.step === 'askWhere') {
-    const title = t('handoff.where', { time: format.clock(tap.at, { seconds: true }) });
-    return (
-      <ExchangePicker
-        title={title}
-        from={first?.exchangeNumber ?? tap.exchangeNumber - 1}
-        onPick={recorder.move}
-        onClose={close}
-      />
-    );
-  }
-
-  if (tap.step !== 'askToEstimate' || !first) return null;
-  const last = estimates.at(-1) ?? first;
-  const words = {
+  const estimates = estimateMissingTimes(useTeam(), record.exchangeNumber);
+  const { short: exchange, runners } = useExchangeText(record.exchangeNumber);
+  const values = {
     exchange,
     runners,
     count: estimates.length,
-    first: first.exchangeNumber,
-    last: last.exchangeNumber,
-    time: format.clock(first.at),
+    first: estimates[0]?.exchangeNumber ?? 0,
+    last: estimates.at(-1)?.exchangeNumber ?? 0,
+    time: format.clock(estimates[0]?.at),
   };
-  return (
-    <Dialog
-      title={t('handoff.missing.title', words)}
-      text={t('handoff.missing.text', words)}
-      actions={[
-        { label: t('handoff.missing.confirm', words), onPress: recorder.estimate },
-        { label: t('handoff.missing.decline'), onPress: () => recorder.goTo('askWhere') },
-        { label: t('handoff.missing.undo'), onPress: recorder.undo },
-      ]}
-      onClose={close}
-    />
-  );
+  return {
+    title: t('handoff.missing.title', values),
+    text: t('handoff.missing.text', values),
+    actions: [
+      { label: t('handoff.missing.confirm', values), onPress: recorder.saveEstimates },
+      { label: t('handoff.missing.decline'), onPress: () => recorder.setStep('askExchange') },
+      { label: t('handoff.missing.undo'), onPress: recorder.undoTap },
+    ],
+  };
+}
+
+function useExchangeQuestion({ tap: { record, candidates }, recorder }: Props): Question {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const { short: exchange } = useExchangeText(record.exchangeNumber);
+  const [rowCount, setRowCount] = useState(SUGGESTION_COUNT);
+  const others = candidates.filter((number) => number !== record.exchangeNumber);
+  const options = others.slice(0, rowCount).map((number) => exchangeOption(team, number));
+  return {
+    title: t('handoff.where.title', { time: format.clock(record.at, { seconds: true }) }),
+    children: (
+      <ListGroup>
+        {options.map(({ value, label, detail }) => (
+          <ListRow key={value} title={label} detail={detail} onPress={() => recorder.moveTap(value)} />
+        ))}
+        {options.length < others.length && (
+          <ListRow title={t('handoff.where.more')} onPress={() => setRowCount(others.length)} />
+        )}
+      </ListGroup>
+    ),
+    actions: [
+      {
+        label: t('handoff.where.keep', { exchange }),
+        variant: 'outline',
+        onPress: () => recorder.moveTap(record.exchangeNumber),
+      },
+      { label: t('handoff.missing.undo'), onPress: recorder.undoTap },
+    ],
+  };
+}
+
+export function TapQuestions(props: Props) {
+  const estimateQuestion = useEstimateQuestion(props);
+  const exchangeQuestion = useExchangeQuestion(props);
+  const question = props.tap.step === 'askExchange' ? exchangeQuestion : estimateQuestion;
+  return <Dialog {...question} onClose={() => props.recorder.setStep('undoable')} />;
 }

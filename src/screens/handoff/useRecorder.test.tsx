@@ -1,53 +1,105 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 import { createTestTeam } from '@dev/testing/testTeam';
+import { deleteRecordPatch } from '@/domain/handoffs';
 import { StoresContext } from '@/hooks/useStores';
 import { TeamContext } from '@/hooks/useTeam';
+import { i18n } from '@/i18n';
 import { MINUTE_MS } from '@/lib/time';
 import { useRecorder } from './useRecorder';
 
-const [VAN_1, VAN_2] = [1, 7];
+const [CAPTAIN, VAN_1_RUNNER, VAN_2_RUNNER] = [0, 1, 7];
 
-async function openRecorder(person) {
-  const { clock, phone: phoneOf } = createTestTeam();
-  const phone = await phoneOf(person);
+/** Renders the hook 40 minutes into the race, when exchange 1 is due. */
+async function renderRecorder(person) {
+  const fixture = createTestTeam();
+  await fixture.clock.advance(40 * MINUTE_MS);
+  const phone = await fixture.phone(person);
   const Wrapper = ({ children }) => (
-    <StoresContext value={phone.stores}>
-      <TeamContext value={useStore(phone.stores.team)}>{children}</TeamContext>
-    </StoresContext>
+    <I18nextProvider i18n={i18n}>
+      <StoresContext value={phone.stores}>
+        <TeamContext value={useStore(phone.stores.team)}>{children}</TeamContext>
+      </StoresContext>
+    </I18nextProvider>
   );
   const { result } = renderHook(() => useRecorder(undefined), { wrapper: Wrapper });
-  async function wait(minutes) {
-    for (let minute = 0; minute < minutes; minute++) await act(() => clock.advance(MINUTE_MS));
-  }
-  return { phone, clock, result, wait };
+  return {
+    phone,
+    result,
+    advance: (ms) => act(() => fixture.clock.advance(ms)),
+    tap: () => act(() => result.current.recordTap()),
+    receiveTap(exchangeNumber) {
+      const patch = fixture.record(exchangeNumber, fixture.clock.now());
+      const { bytes } = fixture.signer.sign([patch], fixture.credentials[2]);
+      return act(() => phone.replica.receiveFromServer([bytes]));
+    },
+  };
 }
 
-test('left open through the other van’s legs, the recorder is at this van’s exchange when that is due', async () => {
-  const { phone, result, wait } = await openRecorder(VAN_2);
-  await wait(235);
-  await act(() => result.current.record());
-  expect(phone.team.records).toMatchObject([{ exchangeNumber: 6 }]);
+test('left open through the other van’s legs, the recorder moves to this van’s exchange', async () => {
+  const { result, advance } = await renderRecorder(VAN_2_RUNNER);
+  await advance(195 * MINUTE_MS);
+  expect(result.current.exchangeNumber).toBe(6);
 });
 
-test('it waits for this van’s own runner, however late', async () => {
-  const { result, wait } = await openRecorder(VAN_1);
-  await wait(90);
-  expect(result.current.exchangeNumber).toBe(1);
+test('left open on a missed handoff, it moves to the next one when that is due', async () => {
+  const { result, advance } = await renderRecorder(VAN_1_RUNNER);
+  await advance(40 * MINUTE_MS);
+  expect(result.current.exchangeNumber).toBe(2);
 });
 
-test('it stays on an exchange that the user went to', async () => {
-  const { result, wait } = await openRecorder(VAN_2);
-  act(() => result.current.show(3));
-  await wait(235);
+test('it stays on an exchange that the user selected', async () => {
+  const { result, advance } = await renderRecorder(VAN_2_RUNNER);
+  act(() => result.current.selectExchange(3));
+  await advance(195 * MINUTE_MS);
   expect(result.current.exchangeNumber).toBe(3);
 });
 
-test('an undo that is still being saved when its five seconds end goes back to the tap’s exchange', async () => {
-  const { phone, clock, result } = await openRecorder(VAN_1);
-  await act(() => result.current.record());
-  const { undo } = result.current;
-  await act(() => clock.advance(5000));
-  await act(undo);
+test('a tap just after a teammate’s is its duplicate', async () => {
+  const { phone, advance, tap, receiveTap } = await renderRecorder(VAN_1_RUNNER);
+  await receiveTap(1);
+  await advance(20_000);
+  await tap();
+  expect(phone.team.records.at(-1)).toMatchObject({ exchangeNumber: 1, recordStatus: 'duplicate' });
+});
+
+test('a tap straight after an undo is recorded', async () => {
+  const { phone, result, advance, tap } = await renderRecorder(VAN_1_RUNNER);
+  await tap();
+  await act(() => result.current.undoTap());
+  await advance(500);
+  await tap();
+  expect(phone.team.records.map(({ recordStatus }) => recordStatus)).toEqual(['deleted', 'winner']);
+});
+
+test('an undo that is still being saved when its five seconds end returns to the tap’s exchange', async () => {
+  const { phone, result, advance, tap } = await renderRecorder(VAN_1_RUNNER);
+  await tap();
+  const { undoTap } = result.current;
+  await advance(5000);
+  await act(undoTap);
   expect([phone.team.handoffs[1], result.current.exchangeNumber]).toEqual([null, 1]);
 });
+
+test('a tap that is deleted elsewhere no longer reads as recorded', async () => {
+  const { phone, result, tap } = await renderRecorder(CAPTAIN);
+  await tap();
+  await act(() => phone.save([deleteRecordPatch(phone.team.handoffs[1].id)]));
+  expect([result.current.tap, phone.noticeTexts()]).toEqual([null, []]);
+});
+
+test.each([
+  ['a lead', CAPTAIN, [1, 1]],
+  ['a runner', VAN_1_RUNNER, [1, 2]],
+])(
+  'when %s moves a tap, a teammate’s tap of the same handoff follows if the role allows',
+  async (_, person, expected) => {
+    const { phone, result, tap, receiveTap } = await renderRecorder(person);
+    act(() => result.current.selectExchange(2));
+    await receiveTap(2);
+    await tap();
+    await act(() => result.current.moveTap(1));
+    expect(phone.team.records.map(({ exchangeNumber }) => exchangeNumber)).toEqual(expected);
+  },
+);

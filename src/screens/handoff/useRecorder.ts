@@ -1,130 +1,127 @@
-// The recorder's state: the exchange on show, the tap that can still be undone, and any question about it.
-import { useCallback, useEffect, useRef, useState } from 'react';
+// The recorder's state: the exchange shown, the last tap, and any question about it.
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { rowId } from '@shared/ids';
-import { deleteRecordPatch, missingBefore, moveRecordPatch, recordPatch } from '@/domain/handoffs';
-import { realHandoff } from '@/domain/race';
+import type { Handoff } from '@/domain/entities';
+import {
+  deleteRecordPatch,
+  isWithdrawn,
+  listRecordsOfSameHandoff,
+  missingBefore,
+  moveRecordPatch,
+  recordPatch,
+} from '@/domain/handoffs';
+import { canWrite } from '@/domain/roles';
+import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
-import { projectTeam, vanStops } from '@/projection';
-import {
-  type Doubt,
-  doubtAboutTap,
-  buildEstimatePatches,
-  type Opening,
-  recorderOpening,
-} from '@/projection/recording';
+import { exchangeText } from '@/i18n/exchange';
+import { buildEstimatePatches } from '@/raceDay/estimates';
+import { checkRecordTime, rankExchanges, type RecordWarning } from '@/raceDay/recordChecks';
 import { haptics } from '@/services/device/haptics';
+import { NOTICE_DURATION_MS } from '@/store/noticeStore';
+import { useShownExchange } from './useShownExchange';
 
 const DOUBLE_TAP_MS = 2000;
-const UNDO_MS = 5000;
-/** After a teammate's tap the recorder stays put this long, so that a thumb already on its way files a duplicate. */
-const LINGER_MS = 60_000;
-const SLEPT_MS = 60 * 60_000;
 
-export interface Tap {
+interface TapState {
   recordId: string;
-  exchangeNumber: number;
-  at: number;
-  doubt: Doubt | null;
-  /** The five seconds of undo start once any question is answered. */
-  step: 'askToEstimate' | 'askWhere' | 'undoable' | 'settled';
+  /** The undo period starts once any question is answered. */
+  step: 'askToEstimate' | 'askExchange' | 'undoable' | 'settled';
+  warning: RecordWarning | null;
+  /** The exchanges that the tap could belong to, the best fit first. */
+  candidates: number[];
 }
 
-type Shown = Opening & { isChosen?: boolean };
+export type Tap = TapState & { record: Handoff };
 
-const chosen = (exchangeNumber: number): Shown => ({ exchangeNumber, passedOver: null, isChosen: true });
-
-export function useRecorder(openAt: number | undefined) {
-  const { clock, foreground, team: store } = useStores();
+export function useRecorder(initialExchange: number | undefined) {
+  const { t } = useTranslation();
+  const { clock, notices, team: teamStore } = useStores();
   const team = useTeam();
-  const { van } = useMe();
+  const me = useMe();
   const save = useSave();
-  const opening = useCallback(
-    () => recorderOpening(store.getState().team, store.getState().me.van, clock.now()),
-    [store, clock],
-  );
-  const [shown, setShown] = useState<Shown>(() => (openAt === undefined ? opening() : chosen(openAt)));
-  const [tap, setTap] = useState<Tap | null>(null);
+  const format = useFormat();
+  const [tapState, setTapState] = useState<TapState | null>(null);
   const lastPressAt = useRef(-Infinity);
 
-  // The vans meet at an exchange, so the missing times often arrive while the question about them is open.
-  if (tap?.step === 'askToEstimate' && missingBefore(team, tap.exchangeNumber).length === 0)
-    setTap({ ...tap, step: 'undoable' });
+  // The record is read from the team, so a teammate's move or deletion of it shows here too.
+  const record = team.records.find((other) => other.id === tapState?.recordId && !isWithdrawn(other)) ?? null;
+  const tap: Tap | null = tapState && record && { ...tapState, record };
+  const isTapActive = tap !== null && tap.step !== 'settled';
+  const { exchangeNumber, isTarget, selectExchange } = useShownExchange(initialExchange, record, isTapActive);
 
-  useEffect(() => {
-    if (tap?.step !== 'undoable') return;
-    return clock.after(UNDO_MS, () => {
-      setTap({ ...tap, step: 'settled' });
-      setShown((current) => (current.exchangeNumber === tap.exchangeNumber ? opening() : current));
+  const updateTap = (values: Partial<TapState>) =>
+    setTapState((current) => current && { ...current, ...values });
+  const getFirstStep = (number: number) =>
+    missingBefore(teamStore.getState().team, number).length > 0 ? 'askToEstimate' : 'undoable';
+
+  // The missing times can also arrive from the other van while the question is open.
+  if (tap?.step === 'askToEstimate' && getFirstStep(tap.record.exchangeNumber) === 'undoable')
+    updateTap({ step: 'undoable' });
+
+  async function recordTap(at = clock.now(), number = exchangeNumber) {
+    if (Math.abs(at - lastPressAt.current) < DOUBLE_TAP_MS) return;
+    lastPressAt.current = at;
+    const saved = await save([recordPatch(team, number, at, 'tap')]);
+    if (!saved || !saved.change) {
+      lastPressAt.current = -Infinity;
+      return;
+    }
+    haptics.success();
+    setTapState({
+      recordId: rowId(saved.change),
+      step: getFirstStep(number),
+      warning: checkRecordTime(team, number, at),
+      candidates: rankExchanges(team, at),
     });
-  }, [tap, clock, opening]);
+  }
 
-  // Left alone on an exchange that the race has passed, the recorder goes to the one that is due.
-  const isPassed =
-    !!realHandoff(team, shown.exchangeNumber) || projectTeam(team).reached > shown.exchangeNumber;
-  // So it does from the other van's, of which no news may come before this van's own exchange is due.
-  const isOtherVans =
-    !shown.isChosen && vanStops(team, van).every(({ exchange }) => exchange.number !== shown.exchangeNumber);
-  const movesOn = isPassed || isOtherVans;
-  useEffect(() => {
-    if (movesOn && (!tap || tap.step === 'settled')) return clock.after(LINGER_MS, () => setShown(opening()));
-  }, [movesOn, shown, tap, clock, opening]);
+  async function undoTap() {
+    if (!record) return;
+    lastPressAt.current = -Infinity;
+    await save([deleteRecordPatch(record.id)]);
+  }
 
-  // A phone that slept with the recorder open wakes as if it had just been opened.
-  useEffect(() => {
-    let leftAt = Infinity;
-    return foreground.subscribe((isForeground) => {
-      if (isForeground && clock.now() - leftAt > SLEPT_MS) setShown(opening());
-      leftAt = isForeground ? Infinity : clock.now();
+  /** Moving the tap to its own exchange confirms it there. */
+  async function moveTap(number: number) {
+    if (!record) return;
+    const patches = listRecordsOfSameHandoff(team, record)
+      .map(({ id }) => moveRecordPatch(team, id, number))
+      .filter((patch) => canWrite(team, me, patch));
+    if (number !== record.exchangeNumber && !(await save(patches))) return;
+    selectExchange(number, record.at);
+    updateTap({ step: getFirstStep(number), warning: null });
+  }
+
+  const offerUndo = useEffectEvent(() => {
+    if (!record) return;
+    const exchange = exchangeText(team, record.exchangeNumber).short;
+    notices.getState().show({
+      text: t('handoff.saved', { exchange, time: format.clock(record.at, { seconds: true }) }),
+      action: { label: t('storage.undo'), run: undoTap },
     });
-  }, [foreground, clock, opening]);
+    return clock.after(NOTICE_DURATION_MS, () => updateTap({ step: 'settled' }));
+  });
+  const undoableRecordId = tap?.step === 'undoable' ? tap.recordId : null;
+  useEffect(() => (undoableRecordId === null ? undefined : offerUndo()), [undoableRecordId]);
 
-  const stepAt = (exchangeNumber: number) =>
-    missingBefore(store.getState().team, exchangeNumber).length > 0 ? 'askToEstimate' : 'undoable';
+  // While a question is open, or once the tap is deleted, an Undo on screen would not undo this tap.
+  const hasStaleUndo = tapState !== null && tapState.step !== 'settled' && undoableRecordId === null;
+  useEffect(() => {
+    if (hasStaleUndo) notices.getState().dismissActions();
+  }, [hasStaleUndo, notices]);
 
   return {
-    ...shown,
+    exchangeNumber,
+    isTarget,
     tap,
-    show: (exchangeNumber: number) => setShown(chosen(exchangeNumber)),
-
-    async record() {
-      const at = clock.now();
-      if (Math.abs(at - lastPressAt.current) < DOUBLE_TAP_MS) return;
-      lastPressAt.current = at;
-      const { exchangeNumber } = shown;
-      const saved = await save([recordPatch(team, exchangeNumber, at, 'tap')]);
-      if (!saved || !saved.change) return void (lastPressAt.current = -Infinity);
-      haptics.success();
-      setTap({
-        recordId: rowId(saved.change),
-        exchangeNumber,
-        at,
-        doubt: doubtAboutTap(team, exchangeNumber, at),
-        step: stepAt(exchangeNumber),
-      });
-    },
-
-    async undo() {
-      if (!tap || !(await save([deleteRecordPatch(tap.recordId, tap.at)]))) return;
-      setTap(null);
-      // The five seconds may have run out during the save, and moved the recorder on.
-      setShown(shown);
-    },
-
-    goTo: (step: Tap['step']) => setTap((current) => current && { ...current, step }),
-
-    async estimate() {
-      const saved = tap && (await save(buildEstimatePatches(team, tap.exchangeNumber)));
-      if (saved) setTap({ ...tap, step: 'undoable' });
-    },
-
-    async move(exchangeNumber: number) {
-      if (!tap) return;
-      const patches = [moveRecordPatch(team, tap.recordId, exchangeNumber, tap.at)];
-      if (exchangeNumber !== tap.exchangeNumber && !(await save(patches))) return;
-      setTap({ ...tap, exchangeNumber, doubt: null, step: stepAt(exchangeNumber) });
-      setShown(chosen(exchangeNumber));
-    },
+    selectExchange,
+    recordTap,
+    undoTap,
+    moveTap,
+    setStep: (step: Tap['step']) => updateTap({ step }),
+    saveEstimates: () => record && save(buildEstimatePatches(team, record.exchangeNumber)),
   };
 }
 

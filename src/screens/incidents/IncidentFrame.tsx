@@ -71,7 +71,7 @@ export function NothingToMend({
   lacking,
 }: {
   title: string;
-  lacking: 'course' | 'legsToRun' | 'finished' | 'taps';
+  lacking: 'course' | 'legsToRun' | 'finished';
 }) {
   const { t } = useTranslation();
   return (

@@ -31,7 +31,7 @@ export function IncidentsScreen() {
   const isMoot: Partial<Record<Incident, boolean>> = {
     RunnerOut: runners.length === 0,
     LegPace: legs.length === 0,
-    LateTap: status === 'planning',
+    FixTime: status === 'planning',
   };
   const offered = (Object.keys(catalogue) as Incident[]).filter(
     (incident) => can(me.role, catalogue[incident].needs) && !isMoot[incident],

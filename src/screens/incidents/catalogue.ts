@@ -11,8 +11,7 @@ export const catalogue = {
   OutOfForm: { group: 'runners', icon: 'sign-direction-remove', needs: 'editOwn' },
   Hold: { group: 'course', icon: 'pause-circle-outline', needs: 'correctTimes' },
   SkipLeg: { group: 'course', icon: 'debug-step-over', needs: 'editCourse' },
-  LateTap: { group: 'times', icon: 'history', needs: 'correctTimes' },
-  WrongExchange: { group: 'times', icon: 'map-marker-question-outline', needs: 'correctTimes' },
+  FixTime: { group: 'times', icon: 'clock-edit-outline', needs: 'correctTimes' },
   LateStart: { group: 'times', icon: 'clock-start', needs: 'correctTimes' },
 } as const satisfies Record<string, { group: keyof typeof groupTones; icon: IconName; needs: Capability }>;
 

@@ -1,14 +1,12 @@
 import type { Screens } from '../screenTypes';
 import { HoldScreen } from './HoldScreen';
 import { LateStartScreen } from './LateStartScreen';
-import { LateTapScreen } from './LateTapScreen';
 import { LegPaceScreen } from './LegPaceScreen';
 import { IncidentsScreen } from './IncidentsScreen';
 import { OutOfFormScreen } from './OutOfFormScreen';
 import { RunnerOutScreen } from './RunnerOutScreen';
 import { SkipLegScreen } from './SkipLegScreen';
 import { SwapLegsScreen } from './SwapLegsScreen';
-import { WrongExchangeScreen } from './WrongExchangeScreen';
 
 export type IncidentsRoutes = {
   Incidents: undefined;
@@ -19,8 +17,6 @@ export type IncidentsRoutes = {
   Hold: undefined;
   SkipLeg: undefined;
   LateStart: undefined;
-  LateTap: undefined;
-  WrongExchange: undefined;
 };
 
 export const incidentsScreens: Screens<IncidentsRoutes> = {
@@ -32,6 +28,4 @@ export const incidentsScreens: Screens<IncidentsRoutes> = {
   Hold: { screen: HoldScreen },
   SkipLeg: { screen: SkipLegScreen },
   LateStart: { screen: LateStartScreen },
-  LateTap: { screen: LateTapScreen },
-  WrongExchange: { screen: WrongExchangeScreen },
 };

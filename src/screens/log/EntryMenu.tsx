@@ -33,7 +33,7 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
       {
         label: t('log.actions.correct'),
         icon: 'clock-edit-outline',
-        run: () => navigate('CorrectTime', { exchangeNumber }),
+        run: () => navigate('FixTime', { exchangeNumber }),
       },
     ];
     if (!isWithdrawn({ recordStatus })) {

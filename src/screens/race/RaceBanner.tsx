@@ -36,7 +36,7 @@ function useFixTimeAction() {
   const navigation = useNavigation();
   const canCorrect = useCan('correctTimes');
   return (label: string, exchangeNumber: number): Action | undefined =>
-    canCorrect ? { label, onPress: () => navigation.navigate('CorrectTime', { exchangeNumber }) } : undefined;
+    canCorrect ? { label, onPress: () => navigation.navigate('FixTime', { exchangeNumber }) } : undefined;
 }
 
 /** The practice race keeps real time, so hours later every runner is overdue. */

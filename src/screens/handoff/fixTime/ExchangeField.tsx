@@ -1,7 +1,7 @@
 import { exchangeOption } from '@/components/roster/options';
 import { recordableExchanges } from '@/domain/handoffs';
 import { useTeam } from '@/hooks/useTeam';
-import { PickField } from './PickField';
+import { PickField } from '../../incidents/PickField';
 
 interface Props {
   label: string;

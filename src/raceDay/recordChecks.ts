@@ -1,0 +1,78 @@
+// Whether a time is plausible at an exchange, and which exchange it fits best.
+import type { Team, Van } from '@/domain/entities';
+import { orderClash, recordableExchanges } from '@/domain/handoffs';
+import { getRaceStartAt, latestRealHandoff, realHandoff } from '@/domain/race';
+import { HOUR_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
+import { getLegPlan } from './legPlans';
+import { getRecorderTarget } from './recorderTarget';
+
+/** The bounds of a plausible running time, as a ratio to the projected one. */
+const MIN_ELAPSED_RATIO = 0.5;
+const MAX_ELAPSED_RATIO = 2;
+const MAX_START_OFFSET_MS = 2 * HOUR_MS;
+
+export interface RecordWarning {
+  kind: 'outOfOrder' | 'beforeStart' | 'alreadyRecorded' | 'tooEarly' | 'tooLate';
+  /** From the exchange's recorded or expected time; positive is later. 0 if it has neither. */
+  offsetMs: number;
+}
+
+/** The team's start for exchange 0, and otherwise the best arrival. */
+export const getExpectedAt = (team: Team, exchangeNumber: number): number | null =>
+  exchangeNumber === 0
+    ? getRaceStartAt(team)
+    : (projectTeam(team).legs[exchangeNumber - 1]?.bestArrivalAt ?? null);
+
+function getOffsetMs(team: Team, exchangeNumber: number, at: number): number | null {
+  const referenceAt = realHandoff(team, exchangeNumber)?.at ?? getExpectedAt(team, exchangeNumber);
+  return referenceAt === null ? null : at - referenceAt;
+}
+
+function sortByProximity(team: Team, exchangeNumbers: readonly number[], at: number): number[] {
+  const getDistanceMs = (number: number) => Math.abs(getOffsetMs(team, number, at) ?? Number.MAX_VALUE);
+  return [...exchangeNumbers].sort((a, b) => getDistanceMs(a) - getDistanceMs(b) || a - b);
+}
+
+/** Every recordable exchange, the best fit for `at` first. `team` must not contain the record in question. */
+export function rankExchanges(team: Team, at: number): number[] {
+  const nearestFirst = sortByProximity(team, recordableExchanges(team), at);
+  const inOrder = nearestFirst.filter((number) => !orderClash(team, number, at));
+  return [...new Set([...inOrder, ...nearestFirst])];
+}
+
+/** The last recorded exchange or the recorder's target, whichever is nearer to `now`. */
+export function getNearestExchange(team: Team, van: Van, now: number): number {
+  const target = getRecorderTarget(team, van, now);
+  const latest = latestRealHandoff(team)?.exchangeNumber ?? target;
+  return sortByProximity(team, [latest, target], now)[0] ?? target;
+}
+
+/** The time to `at` over the projected time, both from the last known or held start. NaN without a projection. */
+function getElapsedRatio(team: Team, exchangeNumber: number, at: number): number {
+  const earlierLegs = projectTeam(team).legs.slice(0, exchangeNumber);
+  const startAt = earlierLegs.findLast((leg) => leg.isStartKnown || leg.isHeld)?.startAt ?? NaN;
+  return (at - startAt) / ((getExpectedAt(team, exchangeNumber) ?? NaN) - startAt);
+}
+
+function isPlausible(team: Team, exchangeNumber: number, at: number, isBestFit: boolean): boolean {
+  const plan = getLegPlan(team, exchangeNumber);
+  if (!plan) return isBestFit && Math.abs(at - getRaceStartAt(team)) <= MAX_START_OFFSET_MS;
+  const { likely } = plan.times;
+  if (!likely) return true;
+  const ratio = getElapsedRatio(team, exchangeNumber, at);
+  const isInLikelyRange = at >= likely.from && at <= (plan.overdueAt ?? likely.to);
+  return ratio >= MIN_ELAPSED_RATIO && (isInLikelyRange || (isBestFit && ratio <= MAX_ELAPSED_RATIO));
+}
+
+/** Why `at` may be wrong at `exchangeNumber`, or null. `team` must not contain the record in question. */
+export function checkRecordTime(team: Team, exchangeNumber: number, at: number): RecordWarning | null {
+  const offsetMs = getOffsetMs(team, exchangeNumber, at) ?? 0;
+  if (orderClash(team, exchangeNumber, at)) return { kind: 'outOfOrder', offsetMs };
+  if (exchangeNumber > 0 && at < getRaceStartAt(team)) return { kind: 'beforeStart', offsetMs };
+  const isBestFit = rankExchanges(team, at)[0] === exchangeNumber;
+  const isRecorded = realHandoff(team, exchangeNumber) !== null;
+  if ((isRecorded && isBestFit) || isPlausible(team, exchangeNumber, at, isBestFit)) return null;
+  if (isRecorded && offsetMs > 0) return { kind: 'alreadyRecorded', offsetMs };
+  return { kind: offsetMs < 0 ? 'tooEarly' : 'tooLate', offsetMs };
+}

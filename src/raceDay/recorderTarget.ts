@@ -1,0 +1,44 @@
+// Which exchange the recorder offers at a given instant.
+import type { Team, Van } from '@/domain/entities';
+import { finishNumber, getRaceStartAt, latestRealHandoff } from '@/domain/race';
+import { MINUTE_MS } from '@/lib/time';
+import { clampFutureRecords } from './futureRecords';
+import type { VanStop } from './itinerary';
+import { isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
+import { listPendingStops } from './vanStatus';
+
+/** How long after its due time an unrecorded start is still offered. */
+const START_WINDOW_MS = 10 * MINUTE_MS;
+
+const getArrivalOffsetMs = ({ times }: LegPlan, now: number): number =>
+  Math.abs((times.likely?.at ?? Infinity) - now);
+
+/** A van that is waiting at `stop` stays until that runner is overdue and the runner of `later` could be arriving. */
+const isWaitingAt = ({ incoming, drop }: VanStop, later: LegPlan, now: number): boolean =>
+  (incoming !== null && !isLegOverdue(incoming, now)) ||
+  (drop !== null && now < (later.times.likely?.from ?? now));
+
+/**
+ * The number of the next unrecorded exchange, unless one of the van's later stops is due nearer to `now`. Where a
+ * restart has two runners out, each van follows its own.
+ */
+export function getRecorderTarget(recordedTeam: Team, van: Van, now: number): number {
+  const team = clampFutureRecords(recordedTeam, now);
+  const latest = latestRealHandoff(team);
+  if (!latest && now < getRaceStartAt(team) + START_WINDOW_MS) return 0;
+
+  const unrecorded = listLegPlans(team).filter(({ leg }) => leg.number > (latest?.exchangeNumber ?? 0));
+  const stops = listPendingStops(team, van, now).filter(({ incoming }) => incoming !== null);
+  const underWay = unrecorded.findLast(({ start }) => (start.restartAt ?? Infinity) <= now) ?? unrecorded[0];
+  if (!underWay) return finishNumber(team);
+
+  const [nextStop] = stops;
+  const nextOwn = nextStop?.incoming;
+  let target = nextOwn && nextOwn.leg.number < underWay.leg.number ? nextOwn : underWay;
+  for (const { incoming: later } of stops) {
+    if (!later || getArrivalOffsetMs(later, now) >= getArrivalOffsetMs(target, now)) continue;
+    if (nextStop && target === nextOwn && isWaitingAt(nextStop, later, now)) break;
+    target = later;
+  }
+  return target.leg.number;
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { ownerOfDevice, realHandoff } from '@/domain/race';
+import { useExchangeText } from '@/hooks/useExchangeText';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe, useTeam } from '@/hooks/useTeam';
+import { PressNote } from './LastTap';
+
+export interface LongPress {
+  exchangeNumber: number;
+  /** When the press began. */
+  at: number;
+}
+
+/** A long press may have been meant as a tap. Until something is saved after it, this offers to record its time. */
+export function UnsavedPress({ press, onRecord }: { press: LongPress; onRecord(): void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const me = useMe();
+  const { short: exchange } = useExchangeText(press.exchangeNumber);
+  const hasSavedSince = team.records.some(
+    ({ createdAt, device }) => createdAt >= press.at && ownerOfDevice(team, device)?.id === me.id,
+  );
+  if (hasSavedSince || realHandoff(team, press.exchangeNumber)) return null;
+  const text = t('handoff.unsaved.text', { exchange, time: format.clock(press.at, { seconds: true }) });
+  return <PressNote text={text} tone="warning" label={t('handoff.unsaved.record')} onPress={onRecord} />;
+}

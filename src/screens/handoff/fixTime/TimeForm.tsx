@@ -1,0 +1,113 @@
+// Sets an exchange's time: as a correction, or as one heard by phone or radio.
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormClock, useSchemaForm } from '@/components/forms';
+import { FilterChips, ListGroup, SwitchRow, Text } from '@/components/ui';
+import type { Team } from '@/domain/entities';
+import { orderClash, recordPatch } from '@/domain/handoffs';
+import { realHandoff } from '@/domain/race';
+import { useFormat } from '@/hooks/useFormat';
+import { i18n } from '@/i18n';
+import { describeRecordTime } from '@/i18n/describeRecordTime';
+import { exchangeText } from '@/i18n/exchange';
+import type { Format } from '@/i18n/format';
+import { MINUTE_MS } from '@/lib/time';
+import { IncidentFrame } from '../../incidents/IncidentFrame';
+import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
+import { usePlausibility } from './usePlausibility';
+
+const OFFSETS_MIN = [1, 2, 3, 5, 10];
+
+interface Props {
+  exchangeNumber: number;
+  pressedAt?: number;
+  wasHeard?: boolean;
+  onDone?(): void;
+  children: ReactNode;
+}
+
+const createSchema = (team: Team, exchangeNumber: number, format: Format) =>
+  z.object({
+    at: z.number().superRefine((at, context) => {
+      const conflict = orderClash(team, exchangeNumber, at);
+      if (!conflict) return;
+      context.addIssue(
+        i18n.t(
+          conflict.exchangeNumber < exchangeNumber ? 'handoff.fix.mustFollow' : 'handoff.fix.mustPrecede',
+          {
+            exchange: exchangeText(team, conflict.exchangeNumber).short,
+            time: format.clock(conflict.at, { seconds: true, weekday: true }),
+          },
+        ),
+      );
+    }),
+  });
+
+export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, children }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useIncidentTeam();
+  const openedAt = useOpenedAt();
+  const { referenceAt, confirmTime } = usePlausibility(exchangeNumber);
+  const handoff = realHandoff(team, exchangeNumber);
+  const schema = createSchema(team, exchangeNumber, format);
+  const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
+    at: handoff?.at ?? pressedAt,
+  });
+  const at = useWatch({ control, name: 'at' });
+
+  // A heard time never beats a tap or a correction, so it is not offered beside one.
+  const canBeHeard = handoff === null || handoff.kind === 'heard';
+  const [isHeard, setIsHeard] = useState(wasHeard || handoff?.kind === 'heard');
+  const kind = canBeHeard && isHeard ? 'heard' : 'correction';
+
+  const shortcuts = OFFSETS_MIN.map((minutes) => ({
+    value: (handoff?.at ?? pressedAt ?? openedAt) - minutes * MINUTE_MS,
+    label: t(handoff ? 'handoff.fix.earlier' : 'format.ago', { span: format.span(minutes * 60) }),
+  }));
+  const submit = (save: () => Promise<void>) =>
+    handleSubmit(async (values) => (await confirmTime(values.at)) && save());
+
+  return (
+    <IncidentFrame
+      incident="FixTime"
+      form={{ handleSubmit: submit, isDirty: formState.isDirty }}
+      patches={schema.safeParse({ at }).success ? [recordPatch(team, exchangeNumber, at, kind)] : []}
+      doneText={t('handoff.fix.saved', {
+        exchange: exchangeText(team, exchangeNumber).short,
+        time: format.clock(at, { seconds: true, weekday: true }),
+      })}
+      onDone={onDone}
+    >
+      {children}
+      <FormClock
+        control={control}
+        name="at"
+        label={t('handoff.fix.time')}
+        reference={referenceAt}
+        hint={handoff ? describeRecordTime(handoff, team, format) : t('handoff.fix.unrecorded')}
+      />
+      <FilterChips
+        label={t('incidents.suggestions')}
+        options={shortcuts}
+        value={at}
+        onChange={(value) => setValue('at', value, { shouldValidate: true })}
+      />
+      {canBeHeard && (
+        <ListGroup>
+          <SwitchRow
+            icon="phone-outline"
+            title={t('handoff.fix.heard')}
+            value={isHeard}
+            onChange={setIsHeard}
+          />
+        </ListGroup>
+      )}
+      <Text variant="small" tone="secondary">
+        {t(`handoff.fix.precedence.${kind}`)}
+      </Text>
+    </IncidentFrame>
+  );
+}
