@@ -288,6 +288,10 @@ describe('a hold on leg 2 that ends at 3000 s', () => {
     expect(projected(hold, [[1, 3060]]).legs[0].formUse).toBe('tappedAtHoldEnd');
   });
 
+  test('counts a slow incoming leg toward form if the hold lasts only 3 minutes', () => {
+    expect(projected(hold, [[1, 2820]]).legs[0].formUse).toBe('counted');
+  });
+
   test('counts the incoming leg toward form if it is tapped during the hold', () => {
     expect(projected(hold, [[1, 2400]]).legs[0].formUse).toBe('counted');
   });

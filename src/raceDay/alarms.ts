@@ -67,7 +67,7 @@ function planMissedWakeUp(team: Team, next: VanStop, now: number): Alarm[] {
 }
 
 function planVanAlarms(team: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
-  const stops = listRemainingStops(team, me.van, now);
+  const stops = team.race.vanCount === 0 ? [] : listRemainingStops(team, me.van, now);
   return [
     ...(stops[0] ? planMissedWakeUp(team, stops[0], now) : []),
     ...stops.flatMap((stop) =>

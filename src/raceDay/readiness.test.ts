@@ -28,3 +28,8 @@ test('an exchange has a place if it has a name or coordinates', () => {
   const legs = [{}, { endLat: 0, endLon: 0 }, { endName: 'Pier' }];
   expect(check({ people: 1, legs, race: { startName: 'Lodge' } }).noPlace).toEqual([1]);
 });
+
+test('each rest’s drive is listed as a guess until it is stated', () => {
+  const legs = Array.from({ length: 24 }, (_, index) => (index === 11 ? { van1DriveMin: 40 } : {}));
+  expect(check({ legs }).guessedDrives.map(({ exchange }) => exchange.number)).toEqual([6, 18, 24]);
+});

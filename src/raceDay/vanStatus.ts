@@ -49,10 +49,14 @@ export function listPendingStops(recordedTeam: Team, van: Van, now: number): Van
 const isStopOverdue = ({ incoming }: VanStop, now: number): boolean =>
   incoming !== null && isLegOverdue(incoming, now);
 
+/** Whether the van should have left `stop` by `at`: its runner is overdue, and no hold or restart keeps it there. */
+const isProbablyPassed = (stop: VanStop, at: number): boolean =>
+  stop.reason !== 'finish' && isStopOverdue(stop, at) && !(stop.drop && getHeldUntil(stop.drop.start, at));
+
 function omitPresumedPassed(pendingStops: VanStop[], now: number): VanStop[] {
   const [first] = pendingStops;
-  if (!first || !isStopOverdue(first, now - OVERDUE_TIMEOUT_MS)) return pendingStops;
-  const nextIndex = pendingStops.findIndex((stop) => stop.reason === 'finish' || !isStopOverdue(stop, now));
+  if (!first || !isProbablyPassed(first, now - OVERDUE_TIMEOUT_MS)) return pendingStops;
+  const nextIndex = pendingStops.findIndex((stop) => !isProbablyPassed(stop, now));
   return pendingStops.slice(nextIndex);
 }
 

@@ -59,13 +59,23 @@ describe('a runner is out', () => {
     );
   });
 
-  test('the leg under way counts toward nobody’s form, and loses a pace that was set for the hurt runner', () => {
+  test('the leg under way is shared, and loses a pace that was set for the hurt runner', () => {
     const limping = apply(team, adjustPatches(team.legs[19], 'paceSecPerKm', 600));
     const covered = apply(
       limping,
-      buildCoverPatches(runner(8), shareOut(limping, runner(8), 20), limping.legs[19]),
+      buildCoverPatches(runner(8), shareOut(limping, runner(8), 20), {
+        leg: limping.legs[19],
+        distanceKm: 3,
+      }),
     );
-    expect(listAdjustments(covered)).toMatchObject([{ leg: { number: 20 }, kind: 'outOfForm' }]);
+    expect(listAdjustments(covered)).toMatchObject([
+      { leg: { number: 20, firstRunnerId: runner(8).id, firstRunnerKm: 3 }, kind: 'firstRunnerKm' },
+    ]);
+  });
+
+  test('a driver is never given their legs', () => {
+    const withDriver = apply(team, [{ table: 'members', id: runner(12).id, set: { isDriver: true } }]);
+    expect(Object.values(takers(shareOut(withDriver, runner(8), 20)))).not.toContain(12);
   });
 
   test('whoever drops out is never given a leg again, no run leg changes, and undo restores the plan', () => {
@@ -214,6 +224,18 @@ test('each role may set what the role table allows, and whatever is set can be c
       ),
     ),
   ).toEqual([]);
+});
+
+test.each(['holdEndsAt', 'leftAt'])('skipping a leg and removing the skip keeps its %s', (field) => {
+  const adjusted = apply(team, buildLegStartPatches(team.legs[19], { [field]: after(19.5) }));
+  const skipped = apply(adjusted, buildSkipPatches(adjusted.legs[19], after(19.75)));
+  expect(apply(skipped, buildClearPatches(skipped.legs[19], 'skipped')).legs).toEqual(adjusted.legs);
+});
+
+test('skipping leg 1 and removing the skip keeps a delayed start', () => {
+  const delayed = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
+  const skipped = apply(delayed, buildSkipPatches(delayed.legs[0]));
+  expect(projectTeam(apply(skipped, buildClearPatches(skipped.legs[0], 'skipped'))).startAt).toBe(after(1));
 });
 
 test('a hold replaces a restart on the same leg', () => {

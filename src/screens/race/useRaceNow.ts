@@ -5,11 +5,25 @@ import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
-import { clampFutureRecords, getRacePosition, getVanStatus, listRemainingLegs } from '@/raceDay';
+import {
+  clampFutureRecords,
+  getRacePosition,
+  getVanStatus,
+  type LegPlan,
+  listRemainingLegs,
+  type VanStatus,
+} from '@/raceDay';
 
 /** Race day begins this long before the start, so that it includes the evening before an early one. */
 const RACE_DAY_LEAD_MS = 12 * HOUR_MS;
 const NEAR_LEG_LEAD_MS = HOUR_MS;
+
+/** Never while the van is resting or bound for another exchange, which the leg's card would push out of view. */
+function isLegNear(plan: LegPlan, { state, stop }: VanStatus, now: number): boolean {
+  if (state === 'sleeping' || state === 'gettingUp') return false;
+  if (stop.drop !== plan && stop.drive.source !== 'none') return false;
+  return (plan.start.readyByAt ?? Infinity) - now <= NEAR_LEG_LEAD_MS;
+}
 
 export type RaceNow = ReturnType<typeof useRaceNow>;
 
@@ -23,8 +37,6 @@ export function useRaceNow() {
   const vanStatus = getVanStatus(team, me.van, now, wakeLeadMin);
   const myLegs = listRemainingLegs(team, me, now);
   const nextLeg = myLegs[0]?.state === 'upcoming' ? myLegs[0].plan : null;
-  const isVanResting = vanStatus?.state === 'sleeping' || vanStatus?.state === 'gettingUp';
-  const isLegNear = !isVanResting && (nextLeg?.start.readyByAt ?? Infinity) - now <= NEAR_LEG_LEAD_MS;
   return {
     now,
     team,
@@ -34,6 +46,6 @@ export function useRaceNow() {
     vanStatus,
     myLegs,
     /** The user's next leg, once it is near enough to lead the screen. */
-    nearLeg: isLegNear ? nextLeg : null,
+    nearLeg: nextLeg && vanStatus && isLegNear(nextLeg, vanStatus, now) ? nextLeg : null,
   };
 }
