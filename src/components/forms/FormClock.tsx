@@ -17,8 +17,9 @@ const PERIOD_OPTIONS = (['am', 'pm'] as const).map((period) => ({ value: period,
  */
 export function FormClock<Values extends FieldValues, Output>({
   reference,
+  omitsSeconds,
   ...input
-}: TypedFieldProps<Values, Output> & { reference: number }) {
+}: TypedFieldProps<Values, Output> & { reference: number; omitsSeconds?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { clockFormat, timeZone } = format;
@@ -29,7 +30,7 @@ export function FormClock<Values extends FieldValues, Output>({
   const notation: Notation = {
     mask: maskClock,
     help: t(`forms.clock.${clockFormat}`),
-    write: (at) => format.clockParts(at, { seconds: true }).digits,
+    write: (at) => format.clockParts(at, { seconds: !omitsSeconds }).digits,
     read(text) {
       const parsed = parseClock(text, clockFormat);
       const isAmbiguous = parsed.length > 1;

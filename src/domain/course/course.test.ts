@@ -2,7 +2,7 @@
 import { into, testTeamAfter } from '@dev/testing/teamAfter';
 import { deriveTeam } from '@/sync/merge';
 import { getExchange } from '../exchange';
-import { legPatches, legValues, placePatch } from './edits';
+import { legPatches, legValues, buildPlacePatch } from './edits';
 import { importPatches } from './importLegs';
 import { deletePatches, movePatches } from './order';
 import { courseTotals } from './totals';
@@ -41,7 +41,7 @@ describe('the leg form', () => {
 
   test('stores cleared coordinates as none, never as 0, 0', async () => {
     const phone = await captain([], { race: { startLat: 45, startLon: -121 } });
-    await phone.save([placePatch(phone.team, 0, { point: '' })]);
+    await phone.save([buildPlacePatch(phone.team, 0, { point: '' })]);
     expect(phone.team.race).toMatchObject({ startLat: null, startLon: null });
   });
 

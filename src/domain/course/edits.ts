@@ -9,7 +9,10 @@ import { positionAfterLast } from './order';
 /** Coordinates are held as they were typed. */
 export type PlaceValues = { name: string; point: string };
 
-export interface LegValues extends Pick<Leg, 'distanceKm' | 'driveMin' | 'note' | 'typedTempC'> {
+export interface LegValues extends Pick<
+  Leg,
+  'name' | 'distanceKm' | 'closesAt' | 'driveMin' | 'note' | 'typedTempC'
+> {
   gainM: number | null;
   lossM: number | null;
   startName: string;
@@ -18,20 +21,22 @@ export interface LegValues extends Pick<Leg, 'distanceKm' | 'driveMin' | 'note' 
   endPoint: string;
 }
 
-export function placeValues(team: Team, exchangeNumber: number): PlaceValues {
+export function getPlaceValues(team: Team, exchangeNumber: number): PlaceValues {
   const { name, lat, lon } = getExchange(team, exchangeNumber);
   return { name, point: writePoint(pointAt(lat, lon)) };
 }
 
 /** A new leg carries on from where the course ends so far. */
 export function legValues(team: Team, leg: Leg | undefined): LegValues {
-  const { distanceKm, gainM, lossM, driveMin, note, typedTempC } = leg ?? blankLeg;
-  const start = placeValues(team, leg ? leg.number - 1 : team.legs.length);
-  const end = leg ? placeValues(team, leg.number) : { name: '', point: '' };
+  const { name, distanceKm, gainM, lossM, closesAt, driveMin, note, typedTempC } = leg ?? blankLeg;
+  const start = getPlaceValues(team, leg ? leg.number - 1 : team.legs.length);
+  const end = leg ? getPlaceValues(team, leg.number) : { name: '', point: '' };
   return {
+    name,
     distanceKm,
     gainM: gainM || null,
     lossM: lossM || null,
+    closesAt,
     driveMin,
     note,
     typedTempC,
@@ -47,8 +52,11 @@ function parsePlace({ name, point }: Partial<PlaceValues>): Partial<ExchangeValu
   return { name, ...(parsePoint(point) ?? { lat: null, lon: null }) };
 }
 
-export const placePatch = (team: Team, exchangeNumber: number, changed: Partial<PlaceValues>): Patch =>
-  buildExchangePatch(team, exchangeNumber, parsePlace(changed));
+export const buildPlacePatch = (
+  team: Team,
+  exchangeNumber: number,
+  { closesAt, ...place }: Partial<PlaceValues & Pick<ExchangeValues, 'closesAt'>>,
+): Patch => buildExchangePatch(team, exchangeNumber, { ...parsePlace(place), closesAt });
 
 /** With no `leg`, adds one at the end. */
 export function legPatches(
@@ -66,6 +74,6 @@ export function legPatches(
   };
   return [
     { table: 'legs', id: leg?.id ?? newRow(), set },
-    placePatch(team, leg ? leg.number - 1 : team.legs.length, { name: startName, point: startPoint }),
+    buildPlacePatch(team, leg ? leg.number - 1 : team.legs.length, { name: startName, point: startPoint }),
   ];
 }

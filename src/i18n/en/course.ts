@@ -49,6 +49,9 @@ export const course = {
   },
   form: {
     newLeg: 'New leg {{number}}',
+    endOfLeg: 'End of leg {{number}}',
+    name: 'Leg name',
+    legNamePlaceholder: 'If it has one, such as Red loop',
     distance: 'Distance',
     gain: 'Gain',
     loss: 'Loss',
@@ -72,8 +75,6 @@ export const course = {
       locate: 'Use my location for the end',
     },
     finish: {
-      title: 'Finish',
-      subtitle: 'End of leg {{number}}',
       name: 'Finish place',
       point: 'Finish coordinates',
       locate: 'Use my location for the finish',
@@ -90,6 +91,7 @@ export const course = {
     driveHint: '“Leave by” is this long before the runner’s early arrival.',
     minutes: 'min',
     note: 'Note for the van',
+    noteWithoutVans: 'Note',
     notePlaceholder: 'Parking, toilets, quiet hours',
     weather: 'Weather',
     temperature: 'Temperature',

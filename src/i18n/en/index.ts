@@ -1,5 +1,6 @@
 import { alarms } from './alarms';
 import { auth } from './auth';
+import { closing } from './closing';
 import { cloud } from './cloud';
 import { common } from './common';
 import { course } from './course';
@@ -27,6 +28,7 @@ import { vanSheet } from './vanSheet';
 export const en = {
   alarms,
   auth,
+  closing,
   cloud,
   common,
   course,

@@ -10,7 +10,8 @@ import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 import { shareTextFile } from '@/services/device/share';
 
-type Tool = 'ImportCourse' | 'ImportGpx' | 'Loops' | 'ReorderLegs' | 'Temperatures' | 'export';
+type Tool =
+  'ImportCourse' | 'ImportGpx' | 'Loops' | 'ReorderLegs' | 'ClosingTimes' | 'Temperatures' | 'export';
 
 export function CourseTools() {
   const { t } = useTranslation();
@@ -49,6 +50,13 @@ export function CourseTools() {
       tone: 'accent',
       label: t('course.reorder.title'),
       detail: t('course.tools.reorder'),
+    },
+    {
+      value: 'ClosingTimes',
+      icon: 'clock-alert-outline',
+      tone: 'accent',
+      label: t('closing.title'),
+      detail: t('closing.toolDetail'),
     },
     {
       value: 'Temperatures',

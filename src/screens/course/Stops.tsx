@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LegSummary } from '@/components/course/LegSummary';
 import { Card, Tag, Text, TimelineItem } from '@/components/ui';
-import { placeValues } from '@/domain/course/edits';
+import { getPlaceValues } from '@/domain/course/edits';
 import { isDraft } from '@/domain/course/totals';
 import type { Leg, Team } from '@/domain/entities';
 import { legTempC, realHandoff, runnerOf } from '@/domain/race';
@@ -12,7 +12,7 @@ import { useCan, useTeam } from '@/hooks/useTeam';
 import { vanTone } from '@/theme';
 
 function placeText(team: Team, exchangeNumber: number): string {
-  const { name, point } = placeValues(team, exchangeNumber);
+  const { name, point } = getPlaceValues(team, exchangeNumber);
   return name || point;
 }
 
@@ -64,7 +64,10 @@ export function FinishStop() {
   const place = placeText(team, number);
   return (
     <TimelineItem icon="flag-checkered" isLast>
-      <Card gap="none" onPress={canEdit ? () => navigate('FinishForm') : undefined}>
+      <Card
+        gap="none"
+        onPress={canEdit ? () => navigate('ExchangeForm', { exchangeNumber: number }) : undefined}
+      >
         <Text variant="subheading">{t('course.card.finish', { number })}</Text>
         <Text tone={place ? 'text' : 'secondary'}>
           {place || t(canEdit ? 'course.card.setFinish' : 'course.card.noFinish')}

@@ -1,7 +1,8 @@
 import type { SharedFile } from '@/lib/files';
+import { ClosingTimesScreen } from '../closing/ClosingTimesScreen';
 import type { Screens } from '../screenTypes';
 import { captainOnly } from './captainOnly';
-import { FinishFormScreen } from './form/FinishFormScreen';
+import { ExchangeFormScreen } from './form/ExchangeFormScreen';
 import { LegFormScreen } from './form/LegFormScreen';
 import { LoopsScreen } from './form/LoopsScreen';
 import { ImportGpxScreen } from './gpx/ImportGpxScreen';
@@ -14,7 +15,8 @@ export { CourseScreen } from './CourseScreen';
 export type CourseRoutes = {
   /** With no leg, it adds one. */
   LegForm: { legId: string } | undefined;
-  FinishForm: undefined;
+  ExchangeForm: { exchangeNumber: number };
+  ClosingTimes: undefined;
   Loops: undefined;
   ReorderLegs: undefined;
   /** `files` are read at once, as if they had been picked. */
@@ -25,7 +27,8 @@ export type CourseRoutes = {
 
 export const courseScreens: Screens<CourseRoutes> = {
   LegForm: captainOnly(LegFormScreen),
-  FinishForm: captainOnly(FinishFormScreen),
+  ExchangeForm: captainOnly(ExchangeFormScreen),
+  ClosingTimes: { screen: ClosingTimesScreen },
   Loops: captainOnly(LoopsScreen),
   ReorderLegs: captainOnly(ReorderScreen),
   ImportCourse: captainOnly(ImportTableScreen),

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, HeroScreen } from '@/components/ui';
 import { totalKm } from '@/domain/roster/assignments';
+import { TightestClosingTime } from '../closing/TightestClosingTime';
 import { GetReadyPrompt } from '../sync/GetReadyPrompt';
 import { Checklist } from './Checklist';
 import { MainCard } from './MainCard';
@@ -38,6 +39,7 @@ export function RaceHomeScreen() {
       {(isPlanning || !hasCourse) && <Checklist />}
       {status !== 'finished' && <GetReadyPrompt />}
       {hasCourse && <WholeRace {...race} />}
+      <TightestClosingTime team={team} now={now} />
       {isPlanning ? hasCourse && <Button {...recorder} variant="tonal" /> : <MyLegs {...race} />}
       <RaceLinks status={status} hasVans={team.race.vanCount > 0} />
     </HeroScreen>

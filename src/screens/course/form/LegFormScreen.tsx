@@ -12,6 +12,7 @@ import { realHandoff } from '@/domain/race';
 import { useBusy } from '@/hooks/useBusy';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave, useTeam } from '@/hooks/useTeam';
+import { ClosingTimeField } from './ClosingTimeField';
 import { ExchangeSection } from './ExchangeSection';
 import { PlaceFields } from './PlaceFields';
 import { RouteFields } from './RouteFields';
@@ -99,24 +100,34 @@ function LegForm({
         profile={newProfile === undefined ? (leg?.profile ?? null) : newProfile}
         onProfile={setNewProfile}
       />
+      <FormText
+        control={control}
+        name="name"
+        label={t('course.form.name')}
+        placeholder={t('course.form.legNamePlaceholder')}
+        autoCapitalize="words"
+      />
       <ExchangeSection side="start" legNumber={number} isAtEdge={number === 1}>
         <PlaceFields control={control} place="start" name="startName" point="startPoint" />
       </ExchangeSection>
       <ExchangeSection side="end" legNumber={number} isAtEdge={number >= team.legs.length}>
         <PlaceFields control={control} place="end" name="endName" point="endPoint" />
-        <FormNumber
-          control={control}
-          name="driveMin"
-          places={0}
-          unit={t('course.form.minutes')}
-          label={t('course.form.drive')}
-          hint={t('course.form.driveHint')}
-        />
+        {team.race.vanCount > 0 && (
+          <FormNumber
+            control={control}
+            name="driveMin"
+            places={0}
+            unit={t('course.form.minutes')}
+            label={t('course.form.drive')}
+            hint={t('course.form.driveHint')}
+          />
+        )}
+        <ClosingTimeField control={control} name="closesAt" exchangeNumber={number} />
         <FormText
           multiline
           control={control}
           name="note"
-          label={t('course.form.note')}
+          label={t(team.race.vanCount > 0 ? 'course.form.note' : 'course.form.noteWithoutVans')}
           placeholder={t('course.form.notePlaceholder')}
         />
       </ExchangeSection>

@@ -20,7 +20,10 @@ const within = ({ min, max }: Bounds, error: string) => z.number({ error }).min(
 const between = (range: Bounds, write: (value: number) => string) =>
   within(range, i18n.t('course.form.errors.between', { least: write(range.min), most: write(range.max) }));
 
-export const placeSchema = () => z.object({ name: words(limits.placeChars), point: point() });
+const closesAt = z.number().nullable();
+
+export const createExchangeSchema = () =>
+  z.object({ name: words(limits.placeChars), point: point(), closesAt });
 
 const createRouteShape = (format: Format) => ({
   distanceKm: within(
@@ -47,6 +50,8 @@ export function legSchema(format: Format) {
     endName: words(limits.placeChars),
     endPoint: point(),
     driveMin: within(bounds.driveMin, driveError).int(driveError),
+    closesAt,
+    name: words(limits.nameChars),
     note: words(limits.noteChars),
     typedTempC: between(bounds.tempC, format.temperature).nullable(),
   });

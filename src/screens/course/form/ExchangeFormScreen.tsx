@@ -1,0 +1,43 @@
+// The place and closing time of one exchange, or of the finish.
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { changedValues, useSchemaForm } from '@/components/forms';
+import { FormScreen } from '@/components/ui';
+import { buildPlacePatch, getPlaceValues } from '@/domain/course/edits';
+import { getExchange } from '@/domain/exchange';
+import { useExchangeText } from '@/hooks/useExchangeText';
+import { useSave, useTeam } from '@/hooks/useTeam';
+import { ClosingTimeField } from './ClosingTimeField';
+import { PlaceFields } from './PlaceFields';
+import { createExchangeSchema } from './schemas';
+
+export function ExchangeFormScreen({ route }: StaticScreenProps<{ exchangeNumber: number }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const team = useTeam();
+  const save = useSave();
+  const number = route.params.exchangeNumber;
+  const { short } = useExchangeText(number);
+  const { closesAt } = getExchange(team, number);
+  const form = useSchemaForm(createExchangeSchema(), { ...getPlaceValues(team, number), closesAt });
+  const { control } = form;
+  const submit = form.handleSubmit(async (values) => {
+    if (await save([buildPlacePatch(team, number, changedValues(form, values))])) navigation.goBack();
+  });
+  return (
+    <FormScreen
+      title={short}
+      subtitle={t('course.form.endOfLeg', { number })}
+      isDirty={form.formState.isDirty}
+      onSave={submit}
+    >
+      <PlaceFields
+        control={control}
+        place={number === team.legs.length ? 'finish' : 'end'}
+        name="name"
+        point="point"
+      />
+      <ClosingTimeField control={control} name="closesAt" exchangeNumber={number} />
+    </FormScreen>
+  );
+}
