@@ -78,10 +78,7 @@ function scriptSurface(...files) {
 }
 
 describe('the peripheral', () => {
-  const script = scriptSurface(
-    'src/services/bluetooth/nativeModule.ts',
-    'src/services/bluetooth/peripheral.ts',
-  );
+  const script = scriptSurface('src/services/bluetooth/native.ts', 'src/services/bluetooth/peripheral.ts');
   const states = unique(
     quoted(
       read('src/sync/bluetooth/radio.ts')
@@ -95,9 +92,26 @@ describe('the peripheral', () => {
     expect(nativeSurface('modules/ble-peripheral', '.kt')).toEqual({ ...script, states });
   });
 
-  test('has the same in Swift, which never ticks', () => {
-    const sent = script.sent.filter((event) => event !== 'onTick');
-    expect(nativeSurface('modules/ble-peripheral', '.swift')).toEqual({ ...script, sent, states });
+  test('has the same in Swift', () => {
+    expect(nativeSurface('modules/ble-peripheral', '.swift')).toEqual({ ...script, states });
+  });
+
+  test('opts in to state restoration on iOS, as the simulator assumes', () => {
+    const source = read('modules/ble-peripheral/ios/GattServer.swift');
+    expect(source).toMatch(/CBPeripheralManagerOptionRestoreIdentifierKey[^]*willRestoreState/);
+  });
+});
+
+describe('the race service', () => {
+  const SCRIPT = 'src/services/raceService.ts';
+
+  test('has the functions in Kotlin that TypeScript declares', () => {
+    expect(nativeSurface('modules/race-service', '.kt')).toEqual({ ...scriptSurface(SCRIPT), states: [] });
+  });
+
+  test('starts the headless task that TypeScript registers', () => {
+    const [, taskName] = read(SCRIPT).match(/TICK_TASK = '(\w+)'/);
+    expect(sourcesIn('modules/race-service', '.kt').map(read).join()).toContain(`TICK_TASK = "${taskName}"`);
   });
 });
 
@@ -149,9 +163,9 @@ test('iOS links the peripheral and the alarms, by classes that exist', () => {
   }
 });
 
-test('Android links both modules, by classes that exist', () => {
+test('Android links the three modules, by classes that exist', () => {
   const projects = autolinked('android').flatMap((module) => module.projects);
-  expect(projects.map(({ name }) => name).sort()).toEqual(['ble-peripheral', 'exact-alarms']);
+  expect(projects.map(({ name }) => name).sort()).toEqual(['ble-peripheral', 'exact-alarms', 'race-service']);
   for (const { sourceDir, modules } of projects) {
     const path = modules[0].classifier.split('.');
     const source = read(`${join(sourceDir, 'src/main/java', ...path)}.kt`);

@@ -51,7 +51,7 @@ describe('Android', () => {
           .join(' '),
       );
 
-  test('asks for what both Bluetooth roles and the alarms need, and no more', () => {
+  test('asks for what both Bluetooth roles, the race service and the alarms need, and no more', () => {
     expect(permissions().sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -60,11 +60,14 @@ describe('Android', () => {
       'BLUETOOTH_ADVERTISE',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN neverForLocation',
+      // Android 14 needs this for a `connectedDevice` service when the Bluetooth permission is denied.
+      'CHANGE_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'INTERNET',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
   });
 
@@ -73,10 +76,7 @@ describe('Android', () => {
   });
 
   test('has a private foreground service for connected devices', () => {
-    const services = tagged(
-      resolve('modules/ble-peripheral/android/src/main/AndroidManifest.xml'),
-      'service',
-    );
+    const services = tagged(resolve('modules/race-service/android/src/main/AndroidManifest.xml'), 'service');
     expect(services).toMatchObject([
       { name: '.RaceService', exported: 'false', foregroundServiceType: 'connectedDevice' },
     ]);
@@ -106,6 +106,11 @@ describe('iOS', () => {
 
   test('keeps both Bluetooth roles running in the background, and nothing else', () => {
     expect(plist('Info.plist').UIBackgroundModes).toEqual(['bluetooth-central', 'bluetooth-peripheral']);
+  });
+
+  test('starts JavaScript at launch, since a relaunch for Bluetooth connects no scene', () => {
+    const appDelegate = readFileSync(join(folder, 'ios/Legwork/AppDelegate.swift'), 'utf8');
+    expect(appDelegate).toMatch(/didFinishLaunchingWithOptions[^}]*startReactNative/);
   });
 
   test('explains Bluetooth and location in its own words, and asks for nothing else', () => {

@@ -4,11 +4,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 const named = (name) => `android.permission.${name}`;
 
-const forPeripheral = [
-  'BLUETOOTH_ADVERTISE',
-  'FOREGROUND_SERVICE',
-  'FOREGROUND_SERVICE_CONNECTED_DEVICE',
-].map(named);
+const forPeripheral = [named('BLUETOOTH_ADVERTISE')];
 const untilAndroid11 = ['BLUETOOTH', 'BLUETOOTH_ADMIN'].map(named);
 
 module.exports = (config) =>

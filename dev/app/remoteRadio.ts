@@ -1,14 +1,15 @@
-// The shipped adapters, over a BleManager and a native module whose every call goes to the radio server.
-import { type CentralManager, createCentral } from '@/services/bluetooth/central';
-import { createPeripheral, type PeripheralModule } from '@/services/bluetooth/peripheral';
-import type { Radio } from '@/sync/bluetooth/radio';
+// A BleManager and a native module whose every call goes to the radio server.
+import type { CentralManager } from '@/services/bluetooth/central';
+import type { PeripheralModule } from '@/services/bluetooth/peripheral';
+import type { NativeBluetooth } from '@/services/bluetooth/types';
+import { grantedPermissions } from '../radio/grantedPermissions';
 import { type FromPage, LISTENER, type Target, type ToPage } from './radioMessages';
 
 type Callback = (...args: unknown[]) => void;
 
 const isCallback = (arg: unknown): arg is Callback => typeof arg === 'function';
 
-export function connectRadio(url: string): Radio {
+export function connectRadio(url: string): NativeBluetooth {
   const socket = new WebSocket(url);
   const opened = new Promise((resolve) => socket.addEventListener('open', resolve));
   const send = (message: FromPage) => void opened.then(() => socket.send(JSON.stringify(message)));
@@ -45,7 +46,9 @@ export function connectRadio(url: string): Radio {
     });
 
   return {
-    central: createCentral(remote<CentralManager>('manager')),
-    peripheral: createPeripheral(remote<PeripheralModule>('module')),
+    ...grantedPermissions,
+    androidApiLevel: null,
+    createManager: () => remote<CentralManager>('manager'),
+    peripheralModule: remote<PeripheralModule>('module'),
   };
 }

@@ -51,6 +51,7 @@ export function createTimedHost({ storage, keychain }: StoredPhone, now: number)
     cloud: null,
     bluetooth: null,
     alarms: null,
+    raceService: null,
   };
 
   return {

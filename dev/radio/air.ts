@@ -23,6 +23,7 @@ export function createAir({
     isHostile: hostile,
     stations: [],
     connections: new Set(),
+    bystanderCounts: new Map(),
     misuses: [],
     carry(frame) {
       frames.emit(frame);
@@ -34,6 +35,8 @@ export function createAir({
     connections: medium.connections,
     misuses: medium.misuses,
     addHandset: (options: HandsetOptions) => createHandset(medium, options),
+    /** Sets how many phones of other teams advertise in `place`. */
+    setBystanderCount: (place: string, count: number): void => void medium.bystanderCounts.set(place, count),
 
     /** The list fills with every frame that is sent from now on. */
     capture(): Frame[] {

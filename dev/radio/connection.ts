@@ -1,14 +1,16 @@
-// One simulated connection: its MTU, its subscription, the pace of its frames and its end.
-import { base64 } from '@scure/base';
+// One simulated connection: its MTU, its subscription, the timing of its frames and its end.
 import { createSignal } from '@/lib/signal';
-import { frameLimit, hostile, INTERVAL_MS, LEAST_MTU, radioError, SERVICE_DISCOVERY_MS } from './facts';
+import { scheduleFrame } from './airtime';
 import type { Medium, Served, Station } from './medium';
+import { createRadioError, getFrameLimit, hostile, MIN_MTU, SERVICE_DISCOVERY_ROUND_TRIPS } from './model';
+
+const decodeBase64 = (value: string) => new Uint8Array(Buffer.from(value, 'base64'));
 
 export class Connection {
   readonly centralId: string;
-  /** Tells the central, once it has noticed. */
+  /** Emitted when the central detects the end. */
   readonly ended = createSignal();
-  /** An iPhone settles the MTU as it connects. Android stays at the least until it is asked. */
+  /** An iPhone negotiates the MTU as it connects. Android keeps the minimum until it is asked. */
   private mtu: number;
   private discovered: Served | null = null;
   private subscriber: ((value: string) => void) | null = null;
@@ -22,20 +24,20 @@ export class Connection {
     readonly central: Station,
     readonly peripheral: Station,
   ) {
-    this.centralId = central.address();
-    this.mtu = central.platform === 'ios' ? this.bestMtu() : LEAST_MTU;
+    this.centralId = central.getAddress();
+    this.mtu = central.platform === 'ios' ? this.getMaxMtu() : MIN_MTU;
     medium.connections.add(this);
     if (!medium.isHostile) return;
     const lifeMs = -hostile.meanLinkLifeMs * Math.log(1 - medium.random.fraction());
     this.ended.subscribe(medium.clock.after(lifeMs, () => this.cut()));
   }
 
-  /** Frames stop at once. Both ends learn of it after `noticeMs`. */
-  cut(noticeMs = 0): void {
+  /** Frames stop at once. Both ends detect it after `delayMs`. */
+  cut(delayMs = 0): void {
     if (this.isCut) return;
     const served = this.isSubscribed() ? this.discovered : null;
     this.isCut = true;
-    this.medium.clock.after(noticeMs, () => {
+    this.medium.clock.after(delayMs, () => {
       this.isEnded = true;
       this.medium.connections.delete(this);
       if (served === this.peripheral.served) served?.emit('onUnsubscribe', { centralId: this.centralId });
@@ -43,8 +45,8 @@ export class Connection {
     });
   }
 
-  frameBytes(): number {
-    return frameLimit(this.mtu);
+  getFrameBytes(): number {
+    return getFrameLimit(this.mtu);
   }
 
   isSubscribed(): boolean {
@@ -52,87 +54,96 @@ export class Connection {
   }
 
   async discover(): Promise<void> {
-    await this.operate(SERVICE_DISCOVERY_MS);
+    await this.runOperation({ roundTripCount: SERVICE_DISCOVERY_ROUND_TRIPS });
     this.discovered = this.peripheral.served;
   }
 
-  async requestMtu(wanted: number): Promise<number> {
+  async requestMtu(requested: number): Promise<number> {
     if (this.central.platform === 'ios') return this.mtu;
-    await this.operate(2 * INTERVAL_MS);
-    this.mtu = Math.min(wanted, this.bestMtu());
-    this.peripheral.served?.emit('onMtu', { centralId: this.centralId, frameBytes: this.frameBytes() });
+    await this.runOperation({});
+    this.mtu = Math.min(requested, this.getMaxMtu());
+    this.peripheral.served?.emit('onMtu', { centralId: this.centralId, frameBytes: this.getFrameBytes() });
     return this.mtu;
   }
 
   async subscribe(service: string, characteristic: string, onValue: (value: string) => void): Promise<void> {
     const served = this.discovered;
-    if (served?.uuid !== service || served.notifyUuid !== characteristic) throw radioError('serviceNotFound');
-    await this.request(served, () => {
+    if (served?.uuid !== service || served.notifyUuid !== characteristic)
+      throw createRadioError('serviceNotFound');
+    await this.sendRequest(served, 0, () => {
       this.subscriber = onValue;
-      served.emit('onSubscribe', { centralId: this.centralId, frameBytes: this.frameBytes() });
+      served.emit('onSubscribe', { centralId: this.centralId, frameBytes: this.getFrameBytes() });
     });
   }
 
   async write(service: string, characteristic: string, value: string): Promise<void> {
     const served = this.discovered;
-    const bytes = base64.decode(value);
-    if (served?.uuid !== service || served.writeUuid !== characteristic) throw radioError('serviceNotFound');
-    if (bytes.length > this.frameBytes()) {
+    const bytes = decodeBase64(value);
+    if (served?.uuid !== service || served.writeUuid !== characteristic)
+      throw createRadioError('serviceNotFound');
+    if (bytes.length > this.getFrameBytes()) {
       this.medium.misuses.push('a write larger than a frame');
-      throw radioError('writeFailed');
+      throw createRadioError('writeFailed');
     }
-    await this.request(served, () => {
+    await this.sendRequest(served, bytes.length, () => {
       for (const arrived of this.carry(this.central, bytes))
         served.emit('onWrite', { centralId: this.centralId, value: arrived });
     });
   }
 
-  /** Resolves when the frame has left. Nothing says whether it arrived, or that an oversize one was cut short. */
+  /** Resolves when the frame has been sent. Nothing reports whether it arrived, or that an oversize one was truncated. */
   notify(value: string): Promise<void> {
-    const { clock } = this.medium;
-    const bytes = base64.decode(value).subarray(0, this.frameBytes());
-    this.notificationsEndAt = Math.max(this.notificationsEndAt, clock.now()) + INTERVAL_MS;
+    const { medium, central, peripheral } = this;
+    const bytes = decodeBase64(value).subarray(0, this.getFrameBytes());
+    const readyAt = Math.max(this.notificationsEndAt, medium.clock.now());
+    this.notificationsEndAt = scheduleFrame(medium, peripheral, central, readyAt, bytes.length);
     return new Promise((resolve) =>
-      clock.after(this.notificationsEndAt - clock.now(), () => {
-        for (const arrived of this.carry(this.peripheral, bytes)) this.subscriber?.(arrived);
+      medium.clock.after(this.notificationsEndAt - medium.clock.now(), () => {
+        for (const arrived of this.carry(peripheral, bytes)) this.subscriber?.(arrived);
         resolve();
       }),
     );
   }
 
-  private bestMtu(): number {
+  private getMaxMtu(): number {
     return this.medium.isHostile ? hostile.mtu : Math.min(this.central.mtu, this.peripheral.mtu);
   }
 
   private carry(from: Station, bytes: Uint8Array): string[] {
     const arrived = this.isCut ? [] : this.medium.carry({ connection: this, from, bytes });
-    return this.isCut ? [] : arrived.map((frame) => base64.encode(frame));
+    return this.isCut ? [] : arrived.map((frame) => Buffer.from(frame).toString('base64'));
   }
 
-  /** One interval there and one back. A central is not told that a service has gone until it asks something of it. */
-  private async request(served: Served, onArrival: () => void): Promise<void> {
-    let wasAnswered = false;
-    await this.operate(2 * INTERVAL_MS, () => {
-      wasAnswered = served === this.peripheral.served;
-      if (wasAnswered) onArrival();
+  /** A central learns that a service has gone only when a request to it fails. */
+  private async sendRequest(served: Served, byteCount: number, onArrival: () => void): Promise<void> {
+    let isAnswered = false;
+    await this.runOperation({ byteCount }, () => {
+      isAnswered = served === this.peripheral.served;
+      if (isAnswered) onArrival();
     });
-    if (!wasAnswered) throw radioError('writeFailed');
+    if (!isAnswered) throw createRadioError('writeFailed');
   }
 
-  /** iOS queues operations, and Android refuses a second. */
-  private async operate(ms: number, halfWay?: () => void): Promise<void> {
-    const { clock, misuses } = this.medium;
-    const waitMs = Math.max(0, this.operationsEndAt - clock.now());
-    if (waitMs > 0 && this.central.platform === 'android') {
-      misuses.push('two operations at once on an Android link');
-      throw radioError('busy');
+  /** iOS queues operations, and Android rejects a concurrent one. `onArrival` runs when the last request arrives. */
+  private async runOperation({ byteCount = 0, roundTripCount = 1 }, onArrival?: () => void): Promise<void> {
+    const { medium, central, peripheral } = this;
+    const now = medium.clock.now();
+    if (this.operationsEndAt > now && central.platform === 'android') {
+      medium.misuses.push('two operations at once on an Android link');
+      throw createRadioError('busy');
     }
-    const endAt = (this.operationsEndAt = clock.now() + waitMs + ms);
-    if (halfWay) clock.after(waitMs + ms / 2, () => this.isCut || halfWay());
-    await new Promise<void>((resolve) => clock.after(waitMs + ms, resolve));
+    let arrivalAt = now;
+    let endAt = Math.max(now, this.operationsEndAt);
+    for (let index = 0; index < roundTripCount; index++) {
+      arrivalAt = scheduleFrame(medium, central, peripheral, endAt, byteCount);
+      endAt = scheduleFrame(medium, peripheral, central, arrivalAt, 0);
+    }
+    this.operationsEndAt = endAt;
+    if (onArrival) medium.clock.after(arrivalAt - now, () => this.isCut || onArrival());
+    await new Promise<void>((resolve) => medium.clock.after(endAt - now, resolve));
     if (this.operationsEndAt === endAt) this.operationsEndAt = 0;
     if (!this.isCut) return;
     if (!this.isEnded) await new Promise((resolve) => this.ended.subscribe(resolve));
-    throw radioError('disconnected');
+    throw createRadioError('disconnected');
   }
 }

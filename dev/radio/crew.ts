@@ -1,6 +1,5 @@
 // A whole team's phones, on the app's real stores, on the simulated radio.
 import type { Services } from '@/services';
-import { simulatedBluetooth } from '../app/simulatedBluetooth';
 import { bootPhone } from '../testing/testTeam';
 import { createAir } from './air';
 import type { Handset } from './handset';
@@ -14,11 +13,7 @@ interface CrewPlan {
   services?(person: number): Partial<Omit<Services, 'storage'>>;
 }
 
-const servicesOf = (handset: Handset) => ({
-  ...handset.host,
-  bluetooth: simulatedBluetooth(handset),
-  verify: sharedVerify,
-});
+const getServices = (handset: Handset) => ({ ...handset.host, verify: sharedVerify });
 
 /** Each phone starts with Bluetooth sync on, in the place named "van 1" or "van 2". They run on the team's clock. */
 export async function createCrew(team: TestTeam, { seed = 1, hostile, services }: CrewPlan = {}) {
@@ -30,11 +25,11 @@ export async function createCrew(team: TestTeam, { seed = 1, hostile, services }
     const handset = air.addHandset({ platform: person % 2 ? 'android' : 'ios', place });
     const member = {
       handset,
-      phone: await team.phone(person, { ...services?.(person), ...servicesOf(handset) }),
+      phone: await team.phone(person, { ...services?.(person), ...getServices(handset) }),
       /** Kills the app and opens it again. `phone` is then the new run's. */
       async restart(): Promise<void> {
         handset.kill();
-        member.phone = await bootPhone({ ...member.phone.host, ...servicesOf(handset) });
+        member.phone = await bootPhone({ ...member.phone.host, ...getServices(handset) });
       },
     };
     await member.phone.stores.bluetooth.getState().turnOn();

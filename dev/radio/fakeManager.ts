@@ -1,137 +1,153 @@
-// A stand-in for ble-plx's BleManager, with each platform's ways of failing.
+// A stand-in for ble-plx's BleManager, with each platform's failure modes.
 import type { Unsubscribe } from '@/lib/ports';
 import { createSignal } from '@/lib/signal';
 import type { CentralManager } from '@/services/bluetooth/central';
 import type { App } from './app';
 import { Connection } from './connection';
-import { android, CONNECT_MS, hostile, INTERVAL_MS, LEAST_MTU, type RadioError, radioError } from './facts';
 import { createFakeScan } from './fakeScan';
+import { canReach, drawLoss, isAdvertising, isFull, isUsable, type Medium, type Station } from './medium';
 import {
-  canReach,
-  connectionsOf,
-  isAdvertising,
-  isFull,
-  isUsable,
-  type Medium,
-  type Station,
-} from './medium';
+  android,
+  CONNECT_MS,
+  createRadioError,
+  hostile,
+  INTERVAL_MS,
+  MIN_MTU,
+  type RadioError,
+} from './model';
 
 export function createFakeManager(medium: Medium, station: Station, app: App): CentralManager {
+  const { clock } = medium;
+  const { attempts, outgoing } = station;
   const isAndroid = station.platform === 'android';
-  const attempts = new Map<string, (error: RadioError) => void>();
-  const connections = new Map<string, Connection>();
   const disconnections = createSignal<string>();
-  app.onPower(() => attempts.forEach((fail) => fail(radioError('poweredOff'))));
 
-  function state() {
+  function getState() {
     if (!station.isPermitted) return 'Unauthorized';
     return station.isOn ? 'PoweredOn' : 'PoweredOff';
   }
 
-  function connectionTo(id: string): Connection {
-    const connection = connections.get(id);
-    if (!connection) throw radioError('notConnected');
-    return connection;
+  function runOnConnection<T>(id: string, operation: (connection: Connection) => Promise<T>): Promise<T> {
+    const connection = outgoing.get(id);
+    return connection
+      ? app.deliverResult(operation(connection))
+      : Promise.reject(createRadioError('notConnected'));
   }
 
-  function open(id: string, target: Station): void {
+  function openConnection(id: string, target: Station): void {
     const connection = new Connection(medium, station, target);
-    connections.set(id, connection);
+    outgoing.set(id, connection);
     connection.ended.subscribe(() => {
-      connections.delete(id);
-      if (app.isRunning()) disconnections.emit(id);
+      outgoing.delete(id);
+      app.deliverEvent(() => disconnections.emit(id));
     });
   }
 
-  /** A phone that has yet to notice the end of its last connection from this one does not take another. */
-  const answers = (other: Station, id: string) =>
+  /** A phone that has yet to detect the end of its last connection from this one does not accept another. */
+  const isConnectable = (other: Station, id: string) =>
     isAdvertising(other) &&
     canReach(station, other) &&
-    other.address() === id &&
-    !connectionsOf(medium, other).some(({ central }) => central === station);
+    other.getAddress() === id &&
+    ![...outgoing.values()].some(({ peripheral }) => peripheral === other);
 
-  function attempt(id: string, timeout: number | undefined, settle: (error?: RadioError) => void): void {
-    const timers: Unsubscribe[] = [];
-    function finish(error?: RadioError): void {
-      timers.forEach((stop) => stop());
+  function startAttempt(id: string, settle: (error?: RadioError) => void): void {
+    let cancelRequest: Unsubscribe | undefined;
+    const cancelTimeout = isAndroid ? clock.after(android.connectTimeoutMs, failWithStatus133) : undefined;
+
+    function finishAttempt(error?: RadioError): void {
+      cancelRequest?.();
+      cancelTimeout?.();
       attempts.delete(id);
       settle(error);
     }
-    function knock(): void {
-      const target = medium.stations.find((other) => answers(other, id));
-      if (!target) return void timers.push(app.nativeClock.after(CONNECT_MS, knock));
-      if (isFull(medium, station) || isFull(medium, target)) return finish(radioError('status133'));
-      open(id, target);
-      finish();
+    function failWithStatus133(): void {
+      finishAttempt(createRadioError('status133'));
     }
-    const failAfter = (ms: number) =>
-      timers.push(app.nativeClock.after(ms, () => finish(radioError('status133'))));
+    function sendRequest(): void {
+      const target = medium.stations.find((other) => isConnectable(other, id));
+      if (!target || drawLoss(medium, target, 'advert')) {
+        cancelRequest = clock.after(CONNECT_MS, sendRequest);
+      } else if (isFull(medium, station) || isFull(medium, target)) {
+        failWithStatus133();
+      } else {
+        openConnection(id, target);
+        finishAttempt();
+      }
+    }
 
-    attempts.set(id, finish);
-    const luck = medium.isHostile ? medium.random.fraction() : 1;
-    if (luck < hostile.failShare) failAfter(INTERVAL_MS);
-    else if (luck >= hostile.failShare + hostile.hangShare)
-      timers.push(app.nativeClock.after(CONNECT_MS, knock));
-    if (isAndroid) failAfter(android.giveUpMs);
-    // A locked iPhone suspends the whole app, the library's own timer included.
-    const timer = isAndroid ? app.nativeClock : app.clock;
-    if (timeout) timers.push(timer.after(timeout, () => finish(radioError('timedOut'))));
+    attempts.set(id, finishAttempt);
+    const draw = medium.isHostile ? medium.random.fraction() : 1;
+    if (draw < hostile.failShare) cancelRequest = clock.after(INTERVAL_MS, failWithStatus133);
+    else if (draw >= hostile.failShare + hostile.hangShare)
+      cancelRequest = clock.after(CONNECT_MS, sendRequest);
   }
 
   const onDeviceDisconnected = (id: string, listener: () => void) => ({
-    remove: disconnections.subscribe((lost) => lost === id && listener()),
+    remove: disconnections.subscribe((disconnectedId) => disconnectedId === id && listener()),
   });
 
   return {
     ...createFakeScan(medium, station, app),
     onDeviceDisconnected,
+    isDeviceConnected: async (id) => outgoing.has(id),
 
     onStateChange(listener, emitCurrentState) {
-      const tell = () => listener(state());
-      const stops = [app.onPower(tell), emitCurrentState ? app.nativeClock.after(0, tell) : null];
-      return { remove: () => stops.forEach((stop) => stop?.()) };
+      function emitState(): void {
+        const state = getState();
+        app.deliverEvent(() => listener(state));
+      }
+      const unsubscribe = app.onPowerChange(emitState);
+      const cancelTimer = emitCurrentState ? app.nativeClock.after(0, emitState) : undefined;
+      return { remove: () => [unsubscribe, cancelTimer].forEach((cancel) => cancel?.()) };
     },
 
-    async connectToDevice(id, { timeout }) {
+    async connectToDevice(id) {
       // On Android, ble-plx first asks whether the phone is connected. A cancellation meanwhile finds nothing to cancel.
       if (isAndroid) await new Promise<void>((resolve) => app.nativeClock.after(1, resolve));
-      if (!isUsable(station)) throw radioError('poweredOff');
-      if (connections.has(id) || attempts.has(id)) throw radioError('alreadyConnected');
+      if (!isUsable(station)) throw createRadioError('poweredOff');
+      if (outgoing.has(id) || attempts.has(id)) throw createRadioError('alreadyConnected');
       if (isAndroid && attempts.size > 0) {
         medium.misuses.push('two connection attempts at once on Android');
-        throw radioError('status133');
+        throw createRadioError('status133');
       }
-      await new Promise<void>((resolve, reject) =>
-        attempt(id, timeout, (error) => (error ? reject(error) : resolve())),
+      await app.deliverResult(
+        new Promise<void>((resolve, reject) =>
+          startAttempt(id, (error) => (error ? reject(error) : resolve())),
+        ),
       );
-      return { mtu: LEAST_MTU };
+      return { mtu: MIN_MTU };
     },
 
+    /** On Android this resolves before the link is down. */
     async cancelDeviceConnection(id) {
-      const fail = attempts.get(id);
-      if (fail) return fail(radioError('cancelled'));
-      const connection = connectionTo(id);
-      connection.cut(INTERVAL_MS);
-      await new Promise((resolve) => connection.ended.subscribe(resolve));
+      const failAttempt = attempts.get(id);
+      if (failAttempt) return failAttempt(createRadioError('cancelled'));
+      await runOnConnection(id, async (connection) => {
+        connection.cut(isAndroid ? android.teardownMs : INTERVAL_MS);
+        if (!isAndroid) await new Promise((resolve) => connection.ended.subscribe(resolve));
+      });
     },
 
-    discoverAllServicesAndCharacteristicsForDevice: async (id) => connectionTo(id).discover(),
+    discoverAllServicesAndCharacteristicsForDevice: (id) =>
+      runOnConnection(id, (connection) => connection.discover()),
 
-    requestMTUForDevice: async (id, mtu) => ({ mtu: await connectionTo(id).requestMtu(mtu) }),
+    requestMTUForDevice: (id, mtu) =>
+      runOnConnection(id, async (connection) => ({ mtu: await connection.requestMtu(mtu) })),
 
-    writeCharacteristicWithResponseForDevice: async (id, ...write) => connectionTo(id).write(...write),
+    writeCharacteristicWithResponseForDevice: (id, ...args) =>
+      runOnConnection(id, (connection) => connection.write(...args)),
 
     monitorCharacteristicForDevice(id, service, characteristic, listener) {
-      let isWanted = true;
-      const tell: typeof listener = (...news) => isWanted && app.isRunning() && listener(...news);
-      const loss = onDeviceDisconnected(id, () => tell(radioError('disconnected'), null));
-      const subscribe = async () =>
-        connectionTo(id).subscribe(service, characteristic, (value) => tell(null, { value }));
-      subscribe().catch((error) => tell(error, null));
+      let isRemoved = false;
+      const emit: typeof listener = (...args) => app.deliverEvent(() => isRemoved || listener(...args));
+      const disconnection = onDeviceDisconnected(id, () => emit(createRadioError('disconnected'), null));
+      runOnConnection(id, (connection) =>
+        connection.subscribe(service, characteristic, (value) => emit(null, { value })),
+      ).catch((error) => emit(error, null));
       return {
         remove() {
-          isWanted = false;
-          loss.remove();
+          isRemoved = true;
+          disconnection.remove();
         },
       };
     },

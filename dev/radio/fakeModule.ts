@@ -4,62 +4,67 @@ import type { Unsubscribe } from '@/lib/ports';
 import type { PeripheralModule } from '@/services/bluetooth/peripheral';
 import type { App } from './app';
 import type { Connection } from './connection';
-import { android, INTERVAL_MS, ios } from './facts';
 import { isUsable, type Medium, type Served, type Station } from './medium';
+import { INTERVAL_MS, ios } from './model';
 
 export function createFakeModule(medium: Medium, station: Station, app: App): PeripheralModule {
   const events = new EventEmitter();
-  const emit: Served['emit'] = (event, ...payload) =>
-    void (app.isRunning() && events.emit(event, ...payload));
+  const emit: Served['emit'] = (event, ...payload) => app.deliverEvent(() => events.emit(event, ...payload));
   const unsent = new Map<Promise<unknown>, Connection>();
-  let wanted: Served | null = null;
-  let stopBuilding: Unsubscribe | undefined;
-  let stopTicking: Unsubscribe | undefined;
+  /** The service that iOS kept for an evicted process. */
+  const restored = station.served;
+  let requested: Served | null = null;
+  let cancelPublish: Unsubscribe | undefined;
 
-  function rebuild(): void {
-    if (!app.isRunning()) return;
+  const listSubscribed = () =>
+    [...medium.connections].filter(
+      (connection) => connection.peripheral === station && connection.isSubscribed(),
+    );
+
+  function publishService(): void {
     station.served = null;
-    stopBuilding?.();
-    stopBuilding = app.nativeClock.after(INTERVAL_MS, () => {
-      if (!wanted) return;
+    cancelPublish?.();
+    cancelPublish = app.nativeClock.after(INTERVAL_MS, () => {
+      if (!requested) return;
       if (!isUsable(station)) return emit('onState', { state: station.isPermitted ? 'off' : 'denied' });
       if (station.advertsToFail-- > 0) return emit('onState', { state: 'failed' });
-      station.served = { ...wanted };
+      station.served = { ...requested };
       emit('onState', { state: station.canAdvertise ? 'on' : 'unsupported' });
     });
   }
-  app.onPower(rebuild);
+  app.onPowerChange(publishService);
 
-  function keepTicking(): void {
-    stopTicking?.();
-    if (!wanted || station.platform !== 'android') return;
-    stopTicking = app.nativeClock.after(android.tickMs, () => {
-      keepTicking();
-      emit('onTick');
+  function adoptService(service: Served): void {
+    service.emit = emit;
+    app.nativeClock.after(INTERVAL_MS, () => {
+      emit('onState', { state: 'on' });
+      for (const connection of listSubscribed())
+        emit('onSubscribe', { centralId: connection.centralId, frameBytes: connection.getFrameBytes() });
     });
   }
 
-  async function serve(service: Served | null): Promise<void> {
-    wanted = service;
-    rebuild();
-    keepTicking();
-  }
-
   return {
-    start: (uuid, writeUuid, notifyUuid) => serve({ uuid, writeUuid, notifyUuid, emit }),
-    stop: () => serve(null),
+    async start(uuid, writeUuid, notifyUuid) {
+      requested = { uuid, writeUuid, notifyUuid, emit };
+      if (restored?.uuid === uuid && restored === station.served) adoptService(restored);
+      else publishService();
+    },
 
-    /** Android answers when the frame has gone. iOS answers when its queue, which all centrals share, has room. */
+    async stop() {
+      requested = null;
+      publishService();
+    },
+
+    /** Android resolves when the frame is sent. iOS resolves when its queue, which all centrals share, has room. */
     async notify(centralId, value) {
-      const connection = [...medium.connections].find(
-        (open) => open.peripheral === station && open.centralId === centralId && open.isSubscribed(),
-      );
-      if (!connection || !app.isRunning()) throw new Error('That central is not subscribed');
+      const connection = listSubscribed().find((subscribed) => subscribed.centralId === centralId);
+      if (!connection || !app.isAlive()) throw new Error(`Central ${centralId} is not subscribed`);
       if (station.platform === 'android' && [...unsent.values()].includes(connection)) {
         medium.misuses.push('two notifications at once on an Android link');
-        throw new Error('A notification is still being sent');
+        throw new Error(`A notification to central ${centralId} is still being sent`);
       }
-      while (station.platform === 'ios' && unsent.size >= ios.notifyQueue) await Promise.race(unsent.keys());
+      while (station.platform === 'ios' && unsent.size >= ios.notifyQueueLength)
+        await Promise.race(unsent.keys());
       const sent: Promise<unknown> = connection.notify(value).then(() => unsent.delete(sent));
       unsent.set(sent, connection);
       if (station.platform === 'android') await sent;

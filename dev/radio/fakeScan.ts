@@ -1,9 +1,10 @@
-// The scanning half of the fake BleManager.
-import type { Unsubscribe } from '@/lib/ports';
+// The scanning half of the fake BleManager. The system runs a scan, so it continues while the app is suspended.
 import type { CentralManager } from '@/services/bluetooth/central';
 import type { App } from './app';
-import { android, ios, radioError } from './facts';
-import { canDiscover, type Medium, type Station } from './medium';
+import { canDiscover, drawLoss, type Medium, type Station } from './medium';
+import { android, createRadioError, ios, type ScanTiming } from './model';
+
+const LOW_LATENCY_SCAN_MODE = 2;
 
 export function createFakeScan(
   medium: Medium,
@@ -12,60 +13,65 @@ export function createFakeScan(
 ): Pick<CentralManager, 'startDeviceScan' | 'stopDeviceScan'> {
   const { clock, random } = medium;
   const isAndroid = station.platform === 'android';
-  let starts: number[] = [];
-  let stopSweep: Unsubscribe | undefined;
-  let failScan: (() => void) | null = null;
+  let startTimes: number[] = [];
 
-  function stop(): void {
-    stopSweep?.();
-    failScan = null;
+  function reserveStart(): boolean {
+    startTimes = startTimes.filter((at) => clock.now() - at < android.scanStartLimit.windowMs);
+    if (startTimes.length >= android.scanStartLimit.count) return false;
+    startTimes.push(clock.now());
+    return true;
   }
 
-  // No scan survives a Bluetooth toggle.
-  app.onPower(() => {
-    failScan?.();
-    stop();
-  });
-
-  function isThrottled(): boolean {
-    starts = starts.filter((at) => clock.now() - at < android.scanStarts.withinMs);
-    if (starts.length >= android.scanStarts.most) return true;
-    starts.push(clock.now());
-    return false;
+  function getTiming(scanMode: number | undefined): ScanTiming {
+    if (isAndroid) return android.scan[scanMode === LOW_LATENCY_SCAN_MODE ? 'lowLatency' : 'balanced'];
+    return ios.scan[station.isLocked ? 'locked' : 'foreground'];
   }
 
   return {
-    stopDeviceScan: async () => stop(),
+    stopDeviceScan: async () => station.stopScan?.(),
 
-    async startDeviceScan(services, { scanMode = 0, allowDuplicates }, listener) {
-      stop();
-      if (!station.isPermitted) return listener(radioError('unauthorized'), null);
-      if (!station.isOn) return listener(radioError('poweredOff'), null);
-      if (isAndroid && !station.isLocationOn) return listener(radioError('locationOff'), null);
-      if (isAndroid && isThrottled()) return void medium.misuses.push('a sixth scan start in 30 seconds');
+    async startDeviceScan(services, { scanMode, allowDuplicates }, listener) {
+      station.stopScan?.();
+      if (!station.isPermitted) return listener(createRadioError('unauthorized'), null);
+      if (!station.isOn) return listener(createRadioError('poweredOff'), null);
+      if (isAndroid && !station.isLocationOn) return listener(createRadioError('locationOff'), null);
+      if (isAndroid && !reserveStart()) {
+        medium.misuses.push('a sixth scan start in 30 seconds');
+        return listener(createRadioError('scanStartFailed'), null);
+      }
 
-      failScan = () => listener(radioError('poweredOff'), null);
       const startedAt = clock.now();
-      const reported = new Set<string>();
-      const periodMs = () =>
-        isAndroid
-          ? (android.discoveryMs.at(scanMode) ?? 0)
-          : ios.discoveryMs[station.isLocked ? 'locked' : 'inFront'];
+      const reportedIds = new Set<string>();
+      let cancelSweep = clock.after(random.fraction() * getTiming(scanMode).periodMs, runSweep);
 
-      function sweep(): void {
-        if (isAndroid && clock.now() - startedAt > android.scanQuietAfterMs) return;
-        stopSweep = app.nativeClock.after(periodMs(), sweep);
-        const repeats = isAndroid || (allowDuplicates && !station.isLocked);
-        const found = medium.stations.filter(
-          (other) => services.includes(other.served?.uuid ?? '') && canDiscover(station, other),
+      function runSweep(): void {
+        if (isAndroid && (clock.now() - startedAt > android.scanLifetimeMs || app.isSuspended())) return;
+        const { periodMs, advertCount } = getTiming(scanMode);
+        cancelSweep = clock.after(periodMs, runSweep);
+        const reportsDuplicates = isAndroid || (allowDuplicates && !station.isLocked);
+        const discovered = medium.stations.filter(
+          (other) =>
+            services.includes(other.served?.uuid ?? '') &&
+            canDiscover(station, other) &&
+            !drawLoss(medium, station, 'advert', advertCount),
         );
-        for (const id of random.shuffled(found).map((other) => other.address())) {
+        for (const id of random.shuffled(discovered).map((other) => other.getAddress())) {
           // An advert holds the service's UUID and nothing else.
-          if (repeats || !reported.has(id)) listener(null, { id });
-          reported.add(id);
+          if (reportsDuplicates || !reportedIds.has(id)) app.deliverEvent(() => listener(null, { id }));
+          reportedIds.add(id);
         }
       }
-      stopSweep = app.nativeClock.after(random.fraction() * periodMs(), sweep);
+
+      // No scan survives a Bluetooth toggle.
+      const unsubscribe = app.onPowerChange(() => {
+        station.stopScan?.();
+        app.deliverEvent(() => listener(createRadioError('poweredOff'), null));
+      });
+      station.stopScan = () => {
+        station.stopScan = null;
+        cancelSweep();
+        unsubscribe();
+      };
     },
   };
 }

@@ -1,56 +1,96 @@
-// A phone that breaks the protocol on purpose, for the tests of what is refused. It dials on the simulated radio.
+// A simulated phone that violates the protocol, for the tests of what is rejected.
 import type { Change } from '@shared/change';
+import { buildProofText } from '@/sync/bluetooth/authentication';
 import { packBatch } from '@/sync/bluetooth/batches';
-import { type Ending, openChannel } from '@/sync/bluetooth/channel';
 import { nobleCurves as curves } from '@/sync/bluetooth/curves';
-import { proofText } from '@/sync/bluetooth/greeting';
-import type { Message } from '@/sync/bluetooth/messages';
-import type { Accept } from '@/sync/bluetooth/radio';
-import { teamKeys } from '@/sync/bluetooth/teamKeys';
+import {
+  type CloseReason,
+  decodeMessage,
+  encodeMessage,
+  type Message,
+  WIRE_VERSION,
+} from '@/sync/bluetooth/messages';
+import { createHandshake, KEY_BYTES, type NoiseSession } from '@/sync/bluetooth/noise';
+import type { AcceptPipe } from '@/sync/bluetooth/radio';
+import { deriveTeamKeys } from '@/sync/bluetooth/teamKeys';
+import { createTransport, type Transport } from '@/sync/bluetooth/transport';
 import type { Credentials } from '@/sync/credentials';
-import { createMemoryHost } from '../testing/memoryHost';
+import { seeded } from '../testing/seeded';
 import type { RadioPhone } from './radioPhone';
 import type { Scene } from './scene';
 
-const CONNECTED_WITHIN_MS = 2500;
-const ANSWERED_WITHIN_MS = 1000;
+const CONNECT_WAIT_MS = 2500;
+const RESPONSE_WAIT_MS = 1000;
 
-/** Anyone can do this much: the service's UUID is in the advert. */
-export async function dialRaw({ air, clock }: Scene, victim: RadioPhone, accept: Accept): Promise<void> {
-  const { central } = air.addHandset({ platform: 'ios', mtu: 517 }).radio;
-  const { service } = teamKeys(victim.replica.credentials);
-  central.dial(service, victim.handset.station.address(), { accept, onFail() {} });
-  await clock.advance(CONNECTED_WITHIN_MS);
+/** Needs no secret, because the service's UUID is in the advert. */
+export async function connectRaw(
+  { air, clock }: Scene,
+  victim: RadioPhone,
+  accept: AcceptPipe,
+): Promise<void> {
+  const { central } = air.addHandset({ platform: 'ios', mtu: 517 }).host.bluetooth.openRadio();
+  const { service } = deriveTeamKeys(victim.replica.credentials);
+  central.connect(service, victim.handset.station.getAddress(), { accept, onConnected() {}, onError() {} });
+  await clock.advance(CONNECT_WAIT_MS);
 }
 
-/** Shakes hands with the secret given, and says hello as the device given, with the key given. */
-export async function dialAs(scene: Scene, victim: RadioPhone, credentials: Credentials) {
-  const setting = { keys: teamKeys(credentials), curves, host: createMemoryHost(scene.clock, 'rogue') };
-  let channel: ReturnType<typeof openChannel>;
+/** Completes the handshake and sends a hello, with the team secret, device number and key of `credentials`. */
+export async function connectAs(scene: Scene, victim: RadioPhone, credentials: Credentials) {
+  const ephemeralSecret = seeded('rogue').bytes(KEY_BYTES);
+  const handshake = createHandshake({
+    ...deriveTeamKeys(credentials),
+    curves,
+    ephemeralSecret,
+    isInitiator: false,
+  });
+  let transport: Transport;
+  let noise: NoiseSession;
+  const enqueueMessage = (message: Message) => transport.send(() => noise.seal(encodeMessage(message)));
+
   const rogue = {
-    heard: [] as Message[],
-    ending: null as Ending | null,
-    async say(...messages: Message[]): Promise<void> {
-      messages.forEach(channel.send);
-      await scene.clock.advance(ANSWERED_WITHIN_MS);
+    received: [] as Message[],
+    closeReason: null as CloseReason | null,
+    async send(...messages: Message[]): Promise<void> {
+      messages.forEach(enqueueMessage);
+      await scene.clock.advance(RESPONSE_WAIT_MS);
     },
-    offer: (...changes: Change[]) =>
-      rogue.say({ kind: 'batch', packed: packBatch(changes.map(({ bytes }) => bytes)) }),
+    sendChanges: (...changes: Change[]) =>
+      rogue.send({ kind: 'batch', packed: packBatch(changes.map(({ bytes }) => bytes)) }),
   };
 
-  await dialRaw(scene, victim, (pipe) => {
-    channel = openChannel(pipe, false, setting, {
-      mostMessageBytes: () => Infinity,
-      onActivity() {},
-      onMessage: async (message) => void rogue.heard.push(message),
-      onEnd: (ending) => void (rogue.ending = ending),
-      async onSecure(handshakeHash) {
-        const { device, secretKey } = credentials;
-        const proof = curves.sign(proofText(handshakeHash, false), secretKey);
-        channel.send({ kind: 'hello', device, proof, clock: 0, links: 1, isHidden: false });
+  function completeHandshake(bytes: Uint8Array): void {
+    handshake.read(bytes);
+    const response = handshake.write(Uint8Array.of(WIRE_VERSION));
+    transport.send(() => response);
+    noise = handshake.split();
+    const proof = curves.sign(buildProofText(noise.handshakeHash, 'central'), credentials.secretKey);
+    enqueueMessage({
+      kind: 'hello',
+      device: credentials.device,
+      proof,
+      clock: 0,
+      linkCount: 1,
+      isHidden: false,
+    });
+  }
+
+  await connectRaw(scene, victim, (pipe) => {
+    function close(reason: CloseReason): void {
+      rogue.closeReason ??= reason;
+      pipe.close();
+    }
+    transport = createTransport(pipe, scene.clock.now, {
+      close,
+      isClosed: () => rogue.closeReason !== null,
+      getMaxMessageBytes: () => Infinity,
+      async handleBytes(bytes) {
+        if (!noise) return completeHandshake(bytes);
+        const message = decodeMessage(noise.open(bytes));
+        if (message.kind === 'goodbye') close(message.reason);
+        else rogue.received.push(message);
       },
     });
-    return channel.pipeListener;
+    return { onFrame: transport.handleFrame, onClose: () => close('lost') };
   });
   return rogue;
 }

@@ -61,7 +61,7 @@ export function createScene({
       by.save(team.record(exchange, by.handset.host.clock.now())),
 
     /** The virtual seconds until it is so. Throws at the limit, which by default is the 30 s that users are promised. */
-    async until(isDone: () => boolean, limitSec = 30): Promise<number> {
+    async waitUntil(isDone: () => boolean, limitSec = 30): Promise<number> {
       const from = clock.now();
       if (!(await clock.advanceUntil(isDone, limitSec * 1000)))
         throw new Error(`Not so after ${limitSec} s: ${isDone}`);
@@ -71,7 +71,7 @@ export function createScene({
 }
 
 /** Whether the phones all hold the same change numbers. */
-export const allAgree = ([first, ...others]: readonly RadioPhone[]): boolean =>
+export const areAllSynced = ([first, ...others]: readonly RadioPhone[]): boolean =>
   !!first &&
   others.every(({ replica }) => replica.log.changes.length === first.replica.log.changes.length) &&
   others.every((other) => other.holds(...first.replica.log.changes));

@@ -1,73 +1,156 @@
-// The timed meetings behind the radio targets. Each takes a seed and gives virtual seconds.
+// The timed scenarios behind the radio targets.
 import { memoize } from '@/lib/memoize';
-import { NOTIFY_UUID, WRITE_UUID } from '@/services/bluetooth/gatt';
-import { teamKeys } from '@/sync/bluetooth/teamKeys';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { seeded } from '../testing/seeded';
 import { createTestTeam } from '../testing/testTeam';
-import { MTUS, PLATFORMS } from './facts';
-import { allAgree, createScene } from './scene';
+import { isAdvertising } from './medium';
+import { ADVERT_INTERVAL_MS, MTUS, type Platform, PLATFORMS } from './model';
+import type { RadioPhone } from './radioPhone';
+import { areAllSynced, createScene, type Scene } from './scene';
 
+/** Returns virtual seconds, or Infinity if the phones have not synced after `TIMEOUT_MS`. */
 export type Trial = (seed: string) => Promise<number>;
+export type Pairing = readonly [Platform, Platform];
 
-const LIMIT_SEC = 600;
-const OTHER_TEAMS = 50;
+export const pairings = {
+  Iphones: ['ios', 'ios'],
+  Mixed: ['ios', 'android'],
+  Androids: ['android', 'android'],
+} as const satisfies Record<string, Pairing>;
+
+const TIMEOUT_MS = 5 * MINUTE_MS;
+const OTHER_TEAM_COUNT = 50;
 const TEAM_SIZE = 12;
+const LEG_COUNT = 36;
 
-export const teamOf = memoize((people: number) => createTestTeam({ people }));
+export const getTestTeam = memoize((people: number) => createTestTeam({ people, legs: LEG_COUNT }));
 
-function begin(seed: string, hostile = false, people = TEAM_SIZE) {
-  const scene = createScene({ team: teamOf(people), seed, hostile, quick: true, slow: true });
-  return { scene, random: seeded(`trial ${seed}`) };
+function createFixture(seed: string, { hostile = false, people = TEAM_SIZE } = {}) {
+  const scene = createScene({ team: getTestTeam(people), seed, hostile, quick: true, slow: true });
+  const random = seeded(`trial ${seed}`);
+
+  /** Either phone may have the lower device number. */
+  async function addPair(platforms: readonly Platform[], mtus: readonly number[] = [185]) {
+    const first = await scene.phone(1, { platform: platforms[0], mtu: random.pick(mtus) });
+    const second = await scene.phone(random.pick([0, 2]), { platform: platforms[1], mtu: random.pick(mtus) });
+    return [first, second] as const;
+  }
+
+  const pickPairing = (): Pairing => [random.pick(PLATFORMS), random.pick(PLATFORMS)];
+  return { scene, random, addPair, pickPairing };
 }
 
-/** From a tap to its being stored on a linked phone, at any MTU. */
-export const linkedTrial =
+/** Never records the finish. */
+async function recordTaps(scene: Scene, phone: RadioPhone, tapCount: number): Promise<void> {
+  for (let index = 0; index < tapCount; index++) await scene.tap(phone, 1 + (index % (LEG_COUNT - 1)));
+}
+
+async function measureSyncSec({ clock }: Scene, phones: readonly RadioPhone[]): Promise<number> {
+  const startAt = clock.now();
+  const isSynced = await clock.advanceUntil(() => areAllSynced(phones), TIMEOUT_MS);
+  return isSynced ? (clock.now() - startAt) / 1000 : Infinity;
+}
+
+const lockPhones = (phones: readonly RadioPhone[]) =>
+  phones.forEach(({ handset }) => handset.setLocked(true));
+
+/** From a tap until it is stored on a linked phone, at any MTU. */
+export const createLinkedTrial =
   (people: number): Trial =>
   async (seed) => {
-    const { scene, random } = begin(seed, false, people);
-    const phone = (person: number) =>
-      scene.phone(person, { platform: random.pick(PLATFORMS), mtu: random.pick(MTUS) });
-    const [tapper, other] = [await phone(1), await phone(random.pick([0, 2]))];
+    const { scene, random, addPair, pickPairing } = createFixture(seed, { people });
+    const phones = await addPair(pickPairing(), MTUS);
     await scene.clock.advance(10_000 + random.below(30_000));
-    const tap = await scene.tap(tapper, 1);
-    return scene.until(() => other.holds(tap), LIMIT_SEC);
+    await recordTaps(scene, phones[0], 1);
+    return measureSyncSec(scene, phones);
   };
 
-/** From coming into range, some handoffs behind, to holding them all. */
-export const meetTrial =
-  ({ behind, hostile }: { behind: number; hostile: boolean }): Trial =>
+interface MeetOptions {
+  tapCount?: number;
+  hostile?: boolean;
+  /** Random by default. */
+  pairing?: Pairing;
+  lockedCount?: number;
+}
+
+/** Two phones with no earlier link, `tapCount` handoffs apart: from coming into range until they are synced. */
+export const createMeetTrial =
+  ({ tapCount = 6, hostile, pairing, lockedCount = 0 }: MeetOptions): Trial =>
   async (seed) => {
-    const { scene, random } = begin(seed, hostile);
-    const phone = (person: number, place: string) =>
-      scene.phone(person, { platform: random.pick(PLATFORMS), place });
-    const [ahead, late] = [await phone(1, 'exchange'), await phone(random.pick([0, 2]), 'road')];
-    for (let count = 0; count < behind; count++) await scene.tap(ahead, 1 + (count % 36));
-    await scene.clock.advance(random.below(60_000));
-    late.handset.moveTo('exchange');
-    return scene.until(() => allAgree([ahead, late]), LIMIT_SEC);
+    const { scene, random, addPair, pickPairing } = createFixture(seed, { hostile });
+    const phones = await addPair(random.shuffled(pairing ?? pickPairing()));
+    const [ahead] = phones;
+    ahead.handset.moveTo('road');
+    await recordTaps(scene, ahead, tapCount);
+    lockPhones(random.shuffled(phones).slice(0, lockedCount));
+    await scene.clock.advance(random.below(MINUTE_MS));
+    ahead.handset.moveTo('van');
+    return measureSyncSec(scene, phones);
   };
 
-/** Two vans, each linked within itself and with handoffs of its own, meet in a crowd. Until all 12 agree. */
-export const crowdTrial =
-  (tapsEach: number): Trial =>
+interface RelinkOptions {
+  pairing: Pairing;
+  /** How long the phones are locked before they part. After 5 minutes their addresses may have changed. */
+  lockedMs?: number;
+  /** iOS evicts each iPhone's app while the phones are apart. */
+  isEvicted?: boolean;
+}
+
+/** Two linked, locked phones part for one to four minutes: from coming back into range until they are synced. */
+export const createRelinkTrial =
+  ({ pairing, lockedMs = 20_000, isEvicted }: RelinkOptions): Trial =>
   async (seed) => {
-    const { scene, random } = begin(seed);
+    const { scene, random, addPair } = createFixture(seed);
+    const phones = await addPair(random.shuffled(pairing));
+    const [leaver] = phones;
+    await scene.clock.advance(20_000);
+    lockPhones(phones);
+    await scene.clock.advance(lockedMs);
+    leaver.handset.moveTo('road');
+    await recordTaps(scene, leaver, 6);
+    await scene.clock.advance(MINUTE_MS + random.below(3 * MINUTE_MS));
+    for (const { handset } of phones) if (isEvicted && handset.station.platform === 'ios') handset.evict();
+    leaver.handset.moveTo('van');
+    return measureSyncSec(scene, phones);
+  };
+
+/** Two vans, each linked within itself and with handoffs of its own, meet among other teams. Until all 12 agree. */
+export const createCrowdTrial =
+  ({ tapsPerPhone = 1, otherTeamCount = OTHER_TEAM_COUNT, isMostlyLocked = false }): Trial =>
+  async (seed) => {
+    const { scene, random } = createFixture(seed);
     const phones = await scene.phones((person) => ({
       platform: random.pick(PLATFORMS),
       mtu: random.pick(MTUS),
       place: person < TEAM_SIZE / 2 ? 'exchange' : 'road',
     }));
-    for (const [index, phone] of phones.entries())
-      for (let count = 0; count < tapsEach; count++) await scene.tap(phone, index + 1);
-    await scene.clock.advance(35_000 + random.below(30_000));
+    for (const phone of phones) await recordTaps(scene, phone, tapsPerPhone);
+    await scene.clock.advance(20_000);
+    // One phone in each van stays open.
+    if (isMostlyLocked) lockPhones(phones.filter((_, person) => person % (TEAM_SIZE / 2) !== 0));
+    await scene.clock.advance(15_000 + random.below(30_000));
 
-    for (let team = 0; team < OTHER_TEAMS; team++) {
-      const { service } = teamKeys({ teamId: `other ${team}`, teamSecret: random.bytes(32) });
-      for (let person = 0; person < TEAM_SIZE; person++) {
-        const { module } = scene.air.addHandset({ platform: random.pick(PLATFORMS), place: 'exchange' });
-        await module.start(service, WRITE_UUID, NOTIFY_UUID);
-      }
-    }
+    scene.air.setBystanderCount('exchange', otherTeamCount * TEAM_SIZE);
     phones.forEach(({ handset }) => handset.moveTo('exchange'));
-    return scene.until(() => allAgree(phones), LIMIT_SEC);
+    return measureSyncSec(scene, phones);
   };
+
+/** The frames and adverts that two linked, locked phones send in an hour, a day after one records the finish. */
+export async function countOffRaceFrames(pairing: Pairing): Promise<number> {
+  const { scene, addPair } = createFixture('off race');
+  const phones = await addPair(pairing);
+  await scene.clock.advance(20_000);
+  phones[1].handset.setLocked(true);
+  await scene.tap(phones[0], LEG_COUNT);
+  await scene.clock.advance(5000);
+  lockPhones(phones);
+  await scene.clock.advance(DAY_MS);
+
+  const frames = scene.air.capture();
+  let advertCount = 0;
+  for (let elapsedMs = 0; elapsedMs < HOUR_MS; elapsedMs += ADVERT_INTERVAL_MS) {
+    advertCount += phones.filter(({ handset }) => isAdvertising(handset.station)).length;
+    await scene.clock.advance(ADVERT_INTERVAL_MS);
+  }
+  return frames.length + advertCount;
+}

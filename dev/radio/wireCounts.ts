@@ -2,7 +2,7 @@
 import type { Change } from '@shared/change';
 import { createAssembler } from '@/sync/bluetooth/framing';
 import type { Frame } from './medium';
-import { allAgree, createScene } from './scene';
+import { areAllSynced, createScene } from './scene';
 import type { signFixture } from './wireFixture';
 
 /** Each side's Noise message and its hello. An admission that has to be shown counts as sync. */
@@ -37,8 +37,8 @@ export async function countWire({ credentials, changes }: ReturnType<typeof sign
     }));
     const frames = scene.air.capture();
     async function settle(): Promise<number> {
-      await scene.until(
-        () => allAgree(phones) && phones.every((phone) => phone.status().peers[0]?.isInStep),
+      await scene.waitUntil(
+        () => areAllSynced(phones) && phones.every((phone) => phone.getStatus().peers[0]?.isSynced),
         600,
       );
       await scene.clock.advance(SETTLE_MS);

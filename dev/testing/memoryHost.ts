@@ -62,5 +62,6 @@ export function createMemoryHost(clock: Clock, seed: number | string): MemoryHos
     cloud: null,
     bluetooth: null,
     alarms: null,
+    raceService: null,
   };
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { conditionOf } from '@/store/bluetooth/condition';
+import { getCondition } from '@/store/bluetooth/condition';
 import { useStores } from './useStores';
 
 export const useBluetooth = () => useStore(useStores().bluetooth);
 
-export const useBluetoothCondition = () => useStore(useStores().bluetooth, conditionOf);
+export const useBluetoothCondition = () => useStore(useStores().bluetooth, getCondition);

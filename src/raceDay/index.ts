@@ -5,6 +5,7 @@ export { clampFutureRecords, listFutureRecords } from './futureRecords';
 export { getDepartureAt, listActiveVans, listVanStops, type VanStop } from './itinerary';
 export { getLegPlan, isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
 export { getRacePosition, hasLegBegun, listLegsAhead, type RacePosition } from './position';
+export { getRaceHoursStartAt, getRacePeriod } from './raceHours';
 export { listRemainingLegs } from './runnerLegs';
 export {
   findConflictingRestart,

@@ -5,9 +5,11 @@ import type { ClockFormat } from '@/lib/duration';
 import type { Host } from '@/lib/ports';
 import { type AlarmService, createAlarmService } from './alarms';
 import { type BluetoothService, createBluetoothService } from './bluetooth';
+import { nativeBluetooth } from './bluetooth/native';
 import { type CloudService, createCloudService } from './cloud';
 import { getSystemClockFormat } from './device/clockFormat';
 import { host } from './device/host';
+import { createRaceService, type RaceServiceModule } from './raceService';
 
 export interface Services extends Host {
   localUnits: 'metric' | 'imperial';
@@ -17,6 +19,7 @@ export interface Services extends Host {
   cloud: CloudService | null;
   bluetooth: BluetoothService | null;
   alarms: AlarmService | null;
+  raceService: RaceServiceModule | null;
 }
 
 export const createServices = (server: ServerSettings | null): Services => ({
@@ -25,6 +28,7 @@ export const createServices = (server: ServerSettings | null): Services => ({
   localTimeZone: getCalendars()[0].timeZone ?? 'UTC',
   getSystemClockFormat,
   cloud: server && createCloudService(server),
-  bluetooth: createBluetoothService(),
+  bluetooth: nativeBluetooth && createBluetoothService(nativeBluetooth, host),
+  raceService: createRaceService(),
   alarms: createAlarmService(host),
 });

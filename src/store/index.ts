@@ -6,6 +6,7 @@ import { createBluetoothStores } from './bluetooth';
 import { createCloudStores } from './cloud';
 import { createCoreStores } from './coreStores';
 import { createPractice } from './practice';
+import { startRaceService } from './raceService';
 
 export type Stores = Awaited<ReturnType<typeof createStores>>;
 
@@ -20,6 +21,7 @@ export async function createStores(services: Services) {
     ...createBluetoothStores(services, core),
     ...createAlarmStores(services, core),
   };
+  startRaceService(services, core);
   await core.team
     .getState()
     .openLast()

@@ -4,8 +4,7 @@ import { buildCoverPatches, shareOut } from '@/domain/incidents/runnerOut';
 import { getRaceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
-import { buildEstimatePatches } from '@/projection/recording';
-import { simulatedBluetooth } from '@dev/app/simulatedBluetooth';
+import { buildEstimatePatches } from '@/raceDay/estimates';
 import { readSplits } from '@dev/backtest/splits';
 import { freshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
@@ -28,7 +27,6 @@ async function plannedTeam({ runners, legs }) {
   const hostFor = (person) => ({
     ...disks[person],
     ...handsets[person].host,
-    bluetooth: simulatedBluetooth(handsets[person]),
   });
   const course = legs.map(({ km, gainM, lossM }) => ({ distanceKm: km, gainM, lossM }));
   const world = await createCloudTeam(supabase, { people: 12, legs: course, clock, hostFor });

@@ -92,7 +92,7 @@ export function createEvents(scene: Scene, phones: readonly RadioPhone[], random
     (phone) => {
       let spared = random.below(4);
       air.interfere(({ connection, bytes }) => {
-        if ((kind === 'cutsMidMessage' && bytes.length < connection.frameBytes()) || spared-- !== 0)
+        if ((kind === 'cutsMidMessage' && bytes.length < connection.getFrameBytes()) || spared-- !== 0)
           return [bytes];
         incidents[kind]++;
         if (kind === 'cutsMidMessage') connection.cut();

@@ -4,18 +4,18 @@ import { equal } from 'node:assert/strict';
 import type { Change } from '@shared/change';
 import type { Team } from '@/domain/entities';
 import { memoize } from '@/lib/memoize';
-import { isRaceOn } from '@/sync/bluetooth/raceHours';
+import { getRadioMode } from '@/store/bluetooth/radioMode';
 import { seeded } from '../../testing/seeded';
 import { createTestTeam } from '../../testing/testTeam';
-import { MTUS, PLATFORMS } from '../facts';
-import { allAgree, createScene } from '../scene';
+import { MTUS, PLATFORMS } from '../model';
+import { areAllSynced, createScene } from '../scene';
 import { createEvents, LEGS, PLACES } from './events';
 import { plainMerge } from './plainMerge';
 
 const SETTLE_LIMIT_SEC = 180;
 
 /** The server's last change erases a name, and only one phone has had it. Nobody taps the finish, so the race stays live. */
-const teamOf = memoize((size: number) => {
+const getTestTeam = memoize((size: number) => {
   const team = createTestTeam({ people: Array.from({ length: size }, () => ({ effort: null })), legs: LEGS });
   const erased = team.signer.changes.find(({ patches }) => patches[0]?.table === 'names');
   team.signer.sign([{ table: 'voids', id: erased?.id ?? '', set: { reason: 'erased' } }]);
@@ -38,7 +38,7 @@ export async function runHistory(seed: number) {
   const random = seeded(`history ${seed}`);
   // A history's cost grows with the square of its size, so small ones are the commoner.
   const size = 2 + Math.floor(11 * random.fraction() ** 4);
-  const { team, lasting } = teamOf(size);
+  const { team, lasting } = getTestTeam(size);
   const scene = createScene({ team, seed, hostile: random.below(4) === 0, quick: seed % 50 !== 0 });
   const informed = random.below(size);
   const phones = await scene.phones((person) => ({
@@ -54,15 +54,17 @@ export async function runHistory(seed: number) {
     await scene.clock.advance(random.below(random.pick([100, 1000, 4000])));
   }
 
-  for (const { handset } of phones) {
+  for (const phone of phones) {
+    const { handset, replica } = phone;
     handset.moveTo('finish');
     handset.setBluetooth(true);
-    if (handset.station.platform === 'ios') handset.setLocked(false);
+    // An Android phone stays locked if its race service is running and its clock is within race hours.
+    const { host, app } = handset;
+    const syncsLocked =
+      app.isAlive() && host.raceService?.holdsWakeLock() && getRadioMode(host, replica.team) === 'active';
+    if (!syncsLocked) await phone.open();
   }
-  // A phone whose clock is a year out does not know that it is race day. It answers from a pocket, but does not search.
-  if (!phones.some(({ replica, handset }) => isRaceOn(replica.team, handset.host.clock.now())))
-    random.pick(phones).handset.setLocked(false);
-  const settleSec = await scene.until(() => allAgree(phones), SETTLE_LIMIT_SEC);
+  const settleSec = await scene.waitUntil(() => areAllSynced(phones), SETTLE_LIMIT_SEC);
   await random.pick(phones).restart();
 
   const content = contentOf([...lasting, ...confirmed]);

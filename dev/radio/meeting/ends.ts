@@ -2,7 +2,7 @@
 import { publicKeyOf } from '@shared/change';
 import { newRow } from '@shared/ids';
 import { startBluetoothSync } from '@/sync/bluetooth';
-import type { Accept, PipeListener, Radio } from '@/sync/bluetooth/radio';
+import type { AcceptPipe, PipeListener, Radio } from '@/sync/bluetooth/radio';
 import type { Credentials } from '@/sync/credentials';
 import { openReplica } from '@/sync/replica';
 import { createMemoryHost } from '../../testing/memoryHost';
@@ -52,25 +52,29 @@ export async function openEnd(role: Role, log: readonly Uint8Array[]) {
       await clock.advance(0);
     },
   };
-  const connect = (service: string, accept: Accept) =>
+  const connect = (service: string, accept: AcceptPipe) =>
     clock.after(0, () => {
       end.service = service;
       listener = accept({
-        frameBytes: () => FRAME_BYTES,
+        getFrameBytes: () => FRAME_BYTES,
         send: async (frame) => void end.said.push(frame),
         close() {},
       });
     });
   const radio: Radio = {
     central: {
-      watch: (onState) => clock.after(0, () => onState('on')),
-      scan: (_service, _pace, { onSighting }) =>
-        clock.after(0, () => role === 'central' && onSighting('peer')),
-      dial: (service, _address, { accept }) => connect(service, accept),
+      watchState: (onState) => clock.after(0, () => onState('on')),
+      scan: (_service, _mode, { onDiscovered }) =>
+        clock.after(0, () => role === 'central' && onDiscovered('peer')),
+      connect: (service, _address, { accept }) => connect(service, accept),
+      releaseRestoredConnections: () => [],
     },
-    peripheral: role === 'peripheral' ? { serve: (service, { accept }) => connect(service, accept) } : null,
+    peripheral:
+      role === 'peripheral'
+        ? { openServer: (service, { accept }) => ({ setEnabled() {}, close: connect(service, accept) }) }
+        : null,
   };
-  startBluetoothSync({ replica, radio, host, onStatus() {} });
+  startBluetoothSync({ replica, radio, host, getMode: () => 'active', onStatus() {} });
   await clock.advance(0);
   return end;
 }

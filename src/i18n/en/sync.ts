@@ -1,7 +1,16 @@
 export const sync = {
   title: 'Sync',
   noSettings: 'Your phone’s settings wouldn’t open from here. Open them from the home screen.',
-  service: { title: 'Syncing with your team', text: 'Handoffs reach nearby phones over Bluetooth.' },
+  service: {
+    channel: 'Race day sync',
+    syncing: 'Syncing with your team',
+    noStop: 'Times and alarms stay current while this phone is locked.',
+    leaveBy: 'Leave by {{time}}',
+    leaveNow: 'Leave now',
+    beThereBy: 'Be there by {{time}}',
+    safer: '{{title}} · safer by {{time}}',
+    stop: '{{exchange}} · {{place}}',
+  },
   badge: {
     online: 'Online',
     bluetooth_one: 'Bluetooth ({{count}} peer)',

@@ -19,14 +19,14 @@ export function PeerList() {
   return (
     <>
       <ListGroup>
-        {heard.map(({ device, owner, isNear, isInStep, lastHeardAt }) => (
+        {heard.map(({ device, owner, isNear, isSynced, lastSeenAt }) => (
           <ListRow
             key={device}
             left={<Avatar name={owner.name} tone={isNear ? vanTone(owner.van) : 'secondary'} size={36} />}
             title={format.name(owner)}
-            detail={t(`sync.peer.${!isNear ? 'heard' : isInStep ? 'inStep' : 'catchingUp'}`, {
+            detail={t(`sync.peer.${!isNear ? 'heard' : isSynced ? 'inStep' : 'catchingUp'}`, {
               van: format.van(owner.van),
-              ago: format.ago(lastHeardAt, now),
+              ago: format.ago(lastSeenAt, now),
             })}
             right={isNear && <Tag label={t('sync.peer.near')} tone="success" />}
           />

@@ -8,7 +8,7 @@ import { StoresContext } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
 import { DAY_MS } from '@/lib/time';
 import { screenLayout } from '@/navigation/screenLayout';
-import { startingStatus } from '@/sync/bluetooth/status';
+import { initialStatus } from '@/sync/bluetooth/status';
 import { GetReadyPrompt } from './GetReadyPrompt';
 import { SyncScreen } from './SyncScreen';
 
@@ -71,7 +71,7 @@ test('it says why location is needed before asking, and offers a way on after a 
 
 test('with Bluetooth off, sync reads as paused, and only Android offers a page to switch it on', async () => {
   const { bluetooth } = await open();
-  act(() => bluetooth.setState({ access: 'granted', status: { ...startingStatus, radio: 'off' } }));
+  act(() => bluetooth.setState({ access: 'granted', status: { ...initialStatus, radio: 'off' } }));
   expect(screen.getByText('Paused until Bluetooth is back')).toBeTruthy();
   expect(!!screen.queryByText('Open settings')).toBe(Platform.OS === 'android');
 });

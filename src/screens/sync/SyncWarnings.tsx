@@ -20,7 +20,7 @@ export function SyncWarnings() {
   const format = useFormat();
   const { needsSignIn } = useCloudStatus();
   const { status } = useBluetooth();
-  const clashing = useHeardPhones().filter(({ hasClash }) => hasClash);
+  const conflicting = useHeardPhones().filter(({ hasConflict }) => hasConflict);
   const newerCount = useStore(
     useStores().team,
     ({ replica }) => replica?.log.changes.filter(({ errorCode }) => errorCode === 'newerFormat').length ?? 0,
@@ -47,12 +47,12 @@ export function SyncWarnings() {
           text={t('sync.warning.newer.text', { count: newerCount })}
         />
       )}
-      {clashing.length > 0 && (
+      {conflicting.length > 0 && (
         <Banner
           tone="warning"
           title={t('sync.warning.clash.title')}
           text={t('sync.warning.clash.text', {
-            names: format.list(clashing.map(({ owner }) => format.name(owner))),
+            names: format.list(conflicting.map(({ owner }) => format.name(owner))),
           })}
         />
       )}

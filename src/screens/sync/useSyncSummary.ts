@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
-import { nearCount } from '@/store/bluetooth/condition';
+import { countNearPeers } from '@/store/bluetooth/condition';
 
 export function useSyncSummary() {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function useSyncSummary() {
   const now = useNow(HOUR_MS);
   const isOnline = useStore(cloudStatus, (status) => status.isOnline);
   const since = useStore(cloudStatus, (status) => status.offlineSince) ?? now;
-  const peers = useStore(bluetooth, ({ status }) => nearCount(status));
+  const peers = useStore(bluetooth, ({ status }) => countNearPeers(status));
 
   if (isOnline)
     return {

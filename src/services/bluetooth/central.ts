@@ -1,11 +1,18 @@
 // The central role, on react-native-ble-plx: scan, connect, subscribe and write.
 import { base64 } from '@scure/base';
-import type { BleErrorCode, ScanMode, ScanOptions, State, Subscription } from 'react-native-ble-plx';
-import type { Central, PipeListener, RadioState, ScanFault, ScanPace } from '@/sync/bluetooth/radio';
-import { NOTIFY_UUID, usableFrameBytes, WRITE_UUID } from './gatt';
+import type {
+  BleErrorCode,
+  ScanMode as BleScanMode,
+  ScanOptions,
+  State,
+  Subscription,
+} from 'react-native-ble-plx';
+import type { Diagnostics } from '@/lib/diagnostics';
+import type { Central, PipeListener, RadioState, ScanError, ScanMode } from '@/sync/bluetooth/radio';
+import { clampFrameBytes, NOTIFY_UUID, WRITE_UUID } from './gatt';
 
-type Fault = { errorCode: BleErrorCode };
-type Listener<T> = (error: Fault | null, value: T | null) => void;
+type BleError = { errorCode: BleErrorCode };
+type Listener<T> = (error: BleError | null, value: T | null) => void;
 
 /** The part of ble-plx's `BleManager` that is used. */
 export interface CentralManager {
@@ -16,7 +23,8 @@ export interface CentralManager {
     listener: Listener<{ id: string }>,
   ): Promise<void>;
   stopDeviceScan(): Promise<void>;
-  connectToDevice(id: string, options: { timeout?: number }): Promise<{ mtu: number }>;
+  connectToDevice(id: string): Promise<{ mtu: number }>;
+  isDeviceConnected(id: string): Promise<boolean>;
   cancelDeviceConnection(id: string): Promise<unknown>;
   onDeviceDisconnected(id: string, listener: () => void): Subscription;
   discoverAllServicesAndCharacteristicsForDevice(id: string): Promise<unknown>;
@@ -35,12 +43,18 @@ export interface CentralManager {
   ): Promise<unknown>;
 }
 
-/** Timed natively, so it holds while JavaScript's timers are stopped. iOS would otherwise wait for ever. */
-const CONNECT_TIMEOUT_MS = 8000;
-const LARGEST_MTU = 517;
+/** ble-plx's constructor. Despite its name, `connectedPeripherals` includes those with a pending connect. */
+export type CreateManager = (options: {
+  restoreStateIdentifier?: string;
+  restoreStateFunction?(state: { connectedPeripherals: { id: string }[] } | null): void;
+}) => CentralManager;
+
+/** With this, iOS continues the scan and the connections of an evicted app, and relaunches it for their events. */
+const RESTORE_IDENTIFIER = 'app.legwork.central';
+const MAX_MTU = 517;
 const ATT_HEADER_BYTES = 3;
 
-const states: Record<`${State}`, RadioState> = {
+const radioStates: Record<`${State}`, RadioState> = {
   Unknown: 'starting',
   Resetting: 'starting',
   Unsupported: 'unsupported',
@@ -50,68 +64,100 @@ const states: Record<`${State}`, RadioState> = {
 };
 
 // Importing ble-plx's enums would load its native module, so their values are repeated and the compiler checks them.
-const BALANCED: ScanMode.Balanced = 1;
-const LOW_LATENCY: ScanMode.LowLatency = 2;
+const BALANCED: BleScanMode.Balanced = 1;
+const LOW_LATENCY: BleScanMode.LowLatency = 2;
+const CANCELLED: BleErrorCode.OperationCancelled = 2;
 const UNAUTHORIZED: BleErrorCode.BluetoothUnauthorized = 101;
+const NOT_CONNECTED: BleErrorCode.DeviceNotConnected = 205;
 const LOCATION_OFF: BleErrorCode.LocationServicesDisabled = 601;
 
-/** Android reads only the mode, and iOS only the duplicates. Either way the system keeps the duty cycle. */
-const scanOptions: Record<ScanPace, ScanOptions> = {
-  hard: { scanMode: LOW_LATENCY, allowDuplicates: true },
-  gentle: { scanMode: BALANCED, allowDuplicates: false },
+/** Android reads only `scanMode`, and iOS only `allowDuplicates`. */
+const scanOptions: Record<ScanMode, ScanOptions> = {
+  lowLatency: { scanMode: LOW_LATENCY, allowDuplicates: true },
+  balanced: { scanMode: BALANCED, allowDuplicates: false },
 };
 
-const scanFaults: Partial<Record<BleErrorCode, ScanFault>> = {
+const scanErrors: Partial<Record<BleErrorCode, ScanError>> = {
   [UNAUTHORIZED]: 'denied',
   [LOCATION_OFF]: 'locationOff',
 };
 
-/** Stopping what has already stopped is rejected, and is no fault. */
-const ignore = () => {};
+export function createCentral(createManager: CreateManager, diagnostics: Diagnostics): Central {
+  const restoredAddresses: string[] = [];
+  const manager = createManager({
+    restoreStateIdentifier: RESTORE_IDENTIFIER,
+    restoreStateFunction: (state) =>
+      state?.connectedPeripherals.forEach(({ id }) => restoredAddresses.push(id)),
+  });
+  /** By address. A disconnection in progress would also close a new connection to that address. */
+  const disconnections = new Map<string, Promise<unknown>>();
 
-export function createCentral(manager: CentralManager): Central {
-  /** A disconnection that is still under way would take a new connection to that address with it. */
-  const hangUps = new Map<string, Promise<unknown>>();
+  function trackDisconnection(address: string, disconnection: Promise<unknown>): void {
+    disconnections.set(
+      address,
+      disconnection.then(() => disconnections.delete(address)),
+    );
+  }
+
+  /** ble-plx rejects with `CANCELLED` or `NOT_CONNECTED` when there was no open connection. */
+  async function cancelConnection(address: string): Promise<void> {
+    await manager.cancelDeviceConnection(address).catch((error: BleError) => {
+      if (error.errorCode !== CANCELLED && error.errorCode !== NOT_CONNECTED)
+        diagnostics.logError('connect.cancelFailed', error);
+    });
+  }
+
+  /** The cancellation of a restored pending connect waits for a disconnection event, which may never come. */
+  async function cancelRestoredConnection(address: string): Promise<void> {
+    const isConnected = await manager
+      .isDeviceConnected(address)
+      .catch((error) => diagnostics.logError('connect.restoreFailed', error));
+    const cancellation = cancelConnection(address);
+    if (isConnected) await cancellation;
+  }
 
   return {
-    watch(onState) {
-      const subscription = manager.onStateChange((state) => onState(states[state]), true);
+    watchState(onState) {
+      const subscription = manager.onStateChange((state) => onState(radioStates[state]), true);
       return () => subscription.remove();
     },
 
-    scan(service, pace, { onSighting, onFault }) {
-      const fail = ({ errorCode }: Fault) => onFault(scanFaults[errorCode] ?? 'failed');
-      manager
-        .startDeviceScan([service], scanOptions[pace], (error, device) => {
-          if (error) fail(error);
-          else if (device) onSighting(device.id);
-        })
-        .catch(fail);
-      return () => void manager.stopDeviceScan().catch(ignore);
+    releaseRestoredConnections() {
+      for (const address of restoredAddresses) trackDisconnection(address, cancelRestoredConnection(address));
+      return restoredAddresses.splice(0);
     },
 
-    dial(service, address, { accept, onFail }) {
-      const subscriptions: Subscription[] = [];
-      let listener: PipeListener | null = null;
-      let isOver = false;
+    scan(service, mode, { onDiscovered, onError }) {
+      const handleError = ({ errorCode }: BleError) => onError(scanErrors[errorCode] ?? 'failed');
+      manager
+        .startDeviceScan([service], scanOptions[mode], (error, device) => {
+          if (error) handleError(error);
+          else if (device) onDiscovered(device.id);
+        })
+        .catch(handleError);
+      return () =>
+        void manager.stopDeviceScan().catch((error) => diagnostics.logError('radio.stopScanFailed', error));
+    },
 
-      function hangUp(): void {
-        const forget = () => hangUps.delete(address);
-        hangUps.set(address, manager.cancelDeviceConnection(address).then(forget, forget));
-      }
+    connect(service, address, { onConnected, accept, onError }) {
+      const subscriptions: Subscription[] = [];
+      let pipeListener: PipeListener | null = null;
+      let isClosed = false;
+
+      const disconnect = () => trackDisconnection(address, cancelConnection(address));
 
       function close(): void {
-        if (isOver) return;
-        isOver = true;
+        if (isClosed) return;
+        isClosed = true;
         subscriptions.forEach((subscription) => subscription.remove());
-        hangUp();
+        disconnect();
       }
 
-      function lose(): void {
-        if (isOver) return;
+      function handleFailure(error?: unknown): void {
+        if (isClosed) return;
         close();
-        if (listener) listener.onClose();
-        else onFail();
+        if (pipeListener) pipeListener.onClose();
+        else onError(error);
       }
 
       async function send(frame: Uint8Array): Promise<void> {
@@ -119,28 +165,32 @@ export function createCentral(manager: CentralManager): Central {
         await manager.writeCharacteristicWithResponseForDevice(address, service, WRITE_UUID, value);
       }
 
-      async function open(): Promise<void> {
-        await hangUps.get(address);
-        if (isOver) return;
-        const connected = await manager.connectToDevice(address, { timeout: CONNECT_TIMEOUT_MS });
+      async function openPipe(): Promise<void> {
+        await disconnections.get(address);
+        if (isClosed) return;
+        const connected = await manager.connectToDevice(address);
         // On Android, ble-plx makes another call before it connects, and misses a cancellation that comes meanwhile.
-        if (isOver) return hangUp();
-        subscriptions.push(manager.onDeviceDisconnected(address, lose));
+        if (isClosed) return disconnect();
+        onConnected();
+        subscriptions.push(manager.onDeviceDisconnected(address, handleFailure));
         await manager.discoverAllServicesAndCharacteristicsForDevice(address);
-        if (isOver) return;
-        // iOS settles the MTU by itself, but reports 23 until it is asked. A refusal only makes frames small.
-        const { mtu } = await manager.requestMTUForDevice(address, LARGEST_MTU).catch(() => connected);
-        if (isOver) return;
+        if (isClosed) return;
+        // iOS negotiates the MTU by itself, but reports 23 until it is asked. A failure only makes frames small.
+        const { mtu } = await manager.requestMTUForDevice(address, MAX_MTU).catch((error) => {
+          diagnostics.logError('connect.mtuFailed', error);
+          return connected;
+        });
+        if (isClosed) return;
         subscriptions.push(
           manager.monitorCharacteristicForDevice(address, service, NOTIFY_UUID, (error, notified) => {
-            if (error) lose();
-            else if (notified?.value && !isOver) listener?.onFrame(base64.decode(notified.value));
+            if (error) handleFailure(error);
+            else if (notified?.value && !isClosed) pipeListener?.onFrame(base64.decode(notified.value));
           }),
         );
-        listener = accept({ frameBytes: () => usableFrameBytes(mtu - ATT_HEADER_BYTES), send, close });
+        pipeListener = accept({ getFrameBytes: () => clampFrameBytes(mtu - ATT_HEADER_BYTES), send, close });
       }
 
-      open().catch(lose);
+      openPipe().catch(handleFailure);
       return close;
     },
   };

@@ -3,9 +3,9 @@
 export const WRITE_UUID = '8d1c52e1-6f0b-4c57-9a3e-41b7c0d9e2a6';
 export const NOTIFY_UUID = '8d1c52e2-6f0b-4c57-9a3e-41b7c0d9e2a6';
 
-const LEAST_FRAME_BYTES = 20;
+const MIN_FRAME_BYTES = 20;
 /** An attribute holds no more, though the largest MTU has room for 514. */
-const MOST_FRAME_BYTES = 512;
+const MAX_FRAME_BYTES = 512;
 
-export const usableFrameBytes = (reported: number): number =>
-  Math.max(LEAST_FRAME_BYTES, Math.min(reported, MOST_FRAME_BYTES));
+export const clampFrameBytes = (reported: number): number =>
+  Math.max(MIN_FRAME_BYTES, Math.min(reported, MAX_FRAME_BYTES));

@@ -1,11 +1,10 @@
-// The phone's radio in both roles, with the permissions and settings that stand before it.
-import { Linking, type Permission, PermissionsAndroid, Platform } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
-import { fireOverdueTimers } from '../device/clock';
+// The phone's radio in both roles, with its permissions and settings pages.
+import type { Permission } from 'react-native';
+import type { Host } from '@/lib/ports';
+import type { Radio } from '@/sync/bluetooth/radio';
 import { createCentral } from './central';
-import { blePeripheral } from './nativeModule';
 import { createPeripheral } from './peripheral';
-import type { BluetoothService, SettingsPage } from './types';
+import type { BluetoothService, NativeBluetooth } from './types';
 
 export type { BluetoothService, SettingsPage } from './types';
 
@@ -15,32 +14,40 @@ const NEARBY_DEVICES: Permission[] = [
   'android.permission.BLUETOOTH_CONNECT',
   'android.permission.BLUETOOTH_ADVERTISE',
 ];
-const ANDROID_12 = 31;
+const ANDROID_12_API_LEVEL = 31;
 
-const intents = {
+const settingsIntents = {
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
 
-/** iOS lets an app open no page but its own. */
-const openSettings = (page: SettingsPage): Promise<void> =>
-  Platform.OS === 'android' && page !== 'app' ? Linking.sendIntent(intents[page]) : Linking.openSettings();
+function listRequiredPermissions(androidApiLevel: number | null): Permission[] {
+  if (androidApiLevel === null) return [];
+  return androidApiLevel < ANDROID_12_API_LEVEL ? LOCATION : NEARBY_DEVICES;
+}
 
-export function createBluetoothService(): BluetoothService | null {
-  const needed = Platform.OS !== 'android' ? [] : Platform.Version < ANDROID_12 ? LOCATION : NEARBY_DEVICES;
-  const peripheral = blePeripheral && createPeripheral(blePeripheral);
-  blePeripheral?.addListener('onTick', fireOverdueTimers);
+export function createBluetoothService(
+  { androidApiLevel, permissions, linking, createManager, peripheralModule }: NativeBluetooth,
+  host: Pick<Host, 'clock' | 'diagnostics'>,
+): BluetoothService {
+  const required = listRequiredPermissions(androidApiLevel);
+  let radio: Radio | null = null;
   return {
-    needsLocation: needed === LOCATION,
+    needsLocation: required === LOCATION,
     isPermitted: async () =>
-      (await Promise.all(needed.map((one) => PermissionsAndroid.check(one)))).every(Boolean),
+      (await Promise.all(required.map((permission) => permissions.check(permission)))).every(Boolean),
     async askPermission() {
-      if (needed.length > 0) await PermissionsAndroid.requestMultiple(needed);
+      if (required.length > 0) await permissions.requestMultiple(required);
     },
-    // ble-plx keeps one manager however often it is constructed.
-    openRadio: () => ({ central: createCentral(new BleManager()), peripheral }),
-    keepRunning: async (notice) =>
-      notice ? blePeripheral?.startRaceService(notice.title, notice.text) : blePeripheral?.stopRaceService(),
-    openSettings,
+    openRadio: () =>
+      (radio ??= {
+        central: createCentral(createManager, host.diagnostics),
+        peripheral: peripheralModule && createPeripheral(peripheralModule, host),
+      }),
+    // iOS lets an app open no page but its own.
+    openSettings: (page) =>
+      androidApiLevel !== null && page !== 'app'
+        ? linking.sendIntent(settingsIntents[page])
+        : linking.openSettings(),
   };
 }

@@ -1,7 +1,8 @@
 // The peripheral role, on the app's own native module: each central that subscribes becomes a pipe.
 import { base64 } from '@scure/base';
+import type { Host, Unsubscribe } from '@/lib/ports';
 import type { AdvertisingState, Peripheral, PipeListener } from '@/sync/bluetooth/radio';
-import { NOTIFY_UUID, usableFrameBytes, WRITE_UUID } from './gatt';
+import { clampFrameBytes, NOTIFY_UUID, WRITE_UUID } from './gatt';
 
 /** `value` is padded base64 on one line. `frameBytes` is the most that a notification to that central holds. */
 export type PeripheralEvents = {
@@ -11,12 +12,13 @@ export type PeripheralEvents = {
   onMtu(event: { centralId: string; frameBytes: number }): void;
   onWrite(event: { centralId: string; value: string }): void;
   onUnsubscribe(event: { centralId: string }): void;
-  /** Android sends this every 15 seconds between `start` and `stop`, since it stops timers in the background. */
-  onTick(): void;
 };
 
 export interface PeripheralModule {
-  /** Serves until `stop` or the next `start`, rebuilding after a Bluetooth toggle. How it fares is told by `onState`. */
+  /**
+   * Serves until `stop` or the next `start`, also after a Bluetooth toggle. `onState` reports the result. On iOS it
+   * adopts the service of an evicted process, and sends `onSubscribe` for each central that is still subscribed.
+   */
   start(serviceUuid: string, writeUuid: string, notifyUuid: string): Promise<void>;
   stop(): Promise<void>;
   /** Resolves once the system has taken the frame, and rejects if the central has gone. One at a time for each central. */
@@ -29,52 +31,80 @@ interface Subscriber {
   listener?: PipeListener;
 }
 
-export function createPeripheral(module: PeripheralModule): Peripheral {
-  /** Those of the newest `serve`. An older one that is still saying goodbye must not stop it. */
-  let current: Map<string, Subscriber> | null = null;
+const RETRY_MS = 15_000;
+
+export function createPeripheral(
+  module: PeripheralModule,
+  { clock, diagnostics }: Pick<Host, 'clock' | 'diagnostics'>,
+): Peripheral {
+  /** A closed server that is still sending goodbyes must not stop its successor. */
+  let latestServerId = 0;
 
   return {
-    serve(service, { accept, onState, onTick }) {
-      const subscribers = (current = new Map<string, Subscriber>());
-      let hasFailed = false;
-      let isLeaving = false;
+    openServer(service, { accept, onState }) {
+      const serverId = ++latestServerId;
+      const subscribers = new Map<string, Subscriber>();
+      /** `unknown` at first, because iOS may still be serving for an evicted process. */
+      let status: 'unknown' | 'started' | 'draining' | 'stopped' = 'unknown';
+      let cancelRetry: Unsubscribe | null = null;
 
-      function report(state: AdvertisingState): void {
-        hasFailed = state === 'failed';
+      function startModule(): void {
+        module.start(service, WRITE_UUID, NOTIFY_UUID).catch((error) => {
+          diagnostics.logError('radio.startServerFailed', error);
+          handleState('failed');
+        });
+      }
+
+      function stopModuleIfDrained(): void {
+        if (status !== 'draining' || subscribers.size > 0) return;
+        status = 'stopped';
+        cancelRetry?.();
+        if (serverId === latestServerId)
+          module.stop().catch((error) => diagnostics.logError('radio.stopServerFailed', error));
+      }
+
+      function setEnabled(isEnabled: boolean): void {
+        if (isEnabled) {
+          if (status === 'unknown' || status === 'stopped') startModule();
+          status = 'started';
+        } else if (status !== 'stopped') {
+          status = 'draining';
+          stopModuleIfDrained();
+        }
+      }
+
+      function handleState(state: AdvertisingState): void {
         onState(state);
-        if (state !== 'on' && !hasFailed) [...subscribers.keys()].forEach(lose);
+        cancelRetry?.();
+        if (state === 'failed' && status === 'started') cancelRetry = clock.after(RETRY_MS, startModule);
+        if (state !== 'on' && state !== 'failed') [...subscribers.keys()].forEach(removeSubscriber);
       }
 
-      const start = () => module.start(service, WRITE_UUID, NOTIFY_UUID).catch(() => report('failed'));
-
-      /** The system never tells a central that a service has gone, so each pipe first gets to say goodbye. */
-      function stopOnceAlone(): void {
-        if (isLeaving && subscribers.size === 0 && current === subscribers) module.stop().catch(() => {});
-      }
-
-      function lose(centralId: string): void {
+      function removeSubscriber(centralId: string): void {
         const subscriber = subscribers.get(centralId);
         subscribers.delete(centralId);
         subscriber?.listener?.onClose();
       }
 
-      function admit(centralId: string, subscriber: Subscriber): void {
-        lose(centralId);
+      function addSubscriber(centralId: string, subscriber: Subscriber): void {
+        removeSubscriber(centralId);
         subscribers.set(centralId, subscriber);
         subscriber.listener = accept({
-          frameBytes: () => usableFrameBytes(subscriber.frameBytes),
+          getFrameBytes: () => clampFrameBytes(subscriber.frameBytes),
           send: (frame) => module.notify(centralId, base64.encode(frame)),
-          // iOS cannot drop a central. All that can be done is to stop listening to it.
+          // iOS cannot disconnect a central, so its later writes are ignored.
           close() {
             if (subscribers.get(centralId) === subscriber) subscribers.delete(centralId);
-            stopOnceAlone();
+            stopModuleIfDrained();
           },
         });
       }
 
       const subscriptions = [
-        module.addListener('onState', ({ state }) => report(state)),
-        module.addListener('onSubscribe', ({ centralId, frameBytes }) => admit(centralId, { frameBytes })),
+        module.addListener('onState', ({ state }) => handleState(state)),
+        module.addListener('onSubscribe', ({ centralId, frameBytes }) =>
+          addSubscriber(centralId, { frameBytes }),
+        ),
         module.addListener('onMtu', ({ centralId, frameBytes }) => {
           const subscriber = subscribers.get(centralId);
           if (subscriber) subscriber.frameBytes = frameBytes;
@@ -82,18 +112,15 @@ export function createPeripheral(module: PeripheralModule): Peripheral {
         module.addListener('onWrite', ({ centralId, value }) =>
           subscribers.get(centralId)?.listener?.onFrame(base64.decode(value)),
         ),
-        module.addListener('onUnsubscribe', ({ centralId }) => lose(centralId)),
-        module.addListener('onTick', () => {
-          if (hasFailed) void start();
-          onTick();
-        }),
+        module.addListener('onUnsubscribe', ({ centralId }) => removeSubscriber(centralId)),
       ];
-      void start();
 
-      return () => {
-        subscriptions.forEach((subscription) => subscription.remove());
-        isLeaving = true;
-        stopOnceAlone();
+      return {
+        setEnabled,
+        close() {
+          subscriptions.forEach((subscription) => subscription.remove());
+          setEnabled(false);
+        },
       };
     },
   };

@@ -1,20 +1,19 @@
-import { simulatedBluetooth } from '@dev/app/simulatedBluetooth';
 import { createAir } from '@dev/radio/air';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { HOUR_MS } from '@/lib/time';
-import { conditionOf, isUnfindable } from './condition';
+import { getCondition, isUnfindable } from './condition';
 
 function setUp(race) {
   const test = createTestTeam({ people: 3, legs: 3, race });
   const air = createAir({ clock: test.clock, seed: 1 });
   async function add(person, overrides, options) {
     const handset = air.addHandset({ platform: 'android', ...options });
-    const bluetooth = { ...simulatedBluetooth(handset), keepRunning: jest.fn(async () => {}), ...overrides };
+    const bluetooth = { ...handset.host.bluetooth, ...overrides };
     jest.spyOn(bluetooth, 'openRadio');
     const phone = await test.phone(person, { ...handset.host, bluetooth });
     return { phone, handset, bluetooth, state: phone.stores.bluetooth.getState };
   }
-  const conditionAfter = async (ms, { state }) => test.clock.advance(ms).then(() => conditionOf(state()));
+  const conditionAfter = async (ms, { state }) => test.clock.advance(ms).then(() => getCondition(state()));
   return { ...test, add, conditionAfter };
 }
 
@@ -28,7 +27,7 @@ test('the radio is not touched until the user turns sync on, and is let go when 
   expect(await conditionAfter(10_000, ana)).toBe('linked');
   await ana.state().turnOff();
   expect(await conditionAfter(20_000, ben)).toBe('searching');
-  expect(conditionOf(ana.state())).toBe('switchedOff');
+  expect(getCondition(ana.state())).toBe('switchedOff');
 });
 
 test('after a restart, sync is on again and still knows when each phone was last heard', async () => {
@@ -38,14 +37,14 @@ test('after a restart, sync is on again and still knows when each phone was last
   await clock.advance(10_000);
   ben.handset.moveTo();
   await clock.advance(120_000);
-  const [{ device, lastHeardAt }] = ana.state().status.peers;
+  const [{ device, lastSeenAt }] = ana.state().status.peers;
 
   ana.handset.kill();
   const again = await bootPhone({ ...ana.phone.host, ...ana.handset.host });
   await clock.advance(1000);
   expect(again.stores.bluetooth.getState().status).toMatchObject({
     radio: 'on',
-    peers: [{ device, lastHeardAt, isNear: false }],
+    peers: [{ device, lastSeenAt, isNear: false }],
   });
 });
 
@@ -87,18 +86,4 @@ test('the practice race never reaches the radio', async () => {
   await ana.phone.stores.practice.start();
   await clock.advance(5000);
   expect(ana.handset.station.served).toBeNull();
-  expect(ana.bluetooth.keepRunning).toHaveBeenLastCalledWith(null);
-});
-
-test('the foreground service runs from an hour before the start to the finish, and starts only in front', async () => {
-  const { add, clock, record } = setUp({ teamStartAt: RACE_START + 2 * HOUR_MS });
-  const { state, handset, phone, bluetooth } = await add(0);
-  await state().turnOn();
-  handset.setLocked(true);
-  await clock.advance(1.5 * HOUR_MS);
-  expect(bluetooth.keepRunning).not.toHaveBeenCalled();
-  handset.setLocked(false);
-  handset.setLocked(true);
-  await phone.save([record(3, RACE_START + 4 * HOUR_MS)]);
-  expect(bluetooth.keepRunning.mock.calls).toMatchObject([[{ title: 'Syncing with your team' }], [null]]);
 });

@@ -5,13 +5,13 @@ import { createQueue } from '@/lib/queue';
 import type { Services } from '@/services';
 import type { SettingsPage } from '@/services/bluetooth';
 import { startBluetoothSync } from '@/sync/bluetooth';
-import { type BluetoothStatus, startingStatus } from '@/sync/bluetooth/status';
+import { type BluetoothStatus, initialStatus } from '@/sync/bluetooth/status';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 import type { CoreStores } from '../coreStores';
 import { whileRealTeamOpen } from '../teamStore';
 import type { Access } from './condition';
-import { keepRunningDuringRace } from './raceService';
+import { getRadioMode } from './radioMode';
 
 const CHOICE_KEY = `${STORAGE_ROOT}bluetooth`;
 
@@ -27,44 +27,56 @@ interface BluetoothState {
 }
 
 export function createBluetoothStore(services: Services, { team, notices }: CoreStores) {
-  const { bluetooth, storage, foreground } = services;
-  const complain = (text: string) => notices.getState().show({ text, isProblem: true });
-  const inTurn = createQueue();
-  let choice = storage.get(CHOICE_KEY).catch(() => null);
+  const { bluetooth, storage, foreground, diagnostics } = services;
+  const showError = (text: string) => notices.getState().show({ text, isProblem: true });
+  const enqueue = createQueue();
+  let choice = storage
+    .get(CHOICE_KEY)
+    .catch((error) => diagnostics.logError('radio.readChoiceFailed', error));
   let replica: Replica | null = null;
   let running: ReturnType<typeof startBluetoothSync> | null = null;
 
   const store = createStore<BluetoothState>()(() => ({
     access: bluetooth ? 'checking' : 'none',
-    status: startingStatus,
+    status: initialStatus,
     needsLocation: bluetooth?.needsLocation ?? false,
-    turnOn: () => choose('on'),
-    turnOff: () => choose('off'),
+    turnOn: () => saveChoice('on'),
+    turnOff: () => saveChoice('off'),
     searchNow() {
-      running?.searchNow();
+      running?.restartScan();
       notices.getState().show({ text: i18n.t('sync.bluetooth.searchingAgain') });
     },
     openSettings: (page) =>
-      void bluetooth?.openSettings(page).catch(() => complain(i18n.t('sync.noSettings'))),
+      void bluetooth?.openSettings(page).catch((error) => {
+        diagnostics.logError('radio.openSettingsFailed', error);
+        showError(i18n.t('sync.noSettings'));
+      }),
   }));
 
-  function start(open: Replica): void {
+  function startSync(open: Replica): void {
     if (!bluetooth) return;
     try {
       const onStatus = (status: BluetoothStatus) => store.setState({ status });
-      running = startBluetoothSync({ replica: open, radio: bluetooth.openRadio(), host: services, onStatus });
-    } catch {
+      running = startBluetoothSync({
+        replica: open,
+        radio: bluetooth.openRadio(),
+        host: services,
+        getMode: () => getRadioMode(services, open.team),
+        onStatus,
+      });
+    } catch (error) {
+      diagnostics.logError('radio.openFailed', error);
       store.setState({ access: 'broken' });
     }
   }
 
-  function startOrStop(): void {
+  function startOrStopSync(): void {
     if (replica && store.getState().access === 'granted') {
-      if (!running) start(replica);
+      if (!running) startSync(replica);
     } else if (running) {
       running.stop();
       running = null;
-      store.setState({ status: startingStatus });
+      store.setState({ status: initialStatus });
     }
   }
 
@@ -75,33 +87,41 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     return (await bluetooth.isPermitted()) ? 'granted' : 'denied';
   }
 
-  async function review(): Promise<void> {
-    store.setState({ access: await findAccess().catch((): Access => 'broken') });
-    startOrStop();
+  async function refreshAccess(): Promise<void> {
+    const access = await findAccess().catch((error): Access => {
+      diagnostics.logError('radio.checkPermissionFailed', error);
+      return 'broken';
+    });
+    if (access !== store.getState().access) diagnostics.logEvent('radio.access', { access });
+    store.setState({ access });
+    startOrStopSync();
   }
 
-  function choose(chosen: 'on' | 'off'): Promise<void> {
-    return inTurn(async () => {
+  function saveChoice(chosen: 'on' | 'off'): Promise<void> {
+    return enqueue(async () => {
       choice = Promise.resolve(chosen);
-      await storage.set([[CHOICE_KEY, chosen]]).catch(() => complain(i18n.t('storage.error.storage')));
-      // A prompt that fails leaves the permission missing, which the review then reports.
-      if (chosen === 'on') await bluetooth?.askPermission().catch(() => {});
-      await review();
+      await storage.set([[CHOICE_KEY, chosen]]).catch((error) => {
+        diagnostics.logError('radio.saveChoiceFailed', error);
+        showError(i18n.t('storage.error.storage'));
+      });
+      // A prompt that fails leaves the permission missing, which `refreshAccess` then reports.
+      if (chosen === 'on')
+        await bluetooth?.askPermission().catch((error) => diagnostics.logError('radio.promptFailed', error));
+      await refreshAccess();
     });
   }
 
-  if (bluetooth) keepRunningDuringRace(bluetooth, foreground, store);
   whileRealTeamOpen(team, (opened) => {
     replica = opened;
-    startOrStop();
+    startOrStopSync();
     return () => {
       replica = null;
-      startOrStop();
+      startOrStopSync();
     };
   });
   // The user may be back from the system's settings.
-  foreground.subscribe((isForeground) => isForeground && void inTurn(review));
-  void inTurn(review);
+  foreground.subscribe((isForeground) => isForeground && void enqueue(refreshAccess));
+  void enqueue(refreshAccess);
 
   return store;
 }

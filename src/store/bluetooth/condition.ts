@@ -1,6 +1,6 @@
 // The one thing to tell the user about Bluetooth, out of all that the store and the engine know.
 import { MINUTE_MS } from '@/lib/time';
-import { LINKS } from '@/sync/bluetooth/linkChoice';
+import { LINK_COUNT } from '@/sync/bluetooth/linkPolicy';
 import type { BluetoothStatus, PeerStatus } from '@/sync/bluetooth/status';
 
 /** What stands between the user and a running engine. `broken` is native code that is missing or threw. */
@@ -15,20 +15,21 @@ export type Condition =
   | 'searching'
   | 'linked';
 
-export const nearCount = ({ peers }: BluetoothStatus): number => peers.filter((peer) => peer.isNear).length;
+export const countNearPeers = ({ peers }: BluetoothStatus): number =>
+  peers.filter((peer) => peer.isNear).length;
 
-/** The phone has stopped dialling, so a teammate in the next seat may not be listed as near. */
-export const hasEnoughLinks = (status: BluetoothStatus): boolean => nearCount(status) >= LINKS.least;
+/** The phone has stopped connecting, so a teammate in the next seat may not be listed as near. */
+export const hasEnoughLinks = (status: BluetoothStatus): boolean => countNearPeers(status) >= LINK_COUNT.min;
 
-export function conditionOf({ access, status }: { access: Access; status: BluetoothStatus }): Condition {
+export function getCondition({ access, status }: { access: Access; status: BluetoothStatus }): Condition {
   if (access !== 'granted') return access;
   if (status.radio === 'starting') return 'checking';
   if (status.radio !== 'on') return status.radio === 'off' ? 'radioOff' : status.radio;
-  if (nearCount(status) > 0) return 'linked';
-  return status.scanFault === 'failed' ? 'scanFailed' : (status.scanFault ?? 'searching');
+  if (countNearPeers(status) > 0) return 'linked';
+  return status.scanError === 'failed' ? 'scanFailed' : (status.scanError ?? 'searching');
 }
 
-/** The phone still dials others, but they cannot find it. */
+/** The phone still connects to others, but they cannot discover it. */
 export const isUnfindable = ({ radio, advertising }: BluetoothStatus): boolean =>
   radio === 'on' && ['unsupported', 'failed', 'denied'].includes(advertising);
 

@@ -5,7 +5,7 @@ import type { PeerStatus } from '@/sync/bluetooth/status';
 
 export function listPhones(team: Team, me: Member, peers: readonly PeerStatus[]) {
   // Those that are near keep their order, since each is heard again every few seconds.
-  const recency = ({ isNear, lastHeardAt }: PeerStatus) => (isNear ? Number.MAX_SAFE_INTEGER : lastHeardAt);
+  const recency = ({ isNear, lastSeenAt }: PeerStatus) => (isNear ? Number.MAX_SAFE_INTEGER : lastSeenAt);
   const heard = peers
     .flatMap((peer) => {
       const owner = ownerOfDevice(team, peer.device);

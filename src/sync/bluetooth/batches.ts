@@ -5,12 +5,12 @@ import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import { deflateSync, Inflate } from 'fflate';
 import { SIGNATURE_BYTES } from '@shared/change';
 import { limits } from '@shared/limits';
-import { insist } from './breach';
+import { assertProtocol } from './protocolError';
 
 /** Verifying this many takes a phone under half a second, which is the longest that a new tap waits its turn. */
-export const MOST_BATCH_CHANGES = 16;
+export const MAX_BATCH_CHANGES = 16;
 /** The largest change, with room for its headers and for bytes that do not deflate. */
-export const MOST_PACKED_BYTES = limits.changeBytes + 1024;
+export const MAX_PACKED_BYTES = limits.changeBytes + 1024;
 
 /** Deflate can swell a thousandfold, so a slice overshoots the limit by a megabyte at most. */
 const INFLATE_SLICE_BYTES = 1024;
@@ -34,7 +34,7 @@ function inflate(deflated: Uint8Array): Uint8Array {
   let length = 0;
   const stream = new Inflate({ dictionary }, (part) => {
     length += part.length;
-    insist(length <= MOST_PACKED_BYTES, 'a batch inflates within the limit');
+    assertProtocol(length <= MAX_PACKED_BYTES, 'batchTooLarge');
     parts.push(part);
   });
   for (let from = 0; from < deflated.length; from += INFLATE_SLICE_BYTES) {
@@ -47,17 +47,19 @@ function inflate(deflated: Uint8Array): Uint8Array {
 /** Gives back the very bytes that were packed, or throws. */
 export function unpackBatch(packed: Uint8Array): Uint8Array[] {
   const [count = 0] = packed;
-  insist(count > 0 && count <= MOST_BATCH_CHANGES, 'a batch is small');
-  const signatureAt = (index: number) => 1 + index * SIGNATURE_BYTES;
+  assertProtocol(count > 0 && count <= MAX_BATCH_CHANGES, 'invalidBatchCount');
+  const getSignatureOffset = (index: number) => 1 + index * SIGNATURE_BYTES;
   const changes: Uint8Array[] = [];
-  for (const body of decodeMulti(inflate(packed.subarray(signatureAt(count))), {
+  for (const body of decodeMulti(inflate(packed.subarray(getSignatureOffset(count))), {
     maxArrayLength: 0,
     maxMapLength: 0,
   })) {
     const index = changes.length;
-    insist(body instanceof Uint8Array && index < count, 'each body has a signature');
-    changes.push(concatBytes(body, packed.subarray(signatureAt(index), signatureAt(index + 1))));
+    assertProtocol(body instanceof Uint8Array && index < count, 'missingSignature');
+    changes.push(
+      concatBytes(body, packed.subarray(getSignatureOffset(index), getSignatureOffset(index + 1))),
+    );
   }
-  insist(changes.length === count, 'each signature has a body');
+  assertProtocol(changes.length === count, 'missingBody');
   return changes;
 }

@@ -3,7 +3,7 @@
 import { decodeMulti, Encoder } from '@msgpack/msgpack';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { isCount } from '@shared/fields';
-import { insist } from './breach';
+import { assertProtocol } from './protocolError';
 
 const encoder = new Encoder();
 
@@ -19,16 +19,16 @@ export function createAssembler() {
   let message: Uint8Array | null = null;
   let filled = 0;
 
-  return (frame: Uint8Array, mostBytes: number): Uint8Array | null => {
+  return (frame: Uint8Array, maxBytes: number): Uint8Array | null => {
     let part = frame;
     if (!message) {
       const length = decodeMulti(frame).next().value;
-      insist(isCount(length) && length <= mostBytes, 'a length is within the limit');
+      assertProtocol(isCount(length) && length <= maxBytes, 'messageTooLarge');
       message = new Uint8Array(length);
       filled = 0;
       part = frame.subarray(encoder.encode(length).length);
     }
-    insist(filled + part.length <= message.length, 'a frame ends with its message');
+    assertProtocol(filled + part.length <= message.length, 'frameOverrun');
     message.set(part, filled);
     filled += part.length;
     if (filled < message.length) return null;

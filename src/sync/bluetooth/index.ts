@@ -1,143 +1,159 @@
-// Phone-to-phone sync for one open team. Timers stop on a phone in a pocket, so nothing here waits on one: every
-// rule is a deadline that `tick` checks, and a frame, a sighting or a tap runs it just as the timer does.
+// Phone-to-phone sync for one open team. Timers run only intermittently in the background, so every rule is a
+// deadline that `tick` checks, and a message, a discovery or a new change runs `tick` just as the timer does.
 import type { Clock, Host, Unsubscribe } from '@/lib/ports';
 import type { Replica } from '../replica';
-import { createContacts } from './contacts';
 import { type Curves, nobleCurves } from './curves';
-import { paceFor } from './linkChoice';
+import { selectScanMode } from './linkPolicy';
 import { createMesh } from './mesh';
-import { isRaceOn } from './raceHours';
-import type { AdvertisingState, Radio, RadioState } from './radio';
+import { createPeerHistory } from './peerHistory';
+import type { AdvertisingState, Radio, RadioMode, RadioState } from './radio';
 import { createScanner } from './scanner';
-import { type BluetoothStatus, startingStatus } from './status';
-import { teamKeys } from './teamKeys';
-
-const TICK_MS = 1000;
+import { type BluetoothStatus, initialStatus } from './status';
+import { deriveTeamKeys } from './teamKeys';
+import { TICK_MS } from './timeouts';
 
 interface SyncOptions {
   replica: Replica;
   radio: Radio;
   host: Omit<Host, 'vault'>;
-  /** Called whenever the status differs from the last one, which at first is `startingStatus`. */
+  /** Read at every tick. */
+  getMode(): RadioMode;
+  /** Called whenever the status differs from the previous one, which at first is `initialStatus`. */
   onStatus(status: BluetoothStatus): void;
   curves?: Curves;
 }
 
-/** Setting the phone's clock back must not put off every deadline. Setting it forward only brings them early. */
+/** Counts time in which the phone sleeps, as uptime may not, and ignores the clock being set back. */
 function createStopwatch(clock: Clock): () => number {
-  let last = clock.now();
-  let total = 0;
+  let previous = clock.now();
+  let elapsedMs = 0;
   return () => {
     const now = clock.now();
-    total += Math.max(0, now - last);
-    last = now;
-    return total;
+    elapsedMs += Math.max(0, now - previous);
+    previous = now;
+    return elapsedMs;
   };
 }
 
-export function startBluetoothSync({ replica, radio, host, onStatus, curves = nobleCurves }: SyncOptions) {
+export function startBluetoothSync({
+  replica,
+  radio,
+  host,
+  getMode,
+  onStatus,
+  curves = nobleCurves,
+}: SyncOptions) {
   const { central, peripheral } = radio;
-  const keys = teamKeys(replica.credentials);
-  const elapsed = createStopwatch(host.clock);
-  const contacts = createContacts(replica, host, elapsed);
-  const mesh = createMesh({ replica, central, keys, curves, host, elapsed, onEvent: wake, onLoss });
-  const scanner = createScanner(central, keys.service, { elapsed, uptime: host.clock.uptime }, (address) => {
-    if (mesh.sight(address) || elapsed() - tickedAt >= TICK_MS) wake();
-  });
-  let state: RadioState = 'starting';
+  const { diagnostics, foreground } = host;
+  const keys = deriveTeamKeys(replica.credentials);
+  const getElapsedMs = createStopwatch(host.clock);
+  const peerHistory = createPeerHistory(replica, host, getElapsedMs);
+  const mesh = createMesh({ replica, central, keys, curves, host, getElapsedMs, requestTick, onPeerLost });
+  const scanner = createScanner({ central, service: keys.service, host, getElapsedMs, onDiscovered });
+  let radioState: RadioState = 'starting';
   let advertising: AdvertisingState = peripheral ? 'starting' : 'unsupported';
-  let reported = JSON.stringify(startingStatus);
-  let tickedAt = 0;
-  let stopTimer: Unsubscribe | null = null;
-  let isAwake = false;
+  let mode: RadioMode | null = null;
+  let reportedJson = JSON.stringify(initialStatus);
+  let cancelTimer: Unsubscribe | null = null;
+  let isTickQueued = false;
   let isStopped = false;
 
-  function wake(): void {
-    if (isAwake) return;
-    isAwake = true;
+  function requestTick(): void {
+    if (isTickQueued) return;
+    isTickQueued = true;
     void Promise.resolve().then(tick);
   }
 
-  function searchNow(): void {
-    scanner.renew();
-    wake();
+  function restartScan(): void {
+    scanner.requestRestart();
+    requestTick();
   }
 
-  /** Unless it is scanning hard in front, an iPhone reports each phone once, and must start again to hear of it. */
-  function onLoss(): void {
-    if (host.platform === 'ios' && !(scanner.pace() === 'hard' && host.foreground.isForeground()))
-      scanner.renew();
-    wake();
+  function onDiscovered(address: string): void {
+    if (mesh.recordDiscovery(address)) requestTick();
+  }
+
+  /** Except in a low-latency scan in the foreground, iOS reports each address once a scan. */
+  function onPeerLost(): void {
+    const reportsRepeatedly = scanner.getMode() === 'lowLatency' && foreground.isForeground();
+    if (host.platform === 'ios' && !reportsRepeatedly) scanner.requestRestart();
+    requestTick();
   }
 
   function tick(): void {
-    isAwake = false;
+    isTickQueued = false;
     if (isStopped) return;
-    tickedAt = elapsed();
-    const isRacing = isRaceOn(replica.team, host.clock.now());
-    const isSeeking = state === 'on' && (isRacing || host.foreground.isForeground());
-    mesh.tick(isSeeking);
-    scanner.tick(isSeeking ? paceFor(mesh.proved()) : 'off');
-    report(isRacing);
-    if (state !== 'on') return;
-    stopTimer ??= host.clock.after(TICK_MS, () => {
-      stopTimer = null;
-      wake();
-    });
+    const previousMode = mode;
+    mode = getMode();
+    if (mode !== previousMode) diagnostics.logEvent('radio.mode', { mode });
+
+    if (radioState === 'on') {
+      mesh.tick(mode);
+      cancelTimer ??= host.clock.after(TICK_MS, () => {
+        cancelTimer = null;
+        requestTick();
+      });
+    }
+    if (radioState === 'on' && mode !== 'off') scanner.tick(selectScanMode(mesh.listPeers()));
+    else scanner.stop();
+    server?.setEnabled(mode === 'active');
+    reportStatus();
   }
 
-  function report(isRacing: boolean): void {
-    const links = mesh.proved();
-    contacts.observe(links);
+  function reportStatus(): void {
+    const peers = mesh.listPeers();
+    peerHistory.recordPeers(peers);
     const status: BluetoothStatus = {
-      radio: state,
+      radio: radioState,
       advertising,
-      isRaceOn: isRacing,
-      scan: scanner.pace(),
-      scanFault: scanner.fault(),
-      ...contacts.status(links, state === 'on'),
+      scan: scanner.getMode(),
+      scanError: scanner.getError(),
+      ...peerHistory.getStatus(peers, radioState === 'on'),
     };
-    const text = JSON.stringify(status);
-    if (text === reported) return;
-    reported = text;
+    const json = JSON.stringify(status);
+    if (json === reportedJson) return;
+    reportedJson = json;
     onStatus(status);
   }
 
-  const stops = [
+  const server = peripheral?.openServer(keys.service, {
+    accept: mesh.accept,
+    onState(state) {
+      if (state !== advertising) diagnostics.logEvent('radio.advertising', { state });
+      advertising = state;
+      requestTick();
+    },
+  });
+
+  const subscriptions = [
     replica.subscribe((update) => {
-      mesh.follow(update);
-      contacts.follow(update);
-      // The screen shows a tap before any time goes on sending it.
-      void host.yieldToEventLoop().then(wake);
+      mesh.applyUpdate(update);
+      peerHistory.applyUpdate(update);
+      // The screen shows a tap before any time is spent on sending it.
+      void host.yieldToEventLoop().then(requestTick);
     }),
-    host.foreground.subscribe((isForeground) => (isForeground ? searchNow() : wake())),
-    central.watch((next) => {
-      state = next;
-      wake();
-      if (state === 'on') return;
+    foreground.subscribe((isForeground) => (isForeground ? restartScan() : requestTick())),
+    central.watchState((state) => {
+      diagnostics.logEvent('radio.state', { state });
+      radioState = state;
+      requestTick();
+      if (state === 'on') return mesh.reconnectRestored();
       mesh.closeAll('lost');
-      scanner.tick('off');
-    }),
-    peripheral?.serve(keys.service, {
-      accept: mesh.accept,
-      onTick: wake,
-      onState(next) {
-        advertising = next;
-        wake();
-      },
+      scanner.stop();
     }),
   ];
-  void contacts.loaded.then(wake);
+  void peerHistory.load().then(requestTick);
 
   return {
-    searchNow,
+    restartScan,
     stop(): void {
       if (isStopped) return;
       isStopped = true;
-      stopTimer?.();
-      scanner.tick('off');
+      cancelTimer?.();
+      scanner.stop();
       mesh.closeAll('leaving');
-      stops.forEach((stop) => stop?.());
+      server?.close();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   };
 }

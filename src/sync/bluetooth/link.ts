@@ -1,123 +1,175 @@
-// One connection's life: the handshake, the greeting, the exchange, and the heartbeat that shows it still works.
+// The state machine of one connection: handshaking → authenticating → syncing → closed. Any error or timeout
+// closes it, because a new link takes about two seconds and inherits no bad state.
 import type { Host } from '@/lib/ports';
-import { type ChannelSetting, type Ending, openChannel } from './channel';
-import { createExchange, type ExchangeSetting } from './exchange';
-import { createGreeting, type GreetingSetting } from './greeting';
-import type { About, Message } from './messages';
-import type { Pipe } from './radio';
+import { buildProofText, buildRegistrationMessage, storeRegistration, verifyHello } from './authentication';
+import type { Curves } from './curves';
+import { type CloseReason, decodeMessage, encodeMessage, type Message, WIRE_VERSION } from './messages';
+import { createHandshake, KEY_BYTES, type NoiseSession } from './noise';
+import { createPeer, type Peer, type PeerContext } from './peer';
+import { assertProtocol } from './protocolError';
+import type { LinkRole, Pipe, PipeListener } from './radio';
+import type { TeamKeys } from './teamKeys';
+import { TIMEOUT_MS } from './timeouts';
+import { createTransport } from './transport';
 
-const GREETING_MS = 10_000;
-const ANSWER_MS = 10_000;
-/** The lower device number asks first, so that a quiet link carries one question and not two. */
-export const HEARTBEAT_MS = { leader: 5000, follower: 7000 };
-const IDLE_MS = 1000;
-/** Each side tells its clock, and asks for itself whether the two agree, this often. */
-const REFRESH_MS = 30_000;
+/** Room for a registration; after authentication, for the ranges of a full log with every other number missing. */
+const MAX_MESSAGE_BYTES = { unauthenticated: 2048, authenticated: 128 * 1024 };
 
-/** Room for an admission; and once the peer is proved, for the ranges of a full log with every other number missing. */
-const MOST_MESSAGE_BYTES = { stranger: 2048, teammate: 128 * 1024 };
+type LinkState =
+  | { status: 'handshaking'; handshake: ReturnType<typeof createHandshake> }
+  | {
+      status: 'authenticating';
+      noise: NoiseSession;
+      ownHello: Message<'hello'>;
+      /** The hello of an unknown device, whose registration has been requested. */
+      pendingHello?: Message<'hello'>;
+      /** A peer that authenticates this phone first may already start to sync. */
+      pendingDigest?: Message<'digest'>;
+    }
+  | { status: 'syncing'; noise: NoiseSession; peer: Peer }
+  | { status: 'closed' };
 
-export interface LinkSetting extends ChannelSetting, GreetingSetting, ExchangeSetting {
-  host: Pick<Host, 'clock' | 'randomBytes' | 'yieldToEventLoop'>;
-  /** Milliseconds that never run backwards. */
-  elapsed(): number;
+type State<Status extends LinkState['status']> = Extract<LinkState, { status: Status }>;
+
+export interface LinkContext extends PeerContext {
+  host: PeerContext['host'] & Pick<Host, 'randomBytes' | 'yieldToEventLoop'>;
+  keys: TeamKeys;
+  curves: Curves;
 }
 
 interface LinkListener {
-  onProved(device: number): void;
-  onHeard(): void;
-  onEnd(ending: Ending): void;
+  onAuthenticated(peer: Peer): void;
+  onMessage(): void;
+  /** `peer` is null if the link closed before authentication. */
+  onClosed(reason: CloseReason, peer: Peer | null): void;
 }
 
 export type Link = ReturnType<typeof openLink>;
 
-export function openLink(pipe: Pipe, isPeripheral: boolean, setting: LinkSetting, listener: LinkListener) {
-  const { elapsed, host, replica } = setting;
-  const openedAt = elapsed();
-  /** `device` is null until it is proved. */
-  const peer = {
-    device: null as number | null,
-    heardAt: openedAt,
-    clockOffsetMs: 0,
-    links: 0,
-    isHidden: false,
+export function openLink(pipe: Pipe, role: LinkRole, context: LinkContext, listener: LinkListener) {
+  const { replica, host, keys, curves, getElapsedMs } = context;
+  const openedAt = getElapsedMs();
+  // The peripheral initiates, because only it learns when the subscription is active.
+  const isInitiator = role === 'peripheral';
+  const ephemeralSecret = host.randomBytes(KEY_BYTES);
+  let state: LinkState = {
+    status: 'handshaking',
+    handshake: createHandshake({ ...keys, curves, ephemeralSecret, isInitiator }),
   };
-  let activeAt = openedAt;
-  let refreshedAt = openedAt;
-  let told: About | null = null;
-  let isOpen = true;
-  /** A peer that has accepted this phone may start before this phone has accepted it. */
-  let earlyDigest: Message | null = null;
 
-  const send = (message: Message) => channel.send(message);
-  const exchange = createExchange(setting, send, pipe.frameBytes);
-  const greeting = createGreeting({ ...setting, about: tell }, isPeripheral, send);
-  const channel = openChannel(pipe, isPeripheral, setting, {
-    mostMessageBytes: () => MOST_MESSAGE_BYTES[peer.device === null ? 'stranger' : 'teammate'],
-    onActivity: () => void (activeAt = elapsed()),
-    onSecure: greeting.sayHello,
-    onMessage,
-    onEnd(ending) {
-      isOpen = false;
-      listener.onEnd(ending);
-    },
-  });
+  const isClosed = (): boolean => state.status === 'closed';
+  const getPeer = (): Peer | null => (state.status === 'syncing' ? state.peer : null);
+  const getMaxMessageBytes = () => MAX_MESSAGE_BYTES[getPeer() ? 'authenticated' : 'unauthenticated'];
+  const transport = createTransport(pipe, getElapsedMs, { isClosed, getMaxMessageBytes, handleBytes, close });
 
-  /** A hello counts the link that it is about to make. */
-  function tell(): About {
-    const about = setting.about();
-    told = peer.device === null ? { ...about, links: about.links + 1 } : about;
-    return told;
+  function send(message: Message): void {
+    if (state.status !== 'authenticating' && state.status !== 'syncing') return;
+    const { noise } = state;
+    transport.send(() => noise.seal(encodeMessage(message)));
   }
 
-  const isLeader = () => replica.credentials.device < (peer.device ?? 0);
-
-  async function greet(message: Message): Promise<void> {
-    const verdict = await greeting.hear(message);
-    if (verdict === 'refused') return channel.close(verdict);
-    if (verdict === null || !isOpen) return;
-    peer.device = verdict;
-    peer.heardAt = elapsed();
-    listener.onProved(verdict);
-    if (isLeader()) exchange.compare();
-    if (earlyDigest) await exchange.hear(earlyDigest, verdict);
+  async function sendHandshake({ handshake }: State<'handshaking'>): Promise<void> {
+    await host.yieldToEventLoop();
+    const bytes = handshake.write(Uint8Array.of(WIRE_VERSION));
+    transport.send(() => bytes);
   }
 
-  async function onMessage(message: Message): Promise<void> {
-    peer.heardAt = elapsed();
-    if (message.kind === 'hello' || message.kind === 'about') {
-      const { clock, links, isHidden } = message;
-      Object.assign(peer, { clockOffsetMs: clock - host.clock.now(), links, isHidden });
+  async function handleBytes(bytes: Uint8Array): Promise<void> {
+    if (state.status === 'closed') return;
+    if (state.status === 'handshaking') return completeHandshake(state, bytes);
+    const message = decodeMessage(state.noise.open(bytes));
+    if (message.kind === 'goodbye') return disconnect(message.reason);
+    if (message.kind === 'registrationRequest') send(buildRegistrationMessage(replica));
+    else if (state.status === 'authenticating') await authenticate(state, message);
+    else await state.peer.handleMessage(message);
+    listener.onMessage();
+  }
+
+  async function completeHandshake(current: State<'handshaking'>, bytes: Uint8Array): Promise<void> {
+    await host.yieldToEventLoop();
+    // Each side sends its highest version, and the lower of the two is used.
+    const [peerVersion = 0] = current.handshake.read(bytes);
+    assertProtocol(peerVersion >= WIRE_VERSION, 'unsupportedVersion');
+    if (!isInitiator) await sendHandshake(current);
+    await host.yieldToEventLoop();
+    if (isClosed()) return;
+
+    const noise = current.handshake.split();
+    const { device, secretKey } = replica.credentials;
+    const proof = curves.sign(buildProofText(noise.handshakeHash, role), secretKey);
+    const info = context.getOwnInfo();
+    const ownHello = { kind: 'hello', device, proof, ...info, linkCount: info.linkCount + 1 } as const;
+    state = { status: 'authenticating', noise, ownHello };
+    send(ownHello);
+  }
+
+  async function authenticate(current: State<'authenticating'>, message: Message): Promise<void> {
+    if (message.kind === 'info') return;
+    if (message.kind === 'digest') {
+      state = { ...current, pendingDigest: message };
+    } else if (current.pendingHello) {
+      assertProtocol(message.kind === 'registration', 'registrationExpected');
+      await storeRegistration(replica, current.pendingHello.device, message.change);
+      await startSyncing(current, current.pendingHello);
+    } else {
+      assertProtocol(message.kind === 'hello', 'helloExpected');
+      if (replica.team.devices.has(message.device)) return startSyncing(current, message);
+      state = { ...current, pendingHello: message };
+      send({ kind: 'registrationRequest' });
     }
-    if (message.kind === 'who') greeting.showAdmission();
-    else if (message.kind === 'digest' && peer.device === null) earlyDigest = message;
-    else if (message.kind !== 'about')
-      await (peer.device === null ? greet(message) : exchange.hear(message, peer.device));
-    listener.onHeard();
   }
 
-  return {
-    peer: peer as Readonly<typeof peer>,
-    openedAt,
-    exchange,
-    isLeader,
-    pipeListener: channel.pipeListener,
-    close: channel.close,
+  async function startSyncing(current: State<'authenticating'>, hello: Message<'hello'>): Promise<void> {
+    const { noise, ownHello, pendingDigest } = current;
+    await host.yieldToEventLoop();
+    if (isClosed()) return;
+    const proofText = buildProofText(noise.handshakeHash, role === 'central' ? 'peripheral' : 'central');
+    if (!verifyHello(replica, curves, hello, proofText)) return close('refused');
 
-    /** Silence counts only while an answer is owed, so a link between two sleeping phones lasts. */
+    const peer = createPeer(context, { hello, ownHello, transport, send, close });
+    state = { status: 'syncing', noise, peer };
+    host.diagnostics.logEvent('link.syncing', { ...describeLink(), frameBytes: pipe.getFrameBytes() });
+    listener.onAuthenticated(peer);
+    if (peer.isLeader) peer.syncSession.sendDigest();
+    if (pendingDigest) await peer.handleMessage(pendingDigest);
+  }
+
+  const describeLink = () => ({ role, device: getPeer()?.device, ageMs: getElapsedMs() - openedAt });
+
+  function enterClosedState(reason: CloseReason, error?: unknown): void {
+    const peer = getPeer();
+    host.diagnostics.logError('link.closed', error, { ...describeLink(), from: state.status, reason });
+    state = { status: 'closed' };
+    listener.onClosed(reason, peer);
+  }
+
+  /** Closes without a goodbye. */
+  function disconnect(reason: CloseReason, error?: unknown): void {
+    pipe.close();
+    enterClosedState(reason, error);
+  }
+
+  /** An iOS peripheral cannot disconnect, so it always sends a goodbye. A central does if `reason` informs the peer. */
+  function close(reason: CloseReason, error?: unknown): void {
+    if (state.status === 'closed') return;
+    const isFailure = reason === 'silent' || reason === 'broken';
+    if (reason === 'lost' || (role === 'central' && isFailure)) return disconnect(reason, error);
+    // Before the handshake completes, an empty message serves: it fails the peer's handshake.
+    const noise = state.status === 'handshaking' ? null : state.noise;
+    transport.sendAndClose(() => noise?.seal(encodeMessage({ kind: 'goodbye', reason })) ?? new Uint8Array());
+    enterClosedState(reason, error);
+  }
+
+  if (isInitiator) void sendHandshake(state);
+
+  const pipeListener: PipeListener = { onFrame: transport.handleFrame, onClose: () => close('lost') };
+  return {
+    pipeListener,
+    getPeer,
+    close,
     tick(): void {
-      const now = elapsed();
-      if (peer.device === null) return now - openedAt > GREETING_MS ? channel.close('silent') : undefined;
-      if (exchange.isWaiting() && now - activeAt > ANSWER_MS) return channel.close('silent');
-      exchange.flush();
-      const isStale = now - refreshedAt >= REFRESH_MS;
-      const isQuiet = now - peer.heardAt >= HEARTBEAT_MS[isLeader() ? 'leader' : 'follower'];
-      if (isStale) refreshedAt = now;
-      // Never while a backlog is moving: with many gaps, the ranges alone could fill a slow link.
-      const isIdle = now - activeAt >= IDLE_MS && !exchange.isWaiting();
-      if ((isQuiet && isIdle) || (isStale && exchange.isLevel())) exchange.compare();
-      const { links, isHidden } = setting.about();
-      if (isStale || links !== told?.links || isHidden !== told.isHidden) send({ kind: 'about', ...tell() });
+      if (state.status === 'syncing') state.peer.tick();
+      else if (getElapsedMs() - openedAt >= TIMEOUT_MS.authentication) close('silent');
     },
   };
 }

@@ -1,112 +1,129 @@
-// This phone's links to its teammates: it takes calls, makes them, and closes what is doubled, spare or revoked.
+// This phone's links to its teammates: accepts and makes connections, and closes duplicate, surplus and revoked ones.
+import { ownerOfDevice } from '@/domain/race';
 import type { Host } from '@/lib/ports';
 import type { Replica, Update } from '../replica';
-import { createAddressBook, type Entry } from './addressBook';
-import type { Ending } from './channel';
+import { type AddressEntry, createAddressBook } from './addressBook';
+import { createChunkAssembler } from './chunks';
+import { createConnector } from './connector';
 import type { Curves } from './curves';
-import { createDialler } from './dialler';
-import { createHoldings } from './holdings';
-import { type Link, type LinkSetting, openLink } from './link';
-import { spareLink, spareTwin } from './linkChoice';
-import { createPieces } from './pieces';
-import type { Central, Pipe, PipeListener } from './radio';
+import { createInventory } from './inventory';
+import { type Link, type LinkContext, openLink } from './link';
+import { selectDuplicate, selectSurplus } from './linkPolicy';
+import type { CloseReason } from './messages';
+import type { Peer } from './peer';
+import type { Central, Pipe, PipeListener, RadioMode } from './radio';
 import type { TeamKeys } from './teamKeys';
+import { TIMEOUT_MS } from './timeouts';
 
-/** A whole team may call at once. Past that, the call that has had longest to prove itself makes way. */
-const MOST_UNPROVED = 12;
+/** A whole team may connect at once. Beyond that, the oldest unauthenticated link is closed. */
+const MAX_UNAUTHENTICATED_LINKS = 12;
 
-interface MeshSetting {
+interface MeshOptions {
   replica: Replica;
   central: Central;
   keys: TeamKeys;
   curves: Curves;
-  host: Pick<Host, 'platform' | 'clock' | 'randomBytes' | 'foreground' | 'yieldToEventLoop'>;
-  elapsed(): number;
-  /** Something has happened that may make other things due. */
-  onEvent(): void;
-  /** A phone that was wanted could not be reached, or its link broke. */
-  onLoss(): void;
+  host: LinkContext['host'] & Pick<Host, 'platform'>;
+  getElapsedMs(): number;
+  requestTick(): void;
+  /** A connect failed, or a link closed that was still needed. */
+  onPeerLost(): void;
 }
 
-export function createMesh(setting: MeshSetting) {
-  const { replica, central, keys, host, elapsed, onEvent, onLoss } = setting;
+export function createMesh(options: MeshOptions) {
+  const { replica, central, keys, host, getElapsedMs, requestTick, onPeerLost } = options;
   /** Oldest first. */
   let links: readonly Link[] = [];
-  const proved = () => links.filter(({ peer }) => peer.device !== null);
-  const isHidden = () => host.platform === 'ios' && !host.foreground.isForeground();
-  /** From three to five quarters of the time, so that phones do not act in step. */
-  const jittered = (ms: number) => ms * (0.75 + (host.randomBytes(1)[0] ?? 0) / 512);
 
-  const holdings = createHoldings(replica.log);
-  const book = createAddressBook(elapsed, jittered);
-  const { service } = keys;
-  const { platform } = host;
-  const dialler = createDialler({
-    central,
-    service,
-    book,
-    platform,
-    elapsed,
-    jittered,
+  const listPeers = (): Peer[] => links.map((link) => link.getPeer()).filter((peer) => peer !== null);
+  const isHidden = () => host.platform === 'ios' && !host.foreground.isForeground();
+  const getVan = (device: number) => ownerOfDevice(replica.team, device)?.van;
+  const isInOtherVan = (device: number) => getVan(device) !== getVan(replica.credentials.device);
+  /** Scales `ms` by 0.75 to 1.25, so that phones do not act simultaneously. */
+  const addJitter = (ms: number) => ms * (0.75 + (host.randomBytes(1)[0] ?? 0) / 512);
+
+  const inventory = createInventory(replica.log);
+  const addressBook = createAddressBook(getElapsedMs, addJitter);
+  const connector = createConnector({
+    ...options,
+    service: keys.service,
+    addressBook,
+    addJitter,
+    isInOtherVan,
     accept,
-    onFail: onLoss,
+    onFailure: onPeerLost,
   });
-  const linkSetting: LinkSetting = {
-    ...setting,
-    holdings,
-    pieces: createPieces(),
-    about: () => ({
+  const linkContext: LinkContext = {
+    ...options,
+    inventory,
+    addChunk: createChunkAssembler(),
+    getOwnInfo: () => ({
       clock: Math.round(host.clock.now()),
-      links: new Set(proved().map(({ peer }) => peer.device)).size,
+      linkCount: new Set(listPeers().map(({ device }) => device)).size,
       isHidden: isHidden(),
     }),
   };
 
-  function accept(pipe: Pipe, dialled: Entry | null = null): PipeListener {
-    const link: Link = openLink(pipe, dialled === null, linkSetting, {
-      onProved(device) {
-        if (dialled) dialled.device = device;
-        const twin = links.find((other) => other !== link && other.peer.device === device);
-        if (twin && link.isLeader()) spareTwin(twin, link, elapsed()).close('duplicate');
+  /** `entry` is null for an incoming connection. */
+  function accept(pipe: Pipe, entry: AddressEntry | null = null): PipeListener {
+    const link: Link = openLink(pipe, entry ? 'central' : 'peripheral', linkContext, {
+      onAuthenticated(peer) {
+        if (entry) addressBook.recordIdentity(entry, peer.device);
+        const existing = listPeers().find((other) => other !== peer && other.device === peer.device);
+        if (existing && peer.isLeader) selectDuplicate(existing, peer, getElapsedMs()).close('duplicate');
       },
-      onHeard: onEvent,
-      onEnd(ending) {
+      onMessage: requestTick,
+      onClosed(reason, peer) {
         links = links.filter((other) => other !== link);
-        book.noteEnding(ending, link.peer.device, dialled);
-        if (ending === 'duplicate' || ending === 'crowded' || ending === 'refused') onEvent();
-        else onLoss();
+        addressBook.recordClose(reason, peer?.device ?? null, entry);
+        if (reason === 'duplicate' || reason === 'crowded' || reason === 'refused') requestTick();
+        else onPeerLost();
       },
     });
     links = [...links, link];
-    links
-      .filter(({ peer }) => peer.device === null)
-      .at(-1 - MOST_UNPROVED)
-      ?.close('crowded');
+    const unauthenticated = links.filter((other) => !other.getPeer());
+    if (unauthenticated.length > MAX_UNAUTHENTICATED_LINKS) unauthenticated[0]?.close('crowded');
     return link.pipeListener;
+  }
+
+  function closeAll(reason: CloseReason): void {
+    connector.cancelAll();
+    links.forEach((link) => link.close(reason));
+  }
+
+  /** Neither of two suspended iPhones would wake at the end of race hours to close the link between them. */
+  function closeIdleHiddenPeers(): void {
+    for (const peer of listPeers())
+      if (peer.getInfo().isHidden && peer.getIdleMs() >= TIMEOUT_MS.idle) peer.close('leaving');
   }
 
   return {
     accept,
-    proved,
-    sight: book.sight,
+    listPeers,
+    recordDiscovery: addressBook.recordDiscovery,
+    closeAll,
 
-    /** Call as the log changes, so that nothing more goes to a phone once its revocation is known. */
-    follow(update: Update): void {
-      holdings.follow(update);
-      for (const { peer, close } of links)
-        if (peer.device !== null && replica.team.devices.get(peer.device)?.revoked) close('refused');
+    reconnectRestored(): void {
+      const addresses = central.releaseRestoredConnections();
+      addresses.forEach(addressBook.recordLostAddress);
+      if (addresses.length > 0) host.diagnostics.logEvent('radio.restored', { peerCount: addresses.length });
     },
 
-    tick(mayDial: boolean): void {
+    /** Call synchronously as the log changes, so that nothing is sent to a device after its revocation. */
+    applyUpdate(update: Update): void {
+      inventory.applyUpdate(update);
+      for (const peer of listPeers())
+        if (replica.team.devices.get(peer.device)?.revoked) peer.close('refused');
+    },
+
+    tick(mode: RadioMode): void {
+      if (mode === 'off' || mode === 'standby') return closeAll('leaving');
       links.forEach((link) => link.tick());
-      spareLink(proved(), isHidden(), elapsed())?.close('crowded');
-      if (mayDial) dialler.tick(links);
-    },
-
-    closeAll(ending: Ending): void {
-      dialler.hangUp();
-      links.forEach((link) => link.close(ending));
-      book.clear();
+      if (mode === 'closing') closeIdleHiddenPeers();
+      selectSurplus(listPeers(), { now: getElapsedMs(), isHidden: isHidden(), isInOtherVan })?.close(
+        'crowded',
+      );
+      connector.tick(listPeers(), links.length, host.platform === 'ios' && mode === 'active');
     },
   };
 }

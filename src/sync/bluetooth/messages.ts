@@ -1,54 +1,57 @@
-// Everything that phones say once a link is encrypted. A message is its kind, then its fields, in MessagePack.
-// The order of the kinds and of their fields is part of version 1.
+// The messages of an encrypted link. A message is its kind's index, then its fields, in MessagePack. The order of
+// the kinds and of their fields, and the goodbye reasons, are part of version 1.
 import { decodeMulti, Encoder } from '@msgpack/msgpack';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { SIGNATURE_BYTES } from '@shared/change';
 import { limits } from '@shared/limits';
-import { insist } from './breach';
+import { assertProtocol } from './protocolError';
 
 export const WIRE_VERSION = 1;
 export const DIGEST_BYTES = 8;
 
 const count = z.int().nonnegative();
 const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
-const sized = (length: number) => bytes.refine((value) => value.length === length);
+const defineFixedBytes = (length: number) => bytes.refine((value) => value.length === length);
 
-const parting = z.enum(['duplicate', 'crowded', 'leaving', 'refused', 'silent', 'broken']);
-/** `isHidden` marks a locked iPhone, which another locked iPhone could not find again. */
-const about = { clock: z.int(), links: count, isHidden: z.boolean() };
+const goodbyeReason = z.enum(['duplicate', 'crowded', 'leaving', 'refused', 'silent', 'broken']);
+/** `isHidden` marks a locked iPhone, which only an iPhone in use can discover. */
+const senderInfo = { clock: z.int(), linkCount: count, isHidden: z.boolean() };
 
-const shapes = {
-  hello: z.object({ device: count, proof: sized(SIGNATURE_BYTES), ...about }),
-  who: z.object({}),
-  admission: z.object({ change: bytes }),
-  about: z.object(about),
-  goodbye: z.object({ parting }),
-  digest: z.object({ digest: sized(DIGEST_BYTES) }),
-  same: z.object({}),
-  ranges: z.object({ isReply: z.boolean(), ranges: z.array(z.union([count, z.array(count)])) }),
+export const packedRangesSchema = z.array(z.union([count, z.array(count)]));
+
+const schemas = {
+  hello: z.object({ device: count, proof: defineFixedBytes(SIGNATURE_BYTES), ...senderInfo }),
+  registrationRequest: z.object({}),
+  registration: z.object({ change: bytes }),
+  info: z.object(senderInfo),
+  goodbye: z.object({ reason: goodbyeReason }),
+  digest: z.object({ digest: defineFixedBytes(DIGEST_BYTES) }),
+  digestMatch: z.object({}),
+  ranges: z.object({ isFinal: z.boolean(), ranges: packedRangesSchema }),
   batch: z.object({ packed: bytes }),
-  piece: z.object({ id: z.string().max(24), total: count, offset: count, part: bytes }),
+  chunk: z.object({ id: z.string().max(24), total: count, offset: count, part: bytes }),
   resume: z.object({ offset: count }),
   stored: z.object({}),
-  unsaved: z.object({}),
+  storeFailed: z.object({}),
 };
 
-type Kind = keyof typeof shapes;
+type Kind = keyof typeof schemas;
 type Fields<Shape> = { [F in keyof Shape]: z.output<Shape[F]> };
 export type Message<K extends Kind = Kind> = {
-  [T in K]: { kind: T } & Fields<(typeof shapes)[T]['shape']>;
+  [T in K]: { kind: T } & Fields<(typeof schemas)[T]['shape']>;
 }[K];
-export type Send = (message: Message) => void;
-export type Parting = z.output<typeof parting>;
-export type About = z.output<typeof shapes.about>;
+export type SendMessage = (message: Message) => void;
+export type SenderInfo = z.output<typeof schemas.info>;
+/** `lost` means that the radio connection ended. The other reasons are sent in a goodbye. */
+export type CloseReason = z.output<typeof goodbyeReason> | 'lost';
 
-const kinds = Object.keys(shapes) as Kind[];
+const kinds = Object.keys(schemas) as Kind[];
 const encoder = new Encoder();
 
 export function encodeMessage(message: Message): Uint8Array {
   const values: Record<string, unknown> = message;
-  const fields = Object.keys(shapes[message.kind].shape);
+  const fields = Object.keys(schemas[message.kind].shape);
   const sequence = [kinds.indexOf(message.kind), ...fields.map((field) => values[field])];
   return concatBytes(...sequence.map((value) => encoder.encode(value)));
 }
@@ -57,7 +60,7 @@ export function encodeMessage(message: Message): Uint8Array {
 export function decodeMessage(encoded: Uint8Array): Message {
   const [number, ...values] = decodeMulti(encoded, { maxArrayLength: 4 * limits.changes, maxMapLength: 0 });
   const kind = kinds.find((_, index) => index === number);
-  insist(kind !== undefined, 'a message is of a known kind');
-  const fields = Object.keys(shapes[kind].shape).map((field, index) => [field, values[index]]);
-  return { ...shapes[kind].parse(Object.fromEntries(fields)), kind } as Message;
+  assertProtocol(kind !== undefined, 'unknownMessageKind');
+  const fields = Object.keys(schemas[kind].shape).map((field, index) => [field, values[index]]);
+  return { ...schemas[kind].parse(Object.fromEntries(fields)), kind } as Message;
 }

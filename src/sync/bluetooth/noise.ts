@@ -24,7 +24,7 @@ function createCipher(key: Uint8Array) {
   };
 }
 
-export interface Session {
+export interface NoiseSession {
   seal(plain: Uint8Array): Uint8Array;
   /** Throws unless this is the very next message that the other side sealed. */
   open(sealed: Uint8Array): Uint8Array;
@@ -98,7 +98,7 @@ export function createHandshake({
       return payload;
     },
 
-    split(): Session {
+    split(): NoiseSession {
       const output = derive(new Uint8Array(), 2);
       return {
         seal: createCipher(output(isInitiator ? 0 : 1)).seal,

@@ -1,104 +1,96 @@
-// Sends one peer what it lacks, most urgent first. One small batch is out at a time and is stored before the next
-// goes, so a cut loses about a second's work and a new tap never queues behind a backlog.
-import { compareChanges, type Change } from '@shared/change';
-import { getServerPatches } from '../changeLog';
-import { MOST_BATCH_CHANGES, packBatch } from './batches';
-import { insist } from './breach';
-import { filledBy, type Holdings } from './holdings';
-import type { Message, Send } from './messages';
-import { includes, type Ranges, withNumbers } from './ranges';
+// Sends one peer the changes that it lacks. One small batch is in flight at a time and is stored before the next
+// is sent, so a disconnection loses about a second's transfer and a new tap never waits behind a backlog.
+import { type Change, compareChanges } from '@shared/change';
+import { MAX_BATCH_CHANGES, packBatch } from './batches';
+import type { Inventory } from './inventory';
+import type { Message, SendMessage } from './messages';
+import { assertProtocol } from './protocolError';
+import { includes, type Ranges } from './ranges';
+import { sortForSending } from './sendOrder';
 
 /** At two 30 ms intervals for each write, this many frames take a second. */
 const BATCH_FRAMES = 16;
-const MOST_BATCH_BYTES = 4096;
+const MAX_BATCH_BYTES = 4096;
 
-/** Admissions and voids decide what the rest mean. Handoffs are what a van is waiting for. */
-function urgency(change: Change): number {
-  if (getServerPatches(change, 'devices').length + getServerPatches(change, 'voids').length > 0) return 2;
-  return change.patches.some(({ table }) => table === 'handoffs') ? 1 : 0;
-}
+/** A tap is sent on every link, and a course in many chunks. Either is deflated once. */
+const packedChanges = new WeakMap<Change, Uint8Array>();
 
-const mostUrgentLast = (changes: Change[]): Change[] =>
-  changes
-    .map((change) => ({ change, urgency: urgency(change) }))
-    .sort((a, b) => a.urgency - b.urgency || compareChanges(b.change, a.change))
-    .map(({ change }) => change);
-
-/** A tap goes down every link, and a course goes in many pieces. Either is deflated once. */
-const packedAlone = new WeakMap<Change, Uint8Array>();
-
-function packAlone(change: Change): Uint8Array {
-  const packed = packedAlone.get(change) ?? packBatch([change.bytes]);
-  packedAlone.set(change, packed);
+function packSingleChange(change: Change): Uint8Array {
+  const packed = packedChanges.get(change) ?? packBatch([change.bytes]);
+  packedChanges.set(change, packed);
   return packed;
 }
 
-export function createOutbox(holdings: Holdings, send: Send, frameBytes: () => number) {
-  /** What the peer is known to have stored. Null until it has said. */
-  let theirs: Ranges | null = null;
-  let backlog: { changes: Change[]; of: Ranges } | null = null;
-  let unanswered: Change[] | null = null;
-  let large: { change: Change; offset: number } | null = null;
-  /** The peer could not store the last batch. The next comparison tries again. */
+export function createOutbox(
+  inventory: Inventory,
+  ownDevice: number,
+  send: SendMessage,
+  getFrameBytes: () => number,
+) {
+  /** `stack` has the next change last, and is valid while the inventory still equals `ownRanges`. */
+  let backlog: { stack: Change[]; ownRanges: Ranges } | null = null;
+  let inFlight: Change[] | null = null;
+  let chunkCursor: { change: Change; offset: number } | null = null;
+  /** The peer could not store the last batch. */
   let isPaused = false;
 
-  function takeBatch(known: Ranges, mostBytes: number): Change[] {
-    if (backlog?.of !== holdings.ranges())
-      backlog = { changes: mostUrgentLast(holdings.lackedBy(known)), of: holdings.ranges() };
-    const { changes } = backlog;
+  function takeBatch(peerRanges: Ranges, maxBytes: number): Change[] {
+    const ownRanges = inventory.getRanges();
+    if (backlog?.ownRanges !== ownRanges)
+      backlog = { stack: sortForSending(inventory.listMissing(peerRanges), ownDevice).reverse(), ownRanges };
+    const { stack } = backlog;
     const batch: Change[] = [];
-    let room = mostBytes;
-    for (let next = changes.at(-1); next && batch.length < MOST_BATCH_CHANGES; next = changes.at(-1)) {
-      if (!includes(known, next)) {
-        room -= next.bytes.length;
-        if (room < 0 && batch.length > 0) break;
+    let remainingBytes = maxBytes;
+    for (let next = stack.at(-1); next && batch.length < MAX_BATCH_CHANGES; next = stack.at(-1)) {
+      if (!includes(peerRanges, next)) {
+        remainingBytes -= next.bytes.length;
+        if (remainingBytes < 0 && batch.length > 0) break;
         batch.push(next);
       }
-      changes.pop();
+      stack.pop();
     }
-    return batch;
+    return batch.sort(compareChanges);
   }
 
-  function flush(): void {
-    if (!theirs || unanswered || isPaused) return;
-    const mostBytes = Math.min(BATCH_FRAMES * frameBytes(), MOST_BATCH_BYTES);
-    const batch = takeBatch(theirs, mostBytes);
-    const [change] = batch;
-    if (!change) return;
-    unanswered = batch;
-    const packed = batch.length > 1 ? packBatch(batch.map(({ bytes }) => bytes)) : packAlone(change);
-    if (batch.length > 1 || packed.length <= mostBytes) return send({ kind: 'batch', packed });
-    if (large?.change !== change) large = { change, offset: 0 };
-    const { offset } = large;
-    const part = packed.subarray(offset, offset + mostBytes);
-    send({ kind: 'piece', id: change.id, total: packed.length, offset, part });
-    backlog?.changes.push(change);
-  }
-
-  function credit(changes: readonly Change[]): void {
-    theirs &&= withNumbers(theirs, filledBy(changes));
+  function sendChunk(change: Change, packed: Uint8Array, maxBytes: number): void {
+    if (chunkCursor?.change !== change) chunkCursor = { change, offset: 0 };
+    const { offset } = chunkCursor;
+    const part = packed.subarray(offset, offset + maxBytes);
+    send({ kind: 'chunk', id: change.id, total: packed.length, offset, part });
+    backlog?.stack.push(change);
   }
 
   return {
-    flush,
-    /** Notes that the peer holds these, so that they are not sent to it. */
-    credit,
-    theirs: (): Ranges | null => theirs,
-    isWaiting: (): boolean => unanswered !== null,
+    isAwaitingResponse: (): boolean => inFlight !== null,
 
-    /** Takes the peer's own word for all that it holds. */
-    reset(ranges: Ranges): void {
-      theirs = ranges;
+    flush(peerRanges: Ranges): void {
+      if (inFlight || isPaused) return;
+      const maxBytes = Math.min(BATCH_FRAMES * getFrameBytes(), MAX_BATCH_BYTES);
+      const batch = takeBatch(peerRanges, maxBytes);
+      const [first] = batch;
+      if (!first) return;
+      inFlight = batch;
+      if (batch.length > 1)
+        return send({ kind: 'batch', packed: packBatch(batch.map(({ bytes }) => bytes)) });
+      const packed = packSingleChange(first);
+      if (packed.length <= maxBytes) send({ kind: 'batch', packed });
+      else sendChunk(first, packed, maxBytes);
+    },
+
+    /** Call when the peer has reported its ranges. It also retries after a `storeFailed`. */
+    reset(): void {
       backlog = null;
       isPaused = false;
     },
 
-    hear(answer: Message<'stored' | 'resume' | 'unsaved'>): void {
-      insist(unanswered !== null, 'an answer follows a batch');
-      if (answer.kind === 'stored') credit(unanswered);
-      if (answer.kind === 'resume' && large) large.offset = answer.offset;
-      isPaused = answer.kind === 'unsaved';
-      unanswered = null;
+    /** Returns the changes that `response` confirms as stored. */
+    handleResponse(response: Message<'stored' | 'resume' | 'storeFailed'>): Change[] {
+      const batch = inFlight;
+      assertProtocol(batch !== null, 'unexpectedBatchResponse');
+      inFlight = null;
+      isPaused = response.kind === 'storeFailed';
+      if (response.kind === 'resume' && chunkCursor) chunkCursor.offset = response.offset;
+      return response.kind === 'stored' ? batch : [];
     },
   };
 }

@@ -1,6 +1,6 @@
 // A set of change numbers. A log can have gaps, so each device has a list of runs: [from, to, from, to, …].
 import type { ChangeNumber } from '@shared/ids';
-import { insist } from './breach';
+import { assertProtocol } from './protocolError';
 import type { Message } from './messages';
 
 /** Never changed in place. Runs ascend and never touch, so equal sets have equal lists. */
@@ -9,7 +9,7 @@ export type Ranges = ReadonlyMap<number, readonly number[]>;
 export type PackedRanges = Message<'ranges'>['ranges'];
 
 /** The index of the first run that ends at or after `seq`. */
-function runReaching(runs: readonly number[], seq: number): number {
+function findRunIndex(runs: readonly number[], seq: number): number {
   let low = 0;
   for (let high = runs.length / 2; low < high;) {
     const middle = (low + high) >> 1;
@@ -21,7 +21,7 @@ function runReaching(runs: readonly number[], seq: number): number {
 
 export function includes(ranges: Ranges, { device, seq }: ChangeNumber): boolean {
   const runs = ranges.get(device) ?? [];
-  return (runs[runReaching(runs, seq)] ?? Infinity) <= seq;
+  return (runs[findRunIndex(runs, seq)] ?? Infinity) <= seq;
 }
 
 export function withNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): Ranges {
@@ -29,7 +29,7 @@ export function withNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): R
   for (const { device, seq } of numbers) {
     const runs = changed.get(device) ?? [...(ranges.get(device) ?? [])];
     changed.set(device, runs);
-    const start = runReaching(runs, seq - 1);
+    const start = findRunIndex(runs, seq - 1);
     let end = start;
     while ((runs[end] ?? Infinity) <= seq + 1) end += 2;
     const touching = runs.slice(start, end);
@@ -39,14 +39,17 @@ export function withNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): R
 }
 
 /** The runs of `ranges` that `other` lacks. The work depends on the number of runs, never on their length. */
-export function difference(ranges: Ranges, other: Ranges): { device: number; from: number; to: number }[] {
+export function subtractRanges(
+  ranges: Ranges,
+  other: Ranges,
+): { device: number; from: number; to: number }[] {
   const lacking = [];
   for (const [device, runs] of ranges) {
     const theirs = other.get(device) ?? [];
     for (let index = 0; index < runs.length; index += 2) {
       let from = runs[index] ?? 0;
       const to = runs[index + 1] ?? 0;
-      for (let at = runReaching(theirs, from); from <= to; at += 2) {
+      for (let at = findRunIndex(theirs, from); from <= to; at += 2) {
         const heldFrom = theirs[at] ?? Infinity;
         if (heldFrom > from) lacking.push({ device, from, to: Math.min(to, heldFrom - 1) });
         from = (theirs[at + 1] ?? Infinity) + 1;
@@ -56,25 +59,39 @@ export function difference(ranges: Ranges, other: Ranges): { device: number; fro
   return lacking;
 }
 
-export const areEqual = (a: Ranges, b: Ranges): boolean =>
-  a === b || (difference(a, b).length === 0 && difference(b, a).length === 0);
+/** How many numbers of `ranges` are not in `other`. */
+export const countMissing = (ranges: Ranges, other: Ranges): number =>
+  subtractRanges(ranges, other).reduce((sum, { from, to }) => sum + to - from + 1, 0);
 
-/** By device number. The usual case, 1 to n with no gap, is n alone. */
+export const areEqual = (a: Ranges, b: Ranges): boolean =>
+  a === b || (subtractRanges(a, b).length === 0 && subtractRanges(b, a).length === 0);
+
+/** A restored server continues from a random device number, which may be large. */
+const MAX_INDEXED_DEVICE = 255;
+
+/**
+ * Each device's runs, at the index of its number; the usual case, 1 to n with no gap, is n alone. The runs of a device
+ * above `MAX_INDEXED_DEVICE` are appended with its number first, which makes their length odd.
+ */
 export function packRanges(ranges: Ranges): PackedRanges {
-  return Array.from({ length: Math.max(-1, ...ranges.keys()) + 1 }, (_, device) => {
-    const runs = ranges.get(device) ?? [];
+  const lastIndex = Math.max(-1, ...[...ranges.keys()].filter((device) => device <= MAX_INDEXED_DEVICE));
+  const packed: PackedRanges = Array(lastIndex + 1).fill(0);
+  for (const [device, runs] of ranges) {
     const [from = 1, to = 0] = runs;
-    return from === 1 && runs.length <= 2 ? to : [...runs];
-  });
+    if (device > MAX_INDEXED_DEVICE) packed.push([device, ...runs]);
+    else packed[device] = from === 1 && runs.length <= 2 ? to : [...runs];
+  }
+  return packed;
 }
 
 export function unpackRanges(packed: PackedRanges): Ranges {
   const ranges = new Map<number, number[]>();
-  packed.forEach((entry, device) => {
+  packed.forEach((entry, entryIndex) => {
     if (entry === 0) return;
-    const runs = typeof entry === 'number' ? [1, entry] : entry;
-    const ascend = runs.every((seq, index) => seq >= (runs[index - 1] ?? -1) + (index % 2 === 0 ? 2 : 0));
-    insist(ascend && runs.length % 2 === 0, 'runs ascend');
+    const values = typeof entry === 'number' ? [1, entry] : entry;
+    const [device = 0, ...runs] = values.length % 2 === 0 ? [entryIndex, ...values] : values;
+    const isSorted = runs.every((seq, index) => seq >= (runs[index - 1] ?? -1) + (index % 2 === 0 ? 2 : 0));
+    assertProtocol(isSorted, 'unsortedRanges');
     ranges.set(device, runs);
   });
   return ranges;

@@ -4,8 +4,8 @@ import { createScanner } from './scanner';
 test('setting the clock forward wins no more scan starts than Android allows', () => {
   const scan = jest.fn(() => () => {});
   let second = 0;
-  const times = { elapsed: () => second * HOUR_MS, uptime: () => second * 1000 };
-  const scanner = createScanner({ scan }, 'service', times, () => {});
-  for (; second < 30; second++) scanner.tick('hard');
+  const host = { platform: 'android', clock: { uptime: () => second * 1000 } };
+  const scanner = createScanner({ central: { scan }, host, getElapsedMs: () => second * HOUR_MS });
+  for (; second < 30; second++) scanner.tick('lowLatency');
   expect(scan).toHaveBeenCalledTimes(4);
 });

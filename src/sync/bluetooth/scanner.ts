@@ -1,64 +1,70 @@
-// Keeps a scan running at the pace that is wanted, within what phones allow.
-import type { Unsubscribe } from '@/lib/ports';
-import type { Central, ScanFault, ScanPace } from './radio';
+// Keeps a scan running in the requested mode, within each platform's limits.
+import type { Host, Unsubscribe } from '@/lib/ports';
+import type { Central, ScanError, ScanMode } from './radio';
 
-/** A gentle scan on iOS reports each phone once, and Android lets a long scan go quiet. A new one mends both. */
-const RENEW_MS = 30_000;
+/** A balanced scan on iOS reports each phone once, and Android stops reporting during a long scan. */
+const RESTART_MS = 30_000;
 const RETRY_MS = 10_000;
-/** Android ignores a sixth start in 30 seconds, and says nothing. One is left over for the next team opened. */
-const STARTS = { most: 4, withinMs: 31_000 };
+/** An error is cleared once a later scan has run this long, so that the warning does not flicker on each retry. */
+const ERROR_CLEAR_MS = 1000;
+/** Android rejects a sixth start in 30 seconds. One is reserved for the next team opened. */
+const ANDROID_START_LIMIT = { count: 4, windowMs: 31_000 };
 
-export function createScanner(
-  central: Central,
-  service: string,
-  { elapsed, uptime }: Record<'elapsed' | 'uptime', () => number>,
-  onSighting: (address: string) => void,
-) {
-  let running: { pace: ScanPace; startedAt: number; stop: Unsubscribe } | null = null;
-  let fault: ScanFault | null = null;
-  let faultAt = 0;
-  let starts: number[] = [];
-  let isRenewalWanted = false;
+interface ScannerOptions {
+  central: Central;
+  service: string;
+  host: Pick<Host, 'platform' | 'clock' | 'diagnostics'>;
+  getElapsedMs(): number;
+  onDiscovered(address: string): void;
+}
 
-  function stop(): void {
-    running?.stop();
-    running = null;
+export function createScanner({ central, service, host, getElapsedMs, onDiscovered }: ScannerOptions) {
+  let scan: { mode: ScanMode; startedAt: number; stop: Unsubscribe } | null = null;
+  let failure: { error: ScanError; at: number } | null = null;
+  let startUptimes: number[] = [];
+  let isRestartRequested = false;
+
+  function isStartDue(mode: ScanMode, now: number): boolean {
+    if (!scan || isRestartRequested) return true;
+    // A change to `balanced` waits for the next restart, so that an unstable link does not exhaust the start limit.
+    if (mode === 'lowLatency' && scan.mode !== mode) return true;
+    return now - scan.startedAt >= (failure ? RETRY_MS : RESTART_MS);
   }
 
-  function isDue(pace: ScanPace, now: number): boolean {
-    if (!running || isRenewalWanted) return true;
-    // Easing off waits for the next renewal, so that a link which comes and goes does not use up the starts.
-    return (
-      (pace === 'hard' && running.pace !== pace) || now - running.startedAt >= (fault ? RETRY_MS : RENEW_MS)
-    );
+  function reserveStart(): boolean {
+    if (host.platform !== 'android') return true;
+    const uptime = host.clock.uptime();
+    startUptimes = startUptimes.filter((startedAt) => uptime - startedAt < ANDROID_START_LIMIT.windowMs);
+    if (startUptimes.length >= ANDROID_START_LIMIT.count) return false;
+    startUptimes.push(uptime);
+    return true;
   }
 
-  function onFault(cause: ScanFault): void {
-    fault = cause;
-    faultAt = elapsed();
+  function onError(error: ScanError): void {
+    if (error !== failure?.error) host.diagnostics.logEvent('radio.scanFailed', { error });
+    failure = { error, at: getElapsedMs() };
   }
 
   return {
-    pace: (): ScanPace | 'off' => running?.pace ?? 'off',
-    fault: (): ScanFault | null => fault,
-    /** Has every phone in range reported afresh, as soon as a start is allowed. */
-    renew: (): void => void (isRenewalWanted = true),
+    getMode: (): ScanMode | 'off' => scan?.mode ?? 'off',
+    getError: (): ScanError | null => failure?.error ?? null,
+    /** A restart reports every phone in range again. */
+    requestRestart: (): void => void (isRestartRequested = true),
 
-    tick(pace: ScanPace | 'off'): void {
-      const now = elapsed();
-      if (pace === 'off') {
-        fault = null;
-        return stop();
-      }
-      // A fault stands until a later scan has run without one, so that the warning does not flicker on each retry.
-      if (running && running.startedAt > faultAt && now - running.startedAt >= 1000) fault = null;
-      if (!isDue(pace, now)) return;
-      starts = starts.filter((at) => uptime() - at < STARTS.withinMs);
-      if (starts.length >= STARTS.most) return;
-      stop();
-      starts.push(uptime());
-      isRenewalWanted = false;
-      running = { pace, startedAt: now, stop: central.scan(service, pace, { onSighting, onFault }) };
+    stop(): void {
+      scan?.stop();
+      scan = null;
+      failure = null;
+    },
+
+    tick(mode: ScanMode): void {
+      const now = getElapsedMs();
+      if (scan && failure && scan.startedAt > failure.at && now - scan.startedAt >= ERROR_CLEAR_MS)
+        failure = null;
+      if (!isStartDue(mode, now) || !reserveStart()) return;
+      scan?.stop();
+      isRestartRequested = false;
+      scan = { mode, startedAt: now, stop: central.scan(service, mode, { onDiscovered, onError }) };
     },
   };
 }

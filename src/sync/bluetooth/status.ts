@@ -1,19 +1,19 @@
-// What the Sync screen and the badge are told.
+// The state that the Sync screen and the badge display.
+import type { AdvertisingState, RadioState, ScanError, ScanMode } from './radio';
 import type { PackedRanges } from './ranges';
-import type { AdvertisingState, RadioState, ScanFault, ScanPace } from './radio';
 
 export interface PeerStatus {
   device: number;
-  /** It proved its key, and was heard in the last 15 seconds. */
+  /** It sent an authenticated message in the last 15 seconds. */
   isNear: boolean;
   /** It is linked now, and each phone holds all that the other does. */
-  isInStep: boolean;
-  /** By this phone's clock. */
-  lastHeardAt: number;
-  /** How far its clock is ahead of this phone's. Null if it has not been heard lately. */
+  isSynced: boolean;
+  /** The time of its last message, by this phone's clock. */
+  lastSeenAt: number;
+  /** How far its clock is ahead of this phone's. Null if the measurement has expired. */
   clockOffsetMs: number | null;
-  /** It holds a different change under a number that this phone holds too. Only the server can settle that. */
-  hasClash: boolean;
+  /** It holds a different change under a number that this phone holds too. Only the server can resolve that. */
+  hasConflict: boolean;
   /** The change numbers that it has confirmed storing, as of the last contact. */
   heldRanges: PackedRanges;
 }
@@ -21,22 +21,19 @@ export interface PeerStatus {
 export interface BluetoothStatus {
   radio: RadioState;
   advertising: AdvertisingState;
-  /** While it is, the phone searches from a pocket too. */
-  isRaceOn: boolean;
-  scan: ScanPace | 'off';
-  scanFault: ScanFault | null;
-  /** Every teammate's phone that this one has ever heard, by device number, less those since revoked. */
+  scan: ScanMode | 'off';
+  scanError: ScanError | null;
+  /** Every unrevoked phone that this one has ever authenticated, by device number. */
   peers: readonly PeerStatus[];
   /** The ids of this phone's own changes that neither a teammate nor the server is known to have stored. */
   unshared: readonly string[];
 }
 
-export const startingStatus: BluetoothStatus = {
+export const initialStatus: BluetoothStatus = {
   radio: 'starting',
   advertising: 'starting',
-  isRaceOn: false,
   scan: 'off',
-  scanFault: null,
+  scanError: null,
   peers: [],
   unshared: [],
 };

@@ -1,7 +1,7 @@
-import { p95Of, radioTrials } from '@dev/bench/radio';
+import { measureP95Sec, radioMetrics } from '@dev/bench/radio';
 import { USUAL_MTU, wireTargets } from '@dev/bench/wire';
-import { allAgree, createScene } from '@dev/radio/scene';
-import { teamOf } from '@dev/radio/trials';
+import { areAllSynced, createScene } from '@dev/radio/scene';
+import { countOffRaceFrames, getTestTeam, pairings } from '@dev/radio/trials';
 import { countWire } from '@dev/radio/wireCounts';
 import { signFixture } from '@dev/radio/wireFixture';
 import { testWithData } from '@dev/testing/testWithData';
@@ -11,15 +11,19 @@ testWithData('bytes on the air are within their targets', async () => {
   for (const [work, target] of wireTargets) expect(counts[work]).toBeLessThanOrEqual(target);
 });
 
-test.each(radioTrials.filter(({ target }) => target))(
+test.each(radioMetrics.filter(({ target }) => target))(
   '$key is at most $target',
-  async ({ trial, runs, target }) => {
-    expect(await p95Of(trial, runs / 8, 'test')).toBeLessThanOrEqual(target);
+  async ({ trials, runCount, target }) => {
+    expect(await measureP95Sec(trials, runCount / 8, 'test')).toBeLessThanOrEqual(target);
   },
 );
 
+test.each(Object.entries(pairings))('radio.offRaceFrames is 0 for %s', async (_, pairing) => {
+  expect(await countOffRaceFrames(pairing)).toBe(0);
+});
+
 test('a tap is saved at once, and sent, while a whole race is being verified', async () => {
-  const team = teamOf(12);
+  const team = getTestTeam(12);
   const scene = createScene({ team, slow: true });
   const full = await scene.phone(0);
   const late = await scene.phone(1, {
@@ -27,7 +31,7 @@ test('a tap is saved at once, and sent, while a whole race is being verified', a
   });
   const frames = scene.air.capture();
   // The first full batch has arrived when a short frame follows a run of full ones.
-  await scene.until(
+  await scene.waitUntil(
     () =>
       frames.at(-3)?.bytes.length === 182 &&
       frames.at(-1).bytes.length < 182 &&
@@ -38,6 +42,6 @@ test('a tap is saved at once, and sent, while a whole race is being verified', a
   // The clock stands still here, so the save would never end if it waited for a single check.
   const tap = await scene.tap(late, 0);
   expect(late.replica.log.changes).toHaveLength(4);
-  expect(await scene.until(() => full.holds(tap))).toBeLessThan(0.2);
-  await scene.until(() => allAgree([full, late]));
+  expect(await scene.waitUntil(() => full.holds(tap))).toBeLessThan(0.2);
+  await scene.waitUntil(() => areAllSynced([full, late]));
 });

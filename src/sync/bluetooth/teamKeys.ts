@@ -4,9 +4,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Credentials } from '../credentials';
 
-export type TeamKeys = ReturnType<typeof teamKeys>;
+export type TeamKeys = ReturnType<typeof deriveTeamKeys>;
 
-export function teamKeys({ teamId, teamSecret }: Pick<Credentials, 'teamId' | 'teamSecret'>) {
+export function deriveTeamKeys({ teamId, teamSecret }: Pick<Credentials, 'teamId' | 'teamSecret'>) {
   const prologue = utf8ToBytes(`legwork bluetooth ${teamId}`);
   const derive = (use: string, length: number) =>
     hkdf(sha256, teamSecret, prologue, utf8ToBytes(use), length);

@@ -3,16 +3,16 @@ import { deflateRawSync } from 'node:zlib';
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import { Inflate } from 'fflate';
-import { frameLimit, MTUS } from '@dev/radio/facts';
+import { getFrameLimit, MTUS } from '@dev/radio/model';
 import { dataPath } from '@dev/testing/referenceData';
 import { seeded } from '@dev/testing/seeded';
 import { testWithData } from '@dev/testing/testWithData';
 import { limits } from '@shared/limits';
-import { MOST_PACKED_BYTES, packBatch, unpackBatch } from './batches';
+import { MAX_PACKED_BYTES, packBatch, unpackBatch } from './batches';
 import { nobleCurves } from './curves';
 import { createAssembler, toFrames } from './framing';
 import { createHandshake, PROTOCOL_NAME } from './noise';
-import { difference, includes, packRanges, unpackRanges, withNumbers } from './ranges';
+import { subtractRanges, includes, packRanges, unpackRanges, withNumbers } from './ranges';
 
 const same = (a, b) => Buffer.compare(a, b) === 0;
 
@@ -43,22 +43,22 @@ test.each(MTUS)('at MTU %i, messages of every length come through their frames w
   const noise = seeded(mtu).bytes(70_000);
   const assemble = createAssembler();
   const spoiled = [...Array(1100).keys(), 65_535, 65_536, 70_000].filter((length) => {
-    const frames = toFrames(noise.subarray(0, length), frameLimit(mtu));
-    const messages = frames.map((frame) => assemble(frame.subarray(0, frameLimit(mtu)), length));
+    const frames = toFrames(noise.subarray(0, length), getFrameLimit(mtu));
+    const messages = frames.map((frame) => assemble(frame.subarray(0, getFrameLimit(mtu)), length));
     return !same(messages.pop(), noise.subarray(0, length)) || messages.some(Boolean);
   });
   expect(spoiled).toEqual([]);
 });
 
 test('ranges behave as plain sets of numbers do, whatever order they are filled in', () => {
-  const every = [0, 1, 3].flatMap((device) =>
+  const every = [0, 1, 3, 999_999].flatMap((device) =>
     [...Array(24).keys()].map((index) => ({ device, seq: index + 1 })),
   );
   const numbers = fc.array(fc.constantFrom(...every), { maxLength: 120, size: 'max' });
   fc.assert(
     fc.property(numbers, numbers, (mine, theirs) => {
       const [a, b] = [mine, theirs].map((list) => withNumbers(new Map(), list));
-      const lacking = difference(a, b);
+      const lacking = subtractRanges(a, b);
       const isLacking = ({ device, seq }) =>
         lacking.some((run) => run.device === device && run.from <= seq && seq <= run.to);
       expect(every.map((number) => includes(a, number))).toEqual(
@@ -81,7 +81,7 @@ describe('batches', () => {
     );
     for (const batch of [...batches, [bytes(limits.changeBytes)], [new Uint8Array(limits.changeBytes)]]) {
       const packed = packBatch(batch);
-      expect(packed.length).toBeLessThanOrEqual(MOST_PACKED_BYTES);
+      expect(packed.length).toBeLessThanOrEqual(MAX_PACKED_BYTES);
       expect(unpackBatch(packed).map((change, index) => same(change, batch[index]))).toEqual(
         batch.map(() => true),
       );
@@ -91,7 +91,7 @@ describe('batches', () => {
   test('stop inflating a bomb within its first two kilobytes', () => {
     const bomb = concatBytes(Uint8Array.of(1), new Uint8Array(64), deflateRawSync(Buffer.alloc(50_000_000)));
     const push = jest.spyOn(Inflate.prototype, 'push');
-    expect(() => unpackBatch(bomb)).toThrow('inflates within the limit');
+    expect(() => unpackBatch(bomb)).toThrow('batchTooLarge');
     expect(push.mock.calls.reduce((sum, [slice]) => sum + slice.length, 0)).toBeLessThanOrEqual(2048);
     push.mockRestore();
   });

@@ -1,16 +1,16 @@
 // Faults that users have reported of other Bluetooth apps and of ble-plx.
-import { MTUS, PLATFORMS } from '@dev/radio/facts';
+import { MTUS, PLATFORMS } from '@dev/radio/model';
 import { createScene } from '@dev/radio/scene';
-import { teamOf } from '@dev/radio/trials';
+import { getTestTeam } from '@dev/radio/trials';
 import { seeded } from '@dev/testing/seeded';
 
 /** With `oneWay`, Ben is always the one who dials. */
 async function pair({ oneWay = false, ...options } = {}) {
-  const scene = createScene({ team: teamOf(2), quick: true });
+  const scene = createScene({ team: getTestTeam(2), quick: true });
   const [ana, ben] = await scene.phones((person) => ({ canAdvertise: !oneWay || person === 0, ...options }));
   const crosses = async (limitSec) => {
     const taps = [await scene.tap(ana, 1), await scene.tap(ben, 2)];
-    return scene.until(() => ana.holds(...taps) && ben.holds(...taps), limitSec);
+    return scene.waitUntil(() => ana.holds(...taps) && ben.holds(...taps), limitSec);
   };
   return { ...scene, ana, ben, crosses };
 }
@@ -30,7 +30,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     const statusAfter = async (change) => {
       change();
       await clock.advance(100);
-      return ana.status();
+      return ana.getStatus();
     };
     expect(await statusAfter(() => ana.handset.setBluetooth(false))).toMatchObject({
       radio: 'off',
@@ -42,26 +42,26 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     });
     ana.handset.station.isLocationOn = false;
     ana.handset.setPermitted(true);
-    const scanFault = platform === 'android' ? 'locationOff' : null;
-    expect(await statusAfter(() => ana.handset.setBluetooth(true))).toMatchObject({ radio: 'on', scanFault });
+    const scanError = platform === 'android' ? 'locationOff' : null;
+    expect(await statusAfter(() => ana.handset.setBluetooth(true))).toMatchObject({ radio: 'on', scanError });
 
     ana.handset.station.isLocationOn = true;
     await clock.advance(13_000);
     await crosses(1);
-    expect(ana.status()).toMatchObject({ radio: 'on', advertising: 'on', scanFault: null });
+    expect(ana.getStatus()).toMatchObject({ radio: 'on', advertising: 'on', scanError: null });
   });
 
   test('a peer whose Bluetooth is off leaves the list', async () => {
-    const { ana, ben, until, crosses } = await pair({ platform });
+    const { ana, ben, waitUntil, crosses } = await pair({ platform });
     await crosses();
-    expect(ana.near()).toEqual([ben.device]);
+    expect(ana.listNearDevices()).toEqual([ben.device]);
     ben.handset.setBluetooth(false);
-    await until(() => ben.near().length === 0, 0);
-    await until(() => ana.near().length === 0, 16);
+    await waitUntil(() => ben.listNearDevices().length === 0, 0);
+    await waitUntil(() => ana.listNearDevices().length === 0, 16);
   });
 
   test('what was written out of range arrives, hours and a restart later', async () => {
-    const { ana, ben, clock, tap, until, crosses } = await pair({ platform });
+    const { ana, ben, clock, tap, waitUntil, crosses } = await pair({ platform });
     await crosses();
     await clock.advance(1000);
     ana.handset.moveTo();
@@ -70,9 +70,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await clock.advance(2 * 3600_000);
     await ana.restart();
     await clock.advance(100);
-    expect(ana.status().unshared).toEqual([lonely.id]);
+    expect(ana.getStatus().unshared).toEqual([lonely.id]);
     ana.handset.moveTo('van');
-    await until(() => ben.holds(lonely) && ana.status().unshared.length === 0, 5);
+    await waitUntil(() => ben.holds(lonely) && ana.getStatus().unshared.length === 0, 5);
   });
 
   test.each([100, 60_000])(
@@ -135,9 +135,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 test.each(MTUS)(
   'at MTU %i, messages just over a frame arrive, and show as sent only once they have',
   async (mtu) => {
-    const { ana, ben, air, team, until, crosses } = await pair({ mtu });
+    const { ana, ben, air, team, waitUntil, crosses } = await pair({ mtu });
     await crosses();
-    await until(() => ana.status().unshared.length === 0);
+    await waitUntil(() => ana.getStatus().unshared.length === 0);
     const frames = air.capture();
     const frameBytes = Math.min(mtu - 3, 512);
     const text = Buffer.from(
@@ -156,7 +156,7 @@ test.each(MTUS)(
         id: team.legId(1),
         set: { note: text.slice(0, length) },
       });
-      await until(() => ana.status().unshared.length === 0, 2);
+      await waitUntil(() => ana.getStatus().unshared.length === 0, 2);
       expect(ben.replica.log.get(change.id).bytes).toEqual(change.bytes);
       const spill = frames.findLast(({ from }) => from === ana.handset.station).bytes.length % frameBytes;
       if (spill <= 4) spills.add(spill);
@@ -166,12 +166,12 @@ test.each(MTUS)(
 );
 
 test('hundreds of long messages cross one link whole, well past any 8-bit counter', async () => {
-  const { ana, ben, air, tap, until, crosses } = await pair({ mtu: 23, oneWay: true });
+  const { ana, ben, air, tap, waitUntil, crosses } = await pair({ mtu: 23, oneWay: true });
   await crosses();
   const [link] = air.connections;
   for (let count = 0; count < 300; count++) {
     const change = await tap(ana, 1);
-    await until(() => ben.holds(change), 1);
+    await waitUntil(() => ben.holds(change), 1);
     expect(ben.replica.log.get(change.id).bytes).toEqual(change.bytes);
   }
   expect(air.connections.has(link)).toBe(true);
@@ -180,14 +180,14 @@ test('hundreds of long messages cross one link whole, well past any 8-bit counte
 test.each([0, 2, 5, 6])(
   'a frame lost in silence on a live link (number %i) is noticed and made good',
   async (lost) => {
-    const { ana, ben, air, clock, tap, until, crosses } = await pair({ mtu: 23 });
+    const { ana, ben, air, clock, tap, waitUntil, crosses } = await pair({ mtu: 23 });
     await crosses();
     await clock.advance(1000);
     let count = 0;
     air.interfere(({ bytes }) => (count++ === lost ? [] : [bytes]));
     const change = await tap(ana, 3);
     await clock.advance(1000);
-    expect(ana.status().unshared).toEqual([change.id]);
-    await until(() => ben.holds(change) && ana.status().unshared.length === 0, 20);
+    expect(ana.getStatus().unshared).toEqual([change.id]);
+    await waitUntil(() => ben.holds(change) && ana.getStatus().unshared.length === 0, 20);
   },
 );

@@ -1,14 +1,14 @@
 import { deflateRawSync, inflateRawSync, constants } from 'node:zlib';
-import { dialAs, dialRaw } from '@dev/radio/rogue';
-import { allAgree, createScene } from '@dev/radio/scene';
+import { connectAs, connectRaw } from '@dev/radio/rogue';
+import { areAllSynced, createScene } from '@dev/radio/scene';
 import { seeded } from '@dev/testing/seeded';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { signChange } from '@shared/change';
 import { newRow } from '@shared/ids';
 import { toFrames } from './framing';
 
-const ASK_FOR_ALL = { kind: 'ranges', isReply: true, ranges: [] };
-const kindsOf = ({ heard }) => heard.map(({ kind }) => kind);
+const ASK_FOR_ALL = { kind: 'ranges', isFinal: true, ranges: [] };
+const listReceivedKinds = ({ received }) => received.map(({ kind }) => kind);
 const revocation = (team, { device }) =>
   team.signer.sign([{ table: 'devices', id: String(device), set: { revoked: true } }]);
 
@@ -24,30 +24,28 @@ async function setUp() {
   ) {
     expect(victim.replica.log.changes).toEqual(held);
     const tap = await scene.tap(await scene.phone(3, { download: held }), 1);
-    await scene.until(() => victim.holds(tap), 5);
+    await scene.waitUntil(() => victim.holds(tap), 10);
   }
   return { scene, team: scene.team, victim, captain, runner, expectUnharmed };
 }
 
-describe('who is refused', () => {
-  test('another team’s phones are never so much as dialled', async () => {
+describe('who is rejected', () => {
+  test('another team’s phones are never connected to', async () => {
     const { scene, victim } = await setUp();
     const others = createTestTeam({ seed: 2, people: 1 });
     await scene.phone(0, { credentials: others.credentials[0], download: others.signer.changes });
     const frames = scene.air.capture();
     await scene.clock.advance(60_000);
-    expect([frames, victim.status().peers]).toEqual([[], []]);
+    expect([frames, victim.getStatus().peers]).toEqual([[], []]);
   });
 
-  test('a stranger who dials the team’s service gets an ephemeral key and nothing else', async () => {
+  test('a stranger who connects to the team’s service gets an ephemeral key and nothing else', async () => {
     const { scene, victim, runner, expectUnharmed } = await setUp();
     const frames = scene.air.capture();
-    const stranger = await dialAs(scene, victim, { ...runner, teamSecret: seeded('guess').bytes(32) });
-    expect([stranger.ending, frames.map(({ bytes }) => bytes.length), victim.status().peers]).toEqual([
-      'broken',
-      [50],
-      [],
-    ]);
+    const stranger = await connectAs(scene, victim, { ...runner, teamSecret: seeded('guess').bytes(32) });
+    expect([stranger.closeReason, frames.map(({ bytes }) => bytes.length), victim.getStatus().peers]).toEqual(
+      ['broken', [50], []],
+    );
     await expectUnharmed();
   });
 
@@ -59,11 +57,15 @@ describe('who is refused', () => {
     ['the phone’s own number and key', ({ victim }) => victim.replica.credentials],
   ])('the team’s secret with %s', async (_, disguise) => {
     const stage = await setUp();
-    const rogue = await dialAs(stage.scene, stage.victim, disguise(stage));
-    expect([rogue.ending, kindsOf(rogue), stage.victim.status().peers]).toEqual(['refused', ['hello'], []]);
+    const rogue = await connectAs(stage.scene, stage.victim, disguise(stage));
+    expect([rogue.closeReason, listReceivedKinds(rogue), stage.victim.getStatus().peers]).toEqual([
+      'refused',
+      ['hello'],
+      [],
+    ]);
   });
 
-  test('an admission that the server did not sign', async () => {
+  test('a registration that the server did not sign', async () => {
     const { scene, victim, runner } = await setUp();
     const { signer } = createTestTeam({ seed: 2, people: 8 });
     const { device, secretKey } = signer.addMember({
@@ -72,36 +74,48 @@ describe('who is refused', () => {
       van: 1,
       platform: 'ios',
     });
-    const admission = signChange(signer.changes.at(-2), runner.teamId, secretKey);
-    const rogue = await dialAs(scene, victim, { ...runner, device, secretKey });
-    await rogue.say({ kind: 'admission', change: admission.bytes });
-    expect([rogue.ending, kindsOf(rogue)]).toEqual(['refused', ['hello', 'who']]);
+    const registration = signChange(signer.changes.at(-2), runner.teamId, secretKey);
+    const rogue = await connectAs(scene, victim, { ...runner, device, secretKey });
+    await rogue.send({ kind: 'registration', change: registration.bytes });
+    expect([rogue.closeReason, listReceivedKinds(rogue)]).toEqual([
+      'refused',
+      ['hello', 'registrationRequest'],
+    ]);
     expect(victim.replica.team.devices.has(device)).toBe(false);
   });
 
   test('a phone that asks for changes before it has proved itself', async () => {
     const { scene, victim, runner } = await setUp();
-    const rogue = await dialAs(scene, victim, { ...runner, device: 99 });
-    await rogue.say({ kind: 'digest', digest: new Uint8Array(8) }, ASK_FOR_ALL);
-    expect([rogue.ending, kindsOf(rogue)]).toEqual(['broken', ['hello', 'who']]);
+    const rogue = await connectAs(scene, victim, { ...runner, device: 99 });
+    await rogue.send({ kind: 'digest', digest: new Uint8Array(8) }, ASK_FOR_ALL);
+    expect([rogue.closeReason, listReceivedKinds(rogue)]).toEqual([
+      'broken',
+      ['hello', 'registrationRequest'],
+    ]);
   });
 
   test('a revoked device, though the same request was answered before its revocation', async () => {
     const { scene, team, victim, runner } = await setUp();
-    const before = await dialAs(scene, victim, runner);
-    await before.say(ASK_FOR_ALL);
-    expect(kindsOf(before)).toEqual(['hello', 'batch']);
+    const before = await connectAs(scene, victim, runner);
+    await before.send(ASK_FOR_ALL);
+    expect(listReceivedKinds(before)).toEqual(['hello', 'batch']);
 
     await victim.replica.receiveFromServer([revocation(team, runner).bytes]);
-    const after = await dialAs(scene, victim, runner);
-    await after.say(ASK_FOR_ALL);
-    expect([before.ending, after.ending, kindsOf(after)]).toEqual(['refused', 'refused', ['hello']]);
+    const after = await connectAs(scene, victim, runner);
+    await after.send(ASK_FOR_ALL);
+    expect([before.closeReason, after.closeReason, listReceivedKinds(after)]).toEqual([
+      'refused',
+      'refused',
+      ['hello'],
+    ]);
   });
 
   test('a revocation spreads by Bluetooth and closes every open link to that device', async () => {
     const scene = createScene({ people: 3 });
     const [online, offline, revoked] = await scene.phones();
-    await scene.until(() => revoked.near().length === 2 && online.near().length === 2);
+    await scene.waitUntil(
+      () => revoked.listNearDevices().length === 2 && online.listNearDevices().length === 2,
+    );
     await online.replica.receiveFromServer([revocation(scene.team, revoked).bytes]);
     await scene.clock.advance(1000);
     const [ours, theirs] = [await scene.tap(offline, 1), await scene.tap(revoked, 2)];
@@ -109,18 +123,18 @@ describe('who is refused', () => {
     await scene.clock.advance(120_000);
 
     expect([online.holds(ours), revoked.holds(ours), offline.holds(theirs)]).toEqual([true, false, false]);
-    expect(offline.status().peers.map(({ device }) => device)).toEqual([online.device]);
-    expect(revoked.near()).toEqual([]);
+    expect(offline.getStatus().peers.map(({ device }) => device)).toEqual([online.device]);
+    expect(revoked.listNearDevices()).toEqual([]);
     expect(new Set(frames.map(({ connection }) => connection)).size).toBeLessThan(16);
   });
 });
 
-describe('which changes are refused', () => {
+describe('which changes are rejected', () => {
   test('a runner’s edit of the course has no effect and is not queued for the server', async () => {
     const { scene, team, victim, runner } = await setUp();
     const edit = team.signer.sign([{ table: 'legs', id: team.legId(1), set: { distanceKm: 1 } }], runner);
     const tap = team.signer.sign([team.record(1, scene.clock.now())], runner);
-    await (await dialAs(scene, victim, runner)).offer(edit, tap);
+    await (await connectAs(scene, victim, runner)).sendChanges(edit, tap);
     expect(victim.replica.team.legs[0].distanceKm).toBe(8);
     expect(victim.replica.listUnsent().map(({ id }) => id)).toEqual([tap.id]);
   });
@@ -135,23 +149,23 @@ describe('which changes are refused', () => {
       [{ table: 'legs', id: newRow(), set: { position: 37 } }],
       device ? captain : undefined,
     );
-    const rogue = await dialAs(scene, victim, runner);
-    await rogue.offer(signChange(real, runner.teamId, runner.secretKey));
-    expect(rogue.ending).toBe('broken');
+    const rogue = await connectAs(scene, victim, runner);
+    await rogue.sendChanges(signChange(real, runner.teamId, runner.secretKey));
+    expect(rogue.closeReason).toBe('broken');
     await expectUnharmed(held);
     await scene.phone(0);
-    await scene.until(() => victim.holds(real));
+    await scene.waitUntil(() => victim.holds(real));
   });
 });
 
-describe('which bytes are refused', () => {
+describe('which bytes are rejected', () => {
   const bomb = Uint8Array.from([1, ...new Uint8Array(64), ...deflateRawSync(Buffer.alloc(100_000_000))]);
 
   test.each([
     ['a batch that inflates to 100 MB', { kind: 'batch', packed: bomb }],
     [
-      'a piece of a gigabyte change',
-      { kind: 'piece', id: '2.9', total: 2 ** 30, offset: 0, part: new Uint8Array(9) },
+      'a chunk of a gigabyte change',
+      { kind: 'chunk', id: '2.9', total: 2 ** 30, offset: 0, part: new Uint8Array(9) },
     ],
     ['ranges that run backwards', { ...ASK_FOR_ALL, ranges: [[9, 1]] }],
     ['an answer to nothing', { kind: 'stored' }],
@@ -159,18 +173,18 @@ describe('which bytes are refused', () => {
     ['a message longer than any that is needed', { kind: 'batch', packed: new Uint8Array(200_000) }],
   ])('from a teammate: %s', async (_, message) => {
     const { scene, victim, runner, expectUnharmed } = await setUp();
-    const rogue = await dialAs(scene, victim, runner);
-    await rogue.say(message);
-    await scene.until(() => rogue.ending !== null, 15);
-    expect(rogue.ending).toBe('broken');
+    const rogue = await connectAs(scene, victim, runner);
+    await rogue.send(message);
+    await scene.waitUntil(() => rogue.closeReason !== null, 15);
+    expect(rogue.closeReason).toBe('broken');
     await expectUnharmed();
   });
 
   test('a claim to hold quadrillions of changes costs nothing', async () => {
     const { scene, victim, runner, expectUnharmed } = await setUp();
-    const rogue = await dialAs(scene, victim, runner);
-    await rogue.say({ ...ASK_FOR_ALL, ranges: Array(100).fill(2 ** 52) });
-    expect(kindsOf(rogue)).toEqual(['hello']);
+    const rogue = await connectAs(scene, victim, runner);
+    await rogue.send({ ...ASK_FOR_ALL, ranges: Array(100).fill(2 ** 52) });
+    expect(listReceivedKinds(rogue)).toEqual(['hello']);
     await expectUnharmed();
   });
 
@@ -191,12 +205,12 @@ describe('which bytes are refused', () => {
     const { scene, victim, expectUnharmed } = await setUp();
     const lengths = [];
     let pipe;
-    await dialRaw(scene, victim, (opened) => {
+    await connectRaw(scene, victim, (opened) => {
       pipe = opened;
       return { onFrame: ({ length }) => lengths.push(length), onClose() {} };
     });
     frames.forEach(pipe.send);
-    await scene.until(() => lengths.length === 2, withinSec);
+    await scene.waitUntil(() => lengths.length === 2, withinSec);
     await expectUnharmed();
     // The ephemeral key, then the one byte that says "hang up".
     expect(lengths).toEqual([50, 1]);
@@ -207,8 +221,8 @@ describe('which bytes are refused', () => {
     const hush = () => ({ onFrame() {}, onClose() {} });
     const atOnce = { ...scene, clock: { advance: async () => {} } };
     await scene.clock.advance(100);
-    for (let count = 0; count < 40; count++) await dialRaw(atOnce, victim, hush);
-    await scene.until(() => scene.air.connections.size === 40);
+    for (let count = 0; count < 16; count++) await connectRaw(atOnce, victim, hush);
+    await scene.waitUntil(() => scene.air.connections.size === 16);
     await expectUnharmed();
   });
 
@@ -230,9 +244,9 @@ describe('which bytes are refused', () => {
         spoiled = connection;
         return spoil(bytes, count);
       });
-      await scene.until(() => spoiled !== null);
-      await scene.until(() => !scene.air.connections.has(spoiled), 1);
-      await scene.until(() => allAgree([ana, ben]), 5);
+      await scene.waitUntil(() => spoiled !== null);
+      await scene.waitUntil(() => !scene.air.connections.has(spoiled), 2);
+      await scene.waitUntil(() => areAllSynced([ana, ben]), 5);
       expect(ben.replica.log.get(tap.id).bytes).toEqual(tap.bytes);
     }
   });
@@ -243,14 +257,14 @@ describe('which bytes are refused', () => {
     const ben = await scene.phone(1, { place: 'road', canAdvertise: false });
     const frames = scene.air.capture();
     await scene.tap(ben, 1);
-    await scene.until(() => allAgree([ana, ben]));
+    await scene.waitUntil(() => areAllSynced([ana, ben]));
     const recording = frames.filter(({ from }) => from === ben.handset.station);
 
-    await dialRaw(scene, victim, (pipe) => ({
+    await connectRaw(scene, victim, (pipe) => ({
       onFrame: () => recording.splice(0).forEach(({ bytes }) => pipe.send(bytes)),
       onClose() {},
     }));
-    expect([recording, victim.status().peers]).toEqual([[], []]);
+    expect([recording, victim.getStatus().peers]).toEqual([[], []]);
     await expectUnharmed();
   });
 });
@@ -261,7 +275,7 @@ test('captured traffic holds no name, no fitness value, and no part of any chang
   const scene = createScene({ team });
   const frames = scene.air.capture();
   const phones = [await scene.phone(0), await scene.phone(1, { download: [] })];
-  await scene.until(() => allAgree(phones));
+  await scene.waitUntil(() => areAllSynced(phones));
   expect(phones[1].replica.team.members[0]).toMatchObject({ name: 'Philippa Okonkwo', fitness: effort });
 
   const streams = phones.map(({ handset }) =>

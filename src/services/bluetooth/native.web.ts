@@ -1,2 +1,2 @@
 // A browser cannot advertise, nor scan without a chooser, so the web syncs by internet only.
-export const createBluetoothService = () => null;
+export const nativeBluetooth = null;
