@@ -1,116 +1,131 @@
-// The bars for whichever group of columns the table shows, over a line that spells out one of them.
+// The pace chart's two views, each leg's bar and the race against its plan, over a row that spells out one leg.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type Bar, LegBars, PALE_OPACITY } from '@/components/pace/LegBars';
-import { Card, Divider, ListRow, Row, Stack, Text, TextDisc } from '@/components/ui';
+import { LegBars, PALE_OPACITY } from '@/components/pace/LegBars';
+import { Legend } from '@/components/pace/Legend';
+import { PlanChart, RANGE_OPACITY } from '@/components/pace/PlanChart';
+import { Card, Divider, ListRow, Segmented, Stack, Text, TextDisc } from '@/components/ui';
+import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { i18n } from '@/i18n';
-import type { Format } from '@/i18n/format';
 import { dotted } from '@/i18n/roster';
-import { fromMetric, type Units } from '@/lib/units';
-import type { ScheduledLeg } from '@/projection';
-import { radius, space, useTheme } from '@/theme';
+import { type ScheduledLeg, scheduleOf } from '@/projection';
+import { listPlanOffsets } from '@/projection/plan';
+import { radius, space } from '@/theme';
+import { buildBar, describeBar } from './barValues';
 import type { Group } from './columns';
-import { runnerName, runnerTone, terrainText } from './legLook';
+import { runnerName, runnerTone } from './legLook';
+import { describePlanOffset } from './likelyText';
 
-function barOf({ leg, runner, times, isNight }: ScheduledLeg, group: Group, units: Units): Bar {
-  const bar = { number: leg.number, tone: runnerTone(runner), isNight };
-  if (group === 'terrain') {
-    const climb = leg.skipped ? null : fromMetric('height', leg.gainM, units);
-    return { ...bar, solid: climb, pale: climb, dot: null };
-  }
-  const per = group === 'paces' ? fromMetric('distance', leg.distanceKm ?? 0, units) : 1;
-  const minutes = (sec: number | null) => (sec === null || per === 0 ? null : sec / 60 / per);
-  return {
-    ...bar,
-    solid: minutes(times.earlySec),
-    pale: minutes(times.bestSec),
-    dot: minutes(times.actualSec),
-  };
-}
-
-function barText({ leg, times }: ScheduledLeg, group: Group, format: Format): string {
-  if (leg.skipped || group === 'terrain') return terrainText(leg, format);
-  const names = times.actualSec === null ? (['early', 'best'] as const) : (['best', 'actual'] as const);
-  return dotted(
-    ...names.map((name) => {
-      const figure =
-        group === 'paces' ? format.pace(times[`${name}PaceSecPerKm`]) : format.duration(times[`${name}Sec`]);
-      return `${i18n.t(`pace.chart.${name}`)}\u00a0${figure}`;
-    }),
-  );
-}
-
-function Legend({ bars }: { bars: readonly Bar[] }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const hasTwoParts = bars.some(({ solid, pale }) => solid !== pale);
-  const keys = [
-    ['early', hasTwoParts, { backgroundColor: colors.secondary }],
-    ['best', hasTwoParts, { backgroundColor: colors.secondary, opacity: PALE_OPACITY }],
-    ['actual', bars.some(({ dot }) => dot), { backgroundColor: colors.text, borderRadius: radius.pill }],
-    ['night', bars.some(({ isNight }) => isNight), { backgroundColor: colors.nightShade }],
-  ] as const;
-  return (
-    <Row aria-hidden wrap gap="md" lineGap="none" justify="center" style={styles.legend}>
-      {keys.map(
-        ([name, isDrawn, look]) =>
-          isDrawn && (
-            <Row key={name} gap="xs">
-              <View style={[styles.swatch, look]} />
-              <Text variant="caption" tone="secondary">
-                {t(`pace.chart.${name}`)}
-              </Text>
-            </Row>
-          ),
-      )}
-    </Row>
-  );
-}
+const VIEWS = ['legs', 'plan'] as const;
 
 interface Props {
+  team: Team;
   rows: readonly ScheduledLeg[];
   group: Group;
   currentNumber: number | undefined;
 }
 
-export function ChartCard({ rows, group, currentNumber = 0 }: Props) {
+interface ViewProps extends Pick<Props, 'team' | 'rows' | 'group'> {
+  selection: { selectedNumber: number; onSelect(number: number): void };
+}
+
+function LegsView({ rows, group, selection }: ViewProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = t(`pace.chart.title.${group}`, format.unit);
+  const bars = rows.map((row) => buildBar(row, group, format.units));
+  const hasTwoParts = bars.some(({ solid, pale }) => solid !== pale);
+  return (
+    <>
+      <Text variant="strong">{title}</Text>
+      <LegBars columns={bars} label={t('pace.chart.label', { title })} {...selection} />
+      <Legend
+        keys={[
+          hasTwoParts && { label: t('pace.chart.early'), color: 'secondary' },
+          hasTwoParts && { label: t('pace.chart.best'), color: 'secondary', opacity: PALE_OPACITY },
+          bars.some(({ dot }) => dot) && { label: t('pace.chart.actual'), color: 'text', isRound: true },
+          bars.some(({ isNight }) => isNight) && { label: t('pace.chart.night'), color: 'nightShade' },
+        ]}
+      />
+    </>
+  );
+}
+
+function PlanView({ team, rows, selection }: ViewProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const offsets = listPlanOffsets(team);
+  const columns = rows.map(({ leg: { number }, isNight }) => ({
+    number,
+    isNight,
+    offset: offsets[number - 1] ?? null,
+  }));
+  const latestActual = offsets.findLast((offset) => offset?.isActual);
+  const hasLikely = offsets.some((offset) => offset && !offset.isActual);
+  const title = latestActual ? describePlanOffset(latestActual, format) : t('pace.plan.title');
+  return (
+    <>
+      <Text variant="strong">{title}</Text>
+      <PlanChart columns={columns} label={t('pace.plan.label', { title })} {...selection} />
+      <Legend
+        keys={[
+          !!latestActual && { label: t('pace.chart.actual'), color: 'text', isRound: true },
+          hasLikely && { label: t('pace.why.likely'), color: 'primary', isRound: true },
+          hasLikely && { label: t('pace.plan.range'), color: 'primary', opacity: RANGE_OPACITY },
+          rows.some(({ isNight }) => isNight) && { label: t('pace.chart.night'), color: 'nightShade' },
+        ]}
+      />
+    </>
+  );
+}
+
+export function ChartCard({ team, rows: filteredRows, group, currentNumber = 0 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const [chosenNumber, setChosenNumber] = useState<number>();
-  const chosen =
-    rows.find(({ leg }) => leg.number === chosenNumber) ??
-    rows.find(({ leg }) => leg.number >= currentNumber) ??
+  const [view, setView] = useState<(typeof VIEWS)[number]>('legs');
+  const [selectedNumber, onSelect] = useState<number>();
+  // Time against the plan accumulates over every leg, so that view ignores the filter.
+  const rows = view === 'plan' ? scheduleOf(team) : filteredRows;
+  const selected =
+    rows.find(({ leg }) => leg.number === selectedNumber) ??
+    rows.find(({ leg }) => view === 'legs' && leg.number >= currentNumber) ??
     rows.at(-1);
-  if (!chosen) return null;
+  if (!selected) return null;
 
-  const { leg, runner } = chosen;
-  const title = t(`pace.chart.title.${group}`, format.unit);
-  const bars = rows.map((row) => barOf(row, group, format.units));
-  const name = leg.skipped ? t('pace.skipped') : runnerName(runner, format);
-  const figures = barText(chosen, group, format);
+  const { leg, runner } = selected;
+  const ChartView = view === 'plan' ? PlanView : LegsView;
+  const name = dotted(leg.skipped ? t('pace.skipped') : runnerName(runner, format), leg.name);
+  const values =
+    view === 'plan'
+      ? describePlanOffset(listPlanOffsets(team)[leg.number - 1] ?? null, format)
+      : describeBar(selected, group, format);
   return (
     <Card raised gap="none" style={styles.card}>
       <Stack gap="xs" style={styles.chart}>
-        <Text variant="strong">{title}</Text>
-        <LegBars
-          bars={bars}
-          label={t('pace.chart.label', { title })}
-          chosenNumber={leg.number}
-          onChoose={setChosenNumber}
+        <Segmented
+          label={t('pace.chart.views')}
+          options={VIEWS.map((value) => ({ value, label: t(`pace.chart.view.${value}`) }))}
+          value={view}
+          onChange={setView}
+          style={styles.views}
         />
-        <Legend bars={bars} />
+        <ChartView
+          team={team}
+          rows={rows}
+          group={group}
+          selection={{ selectedNumber: leg.number, onSelect }}
+        />
       </Stack>
       <Divider />
-      <View style={styles.chosen}>
+      <View style={styles.selected}>
         <ListRow
           left={<TextDisc square text={`${leg.number}`} tone={runnerTone(runner)} size={36} />}
           title={name}
-          detail={figures}
-          accessibilityLabel={t('pace.chart.chosen', { number: leg.number, name, figures })}
+          detail={values}
+          accessibilityLabel={t('pace.chart.selected', { number: leg.number, name, values })}
           onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })}
         />
       </View>
@@ -121,7 +136,6 @@ export function ChartCard({ rows, group, currentNumber = 0 }: Props) {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   chart: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  legend: { minHeight: space.xl },
-  chosen: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl, overflow: 'hidden' },
-  swatch: { width: 8, height: 8, borderRadius: 2 },
+  views: { marginBottom: space.xs },
+  selected: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl, overflow: 'hidden' },
 });

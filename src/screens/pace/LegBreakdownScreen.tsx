@@ -1,3 +1,4 @@
+// A leg's page: its start, its profile and its end, with the calculation of its time beneath.
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ElevationProfile } from '@/components/course/ElevationProfile';
@@ -5,33 +6,45 @@ import { TimeSteps } from '@/components/pace/TimeSteps';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, Card, HeroScreen, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useTeam } from '@/hooks/useTeam';
 import { type ScheduledLeg, scheduleOf } from '@/projection';
+import { getLegPlan } from '@/raceDay';
 import { useGapFix } from '../race/useGapFix';
+import { useRaceNow } from '../race/useRaceNow';
 import { explainLeg } from './explainLeg';
 import { ForecastCredit } from './ForecastNotes';
 import { LegAdjustments } from './LegAdjustments';
-import { LegClock } from './LegClock';
+import { LegEnd } from './LegEnd';
 import { LegHeader } from './LegHeader';
+import { LegStart } from './LegStart';
 import { LegSummary } from './LegSummary';
 
-/** Says why a leg has no projection, or why its result is kept out of form. */
+/** Says why a leg has no projection. */
 function LegNotice({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
   const format = useFormat();
   const fixFor = useGapFix();
-  const { gap: cause, formUse } = times;
-  if (leg.skipped) return <Banner text={t('pace.why.skipped')} />;
-  if (cause) {
-    const fix = fixFor({ cause, legNumber: leg.number, runnerId: leg.runnerId });
-    return (
-      <Banner
-        tone="warning"
-        text={t(`pace.why.gap.${cause}`, { name: format.name(runner) })}
-        action={fix && { label: t(`race.gap.${cause}.fix`), onPress: fix }}
-      />
-    );
-  }
+  const cause = times.gap;
+  if (leg.skipped) return <Banner text={t('pace.why.skipped', { number: leg.number })} />;
+  if (!cause) return null;
+  const fix = fixFor({ cause, legNumber: leg.number, runnerId: leg.runnerId });
+  return (
+    <Banner
+      tone="warning"
+      text={t(`pace.why.gap.${cause}`, { name: format.name(runner) })}
+      action={fix && { label: t(`race.gap.${cause}.fix`), onPress: fix }}
+    />
+  );
+}
+
+/** Says why a finished leg is kept out of form, unless someone chose that. */
+function FormNotice({
+  row: {
+    times: { formUse },
+  },
+}: {
+  row: ScheduledLeg;
+}) {
+  const { t } = useTranslation();
   if (!formUse || formUse === 'counted' || formUse === 'leftOut') return null;
   return <Banner text={t(`pace.why.formUse.${formUse}`)} />;
 }
@@ -39,35 +52,36 @@ function LegNotice({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
 export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string }>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
+  const race = useRaceNow();
+  const { team } = race;
   const row = scheduleOf(team).find(({ leg }) => leg.id === route.params.legId);
-  if (!row) return <Unavailable title={t('pace.why.title')} lost="leg" />;
+  if (!row) return <Unavailable title={t('pace.title')} lost="leg" />;
 
-  const { leg } = row;
-  const steps = explainLeg(row, team.race.bufferPct, format);
+  const { leg, times } = row;
+  const plan = getLegPlan(team, leg.number);
   return (
     <HeroScreen header={<LegHeader row={row} />}>
       <Card raised gap="md">
-        <LegSummary row={row} />
+        {plan && <LegStart {...race} plan={plan} />}
         <LegNotice row={row} />
       </Card>
-      {steps.length > 0 && (
-        <Section title={t('pace.why.sum')}>
+      {leg.profile && leg.distanceKm !== null && (
+        <Card>
+          <ElevationProfile heightsM={leg.profile} distanceKm={leg.distanceKm} />
+        </Card>
+      )}
+      {plan && <LegEnd {...race} plan={plan} />}
+      {(times.bestSec ?? times.actualSec) !== null && (
+        <Section title={t('pace.why.title')}>
           <Card gap="lg">
-            <TimeSteps steps={steps} />
+            <LegSummary row={row} />
+            <TimeSteps steps={explainLeg(row, team.race.bufferPct, format)} />
           </Card>
+          <FormNotice row={row} />
           <ForecastCredit legs={[leg]} />
         </Section>
       )}
-      {leg.profile && leg.distanceKm !== null && (
-        <Section title={t('pace.why.profile')}>
-          <Card>
-            <ElevationProfile heightsM={leg.profile} distanceKm={leg.distanceKm} />
-          </Card>
-        </Section>
-      )}
-      {!leg.skipped && <LegClock row={row} />}
-      {!leg.skipped && <LegAdjustments row={row} />}
+      {plan && <LegAdjustments row={row} />}
     </HeroScreen>
   );
 }

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HeroBar } from '@/components/pace/HeroBar';
 import { Fact, Facts, IconButton, Text } from '@/components/ui';
-import { legTempC } from '@/domain/race';
+import { getStartingRunner, legTempC } from '@/domain/race';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { dotted } from '@/i18n/roster';
@@ -11,11 +12,17 @@ import type { ScheduledLeg } from '@/projection';
 import { StaleForecastTag } from './ForecastNotes';
 import { runnerName } from './legLook';
 
-export function LegHeader({ row: { leg, runner, isNight } }: { row: ScheduledLeg }) {
+export function LegHeader({ row: { leg, runner } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { legs } = useTeam();
+  const team = useTeam();
+  const { legs } = team;
+  const name = runnerName(runner, format);
+  const runners = leg.firstRunnerKm
+    ? t('pace.why.sharedBy', { first: runnerName(getStartingRunner(team, leg), format), second: name })
+    : name;
+  const subtitle = dotted(leg.name, !leg.skipped && hasTwoVans(team) && runner && format.van(runner.van));
   const tempC = legTempC(leg);
   function turnTo(number: number) {
     const legId = legs[number - 1]?.id;
@@ -23,22 +30,17 @@ export function LegHeader({ row: { leg, runner, isNight } }: { row: ScheduledLeg
   }
   return (
     <>
-      <HeroBar title={t('pace.why.title')}>
+      <HeroBar title={t('race.header.leg', { number: leg.number, total: legs.length })}>
         <IconButton icon="chevron-left" label={t('pace.why.previous')} {...turnTo(leg.number - 1)} />
         <IconButton icon="chevron-right" label={t('pace.why.next')} {...turnTo(leg.number + 1)} />
       </HeroBar>
-      <Text variant="title">{t('pace.leg', { number: leg.number })}</Text>
-      <Text variant="subheading">
-        {leg.skipped
-          ? t('pace.skipped')
-          : dotted(runnerName(runner, format), runner && format.van(runner.van))}
-      </Text>
+      <Text variant="title">{leg.skipped ? t('pace.skipped') : runners}</Text>
+      {!!subtitle && <Text variant="subheading">{subtitle}</Text>}
       <Facts>
         <Fact icon="map-marker-distance" text={format.distance(leg.distanceKm)} />
         <Fact icon="trending-up" text={`+${format.height(leg.gainM)}`} />
         <Fact icon="trending-down" text={`−${format.height(leg.lossM)}`} />
         {tempC !== null && <Fact icon="thermometer" text={format.temperature(tempC)} />}
-        {isNight && <Fact icon="weather-night" text={t('pace.night')} />}
       </Facts>
       <StaleForecastTag legs={[leg]} />
     </>

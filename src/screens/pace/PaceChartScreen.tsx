@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -11,45 +11,46 @@ import {
   TabScreen,
   Text,
 } from '@/components/ui';
-import type { Van } from '@/domain/entities';
-import { getRaceStatus } from '@/domain/race';
+import type { Team, Van } from '@/domain/entities';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useCan, useMe, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
-import { isForecastStale, projectTeam, type ScheduledLeg, scheduleOf, whereabouts } from '@/projection';
+import { isForecastStale, projectTeam, scheduleOf } from '@/projection';
+import { clampFutureRecords, getRacePosition } from '@/raceDay';
 import { vanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
 import { ChartCard } from './ChartCard';
 import { ForecastCredit, StaleForecastTag } from './ForecastNotes';
+import { describeFinish } from './likelyText';
 import { PaceTable, type PaceTableHandle } from './PaceTable';
 
 type Filter = 'all' | 'mine' | Van;
 
 /** Offers only the filters that would leave some legs. */
-function useLegFilter(schedule: readonly ScheduledLeg[]) {
+function useLegFilter(team: Team) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
   const [chosen, onChange] = useState<Filter>('all');
-  const legsOf = (filter: Filter) =>
-    schedule.filter(
+  const listRows = (filter: Filter) =>
+    scheduleOf(team).filter(
       ({ runner }) => filter === 'all' || (filter === 'mine' ? runner?.id === me.id : runner?.van === filter),
     );
-  const van = (value: Van): Choice<Filter> => ({
+  const createVanOption = (value: Van): Choice<Filter> => ({
     value,
     label: format.van(value),
     tone: vanTone(value),
   });
   const filters: Choice<Filter>[] = [
     { value: 'all', label: t('pace.filter.all') },
-    van(1),
-    van(2),
+    ...(hasTwoVans(team) ? [createVanOption(1), createVanOption(2)] : []),
     { value: 'mine', label: t('pace.filter.mine') },
   ];
-  const options = filters.filter(({ value }) => legsOf(value).length > 0);
+  const options = filters.filter(({ value }) => listRows(value).length > 0);
   const value = options.some((option) => option.value === chosen) ? chosen : 'all';
-  return { rows: legsOf(value), chips: { label: t('pace.filter.label'), options, value, onChange } };
+  return { rows: listRows(value), chips: { label: t('pace.filter.label'), options, value, onChange } };
 }
 
 function NoLegs() {
@@ -78,20 +79,21 @@ export function PaceChartScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const team = useTeam();
-  const { finish } = projectTeam(team);
+  const me = useMe();
+  const recordedTeam = useTeam();
   const now = useNow(MINUTE_MS);
+  const team = useMemo(() => clampFutureRecords(recordedTeam, now), [recordedTeam, now]);
   const table = useRef<PaceTableHandle>(null);
-  const { rows, chips } = useLegFilter(scheduleOf(team));
+  const { rows, chips } = useLegFilter(team);
   if (rows.length === 0) return <NoLegs />;
 
-  const status = getRaceStatus(team, now);
-  const current = status === 'live' ? whereabouts(team, now)?.probable.number : undefined;
-  const time = format.clock(finish?.actualArrivalAt ?? finish?.bestArrivalAt, { weekday: true });
+  const position = getRacePosition(team, me.van, now);
+  const current = position?.current.leg.number;
+  const hasVans = team.race.vanCount > 0;
   return (
     <TabScreen
       title={t('pace.title')}
-      subtitle={t(status === 'finished' ? 'pace.finished' : 'pace.projectedFinish', { time })}
+      subtitle={describeFinish(projectTeam(team), format)}
       scroll={false}
       action={
         <Row gap="none">
@@ -104,7 +106,7 @@ export function PaceChartScreen() {
           )}
           <IconButton
             icon="printer-outline"
-            label={t('pace.print')}
+            label={t(hasVans ? 'pace.print' : 'pace.printWithoutVans')}
             onPress={() => navigation.navigate('VanSheet')}
           />
         </Row>
@@ -113,20 +115,20 @@ export function PaceChartScreen() {
       <PaceTable
         ref={table}
         rows={rows}
-        currentNumber={current}
+        position={position}
         isStale={({ leg }) => isForecastStale(team, leg, now)}
         above={(group) => (
           <>
             <GapBanner />
             <FilterChips {...chips} />
-            <ChartCard rows={rows} group={group} currentNumber={current} />
+            <ChartCard team={team} rows={rows} group={group} currentNumber={current} />
             <StaleForecastTag legs={team.legs} />
           </>
         )}
         below={
           <>
             <Text variant="small" tone="secondary">
-              {t('pace.table.key')}
+              {t(hasVans ? 'pace.table.key' : 'pace.table.keyWithoutVans')}
             </Text>
             <ForecastCredit legs={team.legs} />
           </>

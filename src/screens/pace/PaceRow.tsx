@@ -4,27 +4,34 @@ import { type ComponentProps, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
+import { hasTwoVans } from '@/domain/roster/vans';
+import { useTeam } from '@/hooks/useTeam';
 import type { Format } from '@/i18n/format';
 import type { ScheduledLeg } from '@/projection';
+import { getLegPlan, type RacePosition } from '@/raceDay';
 import { radius, space, tint, useTheme } from '@/theme';
 import { COLUMNS } from './columns';
 import { runnerName, runnerTone } from './legLook';
 import type { TableSizes } from './useTableSizes';
 
+export const getCurrentState = ({ heldUntil, isEstimate }: RacePosition) =>
+  heldUntil !== null ? 'held' : isEstimate ? 'estimated' : 'running';
+
 interface RowProps {
   row: ScheduledLeg;
   format: Format;
   sizes: TableSizes;
-  isCurrent: boolean;
+  /** Null except on the race's current leg. */
+  currentState: ReturnType<typeof getCurrentState> | null;
   isStale: boolean;
 }
 
 type HalfProps = { of: RowProps } & Omit<ComponentProps<typeof Tappable>, 'onPress' | 'style'>;
 
-function Half({ of: { row, sizes, isCurrent }, ...rest }: HalfProps) {
+function Half({ of: { row, sizes, currentState }, ...rest }: HalfProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const backgroundColor = isCurrent ? tint(colors.primary) : undefined;
+  const backgroundColor = currentState ? tint(colors.primary) : undefined;
   return (
     <Tappable
       onPress={() => navigation.navigate('LegBreakdown', { legId: row.leg.id })}
@@ -37,16 +44,21 @@ function Half({ of: { row, sizes, isCurrent }, ...rest }: HalfProps) {
 export const PinnedHalf = memo(function PinnedHalf(props: RowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { row, format, isCurrent, isStale } = props;
+  const { row, format, currentState, isStale } = props;
+  const team = useTeam();
   const { leg, runner, isNight } = row;
   const name = leg.skipped ? t('pace.skipped') : runnerName(runner, format);
-  const van = runner && !leg.skipped ? format.van(runner.van) : '';
+  const van = runner && !leg.skipped && hasTwoVans(team) ? format.van(runner.van) : '';
   const tone = runnerTone(leg.skipped ? null : runner);
+  const isContinuation = getLegPlan(team, leg.number)?.start.isContinuation;
+  const icon = currentState ? (currentState === 'held' ? 'pause' : 'run') : isNight && 'weather-night';
   const spoken = [
     t('pace.leg', { number: leg.number }),
     name,
+    isContinuation && t('pace.runsOn'),
+    leg.name,
     van,
-    isCurrent && t('pace.running'),
+    currentState && t(`pace.current.${currentState}`),
     isNight && t('pace.night'),
     ...COLUMNS.map(({ key, cell }) => {
       const { text, note = '' } = cell(row, format, isStale);
@@ -62,19 +74,16 @@ export const PinnedHalf = memo(function PinnedHalf(props: RowProps) {
             {leg.number}
           </Text>
           <Text variant="caption" tone={tone} numberOfLines={1}>
-            {van}
+            {van || leg.name}
           </Text>
-          {(isCurrent || isNight) && (
-            <Icon
-              name={isCurrent ? 'run' : 'weather-night'}
-              size={14}
-              tone={isCurrent ? 'primary' : 'secondary'}
-            />
-          )}
+          {icon && <Icon name={icon} size={14} tone={currentState ? 'primary' : 'secondary'} />}
         </Row>
-        <Text variant="small" tone={runner || leg.skipped ? 'secondary' : 'warning'} numberOfLines={1}>
-          {name}
-        </Text>
+        <Row gap="none">
+          {isContinuation && <Icon name="subdirectory-arrow-right" size={14} tone="secondary" />}
+          <Text variant="small" tone={runner || leg.skipped ? 'secondary' : 'warning'} numberOfLines={1}>
+            {name}
+          </Text>
+        </Row>
       </View>
     </Half>
   );

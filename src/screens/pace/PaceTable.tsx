@@ -6,9 +6,10 @@ import { Animated, type NativeScrollEvent, Platform, ScrollView, StyleSheet, Vie
 import { Segmented, Stack, Text, useContentStyle } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { ScheduledLeg } from '@/projection';
+import type { RacePosition } from '@/raceDay';
 import { radius, space, useTheme } from '@/theme';
 import { COLUMNS, type Group, GROUPS } from './columns';
-import { PinnedHalf, SlidingHalf } from './PaceRow';
+import { getCurrentState, PinnedHalf, SlidingHalf } from './PaceRow';
 import { type TableSizes, useTableSizes } from './useTableSizes';
 
 /** Rows come and go this many at a time, with as many again drawn past each edge of the window. */
@@ -21,7 +22,7 @@ export interface PaceTableHandle {
 interface Props {
   ref: Ref<PaceTableHandle>;
   rows: readonly ScheduledLeg[];
-  currentNumber: number | undefined;
+  position: RacePosition | null;
   isStale(row: ScheduledLeg): boolean;
   /** Told which group of columns is in view. */
   above(group: Group): ReactNode;
@@ -52,7 +53,7 @@ function Headings({ sizes, slid }: { sizes: TableSizes; slid: Animated.Value }) 
   );
 }
 
-export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: Props) {
+export function PaceTable({ ref, rows, position, isStale, above, below }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -89,7 +90,7 @@ export function PaceTable({ ref, rows, currentNumber, isStale, above, below }: P
           row={row}
           format={format}
           sizes={sizes}
-          isCurrent={row.leg.number === currentNumber}
+          currentState={position?.current.leg.id === row.leg.id ? getCurrentState(position) : null}
           isStale={isStale(row)}
         />
       ))}

@@ -74,7 +74,8 @@ function adjustments({ leg, times }: ScheduledLeg, parts: Breakdown, format: For
 }
 
 function formulaSteps(row: ScheduledLeg, effort: RecentEffort, parts: Breakdown, format: Format): Step[] {
-  const effortText = t('pace.why.effort', {
+  const effortText = t(row.leg.firstRunnerKm ? 'pace.why.sharedEffort' : 'pace.why.effort', {
+    firstDistance: format.distance(row.leg.firstRunnerKm),
     effort: format.distance(effort.distanceKm),
     time: format.duration(effort.durationSec),
     pace: format.pace(effort.durationSec / effort.distanceKm),
