@@ -2,10 +2,29 @@
 import { newRow, ONLY_ROW } from '@shared/ids';
 import type { Patch, Race, Team } from './entities';
 import { getPlannedStartAt } from './race';
+import { buildVanCountPatches } from './roster/vans';
 
-export interface RaceSetup extends Pick<Race, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'> {
+export interface RaceSetup extends Pick<
+  Race,
+  'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct' | 'terrain' | 'vanCount'
+> {
   teamName: string;
   legCount: number;
+}
+
+export function getRaceSetup({ name: teamName, race, legs }: Team): RaceSetup {
+  const { name, startAt, teamStartAt, timeZone, bufferPct, terrain, vanCount } = race;
+  return {
+    teamName,
+    name,
+    startAt,
+    teamStartAt,
+    timeZone,
+    bufferPct,
+    terrain,
+    vanCount,
+    legCount: legs.length,
+  };
 }
 
 /** The number of the last leg that holds anything worth keeping, or 0. Only the drafts after it may be dropped. */
@@ -44,6 +63,7 @@ export function buildRaceSetupPatches(
   return [
     { table: 'team', id: ONLY_ROW, set: { name: teamName } },
     { table: 'race', id: ONLY_ROW, set: isStartEdited ? { ...race, delayedStartAt: null } : race },
+    ...buildVanCountPatches(team, race.vanCount ?? team.race.vanCount),
     ...(legCount === undefined ? [] : legCountPatches(team, legCount)),
   ];
 }

@@ -8,22 +8,23 @@ import { radius, space, tint, useTheme } from '@/theme';
 
 const statusTones = { planning: 'accent', live: 'success', finished: 'info' } as const;
 
-function countdown(ms: number) {
+function getCountdown(ms: number) {
   if (ms >= 2 * DAY_MS) return { count: Math.round(ms / DAY_MS), unit: 'days' } as const;
   if (ms >= HOUR_MS) return { count: Math.floor(ms / HOUR_MS), unit: 'hours' } as const;
   return { count: Math.ceil(ms / MINUTE_MS), unit: 'minutes' } as const;
 }
 
-function Countdown({ ms }: { ms: number }) {
+function Countdown({ ms, isFeatured }: { ms: number; isFeatured: boolean }) {
   const { t } = useTranslation();
-  const { count, unit } = countdown(ms);
+  const { count, unit } = getCountdown(ms);
+  const unitText = t(`teams.card.${unit}`, { count });
   return (
     <>
-      <Text variant="clock" tone="primary">
+      <Text variant={isFeatured ? 'display' : 'clock'} tone="primary">
         {count}
       </Text>
       <Text variant="small" tone="primary">
-        {t(`teams.card.${unit}`, { count })}
+        {isFeatured ? t('teams.card.toGo', { unit: unitText }) : unitText}
       </Text>
     </>
   );
@@ -32,28 +33,30 @@ function Countdown({ ms }: { ms: number }) {
 interface Props {
   card: TeamCard;
   now: number;
+  /** The nearest race, which is raised over the header. */
+  isFeatured: boolean;
   isOpening: boolean;
   onPress(): unknown;
 }
 
-export function TeamListCard({ card, now, isOpening, onPress }: Props) {
+export function TeamListCard({ card, now, isFeatured, isOpening, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat(card.timeZone);
   const { primary } = useTheme().colors;
   const status = card.isFinished ? 'finished' : now >= card.startAt ? 'live' : 'planning';
   const when = t('teams.card.when', { date: format.date(card.startAt), time: format.clock(card.startAt) });
   const tiles = {
-    planning: <Countdown ms={card.startAt - now} />,
+    planning: <Countdown ms={card.startAt - now} isFeatured={isFeatured} />,
     live: <Icon name="run-fast" size={28} tone="primary" />,
     finished: <Icon name="flag-checkered" size={28} tone="primary" />,
   };
 
   return (
-    <Card gap="md" onPress={onPress}>
+    <Card raised={isFeatured} gap="md" onPress={onPress}>
       <Row gap="md" align="flex-start">
         <Stack gap="xs" grow>
           <Tag label={t(`teams.card.status.${status}`)} tone={statusTones[status]} />
-          <Text variant="subheading">{card.teamName}</Text>
+          <Text variant={isFeatured ? 'heading' : 'subheading'}>{card.teamName}</Text>
           <Text tone="secondary">{card.raceName}</Text>
           <Fact icon="calendar-outline" text={when} />
         </Stack>

@@ -1,5 +1,6 @@
 export const teams = {
   title: 'Your teams',
+  greeting: 'Hello, {{name}}',
   account: 'Account and settings',
   create: 'Create a team',
   join: 'Join with code',
@@ -29,6 +30,7 @@ export const teams = {
     hours_other: 'hours',
     minutes_one: 'min',
     minutes_other: 'min',
+    toGo: '{{unit}} to go',
     opening: 'Opening',
   },
   name: {
@@ -38,10 +40,17 @@ export const teams = {
   },
   joining: {
     save: 'Join',
-    body: 'Your captain finds the code at the top of the Roster tab. You join as a runner in van 1, and they can move you later.',
+    body: 'Your captain finds the code at the top of the Roster tab. If they have already listed you by name, you get your legs and van with one more tap.',
     code: 'Invite code',
     codeHint: '6 letters and digits, or paste the whole invitation.',
     codeInvalid: 'An invite code has 6 letters and digits.',
+  },
+  again: {
+    title: 'Race again',
+    detail: 'A new team with this course and roster',
+    intro:
+      'The new team gets the course, drive times, roster and running order of {{team}}, which stays in your list. Teammates who use the app join again with a new code, and bring their own effort and phone number.',
+    done: 'Course and roster copied. The new invite code is on the Roster tab.',
   },
   setup: {
     title: 'Race setup',
@@ -72,6 +81,14 @@ export const teams = {
     beforeRace: 'Your team can’t start before the race does.',
     longAfterRace: 'That is a day or more after the race starts. Check both dates.',
     plan: 'The plan',
+    terrain: {
+      label: 'Course',
+      road: 'Road',
+      trail: 'Trail',
+      roadHint: 'Likely arrivals follow how teams run on roads.',
+      trailHint: 'Likely arrivals allow for rough ground and the dark.',
+    },
+    noVansHint: 'Everyone stays at camp, so nobody is told to leave or drive.',
     legCount: 'Exchange count',
     legCountHint: 'One at the end of each leg, the finish included. You fill in the legs on the Course tab.',
     legCountInvalid: 'Type a whole number from 1 to {{legs}}.',

@@ -7,10 +7,10 @@ import { DAY_MS, fromWallTime, phoneZone, toWallTime } from '@/lib/time';
 import { RaceSetupForm } from './RaceSetupForm';
 import type { SetupValues } from './schemas';
 
-const USUAL_LEG_COUNT = 36;
-const USUAL_START_SECOND = 6 * 3600;
+const DEFAULT_LEG_COUNT = 36;
+const DEFAULT_START_SECOND = 6 * 3600;
 
-function usualSetup(displayName: string, now: number): SetupValues {
+function getDefaultSetup(displayName: string, now: number): SetupValues {
   const timeZone = phoneZone();
   const { day } = toWallTime(now + 7 * DAY_MS, timeZone);
   return {
@@ -18,10 +18,12 @@ function usualSetup(displayName: string, now: number): SetupValues {
     teamName: '',
     name: '',
     timeZone,
-    startAt: fromWallTime({ day, secondOfDay: USUAL_START_SECOND }, timeZone),
+    startAt: fromWallTime({ day, secondOfDay: DEFAULT_START_SECOND }, timeZone),
     teamStartAt: null,
-    legCount: USUAL_LEG_COUNT,
+    legCount: DEFAULT_LEG_COUNT,
     bufferPct: blankRace.bufferPct,
+    terrain: blankRace.terrain,
+    vanCount: blankRace.vanCount,
   };
 }
 
@@ -30,9 +32,10 @@ export function CreateTeamScreen() {
   const { clock } = useStores();
   const account = useAccount();
   const { createTeam } = useAccountActions();
-  const [initial] = useState(() => usualSetup(account.displayName, clock.now()));
+  const [initial] = useState(() => getDefaultSetup(account.displayName, clock.now()));
   return (
     <RaceSetupForm
+      isNewTeam
       initial={initial}
       asksName={!initial.displayName}
       lastFilledLeg={0}

@@ -9,19 +9,32 @@ import { useFormat } from '@/hooks/useFormat';
 import { getErrorText } from '@/i18n/errorText';
 import { fromWallTime, SECOND_MS, toWallTime } from '@/lib/time';
 import type { CloudErrorCode } from '@/sync/cloud/server';
+import { RaceKindFields } from './RaceKindFields';
 import { type SetupRules, setupSchema, type SetupValues } from './schemas';
 import { TimeZoneField } from './TimeZoneField';
 
 interface Props extends SetupRules {
   initial: SetupValues;
+  title?: string;
+  intro?: string;
   saveLabel?: string;
+  isNewTeam?: boolean;
   hasStarted?: boolean;
   onSave(values: SetupValues, changed: Partial<SetupValues>): Promise<CloudErrorCode | null>;
 }
 
 const dirty = { shouldDirty: true };
 
-export function RaceSetupForm({ initial, saveLabel, hasStarted, onSave, ...rules }: Props) {
+export function RaceSetupForm({
+  initial,
+  title,
+  intro,
+  saveLabel,
+  isNewTeam = false,
+  hasStarted,
+  onSave,
+  ...rules
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -55,12 +68,13 @@ export function RaceSetupForm({ initial, saveLabel, hasStarted, onSave, ...rules
 
   return (
     <FormScreen
-      title={t('teams.setup.title')}
+      title={title ?? t('teams.setup.title')}
       saveLabel={saveLabel}
       isDirty={form.formState.isDirty}
       onSave={save}
       footer={errorCode && <Banner tone="error" text={getErrorText(errorCode)} />}
     >
+      {!!intro && <Banner icon="content-copy" text={intro} />}
       {rules.asksName && <DisplayNameField control={control} name="displayName" />}
       <FormText
         control={control}
@@ -100,13 +114,16 @@ export function RaceSetupForm({ initial, saveLabel, hasStarted, onSave, ...rules
       )}
 
       <Section title={t('teams.setup.plan')} />
-      <FormNumber
-        control={control}
-        name="legCount"
-        label={t('teams.setup.legCount')}
-        hint={t('teams.setup.legCountHint')}
-        places={0}
-      />
+      <RaceKindFields form={form} isNewTeam={isNewTeam} />
+      {rules.lastFilledLeg !== null && (
+        <FormNumber
+          control={control}
+          name="legCount"
+          label={t('teams.setup.legCount')}
+          hint={t('teams.setup.legCountHint')}
+          places={0}
+        />
+      )}
       <FormNumber
         control={control}
         name="bufferPct"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getRaceStatus } from '@/domain/race';
-import { lastFilledLeg, buildRaceSetupPatches } from '@/domain/raceSetup';
+import { buildRaceSetupPatches, getRaceSetup, lastFilledLeg } from '@/domain/raceSetup';
 import { useNow } from '@/hooks/useNow';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
@@ -13,11 +13,9 @@ export function RaceSetupScreen() {
   const team = useTeam();
   const save = useSave();
   const now = useNow(MINUTE_MS);
-  const { name, timeZone, startAt, teamStartAt, bufferPct } = team.race;
-  const race = { name, timeZone, startAt, teamStartAt, bufferPct };
   return (
     <RaceSetupForm
-      initial={{ ...race, displayName: '', teamName: team.name, legCount: team.legs.length }}
+      initial={{ ...getRaceSetup(team), displayName: '' }}
       asksName={false}
       hasStarted={getRaceStatus(team, now) !== 'planning'}
       lastFilledLeg={lastFilledLeg(team)}

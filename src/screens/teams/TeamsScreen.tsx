@@ -5,13 +5,16 @@ import { TeamListCard } from '@/components/account/TeamListCard';
 import {
   Banner,
   Button,
+  Card,
   EmptyState,
+  HeroScreen,
   IconButton,
   ListGroup,
   ListRow,
   Loading,
+  Row,
   Stack,
-  TabScreen,
+  Text,
 } from '@/components/ui';
 import { useAccount, useAccountActions } from '@/hooks/useAccount';
 import { useBusy } from '@/hooks/useBusy';
@@ -25,7 +28,7 @@ export function TeamsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice, notices } = useStores();
-  const { identity, teams, listErrorCode } = useAccount();
+  const { identity, displayName, teams, listErrorCode } = useAccount();
   const { refreshTeams, openTeam } = useAccountActions();
   const [isStarting, startPractice] = useBusy(practice.start);
   const [openingId, setOpeningId] = useState<string | null>(null);
@@ -47,60 +50,72 @@ export function TeamsScreen() {
     (a, b) =>
       Number(a.isFinished) - Number(b.isFinished) || Math.abs(a.startAt - now) - Math.abs(b.startAt - now),
   );
-  const ways = (
-    <>
-      <Button
-        label={t('teams.create')}
-        icon="plus"
-        variant={teams?.length ? 'tonal' : 'filled'}
-        onPress={() => navigation.navigate('CreateTeam')}
-      />
-      <Button
-        label={t('teams.join')}
-        icon="key-outline"
+  const create = { icon: 'plus', onPress: () => navigation.navigate('CreateTeam') } as const;
+  const join = { icon: 'key-outline', onPress: () => navigation.navigate('JoinTeam') } as const;
+  const hasTeams = nearestFirst.length > 0;
+
+  const header = (
+    <Row>
+      <Stack gap="none" grow>
+        <Text tone="secondary" numberOfLines={1}>
+          {displayName ? t('teams.greeting', { name: displayName }) : identity?.email}
+        </Text>
+        <Text role="heading" variant="title">
+          {t('teams.title')}
+        </Text>
+      </Stack>
+      <IconButton
+        icon="cog-outline"
+        label={t('teams.account')}
         variant="tonal"
-        onPress={() => navigation.navigate('JoinTeam')}
+        onPress={() => navigation.navigate('Account')}
       />
-    </>
-  );
-  const accountButton = (
-    <IconButton
-      icon="cog-outline"
-      label={t('teams.account')}
-      variant="tonal"
-      tone="primary"
-      onPress={() => navigation.navigate('Account')}
-    />
+    </Row>
   );
 
   return (
-    <TabScreen title={t('teams.title')} subtitle={identity?.email} action={accountButton}>
-      <SignInEndedBanner />
-      {teams && listErrorCode === 'offline' && (
-        <Banner icon="cloud-off-outline" text={t(teams.length > 0 ? 'teams.stale' : 'teams.offline')} />
+    <HeroScreen header={header}>
+      {!hasTeams && (
+        <Card raised>
+          {!teams && !listErrorCode && <Loading label={t('teams.loading')} />}
+          {!teams && listErrorCode && (
+            <EmptyState
+              icon="cloud-off-outline"
+              title={t('teams.unlisted')}
+              text={getErrorText(listErrorCode)}
+            >
+              <Button label={t('teams.retry')} onPress={refreshTeams} />
+            </EmptyState>
+          )}
+          {teams && (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('teams.empty.title')}
+              text={t('teams.empty.body')}
+            >
+              <Button {...create} label={t('teams.create')} />
+              <Button {...join} label={t('teams.join')} variant="tonal" />
+            </EmptyState>
+          )}
+        </Card>
       )}
-      {!teams && !listErrorCode && <Loading label={t('teams.loading')} />}
-      {!teams && listErrorCode && (
-        <EmptyState icon="cloud-off-outline" title={t('teams.unlisted')} text={getErrorText(listErrorCode)}>
-          <Button label={t('teams.retry')} onPress={refreshTeams} />
-        </EmptyState>
-      )}
-      {teams?.length === 0 && (
-        <EmptyState icon="account-group-outline" title={t('teams.empty.title')} text={t('teams.empty.body')}>
-          {ways}
-        </EmptyState>
-      )}
-      {nearestFirst.map((card) => (
+      {nearestFirst.map((card, index) => (
         <TeamListCard
           key={card.teamId}
           card={card}
           now={now}
+          isFeatured={index === 0}
           isOpening={card.teamId === openingId}
           onPress={() => open(card.teamId)}
         />
       ))}
-      {nearestFirst.length > 0 && <Stack gap="sm">{ways}</Stack>}
+      <SignInEndedBanner />
+      {teams && listErrorCode === 'offline' && (
+        <Banner icon="cloud-off-outline" text={t(hasTeams ? 'teams.stale' : 'teams.offline')} />
+      )}
       <ListGroup>
+        {hasTeams && <ListRow {...create} title={t('teams.create')} />}
+        {hasTeams && <ListRow {...join} tone="accent" title={t('teams.join')} />}
         <ListRow
           icon="school-outline"
           tone="info"
@@ -110,6 +125,6 @@ export function TeamsScreen() {
           onPress={startPractice}
         />
       </ListGroup>
-    </TabScreen>
+    </HeroScreen>
   );
 }

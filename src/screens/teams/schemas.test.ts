@@ -15,6 +15,8 @@ test('a team starts within a day of its race, so a date that was left behind is 
     teamName: 'Owls',
     name: 'Relay',
     timeZone: 'UTC',
+    terrain: 'road',
+    vanCount: 2,
     legCount: 36,
     bufferPct: 8,
   };
@@ -31,4 +33,8 @@ test('a team starts within a day of its race, so a date that was left behind is 
     undefined,
     i18n.t('teams.setup.longAfterRace'),
   ]);
+});
+
+test('an invisible display name is rejected', () => {
+  expect(joinSchema.safeParse({ code: 'K7QX2M', displayName: '\u200b\u3164' }).success).toBe(false);
 });

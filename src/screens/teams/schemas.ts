@@ -2,10 +2,15 @@
 import { z } from 'zod';
 import { INVITE_CODE_LENGTH, tidyInviteCode } from '@shared/api';
 import { bounds, limits } from '@shared/limits';
+import { hasVisibleText } from '@shared/names';
 import { i18n } from '@/i18n';
 import { DAY_MS } from '@/lib/time';
 
-const name = z.string().trim().min(1).max(limits.nameChars, i18n.t('teams.name.tooLong', limits));
+const name = z
+  .string()
+  .trim()
+  .max(limits.nameChars, i18n.t('teams.name.tooLong', limits))
+  .refine(hasVisibleText, i18n.t('forms.required'));
 
 export const displayNameSchema = z.object({ displayName: name });
 
@@ -24,8 +29,8 @@ export const joinSchema = displayNameSchema.extend({
 
 export interface SetupRules {
   asksName: boolean;
-  /** The last leg that may not be dropped. */
-  lastFilledLeg: number;
+  /** The last leg that may not be dropped. Null if the form does not ask for `legCount`. */
+  lastFilledLeg: number | null;
 }
 
 export const setupSchema = ({ asksName, lastFilledLeg }: SetupRules) =>
@@ -37,11 +42,16 @@ export const setupSchema = ({ asksName, lastFilledLeg }: SetupRules) =>
       timeZone: z.string(),
       startAt: z.number().min(bounds.instant.min).max(bounds.instant.max),
       teamStartAt: z.number().max(bounds.instant.max).nullable(),
-      legCount: z
-        .int(i18n.t('teams.setup.legCountInvalid', limits))
-        .min(1)
-        .max(limits.legs)
-        .min(lastFilledLeg, i18n.t('teams.setup.legCountTooFew', { number: lastFilledLeg })),
+      terrain: z.enum(['road', 'trail']),
+      vanCount: z.literal([0, 1, 2]),
+      legCount:
+        lastFilledLeg === null
+          ? z.number()
+          : z
+              .int(i18n.t('teams.setup.legCountInvalid', limits))
+              .min(1)
+              .max(limits.legs)
+              .min(lastFilledLeg, i18n.t('teams.setup.legCountTooFew', { number: lastFilledLeg })),
       bufferPct: z
         .number(i18n.t('teams.setup.bufferInvalid', bounds.bufferPct))
         .min(bounds.bufferPct.min)
