@@ -5,6 +5,7 @@ import { addRunners } from '@/store/addRunners';
 import { field, openOnServer, setSignal } from './support/cloud';
 import { expect, openTab, press, shown } from './support/fixtures';
 import { openTeam } from './support/openTeam';
+import { chooseOption, expectLegs, getCard, openMember } from './support/roster';
 import { test } from './support/withSupabase';
 
 const permissions = ['clipboard-read', 'clipboard-write'];
@@ -13,13 +14,13 @@ const captainAlone = {
   legs: Array(36).fill({ runner: null }),
 };
 
-const card = (page, name) => page.getByRole('group', { name, exact: true });
 const chips = (within) => within.getByRole('button', { name: /^Leg \d+,/ });
-const choose = (page, name) => page.getByRole('radio', { name }).click();
 const agree = (page, name) => press(page.getByRole('dialog'), new RegExp(`^${name}$`));
-const openMember = (page, name) => press(card(page, name), name);
-const expectLegs = (page, name, numbers) =>
-  expect(card(page, name).getByText(/^Leg \d+$/)).toHaveText(numbers.map((number) => `Leg ${number}`));
+
+async function editMember(page, name) {
+  await openMember(page, name);
+  await press(page, /^Edit$/);
+}
 
 async function openRoster(openPhone, options) {
   const page = await openTeam(openPhone, { atSec: -86_400, ...options });
@@ -37,7 +38,7 @@ test('check 12: with a leg’s runner taken away, later arrivals show a dash and
 }) => {
   const page = await openRoster(openPhone, { atSec: 60 });
   await press(page, /^Leg 5,/);
-  await choose(page, 'No runner');
+  await chooseOption(page, 'No runner');
   const banner = page.getByRole('alert').filter({ hasText: 'Leg 5 has no runner' });
   for (const tab of ['Roster', 'Race', 'Pace']) {
     await openTab(page, tab);
@@ -49,7 +50,7 @@ test('check 12: with a leg’s runner taken away, later arrivals show a dash and
   await expect(page.getByTestId('leg-6-bestTime')).toHaveText('39:28');
 
   await press(banner, 'Choose a runner');
-  await choose(page, 'Runner 5');
+  await chooseOption(page, 'Runner 5');
   await expect(page.getByTestId('leg-6-bestArrival')).toContainText('09:56');
   await expect(banner).toBeHidden();
 });
@@ -57,12 +58,12 @@ test('check 12: with a leg’s runner taken away, later arrivals show a dash and
 test('a leg is dragged to another runner, and undo brings it back', async ({ openPhone }) => {
   const page = await openRoster(openPhone);
   await lift(page, 13);
-  const { x, y } = await card(page, 'Runner 2').boundingBox();
+  const { x, y } = await getCard(page, 'Runner 2').boundingBox();
   await page.mouse.move(x + 100, y + 40, { steps: 8 });
   await expect(shown(page, 'Leg 13 to Runner 2')).toBeVisible();
   await page.mouse.up();
   await expectLegs(page, 'Runner 2', [2, 13, 14, 26]);
-  await expect(card(page, 'Runner 2')).toContainText(/32.0 km.*Runs back to back/);
+  await expect(getCard(page, 'Runner 2')).toContainText(/32.0 km.*Runs back to back/);
   await press(page, 'Undo');
   await expectLegs(page, 'Runner 1', [1, 13, 25]);
 });
@@ -82,7 +83,7 @@ test('a drag auto-scrolls to a card that mounted after the drag started', async 
   await openTab(page, 'Roster');
   await lift(page, 1);
   await page.mouse.move(200, 800, { steps: 8 });
-  const lastCard = card(page, 'Runner 12');
+  const lastCard = getCard(page, 'Runner 12');
   await expect(lastCard).toHaveCount(0);
 
   await page.clock.resume();
@@ -95,11 +96,11 @@ test('a drag auto-scrolls to a card that mounted after the drag started', async 
 
 test('two taps move a leg without dragging', async ({ openPhone }) => {
   const page = await openRoster(openPhone);
-  await expect(card(page, 'Runner 1')).toContainText(
+  await expect(getCard(page, 'Runner 1')).toContainText(
     /24.0 km.*0 m up.*1 night leg.*7 h 14 min shortest rest/,
   );
   await press(page, /^Leg 13,/);
-  await choose(page, 'Runner 4');
+  await chooseOption(page, 'Runner 4');
   await expectLegs(page, 'Runner 4', [4, 13, 16, 28]);
   await expectLegs(page, 'Runner 1', [1, 25]);
 });
@@ -130,8 +131,8 @@ test('a pasted list is questioned and previewed, and one tap fills the rotation 
   ])
     await expect(shown(page, message)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Add$/ })).toBeDisabled();
-  await choose(page, '10K');
-  await choose(page, 'Miles');
+  await chooseOption(page, '10K');
+  await chooseOption(page, 'Miles');
   for (const effort of ['21.1 km in 1:45:00', '10.0 km in 52:49', '5.0 km in 25:00'])
     await expect(shown(page, effort)).toBeVisible();
   await press(page, 'Close');
@@ -141,7 +142,7 @@ test('a pasted list is questioned and previewed, and one tap fills the rotation 
   await press(page, 'Fill the usual rotation');
   await expectLegs(page, 'Sam Rivera', [2, 8, 14, 20, 26, 32]);
   await expectLegs(page, '<b>Chloé</b> 🏃', [3, 9, 15, 21, 27, 33]);
-  await expect(card(page, 'Eli')).toContainText('No recent effort');
+  await expect(getCard(page, 'Eli')).toContainText('No recent effort');
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
@@ -154,11 +155,11 @@ test('a runner with no account is added by name, given a leg and removed again',
   await press(page, 'Save');
   await expect(shown(page, 'has that name already')).toBeVisible();
   await field(page, 'Name').fill(' Zoë Adler ');
-  await choose(page, 'Van 2');
+  await chooseOption(page, 'Van 2');
   await press(page, 'Save');
-  await expect(card(page, 'Zoë Adler')).toContainText(/Van 2.*No account/);
+  await expect(getCard(page, 'Zoë Adler')).toContainText(/Van 2.*Not joined yet/);
   await press(page, /^Leg 3,/);
-  await choose(page, 'Zoë Adler');
+  await chooseOption(page, 'Zoë Adler');
 
   await openMember(page, 'Zoë Adler');
   await press(page, 'Remove from the team');
@@ -172,21 +173,24 @@ test('a role and a van are changed, and the last captain steps down only once th
   openPhone,
 }) => {
   const page = await openRoster(openPhone, { plan: { people: 4 } });
-  await openMember(page, 'Runner 1');
+  await editMember(page, 'Runner 1');
   await expect(shown(page, 'A team always has a captain')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Van lead' })).toBeDisabled();
   await press(page, 'Close');
+  await press(page, 'Back');
 
-  await openMember(page, 'Runner 2');
-  await choose(page, 'Captain');
-  await choose(page, 'Van 2');
+  await editMember(page, 'Runner 2');
+  await chooseOption(page, 'Captain');
+  await chooseOption(page, 'Van 2');
   await press(page, 'Save');
-  await expect(card(page, 'Runner 2')).toContainText(/Van 2.*Captain/);
-  await openMember(page, 'Runner 1');
-  await choose(page, 'Van lead');
+  await press(page, 'Back');
+  await expect(getCard(page, 'Runner 2')).toContainText(/Van 2.*Captain/);
+  await editMember(page, 'Runner 1');
+  await chooseOption(page, 'Van lead');
   await press(page, 'Save');
   await agree(page, 'Step down');
-  await expect(card(page, 'Runner 1')).toContainText('Van lead');
+  await press(page, 'Back');
+  await expect(getCard(page, 'Runner 1')).toContainText('Van lead');
   await expect(page.getByRole('button', { name: 'Add a runner' })).toBeHidden();
 });
 
@@ -199,7 +203,7 @@ for (const [role, person] of Object.entries({ runner: 1, 'van lead': 6 })) {
     await expect(page.getByRole('button', { name: /Add|Paste|order|Replace|Fill/ })).toHaveCount(0);
     await openMember(page, 'Runner 3');
     await expect(shown(page, '10.0 km in 50:00')).toBeVisible();
-    await expect(page.getByRole('textbox').or(page.getByRole('button', { name: /Save|Remove/ }))).toHaveCount(
+    await expect(page.getByRole('textbox').or(page.getByRole('button', { name: /Edit|Remove/ }))).toHaveCount(
       0,
     );
     await expect(page.getByRole('button', { name: 'Recent effort' })).toHaveCount(role === 'runner' ? 0 : 1);
@@ -235,7 +239,7 @@ test('the invite code is shared, and once it is replaced only the new one lets a
   const newcomer = await world.newPhone();
   expect(await newcomer.actions.joinTeam(oldCode, 'Ana Silva')).toBeTruthy();
   await newcomer.actions.joinTeam(await page.getByTestId('invite-code').textContent(), 'Ana Silva');
-  await expect(card(page, 'Ana Silva')).toBeVisible({ timeout: 45_000 });
+  await expect(getCard(page, 'Ana Silva')).toBeVisible({ timeout: 45_000 });
 });
 
 test('a newcomer can reach the first and the last name of a long roster', async ({ openPhone, supabase }) => {
@@ -269,7 +273,7 @@ test('a newcomer claims an entry once online, and the captain undoes that and li
   }
   async function expectEverywhere(name, text) {
     for (const page of [captain, newcomer])
-      await expect(card(page, name)).toContainText(text, { timeout: 45_000 });
+      await expect(getCard(page, name)).toContainText(text, { timeout: 45_000 });
   }
 
   await setSignal(newcomer, supabase, false);
@@ -278,14 +282,14 @@ test('a newcomer claims an entry once online, and the captain undoes that and li
   await setSignal(newcomer, supabase, true);
   await claim();
   await expectEverywhere('Runner 2', /Van 2.*Runner.*Leg 2/);
-  await expect(card(captain, 'Ana')).toBeHidden();
+  await expect(getCard(captain, 'Ana')).toBeHidden();
 
   await openMember(captain, 'Runner 2');
   await expect(shown(captain, '5.0 km in 20:00')).toBeVisible();
   await press(captain, 'Undo the link');
   await expect(shown(captain, '10.0 km in 50:00')).toBeVisible();
-  await press(captain, 'Close');
-  await expectEverywhere('Ana', /No account.*Leg 2/);
+  await press(captain, 'Back');
+  await expectEverywhere('Ana', /Not joined yet.*Leg 2/);
 
   await openMember(captain, 'Ana');
   await press(captain, 'Link to a teammate');
