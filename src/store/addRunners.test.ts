@@ -67,6 +67,17 @@ test('drivers get no legs', async () => {
   expect(new Set(await rotate(phone))).toEqual(new Set(['Ana', 'Ben']));
 });
 
+test('two drivers with no stated van get one each', async () => {
+  const phone = await captainAlone();
+  await paste(phone, twelve);
+  await addRunners(
+    phone.stores,
+    ['Pat', 'Lou'].map((name) => ({ name, isDriver: true })),
+    'Added',
+  );
+  expect(phone.team.members.slice(-2).map(({ van }) => van)).toEqual([1, 2]);
+});
+
 test('filling the rotation keeps the vans that the list stated', async () => {
   const phone = await captainAlone();
   await addRunners(

@@ -1,5 +1,6 @@
 // The elevation profiles of one runner's legs, side by side.
 import { area, curveMonotoneX, line } from 'd3-shape';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, Row, Text } from '@/components/ui';
@@ -102,6 +103,17 @@ export function LegProfiles({ legs, tone, isNight, scale = getProfileScale([legs
         </View>
       ))}
     </Row>
+  );
+}
+
+/** Explains the dashed profiles, if `legs` has any. */
+export function SketchNote({ legs }: Pick<Props, 'legs'>) {
+  const { t } = useTranslation();
+  if (!legs.some(({ distanceKm, profile }) => distanceKm !== null && !profile)) return null;
+  return (
+    <Text variant="caption" tone="faint">
+      {t('roster.sketchNote')}
+    </Text>
   );
 }
 

@@ -3,7 +3,7 @@ import { newRow, ONLY_ROW } from '@shared/ids';
 import { blankContact } from '../blanks';
 import type { Effort, Member, Patch, Team, Van } from '../entities';
 import { assignPatches, isUnplanned, legsToRun } from './assignments';
-import { getDefaultVan } from './vans';
+import { getDefaultDriverVan, getDefaultVan } from './vans';
 
 export const isLastCaptain = (team: Team, member: Member): boolean =>
   member.role === 'captain' && !team.members.some(({ id, role }) => role === 'captain' && id !== member.id);
@@ -74,12 +74,17 @@ function buildPersonPatches(team: Team, person: PersonInput, id: string, van: Va
 export function buildRosterPatches(team: Team, people: readonly PersonInput[]): Patch[] {
   const ids = people.map(getPersonId);
   const driverIds = ids.filter((_, index) => people[index]?.isDriver || people[index]?.member?.isDriver);
+  const allDriverIds = [
+    ...new Set([...team.members.filter(({ isDriver }) => isDriver).map(({ id }) => id), ...driverIds]),
+  ];
   const runnerIds = ids.filter((id) => !driverIds.includes(id));
   const runningOrder = updateRunningOrder(team, runnerIds, driverIds);
 
   /** Only someone who enters the running order from van 1, which is everyone's default, is moved unasked. */
   function getVan({ van, member }: PersonInput, id: string): Van {
     if (van) return van;
+    if (!member && driverIds.includes(id))
+      return getDefaultDriverVan(allDriverIds.indexOf(id), runningOrder.length);
     if (member && (member.van === 2 || team.race.runningOrder.includes(id))) return member.van;
     return getDefaultVan(runningOrder.indexOf(id), runningOrder.length, team.race.vanCount);
   }

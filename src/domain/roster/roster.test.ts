@@ -3,9 +3,11 @@ import { runnerOf } from '../race';
 import { assignPatches, getRunnerTotalKm } from './assignments';
 import { buildMemberEditPatches, isLastCaptain } from './members';
 import {
+  appendRunners,
   arrangeVans,
   buildRotationPatches,
   getRotation,
+  listReassignedLegs,
   listRosterMembers,
   moveRunner,
   toSlot,
@@ -46,12 +48,12 @@ test.each([
   expect(getLegRunners(phone.team)).toBe(expected);
 });
 
-test('a new rotation leaves finished legs with their runners', async () => {
+test('a new rotation leaves finished legs and the one under way with their runners', async () => {
   const fixture = createTestTeam({ people: 6, legs: 6 });
   const phone = await fixture.phone(0);
   await phone.save([fixture.record(2, RACE_START + 5e6)]);
   await saveRotation(phone, { slots: phone.team.members.map(toSlot).reverse() });
-  expect(getLegRunners(phone.team)).toBe('1 2 4 3 2 1');
+  expect(getLegRunners(phone.team)).toBe('1 2 3 3 2 1');
 });
 
 describe('moveRunner', () => {
@@ -64,6 +66,17 @@ describe('moveRunner', () => {
     const moved = moveRunner(slots, { id, van: 1, isPinned: false }, index);
     expect(moved.map(({ runnerId, van }) => runnerId + van).join(' ')).toBe(expected);
   });
+});
+
+test('a team that all joined by code is split between the vans when everyone is added', () => {
+  const team = createTestTeam({ people: Array(12).fill({ van: 1 }), legs: 0 }).derive();
+  expect(getVans(appendRunners(getRotation(team), team.members))).toBe('111111222222');
+});
+
+test('a leg that was moved by hand is listed as reassigned', async () => {
+  const phone = await createTestTeam().phone(0);
+  await phone.save(assignPatches(phone.team.legs[12], phone.team.members[4].id));
+  expect(listReassignedLegs(phone.team).map(({ number }) => number)).toEqual([13]);
 });
 
 test('arranging alternating vans groups the runners and keeps them in their vans', () => {

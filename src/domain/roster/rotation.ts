@@ -1,6 +1,7 @@
 // The rotation: runners take the legs in turn, in the stored running order.
 import { ONLY_ROW } from '@shared/ids';
 import type { Leg, Member, Patch, Race, Team, Van } from '../entities';
+import { latestRealHandoff } from '../race';
 import { assignPatches, legsToRun } from './assignments';
 import { buildVanCountPatches, getDefaultVan } from './vans';
 
@@ -34,15 +35,39 @@ export const getRotation = (team: Team): Rotation => ({
   vanCount: team.race.vanCount,
 });
 
-export const getSlotIndex = ({ slots, legsPerTurn }: Rotation, leg: Leg): number =>
+const getSlotIndex = ({ slots, legsPerTurn }: Rotation, leg: Leg): number =>
   Math.floor((leg.number - 1) / legsPerTurn) % slots.length;
 
-/** The legs still to run that belong to the slot at `slotIndex`. */
-export const listSlotLegs = (team: Team, rotation: Rotation, slotIndex: number): Leg[] =>
-  legsToRun(team).filter((leg) => getSlotIndex(rotation, leg) === slotIndex);
+/** The legs that a rotation may assign: those still to run, except one that its runner has begun. */
+function listAssignableLegs(team: Team): Leg[] {
+  const legs = legsToRun(team);
+  return latestRealHandoff(team) && legs[0]?.runnerId ? legs.slice(1) : legs;
+}
+
+/** By slot index, the legs that `rotation` assigns. */
+export function groupLegsBySlot(team: Team, rotation: Rotation): Leg[][] {
+  const legsBySlot = rotation.slots.map((): Leg[] => []);
+  for (const leg of listAssignableLegs(team)) legsBySlot[getSlotIndex(rotation, leg)]?.push(leg);
+  return legsBySlot;
+}
+
+/** The legs whose runner is not the one that the stored rotation gives them. */
+export function listReassignedLegs(team: Team): Leg[] {
+  const rotation = getRotation(team);
+  return listAssignableLegs(team).filter(
+    (leg) => leg.runnerId !== null && leg.runnerId !== rotation.slots[getSlotIndex(rotation, leg)]?.runnerId,
+  );
+}
+
+export const buildAssignmentPatches = (team: Team, rotation: Rotation): Patch<'legs'>[] =>
+  groupLegsBySlot(team, rotation).flatMap((legs, index) =>
+    legs.flatMap((leg) => assignPatches(leg, rotation.slots[index]?.runnerId ?? null)),
+  );
 
 /** Sets only what differs, so that a teammate's concurrent edit stands. */
-function buildSlotMemberPatches(member: Member, { van, isPinned }: Slot): Patch[] {
+function buildSlotMemberPatches(team: Team, { runnerId, van, isPinned }: Slot): Patch[] {
+  const member = team.membersById.get(runnerId);
+  if (!member) return [];
   const set = {
     van: van === member.van ? undefined : van,
     isPinned: isPinned === member.isPinned ? undefined : isPinned,
@@ -57,13 +82,8 @@ export function buildRotationPatches(team: Team, rotation: Rotation): Patch[] {
   return [
     { table: 'race', id: ONLY_ROW, set: { runningOrder, legsPerTurn, vanCount } },
     ...buildVanCountPatches(team, vanCount).filter(({ id }) => !runningOrder.includes(id)),
-    ...slots.flatMap((slot, slotIndex) => {
-      const member = team.membersById.get(slot.runnerId);
-      return [
-        ...(member ? buildSlotMemberPatches(member, slot) : []),
-        ...listSlotLegs(team, rotation, slotIndex).flatMap((leg) => assignPatches(leg, slot.runnerId)),
-      ];
-    }),
+    ...slots.flatMap((slot) => buildSlotMemberPatches(team, slot)),
+    ...buildAssignmentPatches(team, rotation),
   ];
 }
 

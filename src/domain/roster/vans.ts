@@ -18,6 +18,14 @@ export const hasTwoVans = (team: Team): boolean => listVans(team).length === 2;
 export const getDefaultVan = (index: number, slotCount: number, vanCount: Race['vanCount']): Van =>
   vanCount === 2 && slotCount > RUNNERS_PER_VAN && index >= slotCount / 2 ? 2 : 1;
 
+/** Drivers go to each van in turn, if the runners need two. */
+export const getDefaultDriverVan = (driverIndex: number, slotCount: number): Van =>
+  slotCount > RUNNERS_PER_VAN && driverIndex % 2 === 1 ? 2 : 1;
+
+/** The van to offer for one more runner: van 1 until it is full. */
+export const getNextVan = ({ race }: Team): Van =>
+  race.vanCount === 2 && race.runningOrder.length >= RUNNERS_PER_VAN ? 2 : 1;
+
 /** Empties van 2 if `vanCount` has none. The server checks who may edit a van's drive against the stored van. */
 export const buildVanCountPatches = ({ members }: Team, vanCount: Race['vanCount']): Patch[] =>
   members

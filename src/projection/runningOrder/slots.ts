@@ -1,8 +1,8 @@
 // What each slot of a rotation asks of its runner.
 import type { Leg, Member, Team } from '@/domain/entities';
 import { legTempC } from '@/domain/race';
-import { assignPatches, legsToRun, type Load, sumLoad } from '@/domain/roster/assignments';
-import { getSlotIndex, listSlotLegs, type Rotation, type Slot } from '@/domain/roster/rotation';
+import { type Load, sumLoad } from '@/domain/roster/assignments';
+import { buildAssignmentPatches, groupLegsBySlot, type Rotation, type Slot } from '@/domain/roster/rotation';
 import { breakDown, type RecentEffort } from '../legTime';
 
 /** Stands in for a missing effort if nobody on the team has one. */
@@ -17,12 +17,14 @@ export interface SlotDetails extends Slot, Load {
   legs: readonly Leg[];
 }
 
-export const listSlotDetails = (team: Team, rotation: Rotation): SlotDetails[] =>
-  rotation.slots.flatMap((slot, index) => {
+export function listSlotDetails(team: Team, rotation: Rotation): SlotDetails[] {
+  const legsBySlot = groupLegsBySlot(team, rotation);
+  return rotation.slots.flatMap((slot, index) => {
     const runner = team.membersById.get(slot.runnerId);
-    const legs = listSlotLegs(team, rotation, index);
+    const legs = legsBySlot[index] ?? [];
     return runner ? { ...slot, ...sumLoad(legs), runner, legs } : [];
   });
+}
 
 const getFlatSec = (effort: RecentEffort, km: number): number => breakDown(effort, km, FLAT, 1).unadjustedSec;
 
@@ -55,11 +57,8 @@ export const getLoadSec = (effort: RecentEffort, load: Load): number =>
 export function previewRotation(team: Team, rotation: Rotation): Team {
   const assumedFitness = getAssumedFitness(team);
   const members = team.members.map((member) => ({ ...member, fitness: member.fitness ?? assumedFitness }));
-  const remainingLegs = new Set(legsToRun(team));
-  const legs = team.legs.map((leg) => {
-    const runnerId = rotation.slots[getSlotIndex(rotation, leg)]?.runnerId ?? null;
-    return remainingLegs.has(leg) ? { ...leg, ...assignPatches(leg, runnerId)[0]?.set } : leg;
-  });
+  const assignments = new Map(buildAssignmentPatches(team, rotation).map(({ id, set }) => [id, set]));
+  const legs = team.legs.map((leg) => ({ ...leg, ...assignments.get(leg.id) }));
   const race = { ...team.race, legsPerTurn: rotation.legsPerTurn };
   return { ...team, race, legs, members, membersById: new Map(members.map((member) => [member.id, member])) };
 }

@@ -61,6 +61,15 @@ export function TeamSection() {
             onPress={() => navigate('Sync')}
           />
         )}
+        {canEditRace && !isPractice && (
+          <ListRow
+            icon="replay"
+            tone="accent"
+            title={t('teams.again.title')}
+            detail={t('teams.again.detail')}
+            onPress={() => navigate('RaceAgain')}
+          />
+        )}
         {isPractice ? (
           <ListRow
             icon="exit-to-app"

@@ -1,6 +1,6 @@
 // A member's whole race: the totals, and the profile of each leg.
 import { useTranslation } from 'react-i18next';
-import { LegProfiles } from '@/components/roster/LegProfiles';
+import { LegProfiles, SketchNote } from '@/components/roster/LegProfiles';
 import { Card, Fact, IconDisc, Row, Stack, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
@@ -61,6 +61,7 @@ export function LoadCard({ member }: { member: Member }) {
         isNight={({ number }) => isNightLeg(team, number)}
       />
       <WorkloadFacts workload={workload} show={['longestTurn', 'rest']} />
+      <SketchNote legs={legs} />
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { FormScreen, useConfirm } from '@/components/ui';
 import { createBlankMember } from '@/domain/blanks';
 import type { Member } from '@/domain/entities';
 import { buildMemberEditPatches, isLastCaptain } from '@/domain/roster/members';
-import { listAvailableVans } from '@/domain/roster/vans';
+import { getNextVan, listAvailableVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useMe, useSave, useTeam } from '@/hooks/useTeam';
@@ -39,7 +39,10 @@ function MemberForm({ member }: { member?: Member }) {
   const save = useSave();
   const confirm = useConfirm();
   const isCaptain = useCan('editRoster');
-  const { name, van, role, isDriver, contact } = member ?? createBlankMember('');
+  const { name, van, role, isDriver, contact } = member ?? {
+    ...createBlankMember(''),
+    van: getNextVan(team),
+  };
   const form = useSchemaForm(createMemberSchema(team, member), { name, van, role, isDriver, ...contact });
   const { control } = form;
   const [chosenRole, isDriverChosen] = useWatch({ control, name: ['role', 'isDriver'] });

@@ -2,26 +2,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getProfileScale } from '@/components/roster/LegProfiles';
+import { getProfileScale, SketchNote } from '@/components/roster/LegProfiles';
 import { Unavailable } from '@/components/roster/Unavailable';
-import {
-  Avatar,
-  Banner,
-  FormScreen,
-  Icon,
-  ListGroup,
-  ListRow,
-  ScreenList,
-  Section,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { Banner, FormScreen, ScreenList, Stack } from '@/components/ui';
 import type { Member } from '@/domain/entities';
-import { appendRunners, buildRotationPatches, canRun, moveRunner } from '@/domain/roster/rotation';
+import { buildRotationPatches, listReassignedLegs, moveRunner } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
-import { describeSlotReason, outText } from '@/i18n/roster';
+import { describeSlotReason, legNumbersText } from '@/i18n/roster';
 import { RotationOptions } from './RotationOptions';
 import { SlotCard } from './SlotCard';
 import { SlotPicker } from './SlotPicker';
@@ -41,10 +30,7 @@ export function RunningOrderScreen() {
   if (!canEdit) return <Unavailable title={t('roster.order.title')} lost="role" />;
 
   const scale = getProfileScale(slots.map(({ legs }) => legs));
-  const others = team.members.filter(
-    ({ id, isDriver }) => !isDriver && !slots.some(({ runnerId }) => runnerId === id),
-  );
-  const hasSketches = team.legs.some(({ distanceKm, profile }) => distanceKm !== null && !profile);
+  const movedLegs = listReassignedLegs(team);
 
   async function apply() {
     if (await save(buildRotationPatches(team, rotation), t('roster.order.done'))) navigation.goBack();
@@ -57,14 +43,17 @@ export function RunningOrderScreen() {
       ),
     });
 
-  const addEveryone = {
-    label: t('roster.order.addEveryone'),
-    onPress: () => update({ slots: appendRunners(rotation, others.filter(canRun)) }),
-  };
-
   const header = (
     <Stack gap="lg">
       {isUnderWay && <Banner text={t('roster.order.underWay')} />}
+      {!isUnderWay && movedLegs.length > 0 && (
+        <Banner
+          text={t('roster.order.replaces', {
+            count: movedLegs.length,
+            numbers: legNumbersText(movedLegs, format),
+          })}
+        />
+      )}
       <RotationOptions rotation={rotation} onChange={update} />
       {!isUnderWay && slots.length > 1 && scale.distanceKm > 0 && (
         <SuggestionCard suggestion={suggestion} slots={slots} wishes={wishes} onSuggest={suggest} />
@@ -74,27 +63,8 @@ export function RunningOrderScreen() {
 
   const footer = (
     <Stack>
-      {hasSketches && slots.length > 0 && (
-        <Text variant="small" tone="secondary">
-          {t('roster.sketchNote')}
-        </Text>
-      )}
-      {others.length > 0 && (
-        <Section title={t('roster.order.notRunning')} action={others.some(canRun) ? addEveryone : undefined}>
-          <ListGroup>
-            {others.map((member) => (
-              <ListRow
-                key={member.id}
-                title={format.name(member)}
-                detail={outText(member)}
-                left={<Avatar name={member.name} tone="secondary" size={40} />}
-                right={<Icon name="plus" size={22} tone="primary" />}
-                onPress={() => setMovingMember(member)}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
+      <SketchNote legs={slots.flatMap(({ legs }) => legs)} />
+      <UnslottedRunners rotation={rotation} onChange={update} onPick={setMovingMember} />
     </Stack>
   );
 

@@ -45,15 +45,12 @@ export function SlotCard({
   const changesVan = showsVan && van !== runner.van;
   return (
     <Card accessibilityLabel={name} testID={`slot-${index + 1}`}>
-      <Row gap="none">
+      <Row gap="none" style={styles.bar}>
         <Tappable aria-label={t('roster.order.move', { name })} style={styles.header} onPress={onMove}>
-          <TextDisc text={`${index + 1}`} tone={vanTone(van)} size={40} />
-          <Stack gap="none" grow>
-            <Text variant="subheading">{name}</Text>
-            <Text variant="small" tone="secondary">
-              {dotted(showsVan && format.van(van), legsText(legs, format))}
-            </Text>
-          </Stack>
+          <TextDisc text={`${index + 1}`} tone={vanTone(van)} size={36} />
+          <Text variant="subheading" grow>
+            {name}
+          </Text>
           <Icon name="swap-vertical" size={22} />
         </Tappable>
         <IconButton
@@ -64,6 +61,9 @@ export function SlotCard({
           onPress={onTogglePin}
         />
       </Row>
+      <Text variant="fieldName" tone="secondary">
+        {dotted(showsVan && format.van(van), legsText(legs, format))}
+      </Text>
       <LegProfiles
         legs={legs}
         tone={vanTone(van)}
@@ -96,11 +96,12 @@ export function SlotCard({
 }
 
 const styles = StyleSheet.create({
+  bar: { marginVertical: -space.xs, marginRight: -space.sm },
   header: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     minHeight: layout.touch,
     paddingRight: space.sm,
     borderRadius: radius.md,
