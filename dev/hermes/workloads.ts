@@ -1,8 +1,12 @@
 // What the Hermes benchmark and the engine comparison run. It runs on Node too, and imports nothing from it.
 import { base64 } from '@scure/base';
+import { blankPreferences, createBlankMember } from '@/domain/blanks';
+import type { Member } from '@/domain/entities';
 import { readGpx } from '@/domain/course/gpx/readGpx';
 import { recordPatch } from '@/domain/handoffs';
+import { toSlot } from '@/domain/roster/rotation';
 import { projectTeam } from '@/projection';
+import { suggestOrder } from '@/projection/runningOrder/suggest';
 import { createCoreStores } from '@/store/coreStores';
 import { createPractice } from '@/store/practice';
 import { longGpx, pickedFile } from '../testing/gpxFiles';
@@ -31,6 +35,37 @@ function createPhone({ phone, now }: WorkloadInput) {
     return replica;
   }
   return { ...timedHost, stores, openTeam };
+}
+
+/** Suggests an order for the stored course, with `runnerCount` runners who each ask to ride with another. */
+async function measureSuggestion(input: WorkloadInput, runnerCount: number) {
+  const { measure, openTeam } = createPhone(input);
+  const stored = (await openTeam()).team;
+  const members = Array.from({ length: runnerCount }, (_, index): Member => ({
+    ...createBlankMember(`${index}`),
+    van: index < runnerCount / 2 ? 1 : 2,
+    fitness: {
+      distanceKm: 10,
+      durationSec: 2400 + ((index * 431) % 1500),
+      runDate: '',
+      updatedBy: null,
+      updatedAt: 0,
+    },
+    preferences: {
+      ...blankPreferences,
+      avoidsClimbs: index % 4 === 0,
+      rideWithId: `${(index * 7 + 1) % runnerCount}`,
+    },
+  }));
+  const team = {
+    ...stored,
+    handoffs: [],
+    members,
+    membersById: new Map(members.map((member) => [member.id, member])),
+  };
+  return measure(async () =>
+    suggestOrder(team, { slots: members.map(toSlot), legsPerTurn: 1, vanCount: 2 }, 'fastest'),
+  );
 }
 
 export const workloads = {
@@ -75,6 +110,10 @@ export const workloads = {
         throw new Error(`No practice race: ${host.diagnostics.getLines()}`);
     });
   },
+
+  suggest: (input: WorkloadInput) => measureSuggestion(input, 12),
+
+  suggestLarge: (input: WorkloadInput) => measureSuggestion(input, 60),
 
   gpx(input: WorkloadInput) {
     const { measure, host } = createPhone(input);

@@ -24,11 +24,16 @@ export async function openSignedIn(openPhone, supabase, { email = newEmail(), ..
 }
 
 /** From the team list to the Course tab, for an account with no name yet. */
-export async function createTeam(page, { name = 'Sam Rivera', teamName = 'Night Owls' } = {}) {
+export async function createTeam(
+  page,
+  { name = 'Sam Rivera', teamName = 'Night Owls', terrain, legCount } = {},
+) {
   await press(page, 'Create a team');
   await field(page, 'Your name').fill(name);
   await field(page, 'Team name').fill(teamName);
   await field(page, 'Race name').fill('Summit to Sea Relay');
+  if (terrain) await page.getByRole('radio', { name: terrain }).click();
+  if (legCount) await field(page, 'Exchange count').fill(`${legCount}`);
   await press(page, /^Create$/);
   await expect(page.getByRole('tab', { name: 'Course', selected: true })).toBeVisible();
 }

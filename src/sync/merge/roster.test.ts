@@ -130,3 +130,19 @@ test('names that read the same are numbered, and an invisible one is blank', () 
     .members.map(({ name }) => name);
   expect(names).toEqual(['Sam', 'sam (2)', 'Sa\u200bm (3)', '']);
 });
+
+test('a format 1 rotation leaves out the drivers who were pasted before it', () => {
+  const { signer, credentials, legId } = createTestTeam({ people: 4, legs: Array(3).fill({ runner: null }) });
+  const ids = credentials.map(({ memberId }) => memberId);
+  const buildVanPatches = (indexes) =>
+    indexes.map((index) => ({ table: 'members', id: ids[index], set: { van: 1 } }));
+  signer.sign(buildVanPatches([0, 1, 2, 3]), credentials[0]);
+  const legPatches = [2, 1].map((index, legIndex) => ({
+    table: 'legs',
+    id: legId(legIndex + 1),
+    set: { runnerId: ids[index] },
+  }));
+  signer.sign([...buildVanPatches([2, 1]), ...legPatches], credentials[0]);
+  const team = deriveTeam(signer.changes.map((change) => ({ ...change, format: 1 })));
+  expect(team.race.runningOrder).toEqual([ids[2], ids[1]]);
+});

@@ -15,6 +15,7 @@ import { RotationOptions } from './RotationOptions';
 import { SlotCard } from './SlotCard';
 import { SlotPicker } from './SlotPicker';
 import { SuggestionCard } from './SuggestionCard';
+import { UnslottedRunners } from './UnslottedRunners';
 import { useRotationDraft } from './useRotationDraft';
 
 export function RunningOrderScreen() {

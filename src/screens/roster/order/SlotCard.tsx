@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LegProfiles, type ProfileScale } from '@/components/roster/LegProfiles';
-import { Card, Fact, Facts, Icon, IconButton, Row, Stack, Tappable, Text, TextDisc } from '@/components/ui';
+import { Card, Fact, Facts, Icon, IconButton, Row, Tappable, Text, TextDisc } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { describeWish, dotted, legsText } from '@/i18n/roster';
