@@ -14,6 +14,7 @@ import type { TabRoutes } from '@/screens/screenTypes';
 import { type SettingsRoutes, settingsScreens } from '@/screens/settings';
 import { type SyncRoutes, syncScreens } from '@/screens/sync';
 import { type TeamsRoutes, teamsScreens } from '@/screens/teams';
+import { type UpdateRoutes, updateScreens } from '@/screens/updates';
 import { Tabs } from './Tabs';
 
 export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
@@ -26,6 +27,7 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Au
   RosterRoutes &
   IncidentsRoutes &
   HandoffRoutes &
+  UpdateRoutes &
   LogRoutes &
   SyncRoutes &
   SettingsRoutes;
@@ -51,6 +53,7 @@ export const screensWhen = {
     ...rosterScreens,
     ...incidentsScreens,
     ...handoffScreens,
+    ...updateScreens,
     ...logScreens,
     ...syncScreens,
     ...settingsScreens,

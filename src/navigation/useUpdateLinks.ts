@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useStores } from '@/hooks/useStores';
-import { holdsUpdate } from '@/sync/textUpdate';
+import { hasUpdateLink } from '@/sync/update';
 import type { Routes } from './routes';
 
 /** A link that comes while no team is open waits for one. Call the result whenever the navigator changes. */
@@ -22,7 +22,7 @@ export function useUpdateLinks(navigator: NavigationContainerRefWithCurrent<Rout
 
   useEffect(() => {
     function open(link: string | null): void {
-      if (!link || !holdsUpdate(link)) return;
+      if (!link || !hasUpdateLink(link)) return;
       waiting.current = link;
       if (!team.getState().replica) notices.getState().show({ text: t('updates.openTeamFirst') });
       deliver();

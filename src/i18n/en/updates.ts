@@ -1,42 +1,90 @@
 export const updates = {
   title: 'Text update',
-  intro:
-    'A text often gets through where data does not. Send the latest handoff to the other van, or take in one that they sent you.',
+  subtitle: 'For when there is no data and no Bluetooth',
   openTeamFirst: 'Open your team, and the update will be applied.',
   send: {
-    title: 'Tell the other van',
-    button: 'Send update',
+    about: 'The text carries your handoffs, holds and other race-day changes in one link.',
+    aboutTo: 'The text goes to {{name}}, with your handoffs, holds and other race-day changes in one link.',
+    tellVan: 'Tell van {{van}}',
+    tellTeam: 'Text the team',
     nothing: 'There is nothing to send until a handoff is recorded.',
-    tooLong: 'This handoff does not fit in a text. Pass on the time by phone or radio instead.',
+    omitted_one: 'One edit did not fit. It will follow by Bluetooth or the internet.',
+    omitted_other: '{{count}} edits did not fit. They will follow by Bluetooth or the internet.',
     copied: 'Update copied. Paste it into a text message.',
-    failed: 'The update could not be shared. Try again.',
+    failed: 'The update could not be prepared. Try again, or pass on the time by phone or radio.',
   },
-  // Keep these to plain letters and digits: one other character cuts a text's room from 160 to 70.
+  // Keep these to the GSM alphabet: one other character cuts a segment from 153 characters to 67.
   line: {
-    start: 'Started {{time}}',
-    exchange: 'Exchange {{number}} {{time}}',
-    finish: 'Finished {{time}}',
-    short: 'Ex {{number}} {{time}}',
+    start: 'We start {{time}}.',
+    arrival: 'Runner due at exchange {{number}}: {{time}}.',
+    departure: 'Runner starts from exchange {{number}}: {{time}}.',
+    finish: 'Runner due at the finish: {{time}}.',
+    finished: 'We finished {{time}}.',
+    untimed: 'Our latest times.',
+    leaveBy: 'Leave by {{time}}.',
+    leaveNow: 'Leave now.',
+  },
+  code: {
+    show: 'Show a QR code',
+    title: 'Your times',
+    label: 'QR code of your times',
+    instructions:
+      'On the other phone, open Text update and choose Scan a QR code. Neither phone needs signal.',
+    empty: 'No times yet',
+  },
+  scan: {
+    title: 'Scan a QR code',
+    instructions: 'Point the camera at the code on your teammate’s phone',
+    otherCode: 'That code is not a Legwork update.',
+    denied: 'Legwork needs the camera',
+    purpose: 'It only reads the code. No picture is taken or kept.',
+    allow: 'Allow the camera',
+    failed: 'The camera did not start',
+    phoneOnly: 'Scanning needs the phone app',
+    useText: 'Ask for the update as a text, and paste it in.',
   },
   receive: {
-    title: 'Got a text?',
+    title: 'Take in an update',
     label: 'Their message',
-    placeholder: 'Tap its link, or copy the whole message and paste it here',
+    placeholder: 'Tap its link, share it to Legwork, or paste it here',
     paste: 'Paste and apply',
     apply: 'Apply update',
+    heard: 'Heard a time by phone or radio?',
   },
-  outcome: {
-    applied: 'Update applied. Your times have moved with it.',
-    known: 'You already have this update, so nothing changed.',
+  result: {
+    applied: 'Update applied',
+    known: 'You already have this update',
+    unchanged: 'Nothing changed.',
+    rejected: 'Nothing was changed',
+    leaveBy: '{{exchange}}: leave by {{time}}',
+    beThereBy: '{{exchange}}: be there by {{time}}',
+    moved: '{{sentence}}, not {{previousTime}}.',
+    unmoved: '{{sentence}}, as before.',
+    earlier_one: 'And one earlier change',
+    earlier_other: 'And {{count}} earlier changes',
+  },
+  error: {
     noLink: 'There is no Legwork link in that. Copy the whole message and paste it here.',
-    damaged: 'This update is damaged or cut short. Ask for it to be sent again.',
+    damaged: 'This update is damaged or cut short. Ask for it again, from the latest version of Legwork.',
+    notSaved: 'The update could not be saved on this phone. Try again.',
     otherTeam: 'This update is for another team. Switch to that team to apply it.',
     unknownPhone:
-      'This update is from a phone that joined since you last synced, so it cannot be checked yet. A lead can type its time below.',
+      'This update involves a phone that joined since you last synced, so it cannot be checked yet. Ask for the time, and have a lead type it in.',
+    unknownRole:
+      'This update needs a role that its sender was given since you last synced, so it cannot be checked yet. Ask a captain to send it.',
   },
-  heard: {
-    title: 'Heard a time by phone or radio?',
-    text: 'It counts as real until the tap itself reaches you.',
-    leadsOnly: 'A van lead or captain can type it in.',
+  vanChange: {
+    delivered: {
+      title: 'Van {{van}} has your times',
+      text: 'One of its phones confirmed that by Bluetooth.',
+    },
+    onServer: {
+      title: 'Your times are on the server',
+      text: 'Van {{van}} has them if it has signal too. If not, show it a code before you part.',
+    },
+    undelivered: {
+      title: 'Van {{van}} may not have your times',
+      text: 'Before you part, open Legwork on one phone from each van, side by side, or show them a code.',
+    },
   },
 } as const;

@@ -13,6 +13,7 @@ import { useStayAwake } from '@/hooks/useStayAwake';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { layout, palettes, space, ThemeScope } from '@/theme';
+import { TellVanButton } from '../updates/TellVanButton';
 import type { HandoffRoutes } from '.';
 import { ExchangeFace } from './ExchangeFace';
 import { ExchangeStatus } from './ExchangeStatus';
@@ -111,6 +112,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                       onFix={canFix ? () => openFixTime(tap.record.exchangeNumber) : undefined}
                     />
                   )}
+                  {tap?.step === 'settled' && <TellVanButton />}
                   <InlineNotices />
                 </View>
               </GestureDetector>

@@ -1,19 +1,16 @@
 import type { Screens } from '../screenTypes';
 import { FixTimeScreen } from './fixTime/FixTimeScreen';
 import { RecorderScreen } from './RecorderScreen';
-import { TextUpdateScreen } from './TextUpdateScreen';
 
 export type HandoffRoutes = {
   Recorder: { exchangeNumber: number } | undefined;
   /** `pressedAt` is when a long press began, in case it was meant as a tap. */
   FixTime:
     { exchangeNumber?: number; wasHeard?: boolean; pressedAt?: number; isOverRecorder?: boolean } | undefined;
-  TextUpdate: { link: string } | undefined;
 };
 
 export const handoffScreens: Screens<HandoffRoutes> = {
   // A swipe here moves between exchanges, so it must not also close the screen.
   Recorder: { screen: RecorderScreen, options: { animation: 'fade', gestureEnabled: false } },
   FixTime: { screen: FixTimeScreen, options: { animation: 'slide_from_bottom' } },
-  TextUpdate: { screen: TextUpdateScreen },
 };

@@ -11,6 +11,7 @@ import { exchangeText } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { HOUR_MS } from '@/lib/time';
 import { findConflictingRestart, listFutureRecords } from '@/raceDay';
+import { useVanChangeBanner } from '../updates/useVanChangeBanner';
 import { useGapBanner } from './GapBanner';
 import { useConfirmReset } from './useConfirmReset';
 import type { RaceNow } from './useRaceNow';
@@ -25,6 +26,7 @@ export function RaceBanner(race: RaceNow) {
     useRestartBanner(race),
     useOverdueBanner(race),
     useFutureRecordBanner(race),
+    useVanChangeBanner(race.now),
     useGapBanner(),
   ];
   const banner = candidates.find(Boolean);

@@ -5,10 +5,10 @@ import { ONLY_ROW } from '@shared/ids';
 import type { Team } from '@/domain/entities';
 import { getCurrentOwnership } from '@/domain/ownership';
 import type { Author } from '@/domain/roles';
-import type { RandomBytes } from '@/lib/ports';
+import { packBatch } from '../bluetooth/batches';
 import { canSummarize, encodeCopies, getCopies, getSummaryPatch, isCopy } from '../merge/summaries';
 import type { Replica } from '../replica';
-import { compressPayload, encodeLink } from './link';
+import { encodeLink } from './link';
 import { listRaceDayChanges } from './selection';
 
 /** With its signature and encoding, this is nine SMS segments, or a QR code that still scans from a phone's screen. */
@@ -33,13 +33,14 @@ function partitionChanges(team: Team, sender: Author, changes: readonly Change[]
   return { summarized, originals: [...new Set(originals)] };
 }
 
-const getPayloadSize = ({ summarized, originals }: UpdateContents): number =>
-  compressPayload([encodeCopies(summarized), ...originals.map(({ bytes }) => bytes)]).length;
+/** An estimate, since the summary is not signed yet. */
+const estimatePayloadBytes = ({ summarized, originals }: UpdateContents): number =>
+  packBatch([encodeCopies(summarized), ...originals.map(({ bytes }) => bytes)]).length;
 
 /** As many of `changes` as fit: handoffs before other edits, and of each the newest first. */
 function selectFittingChanges(team: Team, sender: Author, changes: readonly Change[]): readonly Change[] {
   const isWithinLimit = (selected: readonly Change[]) =>
-    getPayloadSize(partitionChanges(team, sender, selected)) <= MAX_PAYLOAD_BYTES;
+    estimatePayloadBytes(partitionChanges(team, sender, selected)) <= MAX_PAYLOAD_BYTES;
   if (isWithinLimit(changes)) return changes;
   const isHandoff = ({ patches }: Change) => patches.some(({ table }) => table === 'handoffs');
   const byPriority = [...changes].reverse().sort((a, b) => Number(isHandoff(b)) - Number(isHandoff(a)));
@@ -74,7 +75,6 @@ async function commitSummary(
  */
 export async function createUpdateLink(
   replica: Replica,
-  randomBytes: RandomBytes,
   isKnownToRecipient: (change: Change) => boolean = () => false,
 ): Promise<{ link: string; omittedCount: number } | null> {
   const { team, credentials } = replica;
@@ -86,7 +86,7 @@ export async function createUpdateLink(
   const signedChanges = [...originals, ...(await commitSummary(replica, sender, summarized))];
   const payload = signedChanges.map(({ bytes }) => bytes);
   return {
-    link: encodeLink(payload, credentials, randomBytes),
+    link: encodeLink(payload, credentials),
     omittedCount: missing.length - selected.length,
   };
 }

@@ -36,7 +36,7 @@ async function createVans(seed = 1) {
 
   const editLeg = (number, set) => ({ table: 'legs', id: legId(number), set });
   const holdLeg = (number) => editLeg(number, { holdEndsAt: clock.now() + 90 * MINUTE_MS });
-  const createLink = async (phone) => (await createUpdateLink(phone.replica, phone.host.randomBytes)).link;
+  const createLink = async (phone) => (await createUpdateLink(phone.replica)).link;
   const sendUpdate = async (phone) => applyUpdate(receiver.replica, await createLink(phone));
   return {
     fixture,
@@ -72,11 +72,7 @@ describe('an update', () => {
   test('omits the changes that the recipient is known to hold', async () => {
     const { runner, receiver, tapExchange } = await createVans();
     const [known] = [await tapExchange(1), await tapExchange(2)];
-    const { link } = await createUpdateLink(
-      runner.replica,
-      runner.host.randomBytes,
-      ({ id }) => id === known.id,
-    );
+    const { link } = await createUpdateLink(runner.replica, ({ id }) => id === known.id);
     await applyUpdate(receiver.replica, link);
     expect(receiver.team.records).toMatchObject([{ exchangeNumber: 2 }]);
   });
@@ -112,7 +108,7 @@ describe('an update', () => {
       captain,
       ...captain.team.legs.map(({ number }) => editLeg(number, { profile: createProfile() })),
     );
-    const { link, omittedCount } = await createUpdateLink(runner.replica, runner.host.randomBytes);
+    const { link, omittedCount } = await createUpdateLink(runner.replica);
     await applyUpdate(receiver.replica, link);
     expect([omittedCount, receiver.team.records.length]).toEqual([1, 1]);
   });
@@ -155,11 +151,7 @@ describe('nothing changes', () => {
     const promotion = await saveInVan(captain, { table: 'members', id: memberId, set: { role: 'vanLead' } });
     await tapExchange(1);
     await saveInVan(runner, holdLeg(2));
-    const { link } = await createUpdateLink(
-      runner.replica,
-      runner.host.randomBytes,
-      ({ id }) => id === promotion.id,
-    );
+    const { link } = await createUpdateLink(runner.replica, ({ id }) => id === promotion.id);
     expect(await applyUpdate(receiver.replica, link)).toEqual({
       status: 'rejected',
       errorCode: 'unknownRole',
