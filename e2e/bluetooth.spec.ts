@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { FORMAT } from '@shared/change';
 import { MINUTE_MS } from '@/lib/time';
 import { expect, openPractice, press, shown } from './support/fixtures';
 import { expectBadge, test } from './support/radio';
@@ -104,7 +106,7 @@ test('the web says that it syncs by internet only, and that a change is from a n
   const team = createTestTeam();
   const phone = await team.phone(1);
   const { bytes } = team.signer.sign([team.record(1, time)], team.credentials[0]);
-  await phone.replica.receiveFromServer([bytes.with(1, 2)]);
+  await phone.replica.receiveFromServer([bytes.with(1, FORMAT + 1)]);
   const page = await openPhone({ phone, time });
   await openSync(page);
   await expect(shown(page, 'syncs by internet only')).toBeVisible();
@@ -116,4 +118,21 @@ test('the practice race says that it is not synced', async ({ openPhone }) => {
   await expectBadge(page, 'This phone only');
   await openSync(page);
   await expect(shown(page, 'Practice stays on this phone')).toBeVisible();
+});
+
+test('the problem report has the version, the platform and a link made before a restart', async ({
+  openRadioPhone,
+}) => {
+  const team = createTestTeam({ people: 3 });
+  const { page, handset } = await openRadioPhone({ phone: await team.phone(0), time });
+  await openRadioPhone({ phone: await team.phone(1), time });
+  await page.waitForFunction(() => localStorage['legwork/1/diagnostics/link']?.includes('link.syncing'));
+  handset.moveTo();
+  await page.reload();
+  await openSync(page);
+
+  const download = page.waitForEvent('download');
+  await press(page, 'Share a problem report');
+  const report = readFileSync(await (await download).path(), 'utf8');
+  expect(report).toMatch(/^Legwork \d+\.\d+\.\d+ on web\n[^]* link\.syncing .*device=2/);
 });

@@ -1,3 +1,3 @@
-const { name, slug, scheme, web } = require('../../app.json').expo;
+const { name, slug, scheme, version, web } = require('../../app.json').expo;
 
-module.exports = { name, slug, scheme, platforms: ['web'], web: { ...web, favicon: undefined } };
+module.exports = { name, slug, scheme, version, platforms: ['web'], web: { ...web, favicon: undefined } };

@@ -36,4 +36,9 @@ export async function chooseFiles(page, button, files) {
 /** Stops the clock, so that a notice and its Undo stay up however slow the machine is. */
 export const holdNotices = (page) => page.clock.pauseAt(into(3600 - DAY_SEC));
 
-export const stored = (page) => page.evaluate(() => Object.entries(localStorage).sort());
+export const stored = (page) =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => !key.includes('/diagnostics/'))
+      .sort(),
+  );

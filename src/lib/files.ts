@@ -16,6 +16,7 @@ export interface SharedFile {
 export const fileTypes = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
 };
 
 export type FileType = keyof typeof fileTypes;

@@ -8,6 +8,7 @@ import { type BluetoothService, createBluetoothService } from './bluetooth';
 import { nativeBluetooth } from './bluetooth/native';
 import { type CloudService, createCloudService } from './cloud';
 import { getSystemClockFormat } from './device/clockFormat';
+import { startDiagnostics } from './device/diagnostics';
 import { host } from './device/host';
 import { createRaceService, type RaceServiceModule } from './raceService';
 
@@ -22,13 +23,16 @@ export interface Services extends Host {
   raceService: RaceServiceModule | null;
 }
 
-export const createServices = (server: ServerSettings | null): Services => ({
-  ...host,
-  localUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
-  localTimeZone: getCalendars()[0].timeZone ?? 'UTC',
-  getSystemClockFormat,
-  cloud: server && createCloudService(server),
-  bluetooth: nativeBluetooth && createBluetoothService(nativeBluetooth, host),
-  raceService: createRaceService(),
-  alarms: createAlarmService(host),
-});
+export function createServices(server: ServerSettings | null): Services {
+  startDiagnostics(host);
+  return {
+    ...host,
+    localUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
+    localTimeZone: getCalendars()[0].timeZone ?? 'UTC',
+    getSystemClockFormat,
+    cloud: server && createCloudService(server),
+    bluetooth: nativeBluetooth && createBluetoothService(nativeBluetooth, host),
+    raceService: createRaceService(),
+    alarms: createAlarmService(host),
+  };
+}

@@ -122,6 +122,12 @@ export const sync = {
     action: 'Send or paste an update',
     detail: 'A text often reaches the other van when data can’t.',
   },
+  diagnostics: {
+    share: 'Share a problem report',
+    detail: 'When phones linked, synced and set alarms, and any errors. No names, fitness or keys.',
+    fileName: 'Legwork problem report',
+    failed: 'The report couldn’t be shared. Try again.',
+  },
   warning: {
     signIn: {
       title: 'Sign in again to sync online',

@@ -16,6 +16,7 @@ import { useIsPractice } from '@/hooks/useTeam';
 import type { Tone } from '@/theme';
 import { BluetoothSection } from './BluetoothSection';
 import { InternetSection } from './InternetSection';
+import { ShareDiagnostics } from './ShareDiagnostics';
 import { SyncWarnings } from './SyncWarnings';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -47,6 +48,7 @@ function TeamSync() {
           />
         </ListGroup>
       </Section>
+      <ShareDiagnostics />
     </>
   );
 }
