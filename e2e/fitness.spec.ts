@@ -34,7 +34,7 @@ test('a runner sees the pace and their legs as they type, and saving closes thei
   await page.getByRole('radio', { name: '10K' }).click();
   await field(page, 'Time').fill('55:00');
   await expect(page.getByTestId('effort-pace')).toHaveText('5:30/km');
-  await expect(shown(page, '43:25')).toBeVisible();
+  await expect(shown(page, '43m 25s')).toBeVisible();
   await press(page, 'Save');
   await expect(shown(page, 'Fitness saved')).toBeVisible();
   await openTab(page, 'Pace');

@@ -72,16 +72,20 @@ test('once the recorder has moved on, it still shows the last tap, and a lead ca
   await expect(heading(page, 'Exchange 2')).toBeVisible();
 });
 
-test('on a small phone, a doubt about the tap is in view while it can be undone', async ({ openPhone }) => {
-  const page = await openRecorder(openPhone, { at: 5 });
+test('on a small phone, a lead sees Undo and Move it beside the offer of a rival tap', async ({
+  openPhone,
+}) => {
+  const page = await openRecorder(openPhone, { taps: [40], at: 80 });
   await page.setViewportSize({ width: 320, height: 568 });
+  await press(page, 'Previous exchange');
   await press(page, 'Handoff now');
+  await expect(page.getByRole('button', { name: 'Use 07:20:00' })).toBeAttached();
   for (const name of ['Undo', 'Move it'])
     await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
 });
 
 test('swipes and arrows move between exchanges, and the start can be recorded', async ({ openPhone }) => {
-  const { page, freeze } = await openRace(openPhone, { at: 3 });
+  const { page, freeze } = await openRace(openPhone, { at: 13 });
   await press(page, 'Record a handoff');
   const { y } = await heading(page, 'Exchange 1').boundingBox();
   await page.mouse.move(280, y + 90);
@@ -93,16 +97,16 @@ test('swipes and arrows move between exchanges, and the start can be recorded', 
   await press(page, 'Previous exchange');
   await freeze();
   await press(page, 'Start now');
-  await expect(shown(page, 'Start recorded at 06:03:00')).toBeVisible();
+  await expect(shown(page, 'Start recorded at 06:13:00')).toBeVisible();
   await page.clock.runFor(5100);
-  await expect(shown(page, 'Expected Fri 06:42')).toBeVisible();
+  await expect(shown(page, 'Expected Fri 06:52')).toBeVisible();
 });
 
 test('declining the estimate asks which exchange the tap was for, and keeps its time', async ({
   openPhone,
 }) => {
   const page = await openRecorder(openPhone, { at: 41, person: 1 });
-  await expect(page.getByRole('button', { name: 'Correct time' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Fix a time' })).toBeHidden();
   await press(page, 'Next exchange');
   await press(page, 'Handoff now');
   await expect(shown(page, 'estimated at 06:39')).toBeVisible();

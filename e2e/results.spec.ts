@@ -60,13 +60,13 @@ test('the finish screen sets the team and each runner against the projection, an
 }) => {
   const page = await openTeam(openPhone, { ...finished, permissions: ['clipboard-read', 'clipboard-write'] });
   await press(page, 'Results');
-  await expect(page.getByTestId('results-time')).toHaveText('2:40:00');
+  await expect(page.getByTestId('results-time')).toHaveText('2h 40m 00s');
   await expect(shown(page, '2:08 slower than projected')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Zoë' })).toContainText('+0:32');
   await press(page, 'Share as text');
-  await expect(shown(page, 'Results copied')).toBeVisible();
+  await expect(shown(page, 'Copied.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-    'Sam 🦉: 8.0 km in 40:00 (5:00/km)',
+    'Sam 🦉: 8.0 km in 40m 00s (5:00/km)',
   );
 });
 
@@ -77,4 +77,18 @@ test('a runner’s total says when a missed handoff left one of their legs untim
   await expect(page.getByRole('group', { name: 'Runner 1' })).toContainText(
     /for 1 of 2 legs.*Leg 3Not timed/,
   );
+});
+
+test('the Share menu gives where the team is, and one runner’s legs, as plain text', async ({
+  openPhone,
+}) => {
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openTeam(openPhone, { ...finished, records: [[1, 2400]], atSec: 3000, permissions });
+  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  await press(page, /^Share/);
+  await press(page, 'Where we are');
+  await expect.poll(readClipboard).toContain('=1+2 is running leg 2 of 4.');
+  await press(page, 'One runner’s legs');
+  await press(page, 'Zoë Dvořák');
+  await expect.poll(readClipboard).toContain('Starts about Fri 07:19. Be ready by Fri 07:16.');
 });

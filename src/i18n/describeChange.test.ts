@@ -35,6 +35,33 @@ test('edits read as sentences', () => {
   expect(words({ table: 'handoffs', id: tap, set: { deleted: true } })).toBe('Deleted a time at exchange 2');
 });
 
+describe('a stated fact is described with its value', () => {
+  const { leg, words: describePatches, ben, credentials } = setUp();
+  const ana = credentials[0].memberId;
+  const race = (set) => ({ table: 'race', id: '', set });
+
+  test.each([
+    ['Put the start back to Fri 08:00', race({ delayedStartAt: RACE_START + 7_200_000 })],
+    ['Went back to the planned start time', race({ delayedStartAt: null })],
+    ['Changed the race’s start', race({ startAt: RACE_START, delayedStartAt: null })],
+    [
+      'Set the running order to Ben and Ana. Planned for no vans and 2 legs a turn',
+      race({ runningOrder: [ben, ana], legsPerTurn: 2, vanCount: 0 }),
+    ],
+    ['Set van 2’s drive to exchange 3 at 75 min', leg(3, { van2DriveMin: 75 })],
+    ['Noted that van 1 is already at the start', race({ van1DriveMin: 0 })],
+    ['Set exchange 4 to close at Fri 06:00', leg(4, { closesAt: RACE_START })],
+    ['Removed the hold or restart from leg 2', leg(2, { holdEndsAt: null })],
+    ['Skipped leg 5. Set the next runner off at Fri 06:00', leg(5, { skipped: true, resumesAt: RACE_START })],
+    [
+      'Gave leg 1 to Ben. Credited Ana with the first 3.0 km of leg 1',
+      leg(1, { runnerId: ben, firstRunnerId: ana, firstRunnerKm: 3 }),
+    ],
+    ['Made Ben a driver', { table: 'members', id: ben, set: { isDriver: true } }],
+    ['Pinned Ana in the running order', { table: 'members', id: ana, set: { isPinned: true } }],
+  ])('%s', (expected, patch) => expect(describePatches(patch)).toBe(expected));
+});
+
 test('every entry has words, and someone who has left is a former member', () => {
   const { derive, write, ben } = setUp();
   expect(describeAuthor(2, derive(), format)).toBe('Ben · Android, device 2');

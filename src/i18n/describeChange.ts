@@ -6,7 +6,8 @@ import type { Table } from '@shared/tables';
 import type { Patch, Team } from '@/domain/entities';
 import { ownerOfDevice, personOf } from '@/domain/race';
 import { i18n } from '.';
-import { describeFields, describeLegs, MOST_LISTED } from './describeLegs';
+import { describeLegs, MAX_LISTED_COUNT, nameExchange } from './describeLegs';
+import { describeRace } from './describeRace';
 import type { Format } from './format';
 
 function describeMember(
@@ -29,6 +30,19 @@ function describeMember(
   return set.role ? i18n.t('log.change.role', { name, role: format.role(set.role).toLowerCase() }) : null;
 }
 
+/** A new member's flags are described only if they are set. */
+function describeMemberFlags(
+  { id, set }: Patch<'members'>,
+  change: Change,
+  team: Team,
+  format: Format,
+): string[] {
+  const name = format.name(personOf(team, id));
+  return (['isDriver', 'isPinned'] as const)
+    .filter((flag) => set[flag] || (set[flag] === false && !isCreatedBy(id, change)))
+    .map((flag) => i18n.t(`log.change.${flag}.${set[flag] ? 'on' : 'off'}`, { name }));
+}
+
 function describeVans(patches: Patch<'members'>[], team: Team, format: Format): string[] {
   return [1, 2].flatMap((van) => {
     const moved = patches
@@ -36,7 +50,9 @@ function describeVans(patches: Patch<'members'>[], team: Team, format: Format): 
       .map(({ id }) => format.name(personOf(team, id)));
     if (moved.length === 0) return [];
     const names =
-      moved.length > MOST_LISTED ? i18n.t('log.change.people', { count: moved.length }) : format.list(moved);
+      moved.length > MAX_LISTED_COUNT
+        ? i18n.t('log.change.people', { count: moved.length })
+        : format.list(moved);
     return i18n.t('log.change.van', { names, van });
   });
 }
@@ -45,11 +61,7 @@ function describeRecord(patch: Patch<'handoffs'>, team: Team, format: Format): s
   const { id, set } = patch;
   const record = team.records.find((candidate) => candidate.id === id);
   if (record && failsPrecondition(patch, record)) return i18n.t('log.change.recordUnchanged');
-  const legId = 'legId' in set ? set.legId : record?.legId;
-  const number = team.legs.find((leg) => leg.id === legId)?.number;
-  const exchange = number
-    ? i18n.t('log.change.exchange', { number })
-    : i18n.t(legId === null ? 'log.change.start' : 'log.change.lostExchange');
+  const exchange = nameExchange('legId' in set ? set.legId : record?.legId, team);
   if (set.kind) {
     const time = format.clock(set.at, { seconds: true });
     return i18n.t(set.kind === 'correction' ? 'log.change.corrected' : 'log.change.recorded', {
@@ -77,8 +89,9 @@ export function describeChange(change: Change, team: Team, format: Format): stri
     ...to('team').map(({ set: { name } }) =>
       name === undefined ? i18n.t('log.change.inviteCode') : i18n.t('log.change.team', { name }),
     ),
-    ...to('race').map((patch) => i18n.t('log.change.race', { fields: describeFields([patch], format) })),
+    ...to('race').flatMap((patch) => describeRace(patch, team, format)),
     ...members.map((patch) => describeMember(patch, change, team, format)),
+    ...members.flatMap((patch) => describeMemberFlags(patch, change, team, format)),
     ...describeVans(
       members.filter(({ id }) => !isCreatedBy(id, change)),
       team,

@@ -4,7 +4,6 @@ export { type Breakdown, CLIMB_SEC_PER_M, HEAT_FROM_C, type RecentEffort } from 
 export { isForecastStale, whereabouts } from './news';
 export { isNightLeg, nightSpans } from './night';
 export { projectTeam, projectWithEffort } from './projectTeam';
-export { resultsOf, type RunnerResult } from './results';
 export { type ScheduledLeg, scheduleOf } from './schedule';
 export type { Gap, LegProjection, Projection, Span } from './types';
 export { comingStops, type VanOutlook, vanOutlook, vanStops } from './vans';

@@ -127,6 +127,11 @@ export const course = {
     saved_one: 'Set out 1 leg',
     saved_other: 'Set out {{count}} legs',
   },
+  displace: {
+    title: 'Leg {{number}} is being run now',
+    text: 'This changes which leg counts as leg {{number}}, and with it the next exchange and every time after it.',
+    confirm: 'Change the course anyway',
+  },
   reorder: {
     destination: 'To {{place}}',
     title: 'Reorder legs',

@@ -22,6 +22,8 @@ export const fitness = {
   finish: 'Team finish',
   alreadyRun:
     'Finished legs already steer these times, so a new effort changes them little. For a hurt runner, set a pace on the leg itself.',
+  formAtLimit:
+    'The finished legs are too far from the effort for form to make up the difference, so a new effort does change these times. For a hurt runner, set a pace on the leg itself.',
   problem: {
     noDistance: 'Enter how far the run was.',
     noTime: 'Enter how long it took.',

@@ -18,6 +18,7 @@ import { results } from './results';
 import { roster } from './roster';
 import { runnerList } from './runnerList';
 import { settings } from './settings';
+import { share } from './share';
 import { storage } from './storage';
 import { sync } from './sync';
 import { tabs } from './tabs';
@@ -46,6 +47,7 @@ export const en = {
   roster,
   runnerList,
   settings,
+  share,
   storage,
   sync,
   tabs,

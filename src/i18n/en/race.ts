@@ -231,8 +231,7 @@ export const race = {
     Fitness: { title: 'My fitness', detail: 'The effort behind your paces' },
     DriveTimes: { title: 'Drive times', detail: 'Behind every Leave by and wake-up' },
     RaceLog: { title: 'Race log', detail: 'Who recorded and changed what' },
-    VanSheet: { title: 'Van sheet', detail: 'The plan on paper' },
-    Results: { title: 'Results', detail: 'How everyone has run so far' },
+    Share: { title: 'Share', detail: 'The plan, the van sheet and how it’s going' },
   },
   exchange: {
     noRunner: '(no runner)',

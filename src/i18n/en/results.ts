@@ -12,15 +12,12 @@ export const results = {
   pace: 'Pace',
   legs: 'Legs',
   runners: 'Runners',
-  key: 'Each figure with a sign is the actual time against the best projection as the runner set off. The team’s is against the projection from efforts alone.',
-  untimed_one: '{{count}} leg not timed',
-  untimed_other: '{{count}} legs not timed',
+  key: 'Each figure with a sign is the actual time against the best projection as the runner set off. The team’s is against the projection from efforts alone, and leaves out holds.',
   partlyTimed: 'for {{timed}} of {{total}} legs',
   notTimed: 'Not timed',
+  part: 'Ran {{distance}} of a shared leg',
   shareText: 'Share as text',
   shareCsv: 'Export CSV',
-  copied: 'Results copied. Paste them wherever you like.',
-  failed: 'That couldn’t be shared. Please try again.',
   fileName: '{{team}} results',
   empty: {
     title: 'No results yet',
@@ -28,7 +25,8 @@ export const results = {
   },
   text: {
     run: '{{distance}} in {{time}}',
-    runner: '{{name}}: {{figures}}',
+    runner: '{{name}}: {{run}}',
+    runnerWithPace: '{{name}}: {{run}} ({{pace}})',
   },
   csv: {
     leg: 'Leg',
@@ -46,6 +44,7 @@ export const results = {
     variance: 'Variance (s)',
     pace: 'Pace ({{unit}})',
     note: 'Note',
+    shared: 'First {{distance}} run by {{name}}',
     estimated: 'Arrival estimated',
   },
 } as const;

@@ -36,10 +36,17 @@ export function EffortEffect({ runner, typed }: { runner: Member; typed: RecentE
   const before = useProjection();
   const after = typed && !runProblem(typed) ? projectWithEffort(team, runner.id, typed) : before;
   const coming = legsToRun(team).filter((leg) => leg.runnerId === runner.id);
+  // Form offsets a change of effort only while its factor is within its bounds.
+  const isFormClamped = [before, after].some(({ forms }) => {
+    const form = forms.get(runner.id);
+    return form?.factor !== form?.meanRatio;
+  });
 
   return (
     <Section title={t('fitness.legs')}>
-      {coming.length > 0 && before.forms.has(runner.id) && <Banner text={t('fitness.alreadyRun')} />}
+      {coming.length > 0 && before.forms.has(runner.id) && (
+        <Banner text={t(isFormClamped ? 'fitness.formAtLimit' : 'fitness.alreadyRun')} />
+      )}
       {coming.length === 0 ? (
         <Text tone="secondary">{t('fitness.noLegs')}</Text>
       ) : (
@@ -57,7 +64,7 @@ export function EffortEffect({ runner, typed }: { runner: Member; typed: RecentE
                 })}
                 right={
                   <Outcome
-                    text={format.duration(bestSec)}
+                    text={format.elapsed(bestSec && Math.round(bestSec))}
                     changeSec={change(before.legs[number - 1]?.bestSec, bestSec)}
                   />
                 }

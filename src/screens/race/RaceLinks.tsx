@@ -11,14 +11,13 @@ const looks = {
   Fitness: { icon: 'run-fast', tone: 'primary' },
   DriveTimes: { icon: 'car-clock', tone: 'primary' },
   RaceLog: { icon: 'format-list-bulleted', tone: 'accent' },
-  VanSheet: { icon: 'printer-outline', tone: 'accent' },
-  Results: { icon: 'trophy-outline', tone: 'accent' },
+  Share: { icon: 'share-variant-outline', tone: 'accent' },
 } as const;
 
 const routesWhen: Record<RaceStatus, (keyof typeof looks)[]> = {
-  planning: ['Fitness', 'DriveTimes', 'VanSheet', 'Incidents', 'RaceLog'],
-  live: ['TextUpdate', 'Incidents', 'DriveTimes', 'Fitness', 'RaceLog', 'VanSheet', 'Results'],
-  finished: ['TextUpdate', 'RaceLog', 'Incidents', 'Fitness', 'VanSheet'],
+  planning: ['Fitness', 'DriveTimes', 'Share', 'Incidents', 'RaceLog'],
+  live: ['TextUpdate', 'Incidents', 'DriveTimes', 'Fitness', 'RaceLog', 'Share'],
+  finished: ['TextUpdate', 'RaceLog', 'Incidents', 'Fitness', 'Share'],
 };
 
 export const RaceLinks = memo(function RaceLinks({

@@ -17,14 +17,14 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useStores } from '@/hooks/useStores';
+import { useShareFeedback } from '@/hooks/useShareFeedback';
 import { useTeam } from '@/hooks/useTeam';
 import { dotted } from '@/i18n/roster';
-import { resultsOf } from '@/projection';
-import { type ShareOutcome, shareText, shareTextFile } from '@/services/device/share';
+import { getResults } from '@/raceDay/results';
+import { shareText, shareTextFile } from '@/services/device/share';
 import { againstText, varianceTone } from '../pace/legLook';
-import { resultsCsv } from './resultsCsv';
-import { progressText, resultsText } from './resultsText';
+import { buildResultsCsv } from './resultsCsv';
+import { buildResultsText, describeProgress } from './resultsText';
 import { RunnerCard } from './RunnerCard';
 
 const FIRST_CARDS = 2;
@@ -33,27 +33,25 @@ function ShareButtons() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
-  const { notices } = useStores();
-  function report(outcome: ShareOutcome) {
-    if (outcome !== 'offered')
-      notices.getState().show({ text: t(`results.${outcome}`), isProblem: outcome === 'failed' });
-  }
-  const asText = () => shareText(resultsText(team, format)).then(report);
-  const asCsv = () =>
-    shareTextFile(t('results.fileName', { team: team.name }), 'csv', resultsCsv(team, format)).then(report);
+  const showOutcome = useShareFeedback();
+  const shareAsText = () => shareText(buildResultsText(team, format)).then(showOutcome);
+  const shareAsCsv = () =>
+    shareTextFile(t('results.fileName', { team: team.name }), 'csv', buildResultsCsv(team, format)).then(
+      showOutcome,
+    );
   return (
     <Row wrap>
       <Button
         label={t('results.shareText')}
         icon="share-variant-outline"
-        onPress={asText}
+        onPress={shareAsText}
         style={styles.share}
       />
       <Button
         label={t('results.shareCsv')}
         icon="table-arrow-down"
         variant="tonal"
-        onPress={asCsv}
+        onPress={shareAsCsv}
         style={styles.share}
       />
     </Row>
@@ -64,7 +62,7 @@ export function ResultsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
-  const { isFinal, elapsedSec, againstPlanSec, distanceKm, paceSecPerKm, runners } = resultsOf(team);
+  const { isFinal, elapsedSec, planVarianceSec, distanceKm, paceSecPerKm, legs, runners } = getResults(team);
   const drawn = useDeferredValue(runners, runners.slice(0, FIRST_CARDS));
   if (runners.length === 0)
     return (
@@ -84,19 +82,12 @@ export function ResultsScreen() {
     <HeroScreen header={header}>
       <Card raised gap="xs" style={styles.total}>
         {isFinal && <IconDisc icon="flag-checkered" size={52} />}
-        <Text
-          variant="hero"
-          tone="primary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.time}
-          testID="results-time"
-        >
-          {format.duration(elapsedSec)}
+        <Text variant="display" tone="primary" numberOfLines={1} adjustsFontSizeToFit testID="results-time">
+          {format.elapsed(elapsedSec)}
         </Text>
-        <Text tone="secondary">{progressText(team, format)}</Text>
-        {againstPlanSec !== null && (
-          <Tag tone={varianceTone(againstPlanSec)} label={againstText(againstPlanSec, format)} />
+        <Text tone="secondary">{describeProgress(team, format)}</Text>
+        {planVarianceSec !== null && (
+          <Tag tone={varianceTone(planVarianceSec)} label={againstText(planVarianceSec, format)} />
         )}
       </Card>
       <StatTiles>
@@ -106,11 +97,7 @@ export function ResultsScreen() {
           label={t('results.distance')}
         />
         <StatTile icon="speedometer" value={format.pace(paceSecPerKm)} label={t('results.pace')} />
-        <StatTile
-          icon="run"
-          value={`${runners.flatMap(({ legs }) => legs).length}`}
-          label={t('results.legs')}
-        />
+        <StatTile icon="run" value={`${legs.length}`} label={t('results.legs')} />
       </StatTiles>
       <ShareButtons />
       <Section title={t('results.runners')}>
@@ -127,6 +114,5 @@ export function ResultsScreen() {
 
 const styles = StyleSheet.create({
   total: { alignItems: 'center' },
-  time: { fontSize: 52, lineHeight: 64 },
   share: { flexGrow: 1 },
 });

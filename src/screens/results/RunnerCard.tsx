@@ -4,22 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LeanBar } from '@/components/pace/LeanBar';
 import { Avatar, Card, Divider, Row, Stack, Tappable, Text } from '@/components/ui';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
+import { useTeam } from '@/hooks/useTeam';
 import { dotted } from '@/i18n/roster';
-import type { RunnerResult, ScheduledLeg } from '@/projection';
+import type { LegResult, RunnerResult } from '@/raceDay/results';
 import { layout, space } from '@/theme';
 import { runnerName, runnerTone, varianceTone } from '../pace/legLook';
 
 /** A leg this far off its projection fills its half of the bar. */
 const FULL_LEAN = 0.15;
 
-function LegLine({ row: { leg, times } }: { row: ScheduledLeg }) {
+function LegLine({ leg, distanceKm, isPart, actualSec, varianceSec }: LegResult) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { actualSec, bestSec, varianceSec } = times;
   const tone = varianceTone(varianceSec ?? 0);
-  const lean = varianceSec && bestSec ? varianceSec / bestSec / FULL_LEAN : 0;
+  const lean = varianceSec && actualSec ? varianceSec / (actualSec - varianceSec) / FULL_LEAN : 0;
   return (
     <Tappable onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })} style={styles.line}>
       <Text variant="small" tone="secondary" style={styles.column}>
@@ -27,7 +28,7 @@ function LegLine({ row: { leg, times } }: { row: ScheduledLeg }) {
       </Text>
       {actualSec === null ? (
         <Text variant="small" tone="faint">
-          {t('results.notTimed')}
+          {isPart ? t('results.part', { distance: format.distance(distanceKm) }) : t('results.notTimed')}
         </Text>
       ) : (
         <>
@@ -47,10 +48,11 @@ function LegLine({ row: { leg, times } }: { row: ScheduledLeg }) {
 export function RunnerCard({ result }: { result: RunnerResult }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { runner, legs, distanceKm, actualSec, paceSecPerKm, varianceSec, untimedLegs } = result;
+  const { runner, legs, distanceKm, actualSec, paceSecPerKm, varianceSec, timedLegCount } = result;
+  const showsVan = hasTwoVans(useTeam());
   const name = runnerName(runner, format);
   const facts = [
-    runner && format.van(runner.van),
+    showsVan && runner && format.van(runner.van),
     format.distance(distanceKm),
     paceSecPerKm !== null && format.pace(paceSecPerKm),
   ];
@@ -65,22 +67,22 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
           </Text>
         </Stack>
         <Stack gap="none" align="flex-end">
-          <Text variant="strong">{format.duration(actualSec)}</Text>
+          <Text variant="strong">{format.elapsed(actualSec)}</Text>
           {varianceSec !== null && (
             <Text variant="smallStrong" tone={varianceTone(varianceSec)}>
               {format.variance(varianceSec)}
             </Text>
           )}
-          {actualSec !== null && untimedLegs > 0 && (
+          {actualSec !== null && timedLegCount < legs.length && (
             <Text variant="caption" tone="secondary">
-              {t('results.partlyTimed', { timed: legs.length - untimedLegs, total: legs.length })}
+              {t('results.partlyTimed', { timed: timedLegCount, total: legs.length })}
             </Text>
           )}
         </Stack>
       </Row>
       <Divider />
       {legs.map((row) => (
-        <LegLine key={row.leg.id} row={row} />
+        <LegLine key={row.leg.id} {...row} />
       ))}
     </Card>
   );

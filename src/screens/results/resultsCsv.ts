@@ -1,8 +1,10 @@
 // One row a leg. Every length of time has hours, since a spreadsheet reads "39:28" as 39 hours.
 import type { Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
+import { getStartingRunner } from '@/domain/race';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
+import { dotted } from '@/i18n/roster';
 import { type CsvCell, writeCsv } from '@/lib/csv';
 import { formatClock, formatDuration } from '@/lib/duration';
 import { roundTo } from '@/lib/number';
@@ -14,12 +16,20 @@ const { t } = i18n;
 
 const duration = (sec: number | null) => (sec === null ? null : formatDuration(sec, true));
 
-function note({ leg, estimatedAt }: ScheduledLeg): CsvCell {
+function getNote(team: Team, { leg, estimatedAt }: ScheduledLeg, format: Format): CsvCell {
   if (leg.skipped) return t('pace.skipped');
-  return estimatedAt === null ? null : t('results.csv.estimated');
+  const firstPart = {
+    name: format.name(getStartingRunner(team, leg)),
+    distance: format.distance(leg.firstRunnerKm),
+  };
+  return dotted(
+    leg.firstRunnerId !== null && t('results.csv.shared', firstPart),
+    estimatedAt !== null && t('results.csv.estimated'),
+  );
 }
 
-export function resultsCsv(team: Team, { units, unit, timeZone: zone }: Format): string {
+export function buildResultsCsv(team: Team, format: Format): string {
+  const { units, unit, timeZone: zone } = format;
   const height = (metres: number) => roundTo(fromMetric('height', metres, units));
   function moment(at: number | null): CsvCell {
     const wall = at === null ? null : toWallTime(at, zone);
@@ -52,7 +62,7 @@ export function resultsCsv(team: Team, { units, unit, timeZone: zone }: Format):
       t('results.csv.pace', { unit: unit.pace }),
       ({ times: { actualPaceSecPerKm: pace } }) => duration(pace && fromMetric('pace', pace, units)),
     ],
-    [t('results.csv.note'), note],
+    [t('results.csv.note'), (row) => getNote(team, row, format)],
   ];
   return writeCsv([
     columns.map(([heading]) => heading),

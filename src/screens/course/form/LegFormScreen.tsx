@@ -13,6 +13,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { ClosingTimeField } from './ClosingTimeField';
+import { useConfirmDisplacement } from '../useConfirmDisplacement';
 import { ExchangeSection } from './ExchangeSection';
 import { PlaceFields } from './PlaceFields';
 import { RouteFields } from './RouteFields';
@@ -23,11 +24,13 @@ export function LegFormScreen({ route: { params } }: { route: { params?: { legId
   const navigation = useNavigation();
   const team = useTeam();
   const save = useSave();
+  const confirmDisplacement = useConfirmDisplacement();
   // Kept on show while the screen closes.
   const [leaving, setLeaving] = useState<Leg>();
   const leg = leaving ?? team.legs.find(({ id }) => id === params?.legId);
 
   async function remove(target: Leg) {
+    if (!(await confirmDisplacement(target.number))) return;
     setLeaving(target);
     if (await save(deletePatches(team, target), t('course.form.deleted', { number: target.number })))
       navigation.goBack();
