@@ -111,6 +111,7 @@ export const roster = {
     last: 'Last in the order',
     remove: 'Not running',
     notRunning: 'Not running',
+    maybeListed: 'Has joined, and may be “{{name}}”',
     addEveryone: 'Add everyone',
     apply: 'Apply',
     done: 'The legs are given out in rotation.',

@@ -86,7 +86,7 @@ export const teams = {
       road: 'Road',
       trail: 'Trail',
       roadHint: 'Likely arrivals follow how teams run on roads.',
-      trailHint: 'Likely arrivals allow for rough ground and the dark.',
+      trailHint: 'Likely arrivals allow for trails being slower.',
     },
     noVansHint: 'Everyone stays at camp, so nobody is told to leave or drive.',
     legCount: 'Exchange count',

@@ -131,6 +131,12 @@ test('names that read the same are numbered, and an invisible one is blank', () 
   expect(names).toEqual(['Sam', 'sam (2)', 'Sa\u200bm (3)', '']);
 });
 
+test('a joiner with the captain’s name goes by the name that they claimed', async () => {
+  const { claim, getJoiner } = await createFixture(['Sam Okafor'], 'Sam');
+  await claim();
+  expect(getJoiner().name).toBe('Sam Okafor');
+});
+
 test('a format 1 rotation leaves out the drivers who were pasted before it', () => {
   const { signer, credentials, legId } = createTestTeam({ people: 4, legs: Array(3).fill({ runner: null }) });
   const ids = credentials.map(({ memberId }) => memberId);

@@ -51,7 +51,7 @@ function findClaimedEntry(rows: Rows, memberId: string) {
 }
 
 /** Of a member's personal data and that of the entry which they claimed, the newer applies. */
-function deriveMember(rows: Rows, id: string, row: Row<'members'>, name: string): Member {
+function deriveMember(rows: Rows, id: string, row: Row<'members'>): Member {
   const entry = findClaimedEntry(rows, id);
   const ids = entry ? [id, entry.id] : [id];
   const { phone, note } = findLatestRow(rows.contacts, ids) ?? blankContact;
@@ -59,7 +59,7 @@ function deriveMember(rows: Rows, id: string, row: Row<'members'>, name: string)
     findLatestRow(rows.preferences, ids) ?? blankPreferences;
   return {
     id,
-    name,
+    name: rows.names.get(id)?.name ?? '',
     role: row.role,
     van: rows.race.vanCount === 2 ? row.van : 1,
     hasAccount: row.hasAccount,
@@ -80,10 +80,12 @@ export function deriveRoster(rows: Rows): Pick<Team, 'members' | 'membersById' |
   const membersById = new Map<string, Member>();
   const formerMembersById = new Map<string, Member>();
   for (const [id, row] of rows.members) {
-    const name = rows.names.get(id)?.name ?? '';
-    if (row.deleted) formerMembersById.set(id, deriveMember(rows, id, row, name));
-    else if (resolvePerson(rows, id) === id)
-      membersById.set(id, deriveMember(rows, id, row, deduplicateName(name)));
+    if (row.deleted) formerMembersById.set(id, deriveMember(rows, id, row));
+    else if (resolvePerson(rows, id) === id) {
+      const member = deriveMember(rows, id, row);
+      member.name = deduplicateName(member.name, member.claimedEntry?.name ?? '');
+      membersById.set(id, member);
+    }
   }
   return { members: [...membersById.values()], membersById, formerMembersById };
 }

@@ -2,7 +2,8 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, Icon, ListGroup, ListRow, Section } from '@/components/ui';
 import type { Member } from '@/domain/entities';
-import { appendRunners, canRun, type Rotation } from '@/domain/roster/rotation';
+import { findMatchingEntry, shouldOfferClaim } from '@/domain/roster/claims';
+import { appendRunners, type Rotation } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { outText } from '@/i18n/roster';
@@ -16,23 +17,34 @@ interface Props {
 export function UnslottedRunners({ rotation, onChange, onPick }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const members = useTeam().members.filter(
+  const team = useTeam();
+  const members = team.members.filter(
     ({ id, isDriver }) => !isDriver && !rotation.slots.some(({ runnerId }) => runnerId === id),
   );
   if (members.length === 0) return null;
 
+  /** Why `member` should not be added along with everyone. Empty if there is no reason. */
+  function describeCaveat(member: Member): string {
+    const entry = shouldOfferClaim(team, member) && findMatchingEntry(team, member);
+    return entry ? t('roster.order.maybeListed', { name: entry.name }) : outText(member);
+  }
+
+  const availableMembers = members.filter((member) => !describeCaveat(member));
   const addEveryone = {
     label: t('roster.order.addEveryone'),
-    onPress: () => onChange({ slots: appendRunners(rotation, members.filter(canRun)) }),
+    onPress: () => onChange({ slots: appendRunners(rotation, availableMembers) }),
   };
   return (
-    <Section title={t('roster.order.notRunning')} action={members.some(canRun) ? addEveryone : undefined}>
+    <Section
+      title={t('roster.order.notRunning')}
+      action={availableMembers.length > 0 ? addEveryone : undefined}
+    >
       <ListGroup>
         {members.map((member) => (
           <ListRow
             key={member.id}
             title={format.name(member)}
-            detail={outText(member)}
+            detail={describeCaveat(member)}
             left={<Avatar name={member.name} tone="secondary" size={40} />}
             right={<Icon name="plus" size={22} tone="primary" />}
             onPress={() => onPick(member)}
