@@ -1,8 +1,8 @@
+import { stored } from './support/course';
 import { expect, openTab, press, shown, test } from './support/fixtures';
 import { openTeam } from './support/openTeam';
 
 const field = (page, name) => page.getByRole('textbox', { name });
-const stored = (page) => page.evaluate(() => Object.entries(localStorage).sort());
 
 async function openFitness(openPhone, options) {
   const page = await openTeam(openPhone, options);
@@ -73,4 +73,13 @@ test('a van lead picks anyone, their own van first, and is asked before typing i
   await openTab(page, 'Pace');
   await expect(page.getByTestId('leg-2-bestTime')).toHaveText('43:25');
   await expect(page.getByTestId('leg-7-bestTime')).toHaveText('39:28');
+});
+
+test('the note about finished legs says that a new effort matters once form is at its limit', async ({
+  openPhone,
+}) => {
+  const page = await openFitness(openPhone, { records: [[1, 2800]], atSec: 3000 });
+  await expect(shown(page, 'a new effort changes them little')).toBeVisible();
+  await field(page, 'Time').fill('40:00');
+  await expect(shown(page, 'a new effort does change these times')).toBeVisible();
 });

@@ -12,19 +12,21 @@ export interface PlanOffset {
   toSec: number;
 }
 
+export const projectPlan = perTeam((team) => {
+  const input = buildRaceInput(team);
+  const legs = input.legs.map((leg) => ({
+    ...leg,
+    arrivedAt: null,
+    leftAt: null,
+    holdEndsAt: null,
+    paceSecPerKm: null,
+  }));
+  return project({ ...input, legs });
+});
+
 /** By leg index. Null for a skipped leg, after a gap in the plan, and where a handoff was missed. */
 export const listPlanOffsets = perTeam((team): readonly (PlanOffset | null)[] => {
-  const input = buildRaceInput(team);
-  const plan = project({
-    ...input,
-    legs: input.legs.map((leg) => ({
-      ...leg,
-      arrivedAt: null,
-      leftAt: null,
-      holdEndsAt: null,
-      paceSecPerKm: null,
-    })),
-  });
+  const plan = projectPlan(team);
   const { legs, reached } = projectTeam(team);
   return legs.map(({ number, actualArrivalAt, likely }, index) => {
     const plannedAt = plan.legs[index]?.bestArrivalAt ?? null;

@@ -4,9 +4,8 @@ import { getRaceStartAt, runnerOf } from '@/domain/race';
 import { getRunnerLegKm } from '@/domain/roster/assignments';
 import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
-import { project } from '@/projection/engine';
 import { perTeam } from '@/projection/perTeam';
-import { buildRaceInput } from '@/projection/projectTeam';
+import { projectPlan } from '@/projection/plan';
 import { type LegPlan, listLegPlans } from './legPlans';
 
 /** A finished leg, or one runner's part of a shared one. */
@@ -106,11 +105,7 @@ function sumWaitingMs(team: Team, plans: readonly LegPlan[]): number {
 
 /** The running time of the finished `plans`, less their projection from the efforts alone. */
 function getPlanVarianceSec(team: Team, plans: readonly LegPlan[], last: LegPlan): number | null {
-  const input = buildRaceInput(team);
-  const legs = input.legs
-    .slice(0, last.leg.number)
-    .map((leg) => ({ ...leg, arrivedAt: null, leftAt: null, holdEndsAt: null, paceSecPerKm: null }));
-  const plannedAt = project({ ...input, legs }).finish?.bestArrivalAt ?? null;
+  const plannedAt = projectPlan(team).legs[last.leg.number - 1]?.bestArrivalAt ?? null;
   const arrivalAt = getRunnerArrivalAt(last);
   if (plannedAt === null || arrivalAt === null) return null;
   return (arrivalAt - sumWaitingMs(team, plans) - plannedAt) / SECOND_MS;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
-import { projectTeam, resultsOf } from '@/projection';
+import { projectTeam } from '@/projection';
+import { getResults } from '@/raceDay/results';
 import { getWorkload } from '@/projection/workload';
 import { getEffect } from '@/raceDay/effect';
 import { previewTeam } from '@/sync/preview';
@@ -187,9 +188,9 @@ describe('the effect', () => {
   test('of a start that is put back is a race timed from then, though nobody records the start', () => {
     const delayedStart = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
     expect(projectTeam(delayedStart).startAt).toBe(after(1));
-    expect(resultsOf(apply(delayedStart, [recordPatch(delayedStart, 1, after(2), 'tap')]))).toMatchObject({
+    expect(getResults(apply(delayedStart, [recordPatch(delayedStart, 1, after(2), 'tap')]))).toMatchObject({
       elapsedSec: 2368,
-      againstPlanSec: expect.closeTo(0),
+      planVarianceSec: expect.closeTo(0),
     });
   });
 
