@@ -8,6 +8,7 @@ import { isDraft } from '@/domain/course/totals';
 import type { Leg } from '@/domain/entities';
 import { useForecastCredit } from '@/hooks/useAccount';
 import { useCan, useTeam } from '@/hooks/useTeam';
+import { CourseOverview } from './CourseOverview';
 import { CourseTools } from './CourseTools';
 import { FinishStop, LegStop } from './Stops';
 
@@ -71,6 +72,7 @@ export function CourseScreen() {
         windowSize={7}
         ListHeaderComponent={
           <Stack>
+            <CourseOverview />
             <CourseTotals legs={legs} />
             {canEdit && !legs.some((leg) => isDraft(leg) || leg.runnerId) && <RosterNext />}
           </Stack>

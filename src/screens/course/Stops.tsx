@@ -1,19 +1,61 @@
-// The stops on the course's timeline: one for each leg, and the finish.
+// The rows of the course's timeline: one for each leg, and the finish.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { LegSummary } from '@/components/course/LegSummary';
-import { Card, Tag, Text, TimelineItem } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { ElevationProfile } from '@/components/course/ElevationProfile';
+import { Card, Fact, Facts, Row, Stack, Tag, Text, TimelineItem } from '@/components/ui';
 import { getPlaceValues } from '@/domain/course/edits';
-import { isDraft } from '@/domain/course/totals';
 import type { Leg, Team } from '@/domain/entities';
 import { legTempC, realHandoff, runnerOf } from '@/domain/race';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { vanTone } from '@/theme';
+import { dotted } from '@/i18n/roster';
+import { isNightLeg } from '@/projection';
+import { getLegPlan } from '@/raceDay';
+import { getClosingTime } from '@/raceDay/closingTimes';
+import { space } from '@/theme';
+import { RISK_TONES } from '../closing/riskTones';
+import { runnerTone } from '../pace/legLook';
 
-function placeText(team: Team, exchangeNumber: number): string {
+function getPlaceText(team: Team, exchangeNumber: number): string {
   const { name, point } = getPlaceValues(team, exchangeNumber);
   return name || point;
+}
+
+function LegFacts({ leg }: { leg: Leg }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const { number, gainM, lossM, driveMin, note } = leg;
+  const tempC = legTempC(leg);
+  const closing = getClosingTime(team, number);
+  return (
+    <Facts>
+      {gainM > 0 && (
+        <Fact icon="trending-up" text={t('course.card.gain', { height: format.height(gainM) })} />
+      )}
+      {lossM > 0 && (
+        <Fact icon="trending-down" text={t('course.card.loss', { height: format.height(lossM) })} />
+      )}
+      {team.race.vanCount > 0 && (
+        <Fact icon="van-passenger" text={t('course.card.drive', { minutes: driveMin })} />
+      )}
+      {tempC !== null && <Fact icon="thermometer" text={format.temperature(tempC)} />}
+      {isNightLeg(team, number) && <Fact icon="weather-night" text={t('pace.chart.night')} />}
+      {closing && (
+        <Fact
+          icon="clock-outline"
+          tone="urgent"
+          text={t('closing.short', { time: format.clock(closing.closesAt, { weekday: true }) })}
+        />
+      )}
+      {(closing?.risk === 'tight' || closing?.risk === 'late') && (
+        <Tag tone={RISK_TONES[closing.risk]} label={t(`closing.risk.${closing.risk}`)} />
+      )}
+      {!!note && <Fact icon="note-text-outline" tone="accent" text={note} />}
+    </Facts>
+  );
 }
 
 export function LegStop({ leg }: { leg: Leg }) {
@@ -22,34 +64,57 @@ export function LegStop({ leg }: { leg: Leg }) {
   const format = useFormat();
   const team = useTeam();
   const canEdit = useCan('editCourse');
-  const { id: legId, number } = leg;
-  const runner = runnerOf(team, leg);
-  const tone = runner && !leg.skipped ? vanTone(runner.van) : 'faint';
+  const { id: legId, number, distanceKm, profile } = leg;
+  const runner = leg.skipped ? null : runnerOf(team, leg);
+  const tone = runnerTone(runner);
+  const name = format.name(runner);
+  const runnerText =
+    runner &&
+    dotted(
+      getLegPlan(team, number)?.start.isContinuation ? t('course.card.runsOn', { name }) : name,
+      hasTwoVans(team) && format.van(runner.van),
+    );
+  const isDone = realHandoff(team, number) !== null;
+  const status = dotted(runnerText, leg.skipped && t('course.card.skipped'), isDone && t('course.card.run'));
+  // Every other leg starts where the row above it ends.
+  const from = number === 1 && getPlaceText(team, 0);
+  const to = getPlaceText(team, number);
   return (
-    <TimelineItem tone={tone} mark={`${number}`} isFirst={number === 1}>
+    <TimelineItem tone={tone} mark={`${number}`} icon={isDone ? 'check' : undefined} isFirst={number === 1}>
       <Card
+        gap="xs"
+        style={styles.card}
         testID={`course-leg-${number}`}
-        onPress={() => (canEdit ? navigate('LegForm', { legId }) : navigate('LegBreakdown', { legId }))}
+        onPress={() => navigate(canEdit ? 'LegForm' : 'LegBreakdown', { legId })}
       >
-        <LegSummary
-          leg={leg}
-          from={placeText(team, number - 1)}
-          to={placeText(team, number)}
-          tempC={legTempC(leg)}
-        >
-          {leg.skipped ? (
-            <Tag tone="secondary" label={t('course.card.skipped')} />
+        <Row align="flex-start">
+          <Stack gap="none" grow>
+            <Text variant="strong">{dotted(t('course.leg', { number }), leg.name)}</Text>
+            {!!status && (
+              <Text variant="smallStrong" tone={tone}>
+                {status}
+              </Text>
+            )}
+          </Stack>
+          {distanceKm === null ? (
+            <Tag tone="warning" label={t('course.card.noDistance')} />
           ) : (
-            runner && (
-              <Tag
-                tone={tone}
-                label={t('course.card.runner', { name: format.name(runner), van: format.van(runner.van) })}
-              />
-            )
+            <>
+              {profile && (
+                <View style={styles.profile}>
+                  <ElevationProfile sketch heightsM={profile} distanceKm={distanceKm} />
+                </View>
+              )}
+              <Text variant="subheading" tone="primary" align="right" style={styles.distance}>
+                {format.distance(distanceKm, { bare: true })}
+                <Text variant="small" tone="secondary">{`\u00a0${format.unit.distance}`}</Text>
+              </Text>
+            </>
           )}
-          {isDraft(leg) && <Tag tone="warning" label={t('course.card.noDistance')} />}
-          {realHandoff(team, number) && <Tag tone="success" icon="check" label={t('course.card.run')} />}
-        </LegSummary>
+        </Row>
+        {!!from && <Text variant="small" tone="secondary">{`${t('course.card.from')} ${from}`}</Text>}
+        {!!to && <Text variant="small" numberOfLines={2}>{`${t('course.card.to')} ${to}`}</Text>}
+        <LegFacts leg={leg} />
       </Card>
     </TimelineItem>
   );
@@ -60,19 +125,26 @@ export function FinishStop() {
   const { navigate } = useNavigation();
   const team = useTeam();
   const canEdit = useCan('editCourse');
-  const number = team.legs.length;
-  const place = placeText(team, number);
+  const exchangeNumber = team.legs.length;
+  const place = getPlaceText(team, exchangeNumber);
   return (
     <TimelineItem icon="flag-checkered" isLast>
       <Card
         gap="none"
-        onPress={canEdit ? () => navigate('ExchangeForm', { exchangeNumber: number }) : undefined}
+        style={styles.card}
+        onPress={canEdit ? () => navigate('ExchangeForm', { exchangeNumber }) : undefined}
       >
-        <Text variant="subheading">{t('course.card.finish', { number })}</Text>
-        <Text tone={place ? 'text' : 'secondary'}>
+        <Text variant="strong">{t('course.card.finish', { number: exchangeNumber })}</Text>
+        <Text variant="small" tone={place ? 'text' : 'secondary'}>
           {place || t(canEdit ? 'course.card.setFinish' : 'course.card.noFinish')}
         </Text>
       </Card>
     </TimelineItem>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  profile: { width: '18%' },
+  distance: { minWidth: 56 },
+});
