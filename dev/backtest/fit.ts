@@ -1,11 +1,10 @@
 // Fits the priors by coordinate descent: the means for the least error, then the range for the best coverage.
-import { addTo } from '@/lib/collections';
 import { roundTo } from '@/lib/number';
 import { PRIORS, type Priors } from '@/projection/likely/priors';
 import type { SplitRace } from './races';
 import { listSamples, listSnapshots, type Sample, type Snapshot } from './replay';
 import { getMean } from './score';
-import { getEventName, hasKnownRunners } from './splits';
+import { getEventName, groupTeams, hasKnownRunners } from './splits';
 
 type Terrain = keyof typeof PRIORS;
 
@@ -113,11 +112,12 @@ function descend(
 
 /** Returns a function that fits on the `terrain` events in `races`, leaving out `excludedEvent`. */
 export function createFitter(races: readonly SplitRace[], terrain: Terrain) {
-  const teamsByEvent = new Map<string, SplitRace[]>();
-  for (const race of races) if (race.terrain === terrain) addTo(teamsByEvent, getEventName(race), race);
-
+  const teamsByEvent = groupTeams(
+    races.filter((race) => race.terrain === terrain),
+    getEventName,
+  );
   // Fits that leave out different events try mostly the same values, so each event caches its metrics.
-  const events = [...teamsByEvent].map(([name, teams]) => {
+  const events = teamsByEvent.map(([name, teams]) => {
     const snapshots = listFittedSnapshots(teams);
     const cache = new Map<string, Metrics[]>();
     function measure(values: FittedValues): Metrics[] {

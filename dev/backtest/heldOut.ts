@@ -1,9 +1,8 @@
 // Leave-one-event-out replay: no team is scored with values that were fitted on its own race.
-import { addTo } from '@/lib/collections';
 import { buildPriors, createFitter, type FittedValues } from './fit';
 import type { SplitRace } from './races';
 import { listSamples, listSnapshots, type Sample } from './replay';
-import { getEventName, hasKnownRunners } from './splits';
+import { getEventName, groupTeams, hasKnownRunners } from './splits';
 
 export const TERRAINS = ['road', 'trail'] as const;
 
@@ -21,13 +20,14 @@ export const replayHeldOut = (
   referenceRaces: readonly SplitRace[],
 ): RaceResult[] =>
   TERRAINS.flatMap((terrain) => {
-    const teamsByName = new Map<string, SplitRace[]>();
-    for (const race of races)
-      if (race.terrain === terrain) addTo(teamsByName, race.race ?? getEventName(race), race);
+    const teamsByName = groupTeams(
+      races.filter((race) => race.terrain === terrain),
+      (race) => race.race ?? getEventName(race),
+    );
     const referenceEvents = new Set(referenceRaces.map(getEventName));
     let fit: ReturnType<typeof createFitter> | undefined;
 
-    return [...teamsByName].map(([name, teams]) => {
+    return teamsByName.map(([name, teams]) => {
       const event = getEventName({ race: name });
       const refittedValues = referenceEvents.has(event)
         ? (fit ??= createFitter(referenceRaces, terrain))(event)

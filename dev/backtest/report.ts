@@ -1,7 +1,10 @@
 // Formats backtest results as plain-text tables.
+import { simulateCautiousEfforts } from './cautiousEfforts';
 import { type RaceResult, TERRAINS } from './heldOut';
+import type { SplitRace } from './races';
 import { type Horizon, HORIZONS, type Sample } from './replay';
 import { METHODS, scoreSamples } from './score';
+import { groupTeams } from './splits';
 
 const HORIZON_NAMES: Record<Horizon, string> = {
   next: 'next arrival',
@@ -15,10 +18,10 @@ Flat is the pace of the effort, or else of the first leg, × distance. Updated i
 Width is a percentage of the best time remaining. A missing effort is solved from the runner's first leg, which is not scored.
 A race whose rotation is assumed is left out of the next arrival.`;
 
-export const formatPercent = (fraction: number): string => `${(fraction * 100).toFixed(1)}%`;
+const formatPercent = (fraction: number): string => `${(fraction * 100).toFixed(1)}%`;
 
-export const formatRow = (name: string, cells: (string | number)[]): string =>
-  name.padEnd(28) + cells.map((cell) => String(cell).padStart(9)).join('');
+const formatRow = (name: string, cells: (string | number)[]): string =>
+  name.padEnd(31) + cells.map((cell) => String(cell).padStart(9)).join('');
 
 const HEADER = [
   formatRow('', ['', ...METHODS.flatMap((method) => [method, method]), 'beat', 'likely', 'likely']),
@@ -83,4 +86,31 @@ export function writeReport(results: RaceResult[]): string {
     return matching.length > 1 ? writeTable(`All ${terrain} races`, matching, 'each scored as above') : [];
   });
   return [...raceTables, ...pooledTables, LEGEND].join('\n\n');
+}
+
+/** One table for each race that has no efforts of its own. */
+export function writeCautiousReport(races: readonly SplitRace[]): string {
+  const withoutEfforts = races.filter(({ runners }) => runners.every(({ effortSec }) => !effortSec));
+  return groupTeams(withoutEfforts, ({ race }) => race ?? '')
+    .map(([name, teams]) => {
+      const runnerCount = teams[0]?.runners.length ?? 0;
+      const vanSize = Math.ceil(runnerCount / 2);
+      const rows = [
+        { doneCount: 0, exchangeNumber: vanSize },
+        { doneCount: Math.floor(vanSize / 2), exchangeNumber: vanSize },
+        { doneCount: Math.floor(runnerCount / 2), exchangeNumber: runnerCount },
+      ].map((change) =>
+        formatRow(
+          `  exchange ${change.exchangeNumber}, from exchange ${change.doneCount}`,
+          Object.values(simulateCautiousEfforts(teams, change)).map(formatPercent),
+        ),
+      );
+      return [
+        `${name}, with efforts 8% too slow and scattered by 6%`,
+        formatRow('', ['likely', 'best', 'beat', 'beat', 'waited']),
+        formatRow('', ['error', 'error', 'early', 'the van', '10 min']),
+        ...rows,
+      ].join('\n');
+    })
+    .join('\n\n');
 }

@@ -1,5 +1,6 @@
 // Finds and reads files of real splits, and classifies their races by name.
 import { readdirSync, statSync } from 'node:fs';
+import { addTo } from '@/lib/collections';
 import { dataPath } from '../testing/referenceData';
 import { readRaces, type SplitRace } from './races';
 
@@ -35,3 +36,9 @@ export const getEventName = ({ race }: Pick<SplitRace, 'race'>): string =>
 /** False where the source only guesses who ran each leg, which makes single-leg scores meaningless. */
 export const hasKnownRunners = ({ race }: Pick<SplitRace, 'race'>): boolean =>
   !race?.includes('rotation assumed');
+
+export function groupTeams(races: readonly SplitRace[], getKey: (race: SplitRace) => string) {
+  const groups = new Map<string, SplitRace[]>();
+  for (const race of races) addTo(groups, getKey(race), race);
+  return [...groups];
+}
