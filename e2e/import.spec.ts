@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { buildKml, buildWorkbook, buildZip } from '@dev/testing/courseFiles';
 import { gpxOf, legTrack, longGpx, pointsOf, trackOf } from '@dev/testing/gpxFiles';
 import { field } from './support/cloud';
 import { chooseFiles, drafts, holdNotices, legCard, openCourse, openTool, stored } from './support/course';
@@ -33,14 +34,14 @@ test('a GPX file fills a leg, which stays editable', async ({ openPhone }) => {
 
 test('many GPX files are matched to legs, shown first, and undone as one', async ({ openPhone }) => {
   const page = await openCourse(openPhone, { plan: { legs: drafts(4) } });
-  await press(page, 'Import GPX files');
-  await chooseFiles(page, 'Choose GPX files', {
+  await press(page, 'Import the course');
+  await chooseFiles(page, 'Choose files', {
     'leg 3.gpx': gpxOf(legTrack(7, 5)),
     'leg 2.gpx': 'Not found',
     'leg 1.gpx': gpxOf(legTrack(5)),
   });
   await expect(page.getByRole('button', { name: '.gpx' })).toContainText([
-    /leg 2.gpx.*This is not a GPX file/,
+    /leg 2.gpx.*This is not a GPX/,
     'leg 1.gpx',
     'leg 3.gpx',
   ]);
@@ -56,18 +57,18 @@ test('many GPX files are matched to legs, shown first, and undone as one', async
 
 test('cancelling a long read changes nothing', async ({ openPhone }) => {
   const page = await openCourse(openPhone);
-  await openTool(page, 'Import GPX files');
+  await openTool(page, 'Import the course');
   // With the clock stopped, the reader waits at its first pause.
   await holdNotices(page);
   const before = await stored(page);
-  await chooseFiles(page, 'Choose GPX files', {
+  await chooseFiles(page, 'Choose files', {
     'a.gpx': longGpx(5000, 'watch'),
     'b.gpx': longGpx(5000, 'watch'),
   });
   await expect(page.getByRole('progressbar', { name: 'Reading 2 files…' })).toBeVisible();
   await press(page, 'Cancel');
   await page.clock.resume();
-  await expect(page.getByRole('button', { name: 'Choose GPX files' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose files' })).toBeVisible();
   await expect(page.getByRole('button', { name: IMPORT })).toBeDisabled();
   expect(await stored(page)).toEqual(before);
 });
@@ -102,10 +103,10 @@ test('a file that is not UTF-8 asks for its spelling, and one past the limit is 
 }) => {
   const page = await openCourse(openPhone, { plan: { legs: 0 } });
   await press(page, 'Import the course');
-  await chooseFiles(page, 'Choose a file', { 'huge.csv': '8.5\n'.repeat(600_000) });
+  await chooseFiles(page, 'Choose files', { 'huge.csv': '8.5\n'.repeat(600_000) });
   await expect(shown(page, /^This is larger than 2 MB/)).toBeVisible();
   await press(page, 'Start again');
-  await chooseFiles(page, 'Choose a file', {
+  await chooseFiles(page, 'Choose files', {
     'trasa.csv': Buffer.from('km;Start\n8,4;Ve\xbeká Lodina', 'latin1'),
   });
   await pick(page, /^Veľká/);
@@ -119,9 +120,43 @@ test('an exported course imports on another team’s phone', async ({ openPhone 
   const [download] = await Promise.all([one.waitForEvent('download'), openTool(one, 'Export the course')]);
   const other = await openCourse(openPhone, { plan: { seed: 2, legs: 0 } });
   await press(other, 'Import the course');
-  await chooseFiles(other, 'Choose a file', {
+  await chooseFiles(other, 'Choose files', {
     [download.suggestedFilename()]: readFileSync(await download.path()),
   });
   await press(other, IMPORT);
   await expect(legCard(other, 1)).toContainText(/8\.0.km.*From.?=Mill, upper car park.*35 min.*Gravel/);
+});
+
+test('one track in a KMZ file is split at the waypoints that the captain confirms', async ({ openPhone }) => {
+  const page = await openCourse(openPhone, { plan: { legs: drafts(3) } });
+  const kml = buildKml(['Course', 0, 35], ['The Mill', 12], ['Cafe', 16], ['The Ferry', 21]);
+  await press(page, 'Import the course');
+  await chooseFiles(page, 'Choose files', { 'course.kmz': buildZip({ 'doc.kml': kml }) });
+  await page.getByRole('switch', { name: 'Cafe' }).click();
+  await expect(preview(page, 2)).toContainText(/9\.0.km.*The Mill.*The Ferry/);
+  await expect(page.getByRole('button', { name: IMPORT })).toBeDisabled();
+  await press(page, 'Yes, they’re right');
+  await press(page, IMPORT);
+  await expect(page.getByTestId(/^course-leg/)).toHaveText([/12\.0/, /9\.0/, /14\.0/]);
+});
+
+test('a workbook’s sheet of closing times and notes updates the course', async ({ openPhone }) => {
+  const page = await openCourse(openPhone);
+  const workbook = buildWorkbook({
+    Legs: [
+      ['Leg', 'km'],
+      [1, 5],
+    ],
+    Exchanges: [
+      ['Exchange', 'Closes', 'Notes'],
+      [1, '2:30 PM', 'Park in the field'],
+    ],
+  });
+  await openTool(page, 'Import the course');
+  await chooseFiles(page, 'Choose files', { 'handbook.xlsx': workbook });
+  await pick(page, 'Exchanges');
+  await expect(preview(page, 1)).toContainText(/Closes \w{3} 14:30/);
+  await press(page, IMPORT);
+  await expect(legCard(page, 1)).toContainText(/8\.0.km/);
+  await expect(shown(page, 'Park in the field')).toBeVisible();
 });

@@ -1,16 +1,17 @@
 import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
+import type { Rejection } from '@/domain/course/rejection';
 import { createFormat } from '@/i18n/format';
-import { refusalText } from '@/i18n/importProblems';
+import { getRejectionText } from '@/i18n/importProblems';
 import type { PickedFile } from '@/lib/files';
 
-export const diskFile = (path: string): PickedFile => ({
+export const openDiskFile = (path: string): PickedFile => ({
   name: basename(path),
   sizeBytes: statSync(path).size,
   read: () => readFile(path),
 });
 
-export const refused = (refusal: Parameters<typeof refusalText>[0]) => [
-  { error: refusalText(refusal, createFormat('metric', 'UTC')) },
-];
+export const toErrorResult = (rejection: Rejection) => ({
+  error: getRejectionText(rejection, createFormat('metric', 'UTC')),
+});

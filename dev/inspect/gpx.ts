@@ -1,10 +1,10 @@
 import { readGpx } from '@/domain/course/gpx/readGpx';
-import { diskFile, refused } from './diskFile';
+import { openDiskFile, toErrorResult } from './diskFile';
 import type { Inspector } from './inspector';
 
 export const inspect: Inspector = async (path) => {
-  const gpx = await readGpx(diskFile(path));
-  if ('cause' in gpx) return refused(gpx);
-  const { distanceKm, hills } = gpx.whole;
+  const route = await readGpx(openDiskFile(path));
+  if ('cause' in route) return [toErrorResult(route)];
+  const { distanceKm, hills } = route;
   return [{ distanceKm, gainM: hills?.gainM ?? null, lossM: hills?.lossM ?? null }];
 };

@@ -25,7 +25,7 @@ test('prints a line for each GPX file, and fails if any is refused', () => {
     status: 1,
     lines: [
       { distanceKm: 40, gainM: 800, lossM: 0 },
-      { error: 'This GPX file has no track or route with any points in it.' },
+      { error: 'This file has no track or route with any points in it.' },
       { distanceKm: 0.1, gainM: null, lossM: null },
     ],
   });

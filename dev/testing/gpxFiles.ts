@@ -3,6 +3,8 @@ import type { PickedFile } from '@/lib/files';
 
 const METRES_A_DEGREE = 111_195.08;
 
+export const getLatitude = (northM: number): number => 45 + northM / METRES_A_DEGREE;
+
 export const gpxOf = (body: string): string =>
   `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Legwork" xmlns="http://www.topografix.com/GPX/1/1" xmlns:hr="urn:heart-rate">
@@ -17,7 +19,7 @@ export const pointsOf = (
 ) =>
   heightsM
     .map((heightM, index) => {
-      const lat = (45 + (fromM + index * stepM) / METRES_A_DEGREE).toFixed(7);
+      const lat = getLatitude(fromM + index * stepM).toFixed(7);
       return `<${tag} lat="${lat}" lon="-121">${heightM === null ? '' : `<ele>${heightM}</ele>`}</${tag}>\n`;
     })
     .join('');

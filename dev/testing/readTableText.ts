@@ -1,9 +1,10 @@
-import { readTable } from '@/domain/course/table/readTable';
-import { readSheet } from '@/domain/course/table/sheet';
-import type { Answers, TableReading } from '@/domain/course/table/types';
+import type { Course } from '@/domain/course/importLegs';
+import type { Answers } from '@/domain/course/questions';
+import { type CourseReading, readCourse } from '@/domain/course/readCourse';
 
-/** Both steps of the table reader, as the preview takes them. */
-export function readTableText(text: string, answers?: Answers): Partial<TableReading> {
-  const sheet = readSheet(text);
-  return 'cause' in sheet ? { refusal: sheet, questions: [], legs: [] } : readTable(sheet, answers);
-}
+/** Reads `text` as the Import screen reads a paste. */
+export const readTableText = (
+  text: string,
+  answers: Answers = {},
+  course: Course = { legs: [], race: null },
+): CourseReading => readCourse({ tables: [{ name: '', text }], maps: [] }, course, answers);

@@ -23,7 +23,6 @@ export const tour: Record<string, Step[]> = {
   LegBreakdown: ['Pace', /^Leg \d+,/],
   LegForm: ['Course', /^Add a leg/],
   ImportCourse: courseTool(/Import the course/),
-  ImportGpx: courseTool(/GPX/),
   ReorderLegs: courseTool(/Drag them into place/),
   Temperatures: courseTool(/One low and high/),
   Member: ['Roster', /^Runner \d/],

@@ -1,37 +1,27 @@
-// The readers' refusals and questions, in words.
+// The course readers' rejections and questions, in words.
 import { bounds, limits } from '@shared/limits';
-import type { LegRefusal } from '@/domain/course/gpx/batch';
-import type { Route } from '@/domain/course/gpx/route';
-import type { Question, TableRefusal } from '@/domain/course/table/types';
+import type { Question } from '@/domain/course/questions';
+import type { Rejection } from '@/domain/course/rejection';
 import { i18n } from '.';
 import type { Format } from './format';
 
-const QUOTED_CHARS = 60;
+const MAX_QUOTE_CHARS = 60;
 
-/** A cell, cut short enough to stand in a sentence. */
-export const quoted = (text: string) =>
-  text.length > QUOTED_CHARS ? `${text.slice(0, QUOTED_CHARS)}…` : text;
+/** Shortens a cell so that it fits in a sentence. */
+export const truncateQuote = (text: string) =>
+  text.length > MAX_QUOTE_CHARS ? `${text.slice(0, MAX_QUOTE_CHARS)}…` : text;
 
-export const refusalText = (refusal: LegRefusal | TableRefusal, format: Format): string =>
-  i18n.t(`imports.refusal.${refusal.cause}`, {
+export const getRejectionText = (rejection: Rejection, format: Format): string =>
+  i18n.t(`imports.rejection.${rejection.cause}`, {
     limitMB: 0,
     row: 0,
-    point: 0,
-    ...refusal,
-    value: 'value' in refusal ? quoted(refusal.value) : '',
-    distance: 'distanceKm' in refusal ? format.distance(refusal.distanceKm) : '',
+    ...rejection,
+    value: 'value' in rejection ? truncateQuote(rejection.value) : '',
+    distance: 'distanceKm' in rejection ? format.distance(rejection.distanceKm) : '',
     longest: format.distance(bounds.legKm.max),
     longestDrive: bounds.driveMin.max,
     legs: limits.legs,
   });
 
-export const questionText = (question: Question): string =>
-  i18n.t(`imports.question.${question.about}`, {
-    sample: 'sample' in question ? quoted(question.sample) : '',
-  });
-
-/** What to know before trusting a route's figures. */
-export const routeCautions = ({ hills, isSparse }: Route): string[] => [
-  ...(hills ? [] : [i18n.t('imports.gpx.noHeights')]),
-  ...(isSparse ? [i18n.t('imports.gpx.sparse')] : []),
-];
+export const getQuestionText = ({ about, subject = '' }: Question): string =>
+  i18n.t(`imports.question.${about}`, { subject: truncateQuote(subject) });

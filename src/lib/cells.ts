@@ -49,6 +49,8 @@ function split(text: string, delimiter: string, firstNumber = 1): CellRow[] {
   return lines.flatMap((line, index) => (FILLED_LINE.test(line) ? split(line, delimiter, index + 1) : []));
 }
 
+export const cleanCell = (cell: string): string => cell.replace(UNSEEN, '').trim().replace(FORMULA_GUARD, '');
+
 /** Cells are trimmed and empty rows are left out. Text with no separator gives one cell a row. */
 export function splitCells(text: string, knownSeparator?: string): CellRow[] {
   const lines = text.replace(UNSEEN, '').replace(/\r\n?/g, '\n');
@@ -57,6 +59,6 @@ export function splitCells(text: string, knownSeparator?: string): CellRow[] {
   const spacedQuote = new RegExp(`[${separator}] +"(?=[^"\\n${separator}])`, 'g');
   return split(lines.replace(spacedQuote, `${separator}"`), separator).map(({ number, cells }) => ({
     number,
-    cells: cells.map((cell) => cell.trim().replace(FORMULA_GUARD, '')),
+    cells: cells.map(cleanCell),
   }));
 }

@@ -6,3 +6,9 @@ export const foldText = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
+
+/** Whether `after` is `before` with at most one line changed or added, as typing gives, and not another text. */
+export function isSmallEdit(before: string, after: string): boolean {
+  const knownLines = new Set(before.split('\n'));
+  return after.trim() !== '' && after.split('\n').filter((line) => line && !knownLines.has(line)).length <= 1;
+}

@@ -1,9 +1,9 @@
 // Edits, moves and imports, each saved through a phone's real stores.
 import { into, testTeamAfter } from '@dev/testing/teamAfter';
 import { deriveTeam } from '@/sync/merge';
-import { getExchange } from '../exchange';
+import { getExchange, listExchanges, toEndFields } from '../exchange';
 import { legPatches, legValues, buildPlacePatch } from './edits';
-import { importPatches } from './importLegs';
+import { buildImportPatches, getImportedPlace } from './importLegs';
 import { deletePatches, movePatches } from './order';
 import { courseTotals } from './totals';
 
@@ -100,32 +100,83 @@ describe('an import', () => {
     const phone = await captain([[1, 300]]);
     const [first] = phone.team.legs;
     const legs = [imported(1, 9, { end: { name: 'Barn' } })];
-    await phone.save(importPatches(phone.team, legs));
+    await phone.save(buildImportPatches(phone.team, legs));
     expect(phone.team.legs[0]).toEqual({ ...first, distanceKm: 9, endName: 'Barn' });
     expect(phone.team.handoffs[1].at).toBe(into(300));
     expect(places(phone)).toEqual(['Park', 'Barn', 'Ferry', 'Inn', 'Sea']);
-    expect(importPatches(phone.team, legs)).toEqual([]);
+    expect(buildImportPatches(phone.team, legs)).toEqual([]);
   });
 
   test('removes the legs left over when asked to, unless one has been run', async () => {
     const legs = [imported(1, 9), imported(2, 8)];
     const [planning, racing] = [await captain(), await captain([[3, 900]])];
-    for (const phone of [planning, racing]) await phone.save(importPatches(phone.team, legs, true));
+    for (const phone of [planning, racing])
+      await phone.save(buildImportPatches(phone.team, legs, { removesLeftOver: true }));
     expect(lengths(planning)).toEqual([9, 8]);
     expect(lengths(racing)).toEqual([9, 8, 3, 4]);
   });
 
   test('drops the profile of a leg that has become another route', async () => {
     const phone = await captain([], { legs: [{ profile: [1, 2] }, { profile: [3, 4] }] });
-    await phone.save(importPatches(phone.team, [imported(1, 8.2), imported(2, 12)]));
+    await phone.save(buildImportPatches(phone.team, [imported(1, 8.2), imported(2, 12)]));
     expect(phone.team.legs.map((leg) => leg.profile)).toEqual([[1, 2], null]);
+  });
+
+  describe('at an exchange that has values', () => {
+    const mill = { name: 'Mill', lat: 45, lon: -121, note: 'Gravel', driveMin: 35, closesAt: into(9000) };
+    const blank = { name: '', lat: null, lon: null, note: '', driveMin: 20, closesAt: null };
+    const [near, far] = [45.0005, 45.1].map((lat) => ({ lat, lon: -121 }));
+
+    async function importEnds(ends, options) {
+      const phone = await captain([], { legs: [toEndFields(mill)] });
+      const legs = ends.map((end, index) => imported(index + 1, 8, { end }));
+      await phone.save(buildImportPatches(phone.team, legs, options));
+      return listExchanges(phone.team).slice(1);
+    }
+
+    test.each([
+      ['another name', { name: 'Barn' }, { ...blank, name: 'Barn' }],
+      ['distant coordinates', { point: far }, { ...blank, ...far }],
+    ])('clears them for %s', async (_, end, expected) =>
+      expect(await importEnds([end])).toMatchObject([expected]),
+    );
+
+    test.each([
+      [
+        'another name at the same spot',
+        { name: 'Old Mill', point: near },
+        { ...mill, ...near, name: 'Old Mill' },
+      ],
+      ['a bare label', { name: 'Exchange 1' }, mill],
+    ])('keeps them for %s', async (_, end, expected) =>
+      expect(await importEnds([end])).toMatchObject([expected]),
+    );
+
+    test('keeps them if the user says that the place is the same', async () =>
+      expect(await importEnds([{ name: 'Barn' }], { keepsExchangeValues: true })).toMatchObject([
+        { ...mill, name: 'Barn' },
+      ]));
+
+    test('moves them with a place that gets another number', async () =>
+      expect(await importEnds([{ name: 'Barn' }, { name: 'Mill' }])).toMatchObject([
+        { ...blank, name: 'Barn' },
+        mill,
+      ]));
+  });
+
+  test('never gives one place’s name the coordinates of another', () => {
+    const legs = [
+      imported(1, 8, { end: { name: 'Mill', point: { lat: 45, lon: -121 } } }),
+      imported(2, 8, { start: { name: 'Barn' } }),
+    ];
+    expect(getImportedPlace(legs, 1)).toEqual({ name: 'Barn' });
   });
 
   test('is undone as a whole', async () => {
     const phone = await captain();
     const { legs, race } = phone.team;
     await phone.save(
-      importPatches(phone.team, [imported(4, 9), imported(6, 7, { end: { name: 'Pier' } })]),
+      buildImportPatches(phone.team, [imported(4, 9), imported(6, 7, { end: { name: 'Pier' } })]),
       'Imported',
     );
     expect(lengths(phone)).toEqual([1, 2, 3, 9, null, 7]);

@@ -10,8 +10,7 @@ import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 import { shareTextFile } from '@/services/device/share';
 
-type Tool =
-  'ImportCourse' | 'ImportGpx' | 'Loops' | 'ReorderLegs' | 'ClosingTimes' | 'Temperatures' | 'export';
+type Tool = 'ImportCourse' | 'Loops' | 'ReorderLegs' | 'ClosingTimes' | 'Temperatures' | 'export';
 
 export function CourseTools() {
   const { t } = useTranslation();
@@ -33,15 +32,9 @@ export function CourseTools() {
   const tools: PickerOption<Tool>[] = [
     {
       value: 'ImportCourse',
-      icon: 'table-arrow-down',
+      icon: 'file-import-outline',
       label: t('imports.title'),
       detail: t('imports.formats'),
-    },
-    {
-      value: 'ImportGpx',
-      icon: 'file-multiple-outline',
-      label: t('imports.gpx.title'),
-      detail: t('imports.gpx.emptyTitle'),
     },
     { value: 'Loops', icon: 'repeat', label: t('course.loops.title'), detail: t('course.tools.loops') },
     {

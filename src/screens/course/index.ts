@@ -5,9 +5,8 @@ import { captainOnly } from './captainOnly';
 import { ExchangeFormScreen } from './form/ExchangeFormScreen';
 import { LegFormScreen } from './form/LegFormScreen';
 import { LoopsScreen } from './form/LoopsScreen';
-import { ImportGpxScreen } from './gpx/ImportGpxScreen';
+import { ImportScreen } from './import/ImportScreen';
 import { ReorderScreen } from './reorder/ReorderScreen';
-import { ImportTableScreen } from './table/ImportTableScreen';
 import { TemperaturesScreen } from './TemperaturesScreen';
 
 export { CourseScreen } from './CourseScreen';
@@ -21,7 +20,6 @@ export type CourseRoutes = {
   ReorderLegs: undefined;
   /** `files` are read at once, as if they had been picked. */
   ImportCourse: { files?: SharedFile[] } | undefined;
-  ImportGpx: undefined;
   Temperatures: undefined;
 };
 
@@ -31,7 +29,6 @@ export const courseScreens: Screens<CourseRoutes> = {
   ClosingTimes: { screen: ClosingTimesScreen },
   Loops: captainOnly(LoopsScreen),
   ReorderLegs: captainOnly(ReorderScreen),
-  ImportCourse: captainOnly(ImportTableScreen),
-  ImportGpx: captainOnly(ImportGpxScreen),
+  ImportCourse: captainOnly(ImportScreen),
   Temperatures: captainOnly(TemperaturesScreen),
 };

@@ -1,63 +1,74 @@
 // What each column holds: by its heading where its cells bear that out, else by its cells alone.
 import { bounds, limits } from '@shared/limits';
 import { parseAngle, parsePoint } from '../coordinates';
-import { figureIn, hillsIn, isMostly, legNumberIn, minutesIn, valuesIn } from './figures';
+import { isMostly } from '../series';
+import { holdsPlacePairs } from './places';
+import { parseHills, parseLegNumber, parseMinutes, parseQuantity, parseValues } from './quantities';
+import { isCounter, isRunningTotalOf } from './relations';
 import type { Meaning, Sheet, SheetColumn, Unit } from './types';
-import { meaningOf, namesLeg, unitIn } from './words';
+import { findUnit, getMeaning, hasWord, namesLandmark, namesLeg } from './words';
 
-export interface Layout {
+interface Layout {
   meanings: Map<Meaning, SheetColumn>;
   /** True where the cells leave room for another reading, so that the user has to look. */
   isUnsure: boolean;
 }
 
 const CLOCK_OR_DATE = /\d:\d\d|\d[/.-]\d+[/.-]\d|^\d+ ?[ap]m$/i;
-const SHORTEST_LEG_M = 400;
+const MIN_LEG_M = 400;
 
 const isWords = (cell: string) =>
-  /[a-z\u00c0-\uffff]/i.test(cell) && !figureIn(cell) && !CLOCK_OR_DATE.test(cell);
-const holdsFigures = ({ samples }: SheetColumn) =>
-  valuesIn(samples).length * 2 >= Math.max(1, samples.length);
+  /[a-z\u00c0-\uffff]/i.test(cell) && !parseQuantity(cell) && !CLOCK_OR_DATE.test(cell);
+export const isNumeric = ({ samples }: SheetColumn): boolean =>
+  parseValues(samples).length * 2 >= Math.max(1, samples.length);
 const holdsPoints = ({ samples }: SheetColumn) =>
-  isMostly(samples, (cell) => /[.,]\d{3}|°/.test(cell) && !figureIn(cell) && parsePoint(cell));
+  isMostly(samples, (cell) => /[.,]\d{3}|°/.test(cell) && !parseQuantity(cell) && parsePoint(cell));
+const holdsLegNames = ({ samples }: SheetColumn) =>
+  isMostly(samples, (cell) => isWords(cell) && !/\d/.test(cell)) &&
+  samples.every((cell) => cell.length <= limits.nameChars);
+const countFalls = (values: number[]) =>
+  values.filter((value, index) => value < (values[index - 1] ?? 0)).length;
 const rises = (values: number[]) => values.every((value, index) => value > (values[index - 1] ?? -1));
 
-export const statedUnit = ({ heading, group, samples }: SheetColumn): Unit | null =>
-  unitIn(heading) ??
-  samples.map((cell) => (hillsIn(cell)?.[0] ?? figureIn(cell))?.unit).find(Boolean) ??
-  unitIn(group);
+export const getStatedUnit = ({ heading, group, samples }: SheetColumn): Unit | null =>
+  findUnit(heading) ??
+  samples.map((cell) => (parseHills(cell)?.[0] ?? parseQuantity(cell))?.unit).find(Boolean) ??
+  findUnit(group);
 
-/** Figures that keep rising, to several times the first and past the length of any leg. */
+/** Values that keep rising, to several times the first and past the length of any leg. */
 function looksLikeRunningTotal({ samples }: SheetColumn): boolean {
-  const values = valuesIn(samples);
+  const values = parseValues(samples);
   if (values.length < 3 || !rises(values)) return false;
   const [first = 0] = values;
   const last = values.at(-1) ?? 0;
   return first === 0 || (last > bounds.legKm.max && isMostly(values, (value) => value > 2 * first));
 }
 
-function byHeading(column: SheetColumn): Meaning | 'height' | null {
+function getHeadedMeaning(column: SheetColumn): Meaning | 'height' | null {
   const { heading, group, samples } = column;
-  const meaning = meaningOf(heading, group);
+  const meaning = getMeaning(heading, group);
   // A sparse column may be empty as far down as the samples go.
-  if (samples.length === 0) return /^(start|end|note|drive)/.test(meaning ?? '') ? meaning : null;
-  const values = valuesIn(samples);
+  if (samples.length === 0)
+    return /^(start|end|note|drive|closesAt|legName)/.test(meaning ?? '') ? meaning : null;
+  const values = parseValues(samples);
   // "Climb" may hold ratings. "Climb (m)" holds heights, so a cell that is not one is refused by its row.
-  const holdsHeights = values.length > 0 || unitIn(heading) !== null;
+  const holdsHeights = values.length > 0 || findUnit(heading) !== null;
   switch (meaning) {
     case 'number':
-      return isMostly(samples, (cell) => legNumberIn(cell) !== null) ? meaning : null;
+      if (isMostly(samples, (cell) => parseLegNumber(cell) !== null || namesLandmark(cell, 'end')))
+        return meaning;
+      return namesLeg(heading) && holdsLegNames(column) ? 'legName' : null;
+    case 'legName':
+      return hasWord(heading, 'name') || holdsLegNames(column) ? meaning : null;
     case 'distance':
       return values.length === 0 ? null : looksLikeRunningTotal(column) ? 'runningTotal' : meaning;
-    case 'runningTotal': {
-      const falls = values.filter((value, index) => value < (values[index - 1] ?? 0)).length;
-      return values.length === 0 ? null : falls * 5 < values.length ? meaning : 'distance';
-    }
+    case 'runningTotal':
+      return values.length === 0 ? null : countFalls(values) * 5 < values.length ? meaning : 'distance';
     case 'gain':
     case 'hills':
     case 'net':
     case 'height':
-      if (isMostly(samples, hillsIn)) return 'hills';
+      if (isMostly(samples, parseHills)) return 'hills';
       if (!holdsHeights) return null;
       if (meaning === 'gain' || meaning === 'net') return meaning;
       return values.some((value) => value < 0) ? 'net' : 'height';
@@ -68,10 +79,14 @@ function byHeading(column: SheetColumn): Meaning | 'height' | null {
     case 'endName':
       if (holdsPoints(column))
         return ({ Name: 'Point', startName: 'startPoint', endName: 'endPoint' } as const)[meaning];
+      if (meaning === 'Name' && samples.every((cell) => /^\d{1,3}$/.test(cell) || namesLandmark(cell, 'end')))
+        return samples.length === column.values.length ? 'number' : null;
       // A column headed "Start" may hold times or kilometre marks.
       return /name/i.test(heading) || isMostly(samples, isWords) ? meaning : null;
     case 'drive':
-      return isMostly(samples, (cell) => minutesIn(cell) !== null) ? meaning : null;
+      return isMostly(samples, (cell) => parseMinutes(cell) !== null) ? meaning : null;
+    case 'closesAt':
+      return samples.some((cell) => /\d|noon|midnight/i.test(cell)) ? meaning : null;
     case 'note':
       return samples.every((cell) => cell.length <= limits.noteChars) ? meaning : null;
     default:
@@ -79,52 +94,50 @@ function byHeading(column: SheetColumn): Meaning | 'height' | null {
   }
 }
 
-const disagree = (one: SheetColumn, other: SheetColumn) =>
-  statedUnit(one) === statedUnit(other) && one.samples.join() !== other.samples.join();
+/** A column of "A → B" gives both ends whatever its heading says, unless each end has a column of its own. */
+function assignPlacePairs(meanings: Layout['meanings'], columns: readonly SheetColumn[]): void {
+  if (meanings.has('startName') && meanings.has('endName')) return;
+  const pairs = columns.find((column) => column !== meanings.get('note') && holdsPlacePairs(column));
+  if (!pairs) return;
+  for (const [meaning, column] of meanings) if (column === pairs) meanings.delete(meaning);
+  meanings.set('places', pairs);
+}
 
-function layoutByHeadings(columns: SheetColumn[]): Layout {
+function detectByHeadings(columns: SheetColumn[]): Layout {
   const meanings = new Map<Meaning, SheetColumn>();
   let height: SheetColumn | undefined;
   // Of two columns that hold the same, the first is read, unless the other is plainer about it.
-  const merit = (column: SheetColumn, meaning: Meaning) =>
+  const scoreColumn = (column: SheetColumn, meaning: Meaning) =>
     column.samples.length &&
     1 +
-      (meaningOf(column.heading, column.group) === meaning ? 2 : 0) +
-      ((meaning === 'number' ? namesLeg(column.heading) : statedUnit(column)) ? 1 : 0);
-  let hasTwoDistances = false;
+      (getMeaning(column.heading, column.group) === meaning ? 2 : 0) +
+      ((meaning === 'number' ? namesLeg(column.heading) : getStatedUnit(column)) ? 1 : 0);
   for (const column of columns) {
-    const meaning = byHeading(column);
+    const meaning = getHeadedMeaning(column);
     if (meaning === 'height') height ??= column;
     else if (meaning) {
       const rival = meanings.get(meaning);
-      const lead = rival ? merit(column, meaning) - merit(rival, meaning) : 1;
-      if (lead > 0) meanings.set(meaning, column);
-      else if (lead === 0 && rival && meaning === 'distance') hasTwoDistances ||= disagree(column, rival);
+      if (!rival || scoreColumn(column, meaning) > scoreColumn(rival, meaning)) meanings.set(meaning, column);
     }
   }
+  assignPlacePairs(meanings, columns);
+  const total = meanings.get('runningTotal');
+  const lengths = total && columns.find((column) => !isCounter(column) && isRunningTotalOf(total, column));
+  if (lengths && !meanings.has('distance') && ![...meanings.values()].includes(lengths))
+    meanings.set('distance', lengths);
   if (meanings.has('distance')) meanings.delete('runningTotal');
   if (meanings.has('gain') && meanings.has('loss')) meanings.delete('hills');
   if (meanings.has('hills') || (meanings.has('gain') && meanings.has('loss'))) meanings.delete('net');
-  if (!height || meanings.has('gain') || meanings.has('hills'))
-    return { meanings, isUnsure: hasTwoDistances };
+  if (!height || meanings.has('gain') || meanings.has('hills')) return { meanings, isUnsure: false };
   // "Elevation" may be the climb, or the height above the sea.
-  return { meanings: meanings.set('gain', height), isUnsure: hasTwoDistances || !meanings.has('loss') };
+  return { meanings: meanings.set('gain', height), isUnsure: !meanings.has('loss') };
 }
 
 function countsLegs({ samples }: SheetColumn): boolean {
-  const numbers = new Set(samples.map(legNumberIn));
+  const numbers = new Set(samples.map(parseLegNumber));
   return (
     numbers.size > samples.length * 0.8 &&
     isMostly([...numbers], (number) => number === 1 || (number && numbers.has(number - 1)))
-  );
-}
-
-/** The numbers of runners or vans: small, whole, from 1, and going round in order. */
-function rotates({ samples }: SheetColumn): boolean {
-  const values = valuesIn(samples);
-  return (
-    values[0] === 1 &&
-    values.every((value, index) => value === 1 || [0, 1].includes(value - (values[index - 1] ?? 0)))
   );
 }
 
@@ -137,11 +150,11 @@ function holdsAngles({ samples }: SheetColumn): boolean {
   );
 }
 
-function couldBeDistance(column: SheetColumn): boolean {
-  const unit = statedUnit(column);
-  const inMetres = isMostly(valuesIn(column.samples, 'thousands'), (value) => value >= SHORTEST_LEG_M);
+export function couldBeDistance(column: SheetColumn): boolean {
+  const unit = getStatedUnit(column);
+  const inMetres = isMostly(parseValues(column.samples, 'thousands'), (value) => value >= MIN_LEG_M);
   if (unit) return unit === 'm' && inMetres;
-  return inMetres || isMostly(valuesIn(column.samples), (value) => value > 0 && value <= bounds.legKm.max);
+  return inMetres || isMostly(parseValues(column.samples), (value) => value > 0 && value <= bounds.legKm.max);
 }
 
 /** Whether one leg's `to` is the next one's `from`. */
@@ -149,7 +162,7 @@ const chains = (from: SheetColumn, to: SheetColumn) =>
   isMostly(to.samples.slice(0, -1), (place, index) => from.samples.slice(index, index + 2).includes(place)) &&
   from.samples.at(-1) !== to.samples.at(-1);
 
-function layoutByCells(columns: SheetColumn[]): Layout {
+function detectByCells(columns: SheetColumn[]): Layout {
   const meanings = new Map<Meaning, SheetColumn>();
   let free = columns;
   function take(meaning: Meaning, fits: (column: SheetColumn) => boolean): SheetColumn | undefined {
@@ -161,10 +174,11 @@ function layoutByCells(columns: SheetColumn[]): Layout {
 
   take(
     'number',
-    (column) => countsLegs(column) && free.some((other) => other !== column && holdsFigures(other)),
+    (column) => countsLegs(column) && free.some((other) => other !== column && isNumeric(other)),
   );
   take('Point', holdsPoints);
-  take('hills', ({ samples }) => isMostly(samples, hillsIn));
+  take('places', holdsPlacePairs);
+  take('hills', ({ samples }) => isMostly(samples, parseHills));
   const isPairedWithNext = (column: SheetColumn) =>
     holdsAngles(column) && free.some((next) => next.index === column.index + 1 && holdsAngles(next));
   for (const side of free.filter(holdsAngles).length >= 4 ? (['start', 'end'] as const) : ([''] as const)) {
@@ -181,34 +195,47 @@ function layoutByCells(columns: SheetColumn[]): Layout {
   );
   take(from ? 'endName' : 'Name', (column) => names.includes(column) && (!from || chains(from, column)));
 
-  free = free.filter((column) => holdsFigures(column) && !rotates(column));
-  take('runningTotal', looksLikeRunningTotal);
-  const [firstFigures] = free;
+  free = free.filter((column) => isNumeric(column) && !isCounter(column));
+  const total = take('runningTotal', looksLikeRunningTotal);
+  const [firstNumeric] = free;
   const distance =
-    take('distance', (column) => ['km', 'mi'].includes(statedUnit(column) ?? '')) ??
+    take('distance', (column) => ['km', 'mi'].includes(getStatedUnit(column) ?? '')) ??
     take('distance', couldBeDistance);
-  const hasBoth = !!distance && meanings.delete('runningTotal');
-  const signsOf = ({ samples }: SheetColumn) => new Set(valuesIn(samples).map(Math.sign));
+  const hasBoth = !!distance && !!total && !isRunningTotalOf(total, distance);
+  if (distance) meanings.delete('runningTotal');
+  const signsOf = ({ samples }: SheetColumn) => new Set(parseValues(samples).map(Math.sign));
   if (!meanings.has('hills')) {
     take('gain', (column) => !signsOf(column).has(-1));
     take('loss', (column) => !signsOf(column).has(-1) || !signsOf(column).has(1));
   }
   const hasLoneClimb = meanings.has('gain') !== meanings.has('loss');
-  return { meanings, isUnsure: free.length > 0 || hasBoth || hasLoneClimb || distance !== firstFigures };
+  const gain = meanings.get('gain');
+  const isClimbGuessed = !!gain?.heading && getStatedUnit(gain) === null;
+  return { meanings, isUnsure: hasBoth || hasLoneClimb || isClimbGuessed || distance !== firstNumeric };
 }
 
-export function layoutOf({ columns, headingCount }: Sheet): Layout {
-  if (headingCount === null) return layoutByCells(columns);
-  const { meanings, isUnsure } = layoutByHeadings(columns);
-  // Metres or feet under a heading that we do not know are probably the hills.
-  const hasHills =
-    meanings.has('hills') || meanings.has('net') || (meanings.has('gain') && meanings.has('loss'));
-  const isStranger = (column: SheetColumn) =>
-    !meaningOf(column.heading) && holdsFigures(column) && ['m', 'ft'].includes(statedUnit(column) ?? '');
+/** Whether the distances could be read the other way: as running totals instead of lengths, or the reverse. */
+function isDistanceAmbiguous(meanings: Layout['meanings']): boolean {
+  const column = meanings.get('distance') ?? meanings.get('runningTotal');
+  if (!column) return false;
+  const values = parseValues(column.samples);
+  const isHeadedAsTotal = getMeaning(column.heading, column.group) === 'runningTotal';
+  const isInLegOrder = namesLeg(meanings.get('number')?.heading ?? '');
+  // Totals also fall where the rows are out of order, or where they restart for each van.
+  if (meanings.has('distance'))
+    return isHeadedAsTotal && (!isInLegOrder || countFalls(values) * 3 < values.length - 1);
+  const [first = 0, ...rest] = values;
+  if (rest.length === 0 || first === 0) return false;
+  const last = Math.max(...rest);
+  // Values that rise without doubling, or in metres without passing the longest leg, may be lengths.
+  const mayBeMetres = !isHeadedAsTotal && first >= MIN_LEG_M && last <= bounds.legKm.max * 1000;
+  return last < 2 * first || mayBeMetres;
+}
+
+export function detectLayout({ columns, headingCount }: Sheet): Layout {
+  const { meanings, isUnsure } = (headingCount === null ? detectByCells : detectByHeadings)(columns);
   // A loss with no gain may be a heading such as "Elevation - m", whose dash is no minus.
-  const mayHideHills = !hasHills && (meanings.has('loss') || columns.some(isStranger));
-  // Under "Total miles", figures that rise without doubling may be the legs' own lengths.
-  const [firstTotal = 0, ...totals] = valuesIn(meanings.get('runningTotal')?.samples ?? []);
-  const mayBeLengths = totals.length > 0 && Math.max(...totals) < 2 * firstTotal;
-  return { meanings, isUnsure: isUnsure || mayHideHills || mayBeLengths };
+  const hasLoneLoss =
+    meanings.has('loss') && !(['gain', 'hills', 'net'] as const).some((role) => meanings.has(role));
+  return { meanings, isUnsure: isUnsure || hasLoneLoss || isDistanceAmbiguous(meanings) };
 }

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { readTableText } from '@dev/testing/readTableText';
 import { dataPath } from '@dev/testing/referenceData';
 import { testWithData } from '@dev/testing/testWithData';
-import { decodeTable, spellingsOf } from './encodings';
+import { decodeTable, listSpellings } from './encodings';
 
 const bytesOf = (...path) => readFileSync(dataPath(...path));
 const rowsOf = (text) => Papa.parse(text, { skipEmptyLines: true }).data;
@@ -55,9 +55,9 @@ testWithData('a table in miles and metres, with no units, imports once they are 
 
 testWithData('a Windows-1250 table with no headings imports once its spelling and units are given', () => {
   const bytes = bytesOf('tables/the-run-2018-legs.csv');
-  expect(readTableText(decodeTable(bytes)).refusal).toEqual({ cause: 'garbled' });
-  expect(spellingsOf(bytes).filter(({ sample }) => sample.includes('Veľká'))).toMatchObject([
-    { encoding: 'windows-1250' },
+  expect(readTableText(decodeTable(bytes)).rejection).toEqual({ cause: 'garbled' });
+  expect(listSpellings(bytes).filter(({ label }) => label.includes('Veľká'))).toMatchObject([
+    { value: 'windows-1250' },
   ]);
 
   const text = decodeTable(bytes, 'windows-1250');

@@ -1,34 +1,36 @@
 // Tells the legs from the titles, totals and remarks around them, and puts them in order.
 import { bounds, limits } from '@shared/limits';
 import type { CellRow } from '@/lib/cells';
+import { rejectInput, rejectRow } from '../rejection';
 import type { CellReader } from './cells';
-import { figureIn, isBlank, legNumberIn } from './figures';
-import { Refused, refuseRow, type Sheet } from './types';
+import { parseQuantity, isBlank, parseLegNumber } from './quantities';
+import type { Sheet } from './types';
 import { isSummaryLabel, namesLandmark } from './words';
 
-export interface LegRow {
+interface LegRow {
   row: CellRow;
   number: number;
   distanceKm: number;
 }
 
-export interface SortedRows {
-  legs: LegRow[];
+export interface SortedRows<Entry = LegRow> {
+  legs: Entry[];
   /** A row for the start or the finish itself, which has a place and no length. */
   start?: CellRow;
   finish?: CellRow;
   skipped: number[];
+  isNumberedFromZero?: boolean;
 }
 
 const SUMMARY_ROWS = 5;
-const MOST_LABELS = 6;
-const textRoles = ['startName', 'endName', 'note'] as const;
+const MAX_LABELS = 6;
+const textRoles = ['legName', 'startName', 'endName', 'note'] as const;
 
 const isNear = (km: number, otherKm: number) => Math.abs(km - otherKm) <= otherKm * 0.005;
-const labelsOf = ({ cells }: CellRow) =>
-  cells.filter((cell) => /^\W*[a-z]/i.test(cell)).slice(0, MOST_LABELS);
+const listLabels = ({ cells }: CellRow) =>
+  cells.filter((cell) => /^\W*[a-z]/i.test(cell)).slice(0, MAX_LABELS);
 const says = (row: CellRow, kind: 'total' | 'average') =>
-  labelsOf(row).some((cell) => isSummaryLabel(cell, kind));
+  listLabels(row).some((cell) => isSummaryLabel(cell, kind));
 
 /** Whether the distance is that of the last few legs together. */
 function sumsUp(legs: readonly LegRow[], distanceKm: number, fewest: number): boolean {
@@ -66,8 +68,9 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
   ): 'leg' | 'start' | 'finish' | 'other' {
     const text = read.distanceText(row);
     const isEmpty = km === 0 || isBlank(text);
-    const names = (side: 'start' | 'end') => labelsOf(row).some((cell) => namesLandmark(cell, side));
-    if (number) return km !== null && isNumberedTotal(row, number, km) ? 'other' : 'leg';
+    const names = (side: 'start' | 'end') => listLabels(row).some((cell) => namesLandmark(cell, side));
+    if (number !== null && (number > 0 || km))
+      return km !== null && isNumberedTotal(row, number, km) ? 'other' : 'leg';
     if (legs.length === 0 && isEmpty && (number === 0 || km === 0 || names('start'))) return 'start';
     if (says(row, 'total')) return 'other';
     // With no leg numbers to go by, "Max" may be a runner and "Average" a rating.
@@ -76,27 +79,27 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
     if (!mayBeLeg && says(row, 'average')) return 'other';
     if (names('end') && (isEmpty || (read.isRunningTotal && isNumbered))) return 'finish';
     if (km === null) {
-      const hasOtherFigures = row.cells.some(figureIn) && (legs.length > 0 || headingCount !== null);
+      const hasOtherQuantities = row.cells.some(parseQuantity) && (legs.length > 0 || headingCount !== null);
       const isAmongCells =
         row.cells.filter(Boolean).length > 1 && headingCount !== null && !read.isHeading(row);
-      return !isNumbered && (hasOtherFigures || isAmongCells || (legs.length > 0 && /^\d/.test(text)))
+      return !isNumbered && (hasOtherQuantities || isAmongCells || (legs.length > 0 && /^\d/.test(text)))
         ? 'leg'
         : 'other';
     }
     if (!isNumbered) {
       const isBareTotal =
         row === rows.at(-1) &&
-        labelsOf(row).length === 0 &&
+        listLabels(row).length === 0 &&
         !read.isRunningTotal &&
         sumsUp(legs, km, Math.max(3, legs.length));
       return isBareTotal ? 'other' : 'leg';
     }
     if (isBelowTotal || km <= 0 || km > bounds.legKm.max || sumsUp(legs, km, 2)) return 'other';
-    return refuseRow('noNumber', row, text);
+    return rejectRow('noNumber', row, text);
   }
 
   for (const row of rows) {
-    const number = legNumberIn(read.text(row, 'number'));
+    const number = parseLegNumber(read.text(row, 'number'));
     const km = read.distanceKm(row);
     const kind = kindOf(row, number, km);
     isBelowTotal = kind !== 'leg' && (isBelowTotal || says(row, 'total'));
@@ -105,11 +108,11 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
     else {
       // A comma inside a cell that has no quotes moves every cell after it.
       const extra = headingCount !== null && row.cells.slice(headingCount).find(Boolean);
-      if (extra) refuseRow('extraCells', row, extra);
+      if (extra) rejectRow('extraCells', row, extra);
       const text = read.distanceText(row);
-      if (km === null) refuseRow(text ? 'notDistance' : 'noDistance', row, text);
+      if (km === null) rejectRow(text ? 'notDistance' : 'noDistance', row, text);
       if (legs.push({ row, number: number ?? legs.length + 1, distanceKm: km }) > limits.legs)
-        throw new Refused({ cause: 'tooManyLegs' });
+        rejectInput('tooManyLegs');
     }
   }
   return sorted;
@@ -123,7 +126,7 @@ function lengthsFromTotals({ legs, start, finish }: SortedRows, read: CellReader
   const marks = legs.map(({ distanceKm }) => distanceKm);
   const all = [...legs];
   if (first.distanceKm > 0) {
-    if (first.number > 1 && !start) refuseRow('missingNumber', first.row, first.number - 1);
+    if (first.number > 1 && !start) rejectRow('missingNumber', first.row, first.number - 1);
     marks.unshift(0);
     // Where the rows are exchanges, the finish ends one more leg.
     if (finish && finishKm && finishKm > last.distanceKm)
@@ -132,8 +135,8 @@ function lengthsFromTotals({ legs, start, finish }: SortedRows, read: CellReader
   if (finishKm) marks.push(finishKm);
   return all.map((leg, index) => {
     const [fromKm = 0, toKm] = marks.slice(index, index + 2);
-    if (toKm === undefined) refuseRow('totalEndsEarly', leg.row);
-    if (toKm <= fromKm) refuseRow('totalFalls', leg.row, read.distanceText(leg.row));
+    if (toKm === undefined) rejectRow('totalEndsEarly', leg.row);
+    if (toKm <= fromKm) rejectRow('totalFalls', leg.row, read.distanceText(leg.row));
     return { ...leg, distanceKm: toKm - fromKm };
   });
 }
@@ -142,17 +145,19 @@ export function sortRows(sheet: Sheet, read: CellReader): SortedRows {
   const sorted = pickRows(sheet, read);
   // A sheet is often sorted by runner.
   sorted.legs.sort((a, b) => a.number - b.number);
+  const isNumberedFromZero = sorted.legs[0]?.number === 0;
   sorted.legs.forEach(({ row, number }, index) => {
     const expected = (sorted.legs[index - 1]?.number ?? number - 1) + 1;
-    if (number < expected) refuseRow('repeatedNumber', row, number);
-    if (number > expected) refuseRow('missingNumber', row, expected);
+    if (number < expected) rejectRow('repeatedNumber', row, number);
+    if (number > expected) rejectRow('missingNumber', row, expected);
   });
+  if (isNumberedFromZero) for (const leg of sorted.legs) leg.number++;
   const legs = read.isRunningTotal ? lengthsFromTotals(sorted, read) : sorted.legs;
-  if (legs.length === 0) throw new Refused({ cause: 'noLegs' });
+  if (legs.length === 0) rejectInput('noLegs');
   for (const { row, number, distanceKm } of legs) {
-    if (number > limits.legs) throw new Refused({ cause: 'tooManyLegs' });
-    if (distanceKm < bounds.legKm.min) refuseRow('tooShort', row, read.distanceText(row));
-    if (distanceKm >= bounds.legKm.max + 0.0005) refuseRow('tooLong', row, read.distanceText(row));
+    if (number > limits.legs) rejectInput('tooManyLegs');
+    if (distanceKm < bounds.legKm.min) rejectRow('tooShort', row, read.distanceText(row));
+    if (distanceKm >= bounds.legKm.max + 0.0005) rejectRow('tooLong', row, read.distanceText(row));
   }
-  return { ...sorted, legs };
+  return { ...sorted, legs, isNumberedFromZero };
 }

@@ -1,16 +1,16 @@
 import type { CellRow } from '@/lib/cells';
-import type { FileRefusal } from '../fileBytes';
-import type { ImportedLeg } from '../importLegs';
 
-/** What a column can hold. `point` is a latitude and a longitude in one cell, and `hills` a gain and a loss. */
+/** What a column can hold. A cell of `hills`, `places` or a `Point` holds a pair: gain and loss, from and to, lat and lon. */
 export const roles = [
   'number',
+  'legName',
   'distance',
   'runningTotal',
   'gain',
   'loss',
   'hills',
   'net',
+  'places',
   'startName',
   'startPoint',
   'startLat',
@@ -20,6 +20,7 @@ export const roles = [
   'endLat',
   'endLon',
   'drive',
+  'closesAt',
   'note',
 ] as const;
 
@@ -28,6 +29,9 @@ export type Side = 'start' | 'end';
 export type PlacePart = 'Name' | 'Point' | 'Lat' | 'Lon';
 /** A role, or part of a place that has yet to be put at one end of its leg. */
 export type Meaning = Role | PlacePart;
+
+/** In a grid, each cell is a leg, and each row is one runner's legs or one round's. */
+export type GridLayout = 'runners' | 'rounds';
 
 export type DistanceUnit = 'km' | 'mi' | 'm';
 export type HeightUnit = 'm' | 'ft';
@@ -39,8 +43,10 @@ export interface SheetColumn {
   heading: string;
   /** A heading that spans this column and its neighbours. */
   group: string;
-  /** The first cells that hold anything, in rows that look like legs. */
+  /** The non-blank cells of the first rows that look like legs, in leg order. */
   samples: string[];
+  /** The number in each of those rows, or NaN, so that columns can be compared row by row. */
+  values: number[];
 }
 
 export interface Sheet {
@@ -49,71 +55,4 @@ export interface Sheet {
   rows: CellRow[];
   /** Null with no headings. */
   headingCount: number | null;
-}
-
-/** What the user has chosen in the preview. */
-export interface Answers {
-  /** By column index; null leaves the column out. */
-  roles?: Readonly<Record<number, Role | null>>;
-  areColumnsChecked?: boolean;
-  distanceUnit?: DistanceUnit;
-  heightUnit?: HeightUnit;
-  /** Which end of its leg a place is at, where the table does not say. */
-  placeSide?: Side | 'neither';
-}
-
-export type Question =
-  | { about: 'encoding' | 'distanceColumn' | 'columns' }
-  | { about: 'distanceUnit'; sample: string; choices: DistanceUnit[] }
-  | { about: 'heightUnit' | 'placeSide'; sample: string };
-
-type RowCause =
-  | 'noDistance'
-  | 'notDistance'
-  | 'tooShort'
-  | 'tooLong'
-  | 'totalFalls'
-  | 'totalEndsEarly'
-  | 'notClimb'
-  | 'negativeGain'
-  | 'tooHigh'
-  | 'unclearMark'
-  | 'notPoint'
-  | 'notDrive'
-  | 'longText'
-  | 'extraCells'
-  | 'noNumber'
-  | 'repeatedNumber'
-  | 'missingNumber';
-
-export type TableRefusal =
-  | FileRefusal
-  | { cause: 'notTable' | 'noLegs' | 'tooManyLegs' | 'garbled' }
-  | { cause: RowCause; row: number; value: string };
-
-/** Thrown inside the reader, which gives the refusal back as a value. */
-export class Refused extends Error {
-  constructor(readonly refusal: TableRefusal) {
-    super(refusal.cause);
-  }
-}
-
-export function refuseRow(cause: RowCause, row: CellRow, value: string | number = ''): never {
-  throw new Refused({ cause, row: row.number, value: String(value) });
-}
-
-export interface TableReading {
-  columns: (SheetColumn & { role: Role | null })[];
-  /** As stated or answered. */
-  distanceUnit: DistanceUnit | null;
-  heightUnit: HeightUnit | null;
-  /** Every question that the table raises, answered or not, so that an answer can be changed. */
-  questions: Question[];
-  /** The first that has no answer. */
-  openQuestion: Question | null;
-  refusal: TableRefusal | null;
-  /** Empty while a question is open or there is a refusal. */
-  legs: ImportedLeg[];
-  /** Rows below the headings that hold something other than a leg, such as a total. */
-  skippedRows: number[];
 }

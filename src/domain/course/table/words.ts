@@ -3,12 +3,12 @@
 import { foldText } from '@/lib/text';
 import type { Meaning, PlacePart, Side, Unit } from './types';
 
-const LONGEST_HEADING_CHARS = 80;
+const MAX_HEADING_CHARS = 80;
 const GLUED =
   /\b(alt|elev|start|end|leg|exchange)?(gain|loss|up|down|net|lat|lon|lng|name|dist(?:ance)?)(k?m|mi|ft)?\b/g;
 
-function plain(text: string): string {
-  const heading = text.slice(0, LONGEST_HEADING_CHARS).normalize('NFKC');
+function normalizeHeading(text: string): string {
+  const heading = text.slice(0, MAX_HEADING_CHARS).normalize('NFKC');
   return foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/ł/g, 'l')
     .replace(/ø/g, 'o')
@@ -77,6 +77,13 @@ const words = {
   note: anyOf(
     'note* comment* remark* description parking poznamk* uwagi notiz* bemerk* hinweis* opmerk* remarque* nota notas',
   ),
+  closing: anyOf(
+    'close closes closing cutoff deadline uzavir* schliess* schluss fermeture cierre chiusura',
+    /\bcut[ -]off/,
+  ),
+  name: anyOf('name title nazov nazev nazwa nom naam nombre nome'),
+  loop: anyOf('loop trail route'),
+  round: anyOf('round rotation run set lap loop turn runde kolo'),
   person: anyOf('runner* assigned team bezec laufer* coureur'),
   // Columns that share a word with one that we read: "start time", "pace per km", "leg rating".
   other: anyOf(
@@ -86,35 +93,36 @@ const words = {
 };
 
 /** The first unit that the text names. */
-export function unitIn(text: string): Unit | null {
-  const said = plain(text);
+export function findUnit(text: string): Unit | null {
+  const said = normalizeHeading(text);
   const found = unitWords.map(([unit, pattern]) => ({ unit, at: said.search(pattern) }));
   return found.filter(({ at }) => at >= 0).sort((a, b) => a.at - b.at)[0]?.unit ?? null;
 }
 
-function sideIn(text: string): Side | null {
-  const said = plain(text);
+function findSide(text: string): Side | null {
+  const said = normalizeHeading(text);
   const isStart = words.start.test(said);
   return isStart === words.end.test(said) ? null : isStart ? 'start' : 'end';
 }
 
 /** Whether a heading names both things, in this order. */
 export function saysBefore(heading: string, ...order: [keyof typeof words, keyof typeof words]): boolean {
-  const [first = -1, second = -1] = order.map((word) => plain(heading).search(words[word]));
+  const [first = -1, second = -1] = order.map((word) => normalizeHeading(heading).search(words[word]));
   return first >= 0 && first < second;
 }
 
 /** `height` is a heading such as "Elevation", whose cells have to say more. */
-export function meaningOf(heading: string, group = ''): Meaning | 'height' | null {
-  const said = plain(heading);
+export function getMeaning(heading: string, group = ''): Meaning | 'height' | null {
+  const said = normalizeHeading(heading);
   const has = (word: keyof typeof words) => words[word].test(said);
-  const unit = unitIn(heading);
+  const unit = findUnit(heading);
   const isLength = has('distance') || unit === 'km' || unit === 'mi';
-  const side = sideIn(heading);
-  const placed = (part: PlacePart): Meaning => `${side ?? sideIn(group) ?? ''}${part}`;
+  const side = findSide(heading);
+  const placed = (part: PlacePart): Meaning => `${side ?? findSide(group) ?? ''}${part}`;
 
   if (has('note')) return 'note';
   if (has('drive')) return isLength ? null : 'drive';
+  if (has('closing')) return 'closesAt';
   if (has('other') || (has('person') && (!isLength || has('total')))) return null;
   if (has('soFar') && !isLength && (has('gain') || has('loss') || has('height'))) return null;
   if (has('lat') !== has('lon')) return placed(has('lat') ? 'Lat' : 'Lon');
@@ -127,25 +135,39 @@ export function meaningOf(heading: string, group = ''): Meaning | 'height' | nul
   if (has('height')) return side || has('average') ? null : 'height';
   if (has('soFar') || has('total')) return 'runningTotal';
   if (has('place') || side) return has('count') ? 'number' : placed('Name');
+  if ((has('leg') && has('name')) || (has('loop') && !has('count'))) return 'legName';
   return has('leg') || (has('count') && !/\bvan\b/.test(said)) ? 'number' : null;
 }
+
+/** Whether a heading says that its column is something that an import has no use for, such as a pace or a rating. */
+export function isIrrelevantHeading(heading: string): boolean {
+  const said = normalizeHeading(heading);
+  const has = (word: keyof typeof words) => words[word].test(said);
+  const isKnown =
+    (['other', 'person', 'drive', 'height', 'soFar'] as const).some(has) || /\bvan\b/.test(said);
+  return isKnown && getMeaning(heading) === null;
+}
+
+export const hasWord = (text: string, word: keyof typeof words): boolean =>
+  words[word].test(normalizeHeading(text));
 
 const SUMMARY_FILLER = /^(?:\d*|van|grand|race|course|all|of|per|for)$/;
 
 /** "Total", "Van 1 total" and "Average distance" sum up other rows. "Total Wine car park" is a place. */
 export function isSummaryLabel(text: string, kind: 'total' | 'average'): boolean {
-  const said = plain(text).split(/[^a-z\d]+/);
+  const said = normalizeHeading(text).split(/[^a-z\d]+/);
   const sumsUp = (word: string) => words[kind].test(word);
-  const fits = (word: string) => SUMMARY_FILLER.test(word) || sumsUp(word) || meaningOf(word) !== null;
+  const fits = (word: string) => SUMMARY_FILLER.test(word) || sumsUp(word) || getMeaning(word) !== null;
   return said.some(sumsUp) && said.every(fits);
 }
 
-export const namesHours = (heading: string): boolean => /\b(?:h|hrs?|hours?)\W*$/.test(plain(heading));
+export const namesHours = (heading: string): boolean =>
+  /\b(?:h|hrs?|hours?)\W*$/.test(normalizeHeading(heading));
 
-export const namesLeg = (text: string): boolean => words.leg.test(plain(text));
+export const namesLeg = (text: string): boolean => hasWord(text, 'leg');
 
 /** A leg's own field for the place where it starts. */
-export const namesStartField = (heading: string): boolean => plain(heading) === 'exchange name';
+export const namesStartField = (heading: string): boolean => normalizeHeading(heading) === 'exchange name';
 
 const landmarks: Record<Side, RegExp> = {
   start: /^(?:start|depart|salida|partenza)$/,
@@ -154,7 +176,7 @@ const landmarks: Record<Side, RegExp> = {
 
 /** "Finish line" and "Start: Timberline" name the race's own ends. "Head Start School" is a place. */
 export const namesLandmark = (text: string, side: Side): boolean =>
-  plain(text)
+  normalizeHeading(text)
     .replace(/\b(?:the|race|line|area)\b/g, '')
     .split(/[^a-z ]| at /)
     .some((part) => landmarks[side].test(part.trim()));

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { readTableText } from '@dev/testing/readTableText';
+import { into } from '@dev/testing/teamAfter';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { blankLeg, blankRace } from '../../blanks';
-import { exchangeBetween, importPatches } from '../importLegs';
+import { buildImportPatches, getImportedPlace } from '../importLegs';
 import { writeTable } from './writeTable';
 
 const race = { startName: '@the beach', startLat: 45.99312, startLon: -123.92265 };
@@ -21,16 +22,23 @@ const legs = [
     lossM: 0.3,
     endName: 'Mill Rd, Sandy; OR',
     driveMin: 0,
+    closesAt: into(4 * 3600),
     note: '- Gravel\n- "Quiet" hours',
   },
-  { distanceKm: 0.4, endName: 'Veľká Lodina 🦉', driveMin: 95 },
+  {
+    distanceKm: 0.4,
+    endName: 'Veľká Lodina 🦉',
+    driveMin: 95,
+    name: '=Red → loop',
+    closesAt: into(22 * 3600 + 30),
+  },
 ];
 
 test.each(['metric', 'imperial'])('a course exported in %s units imports as it was', async (units) => {
   const text = writeTable(createTestTeam({ people: 1, legs, race }).derive(), units);
   expect(text).not.toMatch(/(^|,)"?[=@]|Runner|Night Owls/m);
   const other = await createTestTeam({ seed: 2, people: 1, legs: 0 }).phone(0);
-  await other.save(importPatches(other.team, readTableText(text).legs));
+  await other.save(buildImportPatches(other.team, readTableText(text, {}, other.team).legs));
   expect(other.team).toMatchObject({ legs, race });
 });
 
@@ -53,7 +61,10 @@ test('names that look like headings, totals or figures survive an export', () =>
       'TBD',
       'a; b; c; d; e; f',
       '東京',
+      'A → B',
+      'L1 5',
     ),
+    name: fc.constantFrom('', 'Total', '7', 'A → B'),
     note: fc.constantFrom('', 'Total', '12', '=1+1', 'a\tb\tc'),
   });
   fc.assert(
@@ -64,11 +75,12 @@ test('names that look like headings, totals or figures survive an export', () =>
       };
       const read = readTableText(writeTable(team, 'metric')).legs;
       expect(
-        read.map(({ distanceKm, gainM, note = '' }, index) => ({
+        read.map(({ distanceKm, gainM, note = '', name = '' }, index) => ({
           distanceKm,
           gainM,
-          endName: exchangeBetween(read[index], read[index + 1]).name ?? '',
+          endName: getImportedPlace(read, index + 1).name ?? '',
           note,
+          name,
         })),
       ).toEqual(plan);
     }),

@@ -3,6 +3,7 @@ import { roundTo } from '@/lib/number';
 import { fromMetric, type Units } from '@/lib/units';
 import type { Team } from '../../entities';
 import { getExchange } from '../../exchange';
+import { formatClosingTime } from './closingTimes';
 
 /**
  * The course, with nothing about the team, in a form that `readTable` takes without a question. The headings are
@@ -26,8 +27,10 @@ export function writeTable(team: Team, units: Units): string {
       ...placeHeadings('End'),
       'Drive (min)',
       'Note',
+      'Closes',
+      'Leg name',
     ],
-    ...team.legs.map(({ number, distanceKm, gainM, lossM, driveMin, note }) => [
+    ...team.legs.map(({ number, distanceKm, gainM, lossM, driveMin, note, closesAt, name }) => [
       number,
       distanceKm && roundTo(fromMetric('distance', distanceKm, units), 4),
       climb(gainM),
@@ -36,6 +39,8 @@ export function writeTable(team: Team, units: Units): string {
       ...place(number),
       driveMin,
       note,
+      closesAt && formatClosingTime(closesAt, team.race.timeZone),
+      name,
     ]),
   ]);
 }

@@ -6,13 +6,20 @@ import { ElevationProfile } from '@/components/course/ElevationProfile';
 import { FormMeasure } from '@/components/forms';
 import { Banner, Button, Card, Row } from '@/components/ui';
 import { writePoint } from '@/domain/course/coordinates';
-import { asLeg, type Match } from '@/domain/course/gpx/batch';
 import { readGpx } from '@/domain/course/gpx/readGpx';
+import { type Route, validateLeg } from '@/domain/course/map/route';
+import type { Rejection } from '@/domain/course/rejection';
 import type { Leg } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { refusalText, routeCautions } from '@/i18n/importProblems';
-import { useGpxReading } from '../gpx/useGpxReading';
+import { getRejectionText } from '@/i18n/importProblems';
+import { pickFiles } from '@/services/device/files';
+import { useFileReader } from '../import/useFileReader';
 import type { LegFields } from './schemas';
+
+interface FileOutcome {
+  name: string;
+  outcome: Route | Rejection;
+}
 
 interface Props {
   form: UseFormReturn<LegFields, unknown, LegFields>;
@@ -23,24 +30,26 @@ interface Props {
 export function RouteFields({ form: { control, setValue }, profile, onProfile }: Props) {
   const { t } = useTranslation();
   const distanceKm = useWatch({ control, name: 'distanceKm' });
-  const [file, setFile] = useState<Pick<Match, 'name' | 'outcome'>>();
+  const [file, setFile] = useState<FileOutcome>();
 
-  const gpx = useGpxReading({ multiple: false }, async ([picked], pacing) => {
-    const read = await readGpx(picked, pacing);
-    if (pacing.signal?.aborted) return;
-    const outcome = 'cause' in read ? read : asLeg(read.whole);
-    setFile({ name: picked.name, outcome });
+  function fillFields({ name, outcome }: FileOutcome) {
+    setFile({ name, outcome });
     if ('cause' in outcome) return;
     const fill = (field: keyof LegFields, value: string | number) =>
       setValue(field, value, { shouldDirty: true, shouldValidate: true });
     fill('distanceKm', outcome.distanceKm);
     fill('startPoint', writePoint(outcome.start));
     fill('endPoint', writePoint(outcome.end));
+    onProfile(outcome.hills?.profile ?? null);
     if (!outcome.hills) return;
     fill('gainM', outcome.hills.gainM);
     fill('lossM', outcome.hills.lossM);
-    onProfile(outcome.hills.profile);
-  });
+  }
+
+  const gpx = useFileReader(
+    ([picked], options) => readGpx(picked, options),
+    (route, [{ name }]) => fillFields({ name, outcome: 'cause' in route ? route : validateLeg(route) }),
+  );
 
   return (
     <>
@@ -75,29 +84,29 @@ export function RouteFields({ form: { control, setValue }, profile, onProfile }:
           />
         </Card>
       )}
-      {file && !gpx.progress && <Outcome {...file} />}
-      {gpx.progress ?? (
+      {file && !gpx.progressCard && <Outcome {...file} />}
+      {gpx.progressCard ?? (
         <Button
           variant="tonal"
           icon="file-upload-outline"
           label={t('course.form.gpx')}
-          onPress={gpx.choose}
+          onPress={() => gpx.readFiles(pickFiles())}
         />
       )}
     </>
   );
 }
 
-function Outcome({ name, outcome }: Pick<Match, 'name' | 'outcome'>) {
+function Outcome({ name, outcome }: FileOutcome) {
   const { t } = useTranslation();
   const format = useFormat();
   if ('cause' in outcome)
-    return <Banner tone="error" title={t('imports.failed')} text={refusalText(outcome, format)} />;
-  const cautions = routeCautions(outcome);
+    return <Banner tone="error" title={t('imports.failed')} text={getRejectionText(outcome, format)} />;
+  const warnings = outcome.warnings.map((warning) => t(`imports.map.warning.${warning}`));
   return (
     <Banner
-      tone={cautions.length > 0 ? 'warning' : 'success'}
-      text={[t('course.form.gpxFilled', { name }), ...cautions].join(' ')}
+      tone={warnings.length > 0 ? 'warning' : 'success'}
+      text={[t('course.form.gpxFilled', { name }), ...warnings].join(' ')}
     />
   );
 }

@@ -1,0 +1,93 @@
+// Decides where to cut one track into legs.
+import { type Answers, createConfirmation, type Question, type SplitMode, toChoices } from '../questions';
+import { getMedian, sumValues } from '../series';
+import type { Waypoint } from './content';
+import { findStops, isLandmarkName, type Stop } from './exchanges';
+import { isExchangeName } from './names';
+import { MAX_LEG_M } from './route';
+import { getLengthM, getSegmentLengthM, type Track } from './track';
+
+interface SplitInput {
+  track: Track;
+  /** Whether the track was several tracks in its file. */
+  isJoined: boolean;
+  waypoints: readonly Waypoint[];
+  /** The course's legs. Null for a leg with no distance yet. */
+  legDistancesKm: readonly (number | null)[];
+}
+
+interface Split {
+  /** Undefined while the user has to choose, and if the track can be neither cut nor used as one leg. */
+  mode: SplitMode | undefined;
+  /** The distances along the track of the start, each exchange and the finish. */
+  boundariesM: number[];
+  stops: Stop[];
+  questions: Question[];
+}
+
+const MIN_PLAUSIBLE_LEG_M = 800;
+/** The entered legs describe this track if their total is within this share of its length. */
+const TOTAL_TOLERANCE = 0.05;
+
+function hasPlausibleLegs(boundariesM: readonly number[]): boolean {
+  const lengthsM = boundariesM.slice(1).map((endM, index) => endM - (boundariesM[index] ?? 0));
+  const minM = Math.max(MIN_PLAUSIBLE_LEG_M, getMedian(lengthsM) / 5);
+  return lengthsM.length > 1 && lengthsM.every((lengthM) => lengthM >= minM && lengthM <= MAX_LEG_M);
+}
+
+/** Boundaries that divide `totalM` in the proportions of `lengths`. */
+function divideLength(totalM: number, lengths: readonly number[]): number[] {
+  const scale = totalM / sumValues(lengths);
+  let sum = 0;
+  return [0, ...lengths.slice(0, -1).map((length) => (sum += length) * scale), totalM];
+}
+
+export function planSplit(
+  { track, isJoined, waypoints, legDistancesKm }: SplitInput,
+  answers: Answers,
+): Split {
+  const lengthM = getLengthM(track);
+  const { stops, suggested, isCertain } = findStops(track, waypoints, answers.isExchange);
+  const cutAt = (exchanges: readonly Stop[]) => [0, ...exchanges.map(({ distanceM }) => distanceM), lengthM];
+  const enteredM = legDistancesKm.map((distanceKm) => (distanceKm ?? NaN) * 1000);
+  const boundaries: Record<SplitMode, number[]> = {
+    waypoints: cutAt(stops.filter(({ isExchange }) => isExchange)),
+    distances: divideLength(lengthM, enteredM),
+    parts: divideLength(lengthM, track.segments.map(getSegmentLengthM)),
+    none: [0, lengthM],
+  };
+  const isAvailable: Record<SplitMode, boolean> = {
+    waypoints: stops.length > 0,
+    distances: enteredM.length > 1 && Math.abs(sumValues(enteredM) / lengthM - 1) <= TOTAL_TOLERANCE,
+    parts: hasPlausibleLegs(boundaries.parts),
+    none: lengthM <= MAX_LEG_M,
+  };
+  const modes = (['waypoints', 'distances', 'parts', 'none'] as const).filter((mode) => isAvailable[mode]);
+  const matchesCourse = legDistancesKm.length === 0 || legDistancesKm.length === suggested.length + 1;
+  const areExchangesCertain = isCertain && matchesCourse && hasPlausibleLegs(cutAt(suggested));
+
+  function suggestMode(): SplitMode | undefined {
+    const isMarkedAsCourse =
+      suggested.some(({ name }) => isExchangeName(name)) ||
+      (suggested.length > 0 && waypoints.filter(({ name }) => isLandmarkName(name)).length > 1);
+    const isCourse = !isAvailable.none || isMarkedAsCourse;
+    if (isCourse && areExchangesCertain) return 'waypoints';
+    if (isAvailable.distances) return 'distances';
+    if (!isCourse && !(isJoined && isAvailable.parts)) return 'none';
+    return modes.length === 1 ? modes[0] : undefined;
+  }
+
+  const mode = modes.find((each) => each === answers.split) ?? suggestMode();
+  const questions: Question[] = [];
+  if (modes.length > 1) questions.push({ about: 'split', choices: toChoices(modes), answer: mode });
+  if (mode === 'waypoints' && !areExchangesCertain) questions.push(createConfirmation('exchanges', answers));
+  // A break in a recording looks the same as an exchange.
+  if (mode === 'parts' && modes.length === 1 && track.segments.length !== legDistancesKm.length)
+    questions.push(createConfirmation('order', answers));
+  return {
+    mode,
+    boundariesM: mode ? boundaries[mode] : [],
+    stops: mode === 'waypoints' ? stops : [],
+    questions,
+  };
+}
