@@ -11,18 +11,18 @@ const format = createFormat('metric', 'America/Los_Angeles');
 
 /** Both vans know the first twelve legs, run as projected. Only van 1 knows its next five, run in `share` of that. */
 async function vansApart(share, seed = 1) {
-  const world = createTestTeam({ seed });
+  const fixture = createTestTeam({ seed, legs: Array(36).fill({ van2DriveMin: 20 }) });
   const endOf = (leg) =>
     Math.round(RACE_START + LEG_MS * (Math.min(leg, 12) + Math.max(leg - 12, 0) * share));
-  const reach = (leg) => world.clock.advance(endOf(leg) - world.clock.now());
+  const reach = (leg) => fixture.clock.advance(endOf(leg) - fixture.clock.now());
   for (let leg = 1; leg <= 12; leg++) {
     await reach(leg);
-    world.signer.sign([world.record(leg, endOf(leg))], world.credentials[1]);
+    fixture.signer.sign([fixture.record(leg, endOf(leg))], fixture.credentials[1]);
   }
-  const [van1, van2] = [await world.phone(0), await world.phone(6)];
+  const [van1, van2] = [await fixture.phone(0), await fixture.phone(6)];
   for (let leg = 13; leg <= 17; leg++) {
     await reach(leg);
-    await van1.save([world.record(leg, endOf(leg))]);
+    await van1.save([fixture.record(leg, endOf(leg))]);
   }
   return { van1, van2, endOf };
 }
@@ -85,7 +85,7 @@ test("race day: a text update moves van 2's alarms", async ({ openPhone }) => {
   const { van1, van2, endOf } = await vansApart(0.85);
   const time = endOf(17) + 60_000;
   const text = await textFrom(openPhone, van1, time);
-  expect(text).toMatch(/^Runner due at exchange 18: Fri 17:20\. Leave by 16:57\. legwork:\/\/u\/[\w-]+$/);
+  expect(text).toMatch(/^Runner due at exchange 18: 17:20\. Van 2 leave by 16:57\. legwork:\/\/u\/[\w-]+$/);
   expect(text.length).toBeLessThanOrEqual(4 * 153);
 
   await van2.stores.settings.getState().change({ wakeLeadMin: 10 });
@@ -120,7 +120,7 @@ test('race day: a lead types a time heard by radio', async ({ openPhone }) => {
   const { van2, endOf } = await vansApart(1);
   const page = await openPhone({ phone: van2, time: endOf(17) });
   await press(page, /^Text update/);
-  await press(page, 'Fix a time');
+  await press(page, /^Heard a time/);
   await press(page, /^Exchange, /);
   await page.getByRole('radio', { name: 'Exchange 17 · end of leg 17' }).click();
   await page.getByRole('textbox', { name: 'Time' }).fill('17:00');

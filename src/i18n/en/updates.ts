@@ -3,6 +3,7 @@ export const updates = {
   subtitle: 'For when there is no data and no Bluetooth',
   openTeamFirst: 'Open your team, and the update will be applied.',
   send: {
+    preview: 'Your text will say',
     about: 'The text carries your handoffs, holds and other race-day changes in one link.',
     aboutTo: 'The text goes to {{name}}, with your handoffs, holds and other race-day changes in one link.',
     tellVan: 'Tell van {{van}}',
@@ -22,7 +23,9 @@ export const updates = {
     finished: 'We finished {{time}}.',
     untimed: 'Our latest times.',
     leaveBy: 'Leave by {{time}}.',
+    leaveBy_otherVan: 'Van {{van}} leave by {{time}}.',
     leaveNow: 'Leave now.',
+    leaveNow_otherVan: 'Van {{van}} leave now.',
   },
   code: {
     show: 'Show a QR code',

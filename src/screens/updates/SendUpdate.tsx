@@ -17,6 +17,9 @@ export function SendUpdate() {
   return (
     <Card raised>
       <Stack gap="xs">
+        <Text variant="fieldName" tone="secondary">
+          {t('updates.send.preview')}
+        </Text>
         <Text variant="subheading">{line}</Text>
         <Text tone="secondary">
           {recipient ? t('updates.send.aboutTo', { name: format.name(recipient) }) : t('updates.send.about')}

@@ -9,6 +9,6 @@ test.each(['captain', 'runner'])(
 
 test('the readable line says when the other van should expect the runner', async () => {
   expect(await createStintText({ handoffCount: 4, senderRole: 'captain' })).toMatch(
-    /^Runner due at exchange 6: Fri 10:\d\dam\. Leave by 10:\d\dam\. legwork:\/\/u\/[\w-]+$/,
+    /^Runner due at exchange 6: 10:\d\dam\. Van 2 leave by 10:\d\dam\. legwork:\/\/u\/[\w-]+$/,
   );
 });
