@@ -31,10 +31,10 @@ test('race day: an injury on leg 20 is dealt with in four taps, offline, and rea
   openRadioPhone,
 }) => {
   const people = Array.from({ length: 12 }, (_, index) => (index === 6 ? { role: 'captain' } : {}));
-  const world = testTeamAfter({ ...plan, people }, onTime(19));
+  const fixture = testTeamAfter({ ...plan, people }, onTime(19));
   const time = into(19.5 * LEG);
-  const { page } = await openRadioPhone({ phone: await world.phone(6), time, place: 'leg 20' });
-  const resting = await openRadioPhone({ phone: await world.phone(1), time, place: 'exchange 24' });
+  const { page } = await openRadioPhone({ phone: await fixture.phone(6), time, place: 'leg 20' });
+  const resting = await openRadioPhone({ phone: await fixture.phone(1), time, place: 'exchange 24' });
   await openTab(resting.page, 'Roster');
   for (const each of [page, resting.page]) await each.context().setOffline(true);
   await page.evaluate(() => {
@@ -43,7 +43,7 @@ test('race day: an injury on leg 20 is dealt with in four taps, offline, and rea
   });
 
   await press(page, 'Something went wrong');
-  await press(page, 'A runner is out');
+  await press(page, 'A runner can’t go on');
   await press(page.getByRole('dialog'), 'Runner 8');
   await expect(preview(page)).toContainText(/Runner 12Leg 20, in place of Runner 8.*Runner 11Leg 32/s);
   await press(page, 'Reassign the legs');
@@ -57,6 +57,37 @@ test('race day: an injury on leg 20 is dealt with in four taps, offline, and rea
   await expect(card('Runner 12')).toContainText('Leg 20');
   await expect(card('Runner 11')).toContainText('Leg 32');
   await expect(card('Runner 8')).toContainText('Out from leg 20');
+});
+
+test('race day: a substitute who finishes a leg is projected over their own part only', async ({
+  openPhone,
+}) => {
+  const people = Array.from({ length: 12 }, (_, index) =>
+    index === 11 ? { effort: { distanceKm: 2, durationSec: 1200 } } : {},
+  );
+  const { page } = await openIncidents(openPhone, {
+    plan: { ...plan, people },
+    records: onTime(7),
+    atSec: 7.9 * LEG,
+  });
+  await pick(page, 'A runner can’t go on', 'Runner 8');
+  await pick(page, 'Leg 8, in place of', /^Runner 12$/);
+  await page.getByRole('textbox', { name: 'How far they got' }).fill('8');
+  await press(page, 'Reassign the legs');
+  // From 11:50: 39:28 for Runner 8's 8 km, then 20:00 for Runner 12's 2 km.
+  await openTab(page, 'Pace');
+  await expect(page.getByTestId('leg-8-bestTime')).toHaveText('59:28');
+});
+
+test('race day: a second delay is added to a hold, and does not replace it', async ({ openPhone }) => {
+  const { page } = await openIncidents(openPhone);
+  for (const delay of ['+1 h', '+30 min']) {
+    await press(page, 'A hold or restart');
+    await choose(page, delay);
+    await press(page, 'Set the time');
+    await press(page, 'Something went wrong');
+  }
+  await expect(shown(page, 'Held until Fri 23:20', { exact: true })).toBeVisible();
 });
 
 test('a leg left with a runner who is out is flagged until it is covered, and they can come back in', async ({
@@ -155,7 +186,7 @@ const adjustments = {
   'a shifted rotation': {
     race: { records: slowLeg19 },
     async enter(page) {
-      await pick(page, 'A runner is out', 'Runner 7');
+      await pick(page, 'A runner can’t go on', 'Runner 7');
       await choose(page, 'Shift the rotation');
       await press(page, 'Show all 6 legs');
     },
@@ -220,20 +251,6 @@ const adjustments = {
     confirm: 'Set the start',
     finishes: 'Sat 12:30',
   },
-  'a tap made two minutes late': {
-    race: { records: [...onTime(18), [19, 19 * LEG + 120]], atSec: 19 * LEG + 180, person: 6 },
-    enter: (page) => press(page, 'It was two minutes ago'),
-    shows: 'Exchange 20Fri 22:402 min sooner',
-    confirm: 'Correct the time',
-    finishes: 'Sat 12:00',
-  },
-  'a tap at the wrong exchange': {
-    race: { records: [...onTime(18), [20, 19 * LEG]], person: 6 },
-    enter: (page) => press(page, 'A tap at the wrong exchange'),
-    shows: 'Exchange 20Fri 22:40',
-    confirm: 'Move the tap',
-    finishes: 'Sat 12:00',
-  },
 };
 
 for (const [name, { race, enter, shows, confirm, finishes }] of Object.entries(adjustments)) {
@@ -259,7 +276,7 @@ test('a start after the first handoff is refused with its cause', async ({ openP
 });
 
 const own = [/A slower pace/, /out of form/];
-const forLeads = [...own, /A hold/, /two minutes ago/, /wrong exchange/, /A late start/];
+const forLeads = [...own, /A hold/, /Fix a time/, /A late start/];
 
 for (const [role, person, offered] of [
   ['van lead', 6, forLeads],

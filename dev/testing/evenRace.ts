@@ -1,8 +1,7 @@
 // A test race in round numbers: 12 runners, and 36 legs of 8 km that take 40:00 at best and 36:48 early.
 import type { Team } from '@/domain/entities';
 import { MINUTE_MS } from '@/lib/time';
-import { testTeamAfter, type TimedRecord } from './teamAfter';
-import { RACE_START, type TeamPlan } from './testTeam';
+import { createTestTeam, RACE_START, type TeamPlan } from './testTeam';
 
 type LegOverrides = Exclude<TeamPlan['legs'], number | undefined>[number];
 type PersonOverrides = Exclude<TeamPlan['people'], number | undefined>[number];
@@ -31,10 +30,13 @@ export function createEvenRace({ legs = {}, people = {}, race, done = 0, taps = 
     legs: Array.from({ length: 36 }, (_, index) => legs[index + 1] ?? {}),
     race,
   };
-  return testTeamAfter(plan, [
-    ...Array.from({ length: done }, (_, index): TimedRecord => [index + 1, (index + 1) * LEG_MIN * 60]),
-    ...Object.entries(taps).map(([exchange, minutes]): TimedRecord => [Number(exchange), minutes * 60]),
-  ]);
+  const fixture = createTestTeam(plan);
+  const onPlan = Array.from({ length: done }, (_, index) => [index + 1, (index + 1) * LEG_MIN] as const);
+  for (const [exchange, minutes] of [...onPlan, ...Object.entries(taps)]) {
+    const record = fixture.record(Number(exchange), fixture.clock.now() + minutes * MINUTE_MS);
+    fixture.signer.sign([record], fixture.credentials[0]);
+  }
+  return fixture;
 }
 
 export const deriveEvenRace = (race?: EvenRace): Team => createEvenRace(race).derive();

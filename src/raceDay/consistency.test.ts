@@ -57,6 +57,16 @@ function expectAlarmsToAgree(team, member, { stop, state, wakeAt }, now) {
     ).toBe(wakeAt);
 }
 
+function expectSheetToAgree(team, member, { stop, laterStops }, now) {
+  const { rows } = buildVanSheet(team, member.van, format, now);
+  for (const { exchange, leaveByAt, expectedAt } of [stop, ...laterStops]) {
+    const { leaveBy, expected } = rows.find(({ number }) => number === exchange.number);
+    expect([leaveBy, expected]).toEqual(
+      [leaveByAt, expectedAt].map((at) => format.clock(at, { weekday: true })),
+    );
+  }
+}
+
 function expectPositionToAgree(team, member, { stop }, now) {
   const position = getRacePosition(team, member.van, now);
   expect(position !== null).toBe(getRaceStatus(team, now) === 'live');
@@ -78,11 +88,7 @@ function expectConsumersToAgree(team, now) {
       status?.stop.leaveByAt,
     ]);
     if (!status) continue;
-    const { rows } = buildVanSheet(team, member.van, format, now);
-    expect(rows.find(({ number }) => number === status.stop.exchange.number)).toMatchObject({
-      leaveBy: format.clock(status.stop.leaveByAt, { weekday: true }),
-      expected: format.clock(status.stop.expectedAt, { weekday: true }),
-    });
+    expectSheetToAgree(team, member, status, now);
     expectAlarmsToAgree(team, member, status, now);
     expectPositionToAgree(team, member, status, now);
   }
@@ -113,6 +119,8 @@ function coverRunner(team, leg, cover) {
 }
 
 describe('on random plans, incidents, taps and instants', () => {
+  const USUAL_LEG_MIN = 55;
+
   const actions = {
     tap: (team, { leg, at }) => (leg.skipped ? [] : [recordPatch(team, leg.number, at, 'tap')]),
     start: (team, { minutes }) => [recordPatch(team, 0, atMinute(minutes), 'tap')],
@@ -148,7 +156,12 @@ describe('on random plans, incidents, taps and instants', () => {
     legs: fc.array(legPlan, { minLength: 1, maxLength: 12 }),
     vanCount: fc.constantFrom(2, 2, 2, 1, 0),
     steps: fc.array(step, { maxLength: 6 }),
-    minutes: fc.array(fc.integer({ min: -60, max: 900 }), { minLength: 3, maxLength: 3 }),
+    /** The instants to check, as percentages of the race's usual duration. */
+    percents: fc.tuple(
+      fc.integer({ min: -10, max: 20 }),
+      fc.integer({ min: 20, max: 70 }),
+      fc.integer({ min: 70, max: 150 }),
+    ),
   });
 
   /** The team as planned, and after each step that changes it. */
@@ -168,7 +181,7 @@ describe('on random plans, incidents, taps and instants', () => {
         leg,
         otherLeg,
         minutes,
-        at: atMinute(leg.number * 55 + minutes),
+        at: atMinute(leg.number * USUAL_LEG_MIN + minutes),
       });
       if (patches.length > 0) versions.push(savePatches(fixture, patches));
     }
@@ -183,7 +196,7 @@ describe('on random plans, incidents, taps and instants', () => {
   function checkEachVersion(check) {
     for (const { input, versions } of samples) {
       try {
-        versions.forEach((team, index) => check(team, versions[index - 1], input.minutes));
+        versions.forEach((team, index) => check(team, versions[index - 1], input));
       } catch (error) {
         throw new Error(`Failed for scenario ${JSON.stringify(input)}`, { cause: error });
       }
@@ -191,9 +204,10 @@ describe('on random plans, incidents, taps and instants', () => {
   }
 
   test('all consumers agree', () => {
-    checkEachVersion((team, _, minutes) =>
-      minutes.forEach((minute) => expectConsumersToAgree(team, atMinute(minute))),
-    );
+    checkEachVersion((team, _, { legs, percents }) => {
+      for (const percent of percents)
+        expectConsumersToAgree(team, atMinute((legs.length * USUAL_LEG_MIN * percent) / 100));
+    });
   });
 
   test('Leave by is never later than the runner’s early start or arrival less the drive', () => {

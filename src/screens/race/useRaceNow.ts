@@ -18,10 +18,10 @@ import {
 const RACE_DAY_LEAD_MS = 12 * HOUR_MS;
 const NEAR_LEG_LEAD_MS = HOUR_MS;
 
-/** Never while the van is resting or bound for another exchange, which the leg's card would push out of view. */
+/** Never while the van is resting or bound for an earlier exchange, which the leg's card would push out of view. */
 function isLegNear(plan: LegPlan, { state, stop }: VanStatus, now: number): boolean {
   if (state === 'sleeping' || state === 'gettingUp') return false;
-  if (stop.drop !== plan && stop.drive.source !== 'none') return false;
+  if (stop.drop !== plan && stop.incoming !== plan && stop.drive.source !== 'none') return false;
   return (plan.start.readyByAt ?? Infinity) - now <= NEAR_LEG_LEAD_MS;
 }
 
