@@ -134,6 +134,12 @@ test('race day: a trail team is told when to be at the exchange, and never to dr
   await expect(page.getByRole('group', { name: 'Your next exchange' })).not.toContainText(/leave|drive|van/i);
 });
 
+test('a team with one van sees no van number on Race home', async ({ openPhone }) => {
+  const page = await openRace(openPhone, { race: { vanCount: 1 }, done: 6, minute: 245 });
+  await expectShown(page, 'Exchange 7 · end of leg 7');
+  await expect(shown(page, /van [12]|other van/i)).toHaveCount(0);
+});
+
 test('the van sheet offers to call or text anyone with a phone number', async ({ openPhone }) => {
   const fixture = createEvenRace();
   const contact = { phone: '555 0107', note: '' };

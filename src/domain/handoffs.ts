@@ -2,7 +2,7 @@
 import { getNextLogicalTimestamp } from '@shared/change';
 import { newRow } from '@shared/ids';
 import type { Handoff, HandoffKind, Patch, Team } from './entities';
-import { finishNumber, realHandoff } from './race';
+import { finishNumber, getLegStartTimes, realHandoff } from './race';
 
 /** Records of one exchange that are at most this far apart describe the same handoff. */
 const SAME_HANDOFF_MS = 2 * 60_000;
@@ -62,7 +62,7 @@ export function buildReopenPatches(team: Team, now: number): Patch[] {
 function chainedNeighbour(team: Team, exchangeNumber: number, step: -1 | 1): Handoff | null {
   for (let number = exchangeNumber + step; number >= 0 && number <= team.legs.length; number += step) {
     const legBetween = team.legs[step === 1 ? number - 1 : number];
-    if (legBetween?.leftAt != null) return null;
+    if (legBetween && getLegStartTimes(legBetween).leftAt !== null) return null;
     const handoff = realHandoff(team, number);
     if (handoff) return handoff;
   }

@@ -76,7 +76,8 @@ export function isPatchAllowed(author: Author, patch: Patch, ownership: Ownershi
   if (patch.table === 'handoffs' && !can(role, neededForValues(patch))) return false;
   if (patch.table === 'summaries' && outranks(patch.set.role ?? 'captain', role)) return false;
   const table: { rest: Need } & Partial<Record<string, Need>> = needs[patch.table];
-  return Object.keys(patch.set).every((field) => {
+  return Object.entries(patch.set).every(([field, value]) => {
+    if (value === undefined) return true;
     const need = table[field] ?? table.rest;
     if (need === 'server') return false;
     if (typeof need === 'string') return can(role, need);

@@ -74,7 +74,7 @@ export function project(race: RaceInput): Projection {
   let isStartKnown = true;
 
   const legs = race.legs.map((leg, index): LegProjection => {
-    const { runnerId, arrivedAt, leftAt = null, holdEndsAt = null, skipped = false, driveMin = 0 } = leg;
+    const { runnerId, arrivedAt, leftAt = null, holdEndsAt = null, skipped = false } = leg;
     const number = index + 1;
     if (leftAt !== null) {
       anchor = { at: leftAt, trust: 'counted' };
@@ -113,7 +113,6 @@ export function project(race: RaceInput): Projection {
       earlyArrivalAt,
       bestArrivalAt: after(anchor, toEnd),
       likely: null,
-      leaveByAt: earlyArrivalAt === null ? null : earlyArrivalAt - driveMin * MINUTE_MS,
       actualArrivalAt: arrivedAt,
       actualSec,
       actualPaceSecPerKm: actualSec && leg.distanceKm ? actualSec / leg.distanceKm : null,

@@ -43,7 +43,6 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     arrivedAt: realHandoff(team, leg.number)?.at ?? null,
     ...getStartOverrides(team, leg),
     paceSecPerKm: leg.paceSecPerKm,
-    driveMin: leg.driveMin,
     firstPart: getFirstPart(team, leg),
     outOfForm: leg.outOfForm,
     skipped: leg.skipped,

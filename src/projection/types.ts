@@ -12,7 +12,6 @@ export interface LegInput extends Terrain {
   leftAt?: number | null;
   holdEndsAt?: number | null;
   paceSecPerKm?: number | null;
-  driveMin?: number;
   /** On a leg shared by two runners, the part that another ran before `runnerId` took over. */
   firstPart?: { runnerId: string; effort: RecentEffort | null; distanceKm: number } | null;
   outOfForm?: boolean;
@@ -95,7 +94,6 @@ export interface LegProjection {
   earlyArrivalAt: number | null;
   bestArrivalAt: number | null;
   likely: LikelyArrival | null;
-  leaveByAt: number | null;
   actualArrivalAt: number | null;
   /** Needs a real time at the leg's own start, and an arrival after it. */
   actualSec: number | null;

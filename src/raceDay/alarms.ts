@@ -37,7 +37,7 @@ function createStopAlarm(kind: 'wake' | 'leave', at: number | null, stop: VanSto
 }
 
 /** A van cannot leave while it may still be waiting at `previous`, except for a restart, which waits for nobody. */
-function getLeaveAlarmAt(stop: VanStop, previous: VanStop | undefined): number | null {
+function getLeaveAlarmAt(stop: VanStop, previous: VanStop | undefined, now: number): number | null {
   const departureAt = getDepartureAt(stop);
   if (departureAt === null || !previous) return departureAt;
   const releasedAt = previous.collects ? null : previous.drop?.start.releasedAt;
@@ -45,7 +45,7 @@ function getLeaveAlarmAt(stop: VanStop, previous: VanStop | undefined): number |
     releasedAt ?? previous.incoming?.overdueAt ?? 0,
     previous.drop?.start.holdEndsAt ?? 0,
   );
-  return Math.min(Math.max(departureAt, freeAt), getRestartDepartureAt(stop));
+  return Math.min(Math.max(departureAt, freeAt), getRestartDepartureAt(stop, now));
 }
 
 /** Teams reach the start in their own time for check-in, so it rings only for a drive that someone has stated. */
@@ -75,7 +75,7 @@ function planVanAlarms(team: Team, me: Member, wakeLeadMin: number, now: number)
     ),
     ...stops.flatMap((stop, index) =>
       needsLeaveAlarm(stop, me)
-        ? createStopAlarm('leave', getLeaveAlarmAt(stop, stops[index - 1]), stop)
+        ? createStopAlarm('leave', getLeaveAlarmAt(stop, stops[index - 1], now), stop)
         : [],
     ),
   ];

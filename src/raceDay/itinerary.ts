@@ -103,9 +103,11 @@ export const listActiveVans = (team: Team): Van[] =>
 export const getDepartureAt = ({ saferLeaveAt, leaveByAt }: VanStop): number | null =>
   saferLeaveAt ?? leaveByAt;
 
-/** The last moment to leave for the restart at `stop`. Infinity if it has none. */
-export const getRestartDepartureAt = ({ drop, drive }: VanStop): number =>
-  (drop?.start.restartAt ?? Infinity) - drive.minutes * MINUTE_MS;
+/** The last moment to leave for the restart at `stop`. Infinity if it has none after `now`. */
+export function getRestartDepartureAt({ drop, drive }: VanStop, now: number): number {
+  const restartAt = drop?.start.restartAt ?? now;
+  return restartAt > now ? restartAt - drive.minutes * MINUTE_MS : Infinity;
+}
 
 /** Null unless `stop` ends a rest and has a departure time. */
 export function getWakeAt(stop: VanStop, wakeLeadMin: number): number | null {

@@ -80,12 +80,12 @@ describe('after a restart of leg 7 with leg 4 still under way', () => {
     expect(getNextExchange(deriveEvenRace({ done: 4, legs, taps: { 7: 180, 10: 300 } }), 1, 301)).toBe(12);
   });
 
-  test('a team with one van is warned that it is needed in two places', () => {
-    const status = getStatus(deriveEvenRace({ done: 2, legs, race: { vanCount: 1 } }), 1, atMinute(100));
-    expect(findConflictingRestart(status)).toMatchObject({
-      exchange: { number: 6 },
-      leaveByAt: atMinute(120),
-    });
+  test('a team with one van is warned that it is needed in two places, until the restart', () => {
+    const team = deriveEvenRace({ done: 2, legs, race: { vanCount: 1 } });
+    const conflicts = [100, 141]
+      .map(atMinute)
+      .map((now) => findConflictingRestart(getStatus(team, 1, now), now));
+    expect(conflicts).toMatchObject([{ exchange: { number: 6 }, leaveByAt: atMinute(120) }, undefined]);
   });
 });
 

@@ -97,7 +97,7 @@ export function getVanStatus(team: Team, van: Van, now: number, wakeLeadMin: num
 }
 
 /** A later stop whose restart requires the van to leave while it may still be waiting at its next one. */
-export function findConflictingRestart({ stop, laterStops }: VanStatus): VanStop | undefined {
+export function findConflictingRestart({ stop, laterStops }: VanStatus, now: number): VanStop | undefined {
   const busyUntil = stop.incoming?.overdueAt ?? -Infinity;
-  return laterStops.find((later) => getRestartDepartureAt(later) < busyUntil);
+  return laterStops.find((later) => getRestartDepartureAt(later, now) < busyUntil);
 }

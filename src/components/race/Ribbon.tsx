@@ -21,7 +21,13 @@ interface Props {
   label: string;
 }
 
-const Legs = memo(function Legs({ legs, width }: Pick<RibbonShape, 'legs'> & { width: number }) {
+const Legs = memo(function Legs({
+  shape: { legs, hasTwoLanes },
+  width,
+}: {
+  shape: RibbonShape;
+  width: number;
+}) {
   const { colors } = useTheme();
   return legs.map(({ number, from, to, van, isDone }) => {
     const room = (to - from) * width;
@@ -29,8 +35,8 @@ const Legs = memo(function Legs({ legs, width }: Pick<RibbonShape, 'legs'> & { w
       <Rect
         key={number}
         x={DOT + from * width}
-        // A leg with no runner lies between the lanes.
-        y={SKY + ((van ?? 1.5) - 1) * (LANE + LANE_GAP)}
+        // A single lane, or a leg with no runner, lies between the two.
+        y={SKY + ((hasTwoLanes && van ? van : 1.5) - 1) * (LANE + LANE_GAP)}
         width={Math.max(room - 1.5, room * 0.75)}
         height={LANE}
         rx={2}
@@ -56,11 +62,18 @@ export function Ribbon({ shape, mark, label }: Props) {
   return (
     <Row accessible role="img" aria-label={label} gap="xs" align="flex-start">
       <View style={styles.lanes}>
-        {([1, 2] as const).map((van) => (
-          <Text key={van} variant="caption" tone={vanTone(van)} allowFontScaling={false} style={styles.lane}>
-            {t('common.van', { van })}
-          </Text>
-        ))}
+        {shape.hasTwoLanes &&
+          ([1, 2] as const).map((van) => (
+            <Text
+              key={van}
+              variant="caption"
+              tone={vanTone(van)}
+              allowFontScaling={false}
+              style={styles.lane}
+            >
+              {t('common.van', { van })}
+            </Text>
+          ))}
       </View>
       <View style={styles.strip} onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}>
         {nights.map((night, index) => (
@@ -69,7 +82,7 @@ export function Ribbon({ shape, mark, label }: Props) {
           </View>
         ))}
         <Svg width={outerWidth} height={HEIGHT} style={styles.drawing}>
-          <Legs legs={shape.legs} width={width} />
+          <Legs shape={shape} width={width} />
           {mark !== null && (
             <>
               <Rect

@@ -1,6 +1,7 @@
 // Lays a race along a line from 0 to 1, by distance, and finds where on it a time falls.
 import type { Team, Van } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
+import { hasTwoVans } from '@/domain/roster/vans';
 import { nightSpans, projectTeam, type Span } from '@/projection';
 
 /** Gives a leg with no distance yet some room. */
@@ -17,6 +18,7 @@ interface RibbonLeg extends Span {
 export interface RibbonShape {
   legs: RibbonLeg[];
   nights: Span[];
+  hasTwoLanes: boolean;
 }
 
 /** Where the leg's runner should be at a time. An overdue runner stays at the leg's end. */
@@ -48,5 +50,9 @@ export function ribbonShape(team: Team): RibbonShape {
     const leg = legs.find(({ endAt }) => endAt !== null && endAt >= at);
     return leg ? placeOnLeg(leg, at) : 1;
   }
-  return { legs, nights: nightSpans(team).map(({ from, to }) => ({ from: placeOf(from), to: placeOf(to) })) };
+  return {
+    legs,
+    hasTwoLanes: hasTwoVans(team),
+    nights: nightSpans(team).map(({ from, to }) => ({ from: placeOf(from), to: placeOf(to) })),
+  };
 }

@@ -28,6 +28,7 @@ export const race = {
     wasExpected: 'Was due at the exchange',
     expected: 'Expected',
     setsOff: 'Runner sets off',
+    afterTransfer: 'Or after the drive round the skipped leg',
     likely: 'Likely between',
     basis: {
       arrival: {
@@ -43,11 +44,12 @@ export const race = {
     },
     sleep: 'Sleep until {{time}}',
     overdue: 'Runner overdue',
+    overdueAdvice: 'Get to the exchange, or stay there.',
     wake: 'Time to get up',
     safer: {
       drive: 'Safer to leave by {{time}}',
       noDrive: 'Safer to be there by {{time}}',
-      why: 'The team is running faster than its efforts. Alarms go by this time.',
+      why: 'At today’s pace the runner may well be in by {{time}}, so alarms go by this.',
     },
     hold: 'Leg {{number}} is held until {{time}}.',
     restart: 'Leg {{number}} restarts at {{time}}.',
@@ -172,6 +174,7 @@ export const race = {
     hills: '{{gain}} up, {{loss}} down',
     dark: 'In the dark',
     daylight: 'Daylight',
+    vanLeavesBy: 'Van leaves by {{time}}',
     open: 'See leg {{number}}',
     takeover: {
       start: 'You start the race',
@@ -226,7 +229,7 @@ export const race = {
   },
   links: {
     title: 'In the glovebox',
-    TextUpdate: { title: 'Text update', detail: 'News for the other van, by SMS' },
+    TextUpdate: { title: 'Text update', detail: 'News for teammates, by SMS' },
     Incidents: { title: 'Something went wrong', detail: 'An injury, a hold or a wrong time' },
     Fitness: { title: 'My fitness', detail: 'The effort behind your paces' },
     DriveTimes: { title: 'Drive times', detail: 'Behind every Leave by and wake-up' },

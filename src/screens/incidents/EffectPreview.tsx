@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { legOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section, Stack, Text } from '@/components/ui';
 import type { Leg, Patch, Team } from '@/domain/entities';
-import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { getRunnerTotalKm, legsOf } from '@/domain/roster/assignments';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { exchangeText } from '@/i18n/exchange';
@@ -107,7 +107,8 @@ function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; o
     from.runnerId &&
       t('incidents.effect.takesOver', { number: to.number, name: runnerText(after, from, format) }),
     dotted(
-      to.runnerId && t('incidents.effect.total', { distance: format.distance(totalKm(legs)) }),
+      to.runnerId &&
+        t('incidents.effect.total', { distance: format.distance(getRunnerTotalKm(after, to.runnerId)) }),
       isBackToBack && t('roster.noRest'),
     ),
   ];

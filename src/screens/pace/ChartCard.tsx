@@ -10,7 +10,7 @@ import { Card, Divider, ListRow, Segmented, Stack, Text, TextDisc } from '@/comp
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/i18n/roster';
-import { type ScheduledLeg, scheduleOf } from '@/projection';
+import { type ScheduledLeg, listScheduledLegs } from '@/raceDay/schedule';
 import { listPlanOffsets } from '@/projection/plan';
 import { radius, space } from '@/theme';
 import { buildBar, describeBar } from './barValues';
@@ -88,7 +88,7 @@ export function ChartCard({ team, rows: filteredRows, group, currentNumber = 0 }
   const [view, setView] = useState<(typeof VIEWS)[number]>('legs');
   const [selectedNumber, onSelect] = useState<number>();
   // Time against the plan accumulates over every leg, so that view ignores the filter.
-  const rows = view === 'plan' ? scheduleOf(team) : filteredRows;
+  const rows = view === 'plan' ? listScheduledLegs(team) : filteredRows;
   const selected =
     rows.find(({ leg }) => leg.number === selectedNumber) ??
     rows.find(({ leg }) => view === 'legs' && leg.number >= currentNumber) ??

@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
-import { isForecastStale } from '@/projection';
+import { isForecastStale } from '@/raceDay/forecast';
 
 export function StaleForecastTag({ legs }: { legs: readonly Leg[] }) {
   const { t } = useTranslation();

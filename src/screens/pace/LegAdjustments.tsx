@@ -6,7 +6,7 @@ import { adjustPatches } from '@/domain/incidents/adjustments';
 import { canEditFitness } from '@/domain/roles';
 import { useProjection } from '@/hooks/useProjection';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 
 export function LegAdjustments({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();

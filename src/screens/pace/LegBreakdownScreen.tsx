@@ -6,7 +6,7 @@ import { TimeSteps } from '@/components/pace/TimeSteps';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, Card, HeroScreen, Section } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { type ScheduledLeg, scheduleOf } from '@/projection';
+import { type ScheduledLeg, listScheduledLegs } from '@/raceDay/schedule';
 import { getLegPlan } from '@/raceDay';
 import { useGapFix } from '../race/useGapFix';
 import { useRaceNow } from '../race/useRaceNow';
@@ -54,7 +54,7 @@ export function LegBreakdownScreen({ route }: StaticScreenProps<{ legId: string 
   const format = useFormat();
   const race = useRaceNow();
   const { team } = race;
-  const row = scheduleOf(team).find(({ leg }) => leg.id === route.params.legId);
+  const row = listScheduledLegs(team).find(({ leg }) => leg.id === route.params.legId);
   if (!row) return <Unavailable title={t('pace.title')} lost="leg" />;
 
   const { leg, times } = row;

@@ -8,7 +8,7 @@ import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { dotted } from '@/i18n/roster';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import { StaleForecastTag } from './ForecastNotes';
 import { runnerName } from './legLook';
 

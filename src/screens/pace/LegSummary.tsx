@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import { textStyles } from '@/theme';
 import { againstText, varianceTone } from './legLook';
 

@@ -17,7 +17,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useCan, useMe, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
-import { isForecastStale, projectTeam, scheduleOf } from '@/projection';
+import { projectTeam } from '@/projection';
+import { isForecastStale } from '@/raceDay/forecast';
+import { listScheduledLegs } from '@/raceDay/schedule';
 import { clampFutureRecords, getRacePosition } from '@/raceDay';
 import { vanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
@@ -35,7 +37,7 @@ function useLegFilter(team: Team) {
   const me = useMe();
   const [chosen, onChange] = useState<Filter>('all');
   const listRows = (filter: Filter) =>
-    scheduleOf(team).filter(
+    listScheduledLegs(team).filter(
       ({ runner }) => filter === 'all' || (filter === 'mine' ? runner?.id === me.id : runner?.van === filter),
     );
   const createVanOption = (value: Van): Choice<Filter> => ({

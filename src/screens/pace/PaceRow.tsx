@@ -7,7 +7,7 @@ import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useTeam } from '@/hooks/useTeam';
 import type { Format } from '@/i18n/format';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import { getLegPlan, type RacePosition } from '@/raceDay';
 import { radius, space, tint, useTheme } from '@/theme';
 import { COLUMNS } from './columns';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, type NativeScrollEvent, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Segmented, Stack, Text, useContentStyle } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { RacePosition } from '@/raceDay';
 import { radius, space, useTheme } from '@/theme';
 import { COLUMNS, type Group, GROUPS } from './columns';

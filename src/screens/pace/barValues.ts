@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { dotted } from '@/i18n/roster';
 import { fromMetric, type Units } from '@/lib/units';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Group } from './columns';
 import { runnerTone, terrainText } from './legLook';
 

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import type { pace } from '@/i18n/en/pace';
 import { DASH, type Format } from '@/i18n/format';
 import type { Measure } from '@/lib/units';
-import type { ScheduledLeg } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Tone } from '@/theme';
 import { varianceTone } from './legLook';
 

@@ -4,14 +4,8 @@ import { legTempC } from '@/domain/race';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { roundTo } from '@/lib/number';
-import {
-  type Breakdown,
-  CLIMB_SEC_PER_M,
-  type Form,
-  HEAT_FROM_C,
-  type RecentEffort,
-  type ScheduledLeg,
-} from '@/projection';
+import { type Breakdown, CLIMB_SEC_PER_M, type Form, HEAT_FROM_C, type RecentEffort } from '@/projection';
+import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Tone } from '@/theme';
 import { varianceTone } from './legLook';
 

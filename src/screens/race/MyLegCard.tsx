@@ -1,26 +1,31 @@
 // The user's next leg, once it is near: when, where, from whom, how far, and whether it is dark.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, Fact, Row, Tag } from '@/components/ui';
+import { DaylightTag } from '@/components/pace/DaylightTag';
+import { Button, Card, Divider, Fact, Row } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { describeStartOverride, describeTakeover } from '@/i18n/stops';
 import { isNightLeg } from '@/projection';
-import type { LegPlan } from '@/raceDay';
+import { getDepartureAt, type LegPlan, type VanStatus } from '@/raceDay';
 import { ExchangePlace } from './ExchangePlace';
 import { Figure, HeroClock } from './Figures';
 import type { RaceNow } from './useRaceNow';
 
-export function MyLegCard({ now, team, plan }: RaceNow & { plan: LegPlan }) {
+/** The van's own card lies below the fold, so its time to leave is repeated here. */
+function VanDeparture({ state, stop }: VanStatus) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (stop.drive.minutes === 0 || (state !== 'waiting' && state !== 'leaving')) return null;
+  const text = t('race.mine.vanLeavesBy', { time: format.clock(getDepartureAt(stop)) });
+  return <Fact icon="van-passenger" tone="urgent" text={text} />;
+}
+
+export function MyLegCard({ now, team, vanStatus, plan }: RaceNow & { plan: LegPlan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { leg, start } = plan;
   const override = describeStartOverride(plan, format);
-  const lightTag = isNightLeg(team, leg.number) ? (
-    <Tag icon="weather-night" tone="info" label={t('race.mine.dark')} />
-  ) : (
-    <Tag icon="white-balance-sunny" tone="accent" label={t('race.mine.daylight')} />
-  );
   return (
     <Card raised gap="md" accessibilityLabel={t('race.mine.next')}>
       <HeroClock
@@ -28,7 +33,7 @@ export function MyLegCard({ now, team, plan }: RaceNow & { plan: LegPlan }) {
         at={start.expectedAt}
         now={now}
         tone="primary"
-        tag={lightTag}
+        tag={<DaylightTag isNight={isNightLeg(team, leg.number)} />}
         testID="my-start"
       />
       <ExchangePlace number={start.exchange.number} runners={describeTakeover(team, plan, format)} />
@@ -46,12 +51,15 @@ export function MyLegCard({ now, team, plan }: RaceNow & { plan: LegPlan }) {
           detail={t('race.mine.hills', { gain: format.height(leg.gainM), loss: format.height(leg.lossM) })}
         />
       </Row>
-      <Button
-        variant="tonal"
-        size="small"
-        label={t('race.mine.open', { number: leg.number })}
-        onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })}
-      />
+      <Row justify="space-between">
+        {vanStatus && <VanDeparture {...vanStatus} />}
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('race.mine.open', { number: leg.number })}
+          onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })}
+        />
+      </Row>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
-import { HOUR_MS } from '@/lib/time';
+import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { findConflictingRestart, listFutureRecords } from '@/raceDay';
 import { useVanChangeBanner } from '../updates/useVanChangeBanner';
 import { useGapBanner } from './GapBanner';
@@ -51,10 +51,10 @@ function useStalePracticeBanner({ now, position }: RaceNow): Candidate {
   return { text: t('practice.stale'), action: { label: t('practice.reset.title'), onPress } };
 }
 
-function useRestartBanner({ team, vanStatus }: RaceNow): Candidate {
+function useRestartBanner({ now, team, vanStatus }: RaceNow): Candidate {
   const { t } = useTranslation();
   const format = useFormat();
-  const stop = vanStatus && findConflictingRestart(vanStatus);
+  const stop = vanStatus && findConflictingRestart(vanStatus, now);
   if (!stop) return null;
   const { title, place } = exchangeText(team, stop.exchange.number);
   return {
@@ -119,7 +119,7 @@ function useFutureRecordBanner({ now }: RaceNow): Candidate {
     tone: 'warning',
     icon: 'clock-alert-outline',
     title: t('race.banner.future', { exchange: exchangeText(recordedTeam, record.exchangeNumber).short }),
-    text: t('race.banner.futureText', { span: format.span((record.at - now) / 1000) }),
+    text: t('race.banner.futureText', { span: format.span((record.at - now) / SECOND_MS) }),
     action: createAction(t('race.banner.fixTime'), record.exchangeNumber),
   };
 }

@@ -13,6 +13,9 @@ import { layout, radius } from '@/theme';
 import { SyncBadge } from '../sync/SyncBadge';
 import type { RaceNow } from './useRaceNow';
 
+/** The longest name that fits beside the elapsed time at the full size. */
+const MAX_LARGE_NAME_CHARS = 12;
+
 function TeamName() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,13 +48,14 @@ function Elapsed({ startAt }: { startAt: number }) {
 }
 
 function Headline({ above, title, children }: { above: string; title: string; children?: ReactNode }) {
+  const isCramped = !!children && title.length > MAX_LARGE_NAME_CHARS;
   return (
     <Row gap="md" align="flex-start">
       <Stack gap="none" grow>
         <Text variant="fieldName" tone="secondary">
           {above}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant={isCramped ? 'heading' : 'title'} numberOfLines={children ? 1 : 2}>
           {title}
         </Text>
       </Stack>

@@ -6,7 +6,7 @@ import { buildReopenPatches } from '@/domain/handoffs';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useStores } from '@/hooks/useStores';
-import { useCan, useSave, useTeam } from '@/hooks/useTeam';
+import { useCan, useIsPractice, useSave, useTeam } from '@/hooks/useTeam';
 import { SECOND_MS } from '@/lib/time';
 import { HeroFigure } from './Figures';
 
@@ -18,7 +18,8 @@ export function ResultCard() {
   const save = useSave();
   const team = useTeam();
   const { clock } = useStores();
-  const canReopen = useCan('editRace');
+  const isPractice = useIsPractice();
+  const canEditRace = useCan('editRace');
   const { startAt, finish } = useProjection();
   const finishedAt = finish?.actualArrivalAt ?? startAt;
   const time = format.clock(finishedAt, { weekday: true });
@@ -50,7 +51,14 @@ export function ResultCard() {
           icon="trophy-outline"
           onPress={() => navigation.navigate('Results')}
         />
-        {canReopen && (
+        {canEditRace && !isPractice && (
+          <Button
+            label={t('teams.again.title')}
+            variant="tonal"
+            onPress={() => navigation.navigate('RaceAgain')}
+          />
+        )}
+        {canEditRace && (
           <Button
             label={t('race.reopen.button')}
             variant="text"

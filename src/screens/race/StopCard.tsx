@@ -5,7 +5,7 @@ import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { getLeaveByLabel } from '@/i18n/stops';
-import type { VanStatus, VanStop } from '@/raceDay';
+import type { VanStatus } from '@/raceDay';
 import { DriveControl } from './DriveControl';
 import { ExchangePlace } from './ExchangePlace';
 import { Figure, HeroClock, HeroFigure } from './Figures';
@@ -41,7 +41,7 @@ function Departure({ vanStatus: { state, stop }, now, isSecondary }: Props) {
   );
 }
 
-function Arrival({ stop: { incoming, dueAt, expectedAt, drive } }: { stop: VanStop }) {
+function Arrival({ state, stop: { incoming, drop, reason, dueAt, expectedAt, drive } }: VanStatus) {
   const { t } = useTranslation();
   const format = useFormat();
   const { bufferPct } = useTeam().race;
@@ -53,6 +53,9 @@ function Arrival({ stop: { incoming, dueAt, expectedAt, drive } }: { stop: VanSt
         <Figure
           name={t(incoming ? 'race.stop.expected' : 'race.stop.setsOff')}
           value={format.clock(expectedAt, { weekday: true })}
+          detail={
+            reason === 'skippedLeg' && drop?.start.restartAt === null ? t('race.stop.afterTransfer') : ''
+          }
           testID="expected"
         />
         {incoming && (
@@ -63,7 +66,7 @@ function Arrival({ stop: { incoming, dueAt, expectedAt, drive } }: { stop: VanSt
           />
         )}
       </Row>
-      {dueAt !== null && (
+      {dueAt !== null && state !== 'overdue' && (
         <Text variant="small" tone="secondary">
           {t(`race.stop.basis.${basis}.${drive.minutes === 0 ? 'noDrive' : 'drive'}`, {
             minutes: drive.minutes,
@@ -87,7 +90,7 @@ export function StopCard(props: Props) {
       {!omitsPlace && <ExchangePlace number={stop.exchange.number} />}
       <StopNotes vanStatus={vanStatus} now={now} omitsOverride={omitsPlace} />
       <Divider />
-      <Arrival stop={stop} />
+      <Arrival {...vanStatus} />
       {state !== 'overdue' && <DriveControl stop={stop} />}
     </Card>
   );

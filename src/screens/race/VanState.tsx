@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, type IconName, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { MINUTE_MS } from '@/lib/time';
 import type { VanStatus } from '@/raceDay';
 import { space, type Tone } from '@/theme';
 import { WakeUpStatus } from '../alarms/WakeUpStatus';
@@ -26,7 +27,14 @@ export function VanState({ vanStatus }: { vanStatus: VanStatus }) {
   const format = useFormat();
   const { exchange, saferLeaveAt, drive } = vanStatus.stop;
   if (vanStatus.state === 'overdue')
-    return <Strip icon="clock-alert-outline" tone="error" text={t('race.stop.overdue')} />;
+    return (
+      <Strip
+        icon="clock-alert-outline"
+        tone="error"
+        text={t('race.stop.overdue')}
+        detail={t('race.stop.overdueAdvice')}
+      />
+    );
   return (
     <>
       {vanStatus.state === 'gettingUp' && <Strip icon="alarm" tone="warning" text={t('race.stop.wake')} />}
@@ -47,7 +55,7 @@ export function VanState({ vanStatus }: { vanStatus: VanStatus }) {
           text={t(`race.stop.safer.${drive.minutes === 0 ? 'noDrive' : 'drive'}`, {
             time: format.clock(saferLeaveAt),
           })}
-          detail={t('race.stop.safer.why')}
+          detail={t('race.stop.safer.why', { time: format.clock(saferLeaveAt + drive.minutes * MINUTE_MS) })}
         />
       )}
     </>

@@ -7,7 +7,8 @@ import { Card, Fact, Row, Stack, StatTile, StatTiles, Text } from '@/components/
 import { legsToRun, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { SECOND_MS } from '@/lib/time';
-import { isForecastStale, isNightLeg, projectTeam } from '@/projection';
+import { isNightLeg, projectTeam } from '@/projection';
+import { isForecastStale } from '@/raceDay/forecast';
 import { Figure } from './Figures';
 import type { RaceNow } from './useRaceNow';
 

@@ -10,7 +10,7 @@ import { formatClock, formatDuration } from '@/lib/duration';
 import { roundTo } from '@/lib/number';
 import { toWallTime } from '@/lib/time';
 import { fromMetric } from '@/lib/units';
-import { type ScheduledLeg, scheduleOf } from '@/projection';
+import { type ScheduledLeg, listScheduledLegs } from '@/raceDay/schedule';
 
 const { t } = i18n;
 
@@ -66,6 +66,6 @@ export function buildResultsCsv(team: Team, format: Format): string {
   ];
   return writeCsv([
     columns.map(([heading]) => heading),
-    ...scheduleOf(team).map((row) => columns.map(([, cell]) => cell(row))),
+    ...listScheduledLegs(team).map((row) => columns.map(([, cell]) => cell(row))),
   ]);
 }

@@ -8,7 +8,7 @@ import type { Format } from '@/i18n/format';
 import { describeDrive, describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { SECOND_MS } from '@/lib/time';
 import { isNightLeg } from '@/projection';
-import { listVanStops, type VanStop } from '@/raceDay';
+import { getLegPlan, listVanStops, type VanStop } from '@/raceDay';
 import { runnerName, terrainText } from '../pace/legLook';
 
 const { t } = i18n;
@@ -28,7 +28,7 @@ export interface SheetRow {
   exchange: ExchangeText;
   coordinates: string;
   note: string;
-  /** A hold or restart, a safer time to leave, and on the team's sheet the other van's Leave by. */
+  /** A hold or restart, a closing time, a safer time to leave, and on the team's sheet the other van's Leave by. */
   alerts: string[];
   drive: string;
   leaveByLabel: string;
@@ -42,9 +42,12 @@ export interface SheetRow {
   actual: string;
 }
 
-/** Empty unless the van follows its own runner from the leg's start, and no restart brings Leave by forward. */
-function describeLeaveWithin({ incoming, collects, drive, dueAt }: VanStop): string {
-  const earlySec = collects && drive.source === 'course' ? incoming?.times.earlySec : null;
+/** Empty unless the van follows the course from its previous stop, and no restart sets its Leave by. */
+function describeLeaveWithin({ incoming, collects, drop, drive, dueAt }: VanStop): string {
+  if (drive.source !== 'course') return '';
+  if (drop?.start.reason === 'skippedLeg' && (drop.start.restartAt ?? drop.start.holdEndsAt) === null)
+    return t('vanSheet.straightAfter.handoff');
+  const earlySec = collects ? incoming?.times.earlySec : null;
   if (!incoming || !earlySec || dueAt !== incoming.times.earlyArrivalAt) return '';
   const { reason, holdEndsAt } = incoming.start;
   const event = reason === 'handoff' && holdEndsAt === null ? 'handoff' : 'start';
@@ -71,11 +74,12 @@ const describeOtherVan = (stop: VanStop, format: Format): string =>
 
 function buildRow(team: Team, stop: VanStop, otherStop: VanStop | undefined, format: Format) {
   const { exchange, incoming, leaveByAt, saferLeaveAt } = stop;
-  const { number, lat, lon, note } = exchange;
+  const { number, lat, lon, note, closesAt } = exchange;
   const { bestSec = null, actualArrivalAt = null } = incoming?.times ?? {};
   const leaveWithin = describeLeaveWithin(stop);
   const alerts = [
-    describeStartOverride(stop.drop ?? otherStop?.drop ?? null, format),
+    describeStartOverride(getLegPlan(team, number + 1), format),
+    closesAt === null ? '' : t('closing.short', { time: format.clock(closesAt, { weekday: true }) }),
     saferLeaveAt === null ? '' : t('vanSheet.safer', { time: format.clock(saferLeaveAt) }),
     otherStop ? describeOtherVan(otherStop, format) : '',
   ];

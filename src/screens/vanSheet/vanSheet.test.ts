@@ -37,6 +37,15 @@ test('a drive longer than the leg means leaving straight after the handoff', () 
   );
 });
 
+test('the drive round a skipped leg has its own row, and begins straight after the handoff', () => {
+  expect(findRow(deriveEvenRace({ legs: { 3: { skipped: true, driveMin: 15 } } }), 1, 3)).toMatchObject({
+    exchange: { runners: 'Leg 3 is skipped, so Runner 4 starts here' },
+    drive: '15 min drive',
+    leaveWithin: 'straight after the handoff',
+    leadsWithRelative: true,
+  });
+});
+
 test('a rest is shown with its length and its estimated drive', () => {
   expect(findRow(deriveEvenRace(), 1, 12)).toMatchObject({
     breakBefore: 'No runner of this van is out until exchange 12: about 4 h',

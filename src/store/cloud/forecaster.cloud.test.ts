@@ -3,7 +3,7 @@ import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { madeUpTempC, startForecastServer } from '@dev/forecast/server';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
-import { isForecastStale } from '@/projection';
+import { isForecastStale } from '@/raceDay/forecast';
 
 describeWithSupabase('the phone’s forecast', () => {
   const startAt = (Math.floor(Date.now() / DAY_MS) + 3) * DAY_MS;

@@ -1,9 +1,7 @@
 import type { Leg, Member } from '@/domain/entities';
 import { runnerOf } from '@/domain/race';
-import { isNightLeg } from './night';
-import { perTeam } from './perTeam';
-import { projectTeam } from './projectTeam';
-import type { LegProjection } from './types';
+import { isNightLeg, type LegProjection, projectTeam } from '@/projection';
+import { perTeam } from '@/projection/perTeam';
 
 /** A leg with all that a table says of it. */
 export interface ScheduledLeg {
@@ -15,7 +13,7 @@ export interface ScheduledLeg {
   estimatedAt: number | null;
 }
 
-export const scheduleOf = perTeam((team): readonly ScheduledLeg[] =>
+export const listScheduledLegs = perTeam((team): readonly ScheduledLeg[] =>
   projectTeam(team).legs.flatMap((times) => {
     const leg = team.legs[times.number - 1];
     if (!leg) return [];
