@@ -61,7 +61,7 @@ test('the finish screen sets the team and each runner against the projection, an
   const page = await openTeam(openPhone, { ...finished, permissions: ['clipboard-read', 'clipboard-write'] });
   await press(page, 'Results');
   await expect(page.getByTestId('results-time')).toHaveText('2h 40m 00s');
-  await expect(shown(page, '2:08 slower than projected')).toBeVisible();
+  await expect(shown(page, '2m 08s slower than projected')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Zoë' })).toContainText('+0:32');
   await press(page, 'Share as text');
   await expect(shown(page, 'Copied.')).toBeVisible();

@@ -29,17 +29,16 @@ function getOffsetMs(team: Team, exchangeNumber: number, at: number): number | n
   return referenceAt === null ? null : at - referenceAt;
 }
 
-function sortByProximity(team: Team, exchangeNumbers: readonly number[], at: number): number[] {
-  const getDistanceMs = (number: number) => Math.abs(getOffsetMs(team, number, at) ?? Number.MAX_VALUE);
-  return [...exchangeNumbers].sort((a, b) => getDistanceMs(a) - getDistanceMs(b) || a - b);
-}
+/** `exchangeNumbers` by how near their recorded or expected time is to `at`. Those with neither come last. */
+export const sortByProximity = (team: Team, exchangeNumbers: readonly number[], at: number): number[] =>
+  exchangeNumbers
+    .map((number) => ({ number, distanceMs: Math.abs(getOffsetMs(team, number, at) ?? Number.MAX_VALUE) }))
+    .sort((a, b) => a.distanceMs - b.distanceMs || a.number - b.number)
+    .map(({ number }) => number);
 
-/** Every recordable exchange, the best fit for `at` first. `team` must not contain the record in question. */
-export function rankExchanges(team: Team, at: number): number[] {
-  const nearestFirst = sortByProximity(team, recordableExchanges(team), at);
-  const inOrder = nearestFirst.filter((number) => !orderClash(team, number, at));
-  return [...new Set([...inOrder, ...nearestFirst])];
-}
+/** The nearest exchange at which `at` would be in order. `team` must not contain the record in question. */
+export const findBestExchange = (team: Team, at: number): number | undefined =>
+  sortByProximity(team, recordableExchanges(team), at).find((number) => !orderClash(team, number, at));
 
 /** The last recorded exchange or the recorder's target, whichever is nearer to `now`. */
 export function getNearestExchange(team: Team, van: Van, now: number): number {
@@ -70,7 +69,7 @@ export function checkRecordTime(team: Team, exchangeNumber: number, at: number):
   const offsetMs = getOffsetMs(team, exchangeNumber, at) ?? 0;
   if (orderClash(team, exchangeNumber, at)) return { kind: 'outOfOrder', offsetMs };
   if (exchangeNumber > 0 && at < getRaceStartAt(team)) return { kind: 'beforeStart', offsetMs };
-  const isBestFit = rankExchanges(team, at)[0] === exchangeNumber;
+  const isBestFit = findBestExchange(team, at) === exchangeNumber;
   const isRecorded = realHandoff(team, exchangeNumber) !== null;
   if ((isRecorded && isBestFit) || isPlausible(team, exchangeNumber, at, isBestFit)) return null;
   if (isRecorded && offsetMs > 0) return { kind: 'alreadyRecorded', offsetMs };

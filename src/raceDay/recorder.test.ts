@@ -2,7 +2,7 @@ import { missingBefore, orderClash } from '@/domain/handoffs';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { estimateMissingTimes } from './estimates';
-import { checkRecordTime, getNearestExchange, rankExchanges } from './recordChecks';
+import { checkRecordTime, findBestExchange, getNearestExchange } from './recordChecks';
 import { getRecorderTarget } from './recorderTarget';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
@@ -61,6 +61,11 @@ describe('the recorder’s target', () => {
     expect([1, 2].map((van) => getRecorderTarget(overtaken, van, getInstant(6)))).toEqual([6, 8]);
   });
 
+  test('is the van’s own stop if a gap hides its time and the other van’s runner should be in', () => {
+    const withGap = buildTeam({}, { legs: [{}, {}, { distanceKm: null }, {}, {}, {}, {}] });
+    expect([1, 6].map((legCount) => getRecorderTarget(withGap, 2, getInstant(legCount)))).toEqual([1, 6]);
+  });
+
   test('is never the end of a skipped leg', () => {
     expect(
       getRecorderTarget(buildTeam({ 1: 1 }, { legs: [{}, { skipped: true }, {}] }), 1, getInstant(1.1)),
@@ -102,8 +107,8 @@ describe('with exchanges 1 and 2 recorded', () => {
     expect(checkRecordTime(team, exchangeNumber, at).kind).toBe(expectedKind);
   });
 
-  test('the exchanges are ranked by how well a time fits them', () => {
-    expect(rankExchanges(team, getInstant(4.1)).slice(0, 3)).toEqual([4, 5, 3]);
+  test('a time fits best at the exchange that is due nearest to it', () => {
+    expect(findBestExchange(team, getInstant(4.1))).toBe(4);
   });
 
   test('the exchange to fix is the last one just after its tap, and the next one once that is due', () => {

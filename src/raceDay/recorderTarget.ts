@@ -34,6 +34,9 @@ export function getRecorderTarget(recordedTeam: Team, van: Van, now: number): nu
 
   const [nextStop] = stops;
   const nextOwn = nextStop?.incoming;
+  // A gap in the plan leaves no times to compare, and the van can only be at its own stop.
+  if (nextOwn && !nextOwn.times.likely && now > (underWay.overdueAt ?? 0)) return nextOwn.leg.number;
+
   let target = nextOwn && nextOwn.leg.number < underWay.leg.number ? nextOwn : underWay;
   for (const { incoming: later } of stops) {
     if (!later || getArrivalOffsetMs(later, now) >= getArrivalOffsetMs(target, now)) continue;

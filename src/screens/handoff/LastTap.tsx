@@ -23,7 +23,7 @@ interface NoteProps {
 export function PressNote({ text, tone, label, onPress }: NoteProps) {
   return (
     <Row justify="center" role={tone === 'warning' ? 'alert' : undefined}>
-      <Text variant="smallStrong" tone={tone} grow={!!onPress}>
+      <Text variant={tone === 'warning' ? 'strong' : 'smallStrong'} tone={tone} grow={!!onPress}>
         {text}
       </Text>
       {onPress && <Button label={label} size="small" variant="outline" tone={tone} onPress={onPress} />}

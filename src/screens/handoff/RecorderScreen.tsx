@@ -24,7 +24,7 @@ import { useRecorder } from './useRecorder';
 
 /** Only the upper half takes swipes, so that a thumb which slips on the button still records. */
 const SWIPE_DISTANCE = 20;
-/** A window shorter than this has no room for the runners' names beside an undo or a warning. */
+/** A window shorter than this has no room for the runners' names beside the last tap or a warning. */
 const MIN_TALL_HEIGHT = 700;
 
 export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Recorder'> }) {
@@ -59,8 +59,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
     setLongPress({ exchangeNumber, at });
     openFixTime(exchangeNumber, at);
   }
-  const isCrowded =
-    tap?.step === 'undoable' || !!tap?.warning || (canFix && !!rivalTap(team, exchangeNumber));
+  const isCrowded = tap !== null || (canFix && !!rivalTap(team, exchangeNumber));
   const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
 
   return (

@@ -4,10 +4,12 @@ import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exchangeOption } from '@/components/roster/options';
 import { Dialog, ListGroup, ListRow } from '@/components/ui';
+import { recordableExchanges } from '@/domain/handoffs';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { estimateMissingTimes } from '@/raceDay/estimates';
+import { sortByProximity } from '@/raceDay/recordChecks';
 import type { Recorder, Tap } from './useRecorder';
 
 const SUGGESTION_COUNT = 3;
@@ -43,14 +45,16 @@ function useEstimateQuestion({ tap: { record }, recorder }: Props): Question {
   };
 }
 
-function useExchangeQuestion({ tap: { record, candidates }, recorder }: Props): Question {
+function useExchangeQuestion({ tap: { record, teamBefore }, recorder }: Props): Question {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
   const { short: exchange } = useExchangeText(record.exchangeNumber);
   const [rowCount, setRowCount] = useState(SUGGESTION_COUNT);
-  const others = candidates.filter((number) => number !== record.exchangeNumber);
-  const options = others.slice(0, rowCount).map((number) => exchangeOption(team, number));
+  const others = recordableExchanges(team).filter((number) => number !== record.exchangeNumber);
+  const options = sortByProximity(teamBefore, others, record.at)
+    .slice(0, rowCount)
+    .map((number) => exchangeOption(team, number));
   return {
     title: t('handoff.where.title', { time: format.clock(record.at, { seconds: true }) }),
     children: (

@@ -9,8 +9,8 @@ const [RUNNER, VAN_LEAD] = [1, 2];
 const getInstant = (minute) => RACE_START + minute * MINUTE_MS;
 
 /** Each leg takes 39:28. `taps` holds the exchange and minute of each tap that a teammate has made. */
-async function openRecorder({ person = VAN_LEAD, minute = 40, taps = [], services } = {}) {
-  const fixture = createTestTeam({ people: 4, legs: 12 });
+async function openRecorder({ person = VAN_LEAD, minute = 40, legs = 12, taps = [], services } = {}) {
+  const fixture = createTestTeam({ people: 4, legs });
   for (const [exchangeNumber, tapMinute] of taps)
     fixture.signer.sign([fixture.record(exchangeNumber, getInstant(tapMinute))], fixture.credentials[3]);
   await fixture.clock.advance(minute * MINUTE_MS);
@@ -26,6 +26,12 @@ describe('recording', () => {
     await press('Handoff now');
     expect(phone.team.handoffs[1]).toMatchObject({ kind: 'tap', at: getInstant(40) });
     expect(screen.getByText('Exchange 1 recorded at 06:40:00')).toBeTruthy();
+  });
+
+  test('a runner with two legs in a row is named once', async () => {
+    await openRecorder({ legs: [{ runner: 0 }, { runner: 0 }] });
+    expect(screen.getByText('Comes in and runs on')).toBeTruthy();
+    expect(screen.queryByText('Going out')).toBeNull();
   });
 
   test('Undo still works after the recorder is closed', async () => {
@@ -87,6 +93,15 @@ describe('fixing a time', () => {
     await press('Heard by phone or radio');
     await press('Save');
     expect(phone.team.handoffs[1]).toMatchObject({ kind: 'heard', at: getInstant(38) });
+  });
+
+  test('a record from a clock that is a day fast is corrected to the same time on the right day', async () => {
+    const phone = await openRecorder({ minute: 45, taps: [[1, 40 + 24 * 60]] });
+    await press('Previous exchange');
+    await press('Fix a time');
+    await enterText('Time', '06:40:00');
+    await press('Save');
+    expect(phone.team.handoffs[1].at).toBe(getInstant(40));
   });
 
   test('a time before the start is questioned', async () => {

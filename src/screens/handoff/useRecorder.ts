@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rowId } from '@shared/ids';
-import type { Handoff } from '@/domain/entities';
+import type { Handoff, Team } from '@/domain/entities';
 import {
   deleteRecordPatch,
   isWithdrawn,
@@ -16,8 +16,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
+import { clampFutureRecords } from '@/raceDay';
 import { buildEstimatePatches } from '@/raceDay/estimates';
-import { checkRecordTime, rankExchanges, type RecordWarning } from '@/raceDay/recordChecks';
+import { checkRecordTime, type RecordWarning } from '@/raceDay/recordChecks';
 import { haptics } from '@/services/device/haptics';
 import { NOTICE_DURATION_MS } from '@/store/noticeStore';
 import { useShownExchange } from './useShownExchange';
@@ -29,8 +30,8 @@ interface TapState {
   /** The undo period starts once any question is answered. */
   step: 'askToEstimate' | 'askExchange' | 'undoable' | 'settled';
   warning: RecordWarning | null;
-  /** The exchanges that the tap could belong to, the best fit first. */
-  candidates: number[];
+  /** The team without the tap, against which its time is judged. */
+  teamBefore: Team;
 }
 
 export type Tap = TapState & { record: Handoff };
@@ -69,11 +70,12 @@ export function useRecorder(initialExchange: number | undefined) {
       return;
     }
     haptics.success();
+    const teamBefore = clampFutureRecords(team, at);
     setTapState({
       recordId: rowId(saved.change),
       step: getFirstStep(number),
-      warning: checkRecordTime(team, number, at),
-      candidates: rankExchanges(team, at),
+      warning: checkRecordTime(teamBefore, number, at),
+      teamBefore,
     });
   }
 

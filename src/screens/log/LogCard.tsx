@@ -4,8 +4,11 @@ import type { Handoff } from '@/domain/entities';
 import type { LogEntry } from '@/domain/raceLog';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
 import { describeAuthor, describeChange } from '@/i18n/describeChange';
+import { MINUTE_MS } from '@/lib/time';
+import { isFutureTime } from '@/raceDay/futureRecords';
 import type { Tone } from '@/theme';
 
 const kindTones = { tap: 'primary', estimate: 'accent', correction: 'info', heard: 'info' } satisfies Record<
@@ -21,6 +24,7 @@ function RecordSummary({ record }: { record: Handoff }) {
   const format = useFormat();
   const { title, runners } = useExchangeText(record.exchangeNumber);
   const { recordStatus } = record;
+  const isInFuture = isFutureTime(record.at, useNow(MINUTE_MS));
   return (
     <>
       <Row wrap justify="space-between">
@@ -32,6 +36,7 @@ function RecordSummary({ record }: { record: Handoff }) {
               tone={recordStatus === 'deleted' ? 'error' : 'warning'}
             />
           )}
+          {recordStatus === 'winner' && isInFuture && <Tag label={t('log.inFuture')} tone="warning" />}
         </Row>
         <Text variant="subheading" tone={toneOf(record)}>
           {format.clock(record.at, { seconds: true, weekday: true })}

@@ -14,7 +14,7 @@ export const varianceTone = (sec: number): Tone =>
 
 export const againstText = (sec: number, format: Format): string =>
   i18n.t(`results.against.${Math.round(sec) === 0 ? 'level' : sec > 0 ? 'slower' : 'faster'}`, {
-    time: format.duration(sec),
+    time: format.elapsed(Math.round(Math.abs(sec))),
   });
 
 /** "8.0 km · +100 −40 m". */

@@ -7,7 +7,7 @@ import { deleteRecordPatch, listRecordsOfSameHandoff, moveRecordPatch, orderClas
 import { useFormat } from '@/hooks/useFormat';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { exchangeText } from '@/i18n/exchange';
-import { rankExchanges } from '@/raceDay/recordChecks';
+import { findBestExchange } from '@/raceDay/recordChecks';
 import { clashText } from '../../incidents/clashText';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
 import { useIncidentTeam, usePreview } from '../../incidents/useIncidentTeam';
@@ -34,7 +34,7 @@ export function MoveForm({ exchangeNumber, records, initialRecord, onDone, child
   const selected = records.filter(({ id }) => selectedIds.includes(id));
   const { at } = selected[0] ?? initialRecord;
   const teamWithout = usePreview(selected.map(({ id }) => deleteRecordPatch(id)));
-  const target = selectedTarget ?? rankExchanges(teamWithout, at)[0] ?? exchangeNumber;
+  const target = selectedTarget ?? findBestExchange(teamWithout, at) ?? exchangeNumber;
   const isMoved = target !== exchangeNumber;
   const toggleRecord = (id: string, isSelected: boolean) =>
     setSelectedIds(isSelected ? [...selectedIds, id] : selectedIds.filter((other) => other !== id));

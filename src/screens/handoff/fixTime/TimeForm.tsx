@@ -13,12 +13,14 @@ import { i18n } from '@/i18n';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { MINUTE_MS } from '@/lib/time';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
 import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
 import { usePlausibility } from './usePlausibility';
 
 const OFFSETS_MIN = [1, 2, 3, 5, 10];
+/** A record further than this from the projection is no basis for a correction: its day or am/pm may be wrong. */
+const MAX_REUSABLE_OFFSET_MS = 6 * HOUR_MS;
 
 interface Props {
   exchangeNumber: number;
@@ -52,9 +54,11 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
   const openedAt = useOpenedAt();
   const { referenceAt, confirmTime } = usePlausibility(exchangeNumber);
   const handoff = realHandoff(team, exchangeNumber);
+  const recordedAt =
+    handoff && Math.abs(handoff.at - referenceAt) <= MAX_REUSABLE_OFFSET_MS ? handoff.at : undefined;
   const schema = createSchema(team, exchangeNumber, format);
   const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
-    at: handoff?.at ?? pressedAt,
+    at: recordedAt ?? pressedAt,
   });
   const at = useWatch({ control, name: 'at' });
 
@@ -64,8 +68,8 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
   const kind = canBeHeard && isHeard ? 'heard' : 'correction';
 
   const shortcuts = OFFSETS_MIN.map((minutes) => ({
-    value: (handoff?.at ?? pressedAt ?? openedAt) - minutes * MINUTE_MS,
-    label: t(handoff ? 'handoff.fix.earlier' : 'format.ago', { span: format.span(minutes * 60) }),
+    value: (recordedAt ?? pressedAt ?? openedAt) - minutes * MINUTE_MS,
+    label: t(recordedAt ? 'handoff.fix.earlier' : 'format.ago', { span: format.span(minutes * 60) }),
   }));
   const submit = (save: () => Promise<void>) =>
     handleSubmit(async (values) => (await confirmTime(values.at)) && save());
