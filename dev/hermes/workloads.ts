@@ -3,7 +3,7 @@ import { base64 } from '@scure/base';
 import { blankPreferences, createBlankMember } from '@/domain/blanks';
 import type { Member } from '@/domain/entities';
 import { readGpx } from '@/domain/course/gpx/readGpx';
-import { recordPatch } from '@/domain/handoffs';
+import { buildRecordPatch } from '@/domain/handoffs';
 import { toSlot } from '@/domain/roster/rotation';
 import { projectTeam } from '@/projection';
 import { suggestOrder } from '@/projection/runningOrder/suggest';
@@ -86,7 +86,7 @@ export const workloads = {
     const replica = await openTeam();
     return measure(async () => {
       await runTimers();
-      await replica.commit([recordPatch(replica.team, replica.team.legs.length, input.now, 'tap')]);
+      await replica.commit([buildRecordPatch(replica.team, replica.team.legs.length, input.now, 'tap')]);
     });
   },
 

@@ -8,7 +8,7 @@ import { createTestTeam } from '@dev/testing/testTeam';
 import { testWithData } from '@dev/testing/testWithData';
 import { movePatches } from '@/domain/course/order';
 import { listExchanges } from '@/domain/exchange';
-import { recordPatch } from '@/domain/handoffs';
+import { buildRecordPatch } from '@/domain/handoffs';
 import {
   adjustPatches,
   buildLegStartPatches,
@@ -122,8 +122,8 @@ describe('on random plans, incidents, taps and instants', () => {
   const USUAL_LEG_MIN = 55;
 
   const actions = {
-    tap: (team, { leg, at }) => (leg.skipped ? [] : [recordPatch(team, leg.number, at, 'tap')]),
-    start: (team, { minutes }) => [recordPatch(team, 0, atMinute(minutes), 'tap')],
+    tap: (team, { leg, at }) => (leg.skipped ? [] : [buildRecordPatch(team, leg.number, at, 'tap')]),
+    start: (team, { minutes }) => [buildRecordPatch(team, 0, atMinute(minutes), 'tap')],
     delay: (_, { minutes }) => [buildStartDelayPatch(atMinute(minutes))],
     hold: (_, { leg, at }) => buildLegStartPatches(leg, { holdEndsAt: at }),
     restart: (_, { leg, at }) => buildLegStartPatches(leg, { leftAt: at }),
@@ -275,7 +275,7 @@ testWithData('on Hood to Coast with every kind of incident, each van is sent to 
       stop: { exchange: { number } },
     });
     expect(getRecorderTarget(team, plan.van, now)).toBe(number);
-    team = savePatches(fixture, [recordPatch(team, number, now, 'tap')]);
+    team = savePatches(fixture, [buildRecordPatch(team, number, now, 'tap')]);
   }
   expect(getRaceStatus(team, now)).toBe('finished');
 });

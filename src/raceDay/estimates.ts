@@ -1,6 +1,6 @@
 // Times for the exchanges that were missed before a recorded one.
 import type { Patch, Team } from '@/domain/entities';
-import { missingBefore, recordPatch } from '@/domain/handoffs';
+import { listMissingExchanges, buildRecordPatch } from '@/domain/handoffs';
 import { SECOND_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 
@@ -18,7 +18,7 @@ function getLegWeights(team: Team, legNumbers: readonly number[]): number[] {
 
 /** Each missing exchange at its best arrival, unless that is out of order; then the time is spread in proportion. */
 export function estimateMissingTimes(team: Team, exchangeNumber: number): Estimate[] {
-  const missing = missingBefore(team, exchangeNumber);
+  const missing = listMissingExchanges(team, exchangeNumber);
   const endAt = team.handoffs[exchangeNumber]?.at;
   if (missing.length === 0 || endAt === undefined) return [];
   const projection = projectTeam(team);
@@ -46,7 +46,7 @@ export function estimateMissingTimes(team: Team, exchangeNumber: number): Estima
 export function buildEstimatePatches(team: Team, exchangeNumber: number): Patch[] {
   const sourceId = team.handoffs[exchangeNumber]?.id;
   return estimateMissingTimes(team, exchangeNumber).map((estimate, index) => {
-    const patch = recordPatch(team, estimate.exchangeNumber, estimate.at, 'estimate', index);
+    const patch = buildRecordPatch(team, estimate.exchangeNumber, estimate.at, 'estimate', index);
     return { ...patch, set: { ...patch.set, sourceId } };
   });
 }

@@ -1,6 +1,6 @@
 // Whether a time is plausible at an exchange, and which exchange it fits best.
 import type { Team, Van } from '@/domain/entities';
-import { orderClash, recordableExchanges } from '@/domain/handoffs';
+import { findOrderConflict, listRecordableExchanges } from '@/domain/handoffs';
 import { getRaceStartAt, latestRealHandoff, realHandoff } from '@/domain/race';
 import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
@@ -38,7 +38,9 @@ export const sortByProximity = (team: Team, exchangeNumbers: readonly number[], 
 
 /** The nearest exchange at which `at` would be in order. `team` must not contain the record in question. */
 export const findBestExchange = (team: Team, at: number): number | undefined =>
-  sortByProximity(team, recordableExchanges(team), at).find((number) => !orderClash(team, number, at));
+  sortByProximity(team, listRecordableExchanges(team), at).find(
+    (number) => !findOrderConflict(team, number, at),
+  );
 
 /** The last recorded exchange or the recorder's target, whichever is nearer to `now`. */
 export function getNearestExchange(team: Team, van: Van, now: number): number {
@@ -67,7 +69,7 @@ function isPlausible(team: Team, exchangeNumber: number, at: number, isBestFit: 
 /** Why `at` may be wrong at `exchangeNumber`, or null. `team` must not contain the record in question. */
 export function checkRecordTime(team: Team, exchangeNumber: number, at: number): RecordWarning | null {
   const offsetMs = getOffsetMs(team, exchangeNumber, at) ?? 0;
-  if (orderClash(team, exchangeNumber, at)) return { kind: 'outOfOrder', offsetMs };
+  if (findOrderConflict(team, exchangeNumber, at)) return { kind: 'outOfOrder', offsetMs };
   if (exchangeNumber > 0 && at < getRaceStartAt(team)) return { kind: 'beforeStart', offsetMs };
   const isBestFit = findBestExchange(team, at) === exchangeNumber;
   const isRecorded = realHandoff(team, exchangeNumber) !== null;

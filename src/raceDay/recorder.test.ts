@@ -1,4 +1,4 @@
-import { missingBefore, orderClash } from '@/domain/handoffs';
+import { listMissingExchanges, findOrderConflict } from '@/domain/handoffs';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { estimateMissingTimes } from './estimates';
@@ -153,14 +153,14 @@ describe('estimates', () => {
   });
 
   test('are not asked for at the start or for a skipped leg', () => {
-    expect(missingBefore(buildTeam({}, { legs: [{ skipped: true }, {}] }), 2)).toEqual([]);
+    expect(listMissingExchanges(buildTeam({}, { legs: [{ skipped: true }, {}] }), 2)).toEqual([]);
   });
 });
 
 test('a correction keeps the exchanges in order, except across a restart', () => {
   const taps = { 1: 1, 3: 3 };
   const clashes = (team) =>
-    [0.9, 2, 3.1].map((legs) => orderClash(team, 2, getInstant(legs))?.exchangeNumber);
+    [0.9, 2, 3.1].map((legs) => findOrderConflict(team, 2, getInstant(legs))?.exchangeNumber);
   expect(clashes(buildTeam(taps))).toEqual([1, undefined, 3]);
   expect(clashes(buildTeam(taps, { legs: [{}, {}, { leftAt: getInstant(2) }] }))).toEqual([
     1,

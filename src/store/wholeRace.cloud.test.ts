@@ -1,5 +1,5 @@
 // A real team's 36 legs on twelve phones: the app's stores, the simulated radio and the real local Supabase.
-import { recordPatch, rivalTap } from '@/domain/handoffs';
+import { buildRecordPatch, findRivalTap } from '@/domain/handoffs';
 import { buildCoverPatches, shareOut } from '@/domain/incidents/runnerOut';
 import { getRaceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
@@ -76,7 +76,7 @@ describeWithSupabase('a whole race', () => {
       async function tap(person, exchange) {
         const phone = phones[person];
         expect(
-          await phone.save([recordPatch(phone.team, exchange, phone.host.clock.now(), 'tap')]),
+          await phone.save([buildRecordPatch(phone.team, exchange, phone.host.clock.now(), 'tap')]),
         ).toBeTruthy();
         await phone.save(buildEstimatePatches(phone.team, exchange));
       }
@@ -126,7 +126,7 @@ describeWithSupabase('a whole race', () => {
         if (exchange === 22) {
           const { team, save } = phones[LEAD];
           expect(team.handoffs[22].at).toBe(trueTimes[22] - 10 * MINUTE_MS);
-          await save([recordPatch(team, 22, rivalTap(team, 22).at, 'correction')]);
+          await save([buildRecordPatch(team, 22, findRivalTap(team, 22).at, 'correction')]);
           await wait(5);
         }
       }

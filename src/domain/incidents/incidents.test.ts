@@ -6,7 +6,7 @@ import { getWorkload } from '@/projection/workload';
 import { getEffect } from '@/raceDay/effect';
 import { previewTeam } from '@/sync/preview';
 import { buildUndoPatches } from '@/sync/revert';
-import { recordPatch } from '../handoffs';
+import { buildRecordPatch } from '../handoffs';
 import { getRotation } from '../roster/rotation';
 import {
   listAdjustments,
@@ -157,7 +157,7 @@ describe('the effect', () => {
     const skip = buildSkipPatches(team.legs[19], after(19.75));
     expect(effect(skip).next.to).toBeCloseTo(after(20.75), -1);
     const skipped = apply(team, skip);
-    expect(effect([recordPatch(skipped, 21, after(21), 'tap')], skipped).forms).toEqual([]);
+    expect(effect([buildRecordPatch(skipped, 21, after(21), 'tap')], skipped).forms).toEqual([]);
     expect(apply(skipped, buildClearPatches(skipped.legs[19], 'skipped')).legs).toEqual(team.legs);
   });
 
@@ -188,7 +188,9 @@ describe('the effect', () => {
   test('of a start that is put back is a race timed from then, though nobody records the start', () => {
     const delayedStart = apply(raceAt(0), buildRaceStartPatches(raceAt(0), after(1), true));
     expect(projectTeam(delayedStart).startAt).toBe(after(1));
-    expect(getResults(apply(delayedStart, [recordPatch(delayedStart, 1, after(2), 'tap')]))).toMatchObject({
+    expect(
+      getResults(apply(delayedStart, [buildRecordPatch(delayedStart, 1, after(2), 'tap')])),
+    ).toMatchObject({
       elapsedSec: 2368,
       planVarianceSec: expect.closeTo(0),
     });
@@ -203,7 +205,7 @@ describe('the effect', () => {
   });
 
   test('of a late start is on the first runner’s form', () => {
-    const { forms } = effect([recordPatch(team, 0, after(0.1), 'correction')], raceAt(1));
+    const { forms } = effect([buildRecordPatch(team, 0, after(0.1), 'correction')], raceAt(1));
     expect(forms).toMatchObject([{ member: { name: 'Runner 1' }, to: expect.closeTo(0.9) }]);
   });
 });

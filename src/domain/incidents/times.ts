@@ -1,7 +1,7 @@
 // Correcting the team's start.
 import { ONLY_ROW } from '@shared/ids';
 import type { Patch, Team } from '../entities';
-import { recordPatch } from '../handoffs';
+import { buildRecordPatch } from '../handoffs';
 
 export const buildStartDelayPatch = (delayedStartAt: number | null): Patch => ({
   table: 'race',
@@ -11,5 +11,5 @@ export const buildStartDelayPatch = (delayedStartAt: number | null): Patch => ({
 
 /** If `isInFuture`, delays the start until `at`. Otherwise records `at` as the start, which beats any delay. */
 export const buildRaceStartPatches = (team: Team, at: number, isInFuture: boolean): Patch[] => [
-  isInFuture ? buildStartDelayPatch(at) : recordPatch(team, 0, at, 'correction'),
+  isInFuture ? buildStartDelayPatch(at) : buildRecordPatch(team, 0, at, 'correction'),
 ];

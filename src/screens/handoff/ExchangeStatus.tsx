@@ -1,7 +1,7 @@
 // When the exchange shown is due or was recorded, and anything about it that needs the user's attention.
 import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '@/components/ui';
-import { missingBefore } from '@/domain/handoffs';
+import { listMissingExchanges } from '@/domain/handoffs';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
@@ -19,7 +19,7 @@ export function ExchangeStatus({ exchangeNumber, isTarget }: { exchangeNumber: n
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const handoff = team.handoffs[exchangeNumber];
-  const [firstMissing] = missingBefore(team, exchangeNumber);
+  const [firstMissing] = listMissingExchanges(team, exchangeNumber);
   const dueText = t(exchangeNumber === 0 ? 'handoff.planned' : 'handoff.expected', {
     time: format.clock(getExpectedAt(clampFutureRecords(team, now), exchangeNumber), { weekday: true }),
   });

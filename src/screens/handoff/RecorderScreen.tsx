@@ -7,7 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { HandoffButton } from '@/components/handoff/HandoffButton';
 import { Button, EmptyState, IconButton, InlineNotices, LightStatusBar, Row } from '@/components/ui';
-import { recordableExchanges, rivalTap } from '@/domain/handoffs';
+import { listRecordableExchanges, findRivalTap } from '@/domain/handoffs';
 import { finishNumber } from '@/domain/race';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { useStores } from '@/hooks/useStores';
@@ -38,7 +38,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
   const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   useStayAwake();
 
-  const exchanges = recordableExchanges(team);
+  const exchanges = listRecordableExchanges(team);
   const findNeighbor = (step: -1 | 1) =>
     step === 1
       ? exchanges.find((other) => other > exchangeNumber)
@@ -59,7 +59,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
     setLongPress({ exchangeNumber, at });
     openFixTime(exchangeNumber, at);
   }
-  const isCrowded = tap !== null || (canFix && !!rivalTap(team, exchangeNumber));
+  const isCrowded = tap !== null || (canFix && !!findRivalTap(team, exchangeNumber));
   const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { recordPatch, rivalTap } from '@/domain/handoffs';
+import { buildRecordPatch, findRivalTap } from '@/domain/handoffs';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
@@ -12,11 +12,11 @@ export function RivalTap({ exchangeNumber }: { exchangeNumber: number }) {
   const save = useSave();
   const format = useFormat();
   const { short: exchange } = useExchangeText(exchangeNumber);
-  const rival = useCan('correctTimes') ? rivalTap(team, exchangeNumber) : null;
+  const rival = useCan('correctTimes') ? findRivalTap(team, exchangeNumber) : null;
   if (!rival) return null;
   const words = { exchange, time: format.clock(rival.at, { seconds: true }) };
   const onPress = () =>
-    save([recordPatch(team, exchangeNumber, rival.at, 'correction')], t('handoff.fix.saved', words));
+    save([buildRecordPatch(team, exchangeNumber, rival.at, 'correction')], t('handoff.fix.saved', words));
   return (
     <Banner
       tone="warning"

@@ -4,7 +4,7 @@ import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exchangeOption } from '@/components/roster/options';
 import { Dialog, ListGroup, ListRow } from '@/components/ui';
-import { recordableExchanges } from '@/domain/handoffs';
+import { listRecordableExchanges } from '@/domain/handoffs';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
@@ -51,7 +51,7 @@ function useExchangeQuestion({ tap: { record, teamBefore }, recorder }: Props): 
   const team = useTeam();
   const { short: exchange } = useExchangeText(record.exchangeNumber);
   const [rowCount, setRowCount] = useState(SUGGESTION_COUNT);
-  const others = recordableExchanges(team).filter((number) => number !== record.exchangeNumber);
+  const others = listRecordableExchanges(team).filter((number) => number !== record.exchangeNumber);
   const options = sortByProximity(teamBefore, others, record.at)
     .slice(0, rowCount)
     .map((number) => exchangeOption(team, number));

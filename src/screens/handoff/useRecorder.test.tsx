@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 import { createTestTeam } from '@dev/testing/testTeam';
-import { deleteRecordPatch } from '@/domain/handoffs';
+import { buildDeleteRecordPatch } from '@/domain/handoffs';
 import { StoresContext } from '@/hooks/useStores';
 import { TeamContext } from '@/hooks/useTeam';
 import { i18n } from '@/i18n';
@@ -85,7 +85,7 @@ test('an undo that is still being saved when its five seconds end returns to the
 test('a tap that is deleted elsewhere no longer reads as recorded', async () => {
   const { phone, result, tap } = await renderRecorder(CAPTAIN);
   await tap();
-  await act(() => phone.save([deleteRecordPatch(phone.team.handoffs[1].id)]));
+  await act(() => phone.save([buildDeleteRecordPatch(phone.team.handoffs[1].id)]));
   expect([result.current.tap, phone.noticeTexts()]).toEqual([null, []]);
 });
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { rowId } from '@shared/ids';
 import type { Handoff, Team } from '@/domain/entities';
 import {
-  deleteRecordPatch,
+  buildDeleteRecordPatch,
   isWithdrawn,
   listRecordsOfSameHandoff,
-  missingBefore,
-  moveRecordPatch,
-  recordPatch,
+  listMissingExchanges,
+  buildMoveRecordPatch,
+  buildRecordPatch,
 } from '@/domain/handoffs';
 import { canWrite } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
@@ -55,7 +55,7 @@ export function useRecorder(initialExchange: number | undefined) {
   const updateTap = (values: Partial<TapState>) =>
     setTapState((current) => current && { ...current, ...values });
   const getFirstStep = (number: number) =>
-    missingBefore(teamStore.getState().team, number).length > 0 ? 'askToEstimate' : 'undoable';
+    listMissingExchanges(teamStore.getState().team, number).length > 0 ? 'askToEstimate' : 'undoable';
 
   // The missing times can also arrive from the other van while the question is open.
   if (tap?.step === 'askToEstimate' && getFirstStep(tap.record.exchangeNumber) === 'undoable')
@@ -64,7 +64,7 @@ export function useRecorder(initialExchange: number | undefined) {
   async function recordTap(at = clock.now(), number = exchangeNumber) {
     if (Math.abs(at - lastPressAt.current) < DOUBLE_TAP_MS) return;
     lastPressAt.current = at;
-    const saved = await save([recordPatch(team, number, at, 'tap')]);
+    const saved = await save([buildRecordPatch(team, number, at, 'tap')]);
     if (!saved || !saved.change) {
       lastPressAt.current = -Infinity;
       return;
@@ -82,14 +82,14 @@ export function useRecorder(initialExchange: number | undefined) {
   async function undoTap() {
     if (!record) return;
     lastPressAt.current = -Infinity;
-    await save([deleteRecordPatch(record.id)]);
+    await save([buildDeleteRecordPatch(record.id)]);
   }
 
   /** Moving the tap to its own exchange confirms it there. */
   async function moveTap(number: number) {
     if (!record) return;
     const patches = listRecordsOfSameHandoff(team, record)
-      .map(({ id }) => moveRecordPatch(team, id, number))
+      .map(({ id }) => buildMoveRecordPatch(team, id, number))
       .filter((patch) => canWrite(team, me, patch));
     if (number !== record.exchangeNumber && !(await save(patches))) return;
     selectExchange(number, record.at);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { orderClash } from '@/domain/handoffs';
+import { findOrderConflict } from '@/domain/handoffs';
 import { buildRaceStartPatches } from '@/domain/incidents/times';
 import { latestRealHandoff, realHandoff, getPlannedStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
@@ -24,7 +24,7 @@ export function LateStartScreen() {
       problem:
         isInFuture && latestRealHandoff(team)
           ? t('incidents.LateStart.future')
-          : clashText(team, orderClash(teamWithoutOverride, 0, at), format),
+          : clashText(team, findOrderConflict(teamWithoutOverride, 0, at), format),
       doneText: t('incidents.LateStart.done', { time: format.clock(at, { weekday: true }) }),
     };
   }

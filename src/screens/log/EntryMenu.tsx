@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type IconName, PickerSheet } from '@/components/ui';
 import type { Handoff } from '@/domain/entities';
-import { deleteRecordPatch, isWithdrawn } from '@/domain/handoffs';
+import { buildDeleteRecordPatch, isWithdrawn } from '@/domain/handoffs';
 import type { LogEntry } from '@/domain/raceLog';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
@@ -37,7 +37,7 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
       },
     ];
     if (!isWithdrawn({ recordStatus })) {
-      const run = () => save([deleteRecordPatch(id)], t('log.actions.deleted'));
+      const run = () => save([buildDeleteRecordPatch(id)], t('log.actions.deleted'));
       items.push({ label: t('log.actions.delete'), icon: 'trash-can-outline', tone: 'error', run });
     }
     if (recordStatus === 'deleted' && kind !== 'estimate') {

@@ -1,7 +1,7 @@
 import { rowId } from '@shared/ids';
 import { into } from '@dev/testing/teamAfter';
 import { createTestTeam } from '@dev/testing/testTeam';
-import { buildReopenPatches, deleteRecordPatch, moveRecordPatch } from '@/domain/handoffs';
+import { buildReopenPatches, buildDeleteRecordPatch, buildMoveRecordPatch } from '@/domain/handoffs';
 
 describe('a reopening', () => {
   async function reopenApartFromSecondTap() {
@@ -37,13 +37,13 @@ describe('estimates', () => {
       signer.sign([{ ...estimate, set: { ...estimate.set, sourceId } }]);
     }
     const listKinds = () => derive().handoffs.flatMap((handoff) => handoff?.kind ?? []);
-    const moveTap = (number) => signer.sign([moveRecordPatch(derive(), sourceId, number)]);
+    const moveTap = (number) => signer.sign([buildMoveRecordPatch(derive(), sourceId, number)]);
     return { signer, sourceId, listKinds, moveTap };
   }
 
   test('expire when their tap is deleted', () => {
     const { signer, sourceId, listKinds } = recordTapWithEstimates();
-    signer.sign([deleteRecordPatch(sourceId)]);
+    signer.sign([buildDeleteRecordPatch(sourceId)]);
     expect(listKinds()).toEqual([]);
   });
 

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { newRow, rowId } from '@shared/ids';
-import { deleteRecordPatch, moveRecordPatch, buildReopenPatches, rivalTap } from '@/domain/handoffs';
+import {
+  buildDeleteRecordPatch,
+  buildMoveRecordPatch,
+  buildReopenPatches,
+  findRivalTap,
+} from '@/domain/handoffs';
 import { getRaceStatus } from '@/domain/race';
 import { buildUndoPatches } from '../revert';
 import { seeded } from '@dev/testing/seeded';
@@ -27,8 +32,8 @@ describe('handoffs', () => {
     as(RUNNER, record(3, at(40)));
     const first = as(OTHER, record(3, at(5)));
     expect(standings()).toEqual(['duplicate', 'winner']);
-    expect(rivalTap(derive(), 3)).toBeNull();
-    as(OTHER, deleteRecordPatch(rowId(first)));
+    expect(findRivalTap(derive(), 3)).toBeNull();
+    as(OTHER, buildDeleteRecordPatch(rowId(first)));
     expect(standings()).toEqual(['winner', 'deleted']);
   });
 
@@ -36,7 +41,7 @@ describe('handoffs', () => {
     const { as, record, derive } = setUp();
     as(RUNNER, record(1, at(10)));
     as(OTHER, record(1, at(131)));
-    expect(rivalTap(derive(), 1).at).toBe(at(131));
+    expect(findRivalTap(derive(), 1).at).toBe(at(131));
   });
 
   test('the latest correction beats a tap, a tap a time heard, and that an estimate', () => {
@@ -60,7 +65,7 @@ describe('handoffs', () => {
     expect([status(), getRaceStatus(derive(), at(0))]).toEqual(['planning', 'live']);
     const stray = as(RUNNER, record(1, at(-700)));
     expect(status()).toBe('live');
-    as(RUNNER, deleteRecordPatch(rowId(stray)));
+    as(RUNNER, buildDeleteRecordPatch(rowId(stray)));
     as(RUNNER, record(4, at(50), 'estimate'));
     expect(status()).toBe('planning');
     as(RUNNER, record(4, at(100)));
@@ -115,10 +120,10 @@ describe('roles', () => {
     as(RUNNER, member(RUNNER, { role: 'captain' }));
     as(RUNNER, { table: 'fitness', id: idOf(OTHER), set: effort });
     as(RUNNER, record(1, at(1), 'correction'));
-    as(RUNNER, deleteRecordPatch(tap));
-    as(RUNNER, moveRecordPatch(before, tap, 2));
+    as(RUNNER, buildDeleteRecordPatch(tap));
+    as(RUNNER, buildMoveRecordPatch(before, tap, 2));
     as(RUNNER, record(2, at(9)), leg(2, { skipped: true }));
-    as(LEAD, deleteRecordPatch(tap));
+    as(LEAD, buildDeleteRecordPatch(tap));
     as(CAPTAIN, { table: 'devices', id: '2', set: { revoked: true } });
     expect(derive()).toEqual(before);
   });
@@ -170,7 +175,7 @@ describe('properties', () => {
       leg(number, { skipped: true, leftAt: at(random.below(999)) }),
       member(1 + random.below(3), { role: random.pick(['runner', 'vanLead', 'captain']), van: 2 }),
       record(number, at(random.below(5)), random.pick(['tap', 'tap', 'estimate', 'correction'])),
-      records.length > 0 ? deleteRecordPatch(random.pick(records).id) : record(0, at(1)),
+      records.length > 0 ? buildDeleteRecordPatch(random.pick(records).id) : record(0, at(1)),
     ]);
   }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { ONLY_ROW, rowId } from '@shared/ids';
 import { seeded } from '@dev/testing/seeded';
 import { bootPhone, createTestTeam } from '@dev/testing/testTeam';
-import { buildReopenPatches, deleteRecordPatch, moveRecordPatch } from '@/domain/handoffs';
+import { buildReopenPatches, buildDeleteRecordPatch, buildMoveRecordPatch } from '@/domain/handoffs';
 import { MINUTE_MS } from '@/lib/time';
 import { listVanStops } from '@/raceDay';
 import { encodeCopies, isCopy } from '../merge/summaries';
@@ -81,7 +81,7 @@ describe('an update', () => {
     const { runner, receiver, saveInVan, tapExchange, sendUpdate } = await createVans();
     const tap = await tapExchange(1);
     await sendUpdate(runner);
-    await saveInVan(runner, deleteRecordPatch(rowId(tap)));
+    await saveInVan(runner, buildDeleteRecordPatch(rowId(tap)));
     await sendUpdate(runner);
     expect(receiver.team.handoffs[1]).toBeNull();
   });
@@ -236,8 +236,8 @@ test('after any incidents, the latest update alone gives the other van the sende
       () => [editLeg(pickLeg(), { runnerId: pickMemberId() })],
       () => [editLeg(pickLeg(), { paceSecPerKm: 500, van2DriveMin: 45 })],
       () => [fixture.record(pickLeg(), clock.now(), 'correction')],
-      () => [deleteRecordPatch(pickRecordId())],
-      () => [moveRecordPatch(captain.team, pickRecordId(), pickLeg())],
+      () => [buildDeleteRecordPatch(pickRecordId())],
+      () => [buildMoveRecordPatch(captain.team, pickRecordId(), pickLeg())],
       () => buildReopenPatches(captain.team, clock.now()),
       () => [{ table: 'race', id: ONLY_ROW, set: { delayedStartAt: clock.now() } }],
       () => [{ table: 'fitness', id: pickMemberId(), set: effort }],

@@ -1,5 +1,5 @@
 import { exchangeOption } from '@/components/roster/options';
-import { recordableExchanges } from '@/domain/handoffs';
+import { listRecordableExchanges } from '@/domain/handoffs';
 import { useTeam } from '@/hooks/useTeam';
 import { PickField } from '../../incidents/PickField';
 
@@ -14,6 +14,6 @@ interface Props {
 export function ExchangeField({ near, ...field }: Props) {
   const team = useTeam();
   const isEarlier = (number: number) => Number(number < near - 2);
-  const numbers = recordableExchanges(team).sort((a, b) => isEarlier(a) - isEarlier(b) || a - b);
+  const numbers = listRecordableExchanges(team).sort((a, b) => isEarlier(a) - isEarlier(b) || a - b);
   return <PickField options={numbers.map((number) => exchangeOption(team, number))} {...field} />;
 }

@@ -3,7 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, ListGroup, ListRow, SwitchRow } from '@/components/ui';
 import type { Handoff } from '@/domain/entities';
-import { deleteRecordPatch, listRecordsOfSameHandoff, moveRecordPatch, orderClash } from '@/domain/handoffs';
+import {
+  buildDeleteRecordPatch,
+  listRecordsOfSameHandoff,
+  buildMoveRecordPatch,
+  findOrderConflict,
+} from '@/domain/handoffs';
 import { useFormat } from '@/hooks/useFormat';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { exchangeText } from '@/i18n/exchange';
@@ -33,7 +38,7 @@ export function MoveForm({ exchangeNumber, records, initialRecord, onDone, child
 
   const selected = records.filter(({ id }) => selectedIds.includes(id));
   const { at } = selected[0] ?? initialRecord;
-  const teamWithout = usePreview(selected.map(({ id }) => deleteRecordPatch(id)));
+  const teamWithout = usePreview(selected.map(({ id }) => buildDeleteRecordPatch(id)));
   const target = selectedTarget ?? findBestExchange(teamWithout, at) ?? exchangeNumber;
   const isMoved = target !== exchangeNumber;
   const toggleRecord = (id: string, isSelected: boolean) =>
@@ -42,8 +47,8 @@ export function MoveForm({ exchangeNumber, records, initialRecord, onDone, child
   return (
     <IncidentFrame
       incident="FixTime"
-      patches={isMoved ? selected.map(({ id }) => moveRecordPatch(team, id, target)) : []}
-      problem={isMoved ? clashText(team, orderClash(teamWithout, target, at), format) : null}
+      patches={isMoved ? selected.map(({ id }) => buildMoveRecordPatch(team, id, target)) : []}
+      problem={isMoved ? clashText(team, findOrderConflict(teamWithout, target, at), format) : null}
       doneText={t('handoff.fix.moved', { exchange: exchangeText(team, target).short })}
       onDone={onDone}
     >

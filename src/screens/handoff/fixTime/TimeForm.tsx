@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { FormClock, useSchemaForm } from '@/components/forms';
 import { FilterChips, ListGroup, SwitchRow, Text } from '@/components/ui';
 import type { Team } from '@/domain/entities';
-import { orderClash, recordPatch } from '@/domain/handoffs';
+import { findOrderConflict, buildRecordPatch } from '@/domain/handoffs';
 import { realHandoff } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { i18n } from '@/i18n';
@@ -33,7 +33,7 @@ interface Props {
 const createSchema = (team: Team, exchangeNumber: number, format: Format) =>
   z.object({
     at: z.number().superRefine((at, context) => {
-      const conflict = orderClash(team, exchangeNumber, at);
+      const conflict = findOrderConflict(team, exchangeNumber, at);
       if (!conflict) return;
       context.addIssue(
         i18n.t(
@@ -78,7 +78,7 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
     <IncidentFrame
       incident="FixTime"
       form={{ handleSubmit: submit, isDirty: formState.isDirty }}
-      patches={schema.safeParse({ at }).success ? [recordPatch(team, exchangeNumber, at, kind)] : []}
+      patches={schema.safeParse({ at }).success ? [buildRecordPatch(team, exchangeNumber, at, kind)] : []}
       doneText={t('handoff.fix.saved', {
         exchange: exchangeText(team, exchangeNumber).short,
         time: format.clock(at, { seconds: true, weekday: true }),
