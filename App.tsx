@@ -2,6 +2,7 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -31,9 +32,18 @@ function Content({ stores, error, isOpenElsewhere, onRetry }: AppRootProps) {
 
   if (error) return <CrashScreen error={error} onRetry={onRetry} />;
   if (!stores) return isOpenElsewhere && <OtherTabScreen />;
+
+  const { recordTouch } = stores.online;
+  /** Observes every touch without becoming its responder. */
+  function observeTouch(): boolean {
+    recordTouch();
+    return false;
+  }
   return (
     <StoresContext value={stores}>
-      <RootNavigator />
+      <View style={styles.root} onStartShouldSetResponderCapture={observeTouch}>
+        <RootNavigator />
+      </View>
       <NoticeHost />
     </StoresContext>
   );
@@ -73,3 +83,5 @@ export function createApp(services: Services) {
     return <AppRoot {...useLaunch()} onRetry={start} />;
   };
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -56,7 +56,11 @@ export async function startCloudPhone(
     ...host,
     clock: { ...host.clock, after: (ms, run) => host.clock.after(ms, () => isOn && run()) },
     cloud: {
-      ...createSupabaseServer(supabase.settings, host.storage, network.fetch),
+      ...createSupabaseServer(
+        supabase.settings,
+        { storage: host.storage, clock: network.clock },
+        network.fetch,
+      ),
       onNetworkChange: network.onChange,
     },
   });

@@ -1,7 +1,9 @@
 // A planned team on the real server, made as its members would make it: sign in, create, join.
-import type { HandoffKind, Leg, Patch, Race } from '@/domain/entities';
+import assert from 'node:assert/strict';
+import type { HandoffKind, Leg, Patch, Race, Team } from '@/domain/entities';
 import { newRow, ONLY_ROW } from '@shared/ids';
 import type { LocalSupabase } from '../supabase/connect';
+import { assertTablesMatchLog } from '../supabase/tablesMatchLog';
 import type { MemoryHost } from '../testing/memoryHost';
 import { createVirtualClock, type VirtualClock } from '../testing/virtualClock';
 import { type CloudPhone, freshHost, startCloudPhone, succeed } from './cloudPhone';
@@ -85,4 +87,15 @@ export async function createCloudTeam(supabase: LocalSupabase, plan: CloudPlan =
       set: { legId: legId(exchange), at, kind },
     }),
   };
+}
+
+/** Syncs every phone twice, and throws unless all are online and equal to the server. Resolves with that team. */
+export async function assertConverged(supabase: LocalSupabase, phones: readonly CloudPhone[]): Promise<Team> {
+  for (const phone of [...phones, ...phones]) await phone.sync();
+  const team = await assertTablesMatchLog(supabase.sql, phones[0]?.replica.credentials.teamId ?? '');
+  for (const phone of phones) {
+    assert.deepEqual(phone.team, team);
+    assert.deepEqual([phone.status().isOnline, phone.status().unsentCount], [true, 0]);
+  }
+  return team;
 }

@@ -1,7 +1,7 @@
 // A phone cut down to a key and a counter. Unlike the app it signs whatever it is told to, allowed or not.
 import { randomBytes } from 'node:crypto';
 import { base64 } from '@scure/base';
-import { type Registration, type NewPhone, type NewRace, PULL_PAGE_SIZE, selectChanges } from '@shared/api';
+import { type Registration, type NewPhone, type NewRace, MAX_PAGE_SIZE, selectChanges } from '@shared/api';
 import {
   type Change,
   type Draft,
@@ -46,7 +46,7 @@ async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Regi
     const { data: rows } = await selectChanges(account.client, teamId, position).throwOnError();
     putRows(log, rows);
     position = rows.at(-1)?.position ?? position;
-    if (rows.length === PULL_PAGE_SIZE) await pull();
+    if (rows.length === MAX_PAGE_SIZE) await pull();
     return deriveTeam(log.changes);
   }
 

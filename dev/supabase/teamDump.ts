@@ -33,3 +33,18 @@ export async function insertDump(sql: Sql | TransactionSql, dump: TeamDump): Pro
       insert into ${sql(table)} select * from jsonb_populate_recordset(null::${sql(table)}, ${sql.json(rows)})
       on conflict do nothing`;
 }
+
+/** Backs up one team. The function that it resolves with restores it, and deletes the accounts that joined since. */
+export async function backUpTeam(sql: Sql, teamId: string): Promise<() => Promise<void>> {
+  const dump = await dumpTeam(sql, teamId);
+  const [backup] = await sql`select now()::text as created_at`;
+  return async () => {
+    const userIds = await sql`select user_id from memberships where team_id = ${teamId}`.values();
+    await sql.begin(async (transaction) => {
+      await transaction`delete from teams where id = ${teamId}`;
+      await transaction`
+        delete from auth.users where id in ${sql(userIds.flat())} and created_at > ${backup?.created_at}::text::timestamptz`;
+      await insertDump(transaction, dump);
+    });
+  };
+}

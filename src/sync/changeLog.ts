@@ -9,6 +9,9 @@ export const getServerPatches = <T extends Table>(change: Change, table: T): Pat
     ? (change.patches.filter((patch) => patch.table === table) as Patch<T>[])
     : [];
 
+export const registersDevice = (change: Change, device: number): boolean =>
+  getServerPatches(change, 'devices').some(({ id, set }) => Number(id) === device && set.publicKey);
+
 export interface ReadonlyLog {
   /** In logical timestamp order, with or without effect. Tombstoned changes are excluded. */
   readonly changes: readonly Change[];

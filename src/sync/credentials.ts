@@ -3,6 +3,7 @@ import { base64 } from '@scure/base';
 import { z } from 'zod';
 import { changeId, originOf } from '@shared/ids';
 import type { Host } from '@/lib/ports';
+import { SaveError } from './drafting';
 import { teamPrefix, TEAMS_ROOT } from './logStorage';
 
 const bytes = z.codec(z.string(), z.custom<Uint8Array>(), {
@@ -35,8 +36,12 @@ export function createKeyring({
 }: Pick<Host, 'storage' | 'vault' | 'diagnostics'>) {
   return {
     async save(credentials: Credentials): Promise<void> {
-      await vault.set(getCredentialsKey(credentials.teamId), JSON.stringify(stored.encode(credentials)));
-      await storage.set([[getDeviceKey(credentials.teamId), String(credentials.device)]]);
+      try {
+        await vault.set(getCredentialsKey(credentials.teamId), JSON.stringify(stored.encode(credentials)));
+        await storage.set([[getDeviceKey(credentials.teamId), String(credentials.device)]]);
+      } catch (cause) {
+        throw new SaveError('storage', cause);
+      }
     },
 
     /**

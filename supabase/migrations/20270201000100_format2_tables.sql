@@ -99,25 +99,6 @@ insert into private.fields values
   ('preferences', 'avoidsDescents', 'avoids_descents',  'captain', true,  null),
   ('preferences', 'rideWithId',     'ride_with_id',     'captain', true,  null);
 
-create or replace function private.may_write(team uuid, row_id text default '') returns boolean
-language plpgsql stable security definer set search_path = '' as $$
-declare
-  patch jsonb := nullif(current_setting('legwork.patch', true), '');
-  author public.memberships;
-begin
-  select * into author from public.memberships where team_id = team and user_id = auth.uid() and not deleted;
-  if not found or patch->>'id' is distinct from row_id or author.role < private.least_role_for_values(patch) then
-    return false;
-  end if;
-  return not exists (
-    select from jsonb_object_keys(patch->'set') as written
-    left join private.fields on patch_table = patch->>'table' and field = written
-    where (
-      author.role >= least_role or author.van = or_van or (or_own and private.is_own(author, patch_table, row_id))
-    ) is not true
-  );
-end $$;
-
 revoke all on public.contacts, public.preferences from public, anon, authenticated, service_role;
 grant select, insert, update, delete on public.contacts, public.preferences to service_role;
 grant select, insert, update (phone, note, stamps) on public.contacts to authenticated;

@@ -128,53 +128,6 @@ language sql set search_path = '' as $$
     and (exchange_name, start_lat, start_lon) is distinct from (place_name, lat, lon)
 $$;
 
-create or replace function private.try_change(change public.changes, delivered jsonb) returns text
-language plpgsql set search_path = '' as $$
-declare
-  team uuid := change.team_id;
-  patches jsonb := delivered->'patches';
-  author public.memberships;
-begin
-  select memberships.* into author from public.devices
-  join public.memberships on memberships.team_id = team and id = member_id
-  where devices.team_id = team and number = change.device;
-
-  if delivered->>'fault' is not null then
-    return case delivered->>'fault' when 'invalid' then 'invalid' else 'notYet' end;
-  elsif exists (select from public.memberships where team_id = team and id = change.subject and erased) then
-    return 'erased';
-  elsif not author.deleted then
-    perform private.apply_as(author, change, patches);
-  elsif delivered->'isTapOrUndo' = 'true' then
-    -- The author may have no account left to write as.
-    perform private.apply_patch(change, patch) from jsonb_array_elements(patches) as patch;
-  else
-    return 'removed';
-  end if;
-
-  perform private.check_outcome(team, patches);
-  perform private.append(change);
-  if patches @> '[{"table": "members"}]' then
-    perform private.align_devices(team);
-  end if;
-  if delivered->'format' = '1' then
-    perform private.migrate_format1_places(team);
-  end if;
-  perform private.refresh_start_places(team);
-  return 'applied';
-exception
-  when raise_exception then return sqlerrm;
-  -- Every role may tap, so a tap that is turned away has met a missing grant, which the operator can mend.
-  when insufficient_privilege then return case when delivered->'isTapOrUndo' = 'true' then 'notYet' else 'role' end;
-  -- Bringing back a member who has since joined again, or an entry whose claimer has claimed another.
-  when unique_violation then return 'removed';
-  when data_exception or integrity_constraint_violation then return 'invalid';
-  when no_data_found then return 'notYet';
-  when others then
-    raise warning 'Change %.% of team % waits on a fault: %', change.device, change.seq, team, sqlerrm;
-    return 'notYet';
-end $$;
-
 revoke all on function
   private.is_reopened, private.list_exchanges, private.migrate_format1_places, private.refresh_start_places
 from public, anon, authenticated;

@@ -10,7 +10,7 @@ describeWithSupabase('creating and joining', () => {
   test('a new account has nothing, and then a team with its draft legs and itself as captain', async () => {
     const account = await supabase.signIn();
     expect((await selectTeams(account.client)).data).toEqual([]);
-    expect(await selectProfile(account.client)).toMatchObject({ data: null, error: null });
+    expect(await selectProfile(account.client)).toMatchObject({ data: [], error: null });
 
     const race = { ...RACE, teamStartAt: RACE.startAt + 900_000, bufferPct: 8.04 };
     const phone = await createTeam(account, { ...NEW_TEAM, displayName: ' Maya ', race });
@@ -127,7 +127,7 @@ describeWithSupabase('creating and joining', () => {
     const { account } = first.captain;
     await joinTeam(account, second.inviteCode);
     await account.act('rename', { displayName: 'Maya O.' });
-    expect((await selectProfile(account.client)).data.displayName).toBe('Maya O.');
+    expect((await selectProfile(account.client)).data[0].displayName).toBe('Maya O.');
     for (const { settled } of [first, second]) expect((await settled()).members.at(-1).name).toBe('Maya O.');
   });
 

@@ -3,7 +3,8 @@ import { joinTeam } from '@dev/supabase/barePhone';
 import { searchDatabase } from '@dev/supabase/searchDatabase';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { rowId } from '@shared/ids';
-import { addEntry, EFFORT, patch, tap, teamWith } from './support';
+import { isPersonalPatch } from '@shared/patches';
+import { addEntry, EFFORT, patch, SAMPLES, tap, teamWith } from './support';
 
 const setDeleted = (phone, { memberId }, deleted) =>
   phone.push(phone.sign([patch('members', memberId, { deleted })]));
@@ -86,7 +87,69 @@ describeWithSupabase('leaving and removal', () => {
     await addEntry(captain, 'Sam');
     await captain.account.act('leave', { teamId });
     expect(await searchDatabase(supabase.sql, teamId)).toEqual([]);
-    await expect(captain.push()).rejects.toThrow('notMember');
+    await expect(captain.push()).rejects.toThrow('teamDeleted');
+  });
+});
+
+describeWithSupabase('a member who claimed a roster entry', () => {
+  const OWN_EFFORT = { ...EFFORT, runDate: '1999-09-09' };
+  const departures = {
+    leaving: ({ member, teamId }) => member.account.act('leave', { teamId }),
+    removal: ({ member, captain }) => setDeleted(captain, member, true),
+  };
+
+  async function createFixture() {
+    const fixture = await teamWith(['runner', 'runner']);
+    const { teamId, captain, others } = fixture;
+    const [member, substitute] = others;
+    const entryId = await addEntry(captain, 'Sam');
+    await captain.save([patch('fitness', entryId, EFFORT)]);
+    await member.account.act('claim', { teamId, entryId });
+    const note = randomUUID();
+    await member.save([patch('fitness', member.memberId, OWN_EFFORT)]);
+    await member.save([patch('contacts', member.memberId, { phone: '555 0100', note })]);
+    await member.save([patch('preferences', member.memberId, SAMPLES.preferences)]);
+    await captain.pull();
+    return { ...fixture, member, substitute, entryId, note };
+  }
+
+  test.each(Object.keys(departures))('keeps only their name in the log after %s', async (departure) => {
+    const fixture = await createFixture();
+    await departures[departure](fixture);
+    const personalPatches = (await fixture.settled()).changes
+      .flatMap(({ patches }) => patches)
+      .filter((each) => isPersonalPatch(each) && each.id === fixture.member.memberId);
+    expect(personalPatches.map(({ table }) => table)).toEqual(['names']);
+    expect(await searchDatabase(supabase.sql, fixture.note)).toEqual([]);
+  });
+
+  test.each(Object.keys(departures))('frees the entry for another claim by %s', async (departure) => {
+    const fixture = await createFixture();
+    const { teamId, entryId, substitute, settled } = fixture;
+    await departures[departure](fixture);
+    await substitute.account.act('claim', { teamId, entryId });
+    expect((await settled()).membersById.get(substitute.memberId)).toMatchObject({
+      claimedEntry: { name: 'Sam' },
+      fitness: EFFORT,
+    });
+  });
+
+  test('has an effort erased that arrives after they left', async () => {
+    const fixture = await createFixture();
+    const { captain, member } = fixture;
+    const lateEffort = captain.sign([patch('fitness', member.memberId, OWN_EFFORT)]);
+    await departures.leaving(fixture);
+    expect(await captain.push(lateEffort)).toEqual(['erased']);
+  });
+
+  test('does not erase the entry with their account once the captain has renamed it for someone else', async () => {
+    const fixture = await createFixture();
+    const { captain, member, entryId, settled } = fixture;
+    await departures.leaving(fixture);
+    await captain.pull();
+    await captain.save([patch('names', entryId, { name: 'Kim' })]);
+    await member.account.call('delete-account', {});
+    expect((await settled()).membersById.get(entryId).name).toBe('Kim');
   });
 });
 
@@ -109,6 +172,9 @@ describeWithSupabase('deleting an account', () => {
       await account.act('claim', { teamId, entryId });
       await captain.save([patch('names', phone.memberId, { name: `${name} (driver)` })]);
       await phone.save([patch('fitness', phone.memberId, effort)]);
+      await phone.save([patch('contacts', phone.memberId, { phone: '555 0100', note: name })]);
+      await captain.save([patch('contacts', entryId, { phone: '555 0100', note: entryName })]);
+      await phone.save([patch('preferences', phone.memberId, SAMPLES.preferences)]);
       await phone.save([tap(legIds[0])]);
       await captain.pull();
       phones.push({ ...phone, entryId });

@@ -109,6 +109,13 @@ describeWithSupabase('push', () => {
     expect((await settled()).legs.map(({ driveMin }) => driveMin)).toEqual([45, 20, 20, 20, 20, 20]);
   });
 
+  test('a summary is logged if its author has the role that it states', async () => {
+    const { others } = await teamWith(['vanLead']);
+    const [lead] = others;
+    const signSummary = (role) => lead.sign([patch('summaries', '', { role, changes: encode([]) })]);
+    expect(await lead.push(signSummary('vanLead'), signSummary('captain'))).toEqual(['applied', 'role']);
+  });
+
   test('a tap is accepted before its leg has arrived', async () => {
     const { captain, others, settled } = await teamWith(['runner']);
     const leg = captain.sign([patch('legs', newRow(), { position: 7 })]);

@@ -2,7 +2,7 @@ import { admitPhone, createTeam, joinTeam } from '@dev/supabase/barePhone';
 import { addBulkTeams, removeBulkTeams } from '@dev/supabase/bulkTeams';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { seeded } from '@dev/testing/seeded';
-import { PULL_PAGE_SIZE } from '@shared/api';
+import { MAX_PAGE_SIZE } from '@shared/api';
 import { newRow, rowId } from '@shared/ids';
 import { limits } from '@shared/limits';
 import { EFFORT, patch, pushAll, pushInSql, tap, teamWith, times } from './support';
@@ -101,7 +101,7 @@ describeWithSupabase('many at once', () => {
         const plans = [after, after, after - 1].map((position) =>
           sql`
             explain (analyze, buffers, format json) select position, bytes from changes
-            where team_id = ${teamId} and position > ${position} order by position limit ${PULL_PAGE_SIZE}`.values(),
+            where team_id = ${teamId} and position > ${position} order by position limit ${MAX_PAGE_SIZE}`.values(),
         );
         const pages = (await Promise.all(plans)).map(
           ([[[{ Plan }]]]) => Plan['Shared Hit Blocks'] + Plan['Shared Read Blocks'],

@@ -38,6 +38,9 @@ export const auth = {
     ended: 'Your sign-in has ended',
     body: 'Your race is safe on this phone, and recording and Bluetooth still work. Sign in again to sync by internet.',
     sendTo: 'We’ll send a code to {{email}}. To use another account, sign out in Settings.',
+    newAccountBody:
+      'With a new account, this phone sends the handoffs that it holds, and carries on in any team that you are still on.',
+    newAccount: 'Make a new account',
     done: 'You’re signed in again.',
   },
 } as const;

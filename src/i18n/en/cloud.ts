@@ -1,7 +1,7 @@
 export const cloud = {
   removed: 'You are no longer on {{team}}, so it has been cleared from this phone.',
   left: 'You have left {{team}}.',
-  refusal: {
+  rejection: {
     mine: 'Your change was rolled back: “{{what}}”. {{why}}',
     theirs: 'A change by {{name}} was rolled back: “{{what}}”. {{why}}',
     more_one: '1 more change went with it.',
@@ -18,6 +18,18 @@ export const cloud = {
   },
   error: {
     offline: 'Legwork can’t reach the server. Try again when you have a signal.',
+    timeout: 'The server did not answer in time. The signal may be too weak.',
+    intercepted:
+      'This network is blocking Legwork. If the Wi-Fi has a login page, log in, or switch Wi-Fi off.',
+    projectPaused: 'The server is paused. Whoever runs it can resume it from the Supabase dashboard.',
+    projectRestricted: 'The server is over its plan’s limits, or has an unpaid bill. Tell whoever runs it.',
+    keyRejected:
+      'The server no longer accepts this build of Legwork. Update it, or tell whoever runs the server.',
+    cancelled: 'That was interrupted. Try again.',
+    unexpected:
+      'Something went wrong in Legwork. If it happens again, share the diagnostics from the Sync screen.',
+    deletionUnconfirmed:
+      'The server’s answer was lost, so your account may already be deleted. Legwork will tell you once it has a signal.',
     noServer: 'No server is set in this build of Legwork.',
     practice: 'That needs a real team. The practice race never reaches a server.',
     storage:
@@ -28,8 +40,16 @@ export const cloud = {
     badEmail: 'The server can’t send mail to that address. Check it for typos.',
     codeNotSent: 'The server could not send a code. Try again later, or tell whoever runs it.',
     badSignInCode: 'That code is wrong or has expired. Use the one in the newest e-mail, or send a new one.',
-    tooManyTries: 'Too many tries for now. Wait a minute, then try again.',
+    noAccount:
+      'The server has no account for this address. It was deleted, or the server was restored from an older backup.',
+    tooManyTries: 'Too many tries from this network. Wait five minutes, then try again.',
+    resendTooSoon: 'A code was sent a moment ago. Use that one, or wait a minute for another.',
+    mailLimit:
+      'The server has sent all the e-mail that it may for this hour. Try again in an hour, or ask whoever runs it to raise the limit.',
     notMember: 'You are no longer on that team.',
+    teamDeleted: 'This team was deleted from the server. This phone keeps its copy until you leave the team.',
+    teamMissing:
+      'The server has lost this team and can’t take it back. It is safe on this phone, and Bluetooth and texts still work.',
     notCaptain: 'Only a captain can do that.',
     wasRemoved: 'A captain removed you from that team. To come back, ask them for a new invite code.',
     wrongCode: 'No team has that code. Check it with your captain, who may have replaced it.',

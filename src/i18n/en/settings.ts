@@ -44,12 +44,13 @@ export const settings = {
     label: 'Sign out',
     question: 'Sign out?',
     body: 'Your teams are cleared from this phone. You need a signal to sign in and get them back.',
-    unsent: 'Whatever no teammate’s phone has picked up will be lost.',
+    unsent:
+      'Legwork could not get through just now. Whatever no teammate’s phone has picked up will be lost.',
   },
   leaveTeam: {
     label: 'Leave team',
     question: 'Leave {{team}}?',
-    body: 'Your legs lose their runner, and the team is cleared from this phone. Handoffs that you recorded stay. To come back you need the invite code.',
+    body: 'The team is cleared from this phone, and the effort and phone number that you entered are erased. Legs that you ran and handoffs that you recorded stay. To come back you need the invite code.',
     unsent: 'Legwork sends what is waiting first, so this needs a signal.',
     alone:
       'Nobody else on this team has an account, so leaving deletes it for good, with its course, roster and results.',
@@ -60,9 +61,10 @@ export const settings = {
   deleteAccount: {
     label: 'Delete account',
     question: 'Delete your account?',
-    body: 'Your sign-in, name, fitness and memberships are erased from the server and this phone, and from teammates’ phones as they sync. Handoffs stay, as “former member”. A team in which nobody else has an account is deleted too. This can’t be undone.',
+    body: 'Your sign-in, name, fitness, phone number and memberships are erased from the server and this phone, and from teammates’ phones as they sync. Handoffs stay, as “former member”. A team in which nobody else has an account is deleted too. This can’t be undone.',
     unsent: 'Legwork tries to send what is waiting first.',
     done: 'Your account has been deleted.',
+    notDone: 'Your account was not deleted: the request did not get through. Try again in Settings.',
   },
   data: {
     title: 'Your data',
@@ -75,7 +77,7 @@ export const settings = {
     },
     team: {
       title: 'On teammates’ phones',
-      body: 'Your name, role, van, legs and recent effort, each handoff and edit that you make, and whether you use an iPhone, an Android phone or a browser. Never your e-mail address.',
+      body: 'Your name, role, van, legs, recent effort, wishes and any phone number, each handoff and edit that you make, and whether you use an iPhone, an Android phone or a browser. Never your e-mail address.',
     },
     server: {
       title: 'On the server',
@@ -91,7 +93,7 @@ export const settings = {
     },
     erasure: {
       title: 'When you go',
-      body: 'Leaving a team takes you off its roster, though its history keeps your name and effort. Deleting your account erases those too, from every team that you were ever on. Handoffs stay, as “former member”.',
+      body: 'Leaving a team, or being removed, erases your effort, wishes and phone number. Its history keeps your name, and a roster entry that you claimed returns as the captain typed it. Deleting your account erases those too, from every team that you were ever on. Handoffs stay, as “former member”.',
     },
   },
 } as const;

@@ -29,9 +29,11 @@ export function EmailStep({ email: known, isFixed, onSent }: Props) {
   const { control, handleSubmit, setError, formState } = useSchemaForm(schema, { email: known });
   const [errorCode, setErrorCode] = useState<CloudErrorCode | null>(null);
 
+  const isAccountMissing = errorCode === 'noAccount';
+
   const send = handleSubmit(async ({ email }) => {
     setErrorCode(null);
-    const failure = await sendCode(email);
+    const failure = await sendCode(email, !isFixed || isAccountMissing);
     if (failure === 'badEmail') setError('email', { message: getErrorText(failure) });
     else if (failure) setErrorCode(failure);
     else onSent(email);
@@ -60,9 +62,14 @@ export function EmailStep({ email: known, isFixed, onSent }: Props) {
         </>
       )}
       {errorCode && <Banner tone="error" text={getErrorText(errorCode)} />}
-      <Button label={t('auth.email.send')} loading={formState.isSubmitting} onPress={() => send()} />
+      {isAccountMissing && <Text tone="secondary">{t('auth.again.newAccountBody')}</Text>}
+      <Button
+        label={t(isAccountMissing ? 'auth.again.newAccount' : 'auth.email.send')}
+        loading={formState.isSubmitting}
+        onPress={() => send()}
+      />
       {/* A code may have come all the same: from an earlier try, or with only the reply lost. */}
-      {errorCode && (
+      {errorCode && !isAccountMissing && (
         <Button
           label={t('auth.email.haveCode')}
           variant="text"

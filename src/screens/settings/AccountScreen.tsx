@@ -23,7 +23,7 @@ export function AccountScreen() {
         />
       </ListGroup>
       <Preferences />
-      <AccountSection farewells={['signOut', 'deleteAccount']} />
+      <AccountSection exitActions={['signOut', 'deleteAccount']} />
     </DetailScreen>
   );
 }

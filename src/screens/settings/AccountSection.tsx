@@ -4,24 +4,24 @@ import { ActivityIndicator } from 'react-native';
 import { type IconName, ListGroup, ListRow, Section } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useTheme } from '@/theme';
-import { type Farewell, useFarewells } from './useFarewells';
+import { type ExitAction, useExitActions } from './useExitActions';
 
-const icons: Record<Farewell, IconName> = {
+const icons: Record<ExitAction, IconName> = {
   signOut: 'logout',
   leaveTeam: 'account-minus-outline',
   deleteAccount: 'trash-can-outline',
 };
 
-export function AccountSection({ farewells }: { farewells: readonly Farewell[] }) {
+export function AccountSection({ exitActions }: { exitActions: readonly ExitAction[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { identity } = useAccount();
-  const { busyWith, begin } = useFarewells();
+  const { busyAction, handlers } = useExitActions();
   const spinner = (
     <ActivityIndicator color={useTheme().colors.error} aria-label={t('settings.account.busy')} />
   );
   return (
-    <Section title={t(farewells.length > 0 ? 'settings.account.title' : 'settings.account.privacyTitle')}>
+    <Section title={t(exitActions.length > 0 ? 'settings.account.title' : 'settings.account.privacyTitle')}>
       <ListGroup>
         <ListRow
           icon="shield-lock-outline"
@@ -30,16 +30,16 @@ export function AccountSection({ farewells }: { farewells: readonly Farewell[] }
           detail={t('settings.data.detail')}
           onPress={() => navigation.navigate('YourData')}
         />
-        {farewells.map((kind) => (
+        {exitActions.map((kind) => (
           <ListRow
             key={kind}
             icon={icons[kind]}
             tone="error"
             title={t(`settings.${kind}.label`)}
             detail={kind === 'signOut' ? identity?.email : undefined}
-            right={busyWith === kind ? spinner : null}
-            disabled={busyWith !== null}
-            onPress={begin[kind]}
+            right={busyAction === kind ? spinner : null}
+            disabled={busyAction !== null}
+            onPress={handlers[kind]}
           />
         ))}
       </ListGroup>

@@ -61,7 +61,7 @@ export function SettingsScreen() {
       <TeamSection />
       <AlarmSettings />
       <Preferences />
-      <AccountSection farewells={isPractice ? [] : ['signOut', 'leaveTeam', 'deleteAccount']} />
+      <AccountSection exitActions={isPractice ? [] : ['signOut', 'leaveTeam', 'deleteAccount']} />
     </HeroScreen>
   );
 }

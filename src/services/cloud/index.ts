@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { ServerSettings } from '@/config/server';
 import type { Unsubscribe } from '@/lib/ports';
 import type { Server } from '@/sync/cloud/server';
+import { clock } from '../device/clock';
 import { storage } from '../device/storage';
 import { createSupabaseServer } from './supabaseServer';
 
@@ -26,7 +27,7 @@ export function createCloudService(settings: ServerSettings): CloudService {
   // Left on, netinfo polls an outside host on iOS and the web.
   configure({ reachabilityShouldRun: () => false });
   return {
-    ...createSupabaseServer(settings, storage, fetchUncached),
+    ...createSupabaseServer(settings, { storage, clock }, fetchUncached),
     onNetworkChange(listener) {
       let last: string | null = null;
       // netinfo also reports on subscription, and on Android for each change of signal strength.

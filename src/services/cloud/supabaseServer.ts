@@ -1,88 +1,111 @@
-// The server on supabase-js. Storage and fetch are arguments, so that it also runs in Node, twelve at a time.
+// The server on supabase-js. Storage, the clock and fetch are arguments, so that it also runs in Node.
 import type { PostgrestSingleResponse, SupabaseClient } from '@supabase/supabase-js';
-import { type Functions, selectChanges, selectProfile, selectTeams } from '@shared/api';
+import {
+  FUNCTION_HEADER,
+  type Functions,
+  selectChanges,
+  selectLogHead,
+  selectProfile,
+  selectTeams,
+} from '@shared/api';
 import type { ServerSettings } from '@/config/server';
-import type { KeyValueStore } from '@/lib/ports';
+import type { Host } from '@/lib/ports';
 import { CloudError, hasErrorCode, type Server } from '@/sync/cloud/server';
 import { createConnection } from './connection';
-import { authError, functionError, sendingError, statusError } from './faults';
+import { toCloudError, toFunctionError, toSendCodeError } from './errors';
+import { guardFetch } from './guardedFetch';
 
-/** How long signing out waits to tell the server, before it just clears the phone. */
-const FAREWELL_MS = 2000;
+/** How long signing out waits for the server to end the session, before it only clears the phone. */
+const SIGN_OUT_TIMEOUT_MS = 2000;
+
+type Query<Row> = (client: SupabaseClient) => {
+  retry(isEnabled: boolean): PromiseLike<PostgrestSingleResponse<Row[]>>;
+};
 
 export function createSupabaseServer(
   settings: ServerSettings,
-  storage: KeyValueStore,
+  { storage, clock }: Pick<Host, 'storage' | 'clock'>,
   network: typeof fetch,
 ): Server {
-  const { withClient, dropSession } = createConnection(settings, storage, network);
+  const { withClient, dropSession } = createConnection(settings, storage, guardFetch(network, clock));
 
-  /** Nothing goes out as anon. A phone whose clock was set back learns from the server that its token has expired. */
-  const signedIn = <T>(work: (client: SupabaseClient) => Promise<T>): Promise<T> =>
+  /**
+   * Nothing is sent as anon. If the server rejects the token, it is refreshed once, which covers a phone whose clock
+   * was set back. Only Auth's rejection of that refresh ends the sign-in.
+   */
+  const withSession = <T>(request: (client: SupabaseClient) => Promise<T>): Promise<T> =>
     withClient(async (client) => {
       if (!(await client.auth.getSession()).data.session) throw new CloudError('signedOut');
-      return work(client).catch(async (error: unknown) => {
+      try {
+        return await request(client);
+      } catch (error) {
         if (!hasErrorCode(error, 'signedOut')) throw error;
-        if ((await client.auth.refreshSession()).data.session) return work(client);
-        // Otherwise pulls would go on working, and the phone would seem online.
-        await client.auth.signOut({ scope: 'local' });
-        throw error;
+        if (!(await client.auth.refreshSession()).data.session) {
+          // The access token would otherwise go on passing for pulls until it expires.
+          await client.auth.signOut({ scope: 'local' });
+          throw error;
+        }
+      }
+      return request(client).catch((error: unknown) => {
+        throw hasErrorCode(error, 'signedOut') ? new CloudError('serverFault', error) : error;
       });
     });
 
-  const select = <T>(
-    query: (client: SupabaseClient) => { retry(on: boolean): PromiseLike<PostgrestSingleResponse<T>> },
-  ) =>
-    signedIn(async (client) => {
-      // Retries are the sync engine's business.
-      const reply = await query(client).retry(false);
-      if (reply.error) throw statusError(reply.status);
-      return reply.data;
+  const selectRows = <Row>(query: Query<Row>) =>
+    withSession(async (client) => {
+      // The poller retries, with backoff.
+      const { data, error } = await query(client).retry(false);
+      if (error) throw toCloudError(error);
+      if (!Array.isArray(data)) throw new CloudError('intercepted');
+      return data;
     });
 
-  const invoke = <Reply>(name: keyof Functions, body: object) =>
-    signedIn(async (client) => {
+  const invokeFunction = <Reply>(name: keyof Functions, body: object) =>
+    withSession(async (client) => {
       const { data, response } = await client.functions.invoke<Reply>(name, { body });
-      if (data === null) throw await functionError(response);
+      if (data === null || !response?.headers.has(FUNCTION_HEADER)) throw await toFunctionError(response);
       return data;
     });
 
   return {
-    sendCode: (email) =>
+    sendCode: (email, shouldCreateUser) =>
       withClient(async (client) => {
-        const { error } = await client.auth.signInWithOtp({ email });
-        if (error) throw sendingError(error);
+        const { error } = await client.auth.signInWithOtp({ email, options: { shouldCreateUser } });
+        if (error) throw toSendCodeError(error);
       }),
 
     signIn: (email, token) =>
       withClient(async (client) => {
         const { data, error } = await client.auth.verifyOtp({ email, token, type: 'email' });
-        // Auth gives one answer for a code that is wrong, used, replaced or expired.
-        if (!data.session) throw error ? authError(error, 'badSignInCode') : new CloudError('serverFault');
+        // Auth returns `otp_expired` for a code that is wrong, used, replaced or expired.
+        if (error) throw toCloudError(error, error.code === 'otp_expired' ? 'badSignInCode' : 'serverFault');
+        if (!data.session) throw new CloudError('intercepted');
         return { userId: data.session.user.id, email };
       }),
 
     checkSignIn: () =>
-      signedIn(async (client) => {
-        const { error } = await client.auth.getUser();
-        if (error) throw authError(error, 'signedOut');
+      withSession(async (client) => {
+        const { data, error } = await client.auth.getUser();
+        if (error) throw toCloudError(error);
+        if (!data.user.id) throw new CloudError('intercepted');
       }),
 
     async signOut() {
       await new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, FAREWELL_MS);
-        const done = () => resolve(clearTimeout(timer));
-        withClient((client) => client.auth.signOut({ scope: 'local' })).then(done, done);
+        const cancelTimeout = clock.after(SIGN_OUT_TIMEOUT_MS, resolve);
+        const finish = () => resolve(cancelTimeout());
+        withClient((client) => client.auth.signOut({ scope: 'local' })).then(finish, finish);
       });
       await dropSession();
     },
 
-    deleteAccount: async () => void (await invoke('delete-account', {})),
-    displayName: async () => (await select(selectProfile))?.displayName ?? '',
-    teams: () => select(selectTeams),
-    ask: (action, request) => invoke('join', { action, ...request }),
-    push: (request) => invoke('push', request),
-    pull: (teamId, after, limit) => select((client) => selectChanges(client, teamId, after).limit(limit)),
-    forecast: (request) => invoke('forecast', request),
+    deleteAccount: async () => void (await invokeFunction('delete-account', {})),
+    getDisplayName: async () => (await selectRows(selectProfile))[0]?.displayName ?? '',
+    listTeams: () => selectRows(selectTeams),
+    runAction: (action, request) => invokeFunction('join', { action, ...request }),
+    push: (request) => invokeFunction('push', request),
+    getLogHead: async (teamId) => (await selectRows((client) => selectLogHead(client, teamId)))[0] ?? null,
+    pull: (teamId, after, limit) => selectRows((client) => selectChanges(client, teamId, after).limit(limit)),
+    forecast: (request) => invokeFunction('forecast', request),
   };
 }

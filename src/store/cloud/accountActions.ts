@@ -1,6 +1,7 @@
 // Signing in and out, the display name, and deleting the account.
-import type { Routine } from '@/sync/cloud/routine';
-import { hasErrorCode } from '@/sync/cloud/server';
+import { i18n } from '@/i18n';
+import type { Poller } from '@/sync/cloud/poller';
+import { CloudError, hasErrorCode } from '@/sync/cloud/server';
 import { noAccount } from './accountStore';
 import type { ClosedTeams } from './closedTeams';
 import type { CloudContext } from './context';
@@ -10,72 +11,107 @@ export function createAccountActions(
   context: CloudContext,
   open: OpenTeam,
   closed: ClosedTeams,
-  accountSync: Routine,
+  accountSync: Poller,
 ) {
-  const { status, team, server, attempt } = context;
-  const account = context.account.getState;
-  /** The account whose deletion was asked for with no answer. */
-  let doomedUserId: string | undefined;
+  const { status, team, getServer, tryAction } = context;
+  const getAccount = context.account.getState;
 
-  /** The identity goes last, so that a kill half way never leaves a team for whoever signs in next. */
+  /** The identity is erased last, so that an interruption never leaves a team for whoever signs in next. */
   async function clearPhone(): Promise<void> {
     await context.host.cloud?.signOut();
-    await closed.clearAll();
-    await account().update(noAccount);
+    await closed.eraseAll();
+    await getAccount().update(noAccount);
     context.notices.setState({ notices: [] });
     status.setState({ needsSignIn: false });
   }
 
+  /** Delivers what it can. Resolves with the number of changes that remain unsent. */
+  async function flushUnsent(): Promise<number> {
+    if ((await closed.countUnsent()) === 0) return 0;
+    await Promise.allSettled([open.current?.sync(), accountSync.run()]);
+    return closed.countUnsent();
+  }
+
+  /** The sign-in was valid just before the deletion was requested, so if it has ended, the deletion ended it. */
+  async function checkDeletion(): Promise<boolean> {
+    try {
+      await getServer().checkSignIn();
+    } catch (error) {
+      if (hasErrorCode(error, 'signedOut')) return true;
+      throw new CloudError('deletionUnconfirmed', error);
+    }
+    await getAccount().update({ isDeletionUnconfirmed: false });
+    return false;
+  }
+
+  async function requestDeletion(): Promise<void> {
+    if (getAccount().isDeletionUnconfirmed && (await checkDeletion())) return;
+    // Handoffs outlive the account.
+    await flushUnsent();
+    await getServer().checkSignIn();
+    try {
+      await getServer().deleteAccount();
+    } catch (error) {
+      await getAccount().update({ isDeletionUnconfirmed: true });
+      if (!(await checkDeletion())) throw error;
+    }
+  }
+
+  async function finishDeletion(): Promise<void> {
+    await clearPhone();
+    context.showNotice({ text: i18n.t('settings.deleteAccount.done') });
+  }
+
   return {
-    sendCode: (email: string) => attempt(() => server().sendCode(email)),
-
-    /** The same account carries on with its queue. Any other finds nothing of the last one's. */
-    signIn: (email: string, code: string) =>
-      attempt(async () => {
-        const identity = await server().signIn(email, code);
-        const previous = account().identity;
-        if (previous && previous.userId !== identity.userId) await closed.clearAll();
-        await account().update(
-          previous?.userId === identity.userId ? { identity } : { ...noAccount, identity },
-        );
-        status.setState({ needsSignIn: false });
-        open.current?.wake();
-        accountSync.nudge();
+    /** Finds out whether a deletion whose reply was lost has happened. */
+    resumeDeletion: () =>
+      tryAction(async () => {
+        if (!getAccount().isDeletionUnconfirmed) return;
+        if (await checkDeletion()) await finishDeletion();
+        else context.showNotice({ text: i18n.t('settings.deleteAccount.notDone'), isProblem: true });
       }),
 
-    refreshTeams(): void {
-      if (!account().teams) context.account.setState({ listErrorCode: null });
-      accountSync.nudge();
+    actions: {
+      /** By default, renewing a sign-in does not create an account in place of one that no longer exists. */
+      sendCode: (email: string, mayCreateAccount = email !== getAccount().identity?.email) =>
+        tryAction(() => getServer().sendCode(email, mayCreateAccount)),
+
+      /**
+       * The same address keeps its teams and unsent changes, even under a new account id, which a restore can cause.
+       * Any other finds nothing of the last account's.
+       */
+      signIn: (email: string, code: string) =>
+        tryAction(async () => {
+          const identity = await getServer().signIn(email, code);
+          const previous = getAccount().identity;
+          const isSamePerson = previous?.userId === identity.userId || previous?.email === identity.email;
+          if (previous && !isSamePerson) await closed.eraseAll();
+          await getAccount().update({
+            ...(!isSamePerson && noAccount),
+            identity,
+            isDeletionUnconfirmed: false,
+          });
+          context.clearTransientErrors();
+          open.current?.resume();
+          accountSync.trigger();
+        }),
+
+      flushUnsent,
+
+      /** Needs no signal. In the practice race it renames only the runner being played. */
+      async rename(displayName: string): Promise<boolean> {
+        const { replica, me, isPractice, save } = team.getState();
+        if (replica && !(await save([{ table: 'names', id: me.id, set: { name: displayName } }])))
+          return false;
+        if (isPractice || !getAccount().identity) return true;
+        await getAccount().update({ displayName, isNameUnsent: true });
+        accountSync.trigger();
+        return true;
+      },
+
+      signOut: () => tryAction(() => flushUnsent().then(clearPhone)),
+
+      deleteAccount: () => tryAction(() => requestDeletion().then(finishDeletion)),
     },
-
-    countUnsent: closed.countUnsent,
-
-    /** Needs no signal. In the practice race it renames only the runner being played. */
-    async rename(displayName: string): Promise<boolean> {
-      const { replica, me, isPractice, save } = team.getState();
-      if (replica && !(await save([{ table: 'names', id: me.id, set: { name: displayName } }]))) return false;
-      if (isPractice || !account().identity) return true;
-      await account().update({ displayName, isNameUnsent: true });
-      accountSync.nudge();
-      return true;
-    },
-
-    signOut: () => attempt(clearPhone),
-
-    deleteAccount: () =>
-      attempt(async () => {
-        const userId = account().identity?.userId;
-        // Handoffs outlive the account, so deliver what can be delivered. Nothing here may block the deletion.
-        await Promise.allSettled([open.current?.sync(), accountSync.run()]);
-        try {
-          await server().checkSignIn();
-          doomedUserId = userId;
-          await server().deleteAccount();
-        } catch (error) {
-          // The sign-in worked just before the request that went unanswered, so it was the deletion that ended it.
-          if (!hasErrorCode(error, 'signedOut') || !userId || doomedUserId !== userId) throw error;
-        }
-        await clearPhone();
-      }),
   };
 }

@@ -2,13 +2,13 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { getRaceStatus, getRaceStartAt } from '@/domain/race';
-import type { KeyValueStore } from '@/lib/ports';
+import type { Host } from '@/lib/ports';
 import { storedValue } from '@/lib/storedValue';
 import type { CloudErrorCode } from '@/sync/cloud/server';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 
-const teamCardShape = z.object({
+const teamCardSchema = z.object({
   teamId: z.string(),
   teamName: z.string(),
   raceName: z.string(),
@@ -21,17 +21,19 @@ const teamCardShape = z.object({
   unsentCount: z.number(),
 });
 
-const accountShape = z.object({
+const accountSchema = z.object({
   identity: z.object({ userId: z.string(), email: z.string() }).nullable(),
   displayName: z.string(),
   /** The name was changed here, and the server has yet to hear of it. */
   isNameUnsent: z.boolean(),
+  /** The account's deletion was requested, and no reply came. */
+  isDeletionUnconfirmed: z.boolean().default(false),
   /** Null until the server has first listed them. */
-  teams: z.array(teamCardShape).nullable(),
+  teams: z.array(teamCardSchema).nullable(),
 });
 
-export type TeamCard = z.infer<typeof teamCardShape>;
-type Account = z.infer<typeof accountShape>;
+export type TeamCard = z.infer<typeof teamCardSchema>;
+type Account = z.infer<typeof accountSchema>;
 
 interface AccountState extends Account {
   /** Why the list of teams could not be refreshed, the last time that was tried. */
@@ -42,9 +44,15 @@ interface AccountState extends Account {
   dropTeam(teamId: string): Promise<void>;
 }
 
-export const noAccount: Account = { identity: null, displayName: '', isNameUnsent: false, teams: null };
+export const noAccount: Account = {
+  identity: null,
+  displayName: '',
+  isNameUnsent: false,
+  isDeletionUnconfirmed: false,
+  teams: null,
+};
 
-const cardOf = ({ team, credentials, listUnsent }: Replica): TeamCard => ({
+const buildTeamCard = ({ team, credentials, listUnsent }: Replica): TeamCard => ({
   teamId: credentials.teamId,
   teamName: team.name,
   raceName: team.race.name,
@@ -57,8 +65,8 @@ const cardOf = ({ team, credentials, listUnsent }: Replica): TeamCard => ({
   unsentCount: listUnsent().length,
 });
 
-export async function createAccountStore(storage: KeyValueStore) {
-  const stored = storedValue(storage, `${STORAGE_ROOT}account`, accountShape);
+export async function createAccountStore({ storage, diagnostics }: Host) {
+  const stored = storedValue(storage, `${STORAGE_ROOT}account`, accountSchema);
   const account = (await stored.read()) ?? noAccount;
   return createStore<AccountState>()((set, get) => {
     const otherTeams = (teamId: string) => get().teams?.filter((card) => card.teamId !== teamId) ?? [];
@@ -68,11 +76,13 @@ export async function createAccountStore(storage: KeyValueStore) {
       async update(changes) {
         set(changes);
         // On a full phone the account still works until the app is closed.
-        await stored.write(accountShape.parse(get())).catch(() => {});
+        await stored
+          .write(accountSchema.parse(get()))
+          .catch((error) => diagnostics.logError('cloud.accountUnsaved', error));
       },
       async noteTeam(replica) {
         if (get().identity)
-          await get().update({ teams: [cardOf(replica), ...otherTeams(replica.credentials.teamId)] });
+          await get().update({ teams: [buildTeamCard(replica), ...otherTeams(replica.credentials.teamId)] });
       },
       async dropTeam(teamId) {
         if (get().teams) await get().update({ teams: otherTeams(teamId) });

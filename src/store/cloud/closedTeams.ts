@@ -1,107 +1,150 @@
 // The teams that are on this phone but not open. Their unsent changes are still delivered, and erasures reach them.
+import { base64 } from '@scure/base';
+import { MAX_CHANGES_PER_PUSH } from '@shared/api';
+import { isTapOrUndo } from '@shared/patches';
 import { HOUR_MS } from '@/lib/time';
-import { type Belonging, createReconciler } from '@/sync/cloud/reconciler';
+import { createReconciler, type MembershipStatus } from '@/sync/cloud/reconciler';
+import { hasErrorCode, isConnectionError } from '@/sync/cloud/server';
 import { createKeyring, type Credentials } from '@/sync/credentials';
-import { createLogStorage } from '@/sync/logStorage';
 import { openReplica, type Replica } from '@/sync/replica';
+import { loadUnsentChanges } from '@/sync/storedLog';
 import { PRACTICE_TEAM_ID } from '../teamStore';
 import type { CloudContext } from './context';
-import type { OnOusted } from './openTeam';
-import { announceRefusals } from './refusals';
+import type { RemovalHandler } from './openTeam';
+import { announceRejections } from './rejections';
+
+/** How many times in a row a first download may fail without having stored anything. */
+const MAX_STALLED_ATTEMPTS = 3;
 
 export type ClosedTeams = ReturnType<typeof createClosedTeams>;
+
+type RunRound = () => Promise<MembershipStatus>;
+
+async function downloadTeam(runRound: RunRound, { log }: Replica): Promise<MembershipStatus> {
+  for (let stalledCount = 0; ;) {
+    const storedCount = log.changes.length;
+    try {
+      return await runRound();
+    } catch (error) {
+      stalledCount = log.changes.length > storedCount ? 0 : stalledCount + 1;
+      if (!isConnectionError(error) || stalledCount === MAX_STALLED_ATTEMPTS) throw error;
+    }
+  }
+}
 
 export function createClosedTeams(context: CloudContext) {
   const { host, account, team } = context;
   const keyring = createKeyring(host);
-  /** How to cut short each round that is under way. */
-  const rounds = new Map<string, () => Promise<void>>();
-  const syncedAt = new Map<string, number>();
-  const reserved = new Set<string>();
-  const realTeamIds = async () => (await keyring.teamIds()).filter((id) => id !== PRACTICE_TEAM_ID);
+  const cancelRoundByTeam = new Map<string, () => Promise<void>>();
+  const syncedAtByTeam = new Map<string, number>();
+  const lockedTeamIds = new Set<string>();
+  const listStoredTeamIds = async () => (await keyring.teamIds()).filter((id) => id !== PRACTICE_TEAM_ID);
 
   /** Reading a log takes time from the race that is open, so a team with nothing to send waits an hour. */
-  function isDue(teamId: string): boolean {
+  function isSyncDue(teamId: string): boolean {
     const card = account.getState().teams?.find((other) => other.teamId === teamId);
-    return card?.unsentCount !== 0 || Math.abs(host.clock.now() - (syncedAt.get(teamId) ?? 0)) >= HOUR_MS;
+    const ageMs = Math.abs(host.clock.now() - (syncedAtByTeam.get(teamId) ?? 0));
+    return card?.unsentCount !== 0 || ageMs >= HOUR_MS;
   }
 
-  async function reconcile(credentials: Credentials, isInDoubt = false): Promise<[Replica, Belonging]> {
-    const server = context.server();
+  /** Opens a replica for the duration of `runRounds`. */
+  async function reconcile(
+    credentials: Credentials,
+    runRounds: (runRound: RunRound, replica: Replica) => Promise<MembershipStatus>,
+  ): Promise<[Replica, MembershipStatus]> {
+    const server = context.getServer();
     const opening = openReplica(credentials, host).then(
-      (replica) => [replica, createReconciler(replica, server, host)] as const,
+      (replica) => [replica, createReconciler(replica, server, host, context.getUserId)] as const,
     );
-    async function end(): Promise<void> {
-      if (rounds.get(credentials.teamId) === end) rounds.delete(credentials.teamId);
+    async function cancelRound(): Promise<void> {
+      if (cancelRoundByTeam.get(credentials.teamId) === cancelRound)
+        cancelRoundByTeam.delete(credentials.teamId);
       const [replica, reconciler] = await opening;
       reconciler.stop();
       await replica.close();
     }
-    rounds.set(credentials.teamId, end);
+    cancelRoundByTeam.set(credentials.teamId, cancelRound);
     try {
       const [replica, reconciler] = await opening;
-      announceRefusals(context, replica);
-      return [replica, await reconciler.run(isInDoubt)];
+      announceRejections(context, replica);
+      return [replica, await runRounds(reconciler.run, replica)];
     } finally {
-      await end();
+      await cancelRound();
     }
   }
 
-  /** Two replicas of a team must never write at once, and the user never waits for the network: the round gives way. */
-  async function reserve<T>(teamId: string, work: () => Promise<T>): Promise<T> {
-    reserved.add(teamId);
+  /** Two replicas of a team must never write at once. The user never waits for the network, so a round is cancelled. */
+  async function withTeamLock<T>(teamId: string, action: () => Promise<T>): Promise<T> {
+    lockedTeamIds.add(teamId);
     try {
-      await rounds.get(teamId)?.();
-      return await work();
+      await cancelRoundByTeam.get(teamId)?.();
+      return await action();
     } finally {
-      reserved.delete(teamId);
+      lockedTeamIds.delete(teamId);
     }
   }
 
-  async function clear(teamId: string): Promise<void> {
-    await reserve(teamId, () => team.getState().forget(teamId));
+  async function erase(teamId: string): Promise<void> {
+    await withTeamLock(teamId, () => team.getState().forget(teamId));
     await account.getState().dropTeam(teamId);
   }
 
-  async function sync(teamId: string, isListed: boolean, onOusted: OnOusted): Promise<void> {
+  /** A log without its key cannot be opened. Once the server confirms the removal and has its taps, it is erased. */
+  async function syncKeylessTeam(teamId: string): Promise<void> {
+    const taps = (await loadUnsentChanges(host, teamId)).filter(isTapOrUndo);
+    const changes = taps.slice(0, MAX_CHANGES_PER_PUSH).map(({ bytes }) => base64.encode(bytes));
+    const { isMember, verdicts } = await context
+      .getServer()
+      .push({ teamId, changes })
+      .catch((error: unknown) =>
+        hasErrorCode(error, 'teamDeleted') ? { isMember: false, verdicts: [] } : Promise.reject(error),
+      );
+    const appliedCount = verdicts.filter(({ verdict }) => verdict === 'applied').length;
+    if (!isMember && appliedCount === taps.length) await erase(teamId);
+  }
+
+  async function syncTeam(teamId: string, isListed: boolean, handleRemoval: RemovalHandler): Promise<void> {
     const credentials = await keyring.load(teamId);
-    if (context.isOpen(teamId) || reserved.has(teamId)) return;
-    // With no key, and no membership to get one by, nothing could ever sync this copy or erase from it.
-    if (!credentials) return isListed ? undefined : clear(teamId);
-    const [replica, belonging] = await reconcile(credentials, !isListed);
-    syncedAt.set(teamId, host.clock.now());
-    await (belonging === 'member' ? account.getState().noteTeam(replica) : onOusted(replica, belonging));
+    if (context.isOpen(teamId) || lockedTeamIds.has(teamId)) return;
+    if (!credentials) return isListed ? undefined : syncKeylessTeam(teamId);
+    const [replica, status] = await reconcile(credentials, (runRound) => runRound());
+    syncedAtByTeam.set(teamId, host.clock.now());
+    await (status === 'member' ? account.getState().noteTeam(replica) : handleRemoval(replica, status));
   }
 
   return {
-    clear,
+    erase,
+    listStoredTeamIds,
 
-    async clearAll(): Promise<void> {
-      for (const teamId of await keyring.teamIds()) await clear(teamId);
+    async eraseAll(): Promise<void> {
+      for (const teamId of await keyring.teamIds()) await erase(teamId);
     },
 
-    /** False where this phone has yet to be admitted. */
-    open: (teamId: string) => reserve(teamId, () => team.getState().open(teamId)),
+    /** False if this phone is not registered with the team. */
+    open: (teamId: string) => withTeamLock(teamId, () => team.getState().open(teamId)),
 
-    /** Downloads a team that this phone was just admitted to, and opens it. A download that is cut resumes. */
+    /** Downloads a team that this phone was just registered with, and opens it. An interrupted download resumes. */
     enter: (credentials: Credentials, arrival: 'created' | 'joined' | 'returned') =>
-      reserve(credentials.teamId, async () => {
-        await reconcile(credentials);
+      withTeamLock(credentials.teamId, async () => {
+        await reconcile(credentials, downloadTeam);
         await team.getState().enter(credentials, [], arrival);
       }),
 
-    /** One team's failure does not hold up the others. */
-    async syncAll(isListed: (teamId: string) => boolean, onOusted: OnOusted): Promise<void> {
-      const failures: unknown[] = [];
-      for (const teamId of (await realTeamIds()).filter(isDue))
-        await sync(teamId, isListed(teamId), onOusted).catch((error: unknown) => failures.push(error));
-      if (failures.length > 0) throw failures[0];
+    /** `listedIds` are the account's teams on the server. One team's failure does not skip the others. */
+    async syncAll(listedIds: ReadonlySet<string>, handleRemoval: RemovalHandler): Promise<void> {
+      const errors: unknown[] = [];
+      for (const teamId of await listStoredTeamIds()) {
+        const isListed = listedIds.has(teamId);
+        if (!isListed || isSyncDue(teamId))
+          await syncTeam(teamId, isListed, handleRemoval).catch((error: unknown) => errors.push(error));
+      }
+      if (errors.length > 0) throw errors[0];
     },
 
-    /** In every real team on the phone: open, closed, or left without its key by a restore from backup. */
+    /** In every real team on the phone: open, closed, or without its key. */
     async countUnsent(): Promise<number> {
-      const logs = await Promise.all((await realTeamIds()).map((id) => createLogStorage(host, id).load()));
-      return logs.flatMap(({ entries }) => entries).filter(({ confirmed }) => !confirmed).length;
+      const teamIds = await listStoredTeamIds();
+      return (await Promise.all(teamIds.map((teamId) => loadUnsentChanges(host, teamId)))).flat().length;
     },
   };
 }

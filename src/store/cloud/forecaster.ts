@@ -12,14 +12,14 @@ import type { CloudContext } from './context';
 
 const FORECAST_REACH_MS = 16 * DAY_MS;
 /** A captain who is editing the course moves every later leg with each save. */
-const LEAST_GAP_MS = MINUTE_MS / 2;
+const MIN_INTERVAL_MS = MINUTE_MS / 2;
 const RETRY_MS = 10 * MINUTE_MS;
 
 const movesALeg = ({ patches }: Change) =>
   patches.some(({ set }) => ['startLat', 'startLon', 'endLat', 'endLon'].some((field) => field in set));
 
 /** A leg that holds a forecast is asked about even where it can no longer have one, so that the server blanks it. */
-function comingLegs(team: Team, now: number) {
+function listComingLegs(team: Team, now: number) {
   const projection = projectTeam(team);
   return team.legs.slice(projection.reached).flatMap(({ id, number, forecastTempC }) => {
     const { lat: startLat, lon: startLon } = getExchange(team, number - 1);
@@ -27,12 +27,12 @@ function comingLegs(team: Team, now: number) {
     if (startAt === null) return [];
     const at = Math.round((startAt + (bestArrivalAt ?? startAt)) / 2);
     const canHaveOne = startLat !== null && startLon !== null && at < now + FORECAST_REACH_MS;
-    const isWanted = at > now - DAY_MS && (canHaveOne || forecastTempC !== null);
-    return isWanted ? [{ id, at, place: `${id} ${startLat} ${startLon}` }] : [];
+    const isRequested = at > now - DAY_MS && (canHaveOne || forecastTempC !== null);
+    return isRequested ? [{ id, at, place: `${id} ${startLat} ${startLon}` }] : [];
   });
 }
 
-export function createForecaster({ host, status, team, server }: CloudContext, replica: Replica) {
+export function createForecaster({ host, status, team, getServer }: CloudContext, replica: Replica) {
   const { teamId } = replica.credentials;
   const storedCredit = storedValue(host.storage, `${teamPrefix(teamId)}credit`, z.string().nullable());
   const isStillOpen = () => team.getState().replica === replica;
@@ -46,8 +46,8 @@ export function createForecaster({ host, status, team, server }: CloudContext, r
       const now = host.clock.now();
       const age = Math.abs(now - last.at);
       // The server takes each leg's place from its own tables.
-      if (age < LEAST_GAP_MS || replica.listUnsent().some(movesALeg)) return false;
-      return comingLegs(replica.team, now).some(
+      if (age < MIN_INTERVAL_MS || replica.listUnsent().some(movesALeg)) return false;
+      return listComingLegs(replica.team, now).some(
         ({ place, at }) => age >= last.goodForMs || Math.abs(at - (last.hours.get(place) ?? 0)) > HOUR_MS / 2,
       );
     },
@@ -55,9 +55,9 @@ export function createForecaster({ host, status, team, server }: CloudContext, r
     /** Says whether new temperatures wait in the server's log. */
     async refresh(): Promise<boolean> {
       const now = host.clock.now();
-      const legs = comingLegs(replica.team, now);
+      const legs = listComingLegs(replica.team, now);
       last = { at: now, goodForMs: RETRY_MS, hours: new Map(legs.map(({ place, at }) => [place, at])) };
-      const { credit, legsUpdated } = await server().forecast({
+      const { credit, legsUpdated } = await getServer().forecast({
         teamId,
         legs: legs.map(({ id, at }) => ({ id, at })),
       });

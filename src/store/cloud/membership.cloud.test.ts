@@ -18,22 +18,34 @@ const race = {
 };
 const earlyBirds = { teamName: 'Early Birds', displayName: 'Sam', legCount: 3, race };
 
-function loseOneReply(phone, path) {
-  let isLost = false;
-  phone.network.incident = (request) =>
-    !isLost && request.path.includes(path) && (isLost = true) ? 'lostReply' : null;
-}
-
 describeWithSupabase('teams and accounts', () => {
   test('a create whose reply is lost makes one team when it is tried again', async () => {
     const phone = await (await createCloudTeam(supabase, { people: 1 })).newPhone();
-    loseOneReply(phone, '/join');
+    phone.network.failOnce('/join', 'lostReply');
     expect(await phone.actions.createTeam(earlyBirds)).toBe('offline');
     expect(await phone.actions.createTeam(earlyBirds)).toBeNull();
     expect(teamState(phone)).toMatchObject({ arrival: 'created', me: { name: 'Sam', role: 'captain' } });
     phone.actions.refreshTeams();
     await phone.network.quiet();
     expect(phone.account().teams).toMatchObject([{ teamName: 'Early Birds', legCount: 3, role: 'captain' }]);
+  });
+
+  test('a create whose reply is lost makes one team when it is edited and tried again', async () => {
+    const phone = await (await createCloudTeam(supabase, { people: 1 })).newPhone();
+    phone.network.failOnce('/join', 'lostReply');
+    await phone.actions.createTeam(earlyBirds);
+    expect(await phone.actions.createTeam({ ...earlyBirds, teamName: 'Larks', legCount: 2 })).toBeNull();
+    expect(await phone.host.cloud.listTeams()).toMatchObject([{ teamName: 'Larks', legCount: 2 }]);
+  });
+
+  test('a create does not replace a team that the user has seen in their list', async () => {
+    const phone = await (await createCloudTeam(supabase, { people: 1 })).newPhone();
+    phone.network.failOnce('/join', 'lostReply');
+    await phone.actions.createTeam(earlyBirds);
+    phone.actions.refreshTeams();
+    await phone.network.quiet();
+    await phone.actions.createTeam({ ...earlyBirds, teamName: 'Larks' });
+    expect(await phone.host.cloud.listTeams()).toHaveLength(2);
   });
 
   test('a replaced invite code stops working, and joining twice is harmless', async () => {
@@ -64,21 +76,21 @@ describeWithSupabase('teams and accounts', () => {
     ]);
   });
 
-  test('a phone restored without its key is admitted again, and still delivers what it had not sent', async () => {
-    const world = await createCloudTeam(supabase, { people: 1 });
-    const { device } = world.captain.replica.credentials;
-    world.captain.network.setSignal(false);
-    await world.captain.save([world.record(1, world.clock.now())]);
-    world.captain.host.secrets.clear();
+  test('a phone restored without its key is registered again, and still delivers what it had not sent', async () => {
+    const fixture = await createCloudTeam(supabase, { people: 1 });
+    const { device } = fixture.captain.replica.credentials;
+    fixture.captain.network.setSignal(false);
+    await fixture.captain.save([fixture.record(1, fixture.clock.now())]);
+    fixture.captain.host.secrets.clear();
 
-    const phone = await world.captain.restart(false);
+    const phone = await fixture.captain.restart(false);
     expect(teamState(phone).replica).toBeNull();
     expect(await phone.actions.countUnsent()).toBe(1);
-    expect(await phone.actions.openTeam(world.teamId)).toBe('offline');
+    expect(await phone.actions.openTeam(fixture.teamId)).toBe('offline');
     phone.network.setSignal(true);
-    expect(await phone.actions.openTeam(world.teamId)).toBeNull();
+    expect(await phone.actions.openTeam(fixture.teamId)).toBeNull();
     expect(phone.replica.credentials.device).toBeGreaterThan(device);
-    expect((await onServer(world)).handoffs[1].device).toBe(device);
+    expect((await onServer(fixture)).handoffs[1].device).toBe(device);
     await phone.network.quiet();
   });
 
@@ -98,10 +110,10 @@ describeWithSupabase('teams and accounts', () => {
   });
 
   test('a team that is not open shows its unsent changes, and delivers them when the signal returns', async () => {
-    const world = await createCloudTeam(supabase, { people: 1 });
-    const phone = world.captain;
+    const fixture = await createCloudTeam(supabase, { people: 1 });
+    const phone = fixture.captain;
     phone.network.setSignal(false);
-    await phone.save([world.record(1, world.clock.now())]);
+    await phone.save([fixture.record(1, fixture.clock.now())]);
     await phone.save([{ table: 'team', id: ONLY_ROW, set: { name: 'Larks' } }]);
     await phone.stores.practice.start();
     expect(phone.account().teams).toMatchObject([{ teamName: 'Larks', unsentCount: 2 }]);
@@ -109,7 +121,7 @@ describeWithSupabase('teams and accounts', () => {
     phone.network.setSignal(true);
     await phone.network.quiet();
     expect(phone.account().teams).toMatchObject([{ teamName: 'Larks', unsentCount: 0 }]);
-    expect(await onServer(world)).toMatchObject({ name: 'Larks', records: [{ exchangeNumber: 1 }] });
+    expect(await onServer(fixture)).toMatchObject({ name: 'Larks', records: [{ exchangeNumber: 1 }] });
   });
 
   test('the practice race reaches no server, even for someone who is signed in', async () => {
@@ -127,35 +139,35 @@ describeWithSupabase('teams and accounts', () => {
   });
 
   test('a name changed offline shows at once, and later reaches the account and its other teams', async () => {
-    const world = await createCloudTeam(supabase, { people: 1 });
-    await teamState(world.captain).close();
-    await world.captain.actions.createTeam(earlyBirds);
-    world.captain.network.setSignal(false);
-    await world.captain.actions.rename('Zoë');
-    expect(teamState(world.captain).me.name).toBe('Zoë');
+    const fixture = await createCloudTeam(supabase, { people: 1 });
+    await teamState(fixture.captain).close();
+    await fixture.captain.actions.createTeam(earlyBirds);
+    fixture.captain.network.setSignal(false);
+    await fixture.captain.actions.rename('Zoë');
+    expect(teamState(fixture.captain).me.name).toBe('Zoë');
 
-    const phone = await world.captain.restart();
+    const phone = await fixture.captain.restart();
     phone.host.setForeground(true);
     await phone.network.quiet();
-    expect((await onServer(world)).members[0].name).toBe('Zoë');
-    expect((await world.newPhone(undefined, phone.account().identity.email)).account().displayName).toBe(
+    expect((await onServer(fixture)).members[0].name).toBe('Zoë');
+    expect((await fixture.newPhone(undefined, phone.account().identity.email)).account().displayName).toBe(
       'Zoë',
     );
   });
 
   test('leaving needs a signal and a captain to stay, sends what is waiting, and clears the team', async () => {
-    const world = await createCloudTeam(supabase);
-    const [captain, runner] = world.phones;
+    const fixture = await createCloudTeam(supabase);
+    const [captain, runner] = fixture.phones;
     expect(await captain.stores.online.leaveTeam()).toBe(false);
     expect(captain.noticeTexts()).toEqual([expect.stringContaining('needs a captain')]);
 
     runner.network.setSignal(false);
-    await runner.save([world.record(1, world.clock.now())]);
+    await runner.save([fixture.record(1, fixture.clock.now())]);
     expect(await runner.stores.online.leaveTeam()).toBe(false);
     runner.network.setSignal(true, false);
     expect(await runner.stores.online.leaveTeam()).toBe(true);
-    expect(storedBytes(runner).includes(world.teamId)).toBe(false);
-    expect(await onServer(world)).toMatchObject({
+    expect(storedBytes(runner).includes(fixture.teamId)).toBe(false);
+    expect(await onServer(fixture)).toMatchObject({
       members: [{ role: 'captain' }],
       records: [{ exchangeNumber: 1 }],
     });
@@ -173,10 +185,10 @@ describeWithSupabase('teams and accounts', () => {
   });
 
   test('someone who left and joined again gets a working key on their old phone', async () => {
-    const world = await createCloudTeam(supabase);
-    const [captain, old] = world.phones;
-    const other = await world.newPhone(undefined, old.account().identity.email);
-    await other.actions.openTeam(world.teamId);
+    const fixture = await createCloudTeam(supabase);
+    const [captain, old] = fixture.phones;
+    const other = await fixture.newPhone(undefined, old.account().identity.email);
+    await other.actions.openTeam(fixture.teamId);
     await other.stores.online.leaveTeam();
     await other.actions.joinTeam(captain.team.inviteCode, 'Runner 2');
 
@@ -184,25 +196,24 @@ describeWithSupabase('teams and accounts', () => {
     expect(teamState(old).me.id).toBe(teamState(other).me.id);
     await old.actions.rename('Back Again');
     await old.network.quiet();
-    expect((await onServer(world)).members[1].name).toBe('Back Again');
+    expect((await onServer(fixture)).members[1].name).toBe('Back Again');
   });
 
   test('a deleted account is gone from the database and from teammates’ phones, even after a lost reply', async () => {
-    const world = await createCloudTeam(supabase, { people: 4 });
-    const [captain, leaver, offline, elsewhere] = world.phones;
+    const fixture = await createCloudTeam(supabase, { people: 4 });
+    const [captain, leaver, offline, elsewhere] = fixture.phones;
     const { email, userId } = leaver.account().identity;
     const name = `Wilhelmina ${userId.slice(0, 8)}`;
     await leaver.actions.rename(name);
     const effort = { distanceKm: 21.097, durationSec: 6543, runDate: '1987-03-09' };
-    await captain.save([{ table: 'fitness', id: world.memberIds[1], set: effort }]);
-    await leaver.save([world.record(1, world.clock.now())]);
+    await captain.save([{ table: 'fitness', id: fixture.memberIds[1], set: effort }]);
+    await leaver.save([fixture.record(1, fixture.clock.now())]);
     await leaver.network.quiet();
-    for (const phone of [...world.phones, captain]) await phone.sync();
+    for (const phone of [...fixture.phones, captain]) await phone.sync();
     await teamState(elsewhere).close();
     for (const trace of [name, effort.runDate]) expect(storedBytes(offline).includes(trace)).toBe(true);
 
-    loseOneReply(leaver, '/delete-account');
-    expect(await leaver.actions.deleteAccount()).toBe('offline');
+    leaver.network.failOnce('/delete-account', 'lostReply');
     expect(await leaver.actions.deleteAccount()).toBeNull();
     await captain.sync();
     offline.network.setSignal(false);
@@ -212,7 +223,7 @@ describeWithSupabase('teams and accounts', () => {
 
     for (const trace of [name, email, userId, effort.runDate]) {
       expect(await searchDatabase(supabase.sql, trace)).toEqual([]);
-      expect(world.phones.map((phone) => storedBytes(phone).includes(trace))).not.toContain(true);
+      expect(fixture.phones.map((phone) => storedBytes(phone).includes(trace))).not.toContain(true);
     }
     expect(ownerOfDevice(offline.team, offline.team.handoffs[1].device)).toBeNull();
     expect(offline.noticeTexts()).toEqual([]);

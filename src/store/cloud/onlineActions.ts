@@ -1,4 +1,5 @@
 // What only the server can do for the open team. False means that it failed and the user has been told.
+import type { JoinAction, JoinActions } from '@shared/api';
 import { i18n } from '@/i18n';
 import { getErrorText } from '@/i18n/errorText';
 import { hasErrorCode } from '@/sync/cloud/server';
@@ -7,54 +8,66 @@ import type { CloudContext } from './context';
 import type { OpenTeam } from './openTeam';
 
 export function createOnlineActions(
-  { team, server, attempt, tell }: CloudContext,
+  { team, getServer, tryAction, showNotice }: CloudContext,
   open: OpenTeam,
   closed: ClosedTeams,
 ) {
-  async function orTell(work: () => Promise<unknown>): Promise<boolean> {
-    const errorCode = await attempt(work);
-    if (errorCode) tell({ text: getErrorText(errorCode), isProblem: errorCode !== 'offline' });
+  async function runOrShowError(action: () => Promise<unknown>): Promise<boolean> {
+    const errorCode = await tryAction(action);
+    const isProblem = errorCode !== 'offline' && errorCode !== 'serverFault';
+    if (errorCode) showNotice({ text: getErrorText(errorCode), isProblem });
     return !errorCode;
   }
 
-  /** The server judges by its own tables, so the queue goes first. What it did comes back by a pull. */
-  const betweenSyncs = (work: (teamId: string) => Promise<unknown>) =>
-    orTell(async () => {
-      const { teamId, sync } = open.required();
+  /** The server judges by its own tables, so unsent changes go first. A pull then brings the result. */
+  const runTeamAction = <A extends JoinAction>(
+    action: A,
+    buildRequest: (teamId: string) => JoinActions[A]['request'],
+  ) =>
+    runOrShowError(async () => {
+      const { teamId, sync } = open.requireCurrent();
       await sync();
-      await work(teamId);
-      await sync();
+      await getServer().runAction(action, buildRequest(teamId));
+      // The action has succeeded. If this pull fails, the poller repeats it.
+      await tryAction(sync);
     });
 
   return {
+    /** Polling is faster while someone is using the app. */
+    recordTouch: () => open.current?.recordTouch(),
+
     syncNow: () =>
-      orTell(() => {
-        open.required().showBusy();
-        return open.required().sync();
+      runOrShowError(() => {
+        const { showBusy, sync } = open.requireCurrent();
+        showBusy();
+        return sync();
       }),
 
-    claim: (entryId: string) => betweenSyncs((teamId) => server().ask('claim', { teamId, entryId })),
+    claim: (entryId: string) => runTeamAction('claim', (teamId) => ({ teamId, entryId })),
 
     link: (entryId: string, memberId: string) =>
-      betweenSyncs((teamId) => server().ask('claim', { teamId, entryId, memberId })),
+      runTeamAction('claim', (teamId) => ({ teamId, entryId, memberId })),
 
-    unclaim: (entryId: string) => betweenSyncs((teamId) => server().ask('unclaim', { teamId, entryId })),
+    unclaim: (entryId: string) => runTeamAction('unclaim', (teamId) => ({ teamId, entryId })),
 
     replaceInviteCode() {
       const oldCode = team.getState().team.inviteCode;
-      return betweenSyncs((teamId) => server().ask('replaceCode', { teamId, oldCode }));
+      return runTeamAction('replaceCode', (teamId) => ({ teamId, oldCode }));
     },
 
     leaveTeam: () =>
-      orTell(async () => {
-        const { teamId, sync } = open.required();
+      runOrShowError(async () => {
+        const { teamId, sync } = open.requireCurrent();
         const { name } = team.getState().team;
-        await sync();
-        await server()
-          .ask('leave', { teamId })
-          .catch((error: unknown) => hasErrorCode(error, 'notMember') || Promise.reject(error));
-        await closed.clear(teamId);
-        tell({ text: i18n.t('cloud.left', { team: name }) });
+        try {
+          await sync();
+          await getServer().runAction('leave', { teamId });
+        } catch (error) {
+          // The server has no membership to end.
+          if (!hasErrorCode(error, 'notMember', 'teamDeleted', 'teamMissing')) throw error;
+        }
+        await closed.erase(teamId);
+        showNotice({ text: i18n.t('cloud.left', { team: name }) });
       }),
   };
 }

@@ -1,103 +1,108 @@
-// Keeps the open team in step with the server.
-import { getRaceStatus } from '@/domain/race';
-import { i18n } from '@/i18n';
+// Keeps the open team in sync with the server.
+import { getErrorText } from '@/i18n/errorText';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { type Belonging, createReconciler } from '@/sync/cloud/reconciler';
-import { createRoutine } from '@/sync/cloud/routine';
+import { createPoller } from '@/sync/cloud/poller';
+import { createReconciler, type MembershipStatus } from '@/sync/cloud/reconciler';
 import { CloudError } from '@/sync/cloud/server';
 import type { Replica } from '@/sync/replica';
 import { whileRealTeamOpen } from '../teamStore';
 import type { CloudContext } from './context';
 import { createForecaster } from './forecaster';
-import { announceRefusals } from './refusals';
-import { createStatusKeeper } from './statusKeeper';
+import { getPollIntervalMs } from './pollInterval';
+import { announceRejections } from './rejections';
+import { createStatusTracker, type StatusTracker } from './statusTracker';
 
-const pullEveryMs = {
-  inFront: { live: 2.5 * SECOND_MS, planning: 8 * SECOND_MS, finished: 30 * SECOND_MS },
-  inPocket: { live: 30 * SECOND_MS, planning: 5 * MINUTE_MS, finished: 30 * MINUTE_MS },
-};
+const ACTIVE_AFTER_TOUCH_MS = 2 * MINUTE_MS;
+const ACTIVE_AFTER_CHANGE_MS = 20 * SECOND_MS;
 
-export type OnOusted = (replica: Replica, belonging: Exclude<Belonging, 'member'>) => Promise<void>;
+export type RemovalHandler = (replica: Replica, status: Exclude<MembershipStatus, 'member'>) => Promise<void>;
 export type OpenTeam = ReturnType<typeof followOpenTeam>;
 
 function startSyncing(
   context: CloudContext,
   replica: Replica,
-  keeper: ReturnType<typeof createStatusKeeper>,
-  onOusted: OnOusted,
+  tracker: StatusTracker,
+  handleRemoval: RemovalHandler,
 ) {
   const { host } = context;
-  const reconciler = createReconciler(replica, context.server(), host);
+  const reconciler = createReconciler(replica, context.getServer(), host, context.getUserId);
   const forecaster = createForecaster(context, replica);
-  let isInDoubt = false;
-  let hasToldOfStorage = false;
+  let touchedAt = host.clock.now();
+  let changedAt = -Infinity;
+
+  const isActive = () =>
+    Math.abs(host.clock.now() - touchedAt) < ACTIVE_AFTER_TOUCH_MS ||
+    Math.abs(host.clock.now() - changedAt) < ACTIVE_AFTER_CHANGE_MS;
+
+  function handleSyncError(error: unknown): void {
+    if (context.team.getState().replica !== replica) return;
+    const errorCode = context.reportError('syncFailed', error);
+    if (errorCode === 'storage' && context.status.getState().errorCode !== errorCode)
+      context.showNotice({ text: getErrorText(errorCode), isProblem: true });
+    tracker.recordFailure(errorCode);
+  }
 
   async function sync(): Promise<void> {
     try {
-      const belonging = await reconciler.run(isInDoubt);
-      if (belonging !== 'member') return await onOusted(replica, belonging);
+      const membershipStatus = await reconciler.run();
+      if (membershipStatus !== 'member') return await handleRemoval(replica, membershipStatus);
     } catch (error) {
-      keeper.failed();
-      if (
-        context.getErrorCode(error) === 'storage' &&
-        !hasToldOfStorage &&
-        context.team.getState().replica === replica
-      ) {
-        hasToldOfStorage = true;
-        context.tell({ text: i18n.t('cloud.error.storage'), isProblem: true });
-      }
+      handleSyncError(error);
       throw error;
     }
-    keeper.succeeded();
-    // A failed forecast leaves the old temperatures standing, and they are marked once they are stale.
-    if (forecaster.isDue()) void context.attempt(async () => (await forecaster.refresh()) && routine.nudge());
+    tracker.recordSuccess();
+    // If the forecast fails, the old temperatures remain, and are marked once they are stale.
+    if (forecaster.isDue())
+      void context.tryAction(async () => (await forecaster.refresh()) && poller.trigger());
   }
 
-  const restMs = () =>
-    pullEveryMs[host.foreground.isForeground() ? 'inFront' : 'inPocket'][
-      getRaceStatus(replica.team, host.clock.now())
-    ];
-  const routine = createRoutine(host, sync, restMs);
+  const poller = createPoller(host, sync, () =>
+    getPollIntervalMs(replica.team, host.clock.now(), {
+      isForeground: host.foreground.isForeground(),
+      isActive: isActive(),
+    }),
+  );
   const unsubscribe = replica.subscribe(({ source }) => {
+    changedAt = host.clock.now();
     // The screen shows a tap before any time goes on sending it.
-    if (source !== 'server') void host.yieldToEventLoop().then(routine.nudge);
+    if (source !== 'server') void host.yieldToEventLoop().then(poller.trigger);
   });
-  keeper.showBusy();
-  routine.nudge();
+  tracker.showBusy();
+  poller.trigger();
 
   return {
     teamId: replica.credentials.teamId,
-    sync: routine.run,
-    showBusy: keeper.showBusy,
-    wake(): void {
-      keeper.woke();
-      routine.nudge();
+    sync: poller.run,
+    showBusy: tracker.showBusy,
+    /** For when the app comes to the foreground, or the network changes. */
+    resume(): void {
+      tracker.expireLastSync();
+      poller.trigger();
     },
-    async checkMembership(): Promise<void> {
-      isInDoubt = true;
-      await routine.run();
-      isInDoubt = false;
+    recordTouch(): void {
+      if (!isActive()) void host.yieldToEventLoop().then(poller.trigger);
+      touchedAt = host.clock.now();
     },
     stop(): void {
       unsubscribe();
-      routine.stop();
+      poller.stop();
       reconciler.stop();
     },
   };
 }
 
-export function followOpenTeam(context: CloudContext, onOusted: OnOusted) {
+export function followOpenTeam(context: CloudContext, handleRemoval: RemovalHandler) {
   let current: ReturnType<typeof startSyncing> | null = null;
 
   whileRealTeamOpen(context.team, (replica) => {
-    const keeper = createStatusKeeper(context, replica);
-    const stopAnnouncing = announceRefusals(context, replica);
-    current = context.host.cloud && startSyncing(context, replica, keeper, onOusted);
+    const tracker = createStatusTracker(context, replica);
+    const stopAnnouncing = announceRejections(context, replica);
+    current = context.host.cloud && startSyncing(context, replica, tracker, handleRemoval);
     return () => {
       current?.stop();
       current = null;
       stopAnnouncing();
-      keeper.stop();
+      tracker.stop();
       void context.account.getState().noteTeam(replica);
     };
   });
@@ -107,7 +112,7 @@ export function followOpenTeam(context: CloudContext, onOusted: OnOusted) {
     get current() {
       return current;
     },
-    required() {
+    requireCurrent() {
       if (!current) throw new CloudError(context.team.getState().isPractice ? 'practice' : 'noServer');
       return current;
     },

@@ -4,26 +4,26 @@ import { readChange } from '@shared/change';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { createPusher } from './pusher';
 
-async function queueAnswered(verdictOn) {
-  const world = createTestTeam({ people: 2 });
-  const phone = await world.phone(0);
+async function createFixture(getVerdict) {
+  const fixture = createTestTeam({ people: 2 });
+  const phone = await fixture.phone(0);
   const batches = [];
   async function push({ changes }) {
     batches.push(changes.map((text) => readChange(base64.decode(text))));
-    return { isMember: true, verdicts: batches.at(-1).map((change) => verdictOn(change, world)) };
+    return { isMember: true, verdicts: batches.at(-1).map((change) => getVerdict(change, fixture)) };
   }
   return {
-    ...world,
+    ...fixture,
     phone,
     batches,
-    push: createPusher(phone.replica, { push }, world.clock),
+    push: createPusher(phone.replica, { push }, fixture.clock).pushAll,
     edit: (set, legs = 1) =>
       phone.save(phone.team.legs.slice(0, legs).map(({ id }) => ({ table: 'legs', id, set }))),
   };
 }
 
 test('batches keep logical timestamp order, hold at most 50 changes, and a large change travels alone', async () => {
-  const { phone, batches, push, edit } = await queueAnswered(() => ({ verdict: 'applied' }));
+  const { phone, batches, push, edit } = await createFixture(() => ({ verdict: 'applied' }));
   for (let gainM = 0; gainM < 60; gainM++) await edit({ gainM });
   await edit({ note: 'é'.repeat(500) }, 36);
   await edit({ gainM: 1 });
@@ -37,7 +37,7 @@ test('batches keep logical timestamp order, hold at most 50 changes, and a large
 test.each(['notYet', 'discarded', 'refused'])(
   'a change answered %s neither blocks, spins nor rolls back',
   async (verdict) => {
-    const { phone, clock, record, batches, push, edit } = await queueAnswered(({ patches }) => ({
+    const { phone, clock, record, batches, push, edit } = await createFixture(({ patches }) => ({
       verdict: patches[0].set.gainM === 99 ? verdict : 'applied',
     }));
     await edit({ gainM: 99 });
@@ -55,8 +55,8 @@ test.each(['notYet', 'discarded', 'refused'])(
   },
 );
 
-test('a promotion that is put off leads each later batch, so that edits made under it are not refused', async () => {
-  const { phone, credentials, batches, push, edit } = await queueAnswered(({ patches }) => ({
+test('a promotion that is deferred leads each later batch, so that edits made under it are not refused', async () => {
+  const { phone, credentials, batches, push, edit } = await createFixture(({ patches }) => ({
     verdict: patches[0].set.role ? 'notYet' : 'applied',
   }));
   const { change } = await phone.save([
@@ -69,8 +69,8 @@ test('a promotion that is put off leads each later batch, so that edits made und
   );
 });
 
-test('a tap whose number the server has given to another change is issued again and sent', async () => {
-  const { phone, record, signer, credentials, push } = await queueAnswered(({ id }) =>
+test('a tap whose number the server has given to another change is signed again and sent', async () => {
+  const { phone, record, signer, credentials, push } = await createFixture(({ id }) =>
     id === held.id ? { verdict: 'displaced', held: base64.encode(held.bytes) } : { verdict: 'applied' },
   );
   const held = signer.sign([record(1, RACE_START + 1000)], credentials[0]);

@@ -1,4 +1,4 @@
-// Delivers the queue. Nothing is rolled back here: a refusal comes down as a void, like any other change.
+// Delivers the unsent changes. Nothing is rolled back here: a rejection is pulled as a tombstone, like any other change.
 import { base64 } from '@scure/base';
 import { MAX_CHANGES_PER_PUSH } from '@shared/api';
 import type { Change } from '@shared/change';
@@ -8,61 +8,69 @@ import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { Replica } from '../replica';
 import type { Server } from './server';
 
-/** What one bar of signal can carry before the request times out. A larger change travels alone. */
-const MOST_BYTES_IN_PUSH = 24 * 1024;
+/** Limits what a dropped connection wastes. A larger change is sent alone. */
+const MAX_BYTES_PER_PUSH = 24 * 1024;
 
-/** Takes at least one change off the front of the queue. */
-function takeBatch(queue: Change[], mostChanges: number): Change[] {
+/** Removes at least one change from the front of `queue`. */
+function takeBatch(queue: Change[], maxCount: number): Change[] {
   let bytes = 0;
   const fitting = queue
-    .slice(0, mostChanges)
-    .filter((change) => (bytes += change.bytes.length) <= MOST_BYTES_IN_PUSH);
+    .slice(0, maxCount)
+    .filter((change) => (bytes += change.bytes.length) <= MAX_BYTES_PER_PUSH);
   return queue.splice(0, Math.max(1, fitting.length));
 }
 
-const grantsARight = ({ patches }: Change) => patches.some(({ set }) => 'role' in set || 'runnerId' in set);
+const grantsPermission = ({ patches }: Change) =>
+  patches.some(({ set }) => 'role' in set || 'runnerId' in set);
 
 export function createPusher(replica: Replica, server: Pick<Server, 'push'>, clock: Clock) {
   const { teamId } = replica.credentials;
-  /** The changes that the server did not take. Each rests twice as long every time, up to a minute. */
-  const putOff = new Map<string, { at: number; restMs: number }>();
+  /** For each change that the server did not apply. The delay doubles with every attempt, up to a minute. */
+  const backoffsById = new Map<string, { attemptedAt: number; delayMs: number }>();
 
-  function isRested({ id }: Change): boolean {
-    const last = putOff.get(id);
-    return !last || Math.abs(clock.now() - last.at) >= last.restMs;
+  function isReady({ id }: Change): boolean {
+    const backoff = backoffsById.get(id);
+    return !backoff || Math.abs(clock.now() - backoff.attemptedAt) >= backoff.delayMs;
   }
 
-  /** Taps go past what is resting. An edit takes it along, in order, since either may be what the other needs. */
-  function due(): Change[] {
-    const pending = replica.listUnsent();
-    const ready = pending.filter(isRested);
-    return ready.every(isTapOrUndo) ? ready : pending;
-  }
-
-  /** Resolves with the changes that were answered "not yet". */
-  async function send(batch: readonly Change[]): Promise<Change[]> {
+  /** Resolves with the changes whose verdict is `notYet`. */
+  async function sendBatch(batch: readonly Change[]): Promise<Change[]> {
     const { verdicts } = await server.push({
       teamId,
       changes: batch.map(({ bytes }) => base64.encode(bytes)),
     });
-    const held = batch.flatMap(({ id, bytes }, index) => {
-      const answer = verdicts[index];
-      if (answer?.verdict === 'applied') return [bytes];
-      if (answer?.verdict === 'displaced') return [base64.decode(answer.held)];
-      const restMs = Math.min(2 * (putOff.get(id)?.restMs ?? SECOND_MS), MINUTE_MS);
-      putOff.set(id, { at: clock.now(), restMs });
-      return [];
-    });
-    await replica.receiveFromServer(held);
+    const confirmed: Uint8Array[] = [];
+    for (const [index, { id, bytes }] of batch.entries()) {
+      const result = verdicts[index];
+      const delayMs = Math.min(2 * (backoffsById.get(id)?.delayMs ?? SECOND_MS), MINUTE_MS);
+      if (result?.verdict === 'applied') confirmed.push(bytes);
+      else if (result?.verdict === 'displaced') confirmed.push(base64.decode(result.held));
+      else backoffsById.set(id, { attemptedAt: clock.now(), delayMs });
+    }
+    await replica.receiveFromServer(confirmed);
     return batch.filter((_, index) => verdicts[index]?.verdict === 'notYet');
   }
 
-  return async function push(): Promise<void> {
-    // The server holds back the edits made under a promotion that it has put off, but only within one batch.
-    let carried: Change[] = [];
-    for (const queue = due(); queue.length > 0;) {
-      const waiting = await send([...carried, ...takeBatch(queue, MAX_CHANGES_PER_PUSH - carried.length)]);
-      carried = waiting.filter(grantsARight).slice(0, MAX_CHANGES_PER_PUSH / 2);
+  async function sendChanges(changes: readonly Change[]): Promise<boolean> {
+    // The server defers the edits that depend on a deferred promotion, but only within one batch.
+    let deferredGrants: Change[] = [];
+    for (const queue = [...changes]; queue.length > 0;) {
+      const batch = takeBatch(queue, MAX_CHANGES_PER_PUSH - deferredGrants.length);
+      const deferred = await sendBatch([...deferredGrants, ...batch]);
+      deferredGrants = deferred.filter(grantsPermission).slice(0, MAX_CHANGES_PER_PUSH / 2);
     }
+    return changes.length > 0;
+  }
+
+  // Each resolves with whether it sent anything.
+  return {
+    pushTaps: (): Promise<boolean> => sendChanges(replica.listUnsent().filter(isTapOrUndo).filter(isReady)),
+
+    /** An edit is sent with the changes that are backing off, in order, since either may depend on the other. */
+    pushAll(): Promise<boolean> {
+      const unsent = replica.listUnsent();
+      const ready = unsent.filter(isReady);
+      return sendChanges(ready.every(isTapOrUndo) ? ready : unsent);
+    },
   };
 }

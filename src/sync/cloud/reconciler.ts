@@ -1,67 +1,92 @@
-// One round with the server for one team: push, pull, and learn whether this phone still belongs.
+// One round with the server for one team: push, pull, and learn whether this phone is still a member's.
+import type { PushRequest } from '@shared/api';
+import { base64 } from '@scure/base';
 import { isTapOrUndo } from '@shared/patches';
 import type { Host } from '@/lib/ports';
-import { MINUTE_MS } from '@/lib/time';
 import type { Replica } from '../replica';
-import { createPuller, isRevoked } from './puller';
+import { createMembershipProof } from './membershipProof';
+import { createPuller } from './puller';
 import { createPusher } from './pusher';
 import { CloudError, hasErrorCode, type Server } from './server';
 
-/** `revoked` is a member's phone whose key is of no more use, because they left and joined again. */
-export type Belonging = 'member' | 'removed' | 'revoked';
+/**
+ * `removed` and `revoked` both mean that the team may be erased from the phone. `revoked` is a member whose phone needs
+ * a new key, because they left and joined again.
+ */
+export type MembershipStatus = 'member' | 'removed' | 'revoked';
 
-/** How long a former member's phone keeps the team for the sake of a tap that the server has put off. */
-const LAST_TAPS_PATIENCE_MS = 5 * MINUTE_MS;
+type TeamServer = Pick<Server, 'push' | 'getLogHead' | 'pull'>;
 
 export function createReconciler(
   replica: Replica,
-  server: Pick<Server, 'push' | 'pull'>,
-  { storage, clock }: Pick<Host, 'storage' | 'clock'>,
+  server: TeamServer,
+  host: Pick<Host, 'storage' | 'clock' | 'diagnostics'>,
+  getUserId: () => string,
 ) {
   const { teamId, device } = replica.credentials;
   let isStopped = false;
-  /** A late reply must not write to a team that has since been cleared from the phone. */
-  const unlessStopped = <T>(reply: T) => (isStopped ? Promise.reject(new CloudError('offline')) : reply);
-  const line: typeof server = {
-    push: (request) => server.push(request).then(unlessStopped),
-    pull: (...page) => server.pull(...page).then(unlessStopped),
+  /** A late reply must not write to a team that has since been erased from the phone. */
+  const rejectIfStopped = <T>(reply: T) => (isStopped ? Promise.reject(new CloudError('cancelled')) : reply);
+  const pushWithProof = (request: PushRequest) =>
+    server.push({ ...request, proof: createMembershipProof(replica, getUserId()) }).then(rejectIfStopped);
+  const teamServer: TeamServer = {
+    push: (request) =>
+      server
+        .push(request)
+        .then(rejectIfStopped, (error: unknown) =>
+          hasErrorCode(error, 'notMember') ? pushWithProof(request) : Promise.reject(error),
+        ),
+    getLogHead: (...args) => server.getLogHead(...args).then(rejectIfStopped),
+    pull: (...args) => server.pull(...args).then(rejectIfStopped),
   };
-  const push = createPusher(replica, line, clock);
-  const pull = createPuller(replica, line, storage);
-  const isMember = async () => (await line.push({ teamId, changes: [] })).isMember;
-  const holdsOwnTap = () =>
-    replica.listUnsent().some((change) => change.device === device && isTapOrUndo(change));
-  let tapHeldSince: number | null = null;
+  const { pushTaps, pushAll } = createPusher(replica, teamServer, host.clock);
+  const pull = createPuller(replica, teamServer, host);
 
-  async function round(isInDoubt: boolean): Promise<Belonging> {
-    // A push that keeps failing must not also keep the news from this phone.
-    const pushFault = await push().then(
-      () => null,
-      (error: unknown) => (hasErrorCode(error, 'offline') ? Promise.reject(error) : error),
-    );
-    if (!isRevoked(replica) || !holdsOwnTap()) tapHeldSince = null;
-    await pull();
-    if (pushFault) throw pushFault;
-    if (!isRevoked(replica)) {
-      // A deleted team has no log to say so. Only a push is answered `notMember`.
-      if (isInDoubt) await isMember();
-      return 'member';
-    }
-    const isBack = await isMember();
-    if (isBack) await pull();
-    if (!isRevoked(replica)) return 'member';
-    if (holdsOwnTap()) {
-      tapHeldSince ??= clock.now();
-      if (clock.now() - tapHeldSince < LAST_TAPS_PATIENCE_MS) return 'member';
-    }
-    return isBack ? 'revoked' : 'removed';
+  /** Resolves with whether the account is a member. A team that is not shown was either left, or lost in a restore. */
+  async function pullOrRecover(): Promise<boolean> {
+    if (await pull()) return true;
+    const { isMember, revocation } = await pushWithProof({ teamId, changes: [] });
+    host.diagnostics.logEvent('cloud.membershipChecked', { isMember, isRevoked: !!revocation });
+    if (revocation) await replica.receiveFromServer([base64.decode(revocation)]);
+    return isMember && pull();
+  }
+
+  /**
+   * Taps go first, since they depend on nothing. Edits go after the pull, so that a restored server gets them in order
+   * with the changes that it has lost. An error in the server or in storage may affect one step only, so the others still run.
+   */
+  async function exchangeChanges(): Promise<boolean> {
+    const errors: unknown[] = [];
+    const runStep = (step: () => Promise<boolean>) =>
+      step().catch((error: unknown) => {
+        if (error instanceof CloudError && !hasErrorCode(error, 'serverFault', 'badRequest')) throw error;
+        errors.push(error);
+        return false;
+      });
+    await runStep(pushTaps);
+    const canPush = errors.length === 0;
+    let isMember = await runStep(pullOrRecover);
+    if (canPush && (await runStep(pushAll))) isMember = await runStep(pullOrRecover);
+    if (errors.length > 0) throw errors[0];
+    return isMember;
+  }
+
+  function getMembershipStatus(isMember: boolean): MembershipStatus {
+    const isRevoked = replica.team.devices.get(device)?.revoked;
+    const unsent = replica.listUnsent();
+    if (isMember) return isRevoked && unsent.length === 0 ? 'revoked' : 'member';
+    // Only a signed revocation erases a team, and only once every tap is delivered.
+    if (isRevoked && !unsent.some(isTapOrUndo)) return 'removed';
+    throw new CloudError('notMember');
   }
 
   return {
-    /** Never run two at once. Pass `isInDoubt` for a team that is missing from the account's list. */
-    run: (isInDoubt = false): Promise<Belonging> =>
-      round(isInDoubt).catch((error: unknown) =>
-        hasErrorCode(error, 'notMember') ? 'removed' : Promise.reject(error),
+    /** Never run two at once. */
+    run: (): Promise<MembershipStatus> =>
+      exchangeChanges().then(getMembershipStatus, (error: unknown) =>
+        hasErrorCode(error, 'teamDeleted') && replica.listUnsent().length === 0
+          ? 'removed'
+          : Promise.reject(error),
       ),
     stop: (): void => void (isStopped = true),
   };

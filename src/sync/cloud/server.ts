@@ -6,31 +6,48 @@ import type {
   JoinAction,
   JoinActions,
   JoinReply,
+  LogHead,
   PushReply,
   PushRequest,
   TeamSummary,
 } from '@shared/api';
 
-/** `offline` is any failure that is not the server's own word: no signal, a timeout, a captive portal. */
+/** No reply came from the server, so the request may or may not have been carried out. */
+export const connectionErrorCodes = ['offline', 'timeout', 'intercepted'] as const;
+
 export type CloudErrorCode =
   | ErrorCode
-  | 'offline'
+  | (typeof connectionErrorCodes)[number]
+  | 'projectPaused'
+  | 'projectRestricted'
+  | 'keyRejected'
   | 'noServer'
   | 'practice'
   | 'badEmail'
+  | 'noAccount'
   | 'codeNotSent'
   | 'badSignInCode'
   | 'tooManyTries'
-  | 'storage';
+  | 'resendTooSoon'
+  | 'mailLimit'
+  | 'deletionUnconfirmed'
+  | 'cancelled'
+  | 'storage'
+  | 'unexpected';
 
 export class CloudError extends Error {
-  constructor(readonly errorCode: CloudErrorCode) {
-    super(`The server did not do it: ${errorCode}`);
+  constructor(
+    readonly errorCode: CloudErrorCode,
+    cause?: unknown,
+  ) {
+    super(`The server request failed: ${errorCode}`, { cause });
   }
 }
 
-export const hasErrorCode = (error: unknown, errorCode: CloudErrorCode): boolean =>
-  error instanceof CloudError && error.errorCode === errorCode;
+export const hasErrorCode = (error: unknown, ...errorCodes: CloudErrorCode[]): boolean =>
+  error instanceof CloudError && errorCodes.includes(error.errorCode);
+
+export const isConnectionError = (error: unknown): boolean => hasErrorCode(error, ...connectionErrorCodes);
 
 interface Identity {
   userId: string;
@@ -38,7 +55,8 @@ interface Identity {
 }
 
 export interface Server {
-  sendCode(email: string): Promise<void>;
+  /** Rejects with `noAccount` if `email` has none and `mayCreateAccount` is false. */
+  sendCode(email: string, mayCreateAccount: boolean): Promise<void>;
   signIn(email: string, code: string): Promise<Identity>;
   /** Asks Auth itself, since the token of an ended session still passes for reading until it expires. */
   checkSignIn(): Promise<void>;
@@ -46,10 +64,12 @@ export interface Server {
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
   /** Empty until the account has one. */
-  displayName(): Promise<string>;
-  teams(): Promise<TeamSummary[]>;
-  ask<A extends JoinAction>(action: A, request: JoinActions[A]['request']): Promise<JoinReply<A>>;
+  getDisplayName(): Promise<string>;
+  listTeams(): Promise<TeamSummary[]>;
+  runAction<A extends JoinAction>(action: A, request: JoinActions[A]['request']): Promise<JoinReply<A>>;
   push(request: PushRequest): Promise<PushReply>;
+  /** Null unless the database has the caller as a member. */
+  getLogHead(teamId: string): Promise<LogHead | null>;
   /** Up to `limit` changes of the log, after a position. */
   pull(teamId: string, after: number, limit: number): Promise<{ position: number; bytes: string }[]>;
   forecast(request: ForecastRequest): Promise<ForecastReply>;

@@ -9,33 +9,33 @@ import {
 } from '../_shared/api.ts';
 import type { Change, Draft } from '../_shared/change.ts';
 import type { Candidate } from '../_shared/winner.ts';
-import { Refusal } from './refusal.ts';
-import { requiredSetting } from './runtime.ts';
+import { ApiError } from './apiError.ts';
+import { getRequiredSetting } from './runtime.ts';
 
 export const admin = createClient(
-  requiredSetting('SUPABASE_URL'),
-  JSON.parse(requiredSetting('SUPABASE_SECRET_KEYS')).default,
+  getRequiredSetting('SUPABASE_URL'),
+  JSON.parse(getRequiredSetting('SUPABASE_SECRET_KEYS')).default,
   { auth: { persistSession: false, autoRefreshToken: false } },
 );
 
-/** SQL's names for a change's `logicalTimestamp` and `createdAt`. */
-interface SqlTimestamps {
-  stamp: number;
-  madeAt: number;
-}
+/** `stamp` and `madeAt` are the stored names of `logicalTimestamp` and `createdAt`. */
+type StoredDraft = Pick<Draft, 'device' | 'seq' | 'patches'> & { stamp: number; madeAt: number };
 
-type StoredDraft = Pick<Draft, 'device' | 'seq' | 'patches'> & SqlTimestamps;
-
-export interface Delivered extends Omit<Change, 'bytes'>, SqlTimestamps {
+export interface Delivered extends Omit<Change, 'bytes' | 'patches'> {
   bytes: string;
-  /** SQL's name for `errorCode`. */
-  fault: Change['errorCode'];
+  patches: object[];
   subject: string | null;
   isTapOrUndo: boolean;
 }
 
+/** Public keys in base64. */
+export type KeysByDevice = Record<number, string>;
+
+export type TeamKeys = Record<'teamId' | 'signingKey' | 'serverKey' | 'teamSecret', string>;
+
 export interface Pushed extends PushReply {
   hasDrafts: boolean;
+  needsReplay: boolean;
   pushNumber: number;
   contested: (Candidate & { duplicate: boolean })[][];
 }
@@ -52,14 +52,21 @@ interface Procedures {
     teams: { teamId: string; signingKey: string; drafts: StoredDraft[] }[];
   };
   publish_signed(args: { team: string; signed: Record<number, string> }): void;
-  device_keys(args: InTeam): Record<number, string>;
+  get_team_access(args: InTeam): { keys: KeysByDevice | null; wasEverMember: boolean };
+  derive_team_keys(args: { team: string }): { candidates: Pick<TeamKeys, 'signingKey' | 'teamSecret'>[] };
+  insert_team(args: { keys: TeamKeys }): void;
+  link_membership(args: { person: Person; team: string; device_number: number }): {
+    revocation: string | null;
+  };
+  read_log(args: { team: string }): { changes: string[] };
+  replay_log(args: { team: string; push_number: number; log: { changes: Delivered[] } }): void;
   push_changes(args: InTeam & { batch: { changes: Delivered[] } }): Pushed;
   mark_duplicates(args: { team: string; push_number: number; marks: Record<string, boolean> }): void;
   create_team(args: {
     person: Person;
     phone: NewPhone;
     plan: { teamName: string; race: NewRace; legCount: number };
-    keys: Record<'signingKey' | 'serverKey' | 'teamSecret', string>;
+    keys: TeamKeys;
   }): Registration;
   join_team(args: { person: Person; phone: NewPhone; code: string }): Registration | { error: 'wrongCode' };
   admit_phone(args: InTeam & { phone: NewPhone }): Registration;
@@ -83,6 +90,6 @@ export async function call<Name extends keyof Procedures>(
   if (!error) return data;
   // The error's details can quote a row, and so a name. They stay out of the function's log.
   throw isErrorCode(error.message)
-    ? new Refusal(error.message)
+    ? new ApiError(error.message)
     : new Error(`${name} failed with ${error.code}: ${error.message}`);
 }

@@ -7,10 +7,10 @@ declare const Deno: {
 export const listen: typeof Deno.serve = (handler) => Deno.serve(handler);
 
 /** Null where it is unset or blank. */
-export const setting = (name: string): string | null => Deno.env.get(name)?.trim() || null;
+export const getSetting = (name: string): string | null => Deno.env.get(name)?.trim() || null;
 
-export function requiredSetting(name: string): string {
-  const value = setting(name);
+export function getRequiredSetting(name: string): string {
+  const value = getSetting(name);
   if (!value) throw new Error(`${name} is not set`);
   return value;
 }

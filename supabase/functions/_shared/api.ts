@@ -1,22 +1,27 @@
-// What the app and the server say to each other: four Edge Functions and three selects. Bytes travel as base64.
+// What the app and the server say to each other: four Edge Functions and four selects. Bytes travel as base64.
 // Every call is safe to repeat, so a lost reply is answered by sending the same request again.
 import type { SupabaseClient } from '@supabase/supabase-js';
 import type { DevicePlatform, Role, Row, TombstoneReason } from './tables.ts';
 
 export const INVITE_CODE_LENGTH = 6;
 export const MAX_CHANGES_PER_PUSH = 50;
-/** A shorter page is the last. */
-export const PULL_PAGE_SIZE = 500;
+export const MAX_PAGE_SIZE = 500;
+/** On every reply of a function. It distinguishes the reply from one by a gateway or a captive portal. */
+export const FUNCTION_HEADER = 'x-legwork-function';
 
 /** Letter case, spaces and dashes do not matter in a typed code. */
 export const tidyInviteCode = (typed: string): string => typed.replace(/[\s-]/g, '').toUpperCase();
 
-/** A function that fails answers `{ error }` with this status. Any other failure is the network's. */
+/** A function that fails answers `{ error }` with this status. */
 export const errorStatuses = {
   badRequest: 400,
   signedOut: 401,
-  /** Also for a team that no longer exists. */
+  /** The database has no such membership. That does not prove a removal, since it may have been restored. */
   notMember: 403,
+  /** Its last member with an account has left. */
+  teamDeleted: 410,
+  /** A restore has lost both the team and the key that its changes are signed with. */
+  teamMissing: 404,
   notCaptain: 403,
   /** A captain removed the caller, and has not replaced the code since. */
   wasRemoved: 403,
@@ -43,7 +48,7 @@ export type ErrorCode = keyof typeof errorStatuses;
 
 export const isErrorCode = (text: string): text is ErrorCode => Object.hasOwn(errorStatuses, text);
 
-/** Make a new key for each admission and keep it until the reply comes: it is how a repeat is recognised. */
+/** Make a new key for each registration and keep it until the reply comes: it is how a repeat is recognised. */
 export interface NewPhone {
   publicKey: string;
   platform: DevicePlatform;
@@ -58,7 +63,8 @@ export interface Registration {
   device: number;
 }
 
-export type NewRace = Pick<Row<'race'>, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'>;
+export type NewRace = Pick<Row<'race'>, 'name' | 'startAt' | 'teamStartAt' | 'timeZone' | 'bufferPct'> &
+  Partial<Pick<Row<'race'>, 'terrain' | 'vanCount'>>;
 
 /** What was done is in the team's log by the time this arrives. */
 export type Done = Record<string, never>;
@@ -99,19 +105,31 @@ export type JoinReply<A extends JoinAction = JoinAction> = JoinActions[A]['reply
 export type Verdict =
   /** The server holds these very bytes. */
   | { verdict: 'applied' }
-  /** Its void is in the log, and the next pull brings it. */
+  /** Its tombstone is in the log, and the next pull brings it. */
   | { verdict: 'refused'; reason: TombstoneReason }
-  /** A row that it edits has not arrived, its format is newer, or a fault got in the way. Send it again later. */
+  /** A row that it edits has not arrived, its format is newer, or a transient error occurred. Send it again later. */
   | { verdict: 'notYet' }
-  /** Another change already has its number. `held` stands, and this one's author issues it again. */
+  /** Another change, `held`, already has its id. */
   | { verdict: 'displaced'; held: string }
-  /** Unreadable, or not signed by an admitted phone. Nothing is stored and nothing is voided. */
+  /** Unreadable, or not signed by a registered device. Nothing is stored or tombstoned. */
   | { verdict: 'discarded' };
+
+/** Shows that the caller's phone was registered, whatever the database now holds. */
+export interface MembershipProof {
+  device: number;
+  /** The server's changes that added the member and registered the device: one or two. */
+  registration: string[];
+  /** By `signDeviceProof`. */
+  signature: string;
+  /** For the account, if it has none. */
+  displayName: string;
+}
 
 /** Changes in logical timestamp order. With none, a push only asks whether the caller is still a member. */
 export interface PushRequest {
   teamId: string;
   changes: string[];
+  proof?: MembershipProof;
 }
 
 export interface PushReply {
@@ -119,6 +137,8 @@ export interface PushReply {
   verdicts: Verdict[];
   /** False once the caller has left or been removed. What they deliver is judged all the same. */
   isMember: boolean;
+  /** In reply to a `proof`: the server's change that revoked that device, if any. */
+  revocation?: string | null;
 }
 
 /** `at` is when the leg is expected to be run. Its place is its start, as the server has it. */
@@ -158,17 +178,26 @@ export interface TeamSummary {
 
 /** No row until the account has created or joined a team, or been renamed. */
 export const selectProfile = (client: SupabaseClient) =>
-  client.from('users').select('displayName:display_name').maybeSingle<{ displayName: string }>();
+  client.from('users').select<string, { displayName: string }>('displayName:display_name');
 
 /** The caller's current teams, the latest race first. */
 export const selectTeams = (client: SupabaseClient) =>
   client.from('my_teams').select<'*', TeamSummary>('*').order('startAt', { ascending: false });
 
-/**
- * One page of the log. `after` is the last position held, or 0. Positions have gaps where a change was erased.
- * A former member is shown only the change that revoked their phones, so a phone that learns it was revoked and
- * then finds its member restored must pull from 0 again.
- */
+export interface LogHead {
+  position: number;
+  /** `getChecksum` of every change that a pull from position 0 returns. */
+  checksum: number;
+}
+
+/** No row unless the caller is a member. */
+export const selectLogHead = (client: SupabaseClient, teamId: string) =>
+  client
+    .from('teams')
+    .select<string, LogHead>('position:log_position,checksum:log_checksum')
+    .eq('id', teamId);
+
+/** One page of the log. `after` is the last position held, or 0. Positions have gaps where a change was erased. */
 export const selectChanges = (client: SupabaseClient, teamId: string, after: number) =>
   client
     .from('changes')
@@ -176,4 +205,4 @@ export const selectChanges = (client: SupabaseClient, teamId: string, after: num
     .eq('team_id', teamId)
     .gt('position', after)
     .order('position')
-    .limit(PULL_PAGE_SIZE);
+    .limit(MAX_PAGE_SIZE);

@@ -45,6 +45,17 @@ export const getNextLogicalTimestamp = (now: number, latestSeen: number): number
 export const compareChanges = (a: Draft, b: Draft): number =>
   a.logicalTimestamp - b.logicalTimestamp || a.device - b.device || a.seq - b.seq;
 
+/** The second half of a signature is already a hash of the change. */
+const CHECKSUM_OFFSET = -32;
+
+/** A signed 32-bit checksum of a set of changes, independent of their order. `private.get_checksum` matches it. */
+export function getChecksum(changes: readonly Change[]): number {
+  let checksum = 0;
+  for (const { bytes } of changes)
+    checksum ^= new DataView(bytes.buffer).getInt32(bytes.byteOffset + bytes.length + CHECKSUM_OFFSET);
+  return checksum;
+}
+
 export const publicKeyOf = (secretKey: Uint8Array): Uint8Array => ed25519.getPublicKey(secretKey);
 
 const signedText = (teamId: string, body: Uint8Array) =>

@@ -1,8 +1,8 @@
 // Gives each leg the temperature forecast for its place and hour, from the source that the operator has set.
 import { z } from 'zod';
 import { call } from '../_server/database.ts';
-import { Refusal } from '../_server/refusal.ts';
-import { setting } from '../_server/runtime.ts';
+import { ApiError } from '../_server/apiError.ts';
+import { getSetting } from '../_server/runtime.ts';
 import { serve } from '../_server/serve.ts';
 import { signDrafts } from '../_server/signDrafts.ts';
 import { bounds, limits } from '../_shared/limits.ts';
@@ -19,11 +19,11 @@ serve('forecast', schema, async ({ teamId, legs }, { id: caller }) => {
   const asked = { caller, team: teamId, hours };
   const { places } = await call('places_to_fetch', asked);
 
-  const source = setting('FORECAST_URL');
-  if (!source) throw new Refusal('noForecastSource');
+  const source = getSetting('FORECAST_URL');
+  if (!source) throw new ApiError('noForecastSource');
   if (places.length > 0) await call('cache_forecasts', { by_place: await fetchForecasts(source, places) });
 
   const { legsUpdated } = await call('record_forecast', asked);
   await signDrafts(teamId);
-  return { credit: setting('FORECAST_CREDIT'), legsUpdated };
+  return { credit: getSetting('FORECAST_CREDIT'), legsUpdated };
 });

@@ -1,13 +1,13 @@
 // Reads hourly temperatures from a server that speaks Open-Meteo's format. A place is "latitude,longitude".
 import { z } from 'zod';
 import type { Temperatures } from '../_server/database.ts';
-import { Refusal } from '../_server/refusal.ts';
+import { ApiError } from '../_server/apiError.ts';
 import { isWithin } from '../_shared/fields.ts';
 import { bounds } from '../_shared/limits.ts';
 
 /** Keeps the address short enough for any proxy. */
 const PLACES_PER_REQUEST = 100;
-/** The app waits ten seconds for the function, so the function gives up first. */
+/** Below the timeout of the app’s request, so that the app gets the error code. */
 const TIMEOUT_MS = 6000;
 
 const forecast = z.object({
@@ -55,8 +55,8 @@ export async function fetchForecasts(
   try {
     const fetched = (await Promise.all(groups.map((group) => fetchGroup(source, group)))).flat();
     return Object.fromEntries(fetched.map((temperatures, index) => [places[index], temperatures]));
-  } catch (fault) {
-    console.error('The forecast source failed:', String(fault).slice(0, 200));
-    throw new Refusal('forecastFailed');
+  } catch (error) {
+    console.error('The forecast source failed:', String(error).slice(0, 200));
+    throw new ApiError('forecastFailed');
   }
 }

@@ -1,35 +1,26 @@
 // Everything about who is on a team that needs one judge: creating, joining, new phones, claims, codes and leaving.
-import { randomBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
 import type { User } from '@supabase/supabase-js';
 import { call } from '../_server/database.ts';
-import { Refusal } from '../_server/refusal.ts';
+import { ApiError } from '../_server/apiError.ts';
 import { serve } from '../_server/serve.ts';
 import { signDrafts } from '../_server/signDrafts.ts';
+import { deriveTeamKeys } from '../_server/teamKeys.ts';
 import type { JoinReply, JoinRequest } from '../_shared/api.ts';
-import { publicKeyOf, SECRET_KEY_BYTES } from '../_shared/change.ts';
 import { joinSchema } from './schema.ts';
 
-function newTeamKeys() {
-  const signingKey = randomBytes(SECRET_KEY_BYTES);
-  return {
-    signingKey: base64.encode(signingKey),
-    serverKey: base64.encode(publicKeyOf(signingKey)),
-    teamSecret: base64.encode(randomBytes(SECRET_KEY_BYTES)),
-  };
-}
-
-async function perform(request: JoinRequest, { id: caller, email }: User): Promise<JoinReply> {
-  const named = (displayName: string) => ({ id: caller, email, displayName });
+async function performAction(request: JoinRequest, { id: caller, email }: User): Promise<JoinReply> {
+  const getPerson = (displayName: string) => ({ id: caller, email, displayName });
   switch (request.action) {
     case 'create': {
       const { displayName, phone, ...plan } = request;
-      return call('create_team', { person: named(displayName), phone, plan, keys: newTeamKeys() });
+      const [keys] = await deriveTeamKeys(crypto.randomUUID());
+      if (!keys) throw new Error('private.master_keys is empty');
+      return call('create_team', { person: getPerson(displayName), phone, plan, keys });
     }
     case 'join': {
       const { displayName, phone, code } = request;
-      const outcome = await call('join_team', { person: named(displayName), phone, code });
-      if ('error' in outcome) throw new Refusal(outcome.error);
+      const outcome = await call('join_team', { person: getPerson(displayName), phone, code });
+      if ('error' in outcome) throw new ApiError(outcome.error);
       return outcome;
     }
     case 'admit':
@@ -48,13 +39,13 @@ async function perform(request: JoinRequest, { id: caller, email }: User): Promi
       await call('leave_team', { caller, team: request.teamId });
       return {};
     case 'rename':
-      await call('rename_person', { person: named(request.displayName) });
+      await call('rename_person', { person: getPerson(request.displayName) });
       return {};
   }
 }
 
 serve('join', joinSchema, async (request, caller) => {
-  const reply = await perform(request, caller);
+  const reply = await performAction(request, caller);
   const { teamId }: { action: string; teamId?: string } = { ...request, ...reply };
   await signDrafts(teamId);
   return reply;

@@ -5,7 +5,7 @@ import { type JoinRequest, tidyInviteCode } from '../_shared/api.ts';
 import type { Field } from '../_shared/fields.ts';
 import { limits } from '../_shared/limits.ts';
 import { hasVisibleText } from '../_shared/names.ts';
-import { type DevicePlatform, tables } from '../_shared/tables.ts';
+import { type DevicePlatform, type Row, tables } from '../_shared/tables.ts';
 
 const anyOrigin = { device: 0, seq: 1, createdAt: 0 };
 
@@ -41,6 +41,8 @@ const race = z.object({
   teamStartAt: storable(z.number().nullable(), raceFields.teamStartAt),
   timeZone: storable(z.string(), raceFields.timeZone),
   bufferPct: storable(z.number(), raceFields.bufferPct),
+  terrain: storable(z.custom<Row<'race'>['terrain']>(), raceFields.terrain).optional(),
+  vanCount: storable(z.custom<Row<'race'>['vanCount']>(), raceFields.vanCount).optional(),
 });
 
 export const joinSchema: z.ZodType<JoinRequest> = z.discriminatedUnion('action', [

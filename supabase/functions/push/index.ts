@@ -1,24 +1,35 @@
 // Takes changes from any of a team's phones, whoever wrote them, and gives a verdict on each.
 import { z } from 'zod';
+import { ApiError } from '../_server/apiError.ts';
 import { call } from '../_server/database.ts';
 import { serve } from '../_server/serve.ts';
-import { signDrafts } from '../_server/signDrafts.ts';
-import { MAX_CHANGES_PER_PUSH, type Verdict } from '../_shared/api.ts';
-import { authenticate } from './authenticate.ts';
-import { markDuplicates } from './duplicates.ts';
+import { MAX_CHANGES_PER_PUSH } from '../_shared/api.ts';
+import { limits } from '../_shared/limits.ts';
+import { authenticateChanges } from './authenticate.ts';
+import { deliverChanges } from './deliver.ts';
+import { recoverMembership } from './recover.ts';
 
-const schema = z.object({ teamId: z.guid(), changes: z.array(z.string()).max(MAX_CHANGES_PER_PUSH) });
+const proofSchema = z.object({
+  device: z.int32().positive(),
+  registration: z.array(z.string()).max(2),
+  /** 64 bytes. The last character carries only two bits. */
+  signature: z.string().regex(/^[A-Za-z0-9+/]{85}[AQgw]==$/),
+  displayName: z.string().max(limits.nameChars),
+});
 
-serve('push', schema, async ({ teamId, changes }, { id: caller }) => {
-  const keys = await call('device_keys', { caller, team: teamId });
-  const examined = changes.map((text) => authenticate(text, teamId, keys));
-  const genuine = examined.filter((change) => change !== null);
+const schema = z.object({
+  teamId: z.guid(),
+  changes: z.array(z.string()).max(MAX_CHANGES_PER_PUSH),
+  proof: proofSchema.optional(),
+});
 
-  const pushed = await call('push_changes', { caller, team: teamId, batch: { changes: genuine } });
-  await Promise.all([markDuplicates(teamId, pushed), pushed.hasDrafts && signDrafts(teamId)]);
-
-  const verdicts = examined.map(
-    (change): Verdict => (change && pushed.verdicts[genuine.indexOf(change)]) ?? { verdict: 'discarded' },
-  );
-  return { verdicts, isMember: pushed.isMember };
+serve('push', schema, async ({ teamId, changes, proof }, caller) => {
+  const access = await call('get_team_access', { caller: caller.id, team: teamId });
+  if (proof) {
+    const { keys, revocation } = await recoverMembership(caller, teamId, access.keys, proof);
+    const reply = await deliverChanges(caller.id, teamId, authenticateChanges(changes, teamId, keys));
+    return { ...reply, revocation };
+  }
+  if (!access.keys || !access.wasEverMember) throw new ApiError('notMember');
+  return deliverChanges(caller.id, teamId, authenticateChanges(changes, teamId, access.keys));
 });

@@ -1,14 +1,14 @@
 import { seeded } from '@dev/testing/seeded';
 import { createVirtualClock } from '@dev/testing/virtualClock';
-import { createRoutine } from './routine';
+import { createPoller } from './poller';
 
 function start(seed, task) {
   const clock = createVirtualClock(0);
   const times = [];
   const logged = () => task(times.push(clock.now()), clock);
-  const routine = createRoutine({ clock, randomBytes: seeded(seed).bytes }, logged, () => 2500);
-  routine.nudge();
-  return { clock, routine, times, gaps: () => times.slice(1).map((time, index) => time - times[index]) };
+  const poller = createPoller({ clock, randomBytes: seeded(seed).bytes }, logged, () => 2500);
+  poller.trigger();
+  return { clock, poller, times, gaps: () => times.slice(1).map((time, index) => time - times[index]) };
 }
 
 test('failures back off to half a minute, differently on each phone, and one success ends that', async () => {
@@ -26,14 +26,14 @@ test('failures back off to half a minute, differently on each phone, and one suc
   expect(phones[0].times).not.toEqual(phones[1].times);
 });
 
-test('any number of nudges during a run make one more run, and stopping ends them all', async () => {
-  const { clock, routine, times } = start(1, (_, { after }) => new Promise((done) => after(1000, done)));
+test('any number of triggers during a run make one more run, and stopping ends them all', async () => {
+  const { clock, poller, times } = start(1, (_, { after }) => new Promise((done) => after(1000, done)));
   await clock.advance(100);
-  for (let count = 0; count < 50; count++) routine.nudge();
+  for (let count = 0; count < 50; count++) poller.trigger();
   await clock.advance(5000);
   expect(times).toEqual([0, 1000, 4500]);
-  routine.stop();
-  routine.nudge();
+  poller.stop();
+  poller.trigger();
   await clock.advance(60_000);
   expect(times).toHaveLength(3);
 });

@@ -1,4 +1,4 @@
-// Says what was rolled back and why, whether the server's refusal came by internet or from a teammate's phone.
+// Says what was rolled back and why, whether the server's rejection came by internet or from a teammate's phone.
 import type { Change } from '@shared/change';
 import { ownerOfDevice } from '@/domain/race';
 import { i18n } from '@/i18n';
@@ -8,7 +8,7 @@ import type { Replica } from '@/sync/replica';
 import { createUserFormat } from '../settingsStore';
 import type { CloudContext } from './context';
 
-export function announceRefusals({ tell, settings }: CloudContext, replica: Replica): Unsubscribe {
+export function announceRejections({ showNotice, settings }: CloudContext, replica: Replica): Unsubscribe {
   let latest = replica.team;
   return replica.subscribe(({ dropped }) => {
     // A change is described against the team that still had it.
@@ -16,21 +16,24 @@ export function announceRefusals({ tell, settings }: CloudContext, replica: Repl
     latest = replica.team;
     const wasShown = (change: Change) =>
       change.device === replica.credentials.device || team.changes.includes(change);
-    const refused = dropped.flatMap(({ change, reason }) =>
+    const rejected = dropped.flatMap(({ change, reason }) =>
       reason === 'erased' || !wasShown(change)
         ? []
         : [{ change, reason, author: ownerOfDevice(team, change.device) }],
     );
-    const mine = refused.find(({ author }) => author?.id === replica.credentials.memberId);
-    const told = mine ?? refused[0];
-    if (!told) return;
+    const mine = rejected.find(({ author }) => author?.id === replica.credentials.memberId);
+    const reported = mine ?? rejected[0];
+    if (!reported) return;
     const format = createUserFormat(settings.getState(), team.race.timeZone);
-    const text = i18n.t(mine ? 'cloud.refusal.mine' : 'cloud.refusal.theirs', {
-      name: format.name(told.author),
-      what: describeChange(told.change, team, format),
-      why: i18n.t(`cloud.refusal.why.${told.reason}`),
+    const text = i18n.t(mine ? 'cloud.rejection.mine' : 'cloud.rejection.theirs', {
+      name: format.name(reported.author),
+      what: describeChange(reported.change, team, format),
+      why: i18n.t(`cloud.rejection.why.${reported.reason}`),
     });
-    const count = refused.length - 1;
-    tell({ text: count > 0 ? `${text} ${i18n.t('cloud.refusal.more', { count })}` : text, isProblem: true });
+    const count = rejected.length - 1;
+    showNotice({
+      text: count > 0 ? `${text} ${i18n.t('cloud.rejection.more', { count })}` : text,
+      isProblem: true,
+    });
   });
 }

@@ -1,57 +1,57 @@
-// Runs one task again and again, never twice at once: after a rest, sooner when asked, and with backoff while it fails.
+// Runs one task repeatedly, never twice at once: at an interval, sooner when triggered, and with backoff while it fails.
 import type { Host, Unsubscribe } from '@/lib/ports';
 import { createQueue } from '@/lib/queue';
 import { SECOND_MS } from '@/lib/time';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 /** Short, because a van may pass through a patch of signal in a minute. */
-const LONGEST_RETRY_MS = 30 * SECOND_MS;
+const MAX_RETRY_MS = 30 * SECOND_MS;
 
-export type Routine = ReturnType<typeof createRoutine>;
+export type Poller = ReturnType<typeof createPoller>;
 
-export function createRoutine(
+export function createPoller(
   { clock, randomBytes }: Pick<Host, 'clock' | 'randomBytes'>,
   task: () => Promise<void>,
-  restMs: () => number,
+  getIntervalMs: () => number,
 ) {
-  const inTurn = createQueue();
+  const enqueue = createQueue();
   let next: Promise<void> | null = null;
   let cancelTimer: Unsubscribe | null = null;
-  let failures = 0;
+  let failureCount = 0;
   let isStopped = false;
 
   /** Half of each wait is random, so that twelve phones that lost the signal together do not return together. */
-  function backoffMs(): number {
-    const full = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), Math.max(LONGEST_RETRY_MS, restMs()));
+  function getBackoffMs(): number {
+    const full = Math.min(FIRST_RETRY_MS * 2 ** (failureCount - 1), Math.max(MAX_RETRY_MS, getIntervalMs()));
     return full * (1 - (randomBytes(1)[0] ?? 0) / 512);
   }
 
-  async function attempt(): Promise<void> {
+  async function runTask(): Promise<void> {
     next = null;
     cancelTimer?.();
     if (isStopped) return;
     try {
       await task();
-      failures = 0;
+      failureCount = 0;
     } catch (error) {
-      failures++;
+      failureCount++;
       throw error;
     } finally {
-      if (!isStopped) cancelTimer = clock.after(failures > 0 ? backoffMs() : restMs(), nudge);
+      if (!isStopped) cancelTimer = clock.after(failureCount > 0 ? getBackoffMs() : getIntervalMs(), trigger);
     }
   }
 
   /** Settles as a run does that starts after this call. Callers who ask meanwhile share that run. */
-  const run = (): Promise<void> => (next ??= inTurn(attempt));
+  const run = (): Promise<void> => (next ??= enqueue(runTask));
 
   /** Needs no timer, so it works while Android has them stopped. */
-  function nudge(): void {
+  function trigger(): void {
     run().catch(() => {});
   }
 
   return {
     run,
-    nudge,
+    trigger,
     stop(): void {
       isStopped = true;
       cancelTimer?.();

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../_shared/api.ts';
 
 /** Ends a request with one of the API's error codes. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(readonly code: ErrorCode) {
     super(code);
   }

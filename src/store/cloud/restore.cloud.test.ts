@@ -1,0 +1,203 @@
+// The database is restored from a backup while phones hold later changes.
+import { newRow, ONLY_ROW, rowId } from '@shared/ids';
+import { succeed } from '@dev/cloud/cloudPhone';
+import { assertConverged, createCloudTeam } from '@dev/cloud/cloudTeam';
+import { passOn } from '@dev/cloud/peers';
+import { searchDatabase } from '@dev/supabase/searchDatabase';
+import { backUpTeam } from '@dev/supabase/teamDump';
+import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
+import { createMembershipProof } from '@/sync/cloud/membershipProof';
+
+const listRecordedExchanges = ({ records }) => records.map(({ exchangeNumber }) => exchangeNumber);
+
+async function createBackedUpTeam(plan = {}) {
+  const fixture = await createCloudTeam(supabase, { people: 3, legs: 9, ...plan });
+  const { captain, record, clock, newPhone, memberIds, legId } = fixture;
+
+  async function saveAndSync(phone, patches) {
+    const { change } = await phone.save(patches);
+    await phone.sync();
+    return change;
+  }
+
+  return {
+    ...fixture,
+    restore: await backUpTeam(supabase.sql, fixture.teamId),
+    saveAndSync,
+    buildTap: (exchange) => [record(exchange, clock.now() + exchange)],
+    buildMemberEdit: (index, set) => [{ table: 'members', id: memberIds[index], set }],
+    buildLegEdit: (number, set) => [{ table: 'legs', id: legId(number), set }],
+    async joinTeam(name) {
+      const phone = await newPhone();
+      await succeed(phone.actions.joinTeam(captain.team.inviteCode, name));
+      await phone.network.quiet();
+      return phone;
+    },
+  };
+}
+
+/** The restore has deleted the phone's account, so its address gets a new one. */
+async function signInWithNewAccount(phone) {
+  const { email } = phone.account().identity;
+  phone.network.setSignal(true);
+  await phone.network.quiet();
+  await succeed(phone.actions.sendCode(email, true));
+  await succeed(phone.actions.signIn(email, await supabase.readCode(email)));
+  await phone.network.quiet();
+}
+
+describeWithSupabase('after a restore', () => {
+  test('handoffs from before and after it are on every phone and the server', async () => {
+    const { phones, teamId, saveAndSync, buildTap } = await createBackedUpTeam();
+    const recordAll = async (exchanges) => {
+      for (const exchange of exchanges) await saveAndSync(phones[exchange % 3], buildTap(exchange));
+    };
+    await recordAll([1, 2]);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await recordAll([3, 4, 5, 6]);
+    await restore();
+    await recordAll([7, 8, 9]);
+    expect(listRecordedExchanges(await assertConverged(supabase, phones))).toEqual([
+      1, 2, 3, 4, 5, 6, 7, 8, 9,
+    ]);
+  });
+
+  test('a tap that was applied but never pulled is delivered again', async () => {
+    const { captain, phones, restore, buildTap } = await createBackedUpTeam();
+    captain.network.incident = ({ path }) => (path.startsWith('/rest') ? 'lostRequest' : null);
+    await captain.save(buildTap(1));
+    await captain.network.quiet();
+    await restore();
+    captain.network.incident = () => null;
+    expect(listRecordedExchanges(await assertConverged(supabase, phones))).toEqual([1]);
+  });
+
+  test('no device number or member id is allocated twice, also if the backup is restored again', async () => {
+    const { restore, joinTeam } = await createBackedUpTeam({ people: 1 });
+    const credentials = [];
+    for (const name of ['Ana', 'Ben', 'Cy']) {
+      credentials.push((await joinTeam(name)).replica.credentials);
+      await restore();
+    }
+    expect(new Set(credentials.flatMap(({ device, memberId }) => [device, memberId])).size).toBe(6);
+  });
+
+  test.each(['a teammate', 'the new member'])(
+    'a member who joined after the backup keeps their place and their unsent tap when %s syncs first',
+    async (first) => {
+      const { captain, phones, restore, joinTeam, buildTap } = await createBackedUpTeam();
+      const joiner = await joinTeam('Ana');
+      const { memberId } = joiner.replica.credentials;
+      await captain.sync();
+      joiner.network.setSignal(false);
+      await joiner.save(buildTap(1));
+      await restore();
+      const laterJoiner = await joinTeam('Ben');
+
+      if (first === 'a teammate') await captain.sync();
+      await signInWithNewAccount(joiner);
+      const team = await assertConverged(supabase, [joiner, laterJoiner, ...phones]);
+      expect([team.membersById.get(memberId).name, team.members.length]).toEqual(['Ana', 5]);
+      expect(listRecordedExchanges(team)).toEqual([1]);
+    },
+  );
+
+  test('a teammate delivers the edits of a new captain whose own phone never syncs again', async () => {
+    const { captain, phones, restore, joinTeam, saveAndSync, buildLegEdit } = await createBackedUpTeam();
+    const joiner = await joinTeam('Ana');
+    await captain.sync();
+    const id = joiner.replica.credentials.memberId;
+    await saveAndSync(captain, [{ table: 'members', id, set: { role: 'captain' } }]);
+    await joiner.sync();
+    await saveAndSync(joiner, buildLegEdit(1, { distanceKm: 11 }));
+    await captain.sync();
+    await restore();
+    expect((await assertConverged(supabase, phones)).legs[0].distanceKm).toBe(11);
+  });
+
+  test('a team that was created after the backup is recreated, and can be joined', async () => {
+    const { captain, phones, teamId, saveAndSync, buildTap, joinTeam } = await createBackedUpTeam();
+    await saveAndSync(captain, buildTap(1));
+    await supabase.sql`delete from teams where id = ${teamId}`;
+    await saveAndSync(phones[2], buildTap(2));
+    const team = await assertConverged(supabase, [...phones, await joinTeam('Ana')]);
+    expect([team.members.length, listRecordedExchanges(team)]).toEqual([4, [1, 2]]);
+  });
+
+  test('a team that is not open is recreated too', async () => {
+    const { captain, teamId } = await createBackedUpTeam({ people: 1 });
+    await captain.stores.team.getState().close();
+    await supabase.sql`delete from teams where id = ${teamId}`;
+    captain.actions.refreshTeams();
+    await captain.network.quiet();
+    expect(await captain.host.cloud.listTeams()).toMatchObject([{ teamId, teamName: 'Night Owls' }]);
+  });
+
+  test('a confirmed correction is delivered before its author’s unsent demotion', async () => {
+    const fixture = await createBackedUpTeam();
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit, record, clock } = fixture;
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'vanLead' }));
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await phones[1].sync();
+    await saveAndSync(phones[1], [record(1, clock.now(), 'correction')]);
+    await captain.sync();
+    await restore();
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'runner' }));
+    expect((await assertConverged(supabase, phones)).handoffs[1].kind).toBe('correction');
+  });
+
+  test('a rejected edit stays rejected, though the restored server applies it first', async () => {
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit, buildLegEdit } =
+      await createBackedUpTeam();
+    const [, demoted, courier] = phones;
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'captain' }));
+    await assertConverged(supabase, phones);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    for (const { network } of [demoted, courier]) network.setSignal(false);
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'runner' }));
+    await demoted.save([
+      ...buildLegEdit(1, { distanceKm: 1, driveMin: 1 }),
+      { table: 'legs', id: newRow(), set: { position: 10 } },
+      { table: 'team', id: ONLY_ROW, set: { name: 'Mine' } },
+    ]);
+    await passOn(demoted, courier);
+    demoted.network.setSignal(true);
+    await demoted.network.quiet();
+
+    await restore();
+    courier.network.setSignal(true);
+    const team = await assertConverged(supabase, [courier, demoted, captain]);
+    expect([team.name, team.legs.length, team.legs[0].distanceKm]).toEqual(['Night Owls', 9, 8]);
+  });
+
+  test('someone who left after the backup is off the team again, with their data erased', async () => {
+    const { captain, phones, teamId, memberIds, saveAndSync } = await createBackedUpTeam();
+    const note = `Allergies of ${teamId}`;
+    await saveAndSync(phones[1], [{ table: 'contacts', id: memberIds[1], set: { phone: '555', note } }]);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await phones[1].stores.online.leaveTeam();
+    await captain.sync();
+    await restore();
+    expect((await assertConverged(supabase, [phones[2], captain])).members).toHaveLength(2);
+    expect(await searchDatabase(supabase.sql, note)).toEqual([]);
+  });
+
+  test('a claim and a new invite code return', async () => {
+    const { captain, phones, restore, saveAndSync } = await createBackedUpTeam();
+    const entryId = rowId(await saveAndSync(captain, [{ table: 'members', id: newRow(), set: { van: 2 } }]));
+    await phones[1].stores.online.claim(entryId);
+    await captain.stores.online.replaceInviteCode();
+    const expected = captain.team;
+    await restore();
+    expect(await assertConverged(supabase, phones)).toEqual(expected);
+  });
+
+  test('a proof of membership is valid only for the account that it names', async () => {
+    const { captain, teamId, newPhone } = await createBackedUpTeam({ people: 1 });
+    const proof = createMembershipProof(captain.replica, captain.account().identity.userId);
+    const pushAsStranger = async () => (await newPhone()).host.cloud.push({ teamId, changes: [], proof });
+    await expect(pushAsStranger()).rejects.toThrow('notMember');
+    await supabase.sql`delete from teams where id = ${teamId}`;
+    await expect(pushAsStranger()).rejects.toThrow('teamMissing');
+  });
+});
