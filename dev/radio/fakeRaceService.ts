@@ -1,6 +1,6 @@
 // A stand-in for Android's race service. The phone is in deep sleep, and so gets no tick, until the wake lock is held.
 import type { Unsubscribe } from '@/lib/ports';
-import type { RaceServiceModule } from '@/services/raceService';
+import type { RaceService } from '@/services/raceService';
 import type { ServiceNotification } from '@/store/raceService/notification';
 import type { App } from './app';
 import { android } from './model';
@@ -24,7 +24,7 @@ export function createFakeRaceService(app: App) {
     cancelTick = null;
   }
 
-  const module: RaceServiceModule = {
+  const module: RaceService = {
     async start(_channelName, title, text, awakeFrom) {
       if (!notification && !app.foreground.isForeground())
         throw new Error('A service cannot be started from the background');

@@ -10,7 +10,7 @@ import { type CloudService, createCloudService } from './cloud';
 import { getSystemClockFormat } from './device/clockFormat';
 import { startDiagnostics } from './device/diagnostics';
 import { host } from './device/host';
-import { createRaceService, type RaceServiceModule } from './raceService';
+import { createRaceService, type RaceService } from './raceService';
 
 export interface Services extends Host {
   localUnits: 'metric' | 'imperial';
@@ -20,7 +20,7 @@ export interface Services extends Host {
   cloud: CloudService | null;
   bluetooth: BluetoothService | null;
   alarms: AlarmService | null;
-  raceService: RaceServiceModule | null;
+  raceService: RaceService | null;
 }
 
 export function createServices(server: ServerSettings | null): Services {
