@@ -2,15 +2,31 @@
 import { drawLoss, type Medium, type Station } from './medium';
 import { airtime, INTERVAL_MS } from './model';
 
-/** Reserves the first period of `durationMs` from `earliestAt` in which all `stations` are free. Returns its start. */
-function reserveRadios(stations: Station[], earliestAt: number, durationMs: number, now: number): number {
-  for (const station of stations)
-    station.reservations = station.reservations.filter(({ endAt }) => endAt > now);
-  const reserved = stations.flatMap(({ reservations }) => reservations).sort((a, b) => a.startAt - b.startAt);
+/** The start of the first free period of `durationMs` from `earliestAt`. */
+function findFreeStart({ reservations }: Station, earliestAt: number, durationMs: number): number {
   let startAt = earliestAt;
-  for (const period of reserved)
-    if (period.endAt > startAt && period.startAt < startAt + durationMs) startAt = period.endAt;
-  for (const { reservations } of stations) reservations.push({ startAt, endAt: startAt + durationMs });
+  for (const period of reservations) {
+    if (period.startAt >= startAt + durationMs) break;
+    startAt = Math.max(startAt, period.endAt);
+  }
+  return startAt;
+}
+
+/** Reserves the first period of `durationMs` from `earliestAt` in which both stations are free. Returns its start. */
+function reserveRadios(
+  [a, b]: [Station, Station],
+  earliestAt: number,
+  durationMs: number,
+  now: number,
+): number {
+  let startAt = findFreeStart(a, earliestAt, durationMs);
+  while (findFreeStart(b, startAt, durationMs) > startAt)
+    startAt = findFreeStart(a, findFreeStart(b, startAt, durationMs), durationMs);
+  for (const { reservations } of [a, b]) {
+    while (reservations[0] && reservations[0].endAt <= now) reservations.shift();
+    const index = reservations.findLastIndex((period) => period.startAt < startAt) + 1;
+    reservations.splice(index, 0, { startAt, endAt: startAt + durationMs });
+  }
   return startAt;
 }
 

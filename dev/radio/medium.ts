@@ -31,7 +31,7 @@ export interface Station {
   attempts: Map<string, (error: RadioError) => void>;
   /** The connections in which this phone is the central, by address. */
   outgoing: Map<string, Connection>;
-  /** The periods for which the radio is reserved. */
+  /** The periods for which the radio is reserved, earliest first. */
   reservations: { startAt: number; endAt: number }[];
   getAddress(): string;
 }

@@ -11,7 +11,7 @@ import { openReplica } from '@/sync/replica';
 import { createMemoryHost } from '../testing/memoryHost';
 import type { Handset } from './handset';
 import { CURVE_OPERATION_MS } from './model';
-import { sharedVerify, toyCurves, vouchFor } from './quickCrypto';
+import { sharedVerify, fakeCurves, markVerified } from './quickCrypto';
 
 interface PhoneOptions {
   credentials: Credentials;
@@ -56,7 +56,7 @@ export async function createRadioPhone(
       replica,
       host,
       radio: host.bluetooth.openRadio(),
-      curves: quick ? toyCurves : undefined,
+      curves: quick ? fakeCurves : undefined,
       getMode: () => getRadioMode(host, replica.team),
       onStatus: (next) => (status = next),
     });
@@ -78,7 +78,7 @@ export async function createRadioPhone(
     async save(...patches: Patch[]): Promise<Change> {
       const [change] = await phone.replica.commit(patches);
       if (!change) throw new Error('The patches set nothing');
-      if (quick) vouchFor(change, credentials);
+      if (quick) markVerified(change, credentials);
       return change;
     },
 

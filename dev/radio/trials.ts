@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { seeded } from '../testing/seeded';
 import { createTestTeam } from '../testing/testTeam';
 import { isAdvertising } from './medium';
-import { ADVERT_INTERVAL_MS, MTUS, type Platform, PLATFORMS } from './model';
+import { ADVERT_INTERVAL_MS, MIN_MTU, MTUS, type Platform, PLATFORMS } from './model';
 import type { RadioPhone } from './radioPhone';
 import { areAllSynced, createScene, type Scene } from './scene';
 
@@ -116,12 +116,17 @@ export const createRelinkTrial =
 
 /** Two vans, each linked within itself and with handoffs of its own, meet among other teams. Until all 12 agree. */
 export const createCrowdTrial =
-  ({ tapsPerPhone = 1, otherTeamCount = OTHER_TEAM_COUNT, isMostlyLocked = false }): Trial =>
+  ({
+    tapsPerPhone = 1,
+    otherTeamCount = OTHER_TEAM_COUNT,
+    isMostlyLocked = false,
+    minMtu = MIN_MTU,
+  }): Trial =>
   async (seed) => {
     const { scene, random } = createFixture(seed);
     const phones = await scene.phones((person) => ({
       platform: random.pick(PLATFORMS),
-      mtu: random.pick(MTUS),
+      mtu: random.pick(MTUS.filter((mtu) => mtu >= minMtu)),
       place: person < TEAM_SIZE / 2 ? 'exchange' : 'road',
     }));
     for (const phone of phones) await recordTaps(scene, phone, tapsPerPhone);
@@ -131,7 +136,8 @@ export const createCrowdTrial =
     await scene.clock.advance(15_000 + random.below(30_000));
 
     scene.air.setBystanderCount('exchange', otherTeamCount * TEAM_SIZE);
-    phones.forEach(({ handset }) => handset.moveTo('exchange'));
+    // Phones move one at a time, so leaving the road would disconnect the arriving van's own links.
+    phones.forEach(({ handset }) => handset.moveTo('road', 'exchange'));
     return measureSyncSec(scene, phones);
   };
 

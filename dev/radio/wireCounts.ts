@@ -10,7 +10,7 @@ const HANDSHAKE_MESSAGES = 2;
 /** Long enough for any last answer, and short of the first heartbeat. */
 const SETTLE_MS = 2000;
 
-export const bytesIn = (items: readonly { bytes: Uint8Array }[]): number =>
+export const countBytes = (items: readonly { bytes: Uint8Array }[]): number =>
   items.reduce((sum, { bytes }) => sum + bytes.length, 0);
 
 function handshakeFrames(frames: readonly Frame[]): Frame[] {
@@ -42,9 +42,9 @@ export async function countWire({ credentials, changes }: ReturnType<typeof sign
         600,
       );
       await scene.clock.advance(SETTLE_MS);
-      return bytesIn(frames) - bytesIn(handshakeFrames(frames));
+      return countBytes(frames) - countBytes(handshakeFrames(frames));
     }
-    return { phones, settle, bytes: await settle(), handshake: bytesIn(handshakeFrames(frames)) };
+    return { phones, settle, bytes: await settle(), handshake: countBytes(handshakeFrames(frames)) };
   }
 
   /** Whichever phone is the one behind, the dearer case counts. */

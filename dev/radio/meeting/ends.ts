@@ -16,26 +16,26 @@ const FRAME_BYTES = 64;
 
 type Role = (typeof ROLES)[number];
 
-export const secretOf = (name: string, length = 32): Uint8Array => seeded(`format 1 ${name}`).bytes(length);
+export const getSecret = (name: string, length = 32): Uint8Array => seeded(`format 1 ${name}`).bytes(length);
 
-export function credentialsOf(role: Role): Credentials {
+export function getCredentials(role: Role): Credentials {
   const device = ROLES.indexOf(role) + 1;
   return {
     teamId: 'format-1',
-    serverKey: publicKeyOf(secretOf('server')),
-    teamSecret: secretOf('team'),
+    serverKey: publicKeyOf(getSecret('server')),
+    teamSecret: getSecret('team'),
     memberId: `0.${device}.0`,
     device,
-    secretKey: secretOf(role),
+    secretKey: getSecret(role),
   };
 }
 
 /** Both hold the `log`. The central has also recorded the start. */
-export async function openEnd(role: Role, log: readonly Uint8Array[]) {
+export async function openEndpoint(role: Role, log: readonly Uint8Array[]) {
   const clock = createVirtualClock(MEETING_AT);
-  const randomBytes = (length: number) => secretOf(`${role} ephemeral`, length);
+  const randomBytes = (length: number) => getSecret(`${role} ephemeral`, length);
   const host = { ...createMemoryHost(clock, role), randomBytes };
-  const replica = await openReplica(credentialsOf(role), host);
+  const replica = await openReplica(getCredentials(role), host);
   await replica.receiveFromServer(log);
   if (role === 'central')
     await replica.commit([
@@ -46,8 +46,8 @@ export async function openEnd(role: Role, log: readonly Uint8Array[]) {
   const end = {
     replica,
     service: '',
-    said: [] as Uint8Array[],
-    async hear(frame: Uint8Array): Promise<void> {
+    sentFrames: [] as Uint8Array[],
+    async handleFrame(frame: Uint8Array): Promise<void> {
       listener?.onFrame(frame);
       await clock.advance(0);
     },
@@ -57,7 +57,7 @@ export async function openEnd(role: Role, log: readonly Uint8Array[]) {
       end.service = service;
       listener = accept({
         getFrameBytes: () => FRAME_BYTES,
-        send: async (frame) => void end.said.push(frame),
+        send: async (frame) => void end.sentFrames.push(frame),
         close() {},
       });
     });

@@ -4,9 +4,9 @@ import { publicKeyOf, signChange } from '@shared/change';
 import { newRow, SERVER_DEVICE } from '@shared/ids';
 import type { Patch } from '@shared/tables';
 import { NOTIFY_UUID, WRITE_UUID } from '@/services/bluetooth/gatt';
-import { credentialsOf, MEETING_AT, openEnd, ROLES, secretOf } from './ends';
+import { getCredentials, MEETING_AT, openEndpoint, ROLES, getSecret } from './ends';
 
-const log = ROLES.map(credentialsOf).map(({ teamId, device, secretKey }) => {
+const log = ROLES.map(getCredentials).map(({ teamId, device, secretKey }) => {
   const set = { memberId: newRow(), publicKey: publicKeyOf(secretKey), platform: 'ios' } as const;
   const patches: Patch[] = [
     { table: 'members', id: newRow(), set: { role: 'captain', van: 1, hasAccount: true } },
@@ -19,17 +19,20 @@ const log = ROLES.map(credentialsOf).map(({ teamId, device, secretKey }) => {
     createdAt: MEETING_AT - 1,
     patches,
   };
-  return signChange(draft, teamId, secretOf('server')).bytes;
+  return signChange(draft, teamId, getSecret('server')).bytes;
 });
 
 async function main(): Promise<void> {
-  const ends = { peripheral: await openEnd('peripheral', log), central: await openEnd('central', log) };
+  const ends = {
+    peripheral: await openEndpoint('peripheral', log),
+    central: await openEndpoint('central', log),
+  };
   const frames: { from: string; hex: string }[] = [];
-  while (ROLES.some((role) => ends[role].said.length > 0))
+  while (ROLES.some((role) => ends[role].sentFrames.length > 0))
     for (const from of ROLES)
-      for (const frame of ends[from].said.splice(0)) {
+      for (const frame of ends[from].sentFrames.splice(0)) {
         frames.push({ from, hex: bytesToHex(frame) });
-        await ends[from === 'central' ? 'peripheral' : 'central'].hear(frame);
+        await ends[from === 'central' ? 'peripheral' : 'central'].handleFrame(frame);
       }
   const uuids = { service: ends.central.service, write: WRITE_UUID, notify: NOTIFY_UUID };
   console.log(JSON.stringify({ uuids, log: log.map((bytes) => bytesToHex(bytes)), frames }));

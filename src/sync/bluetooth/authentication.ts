@@ -1,8 +1,8 @@
 // Identifies the peer. The team's secret only establishes encryption: each side then signs the handshake hash with
 // its device key, and sends the server's registration of that key to a peer that lacks it.
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { type Change, readChange } from '@shared/change';
-import { getServerPatches } from '../changeLog';
+import { readChange } from '@shared/change';
+import { registersDevice } from '../changeLog';
 import type { Replica } from '../replica';
 import type { Curves } from './curves';
 import type { Message } from './messages';
@@ -24,16 +24,13 @@ export function verifyHello(
   return curves.verify(hello.proof, proofText, device.publicKey);
 }
 
-const isRegistration = (change: Change, device: number): boolean =>
-  getServerPatches(change, 'devices').some(({ id, set }) => Number(id) === device && set.publicKey);
-
 export function buildRegistrationMessage({ log, credentials }: Replica): Message {
-  const registration = log.changes.find((change) => isRegistration(change, credentials.device));
+  const registration = log.changes.find((change) => registersDevice(change, credentials.device));
   return { kind: 'registration', change: registration?.bytes ?? new Uint8Array() };
 }
 
 /** Ignores `bytes` unless they register `device`, since the sender is not yet authenticated. */
 export async function storeRegistration(replica: Replica, device: number, bytes: Uint8Array): Promise<void> {
   const change = readChange(bytes);
-  if (change && isRegistration(change, device)) await replica.receiveFromPeer([bytes]);
+  if (change && registersDevice(change, device)) await replica.receiveFromPeer([bytes]);
 }

@@ -9,6 +9,9 @@ import { TIMEOUT_MS } from './timeouts';
 /** The interval between connects to unlinked teammates, which join groups that would otherwise stay partitioned. */
 const ROTATION_MS = { normal: 60_000, relay: 3000 };
 
+/** The interval between connects to unknown addresses once the other van is linked. Each takes airtime from syncing. */
+const PROBE_INTERVAL_MS = 20_000;
+
 /** Longer than any address lasts. Without it, the restored addresses of successive evictions would accumulate. */
 const UNKNOWN_ADDRESS_EXPIRY_MS = 30 * 60_000;
 
@@ -90,8 +93,10 @@ export function createConnector(options: ConnectorOptions) {
   function selectEntry(entries: readonly AddressEntry[], peers: readonly Peer[]): AddressEntry | undefined {
     const isRotationDue = getElapsedMs() - lastConnectAt >= (isRelay(peers) ? ROTATION_MS.relay : rotationMs);
     if (peers.length < LINK_COUNT.min || isRotationDue) return entries[0];
-    const needsOtherVan = !peers.some(({ device }) => isInOtherVan(device));
-    return entries.find(({ device }) => device === null || (needsOtherVan && isInOtherVan(device)));
+    if (!peers.some(({ device }) => isInOtherVan(device)))
+      return entries.find(({ device }) => device === null || isInOtherVan(device));
+    const isProbeDue = getElapsedMs() - lastConnectAt >= PROBE_INTERVAL_MS;
+    return isProbeDue ? entries.find(({ device }) => device === null) : undefined;
   }
 
   return {
@@ -108,6 +113,8 @@ export function createConnector(options: ConnectorOptions) {
       // Android supports one attempt at a time.
       const isConnecting = [...attempts.values()].some(({ deadline }) => deadline !== null);
       if (isConnecting || linkCount > LINK_COUNT.max) return;
+      // A link that is still authenticating may make another unnecessary.
+      if (linkCount > peers.length && peers.length >= LINK_COUNT.min) return;
       const inRange = [
         ...addressBook.listAvailable('discovered', linkedDevices),
         ...addressBook.listAvailable('lost', linkedDevices),

@@ -3,7 +3,7 @@ import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 
 export interface Curves {
   publicKey(ephemeralSecret: Uint8Array): Uint8Array;
-  agree(ephemeralSecret: Uint8Array, theirPublicKey: Uint8Array): Uint8Array;
+  agree(ephemeralSecret: Uint8Array, peerPublicKey: Uint8Array): Uint8Array;
   sign(text: Uint8Array, deviceSecret: Uint8Array): Uint8Array;
   verify(signature: Uint8Array, text: Uint8Array, deviceKey: Uint8Array): boolean;
 }

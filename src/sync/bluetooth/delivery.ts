@@ -3,7 +3,7 @@ import type { ChangeNumber } from '@shared/ids';
 import type { Van } from '@shared/tables';
 import type { Team } from '@/domain/entities';
 import { ownerOfDevice } from '@/domain/race';
-import { includes, unpackRanges } from './ranges';
+import { hasNumber, unpackRanges } from './ranges';
 import type { PeerStatus } from './status';
 
 /** True if one phone of a member of `van` has confirmed to this phone that it stores all of `changes`. */
@@ -16,5 +16,5 @@ export function isHeldByVan(
   return peers
     .filter(({ device }) => ownerOfDevice(team, device)?.van === van)
     .map(({ heldRanges }) => unpackRanges(heldRanges))
-    .some((ranges) => changes.every((change) => includes(ranges, change)));
+    .some((ranges) => changes.every((change) => hasNumber(ranges, change)));
 }

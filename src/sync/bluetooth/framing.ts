@@ -7,7 +7,7 @@ import { assertProtocol } from './protocolError';
 
 const encoder = new Encoder();
 
-export function toFrames(message: Uint8Array, frameBytes: number): Uint8Array[] {
+export function splitIntoFrames(message: Uint8Array, frameBytes: number): Uint8Array[] {
   const whole = concatBytes(encoder.encode(message.length), message);
   return Array.from({ length: Math.ceil(whole.length / frameBytes) }, (_, index) =>
     whole.subarray(index * frameBytes, (index + 1) * frameBytes),

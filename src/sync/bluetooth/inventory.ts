@@ -4,7 +4,7 @@ import { changeId, type ChangeNumber, originOf } from '@shared/ids';
 import { getServerPatches, type ReadonlyLog } from '../changeLog';
 import type { Update } from '../replica';
 import { DIGEST_BYTES } from './messages';
-import { type Ranges, subtractRanges, withNumbers } from './ranges';
+import { type Ranges, subtractRanges, addNumbers } from './ranges';
 
 /** The second half of a signature already is a hash of its change, so the digest needs no hashing of its own. */
 const HASH_OFFSET_FROM_END = 32;
@@ -38,7 +38,7 @@ export function createInventory(log: ReadonlyLog) {
       digested.set(change.id, change);
       xorIntoDigest(change);
     }
-    ranges = withNumbers(ranges, listFilledNumbers(added));
+    ranges = addNumbers(ranges, listFilledNumbers(added));
   }
 
   applyUpdate({ added: log.changes, dropped: [] });

@@ -4,29 +4,29 @@ import { createScene } from '@dev/radio/scene';
 import { getTestTeam } from '@dev/radio/trials';
 import { seeded } from '@dev/testing/seeded';
 
-/** With `oneWay`, Ben is always the one who dials. */
-async function pair({ oneWay = false, ...options } = {}) {
+/** With `oneWay`, Ben is always the one who connects. */
+async function createPair({ oneWay = false, ...options } = {}) {
   const scene = createScene({ team: getTestTeam(2), quick: true });
   const [ana, ben] = await scene.phones((person) => ({ canAdvertise: !oneWay || person === 0, ...options }));
-  const crosses = async (limitSec) => {
+  const exchangeTaps = async (limitSec) => {
     const taps = [await scene.tap(ana, 1), await scene.tap(ben, 2)];
     return scene.waitUntil(() => ana.holds(...taps) && ben.holds(...taps), limitSec);
   };
-  return { ...scene, ana, ben, crosses };
+  return { ...scene, ana, ben, exchangeTaps };
 }
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   test('phones side by side meet, and meet again when either is restarted', async () => {
-    const { ana, ben, crosses } = await pair({ platform });
-    expect(await crosses()).toBeLessThan(5);
+    const { ana, ben, exchangeTaps } = await createPair({ platform });
+    expect(await exchangeTaps()).toBeLessThan(5);
     for (const phone of [ana, ben, ben, ana, ana]) {
       await phone.restart();
-      expect(await crosses()).toBeLessThan(8);
+      expect(await exchangeTaps()).toBeLessThan(8);
     }
   });
 
   test('when phones cannot meet, the status says why', async () => {
-    const { ana, clock, crosses } = await pair({ platform });
+    const { ana, clock, exchangeTaps } = await createPair({ platform });
     const statusAfter = async (change) => {
       change();
       await clock.advance(100);
@@ -47,13 +47,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
     ana.handset.station.isLocationOn = true;
     await clock.advance(13_000);
-    await crosses(1);
+    await exchangeTaps(1);
     expect(ana.getStatus()).toMatchObject({ radio: 'on', advertising: 'on', scanError: null });
   });
 
   test('a peer whose Bluetooth is off leaves the list', async () => {
-    const { ana, ben, waitUntil, crosses } = await pair({ platform });
-    await crosses();
+    const { ana, ben, waitUntil, exchangeTaps } = await createPair({ platform });
+    await exchangeTaps();
     expect(ana.listNearDevices()).toEqual([ben.device]);
     ben.handset.setBluetooth(false);
     await waitUntil(() => ben.listNearDevices().length === 0, 0);
@@ -61,8 +61,8 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   });
 
   test('what was written out of range arrives, hours and a restart later', async () => {
-    const { ana, ben, clock, tap, waitUntil, crosses } = await pair({ platform });
-    await crosses();
+    const { ana, ben, clock, tap, waitUntil, exchangeTaps } = await createPair({ platform });
+    await exchangeTaps();
     await clock.advance(1000);
     ana.handset.moveTo();
     // The link is already dead, and neither phone knows yet.
@@ -78,13 +78,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test.each([100, 60_000])(
     'changes flow again after Bluetooth is off for %i ms, in either role',
     async (offMs) => {
-      const { ana, ben, air, clock, crosses } = await pair({ platform, oneWay: true });
-      await crosses();
+      const { ana, ben, air, clock, exchangeTaps } = await createPair({ platform, oneWay: true });
+      await exchangeTaps();
       for (const { handset } of [ana, ben, ana, ben]) {
         handset.setBluetooth(false);
         await clock.advance(offMs);
         handset.setBluetooth(true);
-        expect(await crosses()).toBeLessThan(10);
+        expect(await exchangeTaps()).toBeLessThan(10);
         await clock.advance(10_000);
       }
       expect(air.misuses).toEqual([]);
@@ -92,9 +92,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   );
 
   test('a monitored peer that leaves mid-message throws nothing and leaves no subscription behind', async () => {
-    const { ana, ben, air, clock, tap, crosses } = await pair({ platform, oneWay: true, mtu: 23 });
+    const { ana, ben, air, clock, tap, exchangeTaps } = await createPair({ platform, oneWay: true, mtu: 23 });
     const monitor = jest.spyOn(ben.handset.manager, 'monitorCharacteristicForDevice');
-    await crosses();
+    await exchangeTaps();
     const remove = jest.spyOn(monitor.mock.results[0].value, 'remove');
     await Promise.all([tap(ana, 3), tap(ben, 4)]);
     await clock.advance(70);
@@ -102,23 +102,23 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await clock.advance(30_000);
     expect([remove.mock.calls.length, air.connections.size]).toEqual([1, 0]);
     ana.handset.moveTo('van');
-    await crosses(6);
+    await exchangeTaps(6);
   });
 
   test('the MTU does not stick at 23, in either direction', async () => {
-    const { ana, ben, air, tap, crosses } = await pair({ platform, oneWay: true, mtu: 517 });
+    const { ana, ben, air, tap, exchangeTaps } = await createPair({ platform, oneWay: true, mtu: 517 });
     for (let count = 0; count < 10; count++) await Promise.all([tap(ana, 3), tap(ben, 4)]);
     const frames = air.capture();
-    await crosses();
+    await exchangeTaps();
     const largestFrom = ({ handset }) =>
       Math.max(...frames.map(({ from, bytes }) => (from === handset.station ? bytes.length : 0)));
     expect([ana, ben].map(largestFrom)).toEqual([512, 512]);
   });
 
   test('a refused MTU request only makes the link slower', async () => {
-    const { ben, crosses } = await pair({ platform, oneWay: true });
+    const { ben, exchangeTaps } = await createPair({ platform, oneWay: true });
     jest.spyOn(ben.handset.manager, 'requestMTUForDevice').mockRejectedValue({ errorCode: 206 });
-    expect(await crosses()).toBeLessThan(6);
+    expect(await exchangeTaps()).toBeLessThan(6);
   });
 
   test.each([
@@ -126,17 +126,17 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     'discoverAllServicesAndCharacteristicsForDevice',
     'writeCharacteristicWithResponseForDevice',
   ])('a call to %s that hangs is given up and made again', async (call) => {
-    const { ben, crosses } = await pair({ platform, oneWay: true });
+    const { ben, exchangeTaps } = await createPair({ platform, oneWay: true });
     jest.spyOn(ben.handset.manager, call).mockImplementationOnce(() => new Promise(() => {}));
-    expect(await crosses()).toBeLessThan(18);
+    expect(await exchangeTaps()).toBeLessThan(18);
   });
 });
 
 test.each(MTUS)(
   'at MTU %i, messages just over a frame arrive, and show as sent only once they have',
   async (mtu) => {
-    const { ana, ben, air, team, waitUntil, crosses } = await pair({ mtu });
-    await crosses();
+    const { ana, ben, air, team, waitUntil, exchangeTaps } = await createPair({ mtu });
+    await exchangeTaps();
     await waitUntil(() => ana.getStatus().unshared.length === 0);
     const frames = air.capture();
     const frameBytes = Math.min(mtu - 3, 512);
@@ -166,8 +166,8 @@ test.each(MTUS)(
 );
 
 test('hundreds of long messages cross one link whole, well past any 8-bit counter', async () => {
-  const { ana, ben, air, tap, waitUntil, crosses } = await pair({ mtu: 23, oneWay: true });
-  await crosses();
+  const { ana, ben, air, tap, waitUntil, exchangeTaps } = await createPair({ mtu: 23, oneWay: true });
+  await exchangeTaps();
   const [link] = air.connections;
   for (let count = 0; count < 300; count++) {
     const change = await tap(ana, 1);
@@ -180,8 +180,8 @@ test('hundreds of long messages cross one link whole, well past any 8-bit counte
 test.each([0, 2, 5, 6])(
   'a frame lost in silence on a live link (number %i) is noticed and made good',
   async (lost) => {
-    const { ana, ben, air, clock, tap, waitUntil, crosses } = await pair({ mtu: 23 });
-    await crosses();
+    const { ana, ben, air, clock, tap, waitUntil, exchangeTaps } = await createPair({ mtu: 23 });
+    await exchangeTaps();
     await clock.advance(1000);
     let count = 0;
     air.interfere(({ bytes }) => (count++ === lost ? [] : [bytes]));

@@ -8,6 +8,9 @@ export const LINK_COUNT = { min: 3, target: 4, max: 6 };
 /** Long enough for changes from the rest of each van to cross a link. */
 const MIN_LINK_AGE_MS = 5000;
 
+/** When vans meet, every phone gains links at once. If each closed one at once too, many would have to reconnect. */
+const SETTLING_MS = 8000;
+
 /** Some of `peers` can discover few others, as when this is the only unlocked iPhone in a van. */
 export const isRelay = (peers: readonly Peer[]): boolean =>
   peers.some((peer) => peer.getInfo().linkCount < LINK_COUNT.min);
@@ -34,7 +37,8 @@ export function selectSurplus(
   peers: readonly Peer[],
   { now, isHidden, isInOtherVan }: SurplusOptions,
 ): Peer | undefined {
-  if (peers.length <= LINK_COUNT.target) return undefined;
+  const hasNewLink = peers.some(({ authenticatedAt }) => now - authenticatedAt < SETTLING_MS);
+  if (peers.length <= (hasNewLink ? LINK_COUNT.max : LINK_COUNT.target)) return undefined;
   const idle = peers.filter(
     (peer) => now - peer.authenticatedAt >= MIN_LINK_AGE_MS && !peer.syncSession.isAwaitingResponse(),
   );

@@ -12,7 +12,7 @@ describe('choosing links', () => {
     async (people) => {
       const scene = createTeamScene(people);
       const phones = await scene.phones();
-      await scene.clock.advance(MINUTE_MS);
+      await scene.clock.advance(2 * MINUTE_MS);
       const frames = scene.air.capture();
       const linkCounts = [];
       for (let round = 0; round < 12; round++) {

@@ -50,7 +50,7 @@ export function createHandshake({
 }: HandshakeOptions) {
   let hash: Uint8Array = sha256(utf8ToBytes(PROTOCOL_NAME));
   let chainingKey = hash;
-  let theirKey: Uint8Array;
+  let peerKey: Uint8Array;
 
   function derive(input: Uint8Array, count: number) {
     const output = hkdf(sha256, input, chainingKey, undefined, count * KEY_BYTES);
@@ -70,7 +70,7 @@ export function createHandshake({
   function mixEphemeral(publicKey: Uint8Array, isSecondMessage: boolean): void {
     mixHash(publicKey);
     mixKey(publicKey);
-    if (isSecondMessage) mixKey(curves.agree(ephemeralSecret, theirKey));
+    if (isSecondMessage) mixKey(curves.agree(ephemeralSecret, peerKey));
   }
 
   mixHash(prologue);
@@ -90,8 +90,8 @@ export function createHandshake({
 
     /** Throws unless the writer holds the shared key. */
     read(message: Uint8Array): Uint8Array {
-      theirKey = message.slice(0, KEY_BYTES);
-      mixEphemeral(theirKey, isInitiator);
+      peerKey = message.slice(0, KEY_BYTES);
+      mixEphemeral(peerKey, isInitiator);
       const sealed = message.slice(KEY_BYTES);
       const payload = cipher.open(sealed, hash);
       mixHash(sealed);

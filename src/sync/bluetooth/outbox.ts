@@ -1,11 +1,12 @@
 // Sends one peer the changes that it lacks. One small batch is in flight at a time and is stored before the next
 // is sent, so a disconnection loses about a second's transfer and a new tap never waits behind a backlog.
 import { type Change, compareChanges } from '@shared/change';
+import type { Replica } from '../replica';
 import { MAX_BATCH_CHANGES, packBatch } from './batches';
 import type { Inventory } from './inventory';
 import type { Message, SendMessage } from './messages';
 import { assertProtocol } from './protocolError';
-import { includes, type Ranges } from './ranges';
+import { hasNumber, type Ranges } from './ranges';
 import { sortForSending } from './sendOrder';
 
 /** At two 30 ms intervals for each write, this many frames take a second. */
@@ -23,7 +24,7 @@ function packSingleChange(change: Change): Uint8Array {
 
 export function createOutbox(
   inventory: Inventory,
-  ownDevice: number,
+  { log, credentials }: Replica,
   send: SendMessage,
   getFrameBytes: () => number,
 ) {
@@ -37,12 +38,15 @@ export function createOutbox(
   function takeBatch(peerRanges: Ranges, maxBytes: number): Change[] {
     const ownRanges = inventory.getRanges();
     if (backlog?.ownRanges !== ownRanges)
-      backlog = { stack: sortForSending(inventory.listMissing(peerRanges), ownDevice).reverse(), ownRanges };
+      backlog = {
+        stack: sortForSending(inventory.listMissing(peerRanges), log, credentials.device).reverse(),
+        ownRanges,
+      };
     const { stack } = backlog;
     const batch: Change[] = [];
     let remainingBytes = maxBytes;
     for (let next = stack.at(-1); next && batch.length < MAX_BATCH_CHANGES; next = stack.at(-1)) {
-      if (!includes(peerRanges, next)) {
+      if (!hasNumber(peerRanges, next)) {
         remainingBytes -= next.bytes.length;
         if (remainingBytes < 0 && batch.length > 0) break;
         batch.push(next);

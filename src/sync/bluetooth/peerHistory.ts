@@ -8,7 +8,7 @@ import { teamPrefix } from '../logStorage';
 import type { Replica, Update } from '../replica';
 import { packedRangesSchema } from './messages';
 import type { Peer } from './peer';
-import { includes, packRanges } from './ranges';
+import { hasNumber, type PackedRanges, packRanges, type Ranges } from './ranges';
 import type { BluetoothStatus, PeerStatus } from './status';
 
 const NEAR_MS = 15_000;
@@ -28,6 +28,15 @@ const NO_WARNINGS = { clockOffsetMs: null, hasConflict: false };
 
 /** `lastMessageAt` is in elapsed milliseconds. */
 type PeerRecord = Omit<PeerStatus, 'isNear' | 'isSynced'> & { lastMessageAt: number };
+
+/** Ranges are immutable, so unchanged ones keep one packed form, which can be compared by identity. */
+const packedRanges = new WeakMap<Ranges, PackedRanges>();
+
+function getPackedRanges(ranges: Ranges): PackedRanges {
+  const packed = packedRanges.get(ranges) ?? packRanges(ranges);
+  packedRanges.set(ranges, packed);
+  return packed;
+}
 
 export function createPeerHistory(
   replica: Replica,
@@ -67,7 +76,7 @@ export function createPeerHistory(
         previous?.lastMessageAt === lastMessageAt
           ? previous.lastSeenAt
           : host.clock.now() - (getElapsedMs() - lastMessageAt),
-      heldRanges: ranges ? packRanges(ranges) : (previous?.heldRanges ?? []),
+      heldRanges: ranges ? getPackedRanges(ranges) : (previous?.heldRanges ?? []),
       clockOffsetMs: peer.getInfo().clockOffsetMs,
       hasConflict: syncSession.hasConflict(),
     };
@@ -77,13 +86,13 @@ export function createPeerHistory(
   function isSaveDue({ device, lastMessageAt, heldRanges }: PeerRecord, peer: Peer): boolean {
     const saved = savedRecords.get(device);
     if (!saved || lastMessageAt - saved.lastMessageAt >= SAVE_INTERVAL_MS) return true;
-    return String(heldRanges) !== String(saved.heldRanges) && peer.syncSession.isSynced();
+    return heldRanges !== saved.heldRanges && peer.syncSession.isSynced();
   }
 
   function isHeldByAny(peers: readonly Peer[], id: string): boolean {
     return peers.some(({ syncSession }) => {
       const ranges = syncSession.getPeerRanges();
-      return ranges !== null && includes(ranges, originOf(id));
+      return ranges !== null && hasNumber(ranges, originOf(id));
     });
   }
 

@@ -19,12 +19,12 @@ function findRunIndex(runs: readonly number[], seq: number): number {
   return 2 * low;
 }
 
-export function includes(ranges: Ranges, { device, seq }: ChangeNumber): boolean {
+export function hasNumber(ranges: Ranges, { device, seq }: ChangeNumber): boolean {
   const runs = ranges.get(device) ?? [];
   return (runs[findRunIndex(runs, seq)] ?? Infinity) <= seq;
 }
 
-export function withNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): Ranges {
+export function addNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): Ranges {
   const changed = new Map<number, number[]>();
   for (const { device, seq } of numbers) {
     const runs = changed.get(device) ?? [...(ranges.get(device) ?? [])];
@@ -43,20 +43,20 @@ export function subtractRanges(
   ranges: Ranges,
   other: Ranges,
 ): { device: number; from: number; to: number }[] {
-  const lacking = [];
+  const missing = [];
   for (const [device, runs] of ranges) {
-    const theirs = other.get(device) ?? [];
+    const otherRuns = other.get(device) ?? [];
     for (let index = 0; index < runs.length; index += 2) {
       let from = runs[index] ?? 0;
       const to = runs[index + 1] ?? 0;
-      for (let at = findRunIndex(theirs, from); from <= to; at += 2) {
-        const heldFrom = theirs[at] ?? Infinity;
-        if (heldFrom > from) lacking.push({ device, from, to: Math.min(to, heldFrom - 1) });
-        from = (theirs[at + 1] ?? Infinity) + 1;
+      for (let at = findRunIndex(otherRuns, from); from <= to; at += 2) {
+        const heldFrom = otherRuns[at] ?? Infinity;
+        if (heldFrom > from) missing.push({ device, from, to: Math.min(to, heldFrom - 1) });
+        from = (otherRuns[at + 1] ?? Infinity) + 1;
       }
     }
   }
-  return lacking;
+  return missing;
 }
 
 /** How many numbers of `ranges` are not in `other`. */

@@ -5,7 +5,7 @@ import { seeded } from '@dev/testing/seeded';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { signChange } from '@shared/change';
 import { newRow } from '@shared/ids';
-import { toFrames } from './framing';
+import { splitIntoFrames } from './framing';
 
 const ASK_FOR_ALL = { kind: 'ranges', isFinal: true, ranges: [] };
 const listReceivedKinds = ({ received }) => received.map(({ kind }) => kind);
@@ -190,15 +190,15 @@ describe('which bytes are rejected', () => {
 
   test.each([
     ['a length of 4 GB', [Uint8Array.of(0xce, 255, 255, 255, 255)], 0.2],
-    ['a length that only a teammate may use', toFrames(new Uint8Array(5000), 512).slice(0, 1), 0.2],
-    ['a handshake of random bytes', toFrames(seeded(1).bytes(49), 512), 0.2],
-    ['a key of all zeros', toFrames(new Uint8Array(49), 512), 0.2],
+    ['a length that only a teammate may use', splitIntoFrames(new Uint8Array(5000), 512).slice(0, 1), 0.2],
+    ['a handshake of random bytes', splitIntoFrames(seeded(1).bytes(49), 512), 0.2],
+    ['a key of all zeros', splitIntoFrames(new Uint8Array(49), 512), 0.2],
     ['an empty frame', [new Uint8Array()], 0.2],
-    ['half a message', toFrames(new Uint8Array(49), 20).slice(0, 1), 11],
+    ['half a message', splitIntoFrames(new Uint8Array(49), 20).slice(0, 1), 11],
     ['silence', [], 11],
     ...[1, 2, 3, 4, 5].map((seed) => [
       `random frames (${seed})`,
-      toFrames(seeded(seed).bytes(4000), 512).slice(1),
+      splitIntoFrames(seeded(seed).bytes(4000), 512).slice(1),
       0.5,
     ]),
   ])('from a stranger: %s', async (_, frames, withinSec) => {

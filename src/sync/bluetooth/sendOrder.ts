@@ -1,6 +1,6 @@
 // The order in which a backlog is sent.
 import { type Change, compareChanges } from '@shared/change';
-import { getServerPatches } from '../changeLog';
+import { getServerPatches, type ReadonlyLog } from '../changeLog';
 
 /** Multiples of this, modulo 1, are spread evenly for any run of device numbers. */
 const GOLDEN_RATIO = 1.618;
@@ -13,15 +13,16 @@ function getCategory(change: Change) {
 }
 
 /**
- * Registrations and tombstones come first, since they determine the effect of the rest; then the newest handoff,
- * the other handoffs, and everything else. Each `senderDevice` starts at a different handoff, so that phones sending
- * to one receiver at the same time send different ones.
+ * Registrations and tombstones come first, since they determine the effect of the rest; then the latest handoff of
+ * `log`, the other handoffs, and everything else. Each `senderDevice` starts at a different handoff, so that phones
+ * sending to one receiver at the same time send different ones.
  */
-export function sortForSending(changes: readonly Change[], senderDevice: number): Change[] {
+export function sortForSending(backlog: readonly Change[], log: ReadonlyLog, senderDevice: number): Change[] {
   const groups: Record<ReturnType<typeof getCategory>, Change[]> = { trust: [], handoff: [], other: [] };
-  for (const change of [...changes].sort(compareChanges)) groups[getCategory(change)].push(change);
+  for (const change of [...backlog].sort(compareChanges)) groups[getCategory(change)].push(change);
   const { trust, handoff, other } = groups;
-  const newest = handoff.splice(-1);
+  const hasLatest = handoff.at(-1) === log.changes.findLast((change) => getCategory(change) === 'handoff');
+  const latest = hasLatest ? handoff.splice(-1) : [];
   const startIndex = Math.floor(((senderDevice * GOLDEN_RATIO) % 1) * handoff.length);
-  return [...trust, ...newest, ...handoff.slice(startIndex), ...handoff.slice(0, startIndex), ...other];
+  return [...trust, ...latest, ...handoff.slice(startIndex), ...handoff.slice(0, startIndex), ...other];
 }

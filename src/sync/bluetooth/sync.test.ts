@@ -1,13 +1,13 @@
 import { MTUS } from '@dev/radio/model';
 import { areAllSynced, createScene } from '@dev/radio/scene';
-import { bytesIn } from '@dev/radio/wireCounts';
+import { countBytes } from '@dev/radio/wireCounts';
 import { seeded } from '@dev/testing/seeded';
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 import { createAssembler } from './framing';
 
 const SEALED_DIGEST_BYTES = 27;
 
-const inStep = (...phones) =>
+const areLinksSynced = (...phones) =>
   phones.every((phone) => phone.getStatus().peers.some(({ isSynced }) => isSynced));
 const note = (scene, leg, text) => ({ table: 'legs', id: scene.team.legId(leg), set: { note: text } });
 
@@ -110,7 +110,7 @@ test('a long backlog is compared once, not again while it moves', async () => {
   expect(messages.filter((message) => message?.length === SEALED_DIGEST_BYTES)).toHaveLength(1);
 });
 
-test('an empty phone gets admissions and voids first, then handoffs, then the rest', async () => {
+test('an empty phone gets registrations and tombstones first, then handoffs, then the rest', async () => {
   const scene = createScene({ people: 6 });
   const { signer, credentials, record } = scene.team;
   for (let exchange = 1; exchange <= 8; exchange++)
@@ -129,12 +129,12 @@ test('an empty phone gets admissions and voids first, then handoffs, then the re
   expect(ranks.join('')).toMatch(/^0{7}1{8}2+$/);
 });
 
-test('a void travels: the body goes from the other phone, is not sent back, and leaves no gap', async () => {
+test('a tombstone travels: the body goes from the other phone, is not sent back, and leaves no gap', async () => {
   const scene = createScene();
   const ben = await scene.phone(1);
   scene.team.signer.sign([{ table: 'voids', id: '2.1', set: { reason: 'erased' } }]);
   const ana = await scene.phone(0);
-  await scene.waitUntil(() => inStep(ana, ben));
+  await scene.waitUntil(() => areLinksSynced(ana, ben));
 
   for (const { replica, storage } of [ana, ben]) {
     expect(replica.team.members[1].fitness).toBeNull();
@@ -142,7 +142,7 @@ test('a void travels: the body goes from the other phone, is not sent back, and 
   }
 });
 
-test('a teammate who joined after this phone lost signal shows their admission and is let in', async () => {
+test('a teammate who joined after this phone lost signal shows their registration and is let in', async () => {
   const scene = createScene();
   const ana = await scene.phone(0);
   const credentials = scene.team.signer.addMember({
@@ -157,7 +157,7 @@ test('a teammate who joined after this phone lost signal shows their admission a
   expect(ana.listNearDevices()).toEqual([credentials.device]);
 });
 
-test('two latecomers who have not heard of each other both show their admissions', async () => {
+test('two latecomers who have not heard of each other both show their registrations', async () => {
   const scene = createScene();
   const { signer } = scene.team;
   const base = [...signer.changes];
@@ -190,7 +190,7 @@ test('two changes under one number are reported, cause no loop, and are settled 
   await scene.waitUntil(() => ana.holds(later), 1);
 
   await ana.replica.receiveFromServer([servers.bytes]);
-  await scene.waitUntil(() => inStep(ana, ben));
+  await scene.waitUntil(() => areLinksSynced(ana, ben));
   expect(ben.replica.team.handoffs[1].at).toBe(hers.createdAt);
 });
 
@@ -209,8 +209,8 @@ test('a backlog survives cuts: what has crossed is kept and not sent again', asy
 
   ben.handset.moveTo('van');
   await scene.waitUntil(() => ben.holds(...taps));
-  expect(bytesIn(frames.filter(({ from }) => from === ana.handset.station))).toBeLessThan(
-    1.4 * bytesIn(taps),
+  expect(countBytes(frames.filter(({ from }) => from === ana.handset.station))).toBeLessThan(
+    1.4 * countBytes(taps),
   );
 });
 
@@ -301,7 +301,7 @@ test('a warning about the clock of a phone that has driven off does not stand fo
 test('stopping leaves nothing on the air, and starting again links again', async () => {
   const scene = createScene();
   const [ana, ben] = await scene.phones();
-  await scene.waitUntil(() => inStep(ana, ben));
+  await scene.waitUntil(() => areLinksSynced(ana, ben));
   ana.sync.stop();
   await scene.clock.advance(20_000);
   const frames = scene.air.capture();
@@ -311,4 +311,28 @@ test('stopping leaves nothing on the air, and starting again links again', async
 
   await ana.restart();
   await scene.waitUntil(() => ben.holds(tap), 5);
+});
+
+test('a new tap overtakes a backlog of handoffs', async () => {
+  const scene = createScene({ quick: true });
+  const [ana, ben] = await scene.phones(() => ({ mtu: 23 }));
+  for (let exchange = 1; exchange <= 34; exchange++) await scene.tap(ana, exchange);
+  await scene.waitUntil(() => ben.replica.team.records.length > 0);
+  const tap = await scene.tap(ana, 35);
+  await scene.waitUntil(() => ben.holds(tap));
+  expect(ben.replica.team.records.length).toBeLessThan(12);
+});
+
+test('three phones share the sending of one backlog', async () => {
+  const scene = createScene({ people: 4, quick: true });
+  const phones = await scene.phones((person) => ({ mtu: 23, place: person === 3 ? 'road' : 'van' }));
+  const taps = [];
+  for (let index = 0; index < 60; index++) taps.push(await scene.tap(phones[0], 1));
+  await scene.clock.advance(60_000);
+  const frames = scene.air.capture();
+  phones[3].handset.moveTo('van');
+  await scene.waitUntil(() => areAllSynced(phones));
+  expect(countBytes(frames.filter(({ from }) => from !== phones[3].handset.station))).toBeLessThan(
+    1.5 * countBytes(taps),
+  );
 });

@@ -11,7 +11,7 @@ import { type Inventory, listFilledNumbers } from './inventory';
 import type { Message, SendMessage } from './messages';
 import { createOutbox } from './outbox';
 import { assertProtocol } from './protocolError';
-import { areEqual, countMissing, packRanges, type Ranges, unpackRanges, withNumbers } from './ranges';
+import { areEqual, countMissing, packRanges, type Ranges, unpackRanges, addNumbers } from './ranges';
 
 export interface SyncContext {
   replica: Replica;
@@ -26,7 +26,7 @@ export function createSyncSession(
   send: SendMessage,
   getFrameBytes: () => number,
 ) {
-  const outbox = createOutbox(inventory, replica.credentials.device, send, getFrameBytes);
+  const outbox = createOutbox(inventory, replica, send, getFrameBytes);
   /** What the peer is known to have stored. Null until the first comparison. */
   let peerRanges: Ranges | null = null;
   /** What the peer knows this phone to have stored. */
@@ -54,8 +54,8 @@ export function createSyncSession(
 
   function recordTransfer(changes: readonly Change[]): void {
     const numbers = listFilledNumbers(changes);
-    peerRanges &&= withNumbers(peerRanges, numbers);
-    reportedRanges = withNumbers(reportedRanges, numbers);
+    peerRanges &&= addNumbers(peerRanges, numbers);
+    reportedRanges = addNumbers(reportedRanges, numbers);
   }
 
   function takeDigestRanges(): Ranges {

@@ -1,6 +1,6 @@
 // Carries whole messages over a pipe's frames. Each direction handles one message at a time, in order.
 import { createQueue } from '@/lib/queue';
-import { createAssembler, toFrames } from './framing';
+import { createAssembler, splitIntoFrames } from './framing';
 import type { CloseReason } from './messages';
 import type { Pipe } from './radio';
 
@@ -41,7 +41,7 @@ export function createTransport(pipe: Pipe, getElapsedMs: () => number, owner: T
   let lastActivityAt = getElapsedMs();
 
   async function transmit(encode: () => Uint8Array): Promise<void> {
-    for (const frame of toFrames(encode(), pipe.getFrameBytes())) {
+    for (const frame of splitIntoFrames(encode(), pipe.getFrameBytes())) {
       await pipe.send(frame);
       lastActivityAt = getElapsedMs();
     }

@@ -10,9 +10,9 @@ import { testWithData } from '@dev/testing/testWithData';
 import { limits } from '@shared/limits';
 import { MAX_PACKED_BYTES, packBatch, unpackBatch } from './batches';
 import { nobleCurves } from './curves';
-import { createAssembler, toFrames } from './framing';
+import { createAssembler, splitIntoFrames } from './framing';
 import { createHandshake, PROTOCOL_NAME } from './noise';
-import { subtractRanges, includes, packRanges, unpackRanges, withNumbers } from './ranges';
+import { subtractRanges, hasNumber, packRanges, unpackRanges, addNumbers } from './ranges';
 
 const same = (a, b) => Buffer.compare(a, b) === 0;
 
@@ -43,7 +43,7 @@ test.each(MTUS)('at MTU %i, messages of every length come through their frames w
   const noise = seeded(mtu).bytes(70_000);
   const assemble = createAssembler();
   const spoiled = [...Array(1100).keys(), 65_535, 65_536, 70_000].filter((length) => {
-    const frames = toFrames(noise.subarray(0, length), getFrameLimit(mtu));
+    const frames = splitIntoFrames(noise.subarray(0, length), getFrameLimit(mtu));
     const messages = frames.map((frame) => assemble(frame.subarray(0, getFrameLimit(mtu)), length));
     return !same(messages.pop(), noise.subarray(0, length)) || messages.some(Boolean);
   });
@@ -57,11 +57,11 @@ test('ranges behave as plain sets of numbers do, whatever order they are filled 
   const numbers = fc.array(fc.constantFrom(...every), { maxLength: 120, size: 'max' });
   fc.assert(
     fc.property(numbers, numbers, (mine, theirs) => {
-      const [a, b] = [mine, theirs].map((list) => withNumbers(new Map(), list));
+      const [a, b] = [mine, theirs].map((list) => addNumbers(new Map(), list));
       const lacking = subtractRanges(a, b);
       const isLacking = ({ device, seq }) =>
         lacking.some((run) => run.device === device && run.from <= seq && seq <= run.to);
-      expect(every.map((number) => includes(a, number))).toEqual(
+      expect(every.map((number) => hasNumber(a, number))).toEqual(
         every.map((number) => mine.includes(number)),
       );
       expect(every.map(isLacking)).toEqual(
