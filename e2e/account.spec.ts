@@ -7,7 +7,9 @@ import {
   createTeam,
   enterCode,
   field,
+  getSyncBadge,
   joinTeam,
+  moveToBrowser,
   openOnServer,
   openSignedIn,
   readInviteCode,
@@ -16,18 +18,8 @@ import {
 import { expect, openTab, press, shown } from './support/fixtures';
 import { test } from './support/withSupabase';
 
-const badge = (page) => page.getByTestId('sync-badge');
 const agree = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 const allStored = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-/** Moves a headless phone into a browser. */
-async function takeOver(openPhone, supabase, phone, options) {
-  await phone.sync();
-  phone.switchOff();
-  const page = await openOnServer(openPhone, supabase, { phone, ...options });
-  await expect(badge(page)).toContainText('Online');
-  return page;
-}
 
 async function recordHandoff(page) {
   await press(page, 'Record a handoff');
@@ -48,7 +40,7 @@ test('check 1: a fresh install shows the empty list, and a new team appears on i
   const card = page.getByRole('button', { name: 'Night Owls' });
   await expect(card).toContainText(/Planning.*days.*Captain.*1 person.*36 legs/);
   await card.click();
-  await expect(badge(page)).toContainText('Online');
+  await expect(getSyncBadge(page)).toContainText('Online');
 });
 
 test('check 2: a second phone enters the invite code and is on the roster as a runner in van 1', async ({
@@ -72,14 +64,14 @@ test('check 10: two offline phones record exchange 3, and online both keep the e
   supabase,
 }) => {
   const at = (time) => Date.parse(`2026-08-28T${time}-07:00`);
-  const world = await createCloudTeam(supabase, { clock: createVirtualClock(at('08:00:00')) });
-  await world.captain.save([world.record(1, at('08:40:00'))]);
-  await world.captain.save([world.record(2, at('09:20:00'))]);
+  const fixture = await createCloudTeam(supabase, { clock: createVirtualClock(at('08:00:00')) });
+  await fixture.captain.save([fixture.record(1, at('08:40:00'))]);
+  await fixture.captain.save([fixture.record(2, at('09:20:00'))]);
   const pages = [];
   for (const [person, time] of ['10:00:40', '10:00:05'].entries()) {
-    const page = await takeOver(openPhone, supabase, world.phones[person], { time: at('09:58:00') });
+    const page = await moveToBrowser(openPhone, supabase, fixture.phones[person], { time: at('09:58:00') });
     await setSignal(page, supabase, false);
-    await expect(badge(page)).toContainText(/Offline since 09:5\d/);
+    await expect(getSyncBadge(page)).toContainText(/Offline since 09:5\d/);
     await page.clock.setFixedTime(at(time));
     await recordHandoff(page);
     await expect(shown(page, `Exchange 3 recorded at ${time}`)).toBeVisible();
@@ -89,7 +81,7 @@ test('check 10: two offline phones record exchange 3, and online both keep the e
 
   for (const page of pages) {
     await setSignal(page, supabase, true);
-    await expect(badge(page)).toContainText('Online', { timeout: 45_000 });
+    await expect(getSyncBadge(page)).toContainText('Online', { timeout: 45_000 });
     await openTab(page, 'Settings');
     await press(page, 'Race log');
   }
@@ -97,7 +89,7 @@ test('check 10: two offline phones record exchange 3, and online both keep the e
     await expect(page.locator('body')).toContainText(/duplicate\W*Fri 10:00:40\W*Exchange 3/);
     await expect(page.locator('body')).toContainText(/Handoff\W*Fri 10:00:05\W*Exchange 3/);
   }
-  expect((await assertTablesMatchLog(supabase.sql, world.teamId)).handoffs[3].at).toBe(at('10:00:05'));
+  expect((await assertTablesMatchLog(supabase.sql, fixture.teamId)).handoffs[3].at).toBe(at('10:00:05'));
 });
 
 test('a bad address and a wrong code are explained, and a new code can be sent after a minute', async ({
@@ -137,57 +129,57 @@ test('offline with a token that expired hours ago, the race opens, records, and 
   openPhone,
   supabase,
 }) => {
-  const world = await createCloudTeam(supabase, { people: 1, startAt: Date.now() - 40 * 60_000 });
-  const page = await takeOver(openPhone, supabase, world.captain);
+  const fixture = await createCloudTeam(supabase, { people: 1, startAt: Date.now() - 40 * 60_000 });
+  const page = await moveToBrowser(openPhone, supabase, fixture.captain);
   await setSignal(page, supabase, false);
-  world.captain.expireToken();
+  fixture.captain.expireToken();
   await page.evaluate(
     (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
-    [...world.captain.host.storage.data],
+    [...fixture.captain.host.storage.data],
   );
   await page.reload();
-  await expect(badge(page)).toContainText('Offline since');
+  await expect(getSyncBadge(page)).toContainText('Offline since');
   await recordHandoff(page);
 
   await setSignal(page, supabase, true);
-  await expect(badge(page)).toContainText('Online', { timeout: 45_000 });
-  expect((await assertTablesMatchLog(supabase.sql, world.teamId)).records).toHaveLength(1);
+  await expect(getSyncBadge(page)).toContainText('Online', { timeout: 45_000 });
+  expect((await assertTablesMatchLog(supabase.sql, fixture.teamId)).records).toHaveLength(1);
 });
 
 test('a network that returns prompts a sync, with no timer', async ({ openPhone, supabase }) => {
-  const world = await createCloudTeam(supabase, { people: 1 });
-  const page = await takeOver(openPhone, supabase, world.captain, { time: Date.now() });
+  const fixture = await createCloudTeam(supabase, { people: 1 });
+  const page = await moveToBrowser(openPhone, supabase, fixture.captain, { time: Date.now() });
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.context().setOffline(true);
-  await expect(badge(page)).toContainText('Offline since');
+  await expect(getSyncBadge(page)).toContainText('Offline since');
   await page.context().setOffline(false);
-  await expect(badge(page)).toContainText('Online');
+  await expect(getSyncBadge(page)).toContainText('Online');
 });
 
 test('a sign-in that has ended is renewed from inside the race, and the waiting handoff is sent', async ({
   openPhone,
   supabase,
 }) => {
-  const world = await createCloudTeam(supabase, { people: 1, startAt: Date.now() - 40 * 60_000 });
-  const page = await takeOver(openPhone, supabase, world.captain);
+  const fixture = await createCloudTeam(supabase, { people: 1, startAt: Date.now() - 40 * 60_000 });
+  const page = await moveToBrowser(openPhone, supabase, fixture.captain);
   await page.evaluate((key) => localStorage.removeItem(key), SESSION_KEY);
   await recordHandoff(page);
   await page.reload();
   await openTab(page, 'Settings');
   await press(page, /^Sign in again$/);
   await press(page, 'Send me a code');
-  await enterCode(page, await supabase.readCode(world.captain.account().identity.email));
+  await enterCode(page, await supabase.readCode(fixture.captain.account().identity.email));
   await openTab(page, 'Race');
-  await expect(badge(page)).toContainText('Online');
-  expect((await assertTablesMatchLog(supabase.sql, world.teamId)).records).toHaveLength(1);
+  await expect(getSyncBadge(page)).toContainText('Online');
+  expect((await assertTablesMatchLog(supabase.sql, fixture.teamId)).records).toHaveLength(1);
 });
 
 test('signing out warns of an unsent handoff, and then leaves nothing on the phone', async ({
   openPhone,
   supabase,
 }) => {
-  const world = await createCloudTeam(supabase, { people: 1, startAt: Date.now() - 40 * 60_000 });
-  const page = await takeOver(openPhone, supabase, world.captain);
+  const fixture = await createCloudTeam(supabase, { people: 1, startAt: Date.now() - 40 * 60_000 });
+  const page = await moveToBrowser(openPhone, supabase, fixture.captain);
   await setSignal(page, supabase, false);
   await recordHandoff(page);
   await page.reload();
@@ -196,7 +188,7 @@ test('signing out warns of an unsent handoff, and then leaves nothing on the pho
   await expect(shown(page, '1 change on this phone has not reached the server')).toBeVisible();
   await agree(page, 'Sign out');
   await expect(field(page, 'E-mail address')).toBeVisible();
-  expect(await allStored(page)).not.toMatch(new RegExp(`${world.teamId}|example.com|token`));
+  expect(await allStored(page)).not.toMatch(new RegExp(`${fixture.teamId}|example.com|token`));
 });
 
 test('the last captain must hand over, a runner can leave, and with no team can still delete the account', async ({
@@ -204,13 +196,13 @@ test('the last captain must hand over, a runner can leave, and with no team can 
   supabase,
 }) => {
   const { phones } = await createCloudTeam(supabase);
-  const captain = await takeOver(openPhone, supabase, phones[0]);
+  const captain = await moveToBrowser(openPhone, supabase, phones[0]);
   await openTab(captain, 'Settings');
   await press(captain, 'Leave team');
   await agree(captain, 'Open the roster');
   await expect(captain.getByRole('group', { name: 'Runner 2' })).toBeVisible();
 
-  const runner = await takeOver(openPhone, supabase, phones[1]);
+  const runner = await moveToBrowser(openPhone, supabase, phones[1]);
   await openTab(runner, 'Settings');
   await expect(runner.getByRole('button', { name: 'Race setup' })).toBeHidden();
   await press(runner, 'Leave team');

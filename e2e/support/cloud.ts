@@ -59,3 +59,14 @@ export function setSignal(page, { settings }, hasSignal) {
     ? page.unroute(server)
     : page.route(server, (route) => route.abort('internetdisconnected'));
 }
+
+export const getSyncBadge = (page) => page.getByTestId('sync-badge');
+
+/** Moves a headless phone into a browser. */
+export async function moveToBrowser(openPhone, supabase, phone, options) {
+  await phone.sync();
+  phone.switchOff();
+  const page = await openOnServer(openPhone, supabase, { phone, ...options });
+  await expect(getSyncBadge(page)).toContainText('Online');
+  return page;
+}

@@ -52,6 +52,9 @@ export interface Handoff extends Pick<Row<'handoffs'>, 'legId' | 'at' | 'kind'> 
   createdAt: number;
 }
 
+/** A live record whose leg does not exist, because the change that added the leg was rejected or has not arrived. */
+export type OrphanedRecord = Pick<Handoff, 'id' | 'at'>;
+
 export interface Device extends Row<'devices'> {
   number: number;
 }
@@ -72,6 +75,7 @@ export interface Team {
   handoffs: readonly (Handoff | null)[];
   /** Every record, whatever its status, in exchange order. */
   records: readonly Handoff[];
+  orphanedRecords: readonly OrphanedRecord[];
   devices: ReadonlyMap<number, Device>;
   /** The changes that have effect, in logical timestamp order. A copy from a summary has no `bytes`. */
   changes: readonly Change[];

@@ -4,6 +4,7 @@ import { isCreatedBy, isNewRow, newRow } from '@shared/ids';
 import { limits } from '@shared/limits';
 import { isPersonalPatch, resolvePatches } from '@shared/patches';
 import type { Patch, Team } from '@/domain/entities';
+import { isWithdrawn } from '@/domain/handoffs';
 import { canWrite } from '@/domain/roles';
 
 type SaveErrorCode =
@@ -78,7 +79,7 @@ export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: r
 /** Patches that record again, as new rows, the taps that `change` created and that are not deleted or reopened. */
 export function copyLiveTaps({ records }: Team, change: Change): Patch[] {
   return records.flatMap(({ id, legId, at, kind, recordStatus }, index) =>
-    isCreatedBy(id, change) && kind === 'tap' && recordStatus !== 'deleted' && recordStatus !== 'reopened'
+    isCreatedBy(id, change) && kind === 'tap' && !isWithdrawn({ recordStatus })
       ? [{ table: 'handoffs', id: newRow(index), set: { legId, at, kind } }]
       : [],
   );

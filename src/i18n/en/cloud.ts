@@ -16,6 +16,13 @@ export const cloud = {
       lastCaptain: 'It would leave the team without a captain.',
     },
   },
+  orphan: {
+    title: 'The handoff at {{time}} has no exchange',
+    text: 'The leg that it was recorded on is not on the course. Its time is kept.',
+    choose: 'Choose its exchange',
+    delete: 'It was not a handoff: delete it',
+    moved: 'Handoff moved',
+  },
   error: {
     offline: 'Legwork can’t reach the server. Try again when you have a signal.',
     timeout: 'The server did not answer in time. The signal may be too weak.',
@@ -27,7 +34,7 @@ export const cloud = {
       'The server no longer accepts this build of Legwork. Update it, or tell whoever runs the server.',
     cancelled: 'That was interrupted. Try again.',
     unexpected:
-      'Something went wrong in Legwork. If it happens again, share the diagnostics from the Sync screen.',
+      'Something went wrong in Legwork. If it happens again, share a problem report from the Sync screen.',
     deletionUnconfirmed:
       'The server’s answer was lost, so your account may already be deleted. Legwork will tell you once it has a signal.',
     noServer: 'No server is set in this build of Legwork.',

@@ -13,6 +13,7 @@ import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { findConflictingRestart, listFutureRecords } from '@/raceDay';
 import { useVanChangeBanner } from '../updates/useVanChangeBanner';
 import { useGapBanner } from './GapBanner';
+import { OrphanedRecordBanner, useOrphanedRecord } from './OrphanedRecordBanner';
 import { useConfirmReset } from './useConfirmReset';
 import type { RaceNow } from './useRaceNow';
 
@@ -29,6 +30,8 @@ export function RaceBanner(race: RaceNow) {
     useVanChangeBanner(race.now),
     useGapBanner(),
   ];
+  const orphanedRecord = useOrphanedRecord();
+  if (orphanedRecord) return <OrphanedRecordBanner record={orphanedRecord} />;
   const banner = candidates.find(Boolean);
   return banner ? <Banner {...banner} /> : null;
 }

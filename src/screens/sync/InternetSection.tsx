@@ -6,17 +6,20 @@ import { useBluetooth } from '@/hooks/useBluetooth';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { MINUTE_MS } from '@/lib/time';
+import { getBlockingErrorCode } from '@/store/cloud/statusStore';
 
 export function InternetSection() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const { isOnline, isSyncing, lastSyncAt, unsentCount } = useCloudStatus();
+  const cloudStatus = useCloudStatus();
+  const { isOnline, isSyncing, lastSyncAt, unsentCount } = cloudStatus;
+  const offlineState = getBlockingErrorCode(cloudStatus) ? 'blocked' : 'unreachable';
   const { syncNow } = useOnlineActions();
   const { access, status } = useBluetooth();
   const count = status.unshared.length;
   // Only a running engine knows what teammates hold.
-  const whereElse =
+  const unsentDetail =
     access !== 'granted'
       ? t('sync.internet.kept')
       : count > 0
@@ -28,7 +31,7 @@ export function InternetSection() {
         <ListRow
           icon={isOnline ? 'cloud-check-outline' : 'cloud-off-outline'}
           tone={isOnline ? 'success' : 'secondary'}
-          title={t(`sync.internet.${isSyncing ? 'syncing' : isOnline ? 'connected' : 'unreachable'}`)}
+          title={t(`sync.internet.${isSyncing ? 'syncing' : isOnline ? 'connected' : offlineState}`)}
           detail={
             lastSyncAt === null
               ? t('sync.internet.never')
@@ -40,7 +43,7 @@ export function InternetSection() {
             icon="tray-arrow-up"
             tone="warning"
             title={t('sync.internet.pending', { count: unsentCount })}
-            detail={whereElse}
+            detail={unsentDetail}
           />
         ) : (
           <ListRow icon="check" tone="success" title={t('sync.internet.nothingPending')} />

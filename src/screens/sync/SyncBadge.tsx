@@ -10,17 +10,17 @@ export function SyncBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useSyncSummary();
-  const { text, icon, tone } = useIsPractice()
-    ? ({ text: t('sync.badge.practice'), icon: 'sync-off', tone: 'secondary' } as const)
+  const { title, icon, tone } = useIsPractice()
+    ? ({ title: t('sync.badge.practice'), icon: 'sync-off', tone: 'secondary' } as const)
     : summary;
   return (
     <Tappable
-      aria-label={t('sync.badge.label', { state: text })}
+      aria-label={t('sync.badge.label', { state: title })}
       onPress={() => navigation.navigate('Sync')}
       style={styles.target}
       testID="sync-badge"
     >
-      <Tag label={text} icon={icon} tone={tone} />
+      <Tag label={title} icon={icon} tone={tone} />
     </Tappable>
   );
 }

@@ -43,10 +43,11 @@ test('it follows the server: online, offline for days, and signed out', async ()
   expect(screen.getByText('Online')).toBeTruthy();
   expect(screen.getByText('Last synced just now')).toBeTruthy();
 
-  act(() =>
-    cloudStatus.setState({ isOnline: false, offlineSince: RACE_START - 2 * DAY_MS, needsSignIn: true }),
-  );
+  act(() => cloudStatus.setState({ isOnline: false, offlineSince: RACE_START - 2 * DAY_MS }));
   expect(screen.getByText('Offline since Wed 06:00')).toBeTruthy();
+
+  act(() => cloudStatus.setState({ needsSignIn: true }));
+  expect(screen.getByText('Sign in to sync')).toBeTruthy();
   fireEvent.press(screen.getByText('Sign in again'));
   expect(mockNavigation.navigate).toHaveBeenCalledWith('SignInAgain');
 });

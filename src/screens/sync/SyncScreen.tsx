@@ -30,10 +30,10 @@ export function SyncScreen() {
 function TeamSync() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { way, text, icon, tone } = useSyncSummary();
+  const summary = useSyncSummary();
   return (
     <>
-      <Summary icon={icon} tone={tone} title={text} text={t(`sync.summary.${way}`)} />
+      <Summary {...summary} />
       <SyncWarnings />
       <BluetoothSection />
       <InternetSection />

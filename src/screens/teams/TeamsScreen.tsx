@@ -110,8 +110,15 @@ export function TeamsScreen() {
         />
       ))}
       <SignInEndedBanner />
-      {teams && listErrorCode === 'offline' && (
-        <Banner icon="cloud-off-outline" text={t(hasTeams ? 'teams.stale' : 'teams.offline')} />
+      {teams && listErrorCode && listErrorCode !== 'signedOut' && (
+        <Banner
+          icon="cloud-off-outline"
+          text={
+            listErrorCode === 'offline'
+              ? t(hasTeams ? 'teams.stale' : 'teams.offline')
+              : getErrorText(listErrorCode)
+          }
+        />
       )}
       <ListGroup>
         {hasTeams && <ListRow {...create} title={t('teams.create')} />}

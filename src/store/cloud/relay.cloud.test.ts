@@ -1,8 +1,10 @@
 import { signChange } from '@shared/change';
+import { newRow } from '@shared/ids';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { passOn, storedBytes } from '@dev/cloud/peers';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
+import { buildMoveRecordPatch, buildRecordPatch } from '@/domain/handoffs';
 
 /** Three phones, none of which has a signal. */
 async function createOfflineTeam() {
@@ -181,6 +183,26 @@ describeWithSupabase('one phone with a signal', () => {
       expect.stringMatching(/^Your change was rolled back: .*leg 3/),
       8,
     ]);
+  });
+
+  test('a tap on a leg that the server rejects can be moved to another exchange', async () => {
+    const { phones, member, clock, onServer } = await createOfflineTeam();
+    const [captain, demoted] = phones;
+    await captain.save(member(1, { role: 'captain' }));
+    await passOn(captain, demoted);
+    await captain.save(member(1, { role: 'runner' }));
+    await restoreSignal(captain);
+    await demoted.save([{ table: 'legs', id: newRow(), set: { position: 0.5 } }]);
+    await demoted.save([buildRecordPatch(demoted.team, 1, clock.now(), 'tap')]);
+    await restoreSignal(demoted);
+
+    const [orphan] = demoted.team.orphanedRecords;
+    await demoted.save([buildMoveRecordPatch(demoted.team, orphan.id, 1)]);
+    await demoted.sync();
+    expect(await onServer()).toMatchObject({
+      records: [{ exchangeNumber: 1, at: clock.now() }],
+      orphanedRecords: [],
+    });
   });
 
   test('a rejection reaches an offline phone through a teammate, says what and why, and rolls back nothing else', async () => {

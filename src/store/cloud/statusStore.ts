@@ -31,4 +31,10 @@ export const idleStatus: CloudStatus = {
   forecastCredit: null,
 };
 
+/** Why the phone is not syncing, unless the cause is a missing or weak signal. */
+export function getBlockingErrorCode({ needsSignIn, errorCode }: CloudStatus): CloudErrorCode | null {
+  if (needsSignIn) return 'signedOut';
+  return errorCode === 'offline' || errorCode === 'timeout' || errorCode === 'signedOut' ? null : errorCode;
+}
+
 export const createStatusStore = () => createStore<CloudStatus>()(() => idleStatus);

@@ -112,11 +112,14 @@ function deriveRecords(rows: Rows, legs: readonly Leg[]): Handoff[][] {
   );
 }
 
-export function deriveCourse(rows: Rows): Pick<Team, 'legs' | 'handoffs' | 'records'> {
+export function deriveCourse(rows: Rows): Pick<Team, 'legs' | 'handoffs' | 'records' | 'orphanedRecords'> {
   const legs = deriveLegs(rows);
   const recordsByExchange = deriveRecords(rows, legs);
   const handoffs = recordsByExchange.map(
     (records) => records.find(({ recordStatus }) => recordStatus === 'winner') ?? null,
   );
-  return { legs, handoffs, records: recordsByExchange.flat() };
+  const orphanedRecords = [...rows.handoffs]
+    .filter(([, row]) => row.legId !== null && !rows.legs.has(row.legId) && isLiveRealRecord(rows, row))
+    .map(([id, { at }]) => ({ id, at }));
+  return { legs, handoffs, records: recordsByExchange.flat(), orphanedRecords };
 }
