@@ -6,12 +6,12 @@ import { buildPriors, createFitter } from './fit';
 import { replayHeldOut } from './heldOut';
 import { listSamples, listSnapshots } from './replay';
 import { scoreSamples } from './score';
-import { getEventName, listReferenceFiles, readSplits } from './splits';
+import { getEventName, isFittedEvent, listReferenceFiles, readSplits } from './splits';
 
 const listRaces = memoize((terrain) =>
   listReferenceFiles()
     .flatMap(readSplits)
-    .filter((race) => race.terrain === terrain),
+    .filter((race) => race.terrain === terrain && isFittedEvent(race)),
 );
 const listHeldOutSamples = memoize((terrain) =>
   replayHeldOut(listRaces(terrain), listRaces(terrain))

@@ -2,7 +2,7 @@
 import { buildPriors, createFitter, type FittedValues } from './fit';
 import type { SplitRace } from './races';
 import { listSamples, listSnapshots, type Sample } from './replay';
-import { getEventName, groupTeams, hasKnownRunners } from './splits';
+import { getEventName, groupTeams, hasKnownRunners, isFittedEvent } from './splits';
 
 export const TERRAINS = ['road', 'trail'] as const;
 
@@ -10,28 +10,29 @@ export interface RaceResult {
   name: string;
   terrain: (typeof TERRAINS)[number];
   teamCount: number;
-  /** Null where the race is not in the reference data, so that the shipped priors already leave it out. */
+  /** Null where the shipped priors never saw the race, or there is no other race to refit on. */
   refittedValues: FittedValues | null;
   samples: Sample[];
 }
 
+/** Refits on the fitted events among `trainingRaces`, and scores `races`. */
 export const replayHeldOut = (
   races: readonly SplitRace[],
-  referenceRaces: readonly SplitRace[],
+  trainingRaces: readonly SplitRace[],
 ): RaceResult[] =>
   TERRAINS.flatMap((terrain) => {
     const teamsByName = groupTeams(
       races.filter((race) => race.terrain === terrain),
       (race) => race.race ?? getEventName(race),
     );
-    const referenceEvents = new Set(referenceRaces.map(getEventName));
+    const fittedRaces = trainingRaces.filter((race) => race.terrain === terrain && isFittedEvent(race));
     let fit: ReturnType<typeof createFitter> | undefined;
 
     return teamsByName.map(([name, teams]) => {
       const event = getEventName({ race: name });
-      const refittedValues = referenceEvents.has(event)
-        ? (fit ??= createFitter(referenceRaces, terrain))(event)
-        : null;
+      const needsRefit =
+        isFittedEvent({ race: name }) && fittedRaces.some((race) => getEventName(race) !== event);
+      const refittedValues = needsRefit ? (fit ??= createFitter(fittedRaces, terrain))(event) : null;
       const priors = refittedValues ? buildPriors(terrain, refittedValues) : undefined;
       const samples = teams
         .flatMap((team) => listSamples(listSnapshots(team), priors))

@@ -21,7 +21,7 @@ try {
       JSON.stringify({ road: createFitter(races, 'road')(), trail: createFitter(races, 'trail')() }),
     );
   else if (values.cautious) console.log(writeCautiousReport(races));
-  else console.log(writeReport(replayHeldOut(races, referenceRaces)));
+  else console.log(writeReport(replayHeldOut(races, referenceRaces.length > 0 ? referenceRaces : races)));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

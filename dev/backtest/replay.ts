@@ -1,7 +1,7 @@
 // Replays a race: after each handoff, what the engine and two spreadsheet baselines predict, and what happened.
 import { SECOND_MS } from '@/lib/time';
 import { project } from '@/projection/engine';
-import { heatFactorAt, hillsSecOf } from '@/projection/legTime';
+import { getHeatFactor, getHillsSec } from '@/projection/legTime';
 import { estimateLikelyArrivals } from '@/projection/likely/arrivals';
 import type { Priors } from '@/projection/likely/priors';
 import type { LegProjection, RaceInput } from '@/projection/types';
@@ -45,7 +45,7 @@ export function solveEfforts(race: SplitRace): SplitRace {
     const first = race.legs.find((leg) => leg.runner === runner.id);
     if ((runner.effortKm && runner.effortSec) || !first?.actualSec) return runner;
     const terrain = { gainM: first.gainM ?? 0, lossM: first.lossM ?? 0, tempC: first.tempC ?? null };
-    const effortSec = Math.max(0, first.actualSec / heatFactorAt(terrain.tempC) - hillsSecOf(terrain));
+    const effortSec = Math.max(0, first.actualSec / getHeatFactor(terrain.tempC) - getHillsSec(terrain));
     return { ...runner, effortKm: first.km, effortSec };
   });
   return { ...race, runners };

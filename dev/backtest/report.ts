@@ -4,7 +4,7 @@ import { type RaceResult, TERRAINS } from './heldOut';
 import type { SplitRace } from './races';
 import { type Horizon, HORIZONS, type Sample } from './replay';
 import { METHODS, scoreSamples } from './score';
-import { groupTeams } from './splits';
+import { groupTeams, isFittedEvent } from './splits';
 
 const HORIZON_NAMES: Record<Horizon, string> = {
   next: 'next arrival',
@@ -71,16 +71,15 @@ function writeTable(name: string, results: RaceResult[], note: string): string {
   ].join('\n');
 }
 
+function describePriors({ name, refittedValues }: RaceResult): string {
+  if (refittedValues) return `held out of a refit that gave ${JSON.stringify(refittedValues)}`;
+  return isFittedEvent({ race: name })
+    ? 'NOT held out, since there is no other race to refit on'
+    : 'held out of the shipped fit';
+}
+
 export function writeReport(results: RaceResult[]): string {
-  const raceTables = results.map((result) =>
-    writeTable(
-      result.name,
-      [result],
-      result.refittedValues
-        ? `held out of a refit that gave ${JSON.stringify(result.refittedValues)}`
-        : 'with the shipped priors',
-    ),
-  );
+  const raceTables = results.map((result) => writeTable(result.name, [result], describePriors(result)));
   const pooledTables = TERRAINS.flatMap((terrain) => {
     const matching = results.filter((result) => result.terrain === terrain);
     return matching.length > 1 ? writeTable(`All ${terrain} races`, matching, 'each scored as above') : [];

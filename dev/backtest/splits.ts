@@ -5,6 +5,17 @@ import { dataPath } from '../testing/referenceData';
 import { readRaces, type SplitRace } from './races';
 
 const REFERENCE_DIRECTORIES = ['splits', 'splits-vltava'];
+const FITTED_EVENTS = [
+  'Seneca7 2016',
+  'Seneca7 2017',
+  'Seneca7 2018',
+  'Seneca7 2019',
+  'The Run Slovakia 2018',
+  'Vltava Run 2019',
+  'Ragnar Trail Appalachians 2016',
+  'Ragnar Trail Atlanta 2022',
+  'Ragnar Trail Atlanta 2025',
+];
 
 /** The files that the shipped priors were fitted on. Empty where the reference data is absent. */
 export const listReferenceFiles = (): string[] =>
@@ -32,6 +43,10 @@ export function readSplits(file: string): SplitRace[] {
 /** One race in one year: "Vltava Run 2019" for "Vltava Run 2019, rotation assumed (36 legs, 12 runners)". */
 export const getEventName = ({ race }: Pick<SplitRace, 'race'>): string =>
   race?.split(/[,(]/)[0]?.trim() || 'Unnamed race';
+
+/** Whether the shipped priors were fitted on teams of this race. */
+export const isFittedEvent = (race: Pick<SplitRace, 'race'>): boolean =>
+  FITTED_EVENTS.includes(getEventName(race));
 
 /** False where the source only guesses who ran each leg, which makes single-leg scores meaningless. */
 export const hasKnownRunners = ({ race }: Pick<SplitRace, 'race'>): boolean =>

@@ -25,6 +25,8 @@ export const tour: Record<string, Step[]> = {
   LegForm: ['Course', /^Add a leg/],
   ImportCourse: courseTool(/Import the course/),
   ReorderLegs: courseTool(/Drag them into place/),
+  Loops: courseTool(/Repeat loops/),
+  ClosingTimes: courseTool(/Closing times/),
   Temperatures: courseTool(/One low and high/),
   Member: ['Roster', /^Runner \d/],
   MemberForm: ['Roster', /^Add a runner/],

@@ -31,10 +31,10 @@ export interface Breakdown {
   unadjustedSec: number;
 }
 
-export const heatFactorAt = (tempC: number | null): number =>
+export const getHeatFactor = (tempC: number | null): number =>
   tempC !== null && tempC > HEAT_FROM_C ? 1 + HEAT_PER_C * (tempC - HEAT_FROM_C) : 1;
 
-export const hillsSecOf = ({ gainM, lossM }: Terrain): number =>
+export const getHillsSec = ({ gainM, lossM }: Terrain): number =>
   gainM * CLIMB_SEC_PER_M - lossM * DESCENT_SEC_PER_M;
 
 /** Riegel's time for `km` that follow `coveredKm` with no rest, over his time for `km` alone. */
@@ -48,8 +48,8 @@ export function breakDown(effort: RecentEffort, km: number, terrain: Terrain, fo
   const effortSec = effort.durationSec * share;
   const baseSec = effort.durationSec * share ** RIEGEL_EXPONENT;
   // The floor bounds the leg's time and not the adjustment, so a net descent makes a leg faster.
-  const hillySec = Math.max(0, baseSec + hillsSecOf(terrain));
-  const heatFactor = heatFactorAt(terrain.tempC);
+  const hillySec = Math.max(0, baseSec + getHillsSec(terrain));
+  const heatFactor = getHeatFactor(terrain.tempC);
   const unadjustedSec = hillySec * heatFactor;
   return {
     effortSec,

@@ -1,5 +1,4 @@
-// What a card says about a leg, on the course and in the preview of an import.
-import type { ReactNode } from 'react';
+// What a card says about a leg in the preview of an import.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Fact, Facts, Row, Stack, Text } from '@/components/ui';
@@ -12,9 +11,6 @@ interface Props {
     Partial<Pick<Leg, 'gainM' | 'lossM' | 'profile' | 'driveMin' | 'note'>>;
   from?: string;
   to?: string;
-  tempC?: number | null;
-  /** Tags, shown beside the title. */
-  children?: ReactNode;
 }
 
 function Place({ side, name }: { side: 'from' | 'to'; name?: string }) {
@@ -32,18 +28,17 @@ function Place({ side, name }: { side: 'from' | 'to'; name?: string }) {
   );
 }
 
-export function LegSummary({ leg, from, to, tempC = null, children }: Props) {
+export function LegSummary({ leg, from, to }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { number, distanceKm, gainM, lossM, profile, driveMin, note } = leg;
   const hasFacts = distanceKm !== null && (gainM ?? lossM ?? driveMin) !== undefined;
   return (
     <>
-      <Row align="flex-start">
-        <Row wrap grow style={styles.title}>
-          <Text variant="subheading">{t('course.leg', { number })}</Text>
-          {children}
-        </Row>
+      <Row>
+        <Text variant="subheading" grow>
+          {t('course.leg', { number })}
+        </Text>
         <Text variant="heading" tone={distanceKm === null ? 'faint' : 'primary'}>
           {format.distance(distanceKm, { bare: true })}
           <Text variant="small" tone="secondary">{` ${format.unit.distance}`}</Text>
@@ -69,7 +64,6 @@ export function LegSummary({ leg, from, to, tempC = null, children }: Props) {
           {driveMin !== undefined && (
             <Fact icon="van-passenger" text={t('course.card.drive', { minutes: driveMin })} />
           )}
-          {tempC !== null && <Fact icon="thermometer" text={format.temperature(tempC)} />}
         </Facts>
       )}
       {!!note && <Fact icon="note-text-outline" tone="accent" text={note} />}
@@ -78,6 +72,5 @@ export function LegSummary({ leg, from, to, tempC = null, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: 28, rowGap: 2 },
   side: { minWidth: 32 },
 });

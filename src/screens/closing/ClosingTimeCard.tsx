@@ -1,9 +1,9 @@
 // One closing time, with its margin and its risk in words.
 import { useTranslation } from 'react-i18next';
-import { Card, IconDisc, Row, Stack, Tag, Text } from '@/components/ui';
+import { Card, Icon, IconDisc, Row, Stack, Tag, Text } from '@/components/ui';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
-import { SECOND_MS } from '@/lib/time';
+import { MINUTE_MS } from '@/lib/time';
 import type { ClosingTime } from '@/raceDay/closingTimes';
 import { RISK_TONES } from './riskTones';
 
@@ -13,16 +13,18 @@ export function ClosingTimeCard({ closing, onPress }: { closing: ClosingTime; on
   const { exchangeNumber, closesAt, risk } = closing;
   const { short, place } = useExchangeText(exchangeNumber);
   const arrivalAt = 'arrivalAt' in closing ? closing.arrivalAt : null;
+  // Whole clock minutes, so that the margin agrees with the two times shown.
+  const marginMin = arrivalAt && Math.floor(closesAt / MINUTE_MS) - Math.floor(arrivalAt / MINUTE_MS);
   const tone = RISK_TONES[risk];
   return (
     <Card testID={`closing-time-${exchangeNumber}`} onPress={onPress}>
       <Row gap="md" align="flex-start">
         <IconDisc icon="clock-alert-outline" tone={tone} />
-        <Stack gap="none" grow>
+        <Stack gap="xs" grow>
           <Text variant="fieldName" tone="secondary">
             {t('closing.closes', { exchange: short })}
           </Text>
-          <Row wrap lineGap="none" justify="space-between">
+          <Row wrap lineGap="xs">
             <Text variant="heading">{format.clock(closesAt, { weekday: true })}</Text>
             <Tag tone={tone} label={t(`closing.risk.${risk}`)} />
           </Row>
@@ -32,11 +34,12 @@ export function ClosingTimeCard({ closing, onPress }: { closing: ClosingTime; on
             </Text>
           )}
         </Stack>
+        {onPress && <Icon name="chevron-right" size={22} tone="faint" />}
       </Row>
       <Text>
         {t(`closing.margin.${risk}`, {
           time: format.clock(arrivalAt, { weekday: true }),
-          span: format.span(arrivalAt && (closesAt - arrivalAt) / SECOND_MS),
+          span: format.span(marginMin && marginMin * 60),
         })}
       </Text>
     </Card>

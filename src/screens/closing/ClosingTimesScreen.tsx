@@ -15,7 +15,12 @@ export function ClosingTimesScreen() {
   const { team, now } = useRaceNow();
   const isCaptain = useCan('editCourse');
   const closings = listClosingTimes(team);
-  const editExchange = (exchangeNumber: number) => navigate('ExchangeForm', { exchangeNumber });
+
+  function editExchange(exchangeNumber: number) {
+    const leg = team.legs[exchangeNumber - 1];
+    if (leg) navigate('ExchangeForm', { legId: leg.id });
+  }
+
   return (
     <DetailScreen title={t('closing.title')}>
       {isCaptain && <LatestSafeStart team={team} now={now} />}

@@ -46,7 +46,7 @@ function LegFacts({ leg }: { leg: Leg }) {
       {closing && (
         <Fact
           icon="clock-outline"
-          tone="urgent"
+          tone={realHandoff(team, number) ? 'secondary' : 'urgent'}
           text={t('closing.short', { time: format.clock(closing.closesAt, { weekday: true }) })}
         />
       )}
@@ -113,7 +113,7 @@ export function LegStop({ leg }: { leg: Leg }) {
           )}
         </Row>
         {!!from && <Text variant="small" tone="secondary">{`${t('course.card.from')} ${from}`}</Text>}
-        {!!to && <Text variant="small" numberOfLines={2}>{`${t('course.card.to')} ${to}`}</Text>}
+        {!!to && <Text variant="small" numberOfLines={1}>{`${t('course.card.to')} ${to}`}</Text>}
         <LegFacts leg={leg} />
       </Card>
     </TimelineItem>
@@ -125,16 +125,17 @@ export function FinishStop() {
   const { navigate } = useNavigation();
   const team = useTeam();
   const canEdit = useCan('editCourse');
-  const exchangeNumber = team.legs.length;
-  const place = getPlaceText(team, exchangeNumber);
+  const lastLeg = team.legs.at(-1);
+  if (!lastLeg) return null;
+  const place = getPlaceText(team, lastLeg.number);
   return (
     <TimelineItem icon="flag-checkered" isLast>
       <Card
         gap="none"
         style={styles.card}
-        onPress={canEdit ? () => navigate('ExchangeForm', { exchangeNumber }) : undefined}
+        onPress={canEdit ? () => navigate('ExchangeForm', { legId: lastLeg.id }) : undefined}
       >
-        <Text variant="strong">{t('course.card.finish', { number: exchangeNumber })}</Text>
+        <Text variant="strong">{t('course.card.finish', { number: lastLeg.number })}</Text>
         <Text variant="small" tone={place ? 'text' : 'secondary'}>
           {place || t(canEdit ? 'course.card.setFinish' : 'course.card.noFinish')}
         </Text>

@@ -14,7 +14,8 @@ export { CourseScreen } from './CourseScreen';
 export type CourseRoutes = {
   /** With no leg, it adds one. */
   LegForm: { legId: string } | undefined;
-  ExchangeForm: { exchangeNumber: number };
+  /** The exchange where the leg ends. */
+  ExchangeForm: { legId: string };
   ClosingTimes: undefined;
   Loops: undefined;
   ReorderLegs: undefined;

@@ -12,7 +12,7 @@ import type { ScheduledLeg } from '@/raceDay/schedule';
 import { StaleForecastTag } from './ForecastNotes';
 import { runnerName } from './legLook';
 
-export function LegHeader({ row: { leg, runner } }: { row: ScheduledLeg }) {
+export function LegHeader({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -40,6 +40,9 @@ export function LegHeader({ row: { leg, runner } }: { row: ScheduledLeg }) {
         <Fact icon="map-marker-distance" text={format.distance(leg.distanceKm)} />
         <Fact icon="trending-up" text={`+${format.height(leg.gainM)}`} />
         <Fact icon="trending-down" text={`−${format.height(leg.lossM)}`} />
+        {times.actualArrivalAt === null && times.bestSec !== null && (
+          <Fact icon="timer-outline" text={t('pace.why.about', { span: format.span(times.bestSec) })} />
+        )}
         {tempC !== null && <Fact icon="thermometer" text={format.temperature(tempC)} />}
       </Facts>
       <StaleForecastTag legs={[leg]} />

@@ -4,7 +4,6 @@ import { DaylightTag } from '@/components/pace/DaylightTag';
 import { Divider, Fact, Row } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { describeStartOverride } from '@/i18n/stops';
-import { isNightLeg } from '@/projection';
 import { type LegPlan, listRemainingStops } from '@/raceDay';
 import { ExchangePlace } from '../race/ExchangePlace';
 import { Figure, HeroClock } from '../race/Figures';
@@ -27,7 +26,7 @@ export function LegStart({ team, now, plan }: RaceNow & { plan: LegPlan }) {
         at={start.expectedAt}
         now={now}
         tone="primary"
-        tag={times.bestArrivalAt !== null && <DaylightTag isNight={isNightLeg(team, leg.number)} />}
+        tag={<DaylightTag team={team} plan={plan} />}
         testID="leg-start"
       />
       <ExchangePlace number={start.exchange.number} />

@@ -5,7 +5,6 @@ import { DaylightTag } from '@/components/pace/DaylightTag';
 import { Button, Card, Divider, Fact, Row } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { describeStartOverride, describeTakeover } from '@/i18n/stops';
-import { isNightLeg } from '@/projection';
 import { getDepartureAt, type LegPlan, type VanStatus } from '@/raceDay';
 import { ExchangePlace } from './ExchangePlace';
 import { Figure, HeroClock } from './Figures';
@@ -33,7 +32,7 @@ export function MyLegCard({ now, team, vanStatus, plan }: RaceNow & { plan: LegP
         at={start.expectedAt}
         now={now}
         tone="primary"
-        tag={<DaylightTag isNight={isNightLeg(team, leg.number)} />}
+        tag={<DaylightTag team={team} plan={plan} />}
         testID="my-start"
       />
       <ExchangePlace number={start.exchange.number} runners={describeTakeover(team, plan, format)} />

@@ -2,6 +2,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { changedValues, useSchemaForm } from '@/components/forms';
+import { Unavailable } from '@/components/roster/Unavailable';
 import { FormScreen } from '@/components/ui';
 import { buildPlacePatch, getPlaceValues } from '@/domain/course/edits';
 import { getExchange } from '@/domain/exchange';
@@ -11,12 +12,17 @@ import { ClosingTimeField } from './ClosingTimeField';
 import { PlaceFields } from './PlaceFields';
 import { createExchangeSchema } from './schemas';
 
-export function ExchangeFormScreen({ route }: StaticScreenProps<{ exchangeNumber: number }>) {
+export function ExchangeFormScreen({ route }: StaticScreenProps<{ legId: string }>) {
+  const { t } = useTranslation();
+  const leg = useTeam().legs.find(({ id }) => id === route.params.legId);
+  return leg ? <ExchangeForm number={leg.number} /> : <Unavailable title={t('course.title')} lost="leg" />;
+}
+
+function ExchangeForm({ number }: { number: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const team = useTeam();
   const save = useSave();
-  const number = route.params.exchangeNumber;
   const { short } = useExchangeText(number);
   const { closesAt } = getExchange(team, number);
   const form = useSchemaForm(createExchangeSchema(), { ...getPlaceValues(team, number), closesAt });
