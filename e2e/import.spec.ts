@@ -3,7 +3,7 @@ import { buildKml, buildWorkbook, buildZip } from '@dev/testing/courseFiles';
 import { gpxOf, legTrack, longGpx, pointsOf, trackOf } from '@dev/testing/gpxFiles';
 import { field } from './support/cloud';
 import { chooseFiles, drafts, holdNotices, legCard, openCourse, openTool, stored } from './support/course';
-import { expect, press, shown, test } from './support/fixtures';
+import { expect, openTab, press, shown, test } from './support/fixtures';
 
 const IMPORT = /^Import$/;
 const pick = (page, name) => page.getByRole('radio', { name }).click();
@@ -159,4 +159,32 @@ test('a workbook’s sheet of closing times and notes updates the course', async
   await press(page, IMPORT);
   await expect(legCard(page, 1)).toContainText(/8\.0.km/);
   await expect(shown(page, 'Park in the field')).toBeVisible();
+});
+
+test('a list of bare paces is asked about once, and its rows are corrected in place', async ({
+  openPhone,
+}) => {
+  const page = await openCourse(openPhone, { plan: { people: [{ name: 'Sam' }], legs: drafts(3) } });
+  await openTab(page, 'Roster');
+  await press(page, /^Paste/);
+  await field(page, 'Runners').fill('Sam Okafor 5:30\nAna Slva, 6:00, 503 555 0142, no nights\nBen 10k');
+  for (const answer of ['Paces', 'Kilometres', '10K']) await pick(page, answer);
+  await page.getByRole('switch', { name: 'Sam Okafor is Sam' }).click();
+
+  await press(page, /Ana Slva/);
+  await field(page, 'Name').fill('Ana Silva');
+  await press(page, 'Done');
+  await expect(page.getByRole('button', { name: /Ana Silva/ })).toContainText(
+    /1:00:00.*503 555 0142 · no nights/s,
+  );
+  await press(page, /Ben/);
+  await field(page, 'Distance').fill('5');
+  await field(page, 'Time').fill('24:00');
+  await press(page, 'Done');
+  await expect(shown(page, '5.0 km in 24:00')).toBeVisible();
+
+  await press(page, /^Add$/);
+  await expect(shown(page, '3 runners are on the roster.')).toBeVisible();
+  for (const name of ['Sam Okafor', 'Ana Silva'])
+    await expect(shown(page, name, { exact: true })).toBeVisible();
 });

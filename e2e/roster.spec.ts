@@ -125,7 +125,7 @@ test('a pasted list is questioned and previewed, and one tap fills the rotation 
   await press(page, 'Paste from the clipboard');
   for (const message of [
     /Row 1: It looks like a title/,
-    /Row 5: Add the distance/,
+    /Over what distance/,
     /Row 7: .*3:00/,
     /Row 9: The name is on the list/,
   ])

@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import type { InspectorModule } from './inspector';
 
-const kinds = ['projection', 'gpx', 'table', 'course', 'phone'];
+const kinds = ['projection', 'gpx', 'table', 'course', 'runners', 'phone'];
 const usage = `Usage: npm run -s inspect -- ${kinds.join('|')} FILE… [--units metric|imperial] [--sheet NAME]`;
 
 function print(result: object): void {

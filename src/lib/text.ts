@@ -12,3 +12,7 @@ export function isSmallEdit(before: string, after: string): boolean {
   const knownLines = new Set(before.split('\n'));
   return after.trim() !== '' && after.split('\n').filter((line) => line && !knownLines.has(line)).length <= 1;
 }
+
+/** At most `maxLength` UTF-16 code units, without splitting a surrogate pair. */
+export const truncateText = (text: string, maxLength: number): string =>
+  text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');

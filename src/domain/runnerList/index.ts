@@ -1,27 +1,33 @@
 // Reads a pasted list of runners and their efforts, from a chat message or a spreadsheet.
 import { limits } from '@shared/limits';
-import { foldText } from '@/lib/text';
-import type { Effort, Member, Team, Van } from '../entities';
+import { hasVisibleText } from '@shared/names';
+import type { Member, Team } from '../entities';
+import type { PersonInput } from '../roster/members';
+import { getNameKey } from '../roster/names';
 import { putsDayFirst } from './days';
-import { type Answers, effortFrom, type EffortRefusal, lacksDistance, lacksUnits } from './efforts';
-import { peopleIn } from './people';
+import { type EffortRejection, type ListAnswers, readEffort } from './efforts';
+import { listPeople, type Person } from './people';
+import { type ListQuestion, listQuestions } from './questions';
 
 export { usualRacesKm } from './clues';
-export type { Answers, EffortRefusal } from './efforts';
+export type { EffortRejection, ListAnswers } from './efforts';
+export type { ListQuestion } from './questions';
 
-export interface ListedRunner {
+export interface ListedRunner extends PersonInput {
+  /** Identifies the person across edits of the text. It comes from the name as pasted. */
+  key: string;
   row: number;
-  name: string;
-  /** Who this is, if they are on the roster already. */
-  member: Member | null;
-  van: Van | null;
-  effort: Effort | null;
-  /** Empty if the row gives none. */
-  phone: string;
-  note: string;
-  isDriver: boolean;
+  /** The row as pasted. */
+  line: string;
+  /** The member whom the name suggests without being theirs. `member` is the same unless the user says otherwise. */
+  namesake: Member | null;
   /** Why the row's effort is not taken. The runner still is, so that the order holds. */
-  refusal: EffortRefusal | null;
+  rejection: EffortRejection | null;
+}
+
+/** What the user changed in one row of the preview. */
+export interface Correction extends Partial<Omit<PersonInput, 'member'>> {
+  isNewPerson?: boolean;
 }
 
 export interface LeftOutRow {
@@ -32,62 +38,104 @@ export interface LeftOutRow {
 export interface RunnerList {
   runners: ListedRunner[];
   leftOut: LeftOutRow[];
-  /** Some figure names no unit, so the user has to. */
-  asksUnits: boolean;
-  /** Some time or pace comes with no distance, so the user may give one for them all. */
-  asksDistance: boolean;
-  /** Refuses the whole list. */
-  fault: 'tooLong' | 'tooMany' | null;
+  questions: ListQuestion[];
+  /** The user's answers, and those that the list makes evident. */
+  answers: ListAnswers;
+  /** Rejects the whole list. */
+  errorCode: 'tooLong' | 'tooMany' | 'garbled' | null;
 }
+
+type Roster = Pick<Team, 'name' | 'members'> & { race: Pick<Team['race'], 'name'> };
 
 const MAX_CHARS = 30_000;
 
-const firstWord = (name: string) => name.split(' ')[0];
+const getFirstWord = (name: string) => name.split(' ')[0];
 
-/** The same name, or "Jo" for "Jo Lindqvist" where neither the list nor the roster holds another Jo. */
-function memberNamed(team: Team, name: string, listed: readonly string[]): Member | null {
-  const namesOf = (member: Member) => [member.name, member.claimedEntry?.name ?? ''].map(foldText);
-  const exact = team.members.find((member) => namesOf(member).includes(name));
-  if (exact) return exact;
-  const isNamesake = (other: string) => firstWord(other) === firstWord(name);
-  const [only, another] = team.members.filter((member) => namesOf(member).some(isNamesake));
-  if (!only || another || listed.filter(isNamesake).length > 1) return null;
-  return name === firstWord(name) || foldText(only.name) === firstWord(name) ? only : null;
+const listNameKeys = (member: Member) => [member.name, member.claimedEntry?.name ?? ''].map(getNameKey);
+
+/** "Jo" for "Jo Lindqvist" or the reverse, if neither the list nor the roster holds another Jo. */
+function findNamesake({ members }: Roster, nameKey: string, listedKeys: readonly string[]): Member | null {
+  const firstName = getFirstWord(nameKey);
+  const hasFirstName = (other: string) => getFirstWord(other) === firstName;
+  const [only, another] = members.filter((member) => listNameKeys(member).some(hasFirstName));
+  if (!only || another || listedKeys.filter(hasFirstName).length > 1) return null;
+  return nameKey === firstName || getNameKey(only.name) === firstName ? only : null;
 }
 
-export function readRunnerList(text: string, team: Team, today: string, answers: Answers = {}): RunnerList {
-  const list: RunnerList = { runners: [], leftOut: [], asksUnits: false, asksDistance: false, fault: null };
-  if (text.length > MAX_CHARS) return { ...list, fault: 'tooLong' };
-  const people = peopleIn(text, [team.name, team.race.name]);
-  const names = people.map(({ clues, isTitle }) => (isTitle ? '' : foldText(clues.name)));
-  if (people.length > 2 * limits.members) return { ...list, fault: 'tooMany' };
-  const dayFirst = putsDayFirst(people.flatMap(({ clues }) => clues.date ?? []));
-  const reading = { ...answers, today, dayFirst };
+function partitionPeople(people: readonly Person[]) {
+  const keptByKey = new Map<string, Person>();
+  const leftOut: LeftOutRow[] = [];
+  for (const person of people) {
+    const { row, isTitle, clues } = person;
+    const key = getNameKey(clues.name);
+    if (isTitle) leftOut.push({ row, cause: 'title' });
+    else if (!hasVisibleText(clues.name)) leftOut.push({ row, cause: 'noName' });
+    else if (clues.name.length > limits.nameChars) leftOut.push({ row, cause: 'longName' });
+    else if (keptByKey.has(key)) leftOut.push({ row, cause: 'repeated' });
+    else keptByKey.set(key, person);
+  }
+  return { kept: [...keptByKey].map(([key, person]) => ({ ...person, key })), leftOut };
+}
 
-  people.forEach(({ row, clues, isTitle }, index) => {
-    const { name, van } = clues;
-    const leaveOut = (cause: LeftOutRow['cause']) => void list.leftOut.push({ row, cause });
-    if (isTitle) return leaveOut('title');
-    if (!name) return leaveOut('noName');
-    if (name.length > limits.nameChars) return leaveOut('longName');
-    if (names.indexOf(foldText(name)) < index) return leaveOut('repeated');
-    const found = effortFrom(clues, reading);
-    const outcome =
-      typeof found === 'string' ? { effort: null, refusal: found } : { effort: found, refusal: null };
-    list.runners.push({
+/** If most times are impossible, they are something else, such as times of day, and the rest fit only by chance. */
+function rejectChanceEfforts(outcomes: ReturnType<typeof readEffort>[]): typeof outcomes {
+  const isEffort = (outcome: unknown) => !!outcome && typeof outcome === 'object';
+  const impossibleCount = outcomes.filter((outcome) => outcome === 'tooFast' || outcome === 'tooSlow').length;
+  if (impossibleCount <= outcomes.filter(isEffort).length) return outcomes;
+  return outcomes.map((outcome) => (isEffort(outcome) ? 'implausibleList' : outcome));
+}
+
+export function readRunnerList(
+  text: string,
+  roster: Roster,
+  today: string,
+  userAnswers: ListAnswers = {},
+  corrections: ReadonlyMap<string, Correction> = new Map(),
+): RunnerList {
+  const emptyList = { runners: [], leftOut: [], questions: [], answers: userAnswers };
+  if (text.length > MAX_CHARS) return { ...emptyList, errorCode: 'tooLong' };
+  if (/[\0\ufffd]/.test(text)) return { ...emptyList, errorCode: 'garbled' };
+  const { kept, leftOut } = partitionPeople(listPeople(text, [roster.name, roster.race.name]));
+  if (kept.length > 2 * limits.members) return { ...emptyList, errorCode: 'tooMany' };
+
+  const rows = kept.map(({ clues }) => clues);
+  const { questions, answers } = listQuestions(rows, userAnswers);
+  const dayFirst = putsDayFirst(rows.flatMap(({ date }) => date ?? []));
+  const outcomes = rejectChanceEfforts(
+    rows.map((clues) => readEffort(clues, { ...answers, today, dayFirst })),
+  );
+  const getCorrectedKey = (key: string) => getNameKey(corrections.get(key)?.name ?? key);
+  const listedKeys = kept.map(({ key }) => getCorrectedKey(key));
+
+  const runners = kept.map(({ key, row, line, clues }, index): ListedRunner => {
+    const { isNewPerson, ...corrected } = corrections.get(key) ?? {};
+    const outcome = (corrected.effort === undefined ? outcomes[index] : corrected.effort) ?? null;
+    const nameKey = getCorrectedKey(key);
+    const exactMatch = roster.members.find((member) => listNameKeys(member).includes(nameKey));
+    const namesake = exactMatch ? null : findNamesake(roster, nameKey, listedKeys);
+    const { name, van, phone, note, isDriver } = clues;
+    return {
+      key,
       row,
+      line,
       name,
       van,
-      phone: '',
-      note: '',
-      isDriver: false,
-      member: memberNamed(team, foldText(name), names),
-      ...outcome,
-    });
-    list.asksUnits ||= lacksUnits(clues, answers);
-    list.asksDistance ||= lacksDistance(clues);
+      phone,
+      note,
+      isDriver,
+      namesake,
+      ...corrected,
+      member: exactMatch ?? (isNewPerson ? null : namesake),
+      effort: typeof outcome === 'string' ? null : outcome,
+      rejection: typeof outcome === 'string' ? outcome : null,
+    };
   });
 
-  const newcomers = list.runners.filter(({ member }) => !member).length;
-  return { ...list, fault: team.members.length + newcomers > limits.members ? 'tooMany' : null };
+  const newCount = runners.filter(({ member }) => !member).length;
+  const errorCode = roster.members.length + newCount > limits.members ? 'tooMany' : null;
+  return { runners, leftOut, questions, answers, errorCode };
 }
+
+/** A question that must be answered before the list is added. Without a distance, runners can still go in. */
+export const findBlockingQuestion = ({ questions, answers }: RunnerList): ListQuestion | undefined =>
+  questions.find((question) => question !== 'distanceKm' && answers[question] === undefined);

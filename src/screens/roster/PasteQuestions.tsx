@@ -1,44 +1,48 @@
 // Asks once, for a whole pasted list, what its rows leave open.
 import { useTranslation } from 'react-i18next';
-import { Field, Segmented } from '@/components/ui';
-import { type Answers, type RunnerList, usualRacesKm } from '@/domain/runnerList';
+import { QuestionPrompt } from '@/components/imports/QuestionPrompt';
+import { Card, Segmented } from '@/components/ui';
+import { type ListAnswers, type ListQuestion, type RunnerList, usualRacesKm } from '@/domain/runnerList';
 
-interface Props {
+const choicesByQuestion = {
+  bareValues: ['paces', 'times', 'neither'],
+  decimals: ['seconds', 'fraction'],
+  units: ['metric', 'imperial'],
+  distanceKm: ['five', 'ten', 'half'],
+} as const;
+
+export function PasteQuestions({
+  list,
+  onAnswer,
+}: {
   list: RunnerList;
-  answers: Answers;
-  onChange(answers: Answers): void;
-}
-
-export function PasteQuestions({ list, answers, onChange }: Props) {
+  onAnswer(answers: ListAnswers): void;
+}) {
   const { t } = useTranslation();
+  if (list.questions.length === 0) return null;
+  const listOptions = (question: ListQuestion) =>
+    question === 'distanceKm'
+      ? choicesByQuestion[question].map((race) => ({
+          value: usualRacesKm[race],
+          label: t(`runnerList.choice.${race}`),
+        }))
+      : choicesByQuestion[question].map((value) => ({ value, label: t(`runnerList.choice.${value}`) }));
   return (
-    <>
-      {list.asksDistance && (
-        <Field label={t('runnerList.distance')}>
-          <Segmented
-            label={t('runnerList.distance')}
-            options={(['five', 'ten', 'half'] as const).map((race) => ({
-              value: usualRacesKm[race],
-              label: t(`runnerList.${race}`),
-            }))}
-            value={answers.distanceKm}
-            onChange={(distanceKm) => onChange({ ...answers, distanceKm })}
+    <Card raised gap="xl">
+      {list.questions.map((question) => (
+        <QuestionPrompt
+          key={question}
+          text={t(`runnerList.question.${question}`)}
+          isAnswered={!!list.answers[question]}
+        >
+          <Segmented<string | number>
+            label={t(`runnerList.question.${question}`)}
+            options={listOptions(question)}
+            value={list.answers[question]}
+            onChange={(value) => onAnswer({ [question]: value })}
           />
-        </Field>
-      )}
-      {list.asksUnits && (
-        <Field label={t('runnerList.units')}>
-          <Segmented
-            label={t('runnerList.units')}
-            options={(['metric', 'imperial'] as const).map((value) => ({
-              value,
-              label: t(`runnerList.${value}`),
-            }))}
-            value={answers.units}
-            onChange={(units) => onChange({ ...answers, units })}
-          />
-        </Field>
-      )}
-    </>
+        </QuestionPrompt>
+      ))}
+    </Card>
   );
 }

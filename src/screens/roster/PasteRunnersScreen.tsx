@@ -6,47 +6,66 @@ import { StyleSheet } from 'react-native';
 import { limits } from '@shared/limits';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, Button, FormScreen, TextField } from '@/components/ui';
-import { type Answers, readRunnerList } from '@/domain/runnerList';
+import { type Correction, findBlockingQuestion, type ListAnswers, readRunnerList } from '@/domain/runnerList';
+import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
+import { isSmallEdit } from '@/lib/text';
 import { localDay, MINUTE_MS } from '@/lib/time';
 import { pasteText } from '@/services/device/clipboard';
 import { addRunners } from '@/store/addRunners';
-import { PastePreview } from './PastePreview';
+import { describeHeadcount, PastePreview } from './PastePreview';
 import { PasteQuestions } from './PasteQuestions';
 
 export function PasteRunnersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const stores = useStores();
   const team = useTeam();
   const canEdit = useCan('editRoster');
   const today = localDay(useNow(MINUTE_MS));
   const [text, setText] = useState('');
-  const [answers, setAnswers] = useState<Answers>({});
+  const [answers, setAnswers] = useState<ListAnswers>({});
+  const [corrections, setCorrections] = useState(new Map<string, Correction>());
+  const [openedKey, setOpenedKey] = useState<string>();
   if (!canEdit) return <Unavailable title={t('runnerList.title')} lost="role" />;
-  const list = readRunnerList(text, team, today, answers);
-  const { runners, asksUnits, fault } = list;
+  const list = readRunnerList(text, team, today, answers, corrections);
+  const { runners, errorCode } = list;
+  // The opened row may since have been deleted from the text.
+  const editedKey = runners.find(({ key }) => key === openedKey)?.key;
 
-  async function paste() {
+  /** Correcting a row keeps the answers. Another list must not inherit a unit unasked. */
+  function editText(editedText: string) {
+    if (!isSmallEdit(text, editedText)) setAnswers({});
+    if (!editedText) setCorrections(new Map());
+    setText(editedText);
+  }
+
+  const addCorrection = (key: string, correction: Correction) =>
+    setCorrections(new Map(corrections).set(key, { ...corrections.get(key), ...correction }));
+
+  async function pasteList() {
     const pasted = await pasteText();
-    if (pasted) setText(pasted);
+    if (pasted) editText(pasted);
     else stores.notices.getState().show({ text: t('runnerList.emptyClipboard') });
   }
 
-  async function add() {
-    if (await addRunners(stores, runners, t('runnerList.done', { count: runners.length })))
-      navigation.goBack();
+  async function saveList() {
+    const undoText = runners.some(({ isDriver }) => isDriver)
+      ? t('runnerList.doneWithDrivers', { people: describeHeadcount(runners, format) })
+      : t('runnerList.done', { count: runners.length });
+    if (await addRunners(stores, runners, undoText)) navigation.goBack();
   }
 
   return (
     <FormScreen
       title={t('runnerList.title')}
       saveLabel={t('runnerList.save')}
-      saveDisabled={runners.length === 0 || !!fault || (asksUnits && !answers.units)}
+      saveDisabled={runners.length === 0 || !!errorCode || !!findBlockingQuestion(list) || !!editedKey}
       isDirty={text.trim() !== ''}
-      onSave={add}
+      onSave={saveList}
     >
       <TextField
         multiline
@@ -57,14 +76,29 @@ export function PasteRunnersScreen() {
         autoCapitalize="words"
         autoCorrect={false}
         value={text}
-        onChangeText={setText}
+        onChangeText={editText}
       />
       {!text && (
-        <Button variant="tonal" icon="content-paste" label={t('runnerList.fromClipboard')} onPress={paste} />
+        <Button
+          variant="tonal"
+          icon="content-paste"
+          label={t('runnerList.fromClipboard')}
+          onPress={pasteList}
+        />
       )}
-      {fault && <Banner tone="error" text={t(`runnerList.fault.${fault}`, limits)} />}
-      {!fault && <PasteQuestions list={list} answers={answers} onChange={setAnswers} />}
-      {!fault && <PastePreview {...list} today={today} />}
+      {errorCode && <Banner tone="error" text={t(`runnerList.error.${errorCode}`, limits)} />}
+      {!errorCode && (
+        <PasteQuestions list={list} onAnswer={(added) => setAnswers({ ...answers, ...added })} />
+      )}
+      {!errorCode && text.trim() !== '' && (
+        <PastePreview
+          list={list}
+          today={today}
+          editedKey={editedKey}
+          onEdit={setOpenedKey}
+          onCorrect={addCorrection}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -6,7 +6,8 @@ import { type ImportOptions, listLeftOverLegs, listMovedExchanges } from '@/doma
 import type { CourseReading } from '@/domain/course/readCourse';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { describeNumbers, listRemarks } from './remarks';
+import { describeNumbers } from '@/i18n/importProblems';
+import { listRemarks } from './remarks';
 
 interface Props {
   reading: CourseReading;

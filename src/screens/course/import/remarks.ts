@@ -7,6 +7,7 @@ import type { Role } from '@/domain/course/table/types';
 import type { Team } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
+import { describeNumbers } from '@/i18n/importProblems';
 import { addTo } from '@/lib/collections';
 import { getColumnName } from './Columns';
 
@@ -15,17 +16,9 @@ interface Remark {
   isWarning?: boolean;
 }
 
-const MAX_LISTED_NUMBERS = 6;
 const MAX_LISTED_GAPS = 4;
 
 const createWarning = (text: string): Remark => ({ text, isWarning: true });
-
-/** The `count` and `list` of a text such as "Rows 1, 2, 3, 4, 5, 6 and 9 more". */
-export function describeNumbers(numbers: readonly number[], format: Format) {
-  const hiddenCount = numbers.length - MAX_LISTED_NUMBERS;
-  const more = hiddenCount > 0 ? [i18n.t('imports.preview.more', { count: hiddenCount })] : [];
-  return { count: numbers.length, list: format.list([...numbers.slice(0, MAX_LISTED_NUMBERS), ...more]) };
-}
 
 function listTableRemarks(table: TableReading, hasMap: boolean, format: Format): (Remark | false)[] {
   const { columns, unreadColumns, skippedRows, isNumberedFromZero } = table;
