@@ -27,7 +27,7 @@ export interface Effect {
 const MIN_FORM_CHANGE = 0.005;
 
 /** The real time at an exchange, or else the best estimate. */
-export function getArrivalAt(team: Team, exchangeNumber: number): number | null {
+function getArrivalAt(team: Team, exchangeNumber: number): number | null {
   const { legs, startAt } = projectTeam(team);
   const leg = legs[exchangeNumber - 1];
   return exchangeNumber === 0 ? startAt : (leg?.actualArrivalAt ?? leg?.bestArrivalAt ?? null);

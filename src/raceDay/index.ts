@@ -3,14 +3,8 @@
 export { buildVanDrivePatch, hasOwnDrive, isDriveGuessed } from './drive';
 export { clampFutureRecords, listFutureRecords } from './futureRecords';
 export { getDepartureAt, listActiveVans, listVanStops, type VanStop } from './itinerary';
-export { getLegPlan, isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
+export { getLegPlan, type LegPlan, listLegPlans } from './legPlans';
 export { getRacePosition, hasLegBegun, listLegsAhead, type RacePosition } from './position';
 export { getRaceHoursStartAt, getRacePeriod } from './raceHours';
 export { listRemainingLegs } from './runnerLegs';
-export {
-  findConflictingRestart,
-  getVanStatus,
-  listPendingStops,
-  listRemainingStops,
-  type VanStatus,
-} from './vanStatus';
+export { findConflictingRestart, getVanStatus, listRemainingStops, type VanStatus } from './vanStatus';

@@ -46,6 +46,10 @@ test('the drive round a skipped leg has its own row, and begins straight after t
   });
 });
 
+test('a record in the future is not printed as an actual time', () => {
+  expect(findRow(deriveEvenRace({ taps: { 1: 760 } }), 1, 1).actual).toBe('');
+});
+
 test('a rest is shown with its length and its estimated drive', () => {
   expect(findRow(deriveEvenRace(), 1, 12)).toMatchObject({
     breakBefore: 'No runner of this van is out until exchange 12: about 4 h',

@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { dotted } from '@/i18n/roster';
 import { isNightLeg, projectTeam } from '@/projection';
-import { clampFutureRecords, listActiveVans, listLegPlans } from '@/raceDay';
+import { clampFutureRecords, listActiveVans, listFutureRecords, listLegPlans } from '@/raceDay';
 import { buildSheetRows, type SheetRow } from './sheetRows';
 
 const { t } = i18n;
@@ -51,6 +51,10 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
   const scopeName = scope === 'team' ? t('vanSheet.team') : format.van(scope);
   const travel = team.race.vanCount === 0 ? 'noDrive' : 'drive';
   const zone = team.race.timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  const rows = buildSheetRows(team, scope === 'team' ? listActiveVans(team) : [scope], format);
+  const futureExchanges = new Set(
+    listFutureRecords(recordedTeam, now).map((record) => record.exchangeNumber),
+  );
   return {
     fileName: t('vanSheet.fileName', { team: team.name, scope: scopeName }),
     scopeName,
@@ -70,7 +74,8 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
       },
     ],
     travel,
-    rows: buildSheetRows(team, scope === 'team' ? listActiveVans(team) : [scope], format),
+    // A retimed future record is not an actual time.
+    rows: rows.map((row) => (futureExchanges.has(row.number) ? { ...row, actual: '' } : row)),
     contacts: listContacts(team, format),
     key: `${t(`vanSheet.key.${travel}`, { percent: team.race.bufferPct })} ${t('vanSheet.zone', { zone })}`,
     printed: t('vanSheet.printed', { date: format.date(now), time: format.clock(now) }),
