@@ -17,6 +17,8 @@ interface NoticeState {
   notices: readonly Notice[];
   show(notice: Omit<Notice, 'id'>): void;
   dismiss(id: number): void;
+  /** For a problem that is over. */
+  dismissByText(text: string): void;
   dismissActions(): void;
 }
 
@@ -33,13 +35,17 @@ export const listVisibleNotices = (notices: readonly Notice[]): Notice[] =>
 
 export function createNoticeStore() {
   let lastId = 0;
-  return createStore<NoticeState>()((set) => ({
+  return createStore<NoticeState>()((set, get) => ({
     notices: [],
     show: (notice) =>
       set(({ notices }) => ({
         notices: [...notices.filter((earlier) => isKeptAfter(earlier, notice)), { ...notice, id: ++lastId }],
       })),
     dismiss: (id) => set(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) })),
+    dismissByText(text) {
+      const notice = get().notices.find((shown) => shown.text === text);
+      if (notice) get().dismiss(notice.id);
+    },
     dismissActions: () => set(({ notices }) => ({ notices: notices.filter(({ action }) => !action) })),
   }));
 }

@@ -48,7 +48,7 @@ interface TeamState {
 
 export type TeamStore = ReturnType<typeof createTeamStore>;
 
-function view(replica: Replica | null) {
+function buildView(replica: Replica | null) {
   const team = replica?.team ?? deriveTeam([]);
   const id = replica?.credentials.memberId ?? '';
   const me = team.membersById.get(id) ?? createBlankMember(id);
@@ -57,19 +57,28 @@ function view(replica: Replica | null) {
 
 export function createTeamStore(host: Host, notices: NoticeStore) {
   const keyring = createKeyring(host);
-  const { show, dismissActions } = notices.getState();
+  const { show, dismissActions, dismissByText } = notices.getState();
   // Two replicas of one team must never write at once.
-  const inTurn = createQueue();
+  const enqueue = createQueue();
+
+  /** The notice lasts until every damaged change has been replaced. */
+  function announceDamage(replica: Replica): void {
+    const count = replica.countDamaged();
+    if (count === 0) return;
+    const text = i18n.t('storage.damaged', { count });
+    show({ text, isProblem: true });
+    replica.subscribe(() => replica.countDamaged() === 0 && dismissByText(text));
+  }
 
   return createStore<TeamState>()((set, get) => {
-    async function shut(): Promise<void> {
+    async function closeReplica(): Promise<void> {
       const { replica } = get();
-      set(view(null));
+      set(buildView(null));
       dismissActions();
       await replica?.close();
     }
 
-    async function present(
+    async function openTeam(
       credentials: Credentials,
       arrival: Arrival,
       prepare?: (replica: Replica) => Promise<void>,
@@ -78,16 +87,15 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
       try {
         const replica = await openReplica(credentials, host);
         await prepare?.(replica);
-        replica.subscribe(() => get().replica === replica && set(view(replica)));
+        replica.subscribe(() => get().replica === replica && set(buildView(replica)));
         // A full phone still opens the race; it only fails to remember which one was open.
         await host.storage
           .set([[LAST_TEAM_KEY, credentials.teamId]])
           .catch((error) => host.diagnostics.logError('log.lastTeamUnsaved', error));
-        set({ ...view(replica), arrival });
-        const count = replica.countDamaged();
-        if (count > 0) show({ text: i18n.t('storage.damaged', { count }), isProblem: true });
+        set({ ...buildView(replica), arrival });
+        announceDamage(replica);
       } catch (error) {
-        await shut();
+        await closeReplica();
         throw error;
       }
       // The signer's first use takes a quarter of a second on Hermes. Spend that now, not on the first tap.
@@ -95,18 +103,18 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
     }
 
     async function close(): Promise<void> {
-      await shut();
+      await closeReplica();
       await host.storage.remove([LAST_TEAM_KEY]);
     }
 
     return {
-      ...view(null),
+      ...buildView(null),
       arrival: 'returned',
 
       open: (teamId) =>
-        inTurn(async () => {
+        enqueue(async () => {
           const credentials = await keyring.load(teamId);
-          if (credentials) await present(credentials, 'returned');
+          if (credentials) await openTeam(credentials, 'returned');
           return credentials !== null;
         }),
 
@@ -116,18 +124,18 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
       },
 
       enter: (credentials, changes, arrival = 'returned') =>
-        inTurn(async () => {
+        enqueue(async () => {
           // The key is kept last, so that a team never reopens with only part of its first download.
-          await present(credentials, arrival, async (replica) => {
+          await openTeam(credentials, arrival, async (replica) => {
             await replica.receiveFromServer(changes);
             await keyring.save(credentials);
           });
         }),
 
-      close: () => inTurn(close),
+      close: () => enqueue(close),
 
       forget: (teamId) =>
-        inTurn(async () => {
+        enqueue(async () => {
           if (get().replica?.credentials.teamId === teamId) await close();
           await keyring.erase(teamId);
         }),
@@ -138,6 +146,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         try {
           const changes = await replica.commit(redirectToClaimedEntries(replica.team, patches));
           const [change = null] = changes;
+          if (change) dismissByText(i18n.t('storage.error.storage'));
           if (change && undoText) {
             const run = () =>
               get().replica === replica && void get().save(buildUndoPatches(replica.team, changes));
@@ -145,6 +154,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
           }
           return { change };
         } catch (error) {
+          host.diagnostics.logError('log.saveFailed', error);
           if (!(error instanceof SaveError)) throw error;
           show({ text: i18n.t(`storage.error.${error.errorCode}`, limits), isProblem: true });
           return false;

@@ -131,7 +131,7 @@ test('full storage says so, shows nothing unsaved, and works again once there is
   expect((await bootPhone(runner.host)).team.legs).toHaveLength(6);
   runner.host.storage.writesLeft = Infinity;
   await runner.save([fixture.record(1, RACE_START)]);
-  expect(runner.team.records).toHaveLength(1);
+  expect([runner.team.records.length, runner.noticeTexts()]).toEqual([1, []]);
 });
 
 test.each([
@@ -151,6 +151,7 @@ test.each([
   expect(again.team.records).toHaveLength(1);
   expect((await again.save([fixture.record(3, RACE_START + 3000)])).change.seq).toBe(change.seq + 1);
   await again.replica.receiveFromPeer(bytesOf(change));
+  expect(again.noticeTexts()).toEqual([]);
   const mended = await bootPhone(runner.host);
   expect(mended.team.records).toHaveLength(3);
   expect(mended.noticeTexts()).toEqual([]);

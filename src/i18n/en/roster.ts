@@ -217,7 +217,7 @@ export const roster = {
     remove: 'Remove from the team',
     removeTitle: 'Remove {{name}}?',
     removeAccount:
-      'Their phones lose this team. To let them back in, replace the invite code and send them the new one.',
+      'Their phones lose this team, and the effort and phone number that they entered are erased. To let them back in, replace the invite code and send them the new one.',
     removeLegs_one: 'Their leg will have no runner.',
     removeLegs_other: 'Their {{count}} legs will have no runner.',
     removeConfirm: 'Remove',

@@ -31,7 +31,7 @@ function getErrorCode(error: unknown): CloudErrorCode {
 export async function createCloudContext(host: Services, { team, settings, notices }: CoreStores) {
   const status = createStatusStore();
   const account = await createAccountStore(host);
-  const { show: showNotice, dismiss } = notices.getState();
+  const { show: showNotice, dismissByText } = notices.getState();
 
   /** Logs `error` under `event`, and records an ended sign-in in the status. */
   function reportError(event: string, error: unknown): CloudErrorCode {
@@ -63,8 +63,7 @@ export async function createCloudContext(host: Services, { team, settings, notic
     /** Call when the server has answered a signed-in request. */
     clearTransientErrors(): void {
       status.setState({ needsSignIn: false });
-      for (const { id, text } of notices.getState().notices)
-        if (transientErrorCodes.some((errorCode) => getErrorText(errorCode) === text)) dismiss(id);
+      for (const errorCode of transientErrorCodes) dismissByText(getErrorText(errorCode));
     },
 
     isOpen: (teamId: string) => team.getState().replica?.credentials.teamId === teamId,
