@@ -10,7 +10,8 @@ import { teamPrefix } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 import type { CloudContext } from './context';
 
-const FORECAST_REACH_MS = 16 * DAY_MS;
+/** The source's 16 days include today. */
+const FORECAST_REACH_MS = 15 * DAY_MS;
 /** A captain who is editing the course moves every later leg with each save. */
 const MIN_INTERVAL_MS = MINUTE_MS / 2;
 const RETRY_MS = 10 * MINUTE_MS;
