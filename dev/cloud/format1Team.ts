@@ -2,13 +2,13 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Sql } from 'postgres';
-import type { Clock } from '@/lib/ports';
 import { SESSION_KEY } from '@/services/cloud/connection';
 import recordedFixture from '@/store/fixtures/midRace.format1.json';
 import type { LocalSupabase } from '../supabase/connect';
 import { dumpTeam, insertDump, type TeamDump } from '../supabase/teamDump';
+import type { MemoryHost } from '../testing/memoryHost';
 import { restoreHost, type StoredPhone } from '../testing/storedPhone';
-import { type CloudPhone, freshHost, startCloudPhone } from './cloudPhone';
+import { type CloudPhone, startCloudPhone } from './cloudPhone';
 
 const MIGRATIONS_DIRECTORY = 'supabase/migrations';
 const LAST_FORMAT_1_MIGRATION = '20270101001100_grants.sql';
@@ -31,7 +31,10 @@ async function migrateDump(sql: Sql, teamId: string, dump: TeamDump): Promise<Te
 }
 
 /** The phones start without signal, so that their changes are still unsent. */
-export async function upgradeFormat1Team(supabase: LocalSupabase, clock: Clock) {
+export async function upgradeFormat1Team(
+  supabase: LocalSupabase,
+  createHost: (phoneIndex: number) => MemoryHost,
+) {
   // Signed changes hold no account id, so new accounts can replace the recorded ones.
   let json = JSON.stringify(recordedFixture);
   const sessionsByUserId = new Map<string, object>();
@@ -43,14 +46,21 @@ export async function upgradeFormat1Team(supabase: LocalSupabase, clock: Clock) 
   const fixture: { teamId: string; phones: StoredPhone[]; database: TeamDump } = JSON.parse(json);
   const { teamId } = fixture;
 
-  await supabase.sql`delete from teams where id = ${teamId}`;
-  await insertDump(supabase.sql, await migrateDump(supabase.sql, teamId, fixture.database));
+  const upgradedDump = await migrateDump(supabase.sql, teamId, fixture.database);
+  /** Restores the backup from before the upgrade, and migrates it again. */
+  async function restoreFormat1Backup(): Promise<void> {
+    await supabase.sql.begin(async (transaction) => {
+      await transaction`delete from teams where id = ${teamId}`;
+      await insertDump(transaction, upgradedDump);
+    });
+  }
+  await restoreFormat1Backup();
 
   const phones: CloudPhone[] = [];
-  for (const stored of fixture.phones) {
+  for (const [index, stored] of fixture.phones.entries()) {
     const { user } = JSON.parse(stored.storage[SESSION_KEY] ?? '');
     stored.storage[SESSION_KEY] = JSON.stringify(sessionsByUserId.get(user.id));
-    phones.push(await startCloudPhone(supabase, restoreHost(freshHost(clock), stored), false));
+    phones.push(await startCloudPhone(supabase, restoreHost(createHost(index), stored), false));
   }
-  return { teamId, phones };
+  return { teamId, phones, restoreFormat1Backup };
 }

@@ -1,33 +1,43 @@
-// A whole race in virtual time, watched by one untouched phone: the app's stores against an in-memory log.
+// A whole race in virtual time, watched by one untouched phone: the app's stores against an in-memory server.
 import { base64 } from '@scure/base';
 import { getChecksum } from '@shared/change';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import type { CloudService } from '@/services/cloud';
 import { seeded } from '../testing/seeded';
-import { createTestTeam } from '../testing/testTeam';
+import { createTestTeam, type TeamPlan } from '../testing/testTeam';
 
-/** Each leg takes its first projection, times a random factor within this fraction of 1. */
 const MAX_LEG_ERROR = 0.12;
+/** A token refresh and a forecast, which the in-memory server is not asked for. */
+const OTHER_REQUESTS_PER_HOUR = 2;
 
-/** A handoff for which `isDelivered` is false never reaches the server. */
-export async function simulatePolling(isDelivered = (_exchange: number) => true) {
-  const { clock, signer, credentials, derive, record, phone: createPhone } = createTestTeam();
+interface PollingPlan extends TeamPlan {
+  /** By default each leg's first projection, times a random factor within `MAX_LEG_ERROR` of 1. */
+  legDurationsSec?: readonly number[];
+  /** If false, no handoff reaches the server. */
+  areHandoffsDelivered?: boolean;
+}
+
+/** `delaysSec` are the times from each handoff reaching the server to the phone having it. */
+export async function simulatePolling({
+  legDurationsSec,
+  areHandoffsDelivered = true,
+  ...plan
+}: PollingPlan = {}) {
+  const { clock, signer, credentials, derive, record, phone: createPhone } = createTestTeam(plan);
   let requestCount = 0;
   async function countRequest<T>(reply: T): Promise<T> {
     requestCount++;
     return reply;
   }
-  const listRows = () => signer.changes.map(({ bytes }, index) => ({ position: index + 1, bytes }));
+  const getPage = (after: number, limit: number) =>
+    signer.changes
+      .slice(after, after + limit)
+      .map(({ bytes }, index) => ({ position: after + index + 1, bytes: base64.encode(bytes) }));
   const cloud: Partial<CloudService> = {
     getLogHead: () =>
       countRequest({ position: signer.changes.length, checksum: getChecksum(signer.changes) }),
-    pull: (_teamId, after, limit) =>
-      countRequest(
-        listRows()
-          .slice(after, after + limit)
-          .map((row) => ({ ...row, bytes: base64.encode(row.bytes) })),
-      ),
+    pull: (_teamId, after, limit) => countRequest(getPage(after, limit)),
     listTeams: () => countRequest([]),
     getDisplayName: () => countRequest('Runner 2'),
     onNetworkChange: () => () => {},
@@ -41,12 +51,13 @@ export async function simulatePolling(isDelivered = (_exchange: number) => true)
   let arrivalAt = startAt;
   for (const { number, bestSec } of projectTeam(derive()).legs) {
     const factor = 1 + MAX_LEG_ERROR * (random.below(2001) / 1000 - 1);
-    arrivalAt += Math.round((bestSec ?? 0) * factor * SECOND_MS);
+    arrivalAt += Math.round((legDurationsSec?.[number - 1] ?? (bestSec ?? 0) * factor) * SECOND_MS);
     await clock.advance(arrivalAt - clock.now());
-    if (!isDelivered(number)) continue;
+    if (!areHandoffsDelivered) continue;
     const { id } = signer.sign([record(number, arrivalAt)], credentials[0]);
     await clock.advanceUntil(() => !!phone.replica.log.get(id), HOUR_MS);
     delaysSec.push((clock.now() - arrivalAt) / SECOND_MS);
   }
-  return { requestsPerHour: requestCount / ((clock.now() - startAt) / HOUR_MS), delaysSec };
+  const hours = (clock.now() - startAt) / HOUR_MS;
+  return { requestsPerHour: requestCount / hours + OTHER_REQUESTS_PER_HOUR, delaysSec };
 }

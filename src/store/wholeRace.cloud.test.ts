@@ -1,49 +1,73 @@
-// A real team's 36 legs on twelve phones: the app's stores, the simulated radio and the real local Supabase.
-import { buildRecordPatch, findRivalTap } from '@/domain/handoffs';
+// Whole races on twelve phones: the app's stores, the simulated radio and the real local Supabase.
+import { ONLY_ROW } from '@shared/ids';
+import { buildExchangePatch, getExchange } from '@/domain/exchange';
+import { buildRecordPatch, findRivalTap, listRecordableExchanges } from '@/domain/handoffs';
 import { buildCoverPatches, shareOut } from '@/domain/incidents/runnerOut';
 import { getRaceStatus } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
+import { listVanStops } from '@/raceDay';
 import { buildEstimatePatches } from '@/raceDay/estimates';
+import { applyUpdate, createUpdateLink } from '@/sync/update';
 import { readSplits } from '@dev/backtest/splits';
-import { freshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
-import { createCloudTeam } from '@dev/cloud/cloudTeam';
+import { freshHost, startCloudPhone, succeed } from '@dev/cloud/cloudPhone';
+import { assertConverged, createCloudTeam } from '@dev/cloud/cloudTeam';
+import { upgradeFormat1Team } from '@dev/cloud/format1Team';
 import { createAir } from '@dev/radio/air';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
+import { backUpTeam } from '@dev/supabase/teamDump';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { dataPath } from '@dev/testing/referenceData';
 import { testWithData } from '@dev/testing/testWithData';
 import { createVirtualClock } from '@dev/testing/virtualClock';
+import format1Fixture from './fixtures/midRace.format1.json';
 
 const [CAPTAIN, DYING, HURT, LEAD, SLOW_CLOCK] = [0, 2, 4, 6, 9];
 const NO_SIGNAL = { fromHour: 11, toHour: 21 };
-const vanOf = (person) => (person < 6 ? 1 : 2);
+const getVan = (person) => (person < 6 ? 1 : 2);
 
-async function plannedTeam({ runners, legs }) {
+/** Advances `clock` in steps, between which every request is answered. */
+async function advanceSeconds(clock, phones, seconds) {
+  for (let passed = 0; passed < seconds; passed += 5) {
+    await clock.advance(5000);
+    await Promise.all(phones.map(({ network }) => network.quiet()));
+  }
+}
+
+async function recordTap(phone, exchange) {
+  expect(
+    await phone.save([buildRecordPatch(phone.team, exchange, phone.host.clock.now(), 'tap')]),
+  ).toBeTruthy();
+  await phone.save(buildEstimatePatches(phone.team, exchange));
+}
+
+async function createPlannedTeam({ runners, legs }) {
   const clock = createVirtualClock(Date.now() - 36 * HOUR_MS);
   const air = createAir({ clock, seed: 1 });
   const handsets = runners.map((_, person) => air.addHandset({ platform: person % 3 ? 'ios' : 'android' }));
-  const disks = runners.map(() => freshHost(clock));
+  const memoryHosts = runners.map(() => freshHost(clock));
   const hostFor = (person) => ({
-    ...disks[person],
+    ...memoryHosts[person],
     ...handsets[person].host,
   });
   const course = legs.map(({ km, gainM, lossM }) => ({ distanceKm: km, gainM, lossM }));
-  const world = await createCloudTeam(supabase, { people: 12, legs: course, clock, hostFor });
-  const { captain, memberIds, phones } = world;
+  const fixture = await createCloudTeam(supabase, { people: 12, legs: course, clock, hostFor });
+  const { captain, memberIds, phones } = fixture;
 
-  const personOn = legs.map(({ runner }) => runners.findIndex(({ id }) => id === runner));
+  const runnerIndexes = legs.map(({ runner }) => runners.findIndex(({ id }) => id === runner));
   await captain.save([
     ...memberIds.map((id, person) => ({
       table: 'members',
       id,
-      set: { van: vanOf(person), role: person === LEAD ? 'vanLead' : undefined },
+      set: { van: getVan(person), role: person === LEAD ? 'vanLead' : undefined },
     })),
-    ...personOn.map((person, index) => ({
+    ...runnerIndexes.map((person, index) => ({
       table: 'legs',
-      id: world.legId(index + 1),
+      id: fixture.legId(index + 1),
       set: { runnerId: memberIds[person] },
     })),
+    { table: 'race', id: ONLY_ROW, set: { runningOrder: memberIds } },
+    { table: 'contacts', id: memberIds[LEAD], set: { phone: '555 0100', note: '' } },
   ]);
   for (const [person, { effortKm, effortSec }] of runners.entries()) {
     const set = { distanceKm: effortKm, durationSec: effortSec, runDate: '2026-12-01' };
@@ -51,7 +75,7 @@ async function plannedTeam({ runners, legs }) {
     await phones[person].stores.bluetooth.getState().turnOn();
   }
   for (const phone of [...phones, ...phones]) await phone.sync();
-  return { ...world, air, handsets, hostFor, personOn };
+  return { ...fixture, air, handsets, hostFor, runnerIndexes };
 }
 
 describeWithSupabase('a whole race', () => {
@@ -59,27 +83,17 @@ describeWithSupabase('a whole race', () => {
     'ends with the true times on every phone and on the server, through a night that goes wrong',
     async () => {
       const race = readSplits(dataPath('splits/overnight-road.jsonl')).find(({ legs }) => legs.length === 36);
-      const { clock, air, phones, handsets, hostFor, personOn, teamId, memberIds } = await plannedTeam(race);
+      const { clock, air, phones, handsets, hostFor, runnerIndexes, teamId, memberIds, legId } =
+        await createPlannedTeam(race);
       const startAt = clock.now();
       const trueTimes = race.legs.reduce(
         (times, { actualSec }) => [...times, times.at(-1) + actualSec * 1000],
         [startAt],
       );
 
-      async function wait(seconds) {
-        for (let passed = 0; passed < seconds; passed += 5) {
-          await clock.advance(5000);
-          await Promise.all(phones.map(({ network }) => network.quiet()));
-        }
-      }
-
-      async function tap(person, exchange) {
-        const phone = phones[person];
-        expect(
-          await phone.save([buildRecordPatch(phone.team, exchange, phone.host.clock.now(), 'tap')]),
-        ).toBeTruthy();
-        await phone.save(buildEstimatePatches(phone.team, exchange));
-      }
+      const wait = (seconds) => advanceSeconds(clock, phones, seconds);
+      const tap = (person, exchange) => recordTap(phones[person], exchange);
+      let restoreBackup;
 
       clock.after(NO_SIGNAL.fromHour * HOUR_MS, () =>
         phones.forEach(({ network }) => network.setSignal(false)),
@@ -98,8 +112,8 @@ describeWithSupabase('a whole race', () => {
         });
         await clock.advance(trueTimes[exchange] - clock.now());
 
-        const vans = new Set(personOn.slice(exchange - 1, exchange + 1).map(vanOf));
-        for (const handset of handsets.filter((_, person) => vans.has(vanOf(person)))) {
+        const vans = new Set(runnerIndexes.slice(exchange - 1, exchange + 1).map(getVan));
+        for (const handset of handsets.filter((_, person) => vans.has(getVan(person)))) {
           handset.setBluetooth(true);
           handset.setLocked(false);
         }
@@ -109,6 +123,17 @@ describeWithSupabase('a whole race', () => {
         if (exchange % 5 === 0) await tap(vans.has(1) ? 1 : 7, exchange);
         await wait(25);
 
+        if (exchange === 4) restoreBackup = await backUpTeam(supabase.sql, teamId);
+        if (exchange === 6)
+          await phones[1].save([{ table: 'legs', id: legId(12), set: { van1DriveMin: 70 } }]);
+        if (exchange === 16) {
+          const { link } = await createUpdateLink(phones[CAPTAIN].replica);
+          expect((await applyUpdate(phones[LEAD].replica, link)).newChanges).not.toEqual([]);
+          const listLeaveByTimes = (person) =>
+            listVanStops(phones[person].team, 2).map(({ leaveByAt }) => leaveByAt);
+          expect(listLeaveByTimes(LEAD)).toEqual(listLeaveByTimes(CAPTAIN));
+        }
+        if (exchange === 30) await restoreBackup();
         if (exchange === 14) {
           phones[DYING].switchOff();
           handsets[DYING].kill();
@@ -147,6 +172,7 @@ describeWithSupabase('a whole race', () => {
         onServer.records.filter(({ recordStatus }) => recordStatus === 'duplicate').length,
       ).toBeGreaterThan(10);
       expect(onServer.legs.slice(20).map(({ runnerId }) => runnerId)).not.toContain(memberIds[HURT]);
+      expect(onServer.legs[11].van1DriveMin).toBe(70);
       const summary = ({ changes, devices, ...rest }) => ({ ...rest, ids: changes.map(({ id }) => id) });
       for (const phone of phones) {
         expect(summary(phone.team)).toEqual(summary(onServer));
@@ -158,4 +184,42 @@ describeWithSupabase('a whole race', () => {
     },
     900_000,
   );
+
+  test('that began in format 1 is finished after the upgrade and a restore of the older backup', async () => {
+    const clock = createVirtualClock(format1Fixture.phones[0].derived.startAt + 3 * HOUR_MS);
+    const air = createAir({ clock, seed: 2 });
+    const hosts = Array.from({ length: 12 }, (_, person) => ({
+      ...freshHost(clock),
+      ...air.addHandset({ platform: person % 3 ? 'ios' : 'android' }).host,
+    }));
+    const { phones, restoreFormat1Backup } = await upgradeFormat1Team(supabase, (index) => hosts[index]);
+    const [captain] = phones;
+    for (const host of hosts.slice(phones.length)) {
+      const phone = await startCloudPhone(supabase, host);
+      await phone.signIn();
+      await succeed(phone.actions.joinTeam(captain.team.inviteCode, `Joiner ${phones.push(phone)}`));
+    }
+    for (const { stores } of phones) await stores.bluetooth.getState().turnOn();
+    await captain.save([buildExchangePatch(captain.team, 10, { name: 'Barn' })]);
+
+    // The two format 1 phones have no signal until the end, so their changes travel by Bluetooth.
+    const exchanges = listRecordableExchanges(captain.team).filter((number) => number > 3);
+    const expectedTimes = [];
+    for (const [index, exchange] of exchanges.entries()) {
+      await advanceSeconds(clock, phones, 30);
+      if (index === 3) await restoreFormat1Backup();
+      expectedTimes.push(clock.now());
+      await recordTap(phones[index], exchange);
+    }
+    await advanceSeconds(clock, phones, 30);
+    const teamByBluetooth = captain.team;
+    for (const { network } of phones) network.setSignal(true, false);
+
+    const team = await assertConverged(supabase, phones);
+    phones.forEach((phone) => phone.switchOff());
+    expect(teamByBluetooth).toEqual(team);
+    expect(team.records.map(({ exchangeNumber }) => exchangeNumber)).toEqual([1, 2, 3, ...exchanges]);
+    expect(exchanges.map((number) => team.handoffs[number].at)).toEqual(expectedTimes);
+    expect([9, 10].map((number) => getExchange(team, number).name)).toEqual(['Juliett School', 'Barn']);
+  }, 300_000);
 });

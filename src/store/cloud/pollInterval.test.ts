@@ -29,5 +29,5 @@ test('an untouched phone gets every handoff within 5 s, with at most 360 request
 });
 
 test('a phone that gets no handoff all race also makes at most 360 requests an hour', async () => {
-  expect((await simulatePolling(() => false)).requestsPerHour).toBeLessThanOrEqual(360);
+  expect((await simulatePolling({ areHandoffsDelivered: false })).requestsPerHour).toBeLessThanOrEqual(360);
 });

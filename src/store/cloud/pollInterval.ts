@@ -4,9 +4,11 @@ import { getRaceStartAt, getRaceStatus, latestRealHandoff } from '@/domain/race'
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { clampFutureRecords, type LegPlan, listLegPlans } from '@/raceDay';
 
+export const MIN_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
 /** `untimed` is a live race whose next handoff has no projection. */
 const POLL_INTERVALS_MS = {
-  due: { foreground: 5 * SECOND_MS, background: 30 * SECOND_MS },
+  due: { foreground: MIN_POLL_INTERVAL_MS, background: 30 * SECOND_MS },
   untimed: { foreground: 12 * SECOND_MS, background: MINUTE_MS },
   live: { foreground: 30 * SECOND_MS, background: MINUTE_MS },
   planning: { foreground: 30 * SECOND_MS, background: 5 * MINUTE_MS },
