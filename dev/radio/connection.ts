@@ -2,7 +2,7 @@
 import { createSignal } from '@/lib/signal';
 import { scheduleFrame } from './airtime';
 import type { Medium, Served, Station } from './medium';
-import { createRadioError, getFrameLimit, hostile, MIN_MTU, SERVICE_DISCOVERY_ROUND_TRIPS } from './model';
+import { createRadioError, getFrameLimit, hostile, INTERVAL_MS, MIN_MTU, SERVICE_DISCOVERY_ROUND_TRIPS } from './model';
 
 const decodeBase64 = (value: string) => new Uint8Array(Buffer.from(value, 'base64'));
 
@@ -72,6 +72,8 @@ export class Connection {
       throw createRadioError('serviceNotFound');
     await this.sendRequest(served, 0, () => {
       this.subscriber = onValue;
+      // The first notification cannot overtake the response to this request.
+      this.notificationsEndAt = this.operationsEndAt - INTERVAL_MS;
       served.emit('onSubscribe', { centralId: this.centralId, frameBytes: this.getFrameBytes() });
     });
   }

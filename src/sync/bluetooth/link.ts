@@ -152,8 +152,8 @@ export function openLink(pipe: Pipe, role: LinkRole, context: LinkContext, liste
   /** An iOS peripheral cannot disconnect, so it always sends a goodbye. A central does if `reason` informs the peer. */
   function close(reason: CloseReason, error?: unknown): void {
     if (state.status === 'closed') return;
-    const isFailure = reason === 'silent' || reason === 'broken';
-    if (reason === 'lost' || (role === 'central' && isFailure)) return disconnect(reason, error);
+    const informsPeer = state.status !== 'handshaking' && reason !== 'silent' && reason !== 'broken';
+    if (reason === 'lost' || (role === 'central' && !informsPeer)) return disconnect(reason, error);
     // Before the handshake completes, an empty message serves: it fails the peer's handshake.
     const noise = state.status === 'handshaking' ? null : state.noise;
     transport.sendAndClose(() => noise?.seal(encodeMessage({ kind: 'goodbye', reason })) ?? new Uint8Array());
