@@ -73,7 +73,10 @@ export function createApp(services: Services) {
       .then(() => createStores(services))
       .then(
         (stores) => show({ stores }),
-        (error: Error) => show({ error }),
+        (error: Error) => {
+          services.diagnostics.logError('app.startFailed', error);
+          show({ error });
+        },
       );
 
   void preventAutoHideAsync();

@@ -2,7 +2,14 @@
 import { createSignal } from '@/lib/signal';
 import { scheduleFrame } from './airtime';
 import type { Medium, Served, Station } from './medium';
-import { createRadioError, getFrameLimit, hostile, INTERVAL_MS, MIN_MTU, SERVICE_DISCOVERY_ROUND_TRIPS } from './model';
+import {
+  createRadioError,
+  getFrameLimit,
+  hostile,
+  INTERVAL_MS,
+  MIN_MTU,
+  SERVICE_DISCOVERY_ROUND_TRIPS,
+} from './model';
 
 const decodeBase64 = (value: string) => new Uint8Array(Buffer.from(value, 'base64'));
 

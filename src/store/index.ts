@@ -25,6 +25,9 @@ export async function createStores(services: Services) {
   await core.team
     .getState()
     .openLast()
-    .catch(() => core.notices.getState().show({ text: i18n.t('storage.unreadable'), isProblem: true }));
+    .catch((error) => {
+      services.diagnostics.logError('app.openTeamFailed', error);
+      core.notices.getState().show({ text: i18n.t('storage.unreadable'), isProblem: true });
+    });
   return stores;
 }

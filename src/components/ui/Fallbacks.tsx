@@ -3,6 +3,8 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { getThrowSite } from '@/lib/diagnostics';
+import { diagnostics } from '@/services/device/log';
 import { layout, space } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -52,7 +54,8 @@ export class CrashBoundary extends Component<{ children: ReactNode }, BoundarySt
   static getDerivedStateFromError = (error: unknown): BoundaryState => ({ crash: { error } });
 
   /** A crash in the first screen would otherwise stay hidden behind the splash for ever. */
-  override componentDidCatch() {
+  override componentDidCatch(error: unknown) {
+    diagnostics.logError('app.renderFailed', error, getThrowSite(error));
     hideSplash();
   }
 

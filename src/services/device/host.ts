@@ -1,8 +1,8 @@
 import { getRandomValues } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
-import { createDiagnostics } from '@/lib/diagnostics';
 import type { Foreground, Host } from '@/lib/ports';
 import { clock } from './clock';
+import { diagnostics } from './log';
 import { storage } from './storage';
 import { vault } from './vault';
 
@@ -33,6 +33,6 @@ export const host: Host = {
   storage,
   vault,
   foreground,
-  diagnostics: createDiagnostics(clock),
+  diagnostics,
   yieldToEventLoop,
 };

@@ -1,6 +1,7 @@
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import type { Point } from '@/domain/course/coordinates';
 import { SECOND_MS } from '@/lib/time';
+import { diagnostics } from './log';
 
 /** With no signal to help it, a first fix is slow. Indoors it may never come. */
 const PATIENCE_MS = 30 * SECOND_MS;
@@ -19,7 +20,8 @@ export async function currentPoint(): Promise<Point | LocationFault> {
     const giveUp = new Promise<never>((_, reject) => (timer = setTimeout(reject, PATIENCE_MS)));
     const { coords } = await Promise.race([getCurrentPositionAsync(options), giveUp]);
     return (coords.accuracy ?? 0) > ROUGHEST_M ? 'rough' : { lat: coords.latitude, lon: coords.longitude };
-  } catch {
+  } catch (error) {
+    diagnostics.logError('device.locationFailed', error);
     return 'unavailable';
   } finally {
     clearTimeout(timer);

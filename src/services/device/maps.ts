@@ -1,5 +1,6 @@
 // Hands a place to the phone's own maps app. Legwork fetches no map itself.
 import { Linking, Platform } from 'react-native';
+import { logAndReturn } from './log';
 
 /** False where there is no maps app to take it, as in a browser. */
 export async function openInMaps(lat: number, lon: number, name: string): Promise<boolean> {
@@ -11,8 +12,5 @@ export async function openInMaps(lat: number, lon: number, name: string): Promis
     android: `geo:${point}?q=${point}(${label})`,
   });
   if (!url) return false;
-  return Linking.openURL(url).then(
-    () => true,
-    () => false,
-  );
+  return Linking.openURL(url).then(() => true, logAndReturn('device.mapsFailed', false));
 }

@@ -1,4 +1,5 @@
 // On the web expo-print prints the app's own window, so the page goes into a hidden frame, which is printed instead.
+import { logAndReturn } from './log';
 import type { ShareOutcome } from './share';
 
 export const pageMargin = '12mm';
@@ -16,8 +17,5 @@ export function printPage(title: string, html: string): Promise<ShareOutcome> {
     document.body.append(frame);
   })
     .then(() => frame.contentWindow?.print())
-    .then(
-      () => 'offered',
-      () => 'failed',
-    );
+    .then(() => 'offered', logAndReturn('device.printFailed', 'failed'));
 }

@@ -3,15 +3,13 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { fileName, type FileType, fileTypes } from '@/lib/files';
+import { diagnostics, logAndReturn } from './log';
 
 /** `offered` needs no notice: the user saw the share sheet or the download, and may have closed it. */
 export type ShareOutcome = 'offered' | 'copied' | 'failed';
 
 export const shareText = (message: string): Promise<ShareOutcome> =>
-  Share.share({ message }).then(
-    () => 'offered',
-    () => 'failed',
-  );
+  Share.share({ message }).then(() => 'offered', logAndReturn('device.shareTextFailed', 'failed'));
 
 async function shareFile(
   title: string,
@@ -23,7 +21,8 @@ async function shareFile(
     await fill(file);
     await shareAsync(file.uri, { ...fileTypes[type], dialogTitle: title });
     return 'offered';
-  } catch {
+  } catch (error) {
+    diagnostics.logError('device.shareFileFailed', error);
     return 'failed';
   }
 }
