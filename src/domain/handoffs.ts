@@ -38,7 +38,7 @@ export const buildMoveRecordPatch = (team: Team, recordId: string, exchangeNumbe
 export const isWithdrawn = ({ recordStatus }: Pick<Handoff, 'recordStatus'>): boolean =>
   recordStatus === 'deleted' || recordStatus === 'reopened';
 
-export const listLiveRecords = (team: Team, exchangeNumber: number): Handoff[] =>
+const listLiveRecords = (team: Team, exchangeNumber: number): Handoff[] =>
   team.records.filter((record) => record.exchangeNumber === exchangeNumber && !isWithdrawn(record));
 
 /** The records at an exchange that a person made, as opposed to estimates. */
