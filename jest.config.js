@@ -23,6 +23,8 @@ const headless = {
   ...common,
   transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: allBut(esmOnly),
+  // Looking up a global through Jest's sandbox is slow, and the backtest calls `Math` millions of times.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 const phone = (platform) => ({
