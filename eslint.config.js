@@ -38,6 +38,17 @@ const zones = layers.slice(1).flatMap((row, above) =>
 );
 
 const notOnHermes = (what) => ({ ...what, message: 'Phones do not have this, though browsers and Node do.' });
+// The aria- props that React Native maps on both platforms.
+const nativeAriaProps = [
+  'label',
+  'hidden',
+  'busy',
+  'checked',
+  'disabled',
+  'expanded',
+  'selected',
+  'value(min|max|now|text)',
+];
 const frameworks = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@supabase/*'];
 
 module.exports = defineConfig([
@@ -85,6 +96,28 @@ module.exports = defineConfig([
             'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]' +
             '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
         }),
+        {
+          selector: `JSXAttribute[name.name=/^aria-(?!(${nativeAriaProps.join('|')})$)/]`,
+          message: 'VoiceOver or TalkBack ignores this prop. Use an accessibility prop, or useAnnouncement.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Switch|ScrollView|FlatList)$/] > JSXAttribute[name.name=/^aria-/]',
+          message: 'On a phone this component ignores aria- props. Use accessibilityLabel and its relatives.',
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Two native modals in one commit can freeze iOS. Use Dialog or PickerSheet from the kit.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['KeyboardAvoidingView'],
+          message: 'The kit’s screens handle the keyboard, with react-native-keyboard-controller.',
+        },
       ],
     },
   },

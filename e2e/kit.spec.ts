@@ -34,3 +34,43 @@ test('the theme follows the system until an appearance is chosen', async ({ open
   await page.getByRole('radio', { name: 'Light' }).click();
   await expect(heading).toHaveCSS('color', darkText);
 });
+
+test('a double tap on Save does not press the button beneath it on the next screen', async ({
+  openPhone,
+}) => {
+  const page = await openTeam(openPhone);
+  await openTab(page, 'Roster');
+  const addButton = page.getByRole('button', { name: /^Add/ });
+  const { x, y, width, height } = await addButton.boundingBox();
+  await addButton.click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ana Silva');
+  await page.getByRole('button', { name: 'Save' }).hover();
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.waitForTimeout(100);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await expect(page.getByRole('group', { name: 'Ana Silva' })).toHaveCount(1);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
+});
+
+test('a sheet closes when it is dragged down far enough', async ({ openPhone }) => {
+  const page = await openTeam(openPhone);
+  await openTab(page, 'Settings');
+  await press(page, 'My fitness');
+  await press(page, /^Runner,/);
+  const sheet = page.getByRole('dialog');
+  const title = sheet.getByRole('heading');
+  async function dragTitleDown(distance) {
+    await title.hover();
+    const { y, height } = await title.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(180, y + height / 2 + distance, { steps: 20 });
+    await page.mouse.up();
+  }
+
+  const expectedBox = await title.boundingBox();
+  await dragTitleDown(30);
+  await expect.poll(() => title.boundingBox()).toEqual(expectedBox);
+  await dragTitleDown(140);
+  await expect(sheet).toBeHidden();
+});

@@ -16,9 +16,19 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-sharing', () => ({
+  ...jest.requireActual('expo-sharing'),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
+}));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: 'NavigationBar' }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-require('react-native').TextInput.prototype.setSelection = jest.fn();
+
+const { ScrollView, TextInput } = require('react-native');
+TextInput.prototype.setSelection = jest.fn();
+// Reanimated subscribes to scroll events by this view tag.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 // A phone has no Buffer. Seeing Node's, this library would take Expo's UTF-8-only TextDecoder for a full one.
 const { Buffer } = globalThis;

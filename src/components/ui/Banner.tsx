@@ -4,6 +4,7 @@ import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const icons = {
   info: 'information-outline',
@@ -23,6 +24,7 @@ interface Props {
 export function Banner({ tone = 'info', title, text, icon = icons[tone], action }: Props) {
   const backgroundColor = tint(useTheme().colors[tone]);
   const role = tone === 'error' || tone === 'warning' ? 'alert' : 'status';
+  useAnnouncement(tone === 'error' ? text : undefined);
   return (
     <Row role={role} gap="md" align="flex-start" style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={22} tone={tone} />

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useCallback, useState } from 'react';
+import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ThemeName, ThemeScope, useTheme } from '@/theme';
 import { Dialog } from './Dialog';
@@ -31,6 +31,8 @@ export function useConfirm() {
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Asked | null>(null);
+  // A question that replaces another declines it, so that its caller does not wait forever.
+  useEffect(() => () => asked?.resolve(false), [asked]);
   const answer = (isConfirmed: boolean) => () => {
     setAsked(null);
     asked?.resolve(isConfirmed);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -13,6 +14,7 @@ export interface FieldProps {
 
 /** Any control, with its name above and its hint or error beneath. */
 export function Field({ label, hint, error, grow, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs" grow={grow}>
       <Text variant="fieldName" tone="secondary">
@@ -20,7 +22,7 @@ export function Field({ label, hint, error, grow, children }: FieldProps & { chi
       </Text>
       {children}
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="smallStrong" tone="error">
+        <Text role="alert" variant="smallStrong" tone="error">
           {error}
         </Text>
       )}

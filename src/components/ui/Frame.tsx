@@ -1,24 +1,21 @@
 // What all screens share: safe areas, the keyboard, a column at most 600 wide, and room for a footer or floating pill.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, type Ref, use, useState } from 'react';
+import { FlatList, type FlatListProps, Platform, StyleSheet, View } from 'react-native';
 import {
-  FlatList,
-  type FlatListProps,
   KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, type Space, space, useTheme } from '@/theme';
 import { type Action, Button } from './Button';
 import { useNoticeClearance } from './NoticeHost';
-import { useFieldInView } from './useFieldInView';
+import { LightStatusBar } from './SystemBars';
 
 const FLOATING_ROOM = 64;
+/** Between the caret and the keyboard, for the field's error and the button that follows it. */
+const FOCUSED_FIELD_MARGIN = 112;
 
 export interface FrameProps {
   /** False where the screen brings its own list, which then fills the frame. */
@@ -73,20 +70,21 @@ const separators = Object.fromEntries(
   Object.entries(space).map(([name, height]) => [name, () => <View style={{ height }} />]),
 );
 
-/** For a screen whose top is dark in every theme. */
-export function LightStatusBar() {
-  return useIsFocused() ? <StatusBar style="light" /> : null;
-}
-
-function Scroller({ hero, children }: Pick<Props, 'hero' | 'children'>) {
-  const { page, content } = useFieldInView();
+/** `footerHeight` is the part of the footer that stays above the keyboard. */
+function Scroller({
+  hero,
+  footerHeight,
+  children,
+}: Pick<Props, 'hero' | 'children'> & { footerHeight: number }) {
   return (
-    <ScrollView {...scrolling} {...page} contentContainerStyle={styles.scroller}>
-      <View ref={content} collapsable={false} style={styles.scroller}>
-        {hero}
-        <View style={[useContentStyle(), styles.spaced, !!hero && styles.overlapping]}>{children}</View>
-      </View>
-    </ScrollView>
+    <KeyboardAwareScrollView
+      {...scrolling}
+      bottomOffset={FOCUSED_FIELD_MARGIN + footerHeight}
+      contentContainerStyle={styles.scroller}
+    >
+      {hero}
+      <View style={[useContentStyle(), styles.spaced, !!hero && styles.overlapping]}>{children}</View>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -105,6 +103,8 @@ export function Frame({ bar, hero, scroll = true, footer, floating, children }: 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A frame that scrolls keeps its size, and scrolls the focused field into view instead.
+      enabled={!scroll}
       // The keyboard covers the home bar, so a footer needs no room for it then.
       keyboardVerticalOffset={footer ? -homeBar : 0}
       style={[
@@ -117,7 +117,13 @@ export function Frame({ bar, hero, scroll = true, footer, floating, children }: 
       {bar}
       <View style={styles.fill}>
         <BottomRoomContext value={bottomRoom}>
-          {scroll ? <Scroller hero={hero}>{children}</Scroller> : children}
+          {scroll ? (
+            <Scroller hero={hero} footerHeight={footer ? footerHeight - homeBar : 0}>
+              {children}
+            </Scroller>
+          ) : (
+            children
+          )}
         </BottomRoomContext>
         {floating && (
           <View
@@ -128,12 +134,17 @@ export function Frame({ bar, hero, scroll = true, footer, floating, children }: 
         )}
       </View>
       {!!footer && (
-        <View
+        <KeyboardStickyView
+          enabled={scroll}
+          offset={{ opened: homeBar }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { borderColor: colors.divider, paddingBottom: homeBar + space.md }]}
+          style={[
+            styles.footer,
+            { backgroundColor: colors.page, borderColor: colors.divider, paddingBottom: homeBar + space.md },
+          ]}
         >
           <View style={[columnStyle, styles.footerContent]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>
   );

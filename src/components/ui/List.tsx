@@ -120,7 +120,12 @@ export function SwitchRow({ value, onChange, disabled, ...text }: SwitchRowProps
         {...text}
         right={
           <Pressable accessible={false} tabIndex={-1}>
-            <Switch aria-label={text.title} value={value} disabled={disabled} onValueChange={toggle} />
+            <Switch
+              accessibilityLabel={text.title}
+              value={value}
+              disabled={disabled}
+              onValueChange={toggle}
+            />
           </Pressable>
         }
       />

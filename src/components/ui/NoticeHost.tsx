@@ -2,7 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { create, useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
@@ -12,6 +12,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const useClearance = create<{ bottom: number | 'inline' }>(() => ({ bottom: 0 }));
 
@@ -30,13 +31,12 @@ function NoticeBar({ notice }: { notice: Notice }) {
   const { dismiss } = notices.getState();
   const { id, text, action, isProblem } = notice;
 
+  useAnnouncement(text);
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
     if (!isProblem) return clock.after(NOTICE_DURATION_MS, () => dismiss(id));
     // The keyboard would hide the problem.
     Keyboard.dismiss();
-  }, [id, text, isProblem, dismiss, clock]);
+  }, [id, isProblem, dismiss, clock]);
 
   const close = () => dismiss(id);
   function runAction() {
@@ -46,7 +46,7 @@ function NoticeBar({ notice }: { notice: Notice }) {
   // Dark in every theme, as a pale bar would dazzle at night. Paper's own Snackbar logs a warning in browsers.
   return (
     <ThemeScope name="recorder">
-      <Surface elevation={3} role={isProblem ? 'alert' : 'status'} aria-live="polite" style={styles.bar}>
+      <Surface elevation={3} role={isProblem ? 'alert' : 'status'} style={styles.bar}>
         {isProblem && <Icon name="alert-circle-outline" tone="error" />}
         <Text grow style={styles.text}>
           {text}

@@ -1,69 +1,108 @@
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ComponentProps, type ReactNode, use, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
-  KeyboardAvoidingView,
-  Modal,
   Platform,
+  Pressable,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
-import { Modal as PaperModal } from 'react-native-paper';
-import { useTheme } from '@/theme';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StoresContext } from '@/hooks/useStores';
+import { TeamContext } from '@/hooks/useTeam';
+import { ThemeScope, useTheme } from '@/theme';
+import { guardLastTouch } from './DoubleTapGuard';
+import { ModalLayer } from './ModalLayer';
+
+type AnimatedViewProps = ComponentProps<typeof Animated.View>;
 
 export interface OverlayProps {
   title: string;
   /** Called by a tap outside, by Escape and by Android's back button. */
   onClose(): void;
-  /** iOS only: takes the overlay away, and is called once it has gone. */
-  onceGone?(): void;
 }
 
 interface Props extends OverlayProps {
   placeStyle: StyleProp<ViewStyle>;
-  /** Give it a `width`. On iOS Paper splits the panel into two views, and a `maxWidth` misses the outer one. */
-  panelStyle: StyleProp<ViewStyle>;
+  panelStyle: AnimatedViewProps['style'];
+  panelEntering?: AnimatedViewProps['entering'];
   children: ReactNode;
 }
 
-/**
- * Lifts a dialog or sheet above everything, clear of the keyboard. Unlike Paper's portal, the platform's modal holds
- * the focus and keeps the screen's contexts. It has no animation, so that one may open just as another closes on iOS.
- */
-export function Overlay({ title, onClose, onceGone, placeStyle, panelStyle, children }: Props) {
-  const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
-  // Paper fades in only what it first drew hidden, and its fade logs a warning in browsers.
-  const isShown = useDeferredValue(true, Platform.OS === 'web');
-  useEffect(() => Keyboard.dismiss(), []);
-  const look = { backgroundColor: colors.raised, borderColor: colors.divider, borderWidth: isDark ? 1 : 0 };
+const fadeIn = Platform.select({ native: FadeIn.duration(150) });
+
+/** Draws a dialog or sheet above all screens and clear of the keyboard, with the stores, team and theme of its own. */
+export function Overlay(props: Props) {
+  const stores = use(StoresContext);
+  const teamView = use(TeamContext);
+  const themeName = useTheme().name;
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    guardLastTouch();
+    return guardLastTouch;
+  }, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={!onceGone}
-      onDismiss={onceGone}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <PaperModal
-            visible={isShown}
-            onDismiss={onClose}
-            overlayAccessibilityLabel={t('common.dismiss')}
-            style={placeStyle}
-            contentContainerStyle={[styles.panel, look, panelStyle]}
-          >
-            {children}
-          </PaperModal>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Portal>
+      <StoresContext value={stores}>
+        <TeamContext value={teamView}>
+          <ThemeScope name={themeName}>
+            <OverlayContent {...props} />
+          </ThemeScope>
+        </TeamContext>
+      </StoresContext>
+    </Portal>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, panel: { alignSelf: 'center', maxHeight: '100%' } });
+function OverlayContent({ title, onClose, placeStyle, panelStyle, panelEntering, children }: Props) {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const surface = {
+    backgroundColor: colors.raised,
+    borderColor: colors.divider,
+    borderWidth: isDark ? 1 : 0,
+  };
+  return (
+    <ModalLayer title={title} onClose={onClose}>
+      <Animated.View
+        entering={fadeIn}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          importantForAccessibility="no"
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.passThrough]}>
+        <View
+          style={[
+            styles.container,
+            styles.passThrough,
+            { marginTop: insets.top, marginBottom: insets.bottom },
+            placeStyle,
+          ]}
+        >
+          <Animated.View entering={panelEntering ?? fadeIn} style={[styles.panel, surface, panelStyle]}>
+            {children}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  passThrough: { pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'center' },
+  panel: { alignSelf: 'center', maxHeight: '100%' },
+});

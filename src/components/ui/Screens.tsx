@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { layout, space, ThemeScope, useTheme } from '@/theme';
 import { columnStyle, Frame, type FrameProps } from './Frame';
 import { IconButton } from './IconButton';
-import { Row, Stack } from './Layout';
-import { Text } from './Text';
+import { Stack } from './Layout';
+import { TitleBar } from './TitleBar';
 
 export interface TitledProps extends FrameProps {
   title: string;
@@ -18,22 +18,7 @@ export interface TitledProps extends FrameProps {
 }
 
 function TitledFrame({ title, subtitle, action, exit, ...frame }: TitledProps & { exit?: ReactNode }) {
-  const bar = (
-    <Row style={[columnStyle, styles.bar, !!exit && styles.barWithExit]}>
-      {exit}
-      <Stack gap="none" grow>
-        <Text role="heading" variant={exit ? 'heading' : 'title'} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" tone="secondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
-      {action}
-    </Row>
-  );
+  const bar = <TitleBar title={title} subtitle={subtitle} exit={exit} action={action} />;
   return <Frame bar={bar} {...frame} />;
 }
 
@@ -74,8 +59,6 @@ export function HeroScreen({ header, ...frame }: Omit<FrameProps, 'scroll'> & { 
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 64, paddingVertical: space.sm },
-  barWithExit: { paddingLeft: space.sm },
   hero: { paddingTop: space.md, paddingBottom: layout.overlap + space.lg },
   // Keeps the header green where iOS lets the page be pulled down past its top.
   overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 1000 },

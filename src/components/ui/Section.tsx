@@ -18,6 +18,7 @@ export function Section({
   return (
     <Stack style={styles.section}>
       <Row>
+        {/* eslint-disable-next-line no-restricted-syntax -- headings have no levels on phones */}
         <Text role="heading" aria-level={2} variant="heading" grow>
           {title}
         </Text>

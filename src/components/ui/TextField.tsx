@@ -69,6 +69,7 @@ export function TextField({
         <TextInput
           ref={box}
           aria-label={label}
+          // eslint-disable-next-line no-restricted-syntax -- phones get the error from accessibilityHint
           aria-invalid={!!error}
           accessibilityHint={error ?? hint ?? suffix}
           {...useInputLook()}

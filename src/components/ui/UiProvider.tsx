@@ -1,15 +1,18 @@
-// All that the kit needs above it: fonts, the theme, Paper, the status bar, questions and the crash screen.
+// All that the kit needs above it: fonts, the theme, Paper, the keyboard, the system bars, questions and the crash screen.
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentProps, type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import type { Stores } from '@/store';
 import { themes, ThemeScope, useFontsSettled } from '@/theme';
 import { ConfirmProvider } from './Confirm';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { CrashBoundary } from './Fallbacks';
 import type { IconName } from './Icon';
+import { useIsModalOpen } from './ModalLayer';
+import { SystemBars } from './SystemBars';
 
 // Paper's own icons reach a browser's screen reader as pictures with no name.
 const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -23,6 +26,7 @@ const neverChanges = () => () => {};
 /** Until there are `settings`, the theme follows the system. */
 export function UiProvider({ settings, children }: { settings?: Stores['settings']; children: ReactNode }) {
   const areFontsSettled = useFontsSettled();
+  const isModalOpen = useIsModalOpen();
   const appearance = useSyncExternalStore(
     settings?.subscribe ?? neverChanges,
     () => settings?.getState().appearance ?? 'system',
@@ -40,16 +44,21 @@ export function UiProvider({ settings, children }: { settings?: Stores['settings
   useEffect(() => void setBackgroundColorAsync(theme.colors.page).catch(() => {}), [theme]);
 
   return (
-    <PaperProvider theme={theme.paper} settings={paperSettings}>
-      <ThemeScope name={theme.name}>
-        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        <View style={[styles.page, { backgroundColor: theme.colors.page }]}>
-          <CrashBoundary>
-            <ConfirmProvider>{areFontsSettled && children}</ConfirmProvider>
-          </CrashBoundary>
-        </View>
-      </ThemeScope>
-    </PaperProvider>
+    // Preloading would briefly open a keyboard at each launch on iOS, and most launches never need one.
+    <KeyboardProvider preload={false}>
+      <DoubleTapGuard>
+        <PaperProvider theme={theme.paper} settings={paperSettings}>
+          <ThemeScope name={theme.name}>
+            <SystemBars />
+            <View aria-hidden={isModalOpen} style={[styles.page, { backgroundColor: theme.colors.page }]}>
+              <CrashBoundary>
+                <ConfirmProvider>{areFontsSettled && children}</ConfirmProvider>
+              </CrashBoundary>
+            </View>
+          </ThemeScope>
+        </PaperProvider>
+      </DoubleTapGuard>
+    </KeyboardProvider>
   );
 }
 

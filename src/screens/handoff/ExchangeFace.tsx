@@ -1,7 +1,7 @@
 // The exchange on show in the recorder, said whole, with arrows to its neighbours.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Icon, IconButton, Row, Stack, Text, useAnnouncement } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
 import { getStartingRunner, runnerOf } from '@/domain/race';
@@ -56,6 +56,7 @@ export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: 
   const where = [incoming && t('handoff.endOfLeg', { number: exchangeNumber }), place]
     .filter(Boolean)
     .join(' · ');
+  useAnnouncement(`${short}, ${where}`);
   return (
     <Stack gap="lg">
       <Row gap="xs">
@@ -67,7 +68,7 @@ export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: 
           disabled={!canStep(-1)}
           onPress={() => onStep(-1)}
         />
-        <Stack gap="none" align="center" grow aria-live="polite">
+        <Stack gap="none" align="center" grow>
           <Text
             role="heading"
             variant="title"
