@@ -1,5 +1,6 @@
 import { field } from './support/cloud';
 import { drafts, holdNotices, legCard, openCourse, openTool, stored } from './support/course';
+import { waitUntilDraggable } from './support/drag';
 import { expect, openTab, press, shown, test } from './support/fixtures';
 
 const row = (page, number) => page.getByTestId(`reorder-leg-${number}`);
@@ -143,11 +144,14 @@ test('a leg is dragged or stepped into place, but never above one that has been 
   const page = await openCourse(openPhone, { plan: { legs: named(4) }, records: [[1, 2400]], atSec: 2500 });
   await openTool(page, 'Reorder legs');
   await expect(page.getByTestId('drag-leg-1')).toHaveCount(0);
+  await waitUntilDraggable(page.getByTestId('drag-leg-4'));
   const { x, y } = await middleOf(page.getByTestId('drag-leg-4'));
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x, (await middleOf(row(page, 1))).y, { steps: 12 });
+  await expect.poll(async () => (await middleOf(row(page, 3))).y).toBeCloseTo(y, 0);
   await page.mouse.up();
+  await page.getByRole('dialog', { name: /leg 2/i }).getByRole('button').nth(1).click();
   const rows = page.getByTestId(/^reorder-leg/);
   await expect(rows).toContainText(['Place 1.', 'Place 4.', 'Place 2.', 'Place 3.']);
   await press(page, 'Move leg 3 down');
@@ -162,6 +166,7 @@ test('a finger holding a leg at the edge carries it far down a course of 360', a
   await expect(legCard(page, 3)).toBeVisible();
   expect(await page.getByTestId(/^course-leg/).count()).toBeLessThan(45);
   await openTool(page, 'Reorder legs');
+  await waitUntilDraggable(page.getByTestId('drag-leg-2'));
   const { x, y } = await middleOf(page.getByTestId('drag-leg-2'));
   const screen = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });

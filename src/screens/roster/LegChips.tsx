@@ -9,24 +9,17 @@ import { useProjection } from '@/hooks/useProjection';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { isNightLeg } from '@/projection';
 import { layout, radius, space, tint, type Tone, useTheme } from '@/theme';
-import { Draggable } from './drag/Draggable';
 import { LegDragContext } from './drag/legDrag';
+import { LegGrid } from './drag/LegGrid';
 
 export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
   const team = useTeam();
   const { reached } = useProjection();
-  return (
-    <Row wrap>
-      {legs.map(({ id, number, name, distanceKm }) => {
-        const mark = number <= reached ? 'finished' : isNightLeg(team, number) && 'atNight';
-        return (
-          <View key={id} style={styles.third}>
-            <LegChip {...{ id, number, name, distanceKm, mark, tone }} />
-          </View>
-        );
-      })}
-    </Row>
-  );
+  function renderLeg({ id, number, name, distanceKm }: Leg) {
+    const mark = number <= reached ? 'finished' : isNightLeg(team, number) && 'atNight';
+    return <LegChip {...{ id, number, name, distanceKm, mark, tone }} />;
+  }
+  return <LegGrid legs={legs} renderLeg={renderLeg} />;
 }
 
 interface ChipProps extends Pick<Leg, 'id' | 'number' | 'name' | 'distanceKm'> {
@@ -62,11 +55,9 @@ const LegChip = memo(function LegChip({ id, number, name, distanceKm, mark, tone
     </>
   );
   return canEdit ? (
-    <Draggable id={id} number={number}>
-      <Tappable aria-label={label} onPress={() => drag.handlePress(id)} style={look}>
-        {content}
-      </Tappable>
-    </Draggable>
+    <Tappable aria-label={label} onPress={() => drag.handlePress(id)} style={look}>
+      {content}
+    </Tappable>
   ) : (
     <View accessible role="img" aria-label={label} style={look}>
       {content}
@@ -75,7 +66,6 @@ const LegChip = memo(function LegChip({ id, number, name, distanceKm, mark, tone
 });
 
 const styles = StyleSheet.create({
-  third: { flexBasis: '28%', flexGrow: 1, maxWidth: '32%' },
   chip: {
     justifyContent: 'center',
     minHeight: layout.touch,

@@ -1,36 +1,98 @@
 // Puts the legs in order, by dragging or with arrows. Each move is saved at once, and can be undone.
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DetailScreen, ScreenList } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+import { DetailScreen, useContentStyle } from '@/components/ui';
 import { lockedLegs, movePatches } from '@/domain/course/order';
+import type { Leg } from '@/domain/entities';
+import { runnerOf } from '@/domain/race';
+import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
-import { space, textStyles } from '@/theme';
-import { createReorderDrag } from './reorderDrag';
-import { LiftedRow, ReorderRow } from './ReorderRow';
+import { haptics } from '@/services/device/haptics';
+import { space, vanTone } from '@/theme';
+import { useConfirmDisplacement } from '../useConfirmDisplacement';
+import { ReorderRow } from './ReorderRow';
 
-const TEXT_HEIGHT = textStyles.strong.lineHeight + textStyles.small.lineHeight;
+function ReorderList() {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const format = useFormat();
+  const team = useTeam();
+  const confirmDisplacement = useConfirmDisplacement();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [unsavedDropCount, setUnsavedDropCount] = useState(0);
+  const lockedCount = lockedLegs(team);
+
+  const moveLeg = useCallback(
+    async (legId: string, to: number): Promise<boolean> => {
+      const { team: latestTeam, save } = stores.team.getState();
+      const leg = latestTeam.legs.find(({ id }) => id === legId);
+      if (!leg || !(await confirmDisplacement(Math.min(leg.number, to)))) return false;
+      return !!(await save(
+        movePatches(latestTeam, leg, to),
+        t('course.reorder.moved', { from: leg.number, to }),
+      ));
+    },
+    [confirmDisplacement, stores, t],
+  );
+
+  async function handleDrop({ key, fromIndex, toIndex }: SortableGridDragEndParams<Leg>) {
+    if (fromIndex === toIndex) return;
+    if (!(await moveLeg(key, lockedCount + toIndex + 1))) setUnsavedDropCount((count) => count + 1);
+  }
+
+  function renderRow(leg: Leg) {
+    const { id, number, endName } = leg;
+    const runner = runnerOf(team, leg);
+    return (
+      <ReorderRow
+        key={id}
+        legId={id}
+        number={number}
+        title={endName ? t('course.reorder.destination', { place: endName }) : t('course.leg', { number })}
+        detail={t('course.reorder.detail', {
+          distance: format.distance(leg.distanceKm),
+          runner: runner ? format.name(runner) : t('course.reorder.noRunner'),
+        })}
+        tone={runner ? vanTone(runner.van) : 'secondary'}
+        isLocked={number <= lockedCount}
+        canMoveUp={number > lockedCount + 1}
+        canMoveDown={number < team.legs.length}
+        onMove={moveLeg}
+      />
+    );
+  }
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={[useContentStyle(), styles.content]}>
+      {team.legs.slice(0, lockedCount).map(renderRow)}
+      <Sortable.Grid
+        // The grid keeps a dropped order until its data changes, so it is remounted when a drop is not saved.
+        key={unsavedDropCount}
+        data={team.legs.slice(lockedCount)}
+        renderItem={({ item }) => renderRow(item)}
+        rowGap={space.sm}
+        customHandle
+        dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
+        overDrag="vertical"
+        activeItemScale={1.03}
+        inactiveItemOpacity={0.7}
+        enableActiveItemSnap={false}
+        scrollableRef={scrollRef}
+        onDragStart={haptics.commit}
+        onOrderChange={haptics.tap}
+        onDragEnd={handleDrop}
+      />
+    </Animated.ScrollView>
+  );
+}
 
 export function ReorderScreen() {
   const { t } = useTranslation();
-  const stores = useStores();
-  const team = useTeam();
-  const { fontScale } = useWindowDimensions();
-  const rowHeight = Math.ceil(TEXT_HEIGHT * Math.min(2, Math.max(1, fontScale))) + space.xl;
-  const slots = { first: lockedLegs(team) + 1, last: team.legs.length, rowHeight };
-
-  const move = useCallback(
-    async (legId: string, to: number) => {
-      const { team: latest, save } = stores.team.getState();
-      const leg = latest.legs.find(({ id }) => id === legId);
-      if (leg) await save(movePatches(latest, leg, to), t('course.reorder.moved', { from: leg.number, to }));
-    },
-    [stores, t],
-  );
-  const drag = useMemo(() => createReorderDrag(move), [move]);
-  useEffect(() => () => void drag.release(false), [drag]);
-
   return (
     <DetailScreen
       exit="close"
@@ -38,25 +100,9 @@ export function ReorderScreen() {
       subtitle={t('course.reorder.hint')}
       scroll={false}
     >
-      <View style={styles.frame} onLayout={({ nativeEvent }) => drag.resized(nativeEvent.layout.height)}>
-        <ScreenList
-          ref={(list) => drag.attach(list)}
-          gap="none"
-          data={team.legs}
-          renderItem={({ item }) => <ReorderRow leg={item} drag={drag} onMove={move} {...slots} />}
-          getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
-          initialNumToRender={14}
-          windowSize={11}
-          // Android would cancel a drag once its row had scrolled out of sight.
-          removeClippedSubviews={false}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y)}
-          contentContainerStyle={{ paddingTop: 0, paddingBottom: rowHeight }}
-        />
-        <LiftedRow drag={drag} rowHeight={rowHeight} />
-      </View>
+      <ReorderList />
     </DetailScreen>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ content: { gap: space.sm } });

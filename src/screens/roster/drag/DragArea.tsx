@@ -1,23 +1,24 @@
 // A scrolling list in which legs can be dragged onto runners.
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, use, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatListProps, StyleSheet, View } from 'react-native';
+import { type FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { ScreenList, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { layout, radius, space, useTheme } from '@/theme';
+import { radius, space, useTheme } from '@/theme';
 import { useAssign } from '../useAssign';
-import { createLegDrag, LegDragContext } from './legDrag';
+import { createLegDrag, DragListContext, getTargetRunnerId, LegDragContext } from './legDrag';
 
-/** Clear of the finger that holds it. */
-const GHOST_ABOVE = 68;
-const FIRST_CARDS = 4;
-/** A tap waits for the batch that is being drawn. */
+const INITIAL_CARD_COUNT = 4;
+/** A tap waits for the batch that is being rendered. */
 const CARDS_PER_BATCH = 2;
-const EVERY_SCREENFUL = 201;
+/** In viewport heights. A card that was unmounted would cancel its drag, so all stay mounted. */
+const RENDER_WINDOW_SIZE = 201;
 
 export function DragArea(list: FlatListProps<Member>) {
   const navigation = useNavigation();
@@ -25,87 +26,91 @@ export function DragArea(list: FlatListProps<Member>) {
   const [drag] = useState(() =>
     createLegDrag(assign, (legId) => navigation.navigate('AssignLeg', { legId })),
   );
-  useEffect(() => () => drag.endDrag(false), [drag]);
+  const listRef = useAnimatedRef<FlatList<Member>>();
+  const viewportRef = useRef<View>(null);
+  const scrollMetrics = useRef({ offset: 0, contentHeight: 0 });
+  const dragList = useMemo(
+    () => ({
+      listRef,
+      measureContentAround(top: number, bottom: number): [number, number] {
+        const { offset, contentHeight } = scrollMetrics.current;
+        const contentTop = (viewportRef.current?.getBoundingClientRect().top ?? 0) - offset;
+        return [top - contentTop, contentTop + contentHeight - bottom];
+      },
+    }),
+    [listRef],
+  );
+
   return (
     <LegDragContext value={drag}>
-      <View ref={(view) => drag.setViewport(view)} collapsable={false} style={styles.frame}>
-        <ScreenList
-          ref={(view) => drag.setList(view)}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => drag.setScrollOffset(nativeEvent.contentOffset.y)}
-          onContentSizeChange={(_, height) => drag.setContentHeight(height)}
-          initialNumToRender={FIRST_CARDS}
-          maxToRenderPerBatch={CARDS_PER_BATCH}
-          // Cards come a few at a time but never go: one that was unmounted would take its drag with it.
-          windowSize={EVERY_SCREENFUL}
-          removeClippedSubviews={false}
-          {...list}
-        />
-        <Ghost />
-      </View>
+      <DragListContext value={dragList}>
+        <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+          <Sortable.MultiZoneProvider>
+            <Sortable.BaseZone
+              collapsable={false}
+              onItemEnter={() => drag.setIsInViewport(true)}
+              onItemLeave={() => drag.setIsInViewport(false)}
+              style={styles.viewport}
+            >
+              <ScreenList
+                ref={listRef}
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent }) => (scrollMetrics.current.offset = nativeEvent.contentOffset.y)}
+                onContentSizeChange={(_, height) => (scrollMetrics.current.contentHeight = height)}
+                initialNumToRender={INITIAL_CARD_COUNT}
+                maxToRenderPerBatch={CARDS_PER_BATCH}
+                windowSize={RENDER_WINDOW_SIZE}
+                removeClippedSubviews={false}
+                {...list}
+              />
+            </Sortable.BaseZone>
+          </Sortable.MultiZoneProvider>
+        </View>
+      </DragListContext>
     </LegDragContext>
   );
 }
 
-function Ghost() {
+function DropHighlight({ legNumber, runnerId }: { legNumber: number; runnerId: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const format = useFormat();
-  const team = useTeam();
-  const { leg, targetRunnerId, x, y } = useStore(use(LegDragContext).store);
-  if (!leg) return null;
-  const { number } = leg;
-  const newRunner =
-    targetRunnerId &&
-    targetRunnerId !== team.legs[number - 1]?.runnerId &&
-    team.membersById.get(targetRunnerId);
-  // The spacer gives way first, which keeps the pill on the screen at either side.
+  const name = useFormat().name(useTeam().membersById.get(runnerId));
   return (
-    <View style={[styles.track, { transform: [{ translateY: Math.max(0, y - GHOST_ABOVE) }] }]}>
-      <View style={[styles.spacer, { width: Math.max(0, x - layout.touch) }]} />
-      <View
-        style={[styles.ghost, { backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.shadow}` }]}
-      >
-        <Text variant="strong" tone="onFill" numberOfLines={1}>
-          {newRunner
-            ? t('roster.drag.onto', { number, name: format.name(newRunner) })
-            : t('roster.leg', { number })}
+    <View style={[StyleSheet.absoluteFill, styles.highlight, { borderColor: colors.primary }]}>
+      <View style={[styles.caption, { backgroundColor: colors.primary }]}>
+        <Text variant="smallStrong" tone="onFill" numberOfLines={1}>
+          {t('roster.drag.onto', { number: legNumber, name })}
         </Text>
       </View>
     </View>
   );
 }
 
-/** Takes legs for one runner, and is ringed while one hovers over it. */
+/** Accepts legs for one runner, and is highlighted while one is over it. */
 export function DropTarget({ runnerId, children }: { runnerId: string; children: ReactNode }) {
-  const { colors } = useTheme();
   const drag = use(LegDragContext);
-  const isOver = useStore(drag.store, ({ targetRunnerId }) => targetRunnerId === runnerId);
+  const leg = useStore(drag.store, (state) => (getTargetRunnerId(state) === runnerId ? state.leg : null));
   return (
-    <View ref={(view) => drag.setTarget(runnerId, view)} collapsable={false}>
+    <Sortable.BaseZone
+      collapsable={false}
+      onItemEnter={() => drag.enterCard(runnerId)}
+      onItemLeave={() => drag.leaveCard(runnerId)}
+    >
       {children}
-      {isOver && <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor: colors.primary }]} />}
-    </View>
+      {leg && <DropHighlight legNumber={leg.number} runnerId={runnerId} />}
+    </Sortable.BaseZone>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
-  track: {
-    position: 'absolute',
-    top: 0,
-    left: space.sm,
-    right: space.sm,
-    flexDirection: 'row',
-    pointerEvents: 'none',
-  },
-  spacer: { flexShrink: 1 },
-  ghost: {
-    justifyContent: 'center',
-    maxWidth: '100%',
-    minHeight: layout.touch,
-    paddingHorizontal: space.lg,
+  viewport: { flex: 1, overflow: 'hidden' },
+  highlight: { alignItems: 'flex-start', borderWidth: 2, borderRadius: radius.lg, pointerEvents: 'none' },
+  caption: {
+    maxWidth: '90%',
+    marginTop: -space.md,
+    marginLeft: space.md,
+    paddingVertical: 2,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
   },
-  ring: { borderWidth: 2, borderRadius: radius.lg, pointerEvents: 'none' },
 });
