@@ -1,5 +1,5 @@
 // Everything that the stores need from the device and the outside world.
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import type { ServerSettings } from '@/config/server';
 import type { ClockFormat } from '@/lib/duration';
 import type { Host } from '@/lib/ports';
@@ -10,6 +10,7 @@ import { type CloudService, createCloudService } from './cloud';
 import { getSystemClockFormat } from './device/clockFormat';
 import { startDiagnostics } from './device/diagnostics';
 import { host } from './device/host';
+import { getSystemUnits } from './device/units';
 import { createRaceService, type RaceService } from './raceService';
 
 export interface Services extends Host {
@@ -27,7 +28,7 @@ export function createServices(server: ServerSettings | null): Services {
   startDiagnostics(host);
   return {
     ...host,
-    localUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
+    localUnits: getSystemUnits(),
     localTimeZone: getCalendars()[0].timeZone ?? 'UTC',
     getSystemClockFormat,
     cloud: server && createCloudService(server),
