@@ -39,16 +39,17 @@ function Resend({ sentAt, onResend }: { sentAt: number; onResend(): Promise<void
 
 interface Props {
   email: string;
+  sentAt: number;
   onSignedIn?(): void;
   onOtherAddress?(): void;
 }
 
-export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
+export function CodeStep({ email, sentAt, onSignedIn, onOtherAddress }: Props) {
   const { t } = useTranslation();
   const { clock } = useStores();
   const { sendCode, signIn } = useAccountActions();
   const { control, handleSubmit, setError, reset, formState } = useSchemaForm(schema, { code: '' });
-  const [sent, setSent] = useState(() => ({ at: clock.now(), isAgain: false }));
+  const [sent, setSent] = useState({ at: sentAt, isAgain: false });
   const [errorCode, setErrorCode] = useState<CloudErrorCode | null>(null);
 
   // Both steps share a route, so Android's back button would otherwise close the app.

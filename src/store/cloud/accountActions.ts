@@ -74,7 +74,12 @@ export function createAccountActions(
     actions: {
       /** By default, renewing a sign-in does not create an account in place of one that no longer exists. */
       sendCode: (email: string, mayCreateAccount = email !== getAccount().identity?.email) =>
-        tryAction(() => getServer().sendCode(email, mayCreateAccount)),
+        tryAction(async () => {
+          await getServer().sendCode(email, mayCreateAccount);
+          await getAccount().update({ pendingCode: { email, sentAt: context.host.clock.now() } });
+        }),
+
+      discardPendingCode: () => getAccount().update({ pendingCode: null }),
 
       /**
        * The same address keeps its teams and unsent changes, even under a new account id, which a restore can cause.
@@ -89,6 +94,7 @@ export function createAccountActions(
           await getAccount().update({
             ...(!isSamePerson && noAccount),
             identity,
+            pendingCode: null,
             isDeletionUnconfirmed: false,
           });
           context.clearTransientErrors();

@@ -23,6 +23,8 @@ const teamCardSchema = z.object({
 
 const accountSchema = z.object({
   identity: z.object({ userId: z.string(), email: z.string() }).nullable(),
+  /** The sign-in code that was e-mailed and has yet to be entered. */
+  pendingCode: z.object({ email: z.string(), sentAt: z.number() }).nullable().default(null),
   displayName: z.string(),
   /** The name was changed here, and the server has yet to hear of it. */
   isNameUnsent: z.boolean(),
@@ -46,6 +48,7 @@ interface AccountState extends Account {
 
 export const noAccount: Account = {
   identity: null,
+  pendingCode: null,
   displayName: '',
   isNameUnsent: false,
   isDeletionUnconfirmed: false,
