@@ -10,8 +10,8 @@ import { createApp } from './App';
 
 let mockNavigator;
 let mockIsSignedIn;
-jest.mock('@/navigation/useUpdateLinks', () => ({
-  useUpdateLinks: (navigator) => void (mockNavigator = navigator),
+jest.mock('@/navigation/useIncomingContent', () => ({
+  useIncomingContent: (navigator) => void (mockNavigator = navigator),
 }));
 jest.mock('@/hooks/useAccount', () => ({
   ...jest.requireActual('@/hooks/useAccount'),

@@ -1,6 +1,6 @@
 // Generates both native projects in a temporary folder, and reads what the stores and the systems would.
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
@@ -8,17 +8,20 @@ import { palettes } from '@/theme/colors';
 
 const folder = mkdtempSync(join(tmpdir(), 'legwork-prebuild-'));
 
-beforeAll(() => {
-  for (const path of ['app.json', 'package.json', 'plugins', 'assets'])
-    cpSync(path, join(folder, path), { recursive: true });
-  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
+function runPrebuild(directory, platform, appJson = readFileSync('app.json', 'utf8')) {
+  for (const path of ['package.json', 'plugins', 'assets'])
+    cpSync(path, join(directory, path), { recursive: true });
+  writeFileSync(join(directory, 'app.json'), appJson);
+  symlinkSync(resolve('node_modules'), join(directory, 'node_modules'), 'junction');
   const template = resolve('node_modules/expo/template.tgz');
-  execFileSync('npx', ['expo', 'prebuild', '--no-install', '--template', template], {
-    cwd: folder,
+  execFileSync('npx', ['expo', 'prebuild', '--no-install', '--platform', platform, '--template', template], {
+    cwd: directory,
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_GIT_STATUS: '1' },
     stdio: 'pipe',
   });
-}, 300_000);
+}
+
+beforeAll(() => runPrebuild(folder, 'all'), 300_000);
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
@@ -36,6 +39,15 @@ function plistValue(node) {
   return { plist: values[0], array: values, true: true, false: false }[node.tagName] ?? node.textContent;
 }
 
+const COURSE_MIME_TYPES = [
+  'application/gpx+xml',
+  'application/vnd.google-earth.kml+xml',
+  'application/vnd.google-earth.kmz',
+  'application/geo+json',
+  'text/csv',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
 describe('Android', () => {
   const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
   const permissions = () =>
@@ -51,7 +63,7 @@ describe('Android', () => {
           .join(' '),
       );
 
-  test('asks for what both Bluetooth roles, the race service and the alarms need, and no more', () => {
+  test('asks for what both Bluetooth roles, the race service, the alarms and QR codes need, and no more', () => {
     expect(permissions().sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -60,6 +72,7 @@ describe('Android', () => {
       'BLUETOOTH_ADVERTISE',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN neverForLocation',
+      'CAMERA',
       // Android 14 needs this for a `connectedDevice` service when the Bluetooth permission is denied.
       'CHANGE_NETWORK_STATE',
       'FOREGROUND_SERVICE',
@@ -95,6 +108,40 @@ describe('Android', () => {
     expect(resource('values-night/colors.xml')).toContain(`"colorAccent">${palettes.dark.primary}`);
   });
 
+  test('has a private service, receiver and lock-screen activity for a ringing alarm', () => {
+    const path = resolve('modules/exact-alarms/android/src/main/AndroidManifest.xml');
+    expect(tagged(path, 'service')).toMatchObject([
+      { exported: 'false', foregroundServiceType: 'systemExempted' },
+    ]);
+    expect(tagged(path, 'receiver')).toMatchObject([{ exported: 'false' }]);
+    expect(tagged(path, 'activity')).toMatchObject([{ exported: 'false', showWhenLocked: 'true' }]);
+    expect(tagged(path, 'action')).toContainEqual({ name: 'android.intent.action.BOOT_COMPLETED' });
+  });
+
+  test.each([
+    ['VIEW', COURSE_MIME_TYPES],
+    ['SEND', ['text/plain', ...COURSE_MIME_TYPES]],
+    ['SEND_MULTIPLE', COURSE_MIME_TYPES],
+  ])('accepts the %s intent', (action, expected) => {
+    const mimeTypes = Array.from(xml(MANIFEST).getElementsByTagName('intent-filter'))
+      .map((filter) => children(filter).map(attributes))
+      .filter((entries) => entries.some(({ name }) => name === `android.intent.action.${action}`))
+      .flatMap((entries) => entries.map(({ mimeType }) => mimeType));
+    expect(mimeTypes).toEqual(expect.arrayContaining(expected));
+  });
+
+  test('discards the intent of a recreated activity before React Native reads it', () => {
+    const path = join(folder, 'android/app/src/main/java/app/legwork/relay/MainActivity.kt');
+    expect(readFileSync(path, 'utf8')).toMatch(
+      /savedInstanceState != null[^]*setIntent[^]*super\.onCreate\(null\)/,
+    );
+  });
+
+  test('has a transparent navigation bar', () => {
+    const styles = readFileSync(join(folder, 'android/app/src/main/res/values/styles.xml'), 'utf8');
+    expect(styles).toMatch(/"android:enforceNavigationBarContrast"[^>]*>false/);
+  });
+
   test('opens update links and holds the wake-up sound', () => {
     expect(tagged(MANIFEST, 'data')).toContainEqual({ scheme: 'legwork' });
     expect(existsSync(join(folder, 'android/app/src/main/res/raw/wake.wav'))).toBe(true);
@@ -113,7 +160,7 @@ describe('iOS', () => {
     expect(appDelegate).toMatch(/didFinishLaunchingWithOptions[^}]*startReactNative/);
   });
 
-  test('explains Bluetooth and location in its own words, and asks for nothing else', () => {
+  test('explains each permission in its own words, and asks for nothing else', () => {
     // The development launcher adds the local network's text, and strips it from release builds.
     const texts = Object.entries(plist('Info.plist')).filter(([key]) =>
       /(?<!LocalNetwork)UsageDescription$/.test(key),
@@ -121,6 +168,7 @@ describe('iOS', () => {
     expect(Object.fromEntries(texts)).toEqual({
       NSAlarmKitUsageDescription: expect.stringContaining('wake you'),
       NSBluetoothAlwaysUsageDescription: expect.stringContaining('handoffs'),
+      NSCameraUsageDescription: expect.stringContaining('QR code'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('coordinates'),
       // expo-location links Core Motion, so Apple refuses an upload that lacks this.
       NSMotionUsageDescription: expect.stringContaining('never'),
@@ -131,6 +179,32 @@ describe('iOS', () => {
     expect(plist('Legwork.entitlements')).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
+  });
+
+  test('needs no entitlement with timeSensitive off, so a free Apple account can sign it', () => {
+    const directory = join(folder, 'free-account');
+    const appJson = readFileSync('app.json', 'utf8').replace(
+      '"timeSensitive": true',
+      '"timeSensitive": false',
+    );
+    runPrebuild(directory, 'ios', appJson);
+    expect(plistValue(xml(join(directory, 'ios/Legwork/Legwork.entitlements')))).toEqual({});
+  });
+
+  test('opens course files from other apps as copies, and declares the types that iOS lacks', () => {
+    const info = plist('Info.plist');
+    const declaredTypes = [
+      'com.topografix.gpx',
+      'com.google.earth.kml',
+      'com.google.earth.kmz',
+      'public.geojson',
+    ];
+    const systemTypes = ['public.comma-separated-values-text', 'org.openxmlformats.spreadsheetml.sheet'];
+    expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+    expect(info.UTImportedTypeDeclarations.map((type) => type.UTTypeIdentifier)).toEqual(declaredTypes);
+    expect(info.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual(
+      expect.arrayContaining([...declaredTypes, ...systemTypes]),
+    );
   });
 
   test('declares the data that it collects, none of it for tracking', () => {

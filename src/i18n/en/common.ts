@@ -6,6 +6,7 @@ export const common = {
   save: 'Save',
   dismiss: 'Dismiss',
   loading: 'Loading…',
+  openTeamToImport: 'Open your team, and the file will be ready to import.',
   clearSearch: 'Clear the search',
   noMatches: 'Nothing matches. Try fewer letters.',
   van: 'Van {{van}}',

@@ -1,0 +1,86 @@
+// Main flows, driven through the navigator and the screens under each phone's preset.
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
+import { enterText, press, renderApp } from '@dev/testing/renderApp';
+import { createTestTeam } from '@dev/testing/testTeam';
+
+async function renderCaptainApp() {
+  const phone = await createTestTeam({ people: 2, legs: 4 }).phone(0);
+  await renderApp(phone);
+  return phone;
+}
+
+const listRunnerNames = ({ team }) => team.legs.map(({ runnerId }) => team.membersById.get(runnerId).name);
+
+describe('My fitness', () => {
+  async function openFitness() {
+    const phone = await renderCaptainApp();
+    await press('Settings');
+    await press('My fitness');
+    return { getFitness: () => phone.stores.team.getState().me.fitness };
+  }
+
+  test('saves a typed effort and closes', async () => {
+    const { getFitness } = await openFitness();
+    await enterText('Distance', '5');
+    await enterText('Time', '2400');
+    await press('Save');
+    expect(getFitness()).toMatchObject({ distanceKm: 5, durationSec: 1440 });
+    expect(screen.queryByLabelText('Time')).toBeNull();
+  });
+
+  test('announces an impossible pace and stores nothing', async () => {
+    const { getFitness } = await openFitness();
+    await enterText('Distance', '2');
+    await enterText('Time', '400');
+    await press('Save');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Time: That pace is too fast/),
+    );
+    expect(getFitness()).toMatchObject({ distanceKm: 10, durationSec: 3000 });
+  });
+
+  test('asks before it discards typed text', async () => {
+    await openFitness();
+    await enterText('Time', '4800');
+    await press('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    await press('Discard');
+    expect(screen.queryByLabelText('Time')).toBeNull();
+  });
+
+  test('slides up, and is dismissed by a swipe down', async () => {
+    await openFitness();
+    expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props).toMatchObject({
+      stackAnimation: 'slide_from_bottom',
+      swipeDirection: 'vertical',
+    });
+  });
+});
+
+test('a leg is assigned to another runner with two taps', async () => {
+  const phone = await renderCaptainApp();
+  await press('Roster');
+  await press(/^Leg 3,/);
+  await press('Runner 2');
+  expect(listRunnerNames(phone)).toEqual(['Runner 1', 'Runner 2', 'Runner 2', 'Runner 2']);
+});
+
+test('a leg is moved down the course with its arrow', async () => {
+  const phone = await renderCaptainApp();
+  await press('Course');
+  await press(/tools/i);
+  await press('Reorder legs');
+  await press('Move leg 3 down');
+  expect(listRunnerNames(phone)).toEqual(['Runner 1', 'Runner 2', 'Runner 2', 'Runner 1']);
+});
+
+if (Platform.OS === 'android')
+  test('the navigation bar has light icons under the recorder in the light theme', async () => {
+    const getIconStyle = () => screen.UNSAFE_getAllByType('NavigationBar').at(-1).props.style;
+    await renderCaptainApp();
+    expect(getIconStyle()).toBe('dark');
+    await press(/^Record/);
+    expect(getIconStyle()).toBe('light');
+  });
