@@ -1,13 +1,19 @@
 import type { ZodType } from 'zod';
-import type { KeyValueStore } from './ports';
+import type { Host } from './ports';
 
 /** One JSON value under one key. It reads as null when it is missing, damaged or of another shape. */
-export function storedValue<T>(storage: KeyValueStore, key: string, shape: ZodType<T>) {
+export function storedValue<T>(
+  { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,
+  key: string,
+  shape: ZodType<T>,
+) {
   return {
     async read(): Promise<T | null> {
       try {
-        return shape.parse(JSON.parse((await storage.get(key)) ?? ''));
-      } catch {
+        const json = await storage.get(key);
+        return json === null ? null : shape.parse(JSON.parse(json));
+      } catch (error) {
+        diagnostics.logError('storage.readValueFailed', error, { name: key.split('/').at(-1) });
         return null;
       }
     },

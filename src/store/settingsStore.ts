@@ -36,7 +36,7 @@ export const createUserFormat = (settings: SettingsState, timeZone: string): For
 
 export function createSettingsStore(services: Services, notices: NoticeStore) {
   const { storage, foreground, diagnostics, localUnits, getSystemClockFormat } = services;
-  const stored = storedValue(storage, `${STORAGE_ROOT}settings`, schema.partial());
+  const stored = storedValue({ storage, diagnostics }, `${STORAGE_ROOT}settings`, schema.partial());
   const store = createStore<SettingsState>()((set, get) => ({
     units: localUnits,
     clockFormat: 'system',

@@ -5,6 +5,7 @@ import { type ComponentProps, type ReactNode, useEffect, useSyncExternalStore } 
 import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
+import { diagnostics } from '@/services/device/log';
 import type { Stores } from '@/store';
 import { themes, ThemeScope, useFontsSettled } from '@/theme';
 import { ConfirmProvider } from './Confirm';
@@ -41,7 +42,11 @@ export function UiProvider({ settings, children }: { settings?: Stores['settings
   }, [appearance]);
 
   // What shows behind the app as the keyboard or a screen slides: white would flash at night.
-  useEffect(() => void setBackgroundColorAsync(theme.colors.page).catch(() => {}), [theme]);
+  useEffect(() => {
+    setBackgroundColorAsync(theme.colors.page).catch((error) =>
+      diagnostics.logError('device.backgroundColorFailed', error),
+    );
+  }, [theme]);
 
   return (
     // Preloading would briefly open a keyboard at each launch on iOS, and most launches never need one.

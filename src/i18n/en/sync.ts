@@ -129,7 +129,7 @@ export const sync = {
   },
   diagnostics: {
     share: 'Share a problem report',
-    detail: 'When phones linked, synced and set alarms, and any errors. No names, fitness or keys.',
+    detail: 'A log of links, syncs, alarms and errors. It holds no names, fitness or keys.',
     fileName: 'Legwork problem report',
     failed: 'The report couldn’t be shared. Try again.',
   },

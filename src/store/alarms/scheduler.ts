@@ -46,7 +46,11 @@ export function createScheduler(
   { notifier, listScheduled }: AlarmService,
   { storage, clock, diagnostics }: Pick<Host, 'storage' | 'clock' | 'diagnostics'>,
 ) {
-  const storedLedger = storedValue(storage, LEDGER_KEY, z.array(z.tuple([z.string(), z.number()])));
+  const storedLedger = storedValue(
+    { storage, diagnostics },
+    LEDGER_KEY,
+    z.array(z.tuple([z.string(), z.number()])),
+  );
   const loadedLedger = storedLedger.read().then((entries): Ledger => new Map(entries));
   let savedJson = '';
   /** What `notifier` accepted since the app started. A force-stop clears alarms, so each start submits all again. */

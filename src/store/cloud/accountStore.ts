@@ -69,7 +69,7 @@ const buildTeamCard = ({ team, credentials, listUnsent }: Replica): TeamCard => 
 });
 
 export async function createAccountStore({ storage, diagnostics }: Host) {
-  const stored = storedValue(storage, `${STORAGE_ROOT}account`, accountSchema);
+  const stored = storedValue({ storage, diagnostics }, `${STORAGE_ROOT}account`, accountSchema);
   const account = (await stored.read()) ?? noAccount;
   return createStore<AccountState>()((set, get) => {
     const otherTeams = (teamId: string) => get().teams?.filter((card) => card.teamId !== teamId) ?? [];

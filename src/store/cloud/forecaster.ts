@@ -35,7 +35,7 @@ function listComingLegs(team: Team, now: number) {
 
 export function createForecaster({ host, status, team, getServer }: CloudContext, replica: Replica) {
   const { teamId } = replica.credentials;
-  const storedCredit = storedValue(host.storage, `${teamPrefix(teamId)}credit`, z.string().nullable());
+  const storedCredit = storedValue(host, `${teamPrefix(teamId)}credit`, z.string().nullable());
   const isStillOpen = () => team.getState().replica === replica;
   let last = { at: -Infinity, goodForMs: 0, hours: new Map<string, number>() };
 

@@ -15,7 +15,11 @@ export type StatusTracker = ReturnType<typeof createStatusTracker>;
 
 export function createStatusTracker({ host, status, clearTransientErrors }: CloudContext, replica: Replica) {
   const { storage, clock, diagnostics } = host;
-  const stored = storedValue(storage, `${teamPrefix(replica.credentials.teamId)}syncedAt`, z.number());
+  const stored = storedValue(
+    { storage, diagnostics },
+    `${teamPrefix(replica.credentials.teamId)}syncedAt`,
+    z.number(),
+  );
   const openedAt = clock.now();
   let storedMinute = 0;
   let isStopped = false;

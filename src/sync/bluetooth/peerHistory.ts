@@ -44,7 +44,7 @@ export function createPeerHistory(
   getElapsedMs: () => number,
 ) {
   const { log, credentials } = replica;
-  const stored = storedValue(host.storage, `${teamPrefix(credentials.teamId)}contacts`, storedSchema);
+  const stored = storedValue(host, `${teamPrefix(credentials.teamId)}contacts`, storedSchema);
   const listOwnUnconfirmed = () =>
     [...log.unconfirmed].filter((id) => originOf(id).device === credentials.device);
   const records = new Map<number, PeerRecord>();

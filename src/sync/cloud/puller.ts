@@ -24,7 +24,11 @@ export function createPuller(
   { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,
 ) {
   const { log, credentials } = replica;
-  const cursor = storedValue(storage, `${teamPrefix(credentials.teamId)}cursor`, cursorSchema);
+  const cursor = storedValue(
+    { storage, diagnostics },
+    `${teamPrefix(credentials.teamId)}cursor`,
+    cursorSchema,
+  );
   const listConfirmed = () => log.changes.filter(({ id }) => !log.unconfirmed.has(id));
   let position = 0;
   const cursorLoaded = cursor.read().then((stored) => void (position = stored?.position ?? 0));
