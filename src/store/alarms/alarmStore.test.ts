@@ -28,13 +28,14 @@ async function setUp({ plan, person = 7, obstacles } = {}) {
 
 test('alarms say where to be, and move with the projection and the lead time', async () => {
   const legs = Array.from({ length: 36 }, (_, index) => ({ endName: `Mill ${index + 1}` }));
-  const { alarms, phone, hear, record, settle } = await setUp({ plan: { legs } });
+  const { alarms, clock, phone, hear, record, settle } = await setUp({ plan: { legs } });
   const [first] = alarms.pending();
   expect(first.text).toContain(
     'Wake up: leave by 09:17\nExchange 6 · end of leg 6, Mill 6. Runner 6 is expected at 09:56.',
   );
 
-  await hear(record(1, RACE_START + 50 * MINUTE_MS));
+  await clock.advance(50 * MINUTE_MS);
+  await hear(record(1, clock.now()));
   await phone.stores.settings.getState().change({ wakeLeadMin: 45 });
   await settle();
   const at = Math.floor(listVanStops(phone.team, 2)[0].leaveByAt) - 45 * MINUTE_MS;
