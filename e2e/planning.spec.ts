@@ -237,8 +237,7 @@ test('planning: Race again starts a new team from a finished one', async ({ open
 
   const page = await openOnServer(openPhone, supabase, { phone: captain });
   await expect(page.getByTestId('team-time')).toBeVisible();
-  await openTab(page, 'Settings');
-  await press(page, /^Race again A new team/);
+  await press(page, 'Race again');
   await field(page, 'Team name').fill('Night Owls II');
   await press(page, /^Create$/);
   await expect(shown(page, 'Course and roster copied')).toBeVisible();
@@ -257,6 +256,7 @@ test('planning: Race again starts a new team from a finished one', async ({ open
 
   await openTab(page, 'Settings');
   await press(page, /^Switch team/);
+  await press(page.getByRole('dialog'), 'Switch team');
   await expect(page.getByRole('button', { name: /Planning.*Night Owls II/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Finished.*Night Owls/ })).toBeVisible();
 });

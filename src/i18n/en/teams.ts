@@ -49,7 +49,9 @@ export const teams = {
     title: 'Race again',
     detail: 'A new team with this course and roster',
     intro:
-      'The new team gets the course, drive times, roster and running order of {{team}}, which stays in your list. Teammates who use the app join again with a new code, and bring their own effort and phone number.',
+      'A new team gets the course, drive times and roster of {{team}}. Teammates join again with a new code, and bring their own effort and phone number.',
+    switchTitle: 'Move to the new team now?',
+    switchConfirm: 'Create and open it',
     done: 'Course and roster copied. The new invite code is on the Roster tab.',
   },
   setup: {

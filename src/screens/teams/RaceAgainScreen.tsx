@@ -1,6 +1,7 @@
 // Starts a new team from the open one's course and roster.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { buildRaceAgainPatches } from '@/domain/raceAgain';
 import { getRaceSetup, type RaceSetup } from '@/domain/raceSetup';
@@ -9,6 +10,7 @@ import { useStores } from '@/hooks/useStores';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { DAY_MS, fromWallTime, toWallTime } from '@/lib/time';
 import { RaceSetupForm } from './RaceSetupForm';
+import type { SetupValues } from './schemas';
 
 /** A whole number of weeks, so that a Friday race stays on a Friday. */
 const RACE_YEAR_MS = 364 * DAY_MS;
@@ -37,6 +39,7 @@ export function RaceAgainScreen() {
   const me = useMe();
   const account = useAccount();
   const { createTeam } = useAccountActions();
+  const confirm = useConfirm();
   const [setup] = useState(() => getNextSetup(source, stores.clock.now()));
 
   /** Runs after the new team has opened, and so after this screen has unmounted. */
@@ -44,6 +47,18 @@ export function RaceAgainScreen() {
     const { team: target, me: captain, save } = stores.team.getState();
     const patches = buildRaceAgainPatches(source, target, { sourceId: me.id, targetId: captain.id });
     if (await save(patches)) stores.notices.getState().show({ text: t('teams.again.done') });
+  }
+
+  async function create({ displayName, teamName, legCount, ...race }: SetupValues) {
+    const question = {
+      title: t('teams.again.switchTitle'),
+      text: t('settings.team.switchBody', { team: source.name }),
+      confirmLabel: t('teams.again.switchConfirm'),
+    };
+    if (stores.alarms.getState().scheduled?.length && !(await confirm(question))) return null;
+    const errorCode = await createTeam({ displayName, teamName, legCount, race });
+    if (!errorCode) await copyPlan();
+    return errorCode;
   }
 
   return (
@@ -54,11 +69,7 @@ export function RaceAgainScreen() {
       asksName={false}
       lastFilledLeg={null}
       saveLabel={t('teams.setup.save')}
-      onSave={async ({ displayName, teamName, legCount, ...race }) => {
-        const errorCode = await createTeam({ displayName, teamName, legCount, race });
-        if (!errorCode) await copyPlan();
-        return errorCode;
-      }}
+      onSave={create}
     />
   );
 }
