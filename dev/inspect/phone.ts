@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import type { Team, Van } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { projectTeam } from '@/projection';
 import { listVanStops } from '@/raceDay';
 import { createMemoryHost } from '../testing/memoryHost';
@@ -28,7 +28,7 @@ const describeLegs = (team: Team) =>
     return {
       number,
       distanceKm: incoming?.distanceKm ?? null,
-      runner: runnerOf(team, incoming)?.name ?? null,
+      runner: getLegRunner(team, incoming)?.name ?? null,
       endName: name,
       endNote: note,
       driveMin,

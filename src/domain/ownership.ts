@@ -1,7 +1,7 @@
 // Which rows belong to a member. Forms ask about the team as it stands, and the merge about its whole history.
 import { isNewRow, originOf } from '@shared/ids';
 import type { Patch, Team, Van } from './entities';
-import { personOf } from './race';
+import { findPerson } from './race';
 
 export interface Ownership {
   getDeviceOwnerId(device: number): string | undefined;
@@ -22,6 +22,6 @@ export function isOwnRow(ownership: Ownership, memberId: string, { table, id }: 
 export const getCurrentOwnership = (team: Team): Ownership => ({
   getDeviceOwnerId: (device) => team.devices.get(device)?.memberId,
   getLegRunnerIds: (legId) => team.legs.flatMap(({ id, runnerId }) => (id === legId && runnerId) || []),
-  isSamePerson: (memberId, personId) => memberId === (personOf(team, personId)?.id ?? personId),
+  isSamePerson: (memberId, personId) => memberId === (findPerson(team, personId)?.id ?? personId),
   isInVan: (memberId, van) => team.membersById.get(memberId)?.van === van,
 });

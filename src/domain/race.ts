@@ -32,8 +32,8 @@ export function getRaceStatus(team: Team, now: number): RaceStatus {
   return now >= getRaceStartAt(team) || latestRealHandoff(team) ? 'live' : 'planning';
 }
 
-export const runnerOf = (team: Team, leg: Leg | null | undefined): Member | null =>
-  leg?.runnerId ? personOf(team, leg.runnerId) : null;
+export const getLegRunner = (team: Team, leg: Leg | null | undefined): Member | null =>
+  leg?.runnerId ? findPerson(team, leg.runnerId) : null;
 
 /** The restart and hold that apply at the start of `leg`. On a skipped leg they pass to the next runner. */
 export const getLegStartTimes = (leg: Leg): Pick<Leg, 'leftAt' | 'holdEndsAt'> =>
@@ -41,10 +41,10 @@ export const getLegStartTimes = (leg: Leg): Pick<Leg, 'leftAt' | 'holdEndsAt'> =
 
 /** Who sets off on `leg`: its runner, or on a shared leg the first of the two. */
 export const getStartingRunner = (team: Team, leg: Leg | null): Member | null =>
-  (leg?.firstRunnerId && personOf(team, leg.firstRunnerId)) || runnerOf(team, leg);
+  (leg?.firstRunnerId && findPerson(team, leg.firstRunnerId)) || getLegRunner(team, leg);
 
 /** The member that an id in an old change means today: themselves, or whoever has claimed that roster entry. */
-export const personOf = (team: Team, id: string): Member | null =>
+export const findPerson = (team: Team, id: string): Member | null =>
   team.membersById.get(id) ??
   team.members.find(({ claimedEntry }) => claimedEntry?.id === id) ??
   team.formerMembersById.get(id) ??

@@ -1,6 +1,6 @@
 // An alarm's text: a title, then all that someone half asleep needs without unlocking the phone.
 import type { Team } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { i18n } from '.';
 import { exchangeText } from './exchange';
 import type { Format } from './format';
@@ -13,7 +13,7 @@ const { t } = i18n;
 type Sentences = (string | false)[];
 
 function describeArrival({ incoming, drop, expectedAt }: VanStop, team: Team, format: Format): string {
-  const runner = incoming ? runnerOf(team, incoming.leg) : drop?.start.runner;
+  const runner = incoming ? getLegRunner(team, incoming.leg) : drop?.start.runner;
   if (!runner || expectedAt === null) return '';
   const values = { runner: format.name(runner), time: format.clock(expectedAt) };
   return t(incoming ? 'race.alarm.expected' : 'race.alarm.setsOff', values);

@@ -4,7 +4,7 @@ import { isCreatedBy, SERVER_DEVICE } from '@shared/ids';
 import { failsPrecondition } from '@shared/patches';
 import type { Table } from '@shared/tables';
 import type { Patch, Team } from '@/domain/entities';
-import { ownerOfDevice, personOf } from '@/domain/race';
+import { ownerOfDevice, findPerson } from '@/domain/race';
 import { i18n } from '.';
 import { describeLegs, MAX_LISTED_COUNT, nameExchange } from './describeLegs';
 import { describeRace } from './describeRace';
@@ -16,7 +16,7 @@ function describeMember(
   team: Team,
   format: Format,
 ): string | null {
-  const name = format.name(personOf(team, set.claimedBy ?? id));
+  const name = format.name(findPerson(team, set.claimedBy ?? id));
   if (set.hasAccount) return i18n.t('log.change.joined', { name });
   if (isCreatedBy(id, change) || set.deleted === false) return i18n.t('log.change.memberAdded', { name });
   if (set.deleted)
@@ -37,7 +37,7 @@ function describeMemberFlags(
   team: Team,
   format: Format,
 ): string[] {
-  const name = format.name(personOf(team, id));
+  const name = format.name(findPerson(team, id));
   return (['isDriver', 'isPinned'] as const)
     .filter((flag) => set[flag] || (set[flag] === false && !isCreatedBy(id, change)))
     .map((flag) => i18n.t(`log.change.${flag}.${set[flag] ? 'on' : 'off'}`, { name }));
@@ -47,7 +47,7 @@ function describeVans(patches: Patch<'members'>[], team: Team, format: Format): 
   return [1, 2].flatMap((van) => {
     const moved = patches
       .filter(({ set }) => set.van === van)
-      .map(({ id }) => format.name(personOf(team, id)));
+      .map(({ id }) => format.name(findPerson(team, id)));
     if (moved.length === 0) return [];
     const names =
       moved.length > MAX_LISTED_COUNT
@@ -100,16 +100,16 @@ export function describeChange(change: Change, team: Team, format: Format): stri
     ...to('names').map(({ set }) => i18n.t('log.change.name', { name: set.name ?? '' })),
     ...to('fitness').map(({ id, set }) =>
       i18n.t(set.deleted ? 'log.change.fitnessDeleted' : 'log.change.fitness', {
-        name: format.name(personOf(team, id)),
+        name: format.name(findPerson(team, id)),
         distance: format.distance(set.distanceKm),
         time: format.duration(set.durationSec),
       }),
     ),
     ...to('contacts').map(({ id }) =>
-      i18n.t('log.change.contact', { name: format.name(personOf(team, id)) }),
+      i18n.t('log.change.contact', { name: format.name(findPerson(team, id)) }),
     ),
     ...to('preferences').map(({ id }) =>
-      i18n.t('log.change.preferences', { name: format.name(personOf(team, id)) }),
+      i18n.t('log.change.preferences', { name: format.name(findPerson(team, id)) }),
     ),
     ...describeLegs(to('legs'), change, team, format),
     ...to('handoffs').map((patch) => describeRecord(patch, team, format)),

@@ -2,7 +2,7 @@
 import { type ChangeNumber, isCreatedBy } from '@shared/ids';
 import type { Row } from '@shared/tables';
 import type { Patch, Team } from '@/domain/entities';
-import { personOf } from '@/domain/race';
+import { findPerson } from '@/domain/race';
 import { i18n } from '.';
 import type { Format } from './format';
 
@@ -70,7 +70,7 @@ function describeValues(patch: Patch<'legs'>, team: Team, format: Format): strin
   const { set } = patch;
   const legs = nameLegs([patch], team, format);
   const exchange = nameExchange(patch.id, team);
-  const formatName = (id: string) => format.name(personOf(team, id));
+  const formatName = (id: string) => format.name(findPerson(team, id));
   const formatTime = (at: number) => format.clock(at, { weekday: true });
   const isStartCleared = (set.leftAt === null || set.holdEndsAt === null) && !set.leftAt && !set.holdEndsAt;
   const sentences = [

@@ -1,6 +1,6 @@
 // Edits to the race, in plain words.
 import type { Patch, Team } from '@/domain/entities';
-import { personOf } from '@/domain/race';
+import { findPerson } from '@/domain/race';
 import { i18n } from '.';
 import { describeFields, describeVanDrives } from './describeLegs';
 import type { Format } from './format';
@@ -12,7 +12,7 @@ function describeDelay(delayedStartAt: number | null, format: Format): string {
 
 function describeRunningOrder(runnerIds: readonly string[], team: Team, format: Format): string {
   if (runnerIds.length === 0) return i18n.t('log.change.runningOrderCleared');
-  const names = format.list(runnerIds.map((id) => format.name(personOf(team, id))));
+  const names = format.list(runnerIds.map((id) => format.name(findPerson(team, id))));
   return i18n.t('log.change.runningOrder', { names });
 }
 

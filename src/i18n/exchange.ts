@@ -1,7 +1,7 @@
 // An exchange, said whole. Vans drive to the wrong one when it is only a number.
 import type { Member, Team } from '@/domain/entities';
 import { type Exchange, getExchange } from '@/domain/exchange';
-import { getStartingRunner, runnerOf } from '@/domain/race';
+import { getStartingRunner, getLegRunner } from '@/domain/race';
 import { getLegPlan } from '@/raceDay';
 import { i18n } from '.';
 
@@ -40,7 +40,7 @@ export function exchangeText(team: Team, number: number): ExchangeText {
     title: i18n.t(`race.exchange.${kind}.title`, { number }),
     place,
     runners: i18n.t(`race.exchange.runners.${getEvent(team, exchange)}`, {
-      incoming: getRunnerName(runnerOf(team, incoming)),
+      incoming: getRunnerName(getLegRunner(team, incoming)),
       outgoing: getRunnerName(getStartingRunner(team, outgoing)),
       number,
       nextLeg,

@@ -1,7 +1,7 @@
 // Short lines about legs and the people who run them.
 import { enUS } from 'date-fns/locale/en-US';
 import type { Effort, Leg, Member, Team } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { sumLoad } from '@/domain/roster/assignments';
 import { projectTeam } from '@/projection';
 import type { SlotDetails } from '@/projection/runningOrder/slots';
@@ -28,7 +28,7 @@ export const legsText = (legs: readonly Leg[], format: Format): string =>
     : i18n.t('roster.legs', { count: legs.length, numbers: legNumbersText(legs, format) });
 
 /** "24.0 km · 310 m up · 95 m down", and nothing for no legs. */
-export function terrainText(legs: readonly Leg[], format: Format): string {
+export function describeTerrain(legs: readonly Leg[], format: Format): string {
   if (legs.length === 0) return '';
   const { distanceKm, gainM, lossM } = sumLoad(legs);
   return dotted(
@@ -82,7 +82,7 @@ export const outText = ({ outFromLeg }: Member): string =>
   outFromLeg ? i18n.t('roster.outFrom', { number: outFromLeg }) : '';
 
 export const runnerText = (team: Team, leg: Leg, format: Format): string =>
-  leg.runnerId ? format.name(runnerOf(team, leg)) : i18n.t('roster.noRunner');
+  leg.runnerId ? format.name(getLegRunner(team, leg)) : i18n.t('roster.noRunner');
 
 /** "10.0 km in 48:30 · 4:51/km". */
 export const effortText = ({ distanceKm, durationSec }: Effort, format: Format): string =>

@@ -1,6 +1,6 @@
 // Sentences about a van's stop and a leg's start, shared by Race home, the alarms and the van sheet.
 import type { Team } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import type { LegPlan, VanStop } from '@/raceDay';
 import { i18n } from '.';
 import type { Format } from './format';
@@ -27,7 +27,7 @@ export const getLeaveByLabel = ({ drive }: VanStop): string =>
 
 /** How the leg begins, from its runner's side: "You take over from Ana". */
 export function describeTakeover(team: Team, { leg, start }: LegPlan, format: Format): string {
-  const previousRunner = runnerOf(team, start.previousLeg);
+  const previousRunner = getLegRunner(team, start.previousLeg);
   const name = previousRunner ? format.name(previousRunner) : t('race.exchange.noRunner');
   const reason = start.isContinuation ? 'continuation' : start.reason;
   return t(`race.mine.takeover.${reason}`, { name, previous: leg.number - 1 });

@@ -7,7 +7,7 @@ import {
   getStartingRunner,
   legTempC,
   realHandoff,
-  runnerOf,
+  getLegRunner,
 } from '@/domain/race';
 import { isDarkOnLeg } from './darkness';
 import { project } from './engine';
@@ -35,7 +35,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
   isDark: (legNumber, at) => isDarkOnLeg(team, legNumber, at),
   legs: team.legs.map((leg) => ({
     runnerId: leg.runnerId,
-    effort: runnerOf(team, leg)?.fitness ?? null,
+    effort: getLegRunner(team, leg)?.fitness ?? null,
     distanceKm: leg.distanceKm,
     gainM: leg.gainM,
     lossM: leg.lossM,

@@ -17,8 +17,8 @@ import {
 } from '@/domain/incidents/adjustments';
 import { buildCoverPatches, shareOut, shiftRotation } from '@/domain/incidents/runnerOut';
 import { buildStartDelayPatch } from '@/domain/incidents/times';
-import { getRaceStatus, runnerOf } from '@/domain/race';
-import { assignPatches } from '@/domain/roster/assignments';
+import { getRaceStatus, getLegRunner } from '@/domain/race';
+import { buildAssignPatches } from '@/domain/roster/assignments';
 import { createFormat } from '@/i18n/format';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
@@ -112,7 +112,7 @@ function expectVansInTime(team) {
 }
 
 function coverRunner(team, leg, cover) {
-  const out = runnerOf(team, leg);
+  const out = getLegRunner(team, leg);
   return out
     ? buildCoverPatches(out, cover(team, out, leg.number), { leg, distanceKm: leg.distanceKm / 2 })
     : [];
@@ -129,7 +129,7 @@ describe('on random plans, incidents, taps and instants', () => {
     restart: (_, { leg, at }) => buildLegStartPatches(leg, { leftAt: at }),
     skip: (_, { leg }) => buildSkipPatches(leg),
     skipAndResume: (_, { leg, at }) => buildSkipPatches(leg, at),
-    clearRunner: (_, { leg }) => assignPatches(leg, null),
+    clearRunner: (_, { leg }) => buildAssignPatches(leg, null),
     swap: (_, { leg, otherLeg }) => swapPatches(leg, otherLeg),
     share: (team, { leg }) => coverRunner(team, leg, shareOut),
     shift: (team, { leg }) => coverRunner(team, leg, shiftRotation),

@@ -1,6 +1,6 @@
 import { atMinute, deriveEvenRace } from '@dev/testing/evenRace';
 import { teamAfter } from '@dev/testing/teamAfter';
-import { assignPatches } from '@/domain/roster/assignments';
+import { buildAssignPatches } from '@/domain/roster/assignments';
 import { exchangeText } from '@/i18n/exchange';
 import { MINUTE_MS } from '@/lib/time';
 import { previewTeam } from '@/sync/preview';
@@ -46,7 +46,7 @@ describe('a van’s stops', () => {
     [7, 2],
   ])('stay the same when leg %i, van %i’s, loses its runner', (legNumber, van) => {
     const team = deriveEvenRace();
-    const cleared = previewTeam(team, assignPatches(team.legs[legNumber - 1], null), atMinute(0));
+    const cleared = previewTeam(team, buildAssignPatches(team.legs[legNumber - 1], null), atMinute(0));
     expect(listNumbers(listVanStops(cleared, van))).toEqual(listNumbers(listVanStops(team, van)));
   });
 

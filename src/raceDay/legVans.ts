@@ -1,6 +1,6 @@
 // Which van is responsible for each leg.
 import type { Leg, Team, Van } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 
 function getSlotRunnerId({ race }: Team, { number }: Leg): string | undefined {
   return race.runningOrder[Math.floor((number - 1) / race.legsPerTurn) % race.runningOrder.length];
@@ -19,9 +19,9 @@ function inferUnassignedVan(team: Team, leg: Leg): Van | undefined {
     (neighbor) => !neighbor || neighbor.runnerId === getSlotRunnerId(team, neighbor),
   );
   const slotRunner = followsOrder ? team.membersById.get(getSlotRunnerId(team, leg) ?? '') : undefined;
-  return (slotRunner ?? runnerOf(team, next ?? previous))?.van;
+  return (slotRunner ?? getLegRunner(team, next ?? previous))?.van;
 }
 
 /** The van that collects the runner of `leg`. Null only while no leg has a runner. */
 export const getLegVan = (team: Team, leg: Leg): Van | null =>
-  runnerOf(team, leg)?.van ?? inferUnassignedVan(team, leg) ?? null;
+  getLegRunner(team, leg)?.van ?? inferUnassignedVan(team, leg) ?? null;

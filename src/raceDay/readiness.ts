@@ -1,7 +1,7 @@
 // What a team's plan still lacks before the start.
 import type { Leg, Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { legTempC, runnerOf } from '@/domain/race';
+import { legTempC, getLegRunner } from '@/domain/race';
 import type { Gap } from '@/projection';
 import { isDriveGuessed } from './drive';
 import { listActiveVans, listVanStops } from './itinerary';
@@ -12,7 +12,7 @@ export function getReadiness(team: Team) {
     legs.filter(isMissing).map(({ number, runnerId }) => ({ cause, legNumber: number, runnerId }));
   const noFitness = findGaps(
     'noFitness',
-    (leg) => leg.paceSecPerKm === null && runnerOf(team, leg)?.fitness === null,
+    (leg) => leg.paceSecPerKm === null && getLegRunner(team, leg)?.fitness === null,
   );
   return {
     hasCourse: legs.some(({ distanceKm }) => distanceKm !== null),

@@ -1,6 +1,6 @@
 // How the team and each runner did, against what was projected.
 import type { Leg, Member, Team } from '@/domain/entities';
-import { getRaceStartAt, runnerOf } from '@/domain/race';
+import { getRaceStartAt, getLegRunner } from '@/domain/race';
 import { getRunnerLegKm } from '@/domain/roster/assignments';
 import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
@@ -77,7 +77,7 @@ function listRunnerResults(team: Team, plans: readonly LegPlan[]): RunnerResult[
   for (const plan of plans) {
     const result = toLegResult(plan);
     const starter = plan.start.runner;
-    const finisher = runnerOf(team, plan.leg);
+    const finisher = getLegRunner(team, plan.leg);
     if (starter && starter !== finisher) {
       const part = { ...result, ...UNTIMED, isPart: true };
       const starterKm = getRunnerLegKm(plan.leg, starter.id);

@@ -1,5 +1,5 @@
 import type { Leg, Member } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { isNightLeg, type LegProjection, projectTeam } from '@/projection';
 import { perTeam } from '@/projection/perTeam';
 
@@ -19,6 +19,12 @@ export const listScheduledLegs = perTeam((team): readonly ScheduledLeg[] =>
     if (!leg) return [];
     const handoff = team.handoffs[leg.number];
     const estimatedAt = handoff?.kind === 'estimate' ? handoff.at : null;
-    return { leg, runner: runnerOf(team, leg), times, isNight: isNightLeg(team, leg.number), estimatedAt };
+    return {
+      leg,
+      runner: getLegRunner(team, leg),
+      times,
+      isNight: isNightLeg(team, leg.number),
+      estimatedAt,
+    };
   }),
 );

@@ -1,5 +1,5 @@
 import { bootPhone, createTestTeam } from '@dev/testing/testTeam';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { buildRotationPatches, getRotation } from '@/domain/roster/rotation';
 import { readRunnerList } from '@/domain/runnerList';
 import { projectTeam } from '@/projection';
@@ -23,7 +23,7 @@ async function undo({ stores, save }) {
 
 async function rotate(phone) {
   await phone.save(buildRotationPatches(phone.team, getRotation(phone.team)));
-  return phone.team.legs.map((leg) => runnerOf(phone.team, leg).name);
+  return phone.team.legs.map((leg) => getLegRunner(phone.team, leg).name);
 }
 
 test('the rotation follows the pasted order, with the captain in her place in it', async () => {
@@ -34,7 +34,7 @@ test('the rotation follows the pasted order, with the captain in her place in it
   expect(
     phone.team.legs
       .slice(0, 12)
-      .map((leg) => runnerOf(phone.team, leg).van)
+      .map((leg) => getLegRunner(phone.team, leg).van)
       .join(''),
   ).toBe('111111222222');
   expect(projectTeam(phone.team).gaps).toEqual([]);
@@ -55,6 +55,13 @@ test('a captain who is not on the list gets no legs', async () => {
     twelve.filter((name) => name !== 'Jo'),
   );
   expect(await rotate(phone)).not.toContain('Jo');
+});
+
+test('pasting a few late efforts leaves the order alone', async () => {
+  const phone = await captainAlone();
+  await paste(phone, twelve);
+  await paste(phone, ['Cy', 'Ana']);
+  expect((await rotate(phone)).slice(0, 12)).toEqual(twelve);
 });
 
 test('drivers get no legs', async () => {

@@ -1,5 +1,5 @@
 // Puts a list of people on the roster as one action.
-import { buildRosterPatches, type PersonInput } from '@/domain/roster/members';
+import { buildRosterPatches, type PersonInput } from '@/domain/roster/edits';
 import type { TeamStore } from './teamStore';
 
 /** Adds the new people and updates the rest. Resolves with false if the save failed. */

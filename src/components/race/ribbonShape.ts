@@ -1,6 +1,6 @@
 // Lays a race along a line from 0 to 1, by distance, and finds where on it a time falls.
 import type { Team, Van } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { nightSpans, projectTeam, type Span } from '@/projection';
 
@@ -40,7 +40,7 @@ export function ribbonShape(team: Team): RibbonShape {
       number: leg.number,
       from,
       to: km / totalKm,
-      van: runnerOf(team, leg)?.van ?? null,
+      van: getLegRunner(team, leg)?.van ?? null,
       isDone: leg.number <= projection.reached,
       startAt: times?.startAt ?? null,
       endAt: times?.actualArrivalAt ?? times?.bestArrivalAt ?? null,

@@ -1,16 +1,16 @@
 // People, legs and exchanges as the rows of a list or a picker.
 import { Avatar, type PickerOption, TextDisc } from '@/components/ui';
 import type { Leg, Member, Team } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
 import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { dotted, legsText, outText, runnerText, terrainText } from '@/i18n/roster';
+import { dotted, legsText, outText, runnerText, describeTerrain } from '@/i18n/roster';
 import { vanTone } from '@/theme';
 
-export function memberOption(
+export function getMemberOption(
   team: Team,
   member: Member,
   format: Format,
@@ -30,11 +30,11 @@ export function memberOption(
 }
 
 export function legOption(team: Team, leg: Leg, format: Format): PickerOption<string> {
-  const runner = runnerOf(team, leg);
+  const runner = getLegRunner(team, leg);
   return {
     value: leg.id,
     label: dotted(i18n.t('roster.leg', { number: leg.number }), runnerText(team, leg, format)),
-    detail: terrainText([leg], format),
+    detail: describeTerrain([leg], format),
     left: (
       <TextDisc square text={`${leg.number}`} tone={runner ? vanTone(runner.van) : 'warning'} size={40} />
     ),

@@ -3,7 +3,7 @@ import { blankLeg } from '../blanks';
 import type { Handoff, Leg, Member, Patch, Team } from '../entities';
 import { realHandoff } from '../race';
 import { canWrite } from '../roles';
-import { assignPatches } from '../roster/assignments';
+import { buildAssignPatches } from '../roster/assignments';
 
 const adjustments = [
   'skipped',
@@ -60,8 +60,8 @@ export const listAdjustments = (team: Team): { leg: Leg; kind: Adjustment }[] =>
   );
 
 export const swapPatches = (one: Leg, other: Leg): Patch[] => [
-  ...assignPatches(one, other.runnerId),
-  ...assignPatches(other, one.runnerId),
+  ...buildAssignPatches(one, other.runnerId),
+  ...buildAssignPatches(other, one.runnerId),
 ];
 
 /** A runner may set off before the last one is in, but not after their own leg's end. */

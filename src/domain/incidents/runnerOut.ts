@@ -1,6 +1,6 @@
 // Two ways to cover for a runner who cannot go on.
 import type { Leg, Member, Patch, Team } from '../entities';
-import { assignPatches, legsOf, legsToRun, totalKm } from '../roster/assignments';
+import { buildAssignPatches, legsOf, legsToRun, totalKm } from '../roster/assignments';
 
 /** Who takes each leg. */
 export type Cover = ReadonlyMap<Leg, string | null>;
@@ -72,7 +72,7 @@ const getSharedLegFields = (out: Member, { leg, distanceKm }: PartialLeg) =>
 export function buildCoverPatches(out: Member, cover: Cover, partial: PartialLeg | null): Patch[] {
   const outFromLeg = Math.min(out.outFromLeg ?? Infinity, ...[...cover.keys()].map(({ number }) => number));
   const moves = [...cover].flatMap(([leg, runnerId]) =>
-    assignPatches(leg, runnerId).map((patch) =>
+    buildAssignPatches(leg, runnerId).map((patch) =>
       leg === partial?.leg ? { ...patch, set: { ...patch.set, ...getSharedLegFields(out, partial) } } : patch,
     ),
   );

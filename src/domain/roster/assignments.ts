@@ -43,7 +43,7 @@ export const sumLoad = (legs: readonly Leg[]): Load => ({
 });
 
 /** A pace that was set for the leg belonged to its last runner, so it goes with them. */
-export function assignPatches(leg: Leg, runnerId: string | null): Patch<'legs'>[] {
+export function buildAssignPatches(leg: Leg, runnerId: string | null): Patch<'legs'>[] {
   if (leg.runnerId === runnerId) return [];
   const set = leg.paceSecPerKm === null ? { runnerId } : { runnerId, paceSecPerKm: null };
   return [{ table: 'legs', id: leg.id, set }];

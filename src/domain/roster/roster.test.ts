@@ -1,7 +1,8 @@
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
-import { runnerOf } from '../race';
-import { assignPatches, getRunnerTotalKm } from './assignments';
-import { buildMemberEditPatches, isLastCaptain } from './members';
+import { getLegRunner } from '../race';
+import { buildAssignPatches, getRunnerTotalKm } from './assignments';
+import { buildMemberEditPatches } from './edits';
+import { isLastCaptain } from './members';
 import {
   appendRunners,
   arrangeVans,
@@ -15,7 +16,7 @@ import {
 import { listVans } from './vans';
 
 const getNames = (members) => members.map((member) => member?.name.replace('Runner ', '') ?? '-').join(' ');
-const getLegRunners = (team) => getNames(team.legs.map((leg) => runnerOf(team, leg)));
+const getLegRunners = (team) => getNames(team.legs.map((leg) => getLegRunner(team, leg)));
 const getVans = (members) => members.map(({ van }) => van).join('');
 
 const saveRotation = (phone, changes) =>
@@ -24,7 +25,7 @@ const saveRotation = (phone, changes) =>
 test('the roster keeps its order while a leg changes hands', async () => {
   const phone = await createTestTeam().phone(0);
   const expected = getNames(listRosterMembers(phone.team));
-  await phone.save(assignPatches(phone.team.legs[0], phone.team.members[4].id));
+  await phone.save(buildAssignPatches(phone.team.legs[0], phone.team.members[4].id));
   expect(getNames(listRosterMembers(phone.team))).toBe(expected);
 });
 
@@ -75,7 +76,7 @@ test('a team that all joined by code is split between the vans when everyone is 
 
 test('a leg that was moved by hand is listed as reassigned', async () => {
   const phone = await createTestTeam().phone(0);
-  await phone.save(assignPatches(phone.team.legs[12], phone.team.members[4].id));
+  await phone.save(buildAssignPatches(phone.team.legs[12], phone.team.members[4].id));
   expect(listReassignedLegs(phone.team).map(({ number }) => number)).toEqual([13]);
 });
 

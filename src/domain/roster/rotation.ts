@@ -2,7 +2,7 @@
 import { ONLY_ROW } from '@shared/ids';
 import type { Leg, Member, Patch, Race, Team, Van } from '../entities';
 import { latestRealHandoff } from '../race';
-import { assignPatches, legsToRun } from './assignments';
+import { buildAssignPatches, legsToRun } from './assignments';
 import { buildVanCountPatches, getDefaultVan } from './vans';
 
 /** One position in the running order. */
@@ -59,9 +59,9 @@ export function listReassignedLegs(team: Team): Leg[] {
   );
 }
 
-export const buildAssignmentPatches = (team: Team, rotation: Rotation): Patch<'legs'>[] =>
+export const buildRotationLegPatches = (team: Team, rotation: Rotation): Patch<'legs'>[] =>
   groupLegsBySlot(team, rotation).flatMap((legs, index) =>
-    legs.flatMap((leg) => assignPatches(leg, rotation.slots[index]?.runnerId ?? null)),
+    legs.flatMap((leg) => buildAssignPatches(leg, rotation.slots[index]?.runnerId ?? null)),
   );
 
 /** Sets only what differs, so that a teammate's concurrent edit stands. */
@@ -83,7 +83,7 @@ export function buildRotationPatches(team: Team, rotation: Rotation): Patch[] {
     { table: 'race', id: ONLY_ROW, set: { runningOrder, legsPerTurn, vanCount } },
     ...buildVanCountPatches(team, vanCount).filter(({ id }) => !runningOrder.includes(id)),
     ...slots.flatMap((slot) => buildSlotMemberPatches(team, slot)),
-    ...buildAssignmentPatches(team, rotation),
+    ...buildRotationLegPatches(team, rotation),
   ];
 }
 

@@ -8,7 +8,7 @@ import { buildOutline, buildProfile } from '@/components/course/courseShape';
 import { Legend } from '@/components/pace/Legend';
 import { Card, Text } from '@/components/ui';
 import type { Team } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { hasTwoVans, listVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -40,7 +40,7 @@ export function CourseOverview() {
   if (!outline && !hasElevation) return null;
 
   const legs = team.legs.map((leg) => ({
-    tone: runnerTone(leg.skipped ? null : runnerOf(team, leg)),
+    tone: runnerTone(leg.skipped ? null : getLegRunner(team, leg)),
     isNight: isNightLeg(team, leg.number),
     isSkipped: leg.skipped,
   }));
@@ -52,7 +52,7 @@ export function CourseOverview() {
   ];
   const runnerText = position
     ? t(position.heldUntil === null ? 'course.overview.runner' : 'course.overview.heldRunner', {
-        name: runnerName(runnerOf(team, position.current.leg), format),
+        name: runnerName(getLegRunner(team, position.current.leg), format),
         number: position.current.leg.number,
       })
     : '';

@@ -6,7 +6,7 @@ import { ElevationProfile } from '@/components/course/ElevationProfile';
 import { Card, Fact, Facts, Row, Stack, Tag, Text, TimelineItem } from '@/components/ui';
 import { getPlaceValues } from '@/domain/course/edits';
 import type { Leg, Team } from '@/domain/entities';
-import { legTempC, realHandoff, runnerOf } from '@/domain/race';
+import { legTempC, realHandoff, getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
@@ -65,7 +65,7 @@ export function LegStop({ leg }: { leg: Leg }) {
   const team = useTeam();
   const canEdit = useCan('editCourse');
   const { id: legId, number, distanceKm, profile } = leg;
-  const runner = leg.skipped ? null : runnerOf(team, leg);
+  const runner = leg.skipped ? null : getLegRunner(team, leg);
   const tone = runnerTone(runner);
   const name = format.name(runner);
   const runnerText =

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Stack, Text, useAnnouncement } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { getStartingRunner, runnerOf } from '@/domain/race';
+import { getStartingRunner, getLegRunner } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
@@ -34,7 +34,10 @@ function Runners({ exchangeNumber }: { exchangeNumber: number }) {
   return (
     <Row>
       {incoming && (
-        <Runner label={t(runsOn ? 'handoff.runsOn' : 'handoff.incoming')} runner={runnerOf(team, incoming)} />
+        <Runner
+          label={t(runsOn ? 'handoff.runsOn' : 'handoff.incoming')}
+          runner={getLegRunner(team, incoming)}
+        />
       )}
       {incoming && hasNewRunner && <Icon name="arrow-right" size={24} tone="urgent" />}
       {hasNewRunner && <Runner label={t('handoff.outgoing')} runner={getStartingRunner(team, outgoing)} />}

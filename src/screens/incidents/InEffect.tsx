@@ -7,7 +7,7 @@ import { buildClearPatches, listAdjustments } from '@/domain/incidents/adjustmen
 import { buildStartDelayPatch } from '@/domain/incidents/times';
 import { getStartingRunner, realHandoff } from '@/domain/race';
 import { canWrite } from '@/domain/roles';
-import { backInPatches } from '@/domain/roster/members';
+import { buildBackInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { i18n } from '@/i18n';
@@ -54,7 +54,7 @@ const listDropoutEntries = (team: Team, format: Format): Entry[] =>
       const removal = {
         label: i18n.t('incidents.inEffect.backIn'),
         accessibilityLabel: i18n.t('incidents.RunnerOut.back', { name }),
-        patches: backInPatches(member),
+        patches: buildBackInPatches(member),
         doneText: i18n.t('incidents.inEffect.removed.out', { name }),
       };
       return { incident: 'RunnerOut', title: name, detail: outText(member), removal };

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { legOption, memberOption } from '@/components/roster/options';
+import { legOption, getMemberOption } from '@/components/roster/options';
 import { DetailScreen, ListGroup, ListRow, PickerSheet, Section, Text } from '@/components/ui';
 import { canAdjustLeg } from '@/domain/incidents/adjustments';
 import { legsLeftFor } from '@/domain/incidents/runnerOut';
-import { getRaceStatus, runnerOf } from '@/domain/race';
+import { getRaceStatus, getLegRunner } from '@/domain/race';
 import { can } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
@@ -27,7 +27,7 @@ export function IncidentsScreen() {
 
   const legs = ahead.filter((leg) => canAdjustLeg(team, me, leg, 'paceSecPerKm'));
   // Whoever is running now comes first.
-  const runners = [...new Set(legs.flatMap((leg) => runnerOf(team, leg) ?? []))];
+  const runners = [...new Set(legs.flatMap((leg) => getLegRunner(team, leg) ?? []))];
   const isMoot: Partial<Record<Incident, boolean>> = {
     RunnerOut: runners.length === 0,
     LegPace: legs.length === 0,
@@ -66,7 +66,9 @@ export function IncidentsScreen() {
       {asking === 'RunnerOut' && (
         <PickerSheet
           title={t('incidents.RunnerOut.pick')}
-          options={runners.map((runner) => memberOption(team, runner, format, legsLeftFor(team, runner.id)))}
+          options={runners.map((runner) =>
+            getMemberOption(team, runner, format, legsLeftFor(team, runner.id)),
+          )}
           onPick={(memberId) => navigation.navigate('RunnerOut', { memberId })}
           onClose={() => setAsking(null)}
         />

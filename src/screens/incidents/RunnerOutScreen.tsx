@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormMeasure } from '@/components/forms';
-import { memberOption } from '@/components/roster/options';
+import { getMemberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Field, FilterChips, PickerSheet, Segmented } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
@@ -103,7 +103,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
       {choosingFor && (
         <PickerSheet
           title={t('roster.assign.title', { number: choosingFor.number })}
-          options={others.map((member) => memberOption(team, member, format))}
+          options={others.map((member) => getMemberOption(team, member, format))}
           value={cover.get(choosingFor) ?? ''}
           onPick={(id) => setChosen({ ...chosen, [choosingFor.id]: id })}
           onClose={() => setChoosingFor(undefined)}

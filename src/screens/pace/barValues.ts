@@ -6,7 +6,7 @@ import { dotted } from '@/i18n/roster';
 import { fromMetric, type Units } from '@/lib/units';
 import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Group } from './columns';
-import { runnerTone, terrainText } from './legLook';
+import { runnerTone, describeTerrain } from './legLook';
 
 export function buildBar({ leg, runner, times, isNight }: ScheduledLeg, group: Group, units: Units): Bar {
   const bar = { number: leg.number, tone: runnerTone(runner), isNight };
@@ -25,7 +25,7 @@ export function buildBar({ leg, runner, times, isNight }: ScheduledLeg, group: G
 }
 
 export function describeBar({ leg, times }: ScheduledLeg, group: Group, format: Format): string {
-  if (leg.skipped || group === 'terrain') return terrainText(leg, format);
+  if (leg.skipped || group === 'terrain') return describeTerrain(leg, format);
   const names = times.actualSec === null ? (['early', 'best'] as const) : (['best', 'actual'] as const);
   return dotted(
     ...names.map((name) => {

@@ -18,5 +18,5 @@ export const againstText = (sec: number, format: Format): string =>
   });
 
 /** "8.0 km · +100 −40 m". */
-export const terrainText = ({ distanceKm, gainM, lossM }: Leg, format: Format): string =>
+export const describeTerrain = ({ distanceKm, gainM, lossM }: Leg, format: Format): string =>
   `${format.distance(distanceKm)} · +${format.height(gainM, { bare: true })} −${format.height(lossM)}`;

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Action, Banner } from '@/components/ui';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
@@ -89,7 +89,7 @@ function useOverdueBanner({ now, team, vanStatus }: RaceNow): Candidate {
       action,
     };
 
-  const name = format.name(runnerOf(team, stop.incoming.leg));
+  const name = format.name(getLegRunner(team, stop.incoming.leg));
   const holdEndsAt = stop.drop?.start.holdEndsAt ?? Infinity;
   if (holdEndsAt <= now) {
     const title = t('race.banner.held', { number: number + 1, time: format.clock(holdEndsAt) });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Fact, Row, Stack, Tag, Tappable, Text } from '@/components/ui';
-import { getRaceStartAt, runnerOf } from '@/domain/race';
+import { getRaceStartAt, getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useIsPractice, useTeam } from '@/hooks/useTeam';
@@ -69,7 +69,7 @@ export function RaceHeader({ now, team, status, isRaceDay, position, vanStatus }
   const format = useFormat();
   const { timeZone } = team.race;
   const startAt = getRaceStartAt(team);
-  const runner = runnerOf(team, position?.current.leg);
+  const runner = getLegRunner(team, position?.current.leg);
   const { heldUntil = null, isStale = false } = position ?? {};
   const latestUpdateAt = isStale || vanStatus?.stop.endsRest ? (position?.latestUpdateAt ?? null) : null;
   const isPhoneElsewhere = toWallTime(now, timeZone).secondOfDay !== toWallTime(now, phoneZone()).secondOfDay;

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { memberOption } from '@/components/roster/options';
+import { getMemberOption } from '@/components/roster/options';
 import { DetailScreen, Icon, type IconName, ListGroup, ListRow, PickerSheet, Section } from '@/components/ui';
 import { getRaceStatus } from '@/domain/race';
 import { listRosterMembers } from '@/domain/roster/rotation';
@@ -138,7 +138,7 @@ export function ShareScreen() {
       <PickerSheet
         visible={isPickingRunner}
         title={t('share.runner.pick')}
-        options={runners.map((runner) => memberOption(team, runner, format))}
+        options={runners.map((runner) => getMemberOption(team, runner, format))}
         onPick={shareRunnerLegs}
         onClose={() => setIsPickingRunner(false)}
       />

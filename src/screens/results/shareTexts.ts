@@ -1,14 +1,14 @@
 // The plain texts of the Share menu. Every time in them comes from the race-day model.
 import type { Member, Team, Van } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { finishNumber, getRaceStartAt, runnerOf } from '@/domain/race';
+import { finishNumber, getRaceStartAt, getLegRunner } from '@/domain/race';
 import { getRunnerTotalKm, isUnplanned, listRunnerLegs, totalKm } from '@/domain/roster/assignments';
 import { canRun, listRosterMembers } from '@/domain/roster/rotation';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
 import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { dotted, legsText, terrainText } from '@/i18n/roster';
+import { dotted, legsText, describeTerrain } from '@/i18n/roster';
 import { describeDrive, describeTakeover, getLeaveByLabel } from '@/i18n/stops';
 import { isNightLeg } from '@/projection';
 import {
@@ -65,7 +65,7 @@ export function buildPositionText(context: TextContext, position: RacePosition):
     joinLines(
       t(`share.position.${heldUntil === null ? runningState : 'held'}`, {
         now: format.clock(now, { weekday: true }),
-        name: runnerName(runnerOf(team, current.leg), format),
+        name: runnerName(getLegRunner(team, current.leg), format),
         number: current.leg.number,
         total: team.legs.length,
         time: format.clock(heldUntil),
@@ -144,7 +144,7 @@ export function buildRunnerText(context: TextContext, runner: Member): string {
       dotted(
         t('share.runner.leg', { number: leg.number }),
         leg.name,
-        terrainText([leg], format),
+        describeTerrain([leg], format),
         isNightLeg(team, leg.number) && t('share.runner.dark'),
       ),
       t('share.runner.route', {

@@ -1,14 +1,14 @@
 // Chooses a leg's runner with one tap: the way to move a leg without dragging it.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { asRow, memberOption } from '@/components/roster/options';
+import { asRow, getMemberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, DetailScreen, ListGroup, ListRow } from '@/components/ui';
 import { listRosterMembers } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { dotted, startText, terrainText } from '@/i18n/roster';
+import { dotted, startText, describeTerrain } from '@/i18n/roster';
 import { useAssign } from './useAssign';
 
 export function AssignLegScreen({ route: { params } }: { route: { params: { legId: string } } }) {
@@ -31,14 +31,18 @@ export function AssignLegScreen({ route: { params } }: { route: { params: { legI
     <DetailScreen
       exit="close"
       title={t('roster.assign.title', { number: leg.number })}
-      subtitle={dotted(terrainText([leg], format), startText(team, leg, format))}
+      subtitle={dotted(describeTerrain([leg], format), startText(team, leg, format))}
     >
       {leg.number <= projection.reached && <Banner text={t('roster.assign.finished')} />}
       <ListGroup>
         {listRosterMembers(team)
           .filter(({ isDriver }) => !isDriver)
           .map((member) => (
-            <ListRow key={member.id} {...asRow(memberOption(team, member, format))} {...choice(member.id)} />
+            <ListRow
+              key={member.id}
+              {...asRow(getMemberOption(team, member, format))}
+              {...choice(member.id)}
+            />
           ))}
       </ListGroup>
       <ListGroup>

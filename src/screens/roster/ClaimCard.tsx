@@ -1,6 +1,6 @@
 // Offers someone who has joined the roster entry that the captain typed for them.
 import { useTranslation } from 'react-i18next';
-import { memberOption } from '@/components/roster/options';
+import { getMemberOption } from '@/components/roster/options';
 import { Banner, Button, Card, PickerSheet, Row, Stack, Text } from '@/components/ui';
 import { findMatchingEntry, listUnclaimedEntries } from '@/domain/roster/claims';
 import { useFormat } from '@/hooks/useFormat';
@@ -27,7 +27,7 @@ export function ClaimCard({ isBusy, onClaim, onFind }: Props) {
       />
     );
 
-  const { label, detail, left } = memberOption(team, entry, format);
+  const { label, detail, left } = getMemberOption(team, entry, format);
   return (
     <Card tone="primary" gap="md">
       <Row gap="md">
@@ -70,7 +70,7 @@ export function ClaimPicker(picker: { onPick(entryId: string | null): unknown; o
     <PickerSheet<string | null>
       title={t('roster.claim.pick')}
       options={[
-        ...listUnclaimedEntries(team).map((entry) => memberOption(team, entry, format)),
+        ...listUnclaimedEntries(team).map((entry) => getMemberOption(team, entry, format)),
         {
           value: null,
           icon: 'account-plus-outline',

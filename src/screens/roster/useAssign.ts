@@ -1,5 +1,5 @@
-import { assignPatches } from '@/domain/roster/assignments';
-import { backInPatches } from '@/domain/roster/members';
+import { buildAssignPatches } from '@/domain/roster/assignments';
+import { buildBackInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { i18n } from '@/i18n';
@@ -14,10 +14,10 @@ export function useAssign() {
     if (!leg) return false;
     const { number } = leg;
     const runner = team.membersById.get(runnerId ?? '');
-    const comeback = runner && number >= (runner.outFromLeg ?? 0) ? backInPatches(runner) : [];
+    const comeback = runner && number >= (runner.outFromLeg ?? 0) ? buildBackInPatches(runner) : [];
     const text = runnerId
       ? i18n.t('roster.assign.done', { number, name: format.name(runner) })
       : i18n.t('roster.assign.cleared', { number });
-    return save([...assignPatches(leg, runnerId), ...comeback], text);
+    return save([...buildAssignPatches(leg, runnerId), ...comeback], text);
   };
 }

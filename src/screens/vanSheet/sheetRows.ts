@@ -1,6 +1,6 @@
 // The van sheet's rows: the stops of an itinerary, as plain text.
 import type { Team, Van } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
 import { type ExchangeText, exchangeText } from '@/i18n/exchange';
@@ -9,7 +9,7 @@ import { describeDrive, describeStartOverride, getLeaveByLabel } from '@/i18n/st
 import { SECOND_MS } from '@/lib/time';
 import { isNightLeg } from '@/projection';
 import { getLegPlan, listVanStops, type VanStop } from '@/raceDay';
-import { runnerName, terrainText } from '../pace/legLook';
+import { runnerName, describeTerrain } from '../pace/legLook';
 
 const { t } = i18n;
 
@@ -87,9 +87,9 @@ function buildRow(team: Team, stop: VanStop, otherStop: VanStop | undefined, for
     number,
     isNight: isNightLeg(team, number),
     van: incoming && incoming.van,
-    runner: incoming ? runnerName(runnerOf(team, incoming.leg), format) : '',
+    runner: incoming ? runnerName(getLegRunner(team, incoming.leg), format) : '',
     vanName: incoming?.van && hasTwoVans(team) ? format.van(incoming.van) : '',
-    terrain: incoming ? terrainText(incoming.leg, format) : '',
+    terrain: incoming ? describeTerrain(incoming.leg, format) : '',
     exchange: exchangeText(team, number),
     coordinates: lat === null || lon === null ? '' : `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
     note,

@@ -1,5 +1,5 @@
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { findMatchingEntry } from '@/domain/roster/claims';
 import { buildRotationPatches, getRotation } from '@/domain/roster/rotation';
 import { describeChange } from '@/i18n/describeChange';
@@ -9,7 +9,7 @@ import { addRunners } from '@/store/addRunners';
 import { deriveTeam } from '.';
 
 const format = createFormat('metric', 'UTC');
-const getLegRunners = (team) => team.legs.map((leg) => leg.runnerId && format.name(runnerOf(team, leg)));
+const getLegRunners = (team) => team.legs.map((leg) => leg.runnerId && format.name(getLegRunner(team, leg)));
 
 /** Sam is captain and has typed `entries`. `joinerName` has joined, and has no legs. */
 async function createFixture(entries, joinerName = 'Joiner') {

@@ -7,7 +7,7 @@ import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables
 import { DetailScreen, useContentStyle } from '@/components/ui';
 import { lockedLegs, movePatches } from '@/domain/course/order';
 import type { Leg } from '@/domain/entities';
-import { runnerOf } from '@/domain/race';
+import { getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
@@ -46,7 +46,7 @@ function ReorderList() {
 
   function renderRow(leg: Leg) {
     const { id, number, endName } = leg;
-    const runner = runnerOf(team, leg);
+    const runner = getLegRunner(team, leg);
     return (
       <ReorderRow
         key={id}

@@ -9,7 +9,7 @@ import { canEditFitness } from '@/domain/roles';
 import { listRunnerLegs } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { describeWishes, dotted, effortText, startText, terrainText } from '@/i18n/roster';
+import { describeWishes, dotted, effortText, startText, describeTerrain } from '@/i18n/roster';
 import { isNightLeg } from '@/projection';
 import { useCanEditMember } from './useCanEditMember';
 
@@ -73,7 +73,7 @@ export function MemberDetails({ member }: { member: Member }) {
                   startText(team, leg, format),
                 )}
                 detail={dotted(
-                  terrainText([leg], format),
+                  describeTerrain([leg], format),
                   isNightLeg(team, leg.number) && t('roster.atNight'),
                 )}
                 onPress={() => navigate('LegBreakdown', { legId: leg.id })}

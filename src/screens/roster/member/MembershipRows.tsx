@@ -2,7 +2,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { memberOption } from '@/components/roster/options';
+import { getMemberOption } from '@/components/roster/options';
 import { ListGroup, ListRow, PickerSheet, useConfirm } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { legsToRun } from '@/domain/roster/assignments';
@@ -95,7 +95,7 @@ export function MembershipRows({ member }: { member: Member }) {
       <PickerSheet
         visible={isPicking}
         title={t('roster.claim.linkPick', { name })}
-        options={teammates.map((teammate) => memberOption(team, teammate, format))}
+        options={teammates.map((teammate) => getMemberOption(team, teammate, format))}
         onPick={(memberId) => link(id, memberId).then(leaveIf)}
         onClose={() => setIsPicking(false)}
       />

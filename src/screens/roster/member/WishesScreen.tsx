@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changedValues, FormMeasure, useSchemaForm } from '@/components/forms';
-import { memberOption } from '@/components/roster/options';
+import { getMemberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FormScreen, ListGroup, PickerSheet, SelectField, SwitchRow, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
@@ -95,7 +95,7 @@ function WishesForm({ member }: { member: Member }) {
         title={t('roster.wishes.rideWith')}
         options={[
           { value: null, icon: 'account-group-outline', label: t('roster.wishes.anyone') },
-          ...teammates.map((teammate) => memberOption(team, teammate, format)),
+          ...teammates.map((teammate) => getMemberOption(team, teammate, format)),
         ]}
         value={rideWithId}
         onPick={(id) => setValue('rideWithId', id, dirty)}

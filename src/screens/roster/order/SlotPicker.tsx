@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type PickerOption, PickerSheet, TextDisc } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { legsText, terrainText } from '@/i18n/roster';
+import { legsText, describeTerrain } from '@/i18n/roster';
 import type { SlotDetails } from '@/projection/runningOrder/slots';
 import { vanTone } from '@/theme';
 
@@ -27,7 +27,9 @@ export function SlotPicker({ member, slots, ...picker }: Props) {
           label: t(isInOrder ? 'roster.order.swapWith' : 'roster.order.before', {
             name: format.name(runner),
           }),
-          detail: isInOrder ? `${legsText(legs, format)}\n${terrainText(legs, format)}`.trim() : undefined,
+          detail: isInOrder
+            ? `${legsText(legs, format)}\n${describeTerrain(legs, format)}`.trim()
+            : undefined,
           left: <TextDisc text={`${index + 1}`} tone={vanTone(van)} size={40} />,
         },
   );
