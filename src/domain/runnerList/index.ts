@@ -2,7 +2,7 @@
 import { limits } from '@shared/limits';
 import { hasVisibleText } from '@shared/names';
 import type { Member, Team } from '../entities';
-import type { PersonInput } from '../roster/members';
+import type { PersonInput } from '../roster/edits';
 import { getNameKey } from '../roster/names';
 import { putsDayFirst } from './days';
 import { type EffortRejection, type ListAnswers, readEffort } from './efforts';

@@ -33,7 +33,7 @@ export function ClaimCard({ isBusy, onClaim, onFind }: Props) {
       <Row gap="md">
         {left}
         <Stack gap="none" grow>
-          <Text role="heading" aria-level={2} variant="subheading">
+          <Text role="heading" variant="subheading">
             {t('roster.claim.confirmTitle', { name: label })}
           </Text>
           <Text variant="small" tone="secondary">

@@ -22,7 +22,7 @@ export function SuggestionCard({ onSuggest, ...props }: Props & { onSuggest(goal
   const { suggestion } = props;
   return (
     <Card raised gap="md" testID="suggestion">
-      <Text role="heading" aria-level={2} variant="subheading">
+      <Text role="heading" variant="subheading">
         {t('roster.suggest.title')}
       </Text>
       <ChoiceTiles<Goal>
