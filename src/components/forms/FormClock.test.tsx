@@ -11,9 +11,6 @@ jest.mock('@/hooks/useFormat', () => ({
 
 setI18n(i18n);
 
-// The preset's TextInput mock lacks this method of the real component.
-TextInput.prototype.setSelection = jest.fn();
-
 const parseFriday = (time) => Date.parse(`2027-08-27T${time}Z`);
 
 function renderField(at) {
