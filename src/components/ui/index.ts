@@ -17,7 +17,7 @@ export { IconButton } from './IconButton';
 export { Row, Stack } from './Layout';
 export { ListGroup, ListRow, SwitchRow } from './List';
 export { Mark } from './Mark';
-export { InlineNotices, NoticeHost, useNoticeClearance } from './NoticeHost';
+export { InlineNotices, NoticeHost } from './NoticeHost';
 export { DetailScreen, HeroScreen, TabScreen } from './Screens';
 export { Section } from './Section';
 export { type PickerOption, PickerSheet } from './Sheet';

@@ -1,6 +1,6 @@
 // The line above the recorder's button, about the last press. It never blocks the next one.
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Text } from '@/components/ui';
+import { Button, Row, Text, useAnnouncement } from '@/components/ui';
 import { realHandoff } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,6 +21,7 @@ interface NoteProps {
 }
 
 export function PressNote({ text, tone, label, onPress }: NoteProps) {
+  useAnnouncement(tone === 'warning' ? text : undefined);
   return (
     <Row justify="center" role={tone === 'warning' ? 'alert' : undefined}>
       <Text variant={tone === 'warning' ? 'strong' : 'smallStrong'} tone={tone} grow={!!onPress}>

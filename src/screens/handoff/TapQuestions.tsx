@@ -1,5 +1,4 @@
-// What the recorder asks once a tap is saved. It is one dialog whose content changes, because replacing one native
-// modal with another in the same commit can leave iOS unresponsive.
+// What the recorder asks once a tap is saved: one dialog, whose content changes with the question.
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exchangeOption } from '@/components/roster/options';

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Fact, Row, Stack, Tag, Tappable, Text } from '@/components/ui';
 import { getRaceStartAt, getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
@@ -15,6 +15,7 @@ import type { RaceNow } from './useRaceNow';
 
 /** The longest name that fits beside the elapsed time at the full size. */
 const MAX_LARGE_NAME_CHARS = 12;
+const MIN_LARGE_NAME_WIDTH = 375;
 
 function TeamName() {
   const { t } = useTranslation();
@@ -48,7 +49,8 @@ function Elapsed({ startAt }: { startAt: number }) {
 }
 
 function Headline({ above, title, children }: { above: string; title: string; children?: ReactNode }) {
-  const isCramped = !!children && title.length > MAX_LARGE_NAME_CHARS;
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_NAME_WIDTH;
+  const isCramped = !!children && (isNarrow || title.length > MAX_LARGE_NAME_CHARS);
   return (
     <Row gap="md" align="flex-start">
       <Stack gap="none" grow>
