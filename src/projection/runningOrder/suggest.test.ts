@@ -103,12 +103,12 @@ test('a cap that no slot meets gets the shortest slot, and is reported', async (
     legs: [{ distanceKm: 9 }, { distanceKm: 6 }, { distanceKm: 7 }],
   }).phone(0);
   await phone.save([
-    { table: 'preferences', id: phone.team.members[0].id, set: { ...blankPreferences, maxKm: 5 } },
+    { table: 'preferences', id: phone.team.members[0].id, set: { ...blankPreferences, maxKm: 2 } },
   ]);
   const { rotation } = suggestOrder(phone.team, getRotation(phone.team), 'fair');
   expect(checkWishes(phone.team, rotation, listSlotDetails(phone.team, rotation))).toEqual([
     [],
-    [{ kind: 'maxKm', excess: expect.closeTo(0.19) }],
+    [{ kind: 'maxKm', excess: expect.closeTo(0.66) }],
     [],
   ]);
 });

@@ -12,7 +12,7 @@ type LoadWishKind = 'maxKm' | 'avoidsClimbs' | 'avoidsDescents';
 
 export interface WishResult {
   kind: LoadWishKind | 'rideWithId';
-  /** 0 if the wish is met. Otherwise the fraction by which its limit is exceeded, up to 1. */
+  /** 0 if the wish is met. Otherwise the fraction of the value that is over the limit, or 1 for the wrong van. */
   excess: number;
 }
 
@@ -30,7 +30,7 @@ export function getHeightLimits(slots: readonly Load[]): HeightLimits {
 
 const checkLimit = (kind: LoadWishKind, value: number, limit: number): WishResult => ({
   kind,
-  excess: Math.min(1, Math.max(0, value / limit - 1)),
+  excess: value > limit ? 1 - limit / value : 0,
 });
 
 export function checkLoadWishes({ preferences }: Member, load: Load, limits: HeightLimits): WishResult[] {

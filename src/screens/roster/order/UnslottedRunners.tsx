@@ -45,7 +45,7 @@ export function UnslottedRunners({ rotation, onChange, onPick }: Props) {
             key={member.id}
             title={format.name(member)}
             detail={describeCaveat(member)}
-            left={<Avatar name={member.name} tone="secondary" size={40} />}
+            left={<Avatar name={member.name} size={40} />}
             right={<Icon name="plus" size={22} tone="primary" />}
             onPress={() => onPick(member)}
           />
