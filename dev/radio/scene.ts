@@ -60,11 +60,11 @@ export function createScene({
     tap: (by: RadioPhone, exchange: number): Promise<Change> =>
       by.save(team.record(exchange, by.handset.host.clock.now())),
 
-    /** The virtual seconds until it is so. Throws at the limit, which by default is the 30 s that users are promised. */
-    async waitUntil(isDone: () => boolean, limitSec = 30): Promise<number> {
+    /** The virtual seconds until `isDone`. Throws at the timeout, which by default is the 30 s that users are promised. */
+    async waitUntil(isDone: () => boolean, timeoutSec = 30): Promise<number> {
       const from = clock.now();
-      if (!(await clock.advanceUntil(isDone, limitSec * 1000)))
-        throw new Error(`Not so after ${limitSec} s: ${isDone}`);
+      if (!(await clock.advanceUntil(isDone, timeoutSec * 1000)))
+        throw new Error(`Condition still false after ${timeoutSec} s: ${isDone}`);
       return (clock.now() - from) / 1000;
     },
   };

@@ -71,15 +71,17 @@ interface MeetOptions {
   /** Random by default. */
   pairing?: Pairing;
   lockedCount?: number;
+  isCrowded?: boolean;
 }
 
 /** Two phones with no earlier link, `tapCount` handoffs apart: from coming into range until they are synced. */
 export const createMeetTrial =
-  ({ tapCount = 6, hostile, pairing, lockedCount = 0 }: MeetOptions): Trial =>
+  ({ tapCount = 6, hostile, pairing, lockedCount = 0, isCrowded }: MeetOptions): Trial =>
   async (seed) => {
     const { scene, random, addPair, pickPairing } = createFixture(seed, { hostile });
     const phones = await addPair(random.shuffled(pairing ?? pickPairing()));
     const [ahead] = phones;
+    if (isCrowded) scene.air.setBystanderCount('van', OTHER_TEAM_COUNT * TEAM_SIZE);
     ahead.handset.moveTo('road');
     await recordTaps(scene, ahead, tapCount);
     lockPhones(random.shuffled(phones).slice(0, lockedCount));
