@@ -18,8 +18,8 @@ export function isReopened(rows: Rows, { legId, reopened, logicalTimestamp }: Re
 const isLiveRealRecord = (rows: Rows, record: RecordRow): boolean =>
   record.kind !== 'estimate' && !record.deleted && !isReopened(rows, record);
 
-/** By leg id, the logical timestamp at which each finished leg was first recorded. */
-function getFinishTimestamps(rows: Rows): Map<string | null, number> {
+/** By leg id, the logical timestamp at which each finished leg was first recorded. The start's key is null. */
+export function getFinishTimestamps(rows: Rows): Map<string | null, number> {
   const timestamps = new Map<string | null, number>();
   for (const record of rows.handoffs.values())
     if (!timestamps.has(record.legId) && isLiveRealRecord(rows, record))

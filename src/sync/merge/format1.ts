@@ -4,7 +4,7 @@ import type { Change } from '@shared/change';
 import { ONLY_ROW, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Row } from '@shared/tables';
 import { omitOverwrittenFields } from '../drafting';
-import { getOrderedLegRows } from './course';
+import { getFinishTimestamps, getOrderedLegRows } from './course';
 import { resolveRunner } from './roster';
 import { foldRows, type Rows } from './rows';
 
@@ -25,15 +25,34 @@ function migratePlaces(race: Row<'race'>, legs: LegRows): MigrationPatch[] {
   });
 }
 
-/** Format 1 stored a delayed start as a hold or a restart of the first leg that is run. */
-function migrateDelayedStart(legs: LegRows): MigrationPatch[] {
-  const [id, firstLeg] = legs.find(([, { skipped }]) => !skipped) ?? [];
+/**
+ * Format 1 stored a delayed start as a hold or a restart of the first leg that is run. A record, hold or restart before
+ * that leg would override the delay, so the leg then keeps its own hold or restart.
+ */
+function migrateDelayedStart(rows: Rows, legs: LegRows): MigrationPatch[] {
+  const firstIndex = legs.findIndex(([, { skipped }]) => !skipped);
+  const [id, firstLeg] = legs[firstIndex] ?? [];
   const delayedStartAt = firstLeg?.holdEndsAt ?? firstLeg?.leftAt ?? null;
   if (id === undefined || delayedStartAt === null) return [];
-  return [
-    { table: 'race', id: ONLY_ROW, set: { delayedStartAt } },
-    { table: 'legs', id, set: { holdEndsAt: null, leftAt: null } },
-  ];
+  const recordedLegIds = new Set(getFinishTimestamps(rows).keys());
+  const isOverridden =
+    recordedLegIds.has(null) ||
+    legs
+      .slice(0, firstIndex)
+      .some(([legId, leg]) => recordedLegIds.has(legId) || (leg.holdEndsAt ?? leg.leftAt) !== null);
+  const delayPatch: MigrationPatch = { table: 'race', id: ONLY_ROW, set: { delayedStartAt } };
+  if (isOverridden) return [delayPatch];
+  return [delayPatch, { table: 'legs', id, set: { holdEndsAt: null, leftAt: null } }];
+}
+
+/** Format 1 stored the next runner's start as a restart of the skipped leg, in the same patch as the skip. */
+function migrateSkips(changes: readonly Change[]): MigrationPatch[] {
+  const lastRestartPatches = new Map<string, Patch<'legs'>>();
+  for (const patch of changes.flatMap(({ patches }) => patches))
+    if (patch.table === 'legs' && patch.set.leftAt !== undefined) lastRestartPatches.set(patch.id, patch);
+  return [...lastRestartPatches.values()]
+    .filter(({ set }) => set.skipped)
+    .map(({ table, id, set }) => ({ table, id, set: { resumesAt: set.leftAt, leftAt: null } }));
 }
 
 /**
@@ -77,7 +96,8 @@ export function foldMigratedRows(changes: readonly Change[]): Rows {
   const legs = getOrderedLegRows(format1Rows);
   const patches = [
     ...migratePlaces(format1Rows.race, legs),
-    ...migrateDelayedStart(legs),
+    ...migrateDelayedStart(format1Rows, legs),
+    ...migrateSkips(format1Changes),
     migrateRunningOrder(format1Changes, format1Rows, legs),
   ];
   const laterFormatChanges = changes.filter(({ format }) => format > 1);
