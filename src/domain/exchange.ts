@@ -54,6 +54,16 @@ export function getExchange({ legs, race }: Team, number: number): Exchange {
 export const listExchanges = (team: Team): Exchange[] =>
   Array.from({ length: team.legs.length + 1 }, (_, number) => getExchange(team, number));
 
+export const sumDriveMin = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.driveMin, 0);
+
+/** The minutes to drive around the skipped legs between the end of `leg` and the next leg that is run. */
+export function getTransferMin(team: Team, leg: Leg): number {
+  if (leg.skipped || !team.legs[leg.number]?.skipped) return 0;
+  const { outgoing } = getExchange(team, leg.number);
+  const skippedLegs = outgoing ? team.legs.slice(leg.number, outgoing.number - 1) : [];
+  return sumDriveMin(skippedLegs);
+}
+
 /** The fields that store `values` on the leg that ends at the exchange. */
 export const toEndFields = ({ name, lat, lon, ...rest }: Partial<ExchangeValues>): Partial<Row<'legs'>> => ({
   endName: name,

@@ -1,6 +1,6 @@
 // Feeds a team to the engine.
 import type { Leg, Team } from '@/domain/entities';
-import { getExchange } from '@/domain/exchange';
+import { getExchange, getTransferMin } from '@/domain/exchange';
 import {
   getLegStartTimes,
   getRaceStartAt,
@@ -46,6 +46,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     firstPart: getFirstPart(team, leg),
     outOfForm: leg.outOfForm,
     skipped: leg.skipped,
+    transferMin: getTransferMin(team, leg),
   })),
 });
 
@@ -56,6 +57,10 @@ export function projectWithEffort(team: Team, runnerId: string, effort: RecentEf
   const input = buildRaceInput(team);
   return project({
     ...input,
-    legs: input.legs.map((leg) => (leg.runnerId === runnerId ? { ...leg, effort } : leg)),
+    legs: input.legs.map((leg) => ({
+      ...leg,
+      effort: leg.runnerId === runnerId ? effort : leg.effort,
+      firstPart: leg.firstPart?.runnerId === runnerId ? { ...leg.firstPart, effort } : leg.firstPart,
+    })),
   });
 }

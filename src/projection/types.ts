@@ -16,6 +16,8 @@ export interface LegInput extends Terrain {
   firstPart?: { runnerId: string; effort: RecentEffort | null; distanceKm: number } | null;
   outOfForm?: boolean;
   skipped?: boolean;
+  /** The drive around any skipped legs that follow. Affects only the likely arrivals. */
+  transferMin?: number;
 }
 
 export interface RaceInput {

@@ -40,8 +40,11 @@ test('the end of a skipped leg has no closing time', () => {
 });
 
 test('the drive around a skipped leg comes off the margin', () => {
-  const team = createTeam({ 2: { skipped: true, driveMin: 30 }, 3: { closesAt: into(9e4) } });
-  expect(getClosingTime(team, 3).arrivalAt).toBe(projectTeam(team).legs[2].likely.at + 30 * MINUTE_MS);
+  const [undrivenAt, drivenAt] = [0, 30].map(
+    (driveMin) =>
+      getClosingTime(createTeam({ 2: { skipped: true, driveMin }, 3: { closesAt: into(9e4) } }), 3).arrivalAt,
+  );
+  expect(drivenAt - undrivenAt).toBe(30 * MINUTE_MS);
 });
 
 describe('the tightest closing time', () => {

@@ -20,16 +20,14 @@ type ClosingOutlook =
 export type ClosingTime = ClosingOutlook & { exchangeNumber: number; closesAt: number };
 type PendingClosingTime = Extract<ClosingTime, { latestArrivalAt: number }>;
 
-function getOutlook({ times, overdueAt }: LegPlan, closesAt: number, reached: number): ClosingOutlook {
+function getOutlook({ times }: LegPlan, closesAt: number, reached: number): ClosingOutlook {
   const { number, actualArrivalAt, likely } = times;
   if (actualArrivalAt !== null)
     return { risk: actualArrivalAt <= closesAt ? 'made' : 'missed', arrivalAt: actualArrivalAt };
   if (number <= reached) return { risk: 'passed' };
-  if (!likely || overdueAt === null) return { risk: 'unknown' };
-  // `overdueAt` exceeds the likely range by the drive around any skipped legs, which delays the arrival too.
-  const arrivalAt = likely.at + (overdueAt - likely.to);
-  const risk = overdueAt <= closesAt ? 'safe' : arrivalAt <= closesAt ? 'tight' : 'late';
-  return { risk, arrivalAt, latestArrivalAt: overdueAt };
+  if (!likely) return { risk: 'unknown' };
+  const risk = likely.to <= closesAt ? 'safe' : likely.at <= closesAt ? 'tight' : 'late';
+  return { risk, arrivalAt: likely.at, latestArrivalAt: likely.to };
 }
 
 /** In course order. Nobody runs to the end of a skipped leg, so its closing time is omitted. */

@@ -1,6 +1,6 @@
 // How long a van needs to reach a stop.
-import type { Leg, Patch, Team, Van } from '@/domain/entities';
-import { buildExchangePatch, type Exchange } from '@/domain/exchange';
+import type { Patch, Team, Van } from '@/domain/entities';
+import { buildExchangePatch, type Exchange, sumDriveMin } from '@/domain/exchange';
 import { totalKm } from '@/domain/roster/assignments';
 
 const ESTIMATE_SPEED_KMH = 50;
@@ -24,8 +24,6 @@ export const isDriveGuessed = ({ source }: Drive): boolean => source === 'estima
 
 /** Whether the van comes from off the course, so that those in it may state the drive. */
 export const hasOwnDrive = (drive: Drive): boolean => drive.source === 'stated' || isDriveGuessed(drive);
-
-export const sumDriveMin = (legs: readonly Leg[]): number => legs.reduce((sum, leg) => sum + leg.driveMin, 0);
 
 /** `fromExchange` is the number of the van's previous stop, or null before its first. */
 export function getDrive(

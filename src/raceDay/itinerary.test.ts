@@ -125,6 +125,26 @@ describe('a skipped leg', () => {
     expect(findStop(deriveEvenRace({ legs }), 1, 4).drive).toEqual({ source: 'course', minutes: 40 });
   });
 
+  test('delays later likely arrivals by its drive, but not their earliest time or the best arrival', () => {
+    const [undriven, driven] = [0, 30].map(
+      (driveMin) =>
+        findStop(deriveEvenRace({ done: 2, legs: { 3: { skipped: true, driveMin } } }), 2, 6).incoming.times,
+    );
+    const { from, at, to } = undriven.likely;
+    expect(driven).toMatchObject({
+      bestArrivalAt: undriven.bestArrivalAt,
+      likely: { from, at: at + 30 * MINUTE_MS, to: to + 30 * MINUTE_MS },
+    });
+  });
+
+  test.each(['holdEndsAt', 'resumesAt'])('adds no drive to a later %s', (field) => {
+    const [undriven, driven] = [0, 30].map((driveMin) => {
+      const legs = { 3: { skipped: true, driveMin, [field]: atMinute(120) } };
+      return findStop(deriveEvenRace({ done: 2, legs }), 1, 4).incoming.times.likely;
+    });
+    expect(driven).toEqual(undriven);
+  });
+
   test('moves the start to its end, if it is the first leg', () => {
     const [stop] = listVanStops(deriveEvenRace({ legs: { 1: { skipped: true } } }), 1);
     expect(stop).toMatchObject({ reason: 'start', exchange: { number: 1 }, dueAt: atMinute(0) });

@@ -1,11 +1,10 @@
 // When, where and why each leg starts, and the window in which it should end.
 import type { Leg, Member, Team, Van } from '@/domain/entities';
-import { type Exchange, getExchange } from '@/domain/exchange';
+import { type Exchange, getExchange, getTransferMin } from '@/domain/exchange';
 import { getLegStartTimes, getStartingRunner } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { type LegProjection, projectTeam } from '@/projection';
 import { perTeam } from '@/projection/perTeam';
-import { sumDriveMin } from './drive';
 import { getLegVan } from './legVans';
 
 export interface LegStart {
@@ -38,7 +37,7 @@ export interface LegPlan {
   start: LegStart;
   /** Set if finished legs show that the runner may arrive well before the early arrival. */
   saferArrivalAt: number | null;
-  /** The end of the likely range, plus any drive around a skipped leg since the last known time. */
+  /** The end of the likely range. */
   overdueAt: number | null;
 }
 
@@ -61,11 +60,11 @@ function getStartOverrides(legs: Leg[], { startAt, earlyStartAt }: LegProjection
   };
 }
 
-/** The likely end of the drive around `skippedLegs`, which begins when the `previous` leg ends. */
-function getTransferEndAt({ times }: LegPlan, skippedLegs: Leg[], holdEndsAt: number | null): number | null {
+/** The likely end of the drive around the skipped legs that follow `leg`. */
+function getTransferEndAt(team: Team, { leg, times }: LegPlan, holdEndsAt: number | null): number | null {
   const arrivalAt = times.actualArrivalAt ?? times.likely?.at;
   if (arrivalAt === undefined) return null;
-  return Math.max(arrivalAt + sumDriveMin(skippedLegs) * MINUTE_MS, holdEndsAt ?? 0);
+  return Math.max(arrivalAt + getTransferMin(team, leg) * MINUTE_MS, holdEndsAt ?? 0);
 }
 
 function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: LegPlan | undefined): LegStart {
@@ -77,7 +76,7 @@ function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: Leg
   const hasFixedTime = !previous || restartAt !== null;
   const saferStartAt = hasFixedTime ? null : previous.saferArrivalAt;
   const transferEndAt =
-    previous && reason === 'skippedLeg' ? getTransferEndAt(previous, skippedLegs, holdEndsAt) : null;
+    previous && reason === 'skippedLeg' ? getTransferEndAt(team, previous, holdEndsAt) : null;
   return {
     exchange: getExchange(team, leg.number - 1),
     reason,
@@ -97,26 +96,17 @@ function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: Leg
 export const listLegPlans = perTeam((team): readonly LegPlan[] => {
   const { legs, reached } = projectTeam(team);
   const plans: LegPlan[] = [];
-  let transferMs = 0;
   for (const times of legs) {
     const leg = team.legs[times.number - 1];
-    const previous = plans.at(-1);
-    if (!leg) continue;
-    if (leg.skipped) {
-      if (previous) transferMs += leg.driveMin * MINUTE_MS;
-      continue;
-    }
-    const start = buildLegStart(team, leg, times, previous);
-    if (start.restartAt !== null) transferMs = 0;
+    if (!leg || leg.skipped) continue;
     plans.push({
       leg,
       times,
       van: getLegVan(team, leg),
-      start,
+      start: buildLegStart(team, leg, times, plans.at(-1)),
       saferArrivalAt: leg.number > reached ? (times.likely?.safeAt ?? null) : null,
-      overdueAt: times.likely && times.likely.to + transferMs,
+      overdueAt: times.likely && times.likely.to,
     });
-    if (times.actualArrivalAt !== null) transferMs = 0;
   }
   return plans;
 });

@@ -2,7 +2,7 @@
 // finished. docs/projection.md gives the formula and its measured accuracy.
 import { MINUTE_MS } from '@/lib/time';
 import type { LegProjection, LikelyArrival, RaceInput, Trend } from '../types';
-import { addHold, createChain, extendChain, getLatestEnd, type Quantiles } from './chain';
+import { addHold, addTransfer, createChain, extendChain, getLatestEnd, type Quantiles } from './chain';
 import { createLegDescriber } from './features';
 import { createPaceModel, getPaceRatio, observeLeg, predictLeg, type Prediction } from './paceModel';
 import { PRIORS, type Priors } from './priors';
@@ -42,7 +42,7 @@ export function estimateLikelyArrivals(
   const arrivals = legs.map((times, index) => {
     const leg = race.legs[index];
     if (!leg) return null;
-    const { runnerId, arrivedAt, leftAt = null, holdEndsAt = null } = leg;
+    const { runnerId, arrivedAt, leftAt = null, holdEndsAt = null, transferMin } = leg;
     if (leftAt !== null) chains = [createChain(leftAt)];
     if (holdEndsAt !== null) chains = addHold(chains, holdEndsAt);
 
@@ -60,6 +60,7 @@ export function estimateLikelyArrivals(
         observeLeg(model, runnerId, features, Math.log(times.actualSec / formulaSec));
     }
     if (arrivedAt !== null) chains = [createChain(arrivedAt)];
+    if (transferMin) for (const chain of chains) addTransfer(chain, transferMin * MINUTE_MS);
     return arrival;
   });
 

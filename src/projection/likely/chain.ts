@@ -20,6 +20,8 @@ export interface LegEstimate extends Pick<Prediction, 'gradient' | 'runnerVarian
 export interface Chain {
   startAt: number;
   sec: number;
+  /** Driving around skipped legs. It delays `end.at` and `end.to` only, since a waiting runner may leave at once. */
+  transferMs: number;
   /** The derivative of `sec` by each shared term. */
   gradient: Terms;
   /** The variance of `sec` that comes from runners' terms and legs' noise. */
@@ -31,6 +33,7 @@ export interface Chain {
 export const createChain = (startAt: number): Chain => ({
   startAt,
   sec: 0,
+  transferMs: 0,
   gradient: ZERO_TERMS,
   ownVariance: 0,
   secByRunner: new Map(),
@@ -60,9 +63,15 @@ export function extendChain(chain: Chain, leg: LegEstimate, { covariance, priors
   chain.end = {
     earliest: getEndAt(chain, -EARLIEST_Z_SCORE * deviation),
     from: getEndAt(chain, -RANGE_Z_SCORE * deviation),
-    at: getEndAt(chain, 0),
-    to: getEndAt(chain, RANGE_Z_SCORE * deviation),
+    at: getEndAt(chain, 0) + chain.transferMs,
+    to: getEndAt(chain, RANGE_Z_SCORE * deviation) + chain.transferMs,
   };
+}
+
+/** Appends a drive around skipped legs to `chain` in place. */
+export function addTransfer(chain: Chain, transferMs: number): void {
+  chain.transferMs += transferMs;
+  chain.end = { ...chain.end, at: chain.end.at + transferMs, to: chain.end.to + transferMs };
 }
 
 /** The quantiles of the latest of the chains' ends. `chains` must not be empty. */
