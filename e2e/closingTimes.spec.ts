@@ -15,7 +15,7 @@ test('planning: a typed closing time shows on the course and on Race home, with 
   await press(page, 'Save');
   await expect(legCard(page, 2)).toContainText('Closes Fri 07:25');
   await openTab(page, 'Race');
-  await expect(closingCards(page)).toContainText(/Finish closes.*Could be close.*with 6 min to spare/);
+  await expect(closingCards(page)).toContainText(/Finish closes.*Could be close.*with 7 min to spare/);
   await closingCards(page).click();
   await expect(page.getByTestId('latest-safe-start')).toHaveText('05:50');
   await expect(shown(page, /Ask the organiser for an earlier start/)).toBeVisible();

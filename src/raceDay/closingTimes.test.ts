@@ -47,6 +47,12 @@ test('the drive around a skipped leg comes off the margin', () => {
   expect(drivenAt - undrivenAt).toBe(30 * MINUTE_MS);
 });
 
+test('a hold that outlasts the drive around a skipped leg absorbs it', () => {
+  const holdEndsAt = into(4 * 3600);
+  const team = createTeam({ 2: { skipped: true, driveMin: 30 }, 3: { holdEndsAt, closesAt: into(9e4) } });
+  expect(getClosingTime(team, 3).arrivalAt - holdEndsAt).toBe(getLikely(1).at - into(0));
+});
+
 describe('the tightest closing time', () => {
   test('is the one most at risk, even where another has fewer minutes to spare', () => {
     const team = createTeam({

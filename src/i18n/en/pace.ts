@@ -99,7 +99,8 @@ export const pace = {
     title: 'Why this time',
     previous: 'Previous leg',
     next: 'Next leg',
-    skipped: 'Nobody runs this leg, so it adds no time. The next runner starts at exchange {{number}}.',
+    skipped:
+      'Nobody runs this leg, so it adds no running time. The next runner starts at exchange {{number}}.',
     gap: {
       noRunner: 'This leg has no runner, so there is nothing to project it from.',
       noDistance: 'This leg has no distance, so there is nothing to project.',
