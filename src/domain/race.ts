@@ -22,9 +22,12 @@ export function latestRealHandoff(team: Team): Handoff | null {
 /** The exchange that ends the race: that of the last leg which is not skipped, or 0 with no such leg. */
 export const finishNumber = (team: Team): number => team.legs.findLast((leg) => !leg.skipped)?.number ?? 0;
 
-/** When the team started or will start: a recorded start, else a delayed one, else the planned one. */
+/** The delayed start, else the planned one. */
+export const getScheduledStartAt = (race: Race): number => race.delayedStartAt ?? getPlannedStartAt(race);
+
+/** When the team started or will start: a recorded start, else the scheduled one. */
 export const getRaceStartAt = (team: Team): number =>
-  realHandoff(team, 0)?.at ?? team.race.delayedStartAt ?? getPlannedStartAt(team.race);
+  realHandoff(team, 0)?.at ?? getScheduledStartAt(team.race);
 
 export function getRaceStatus(team: Team, now: number): RaceStatus {
   const finish = finishNumber(team);

@@ -3,7 +3,7 @@ import type { Member, Team } from '@/domain/entities';
 import type { Exchange } from '@/domain/exchange';
 import { getRaceStatus, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
-import { clampFutureRecords } from './futureRecords';
+import { clampMistimedRecords } from './mistimedRecords';
 import {
   getDepartureAt,
   getRestartDepartureAt,
@@ -103,7 +103,7 @@ function planRunnerAlarms(team: Team, me: Member, wakeLeadMin: number, now: numb
 /** Soonest first, then those with no time. Empty once the race is finished. */
 export function planAlarms(recordedTeam: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
   if (!recordedTeam.membersById.has(me.id)) return [];
-  const team = clampFutureRecords(recordedTeam, now);
+  const team = clampMistimedRecords(recordedTeam, now);
   // A gap that opens in mid-race hides the times after it, and must not cancel a sleeper's wake-up too.
   const keepsUntimedWakeUps = getRaceStatus(team, now) === 'live';
   return [...planVanAlarms(team, me, wakeLeadMin, now), ...planRunnerAlarms(team, me, wakeLeadMin, now)]

@@ -3,7 +3,7 @@ import type { Leg, Member, Team, Van } from '@/domain/entities';
 import { finishNumber } from '@/domain/race';
 import { legsToRun } from '@/domain/roster/assignments';
 import { projectTeam } from '@/projection';
-import { clampFutureRecords } from './futureRecords';
+import { clampMistimedRecords } from './mistimedRecords';
 import { listActiveVans, type VanStop } from './itinerary';
 import { listRemainingStops } from './vanStatus';
 
@@ -34,8 +34,8 @@ function getArrivalAt(team: Team, exchangeNumber: number): number | null {
 }
 
 export function getEffect(recordedBefore: Team, recordedAfter: Team, now: number): Effect {
-  const before = clampFutureRecords(recordedBefore, now);
-  const after = clampFutureRecords(recordedAfter, now);
+  const before = clampMistimedRecords(recordedBefore, now);
+  const after = clampMistimedRecords(recordedAfter, now);
   const compare = <Value>(read: (team: Team) => Value) => ({ from: read(before), to: read(after) });
   const next = legsToRun(after).slice(0, -1)[0]?.number;
   return {

@@ -1,7 +1,7 @@
 // The race-day model: team → projection → leg plans and van itineraries → status at an instant.
 // The team's start and the race's status are `getRaceStartAt` and `getRaceStatus` in `@/domain/race`.
 export { buildVanDrivePatch, hasOwnDrive, isDriveGuessed } from './drive';
-export { clampFutureRecords, listFutureRecords } from './futureRecords';
+export { clampMistimedRecords, listMistimedRecords } from './mistimedRecords';
 export { getDepartureAt, listActiveVans, listVanStops, type VanStop } from './itinerary';
 export { getLegPlan, type LegPlan, listLegPlans } from './legPlans';
 export { getRacePosition, hasLegBegun, listLegsAhead, type RacePosition } from './position';

@@ -3,7 +3,7 @@ import type { Leg, Team, Van } from '@/domain/entities';
 import { getRaceStatus, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
-import { clampFutureRecords } from './futureRecords';
+import { clampMistimedRecords } from './mistimedRecords';
 import { getHeldUntil, isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
 import { listRemainingStops } from './vanStatus';
 
@@ -40,7 +40,7 @@ const listUnrecordedLegs = (team: Team): LegPlan[] =>
 /** The position as seen from `van`, whose next stop the race cannot have passed. Null unless the race is live. */
 export function getRacePosition(recordedTeam: Team, van: Van, now: number): RacePosition | null {
   if (getRaceStatus(recordedTeam, now) !== 'live') return null;
-  const team = clampFutureRecords(recordedTeam, now);
+  const team = clampMistimedRecords(recordedTeam, now);
   const unrecorded = listUnrecordedLegs(team);
   const started = unrecorded.findLast(({ times }) => times.isStartKnown && (times.startAt ?? now) <= now);
   const recorded = started ?? unrecorded[0];

@@ -2,7 +2,7 @@
 import type { Team, Van } from '@/domain/entities';
 import { finishNumber, getRaceStartAt, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
-import { clampFutureRecords } from './futureRecords';
+import { clampMistimedRecords } from './mistimedRecords';
 import type { VanStop } from './itinerary';
 import { isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
 import { listPendingStops } from './vanStatus';
@@ -23,7 +23,7 @@ const isWaitingAt = ({ incoming, drop }: VanStop, later: LegPlan, now: number): 
  * restart has two runners out, each van follows its own.
  */
 export function getRecorderTarget(recordedTeam: Team, van: Van, now: number): number {
-  const team = clampFutureRecords(recordedTeam, now);
+  const team = clampMistimedRecords(recordedTeam, now);
   const latest = latestRealHandoff(team);
   if (!latest && now < getRaceStartAt(team) + START_WINDOW_MS) return 0;
 

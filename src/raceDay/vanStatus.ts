@@ -3,7 +3,7 @@ import type { Team, Van } from '@/domain/entities';
 import { getRaceStatus, ownerOfDevice, realHandoff } from '@/domain/race';
 import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
-import { clampFutureRecords } from './futureRecords';
+import { clampMistimedRecords } from './mistimedRecords';
 import { getDepartureAt, getRestartDepartureAt, getWakeAt, listVanStops, type VanStop } from './itinerary';
 import { getHeldUntil, isLegOverdue } from './legPlans';
 
@@ -42,7 +42,7 @@ function isPending(team: Team, stop: VanStop, now: number): boolean {
 /** The stops that the van has yet to make according to the records, however overdue. */
 export function listPendingStops(recordedTeam: Team, van: Van, now: number): VanStop[] {
   if (getRaceStatus(recordedTeam, now) === 'finished') return [];
-  const team = clampFutureRecords(recordedTeam, now);
+  const team = clampMistimedRecords(recordedTeam, now);
   return listVanStops(team, van).filter((stop) => isPending(team, stop, now));
 }
 

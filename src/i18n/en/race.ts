@@ -128,6 +128,9 @@ export const race = {
     future: '{{exchange}} is recorded in the future',
     futureText:
       'Its time is {{span}} ahead of this phone, so one of the two clocks is wrong. This screen and your alarms don’t wait for it.',
+    past: '{{exchange}} is recorded far too early',
+    pastText:
+      'Its time is {{span}} ago, so a phone’s clock is probably wrong. This screen and your alarms don’t go by it.',
     fixTime: 'Fix the time',
   },
   result: {

@@ -7,8 +7,8 @@ import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { MINUTE_MS } from '@/lib/time';
-import { clampFutureRecords } from '@/raceDay';
-import { isFutureTime } from '@/raceDay/futureRecords';
+import { clampMistimedRecords } from '@/raceDay';
+import { isFutureTime } from '@/raceDay/mistimedRecords';
 import { getExpectedAt } from '@/raceDay/recordChecks';
 import { RivalTap } from './RivalTap';
 
@@ -21,7 +21,7 @@ export function ExchangeStatus({ exchangeNumber, isTarget }: { exchangeNumber: n
   const handoff = team.handoffs[exchangeNumber];
   const [firstMissing] = listMissingExchanges(team, exchangeNumber);
   const dueText = t(exchangeNumber === 0 ? 'handoff.planned' : 'handoff.expected', {
-    time: format.clock(getExpectedAt(clampFutureRecords(team, now), exchangeNumber), { weekday: true }),
+    time: format.clock(getExpectedAt(clampMistimedRecords(team, now), exchangeNumber), { weekday: true }),
   });
 
   function getNote(): string | null {

@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
-import { clampFutureRecords } from '@/raceDay';
+import { clampMistimedRecords } from '@/raceDay';
 import { buildEstimatePatches } from '@/raceDay/estimates';
 import { checkRecordTime, type RecordWarning } from '@/raceDay/recordChecks';
 import { haptics } from '@/services/device/haptics';
@@ -70,7 +70,7 @@ export function useRecorder(initialExchange: number | undefined) {
       return;
     }
     haptics.success();
-    const teamBefore = clampFutureRecords(team, at);
+    const teamBefore = clampMistimedRecords(team, at);
     setTapState({
       recordId: rowId(saved.change),
       step: getFirstStep(number),

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
 import { describeAuthor, describeChange } from '@/i18n/describeChange';
 import { MINUTE_MS } from '@/lib/time';
-import { isFutureTime } from '@/raceDay/futureRecords';
+import { isFutureTime } from '@/raceDay/mistimedRecords';
 import type { Tone } from '@/theme';
 
 const kindTones = { tap: 'primary', estimate: 'accent', correction: 'info', heard: 'info' } satisfies Record<

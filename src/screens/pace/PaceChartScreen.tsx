@@ -20,7 +20,7 @@ import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { isForecastStale } from '@/raceDay/forecast';
 import { listScheduledLegs } from '@/raceDay/schedule';
-import { clampFutureRecords, getRacePosition } from '@/raceDay';
+import { clampMistimedRecords, getRacePosition } from '@/raceDay';
 import { vanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
 import { ChartCard } from './ChartCard';
@@ -84,7 +84,7 @@ export function PaceChartScreen() {
   const me = useMe();
   const recordedTeam = useTeam();
   const now = useNow(MINUTE_MS);
-  const team = useMemo(() => clampFutureRecords(recordedTeam, now), [recordedTeam, now]);
+  const team = useMemo(() => clampMistimedRecords(recordedTeam, now), [recordedTeam, now]);
   const table = useRef<PaceTableHandle>(null);
   const { rows, chips } = useLegFilter(team);
   if (rows.length === 0) return <NoLegs />;

@@ -10,7 +10,7 @@ import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
-import { findConflictingRestart, listFutureRecords } from '@/raceDay';
+import { findConflictingRestart, listMistimedRecords } from '@/raceDay';
 import { useVanChangeBanner } from '../updates/useVanChangeBanner';
 import { useGapBanner } from './GapBanner';
 import { OrphanedRecordBanner, useOrphanedRecord } from './OrphanedRecordBanner';
@@ -26,7 +26,7 @@ export function RaceBanner(race: RaceNow) {
     useStalePracticeBanner(race),
     useRestartBanner(race),
     useOverdueBanner(race),
-    useFutureRecordBanner(race),
+    useMistimedRecordBanner(race),
     useVanChangeBanner(race.now),
     useGapBanner(),
   ];
@@ -111,18 +111,19 @@ function useOverdueBanner({ now, team, vanStatus }: RaceNow): Candidate {
   };
 }
 
-function useFutureRecordBanner({ now }: RaceNow): Candidate {
+function useMistimedRecordBanner({ now }: RaceNow): Candidate {
   const { t } = useTranslation();
   const format = useFormat();
   const recordedTeam = useTeam();
   const createAction = useFixTimeAction();
-  const record = listFutureRecords(recordedTeam, now).at(-1);
+  const record = listMistimedRecords(recordedTeam, now).at(-1);
   if (!record) return null;
+  const kind = record.at > now ? 'future' : 'past';
   return {
     tone: 'warning',
     icon: 'clock-alert-outline',
-    title: t('race.banner.future', { exchange: exchangeText(recordedTeam, record.exchangeNumber).short }),
-    text: t('race.banner.futureText', { span: format.span((record.at - now) / SECOND_MS) }),
+    title: t(`race.banner.${kind}`, { exchange: exchangeText(recordedTeam, record.exchangeNumber).short }),
+    text: t(`race.banner.${kind}Text`, { span: format.span(Math.abs(record.at - now) / SECOND_MS) }),
     action: createAction(t('race.banner.fixTime'), record.exchangeNumber),
   };
 }

@@ -6,7 +6,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import {
-  clampFutureRecords,
+  clampMistimedRecords,
   getRacePosition,
   getVanStatus,
   type LegPlan,
@@ -32,7 +32,7 @@ export function useRaceNow() {
   const me = useMe();
   const { wakeLeadMin } = useSettings();
   const now = useNow(10 * SECOND_MS);
-  const team = useMemo(() => clampFutureRecords(recordedTeam, now), [recordedTeam, now]);
+  const team = useMemo(() => clampMistimedRecords(recordedTeam, now), [recordedTeam, now]);
   const status = getRaceStatus(team, now);
   const vanStatus = getVanStatus(team, me.van, now, wakeLeadMin);
   const myLegs = listRemainingLegs(team, me, now);

@@ -12,7 +12,7 @@ import { dotted, legsText, describeTerrain } from '@/i18n/roster';
 import { describeDrive, describeTakeover, getLeaveByLabel } from '@/i18n/stops';
 import { isNightLeg } from '@/projection';
 import {
-  clampFutureRecords,
+  clampMistimedRecords,
   getDepartureAt,
   type LegPlan,
   listActiveVans,
@@ -52,7 +52,7 @@ function describeExchange(team: Team, exchangeNumber: number): string {
 export function buildPositionText(context: TextContext, position: RacePosition): string {
   const { team, now, format } = context;
   const { current, heldUntil, isStale, latestUpdateAt } = position;
-  const finish = listLegPlans(clampFutureRecords(team, now)).at(-1);
+  const finish = listLegPlans(clampMistimedRecords(team, now)).at(-1);
   const describeArrival = ({ leg, times: { likely } }: LegPlan): Line =>
     likely &&
     likely.to > now &&
@@ -119,7 +119,7 @@ function describeVan(context: TextContext, van: Van): string {
 export function buildPlanText(context: TextContext): string {
   const { team, now, format } = context;
   const startAt = getRaceStartAt(team);
-  const plans = listLegPlans(clampFutureRecords(team, now));
+  const plans = listLegPlans(clampMistimedRecords(team, now));
   const finishAt = plans.at(-1)?.times.bestArrivalAt;
   const start = t('share.plan.start', { time: format.clock(startAt), date: format.date(startAt) });
   const finish = t('share.plan.finish', {

@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { dotted } from '@/i18n/roster';
 import { isNightLeg, projectTeam } from '@/projection';
-import { clampFutureRecords, listActiveVans, listFutureRecords, listLegPlans } from '@/raceDay';
+import { clampMistimedRecords, listActiveVans, listMistimedRecords, listLegPlans } from '@/raceDay';
 import { buildSheetRows, type SheetRow } from './sheetRows';
 
 const { t } = i18n;
@@ -43,7 +43,7 @@ const listContacts = (team: Team, format: Format): VanSheet['contacts'] =>
     }));
 
 export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: Format, now: number): VanSheet {
-  const team = clampFutureRecords(recordedTeam, now);
+  const team = clampMistimedRecords(recordedTeam, now);
   const { startAt, finish } = projectTeam(team);
   const ownLegs = listLegPlans(team).flatMap(({ van, leg }) =>
     scope === 'team' || van === scope ? leg : [],
@@ -52,8 +52,8 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
   const travel = team.race.vanCount === 0 ? 'noDrive' : 'drive';
   const zone = team.race.timeZone.replace(/.*\//, '').replaceAll('_', ' ');
   const rows = buildSheetRows(team, scope === 'team' ? listActiveVans(team) : [scope], format);
-  const futureExchanges = new Set(
-    listFutureRecords(recordedTeam, now).map((record) => record.exchangeNumber),
+  const mistimedExchanges = new Set(
+    listMistimedRecords(recordedTeam, now).map((record) => record.exchangeNumber),
   );
   return {
     fileName: t('vanSheet.fileName', { team: team.name, scope: scopeName }),
@@ -74,8 +74,8 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
       },
     ],
     travel,
-    // A retimed future record is not an actual time.
-    rows: rows.map((row) => (futureExchanges.has(row.number) ? { ...row, actual: '' } : row)),
+    // A retimed record is not an actual time.
+    rows: rows.map((row) => (mistimedExchanges.has(row.number) ? { ...row, actual: '' } : row)),
     contacts: listContacts(team, format),
     key: `${t(`vanSheet.key.${travel}`, { percent: team.race.bufferPct })} ${t('vanSheet.zone', { zone })}`,
     printed: t('vanSheet.printed', { date: format.date(now), time: format.clock(now) }),

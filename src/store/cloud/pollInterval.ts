@@ -2,7 +2,7 @@
 import type { Team } from '@/domain/entities';
 import { getRaceStartAt, getRaceStatus, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { clampFutureRecords, type LegPlan, listLegPlans } from '@/raceDay';
+import { clampMistimedRecords, type LegPlan, listLegPlans } from '@/raceDay';
 
 export const MIN_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -31,7 +31,7 @@ function isArrivalDue({ times: { likely, bestSec } }: LegPlan, isNextLeg: boolea
 function getPollPhase(recordedTeam: Team, now: number): keyof typeof POLL_INTERVALS_MS {
   const raceStatus = getRaceStatus(recordedTeam, now);
   if (raceStatus === 'finished') return raceStatus;
-  const team = clampFutureRecords(recordedTeam, now);
+  const team = clampMistimedRecords(recordedTeam, now);
   const latest = latestRealHandoff(team);
   if (!latest && Math.abs(now - getRaceStartAt(team)) <= START_MARGIN_MS) return 'due';
   if (raceStatus === 'planning') return raceStatus;

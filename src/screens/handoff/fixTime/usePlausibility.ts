@@ -6,8 +6,8 @@ import { useStores } from '@/hooks/useStores';
 import { useIsPractice } from '@/hooks/useTeam';
 import { describeRecordWarning } from '@/i18n/describeRecordWarning';
 import { exchangeText } from '@/i18n/exchange';
-import { clampFutureRecords } from '@/raceDay';
-import { isFutureTime } from '@/raceDay/futureRecords';
+import { clampMistimedRecords } from '@/raceDay';
+import { isFutureTime } from '@/raceDay/mistimedRecords';
 import { checkRecordTime, getExpectedAt } from '@/raceDay/recordChecks';
 import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
 
@@ -24,7 +24,7 @@ export function usePlausibility(exchangeNumber: number) {
     const handoffs = recordedTeam.handoffs.map((handoff, number) =>
       number === exchangeNumber ? null : handoff,
     );
-    return clampFutureRecords({ ...recordedTeam, handoffs }, openedAt);
+    return clampMistimedRecords({ ...recordedTeam, handoffs }, openedAt);
   }, [recordedTeam, exchangeNumber, openedAt]);
 
   function getWarningText(at: number): string | null {

@@ -1,0 +1,49 @@
+import { atMinute, deriveEvenRace } from '@dev/testing/evenRace';
+import { MINUTE_MS } from '@/lib/time';
+import { getDepartureAt, getVanStatus, listMistimedRecords } from '.';
+
+const HALF_DAY_MIN = 12 * 60;
+
+const getVan2Status = (race, minute) => getVanStatus(deriveEvenRace(race), 2, atMinute(minute), 20);
+const listExchanges = (race, minute) =>
+  listMistimedRecords(deriveEvenRace(race), atMinute(minute)).map(({ exchangeNumber }) => exchangeNumber);
+
+test.each([
+  ['3 hours', 3 * 60],
+  ['12 hours', HALF_DAY_MIN],
+  ['a year', 365 * 24 * 60],
+])(
+  'taps from a clock that is %s slow leave the resting van’s stop and wake-up as they were',
+  (_, skewMin) => {
+    const { wakeAt } = getVan2Status({ done: 12 }, 560);
+    expect(getVan2Status({ done: 12, taps: { 13: 520 - skewMin, 14: 560 - skewMin } }, 560)).toMatchObject({
+      stop: { exchange: { number: 18 } },
+      wakeAt: expect.closeTo(wakeAt, -1),
+    });
+  },
+);
+
+test('a start that is recorded 12 hours before the scheduled one is mistimed', () => {
+  expect(listExchanges({ taps: { 0: -HALF_DAY_MIN } }, 5)).toEqual([0]);
+});
+
+test('correct taps are trusted after an earlier tap from a fast clock has ceased to be in the future', () => {
+  expect(listExchanges({ done: 2, taps: { 3: 120 + HALF_DAY_MIN, 4: 160, 16: 640 } }, 850)).toEqual([]);
+});
+
+test('a tap long before the previous exchange’s is trusted after a restart', () => {
+  const legs = { 7: { leftAt: atMinute(100) } };
+  expect(listExchanges({ done: 6, legs, taps: { 7: 140 } }, 245)).toEqual([]);
+});
+
+test('taps are trusted when the team set off three hours before its scheduled start', () => {
+  expect(listExchanges({ taps: { 1: -140 } }, 5)).toEqual([]);
+});
+
+test('a tap from a fast clock does not postpone the wake-up of a team that is ahead of its efforts', () => {
+  const taps = Object.fromEntries(Array.from({ length: 12 }, (_, index) => [index + 1, (index + 1) * 28]));
+  const [expected, actual] = [taps, { ...taps, 16: 448 + HALF_DAY_MIN }].map((each) =>
+    getDepartureAt(getVan2Status({ taps: each }, 470).stop),
+  );
+  expect(actual - expected).toBeLessThan(MINUTE_MS);
+});

@@ -1,0 +1,80 @@
+// Records whose time cannot be right, because the clock of this phone or of the recording one is wrong.
+import type { Handoff, Team } from '@/domain/entities';
+import {
+  getLegStartTimes,
+  getRaceStatus,
+  getScheduledStartAt,
+  latestRealHandoff,
+  realHandoff,
+} from '@/domain/race';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
+import { listPlanOffsets } from '@/projection/plan';
+
+/** Phones whose clocks differ by up to this are treated as agreeing. */
+const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
+/** A record that precedes the previous one by less than this only makes a van early, so it is trusted. */
+const ORDER_TOLERANCE_MS = HOUR_MS;
+/** Larger, because the scheduled start may itself be hours wrong. */
+const START_TOLERANCE_MS = 6 * HOUR_MS;
+
+export const isFutureTime = (at: number, now: number): boolean => at > now + CLOCK_SKEW_TOLERANCE_MS;
+
+/** Whether `record` is far earlier than `previous` with no restart between them, and is the further from the plan. */
+function isBackdated(team: Team, record: Handoff, previous: Handoff | undefined): boolean {
+  if (!previous || record.at >= previous.at - ORDER_TOLERANCE_MS) return false;
+  const legsBetween = team.legs.slice(previous.exchangeNumber, record.exchangeNumber);
+  if (legsBetween.some((leg) => getLegStartTimes(leg).leftAt !== null)) return false;
+  const getPlanDistanceSec = ({ exchangeNumber }: Handoff) =>
+    Math.abs(listPlanOffsets(team)[exchangeNumber - 1]?.sec ?? 0);
+  return getPlanDistanceSec(record) > getPlanDistanceSec(previous);
+}
+
+/**
+ * In course order, the real records that are timed after `now`, and those beyond the last trusted one that are timed
+ * far before it or before the start.
+ */
+export function listMistimedRecords(team: Team, now: number): Handoff[] {
+  const records = team.handoffs.flatMap((_, number) => realHandoff(team, number) ?? []);
+  const startAt = getScheduledStartAt(team.race);
+  if (now < startAt || getRaceStatus(team, now) === 'finished')
+    return records.filter(({ at }) => isFutureTime(at, now));
+
+  let lastTrusted: Handoff | undefined;
+  for (const record of records) {
+    const isInRange = record.at >= startAt - START_TOLERANCE_MS && !isFutureTime(record.at, now);
+    if (isInRange && !isBackdated(team, record, lastTrusted)) lastTrusted = record;
+  }
+  const lastTrustedNumber = lastTrusted?.exchangeNumber ?? -1;
+  return records.filter(
+    ({ at, exchangeNumber }) => isFutureTime(at, now) || exchangeNumber > lastTrustedNumber,
+  );
+}
+
+/** The soonest that `exchangeNumber` is expected to be reached. Null after a gap. */
+function getEarliestArrivalAt(team: Team, exchangeNumber: number): number | null {
+  const { startAt, legs } = projectTeam(team);
+  const times = legs[exchangeNumber - 1];
+  return times ? (times.likely?.safeAt ?? times.earlyArrivalAt) : startAt;
+}
+
+/**
+ * `team` for projecting from at `now`; the same object if it has no mistimed record. Such a record proves only that its
+ * exchange has been reached, so it is retimed to the sooner of `now` and the earliest arrival, and delays nothing.
+ */
+export function clampMistimedRecords(team: Team, now: number): Team {
+  const mistimedRecords = new Set<Handoff | null>(listMistimedRecords(team, now));
+  if (mistimedRecords.size === 0) return team;
+  const handoffs = team.handoffs.map((handoff) => (mistimedRecords.has(handoff) ? null : handoff));
+  const trustedTeam = { ...team, handoffs };
+  const latest = latestRealHandoff(team);
+  if (!latest || !mistimedRecords.has(latest)) return trustedTeam;
+
+  const { exchangeNumber } = latest;
+  const clamped = { ...latest, at: Math.min(now, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? now) };
+  return {
+    ...team,
+    handoffs: handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
+    legs: team.legs.map((leg) => (leg.number === exchangeNumber ? { ...leg, outOfForm: true } : leg)),
+  };
+}
