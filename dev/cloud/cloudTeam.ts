@@ -14,7 +14,7 @@ export interface CloudPlan {
   /** By default flat, 8 km and in rotation. */
   legs?: number | Partial<Leg>[];
   race?: Partial<Race>;
-  /** Until it is advanced, a phone syncs only when it has news or is asked to. */
+  /** Until it is advanced, a phone syncs only when it has a new change or is asked to. */
   clock?: VirtualClock;
   /** By default now, on that clock. */
   startAt?: number;

@@ -30,12 +30,12 @@ export function putRows(log: ChangeLog, rows: readonly { bytes: string }[]): voi
   }
 }
 
-type BarePhone = Awaited<ReturnType<typeof admitted>>;
+type BarePhone = Awaited<ReturnType<typeof registerPhone>>;
 
-async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Registration>) {
+async function registerPhone(account: Account, ask: (phone: NewPhone) => Promise<Registration>) {
   const { secretKey, phone } = newKey();
-  const admission = await ask(phone);
-  const { teamId, device } = admission;
+  const registration = await ask(phone);
+  const { teamId, device } = registration;
   const log = new ChangeLog();
   let position = 0;
   let seq = 0;
@@ -64,7 +64,7 @@ async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Regi
     );
   }
 
-  /** Resolves with a word for each change: its verdict, or the reason for its refusal. */
+  /** Resolves with a word for each change: its verdict, or the reason for its rejection. */
   async function push(...changes: Pick<Change, 'bytes'>[]): Promise<string[]> {
     const request = { teamId, changes: changes.map(({ bytes }) => base64.encode(bytes)) };
     const { verdicts } = await account.call('push', request);
@@ -80,7 +80,7 @@ async function admitted(account: Account, ask: (phone: NewPhone) => Promise<Regi
   }
 
   await pull();
-  return { ...admission, account, secretKey, log, pull, sign, push, save };
+  return { ...registration, account, secretKey, log, pull, sign, push, save };
 }
 
 export interface NewTeam {
@@ -91,7 +91,7 @@ export interface NewTeam {
 }
 
 export const createTeam = (account: Account, { race, ...plan }: NewTeam = {}): Promise<BarePhone> =>
-  admitted(account, (phone) =>
+  registerPhone(account, (phone) =>
     account.act('create', {
       teamName: 'Night Owls',
       displayName: 'Captain',
@@ -110,7 +110,7 @@ export const createTeam = (account: Account, { race, ...plan }: NewTeam = {}): P
   );
 
 export const joinTeam = (account: Account, code: string, displayName = 'Runner'): Promise<BarePhone> =>
-  admitted(account, (phone) => account.act('join', { code, displayName, phone }));
+  registerPhone(account, (phone) => account.act('join', { code, displayName, phone }));
 
 export const admitPhone = (account: Account, teamId: string): Promise<BarePhone> =>
-  admitted(account, (phone) => account.act('admit', { teamId, phone }));
+  registerPhone(account, (phone) => account.act('admit', { teamId, phone }));

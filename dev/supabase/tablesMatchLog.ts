@@ -107,10 +107,10 @@ export async function assertTablesMatchLog(sql: Sql, teamId: string): Promise<Te
     'The server applied a change that phones give no effect',
   );
 
-  const voided =
+  const tombstoned =
     await sql`select device, seq, void_reason from changes where team_id = ${teamId} and bytes is null`;
   assert.deepEqual(
-    new Map(voided.map((row) => [`${row.device}.${row.seq}`, row.void_reason])),
+    new Map(tombstoned.map((row) => [`${row.device}.${row.seq}`, row.void_reason])),
     log.tombstones,
   );
 

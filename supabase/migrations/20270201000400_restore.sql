@@ -83,12 +83,13 @@ language sql stable set search_path = '' as $$
   from private.master_keys
 $$;
 
--- Distinguishes a team that its last member deleted from one that a restore has removed.
-create table private.deleted_teams (id_hash text primary key);
+-- Distinguishes a team that its last member deleted from one that a restore has removed. `deleter_hash` covers the
+-- team's id and that member's account id.
+create table private.deleted_teams (id_hash text primary key, deleter_hash text not null);
 
-create function private.delete_team(team uuid) returns void
+create function private.delete_team(team uuid, account_id uuid) returns void
 language sql set search_path = '' as $$
-  insert into private.deleted_teams values (md5(team::text)) on conflict do nothing;
+  insert into private.deleted_teams values (md5(team::text), md5(concat(team, account_id))) on conflict do nothing;
   delete from public.teams where id = team;
 $$;
 
@@ -130,7 +131,7 @@ begin
     elsif not exists (select from public.devices where team_id = earlier.team_id and number <> 1)
       and not exists (select from public.changes where team_id = earlier.team_id and device <> 0)
     then
-      perform private.delete_team(earlier.team_id);
+      perform private.delete_team(earlier.team_id, account.id);
     end if;
   end loop;
 

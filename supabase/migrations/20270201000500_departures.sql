@@ -92,7 +92,7 @@ begin
   if not exists (
     select from public.memberships where team_id = team and id <> member.id and has_account and not deleted
   ) then
-    perform private.delete_team(team);
+    perform private.delete_team(team, member.user_id);
     return false;
   end if;
   perform private.issue(team, array[private.patch('members', member.id, '{"deleted": true}')]);

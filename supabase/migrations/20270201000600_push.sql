@@ -106,9 +106,11 @@ language plpgsql stable set search_path = '' as $$
 declare
   keys jsonb := (select jsonb_build_object('0', server_key) from private.ledgers where team_id = team)
     || (select coalesce(jsonb_object_agg(number, public_key), '{}') from public.devices where team_id = team);
+  deleter text := (select deleter_hash from private.deleted_teams where id_hash = md5(team::text));
 begin
-  if keys is null and exists (select from private.deleted_teams where id_hash = md5(team::text)) then
-    raise 'teamDeleted';
+  if keys is null and deleter is not null then
+    -- `teamDeleted` erases the team from a phone. Anyone else may be a member whom a restore had lost.
+    raise '%', case deleter when md5(concat(team, caller)) then 'teamDeleted' else 'teamMissing' end;
   end if;
   return jsonb_build_object(
     'keys', keys,

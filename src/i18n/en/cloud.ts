@@ -56,7 +56,7 @@ export const cloud = {
     notMember: 'You are no longer on that team.',
     teamDeleted: 'This team was deleted from the server. This phone keeps its copy until you leave the team.',
     teamMissing:
-      'The server has lost this team and can’t take it back. It is safe on this phone, and Bluetooth and texts still work.',
+      'The server no longer has this team. It is safe on this phone, and Bluetooth and texts still work.',
     notCaptain: 'Only a captain can do that.',
     wasRemoved: 'A captain removed you from that team. To come back, ask them for a new invite code.',
     wrongCode: 'No team has that code. Check it with your captain, who may have replaced it.',

@@ -42,7 +42,7 @@ export function EmailStep({ email: known, isFixed, onSent }: Props) {
   return (
     <>
       {isFixed ? (
-        <Text>{t('auth.again.sendTo', { email: known })}</Text>
+        !isAccountMissing && <Text>{t('auth.again.sendTo', { email: known })}</Text>
       ) : (
         <>
           <StepHeading title={t('auth.email.title')} body={t('auth.email.body')} />

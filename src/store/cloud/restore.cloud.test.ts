@@ -133,6 +133,15 @@ describeWithSupabase('after a restore', () => {
     expect(await captain.host.cloud.listTeams()).toMatchObject([{ teamId, teamName: 'Night Owls' }]);
   });
 
+  test('a member whom the server has lost keeps the team when its captain deletes their account', async () => {
+    const { captain, restore, joinTeam } = await createBackedUpTeam({ people: 1 });
+    const joiner = await joinTeam('Ana');
+    await restore();
+    await succeed(captain.actions.deleteAccount());
+    await signInWithNewAccount(joiner);
+    expect([joiner.team.name, joiner.status().errorCode]).toEqual(['Night Owls', 'teamMissing']);
+  });
+
   test('a confirmed correction is delivered before its author’s unsent demotion', async () => {
     const fixture = await createBackedUpTeam();
     const { captain, phones, teamId, saveAndSync, buildMemberEdit, record, clock } = fixture;

@@ -11,7 +11,7 @@ import { teamPrefix } from '../logStorage';
 import type { Replica } from '../replica';
 import type { Server } from './server';
 
-/** The page size doubles with each full page and is quartered by a failure, so that a slow link makes progress. */
+/** The page size doubles with each full page and is halved by a failure, so that a slow link makes progress. */
 const INITIAL_PAGE_SIZE = 64;
 /** The head can move during a download. A limit keeps a busy team from delaying this phone's next push. */
 const MAX_HEAD_READS = 3;
@@ -46,7 +46,7 @@ export function createPuller(
 
   async function downloadPage(head: LogHead): Promise<void> {
     const limit = pageSize;
-    pageSize = Math.ceil(limit / 4);
+    pageSize = Math.ceil(limit / 2);
     const page = await server.pull(credentials.teamId, position, limit);
     pageSize = page.length < limit ? limit : Math.min(limit * 2, MAX_PAGE_SIZE);
     const changes = await replica.receiveFromServer(page.map(({ bytes }) => base64.decode(bytes)));

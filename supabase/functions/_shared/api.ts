@@ -18,9 +18,9 @@ export const errorStatuses = {
   signedOut: 401,
   /** The database has no such membership. That does not prove a removal, since it may have been restored. */
   notMember: 403,
-  /** Its last member with an account has left. */
+  /** The caller deleted it, by leaving as its last member with an account. */
   teamDeleted: 410,
-  /** A restore has lost both the team and the key that its changes are signed with. */
+  /** Someone else deleted the team, or a restore has lost both it and its signing key. */
   teamMissing: 404,
   notCaptain: 403,
   /** A captain removed the caller, and has not replaced the code since. */

@@ -1,6 +1,6 @@
 // Ids need no randomness: a change is "device.seq", and the rows that it creates are "device.seq.index".
 
-/** The server signs as this device. Phones are admitted from 1 upwards. */
+/** The server signs as this device. A new team's phones are numbered from 1. */
 export const SERVER_DEVICE = 0;
 
 /** The id of the single row in the `team` and `race` tables. */
@@ -19,8 +19,6 @@ export const newRow = (index = 0): string => `+${index}`;
 export const isNewRow = (id: string): boolean => id.startsWith('+');
 
 export const rowId = (change: ChangeNumber, index = 0): string => `${changeId(change)}.${index}`;
-
-export const getRowIndex = (id: string): number => Number(id.split('.')[2]);
 
 export const isCreatedBy = (id: string, change: ChangeNumber): boolean =>
   id.startsWith(`${changeId(change)}.`);

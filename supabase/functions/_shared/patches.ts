@@ -61,7 +61,7 @@ export function isPlausibleEffort(distanceKm: number, durationSec: number): bool
 
 /**
  * A patch to `fitness`, `contacts` or `preferences` sets the whole row. A patch that creates a handoff sets its `legId`,
- * `at` and `kind`. In a handoff update, `at` is a precondition: the patch is ignored unless it equals the record's `at`.
+ * `at` and `kind`. Format 1 wrote `at` in a handoff update as a precondition, which must equal the record's `at`.
  */
 function hasValidFields(patch: Patch, origin: Origin): boolean {
   if (patch.table === 'fitness') {
@@ -96,7 +96,7 @@ export const isPersonalPatch = ({ table }: Patch): boolean => personalTables.inc
 export const subjectOf = (patches: readonly Patch[]): string | null =>
   patches.find(isPersonalPatch)?.id ?? null;
 
-/** Taps and their undoing: accepted from any device that was once admitted, even after its member has left. */
+/** Taps and their undoing: accepted from any device that was ever registered, even after its member has left. */
 export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] }): boolean =>
   change.patches.length > 0 &&
   change.patches.every(

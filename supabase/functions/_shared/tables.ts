@@ -158,12 +158,12 @@ export const tables = {
     id: dottedId(1),
     fields: { memberId: row, publicKey, platform: oneOf('ios', 'android', 'web'), revoked: flag },
   },
-  /** Keyed by the id of the change that is voided. */
+  /** Tombstones, keyed by the id of the change that each deletes. */
   voids: {
     id: dottedId(2),
     fields: {
       reason: oneOf('erased', 'role', 'removed', 'invalid', 'limit', 'lastCaptain'),
-      /** The voided change's own, which tells it from another that was given the same number. */
+      /** The deleted change's logical timestamp, which distinguishes it from another with the same id. */
       stamp: decimal(bounds.instant),
     },
   },
