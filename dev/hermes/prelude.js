@@ -1,6 +1,8 @@
 // What the Hermes that ships in the app has, and the older command-line VM lacks. Text is decoded as UTF-8 only.
 globalThis.console = { log: print, info: print, warn: print, error: print };
 globalThis.performance = { now: Date.now };
+// React Native defines it. The workbook library only checks that its input is not one.
+globalThis.Blob = class {};
 // The workloads run in UTC, and ask only for its offset.
 globalThis.Intl = {
   DateTimeFormat: class {

@@ -39,7 +39,7 @@ async function buildScript(): Promise<string> {
     format: 'iife',
     platform: 'neutral',
     conditions: ['react-native'],
-    mainFields: ['react-native', 'module', 'main'],
+    mainFields: ['react-native', 'browser', 'module', 'main'],
     plugins: [lowerRegExps],
   });
   const { code } = await transform(outputFiles[0]?.text ?? '', {

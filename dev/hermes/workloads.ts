@@ -2,13 +2,24 @@
 import { base64 } from '@scure/base';
 import { blankPreferences, createBlankMember } from '@/domain/blanks';
 import type { Member } from '@/domain/entities';
-import { readGpx } from '@/domain/course/gpx/readGpx';
+import { createTimeSlicedPause } from '@/domain/course/fileBytes';
+import { readCourse } from '@/domain/course/readCourse';
+import { readSource } from '@/domain/course/source';
 import { buildRecordPatch } from '@/domain/handoffs';
 import { toSlot } from '@/domain/roster/rotation';
+import { readRunnerList } from '@/domain/runnerList';
 import { projectTeam } from '@/projection';
 import { suggestOrder } from '@/projection/runningOrder/suggest';
 import { createCoreStores } from '@/store/coreStores';
 import { createPractice } from '@/store/practice';
+import {
+  buildGeoJson,
+  buildGpx,
+  buildKml,
+  buildWorkbook,
+  buildZip,
+  readCourseFiles,
+} from '../testing/courseFiles';
 import { longGpx, pickedFile } from '../testing/gpxFiles';
 import type { StoredPhone } from '../testing/storedPhone';
 import { createTimedHost } from './timedHost';
@@ -119,9 +130,44 @@ export const workloads = {
     const { measure, host } = createPhone(input);
     const file = pickedFile(longGpx(GPX_POINT_COUNT, 'watch'));
     return measure(async () => {
-      const result = await readGpx(file, { pause: host.yieldToEventLoop });
-      if ('cause' in result) throw new Error(`The GPX file was rejected: ${result.cause}`);
+      const source = await readSource([file], {
+        pause: createTimeSlicedPause(host.clock, host.yieldToEventLoop),
+      });
+      if ('cause' in source) throw new Error(`The GPX file was rejected: ${source.cause}`);
+      // The screen reads the course in the render after the one that stores the source.
+      await host.yieldToEventLoop();
+      readCourse(source, { legs: [], race: null }, {});
     });
+  },
+
+  async importFormats() {
+    const shapes: Parameters<typeof buildKml> = [
+      ['Café', 12],
+      ['Course', 0, 35],
+    ];
+    const rows = [
+      ['km', 'Route', 'Closes'],
+      [12, 'Mill → Café', { days: 0.5 }],
+      [23, 'Café → Sea', 'Sat 1am'],
+    ];
+    // fflate would inflate a sheet of this size in a worker, which Hermes lacks.
+    const workbook = buildWorkbook({ Legs: rows, Padding: ' '.repeat(600_000) });
+    const files = [
+      workbook,
+      buildZip({ 'doc.kml': buildKml(...shapes) }),
+      buildGeoJson(...shapes),
+      buildGpx(...shapes),
+    ];
+    const race = { startAt: Date.UTC(2027, 7, 27, 6), teamStartAt: null, timeZone: 'UTC' };
+    const readings = await Promise.all(
+      files.map((file) => readCourseFiles({ file }, {}, { legs: [], race })),
+    );
+    const roster = { name: '', race: { name: '' }, members: [] };
+    const { runners } = readRunnerList('Név;Tempó\nIda;5:30', roster, '2027-08-01', {
+      units: 'metric',
+      distanceKm: 10,
+    });
+    return { courses: readings.map(({ legs }) => legs), runners };
   },
 };
 

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { buildGeoJson, buildKml, buildWorkbook } from '../testing/courseFiles';
 import { gpxOf, legTrack, pointsOf, trackOf } from '../testing/gpxFiles';
 
 const folder = mkdtempSync(join(tmpdir(), 'legwork-'));
@@ -62,4 +63,29 @@ test('a table’s question or refusal is the error, in the user’s words', () =
       { error: expect.stringContaining('save the sheet as CSV UTF-8') },
     ],
   });
+});
+
+test('course reads all its files as one import', () => {
+  const files = [buildKml(['Mill', 0], ['Leg 1', 0, 8]), buildGeoJson(['Leg 2', 8, 13])];
+  expect(inspect('course', files).lines).toMatchObject([
+    { legs: [{ distanceKm: 8, exchangeName: 'Mill', startLat: 45 }, { distanceKm: 5 }] },
+  ]);
+});
+
+test('--sheet chooses a worksheet', () => {
+  const workbook = buildWorkbook({ Sprint: [['km'], [5]], Full: [['km'], [8]] });
+  expect(inspect('course', [workbook], '--sheet', 'Full').lines).toMatchObject([
+    { legs: [{ distanceKm: 8 }] },
+  ]);
+});
+
+test('runners reads a bare value as a pace over 10 km', () => {
+  expect(inspect('runners', ['Ana 5:30\nBen'], '--units', 'metric').lines).toEqual([
+    {
+      runners: [
+        { name: 'Ana', effortKm: 10, effortSec: 3300 },
+        { name: 'Ben', effortKm: null, effortSec: null },
+      ],
+    },
+  ]);
 });

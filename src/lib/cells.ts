@@ -12,12 +12,14 @@ const separatorWeights = { '\t': 8, ';': 3, '|': 3, ',': 1 };
 const SAMPLE_CHARS = 20_000;
 
 const UNSEEN = /[\0-\x08\x0e-\x1f\u200b\u200e\u200f\u2060\ufeff\ud800-\udfff]/gu;
-/** Rules drawn with dashes or equals signs hold nothing. */
-const CONTENT = /[^\s:=+_|-]/;
+/** Rules drawn with dashes or equals signs, and code fences, hold nothing. */
+const CONTENT = /[^\s:=+_|`-]/;
 /** From a line's first character that is neither a separator nor a quotation mark. */
 export const FILLED_LINE = /[^\s,;|"].*/;
 /** The apostrophe that keeps a spreadsheet from reading text as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
+
+const FULLWIDTH_NUMBER = /[０-９][０-９．，：]*/g;
 
 function separatorOf(text: string): string {
   const sample = text.slice(0, SAMPLE_CHARS).replace(/"[^"]*"/g, '');
@@ -49,7 +51,12 @@ function split(text: string, delimiter: string, firstNumber = 1): CellRow[] {
   return lines.flatMap((line, index) => (FILLED_LINE.test(line) ? split(line, delimiter, index + 1) : []));
 }
 
-export const cleanCell = (cell: string): string => cell.replace(UNSEEN, '').trim().replace(FORMULA_GUARD, '');
+export const cleanCell = (cell: string): string =>
+  cell
+    .replace(UNSEEN, '')
+    .replace(FULLWIDTH_NUMBER, (digits) => digits.normalize('NFKC'))
+    .trim()
+    .replace(FORMULA_GUARD, '');
 
 /** Cells are trimmed and empty rows are left out. Text with no separator gives one cell a row. */
 export function splitCells(text: string, knownSeparator?: string): CellRow[] {

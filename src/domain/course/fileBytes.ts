@@ -14,6 +14,22 @@ export interface ReadOptions {
   onError?(error: unknown, rejection: Rejection): void;
 }
 
+/** How long a reader may block frames and touches before it yields. */
+const TIME_SLICE_MS = 20;
+
+/** A `pause` that calls `yieldControl` the first time, and then once for each time slice. */
+export function createTimeSlicedPause(
+  clock: { uptime(): number },
+  yieldControl: (progress: number) => Promise<void>,
+) {
+  let resumedAt = -Infinity;
+  return async (progress: number): Promise<void> => {
+    if (clock.uptime() - resumedAt < TIME_SLICE_MS) return;
+    await yieldControl(progress);
+    resumedAt = clock.uptime();
+  };
+}
+
 export async function reportProgress({ pause, signal }: ReadOptions, progress: number): Promise<void> {
   await pause?.(progress);
   if (signal?.aborted) rejectInput('cancelled');

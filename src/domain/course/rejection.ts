@@ -18,6 +18,7 @@ type InputCause =
   | 'badPoint'
   | 'noLength'
   | 'noLegs'
+  | 'severalLegs'
   | 'noCourse'
   | 'noLegNumbers'
   | 'garbled';

@@ -15,6 +15,7 @@ const NAMES =
 const PEOPLE = /^(runners?|athletes?|(team ?)?members?|participants?|teammates?|nicknames?|who|first|last)$/i;
 const SURNAME = /\b(last|family|surname)/i;
 const MEASURE = /^(distance|time|pace|date)$/i;
+const BARE_VALUE = /^\d{1,3}(?:[:.,]\d+){1,2}(?: ?[ap]m)?$/i;
 const YES = /^(?:y|yes|true|x|1|✓|✔|driver)$/i;
 
 /** The first pattern that matches a heading gives its kind. */
@@ -23,7 +24,8 @@ const headingPatterns = [
   ['phone', /\b(phone|mobile?|cell|tel|telefono?|telephone|contact|whatsapp)\b/],
   ['note', /\b(notes?|comments?|remarks?)\b/],
   ['role', /\b(role|driver|driving)\b/],
-  ['other', /\b(team|legs?|start|total|birth|age)\b|(race|event) name/],
+  ['other', /^(?!.*pace).*\b(team|legs?|start|total|birth|age)\b|(race|event) name/],
+  ['speed', /\b(km ?\/ ?h|mph|kph)\b/],
   ['van', /\bvan\b/],
   ['date', /\b(date|when)\b/],
   ['pace', /\b(pace|tempo|allure|ritmo|passo)\b|\bmins? ?\//],
@@ -75,6 +77,13 @@ function createCellReader(heading: string, kind: ColumnKind): CellReader {
       return (cell) => ({ note: NO_VALUE.test(cell) ? '' : cell });
     case 'role':
       return (cell) => ({ isDriver: /^driver$/i.test(heading) ? YES.test(cell) : findClues(cell).isDriver });
+    case 'speed':
+      return (cell) => {
+        const speed = parseNumber(cell);
+        return {
+          paces: speed ? [{ value: 3600 / speed, units: /mph/i.test(heading) ? 'imperial' : 'metric' }] : [],
+        };
+      };
     case 'van':
       return (cell) => ({ van: findClues(`van ${cell.replace(/^van ?|[.,]0+$/gi, '')}`).van });
     case 'date':
@@ -82,6 +91,12 @@ function createCellReader(heading: string, kind: ColumnKind): CellReader {
     default:
       return createMeasureReader(heading, kind);
   }
+}
+
+/** A name is kept as typed, unless a missing separator has left the runner's time in its cell. */
+function readNameCell(cell = ''): Partial<Clues> {
+  const clues = findClues(cell);
+  return isTimed(clues) ? clues : { name: cell.replace(/\s+/g, ' '), isDriver: clues.isDriver };
 }
 
 export function areKnownHeadings(cells: readonly string[]): boolean {
@@ -137,8 +152,8 @@ export function createRowReader(headingCells: readonly string[]): RowReader {
 
   function readUnknownCells(cells: readonly string[]): Partial<Clues>[] {
     if (!namePattern) {
-      const [clues = {}] = readFreeRow(cells, 'onePerson');
-      return [hasTimeColumn ? { ...clues, timesSec: [], paces: [], bareDecimal: null } : clues];
+      // Beside a column of times or paces, other bare values are start times or the like.
+      return readFreeRow(hasTimeColumn ? cells.filter((cell) => !BARE_VALUE.test(cell)) : cells, 'onePerson');
     }
     // Other text in a sheet with known headings, such as an address, is not for the whole team to see.
     const timedCells = hasTimeColumn
@@ -149,7 +164,7 @@ export function createRowReader(headingCells: readonly string[]): RowReader {
 
   return (cells) =>
     joinClues([
-      ...nameIndexes.map((index) => ({ name: cells[index]?.replace(/\s+/g, ' ') })),
+      ...nameIndexes.map((index) => readNameCell(cells[index])),
       ...cellReaders.map((read) => read(cells)),
       ...readUnknownCells(cells.filter((_, index) => isUnknown(index))),
     ]);

@@ -12,6 +12,7 @@ import { isRemark, readFreeRow } from './rows';
 const MAX_CELL_CHARS = limits.noteChars;
 /** Only above the first runner. */
 const TITLE = /^[^(]*\b(team|roster|runners|relay|line-?up|order|times|20\d\d)\b/i;
+const SCIENTIFIC = /\b\d(?:\.\d+)?E[+-]\d\d\b/gi;
 const DRIVERS_HEADING = /^[\s*_#•-]*drivers\b/i;
 const SENTENCE = /[:!][\s*_]*$/;
 const LABEL = /^(totals?|average|avg|subs|substitutes|reserves|van \d+)$/i;
@@ -73,7 +74,9 @@ function isAside(clues: Clues, line: string, isFirst: boolean): boolean {
 
 /** `titles` are known not to be anyone's name. */
 export function listPeople(text: string, titles: readonly string[]): Person[] {
-  const plainText = withoutInnerCommas(joinSpelledOutTimes(text.replace(CHAT_STAMP, '')));
+  const plainText = withoutInnerCommas(
+    joinSpelledOutTimes(text.replace(CHAT_STAMP, '').replace(SCIENTIFIC, (number) => `${Number(number)}`)),
+  );
   const rows = stackVans(withVanColumn(splitCells(plainText)));
   const headingRows = findHeadingRows(rows);
   const firstHeadingIndex = rows.findIndex((row) => headingRows.includes(row));
@@ -124,5 +127,8 @@ export function listPeople(text: string, titles: readonly string[]): Person[] {
       });
     }
   }
+  // Whole numbers alone are more likely to be legs or ages than paces.
+  if (!people.some(({ clues }) => !isTimed(clues) && clues.bareDecimal?.decimals))
+    for (const { clues } of people) clues.bareDecimal = null;
   return people;
 }

@@ -5,7 +5,7 @@ import { SHORT_DATE } from './days';
 import { parseDecimalPace } from './durations';
 
 const NAME_AND_NUMBER = /^(.*[^\s:–—-])[\s:–—-]+(\d+(?:[.,]\d+)?)$/;
-export const NO_VALUE = /^(?:[-–—?]*|n\/a|none|false|unknown|tb[acd])$/i;
+export const NO_VALUE = /^(?:[-–—?]*|#?n\/a|#[a-z/0]+[!?]|none|false|unknown|tb[acd])$/i;
 const ROLE = /^((co-?)?captain|(van )?lead|runner( #?\d+)?|sub|m|f|male|female)$/i;
 
 /** A time needs a distance. With none named, a bare number is it: a cell of its own, or the end of the name. */
@@ -27,7 +27,7 @@ const isSentence = (text: string) => / [a-z]+$/.test(text);
 
 /** With `names`, bare names side by side are several people. With `unknown`, only names that each have an effort are. */
 export function readFreeRow(row: readonly string[], content: 'onePerson' | 'names' | 'unknown'): Clues[] {
-  const cells = row.filter((cell, index) => cell && (index === 0 || !NO_VALUE.test(cell)));
+  const cells = row.filter((cell) => !NO_VALUE.test(cell) && cell !== 'NaN');
   const listed = cells
     .flatMap((cell) => cell.split(/(?:^| )(?:and|&) (?!\d)/).filter(Boolean))
     .map(findClues);
@@ -55,7 +55,7 @@ export function readFreeRow(row: readonly string[], content: 'onePerson' | 'name
     .slice(first + (hasSurname ? 2 : 1))
     .filter((part) => part.name && !hasMeasures(part) && !ROLE.test(part.name) && part.name !== date)
     .map((part) => ({ note: part.name }));
-  const [bareDecimal = null, otherDecimal] = later.map(parseDecimalPace).filter((pace) => pace?.decimals);
+  const [bareDecimal = null, otherDecimal] = later.map(parseDecimalPace).filter(Boolean);
   const details = { date, bareDecimal: otherDecimal ? null : bareDecimal };
   return [withBareDistance({ ...joinClues([...parts, ...remarks, details]), name }, later)];
 }

@@ -44,6 +44,8 @@ test.each([
   'Team member,Distance (m),Time (min)\nAna Silva,10000,48.5',
   'Ana Silva 10k 48 min 30',
   'Ana Silva 10k 48m30',
+  '#\tName\tTime\n1\tAna Silva 10k 48:30',
+  '```\nAna Silva, 10k, ４８：３０\n```',
   'Ana Silva 10k in 48 minutes and 30 seconds',
   'Ana Silva, 10k, 48 minutes, 30 seconds',
   'Ana Silva 10k 48-49 min',
@@ -165,6 +167,11 @@ describe('with 10 km and metric units as the answers', () => {
     expect(readWith(`${headings}\nAna\t6:30`, { bareValues: 'paces' }).runners.map(brief)).toEqual([
       ['Ana', 10, 3900],
     ]),
+  );
+
+  test.each(['Name,Leg pace\nAna,6:00', 'Name;Tempo (km/h)\nAna;10', 'Ana\t6\nBen\t5.5'])(
+    '%j gives a pace of 6:00',
+    (text) => expect(brief(readWith(text, { bareValues: 'paces' }).runners[0])).toEqual(['Ana', 10, 3600]),
   );
 
   test('a first runner with no time yet is not taken for headings', () =>

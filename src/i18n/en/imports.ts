@@ -25,6 +25,8 @@ export const imports = {
     routeTooLong: 'This route is {{distance}} long, and a leg is at most {{longest}}.',
     cannotSplit:
       'This track is {{distance}} long, with no exchanges marked on it. Enter or import leg distances that add up to that first, and Legwork will split it to match.',
+    severalLegs:
+      'Each row of this table covers several legs. Legwork needs the distance of each leg by itself.',
     noCourse: 'This table has no distances, and the course has no legs yet. Import the legs first.',
     noLegNumbers: 'This table does not say which leg each row is for. Add a column of leg numbers.',
     unknownExchange: 'Row {{row}}: “{{value}}” is not a leg or an exchange of this course.',
@@ -128,7 +130,7 @@ export const imports = {
     chooseFiles: 'Choose files',
     field: 'Your table',
     example: 'Leg, km, Gain m, To\n1, 8.4, 120, Mill Lane\n2, 6.1, 35, The Ferry',
-    hint: 'From a PDF or a website, copy the table and paste it. One of only drives, notes or closing times updates your legs.',
+    hint: 'From a PDF or a website, copy the table and paste it. A table of only drives, notes or closing times updates your legs.',
     paste: 'Paste',
     clipboardEmpty: 'There was nothing to paste. Copy the table first, or paste it into the box.',
     pasted: 'Pasted table',
@@ -143,8 +145,8 @@ export const imports = {
     replaces_other: 'This replaces the figures of {{count}} legs. They keep their runners.',
     updates_one: 'This updates 1 leg. Its distance stays as it is.',
     updates_other: 'This updates {{count}} legs. Their distances stay as they are.',
-    missing_one: 'Nothing was found for leg {{list}}.',
-    missing_other: 'Nothing was found for legs {{list}}.',
+    missing_one: 'Leg {{list}} is not in this import.',
+    missing_other: 'Legs {{list}} are not in this import.',
     more: '{{count}} more',
     closes: 'Closes {{time}}',
     removeLeftOver_one: 'Remove leg {{from}}',

@@ -32,11 +32,12 @@ export function findWaypoint(
     if (number !== null) return number === exchangeNumber ? 0 : 2;
     return isExchangeName(name) || isLandmarkName(name) ? 1 : 3;
   }
+  // A first leg that is a loop starts at exchange 1, whose name must not become the start's.
+  const isUsable = (name: string) =>
+    !!name && !isPointOfInterest(name) && (exchangeNumber > 0 || !findExchangeNumber(name));
   return waypoints
     .map((waypoint) => ({ waypoint, offsetM: metresBetween(point, waypoint.point) }))
-    .filter(
-      ({ waypoint: { name }, offsetM }) => offsetM <= EXCHANGE_RADIUS_M && name && !isPointOfInterest(name),
-    )
+    .filter(({ waypoint: { name }, offsetM }) => offsetM <= EXCHANGE_RADIUS_M && isUsable(name))
     .sort((a, b) => getRank(a.waypoint.name) - getRank(b.waypoint.name) || a.offsetM - b.offsetM)[0]
     ?.waypoint;
 }

@@ -207,6 +207,15 @@ describe('a track for each leg in one file', () => {
     expect(listOpenTopics(await readShapes(shapes))).toEqual(['order']),
   );
 
+  test('does not name the start after a later exchange at the same place', async () => {
+    const { legs } = await readShapes([
+      ['Exchange 2', 0],
+      ['Leg 1', 0, 5],
+      ['Leg 2', 5, 0],
+    ]);
+    expect([0, 2].map((number) => getImportedPlace(legs, number).name)).toEqual([undefined, 'Exchange 2']);
+  });
+
   test('turns round a leg that was drawn backwards', async () => {
     const { legs } = await readShapes([
       ['Leg 1', 0, 12],

@@ -35,13 +35,13 @@ export const getStatedUnit = ({ heading, group, samples }: SheetColumn): Unit | 
   samples.map((cell) => (parseHills(cell)?.[0] ?? parseQuantity(cell))?.unit).find(Boolean) ??
   findUnit(group);
 
+const growsLikeTotal = (values: number[]) =>
+  values.length >= 3 && rises(values) && isMostly(values.slice(1), (value) => value > 2 * (values[0] ?? 0));
+
 /** Values that keep rising, to several times the first and past the length of any leg. */
 function looksLikeRunningTotal({ samples }: SheetColumn): boolean {
   const values = parseValues(samples);
-  if (values.length < 3 || !rises(values)) return false;
-  const [first = 0] = values;
-  const last = values.at(-1) ?? 0;
-  return first === 0 || (last > bounds.legKm.max && isMostly(values, (value) => value > 2 * first));
+  return growsLikeTotal(values) && (values[0] === 0 || (values.at(-1) ?? 0) > bounds.legKm.max);
 }
 
 function getHeadedMeaning(column: SheetColumn): Meaning | 'height' | null {
@@ -110,6 +110,8 @@ function detectByHeadings(columns: SheetColumn[]): Layout {
   const scoreColumn = (column: SheetColumn, meaning: Meaning) =>
     column.samples.length &&
     1 +
+      // A total at each leg's end also gives the last leg's length.
+      (meaning === 'runningTotal' && column.values[0] ? 0.5 : 0) +
       (getMeaning(column.heading, column.group) === meaning ? 2 : 0) +
       ((meaning === 'number' ? namesLeg(column.heading) : getStatedUnit(column)) ? 1 : 0);
   for (const column of columns) {
@@ -223,7 +225,9 @@ function isDistanceAmbiguous(meanings: Layout['meanings']): boolean {
   const isInLegOrder = namesLeg(meanings.get('number')?.heading ?? '');
   // Totals also fall where the rows are out of order, or where they restart for each van.
   if (meanings.has('distance'))
-    return isHeadedAsTotal && (!isInLegOrder || countFalls(values) * 3 < values.length - 1);
+    return isHeadedAsTotal
+      ? !isInLegOrder || countFalls(values) * 3 < values.length - 1
+      : !namesLeg(column.heading) && values.length > 3 && growsLikeTotal(values);
   const [first = 0, ...rest] = values;
   if (rest.length === 0 || first === 0) return false;
   const last = Math.max(...rest);

@@ -11,6 +11,7 @@ function summarize(text, answers) {
 
 test.each([
   ['a total column', 'Runner,Leg 1,Leg 2,Total\nIda,6.4,4.5,10.9\nOmar,4.8,5.1,9.9\nPia,8,6.6,14.6'],
+  ['its columns out of order', 'Leg 2,Leg 1,Runner\n4.5,6.4,Ida\n5.1,4.8,Omar\n6.6,8,Pia'],
   ['a total row', 'Runner,First leg,Second leg\n1,6.4,4.5\n2,4.8,5.1\n3,8,6.6\nTotal,19.2,16.2'],
   ['an unlabelled total row', 'Name,Round 1,Round 2\nIda,6.4,4.5\nMax,4.8,5.1\nPia,8,6.6\n,19.2,16.2'],
   ['a block for each van', 'Name,1st,2nd\nVan 1\nIda,6.4,4.5\nOmar,4.8,5.1\nVan 2\nName,1st,2nd\nPia,8,6.6'],
@@ -40,6 +41,11 @@ test('keeps each round’s gain with its distance', () => {
 test('rejects an empty cell before the last leg, which would shift the legs after it', () => {
   const text = 'Runner,Leg 1 km,Leg 2 km\nIda,6.4,4.5\nOmar,,5.1\nPia,8,6.6';
   expect(readTableText(text).rejection).toMatchObject({ cause: 'noDistance', row: 3 });
+});
+
+test('rejects a table of each runner’s total over a list of legs', () => {
+  const text = 'Runner;Legs;Miles\nIda;1, 4;15.9\nOmar;2, 5;12.9\nPia;3, 6;14.6';
+  expect(readTableText(text).rejection).toEqual({ cause: 'severalLegs' });
 });
 
 test('never takes the runners’ totals for the legs unasked', () => {

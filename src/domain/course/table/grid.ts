@@ -1,6 +1,7 @@
 // A grid has a leg in each cell, usually with a row for each runner. It is rewritten as a sheet with a row for each leg.
 import type { CellRow } from '@/lib/cells';
 import { addTo } from '@/lib/collections';
+import { rejectInput } from '../rejection';
 import { getMedian, isMostly, sumValues } from '../series';
 import { couldBeDistance, getStatedUnit, isNumeric } from './columns';
 import { isBlank, isQuantityCell, LEG_LABEL, parseLegNumber, parseValues, splitLabel } from './quantities';
@@ -18,8 +19,12 @@ interface Grid {
   layout: GridLayout | undefined;
 }
 
-const ORDINAL =
-  /#?(?<!\d)\d{1,2}(?:st|nd|rd|th|\.)?(?!\d)|\b(?:first|second|third|fourth|fifth|sixth|last)\b/gi;
+const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'last'];
+const ORDINAL = new RegExp(
+  String.raw`#?(?<!\d)\d{1,2}(?:st|nd|rd|th|\.)?(?!\d)|\b(?:${ORDINAL_WORDS.join('|')})\b`,
+  'gi',
+);
+const LEG_LIST = /^\d{1,3}(?: ?(?:[,;&/+–-]|and) ?\d{1,3})+$/;
 /** A runner's legs differ in length, but not by more than this factor from one round's median to another's. */
 const MAX_MEDIAN_RATIO = 2.5;
 
@@ -28,6 +33,11 @@ const removeOrdinals = (heading: string) =>
     .replace(ORDINAL, '')
     .replace(/[\s-]+/g, ' ')
     .trim();
+
+function getOrdinal({ heading }: SheetColumn): number {
+  const ordinal = heading.match(ORDINAL)?.[0].toLowerCase() ?? '';
+  return ORDINAL_WORDS.indexOf(ordinal) + 1 || Number(ordinal.replace(/\D/g, ''));
+}
 
 const holdsLabelledLegs = ({ samples }: SheetColumn) => isMostly(samples, splitLabel);
 
@@ -45,8 +55,8 @@ function holdsLegNumbers(columns: readonly SheetColumn[]): boolean {
 /** Columns whose headings differ only by an ordinal, as "Leg 1" and "Leg 2" do. */
 function findNumberedGrid(columns: readonly SheetColumn[]): Grid | null {
   const groups = new Map<string, SheetColumn[]>();
-  for (const column of columns)
-    if (column.heading.search(ORDINAL) >= 0) addTo(groups, removeOrdinals(column.heading), column);
+  for (const column of columns.filter(getOrdinal).sort((a, b) => getOrdinal(a) - getOrdinal(b)))
+    addTo(groups, removeOrdinals(column.heading), column);
   const [stem, group] =
     [...groups].find(
       ([, each]) => each.length > 1 && each.every(mayHoldDistances) && !holdsLegNumbers(each),
@@ -71,17 +81,28 @@ function findSimilarColumns(columns: readonly SheetColumn[]): SheetColumn[] {
       ) && !candidates.slice(0, index).some((other) => areEquivalent(column, other)),
   );
   const medians = parts.map(({ samples }) => getMedian(parseValues(samples)));
-  const fractionKinds = new Set(parts.map(({ values }) => values.some((value) => value % 1)));
+  // Whole numbers after one column of decimals are its climbs.
+  const [firstHasDecimals, ...othersHaveDecimals] = parts.map(({ values }) =>
+    values.some((value) => value % 1),
+  );
+  const mayBeClimbs = firstHasDecimals && !othersHaveDecimals.includes(true);
   const headedCount = parts.filter(({ heading }) => getMeaning(heading) === 'distance').length;
-  const areSimilar =
-    fractionKinds.size === 1 && Math.max(...medians) <= MAX_MEDIAN_RATIO * Math.min(...medians);
+  const areSimilar = !mayBeClimbs && Math.max(...medians) <= MAX_MEDIAN_RATIO * Math.min(...medians);
   return areSimilar && headedCount !== 1 && new Set(parts.map(getStatedUnit)).size === 1 ? parts : [];
+}
+
+/** Throws if each row lists several legs but gives only their total. */
+export function assertOneLegPerRow({ columns }: Sheet): void {
+  const listsLegs = ({ heading, samples }: SheetColumn) =>
+    getMeaning(heading) === 'number' &&
+    isMostly(samples, (cell) => LEG_LIST.test(cell) && parseLegNumber(cell) === null);
+  if (columns.some(listsLegs)) rejectInput('severalLegs');
 }
 
 export function findGrid({ columns }: Sheet): Grid | null {
   const isLegNumberColumn = (column: SheetColumn) =>
     namesLeg(column.heading) &&
-    column.heading.search(ORDINAL) < 0 &&
+    !getOrdinal(column) &&
     isMostly(column.samples, (cell) => parseLegNumber(cell) !== null);
   if (columns.some(isLegNumberColumn)) return null;
   const labelled = columns.filter(holdsLabelledLegs);

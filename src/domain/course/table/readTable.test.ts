@@ -56,6 +56,10 @@ test.each([
     'a running total sorted by runner',
     'Leg,Total km,Gain m,Loss m\n1,8.4,1200,80\n3,21.5,0,15\n2,14.5,35,210',
   ],
+  [
+    'totals at both ends',
+    'Leg,Start km,End km,Up m,Down m\n1,0,8.4,1200,80\n2,8.4,14.5,35,210\n3,14.5,21.5,0,15',
+  ],
   ['legs numbered from 0', `${HEAD}\n0,8.4,1200,80\n1,6.1,35,210\n2,7,0,15`],
   [
     'unknown columns that restate others',
@@ -106,6 +110,7 @@ test.each([
   ['columns', 'Leg,km,Elevation (m)\n1,5,100\n2,4,10'],
   ['columns', 'Runner,Total km\nAna,8\nAna,21\nBen,14\nBen,29'],
   ['columns', 'Leg,Total km\n1,8\n2,14\n3,21\n4,7\n5,15'],
+  ['columns', 'Leg,km\n1,5\n3,17\n2,11\n4,24'],
   ['unreadColumns', 'Leg,Old km,New km\n1,5,7\n2,4,9'],
   ['unreadColumns', `${HEAD},Jízda\n1,5,100,3,25\n2,4,10,8,15`],
   ['unreadColumns', 'Leg,km,Fel,Le\n1,5,100,30\n2,4,10,80'],

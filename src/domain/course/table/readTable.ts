@@ -6,7 +6,7 @@ import { getRejection, type Rejection } from '../rejection';
 import { isMostly } from '../series';
 import { climbRoles, createCellReader, MIN_LEG_METRES } from './cells';
 import { detectLayout, getStatedUnit } from './columns';
-import { findGrid, unrollGrid } from './grid';
+import { assertOneLegPerRow, findGrid, unrollGrid } from './grid';
 import { parseValues } from './quantities';
 import { readLegs } from './readLegs';
 import { assignRoles, findEvidentSide, findUnplacedSample, listUnreadColumns, mayBeNeeded } from './roles';
@@ -135,7 +135,10 @@ function readSheet(sheet: Sheet, course: Course, answers: Answers): TableReading
 export function readTable(rows: CellRow[], course: Course, answers: Answers): TableReading {
   const sheet = findSheet(rows);
   const grid = findGrid(sheet);
-  if (!grid) return readSheet(sheet, course, answers);
+  if (!grid) {
+    assertOneLegPerRow(sheet);
+    return readSheet(sheet, course, answers);
+  }
 
   const layout = answers.layout ?? grid.layout;
   const question: Question = {

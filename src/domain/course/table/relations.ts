@@ -51,9 +51,10 @@ export const isDifferenceOf = (net: SheetColumn, gain: SheetColumn, loss: SheetC
     gain.values.map((value, row) => value - Math.abs(loss.values[row] ?? NaN)),
   );
 
-/** Whether one column is the other in another unit, or its running total. */
+/** Whether one column is the other in another unit or a row later, or its running total. */
 export const areEquivalent = (first: SheetColumn, second: SheetColumn): boolean =>
   isSameSeries(first.values, second.values) ||
+  isSameSeries(first.values, [0, ...second.values]) ||
   isRunningTotalOf(first, second) ||
   isRunningTotalOf(second, first);
 

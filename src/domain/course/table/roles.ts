@@ -84,7 +84,9 @@ export function findUnplacedSample(meanings: ReadonlyMap<Meaning, SheetColumn>):
 export function listUnreadColumns(sheet: Sheet, columns: ReadonlyMap<Role, SheetColumn>): SheetColumn[] {
   const readColumns = [...columns.values()];
   const [gain, loss] = [columns.get('gain'), columns.get('loss')];
+  const legNumbers = columns.get('number')?.values ?? [];
   const isDerived = (column: SheetColumn) =>
+    [0, 1].some((offset) => column.values.every((value, row) => value + offset === legNumbers[row])) ||
     readColumns.some((other) => other !== columns.get('number') && areEquivalent(column, other)) ||
     (gain && loss && (isDifferenceOf(column, gain, loss) || isSumOf(column, [gain, loss])));
   return sheet.columns.filter(

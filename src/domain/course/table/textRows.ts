@@ -16,7 +16,8 @@ export const MAX_LINES = 20 * limits.legs;
 /** An archive, a PDF, markup or binary data. */
 const NOT_TEXT = /^(?:PK\x03|%PDF|\s*<[?!a-z])|\0[^\0\n]{1,3}\0/i;
 /** "Leg 1 (5.2 miles, +722'/-538', Tough)". */
-const BRACKETED = /^(\D{0,16}\d{1,3})[.:)]?([^\d(\t;|,]*)\(([^()]*)\)([^\d\t]*)$/;
+const BRACKETED =
+  /^(\D{0,16}\d{1,3})[.:)]?((?:(?!\d\.\d|\d ?(?:km?|mi|miles?)\b)[^(\t;|,]){0,200})\(([^()]*)\)([^\d\t]*)$/;
 /** The second line of a cell such as "6.4\nL1", which a browser copies without quotation marks. */
 const WRAPPED_LABEL = /\r?\n(\(?(?:l|leg ?)\d{1,3}\)?)(?=\t|\r?\n|$)/gi;
 

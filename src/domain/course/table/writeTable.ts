@@ -20,7 +20,7 @@ export function writeTable(team: Team, units: Units): string {
   return writeCsv([
     [
       'Leg',
-      `Distance (${length})`,
+      `Leg distance (${length})`,
       `Gain (${height})`,
       `Loss (${height})`,
       ...placeHeadings('Start'),

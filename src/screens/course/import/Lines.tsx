@@ -17,7 +17,11 @@ export const getLineName = ({ line, legNumber }: Match): string =>
 export function UnusedLines({ matches, onEdit }: { matches: Match[]; onEdit(match: Match): void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const unused = matches.filter(({ legNumber, outcome }) => legNumber === null || 'cause' in outcome);
+  // The other versions of a leg are listed by the question about it.
+  const unused = matches.filter(
+    ({ legNumber, outcome, exclusion }) =>
+      'cause' in outcome || (legNumber === null && exclusion !== 'notChosen'),
+  );
   if (unused.length === 0) return null;
 
   function getReason({ exclusion, outcome }: Match): string | undefined {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { LegSummary } from '@/components/course/LegSummary';
+import { LegSummary } from '@/components/imports/LegSummary';
 import { Card, Fact } from '@/components/ui';
 import { writePoint } from '@/domain/course/coordinates';
 import { getImportedPlace, type ImportedLeg } from '@/domain/course/importLegs';
 import type { Match } from '@/domain/course/map/readMaps';
 import type { CourseReading } from '@/domain/course/readCourse';
-import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { getLineName } from './Lines';
 
@@ -18,8 +17,7 @@ interface Props {
 /** What the import says of one leg. An update shows the leg's current distance and end, to identify it. */
 export function PreviewCard({ leg, reading: { legs, map }, onEdit }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { number, name, closesAt } = leg;
+  const { number } = leg;
   const current = useTeam().legs[number - 1];
   const match = map?.matches.find(({ line, legNumber }) => line && legNumber === number);
 
@@ -35,14 +33,9 @@ export function PreviewCard({ leg, reading: { legs, map }, onEdit }: Props) {
         from={getPlaceText(number - 1)}
         to={getPlaceText(number) || (leg.distanceKm ? '' : current?.endName)}
       />
-      {!!name && <Fact icon="tag-outline" text={name} />}
-      {!!closesAt && (
-        <Fact
-          icon="clock-end"
-          text={t('imports.preview.closes', { time: format.clock(closesAt, { weekday: true }) })}
-        />
+      {match && getLineName(match) !== t('course.leg', { number }) && (
+        <Fact icon="vector-polyline" text={getLineName(match)} />
       )}
-      {match && <Fact icon="vector-polyline" text={getLineName(match)} />}
     </Card>
   );
 }

@@ -43,9 +43,13 @@ function listMapRemarks({ matches }: MapReading, format: Format): (Remark | fals
     for (const warning of outcome.warnings) addTo(legsByWarning, warning, legNumber);
     if (gapKm) gaps.push({ number: legNumber, distance: format.distance(gapKm) });
   }
-  const prefixLegs = (numbers: number[], text: string) =>
-    createWarning(i18n.t('imports.map.aboutLegs', { ...describeNumbers(numbers, format), text }));
   const numbers = matches.flatMap(({ legNumber }) => legNumber ?? []);
+  const prefixLegs = (legNumbers: number[], text: string) =>
+    createWarning(
+      legNumbers.length === numbers.length
+        ? text
+        : i18n.t('imports.map.aboutLegs', { ...describeNumbers(legNumbers, format), text }),
+    );
   const [first = 0] = numbers;
   const missingNumbers = Array.from(
     { length: (numbers.at(-1) ?? 0) - first },

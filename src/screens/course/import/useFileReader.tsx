@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Button, Card, ProgressBar, Row, Text } from '@/components/ui';
-import type { ReadOptions } from '@/domain/course/fileBytes';
+import { createTimeSlicedPause, type ReadOptions } from '@/domain/course/fileBytes';
 import { useStores } from '@/hooks/useStores';
 import type { PickedFile } from '@/lib/files';
-
-/** How long the reader may block frames and touches before it yields. */
-const TIME_SLICE_MS = 25;
 
 type FileList = [PickedFile, ...PickedFile[]];
 
@@ -57,16 +54,13 @@ export function useFileReader<Result>(
     latestController.current?.abort();
     const controller = (latestController.current = new AbortController());
     const progress = createStore(() => 0);
-    let yieldedAt = 0;
     setActiveRead({ fileCount: files.length, progress, controller });
     const result = await read(files, {
       signal: controller.signal,
-      async pause(fraction) {
-        if (Math.abs(clock.now() - yieldedAt) < TIME_SLICE_MS) return;
+      pause: createTimeSlicedPause(clock, (fraction) => {
         progress.setState(fraction);
-        await yieldToEventLoop();
-        yieldedAt = clock.now();
-      },
+        return yieldToEventLoop();
+      }),
       onError: (error, { cause }) => diagnostics.logError('import.rejected', error, { cause }),
     }).finally(() => setActiveRead((current) => (current?.controller === controller ? undefined : current)));
     if (!controller.signal.aborted) onRead(result, files);

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Fact, Facts, Row, Stack, Text } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { ElevationProfile } from './ElevationProfile';
+import { dotted } from '@/i18n/roster';
+import { ElevationProfile } from '../course/ElevationProfile';
 
 interface Props {
   leg: Pick<Leg, 'number' | 'distanceKm'> &
-    Partial<Pick<Leg, 'gainM' | 'lossM' | 'profile' | 'driveMin' | 'note'>>;
+    Partial<Pick<Leg, 'name' | 'closesAt' | 'gainM' | 'lossM' | 'profile' | 'driveMin' | 'note'>>;
   from?: string;
   to?: string;
 }
@@ -31,13 +32,13 @@ function Place({ side, name }: { side: 'from' | 'to'; name?: string }) {
 export function LegSummary({ leg, from, to }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { number, distanceKm, gainM, lossM, profile, driveMin, note } = leg;
-  const hasFacts = distanceKm !== null && (gainM ?? lossM ?? driveMin) !== undefined;
+  const { number, name, closesAt, distanceKm, gainM, lossM, profile, driveMin, note } = leg;
+  const hasFacts = (gainM ?? lossM ?? driveMin ?? closesAt) !== undefined;
   return (
     <>
       <Row>
         <Text variant="subheading" grow>
-          {t('course.leg', { number })}
+          {dotted(t('course.leg', { number }), name)}
         </Text>
         <Text variant="heading" tone={distanceKm === null ? 'faint' : 'primary'}>
           {format.distance(distanceKm, { bare: true })}
@@ -63,6 +64,12 @@ export function LegSummary({ leg, from, to }: Props) {
           )}
           {driveMin !== undefined && (
             <Fact icon="van-passenger" text={t('course.card.drive', { minutes: driveMin })} />
+          )}
+          {!!closesAt && (
+            <Fact
+              icon="clock-alert-outline"
+              text={t('imports.preview.closes', { time: format.clock(closesAt, { weekday: true }) })}
+            />
           )}
         </Facts>
       )}
