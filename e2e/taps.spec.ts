@@ -15,7 +15,7 @@ const expectHeading = (page, name) => expect(page.getByRole('heading', { name, e
 
 async function openRecorder(openPhone, options) {
   const page = await openTeam(openPhone, { plan, ...options });
-  await press(page, /^Record (a handoff|the start)/);
+  await press(page, 'Record a handoff');
   return page;
 }
 
