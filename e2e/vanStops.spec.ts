@@ -85,6 +85,23 @@ test('race day: when leg 24 is skipped, van 1 is woken for exchange 24, where it
   await expectValues(page, { expected: 'Fri 22:10' });
 });
 
+test('race day: skipping the leg under way sends the van to the next runner’s start', async ({
+  openPhone,
+}) => {
+  const page = await openRace(openPhone, { legs: { 24: { endName: 'Mist' } }, done: 23, minute: 925 });
+  await press(page, 'Something went wrong');
+  await press(page, 'Skip a leg');
+  await press(page, 'Skip the leg');
+  await expectShown(page, 'Exchange 24 · end of leg 24', 'Leg 25 restarts at 21:45.');
+
+  await page.clock.fastForward(21 * MINUTE_MS);
+  await expectShown(
+    page,
+    'Exchange 25 · end of leg 25',
+    'Is Runner 1 still with you? Leg 25 starts at Exchange 24, Mist.',
+  );
+});
+
 test('race day: van 2 keeps exchange 6 and its wake-up when leg 7 has no runner', async ({ openPhone }) => {
   const page = await openRace(openPhone, { person: VAN_2_RUNNER, legs: { 7: { runner: null } }, minute: 10 });
   await expectShown(page, 'Sleep until 09:00', 'Exchange 6 · end of leg 6', 'Leg 7 has no runner');
@@ -107,6 +124,18 @@ test('race day: a tap from a clock a year fast is flagged, and does not postpone
   const taps = { 3: 120 + 365 * 24 * 60 };
   const page = await openRace(openPhone, { person: VAN_2_RUNNER, done: 2, taps, minute: 121 });
   await expectShown(page, 'Sleep until 09:07', 'Exchange 3 is recorded in the future');
+});
+
+test('race day: a tap from a clock 12 hours slow is flagged, and the other van keeps its stop and wake-up', async ({
+  openPhone,
+}) => {
+  const page = await openRace(openPhone, {
+    person: VAN_2_RUNNER,
+    done: 2,
+    taps: { 3: 120 - 12 * 60 },
+    minute: 121,
+  });
+  await expectShown(page, 'Sleep until 09:07', 'Exchange 3 is recorded far too early');
 });
 
 test('race day: a team that is ahead of its efforts is given a safer time to leave', async ({

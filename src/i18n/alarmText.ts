@@ -5,18 +5,19 @@ import { i18n } from '.';
 import { exchangeText } from './exchange';
 import type { Format } from './format';
 import { describeStartOverride } from './stops';
-import { getDepartureAt, isDriveGuessed, type LegPlan, type VanStop } from '@/raceDay';
+import { getDepartureAt, getNextEvent, isDriveGuessed, type LegPlan, type VanStop } from '@/raceDay';
 import type { Alarm } from '@/raceDay/alarms';
 
 const { t } = i18n;
 
 type Sentences = (string | false)[];
 
-function describeArrival({ incoming, drop, expectedAt }: VanStop, team: Team, format: Format): string {
-  const runner = incoming ? getLegRunner(team, incoming.leg) : drop?.start.runner;
-  if (!runner || expectedAt === null) return '';
-  const values = { runner: format.name(runner), time: format.clock(expectedAt) };
-  return t(incoming ? 'race.alarm.expected' : 'race.alarm.setsOff', values);
+function describeArrival(stop: VanStop, team: Team, format: Format): string {
+  const { awaited, at } = getNextEvent(stop);
+  const runner = awaited ? getLegRunner(team, awaited.leg) : stop.drop?.start.runner;
+  if (!runner || at === null) return '';
+  const values = { runner: format.name(runner), time: format.clock(at) };
+  return t(awaited ? 'race.alarm.expected' : 'race.alarm.setsOff', values);
 }
 
 function describeStop(kind: 'wake' | 'leave', stop: VanStop, team: Team, format: Format): Sentences {

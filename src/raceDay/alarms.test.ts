@@ -64,10 +64,43 @@ describe('a wake-up', () => {
     expect(wake.at).toBeCloseTo(expected.at, -1);
   });
 
-  test.each([6, 7])('is still due when the other van has recorded exchange %i', (exchangeNumber) => {
-    const [{ id }] = listAlarms(deriveEvenRace(), 10, 'wake');
-    const [wake] = listAlarms(deriveEvenRace({ taps: { [exchangeNumber]: 120 } }), 10, 'wake', 120);
-    expect(wake).toMatchObject({ id, at: atMinute(120), exchange: { number: exchangeNumber + 1 } });
+  test.each([
+    [6, 6],
+    [7, 8],
+  ])(
+    'is due at once when the other van has recorded exchange %i, and names exchange %i',
+    (recorded, named) => {
+      const [{ id }] = listAlarms(deriveEvenRace(), 10, 'wake');
+      const [wake] = listAlarms(deriveEvenRace({ taps: { [recorded]: 120 } }), 10, 'wake', 120);
+      expect(wake).toMatchObject({ id, at: atMinute(120), exchange: { number: named } });
+    },
+  );
+
+  test('names the runner’s start when news of a skip arrives after its start time', () => {
+    const team = deriveEvenRace({ done: 18, legs: { 24: { skipped: true, resumesAt: atMinute(730) } } });
+    expect(formatAlarmText(listAlarms(team, 2, 'wake', 735)[0], team, format)).toMatch(
+      /^Wake up: leave by 18:10\nExchange 24 · end of leg 24\. Leg 24 is skipped\./,
+    );
+  });
+
+  const skipped = { skipped: true };
+  test.each([
+    ['skipped legs', { 21: skipped, 22: skipped, 23: skipped, 24: skipped }, 24],
+    ['a leg taken over from the other van', { 21: { runner: 2 } }, 20],
+  ])('still rings when the rest is cut short by %s', (_, legs, exchangeNumber) => {
+    expect(listExchanges(deriveEvenRace({ done: 18, legs }), 2, 'wake', 725)[0]).toBe(exchangeNumber);
+  });
+
+  test('is not planned for the drive around the van’s own skipped legs', () => {
+    const team = deriveEvenRace({ legs: { 2: skipped, 3: skipped, 4: skipped } });
+    expect(listExchanges(team, 5, 'wake')).toEqual([12, 24, 36]);
+  });
+
+  test('gives a held runner’s start once the incoming runner has arrived', () => {
+    const team = deriveEvenRace({ done: 6, legs: { 7: { holdEndsAt: atMinute(420) } } });
+    expect(formatAlarmText(listAlarms(team, 8, 'wake', 250)[0], team, format)).toContain(
+      'Runner 7 sets off there at about 13:00.',
+    );
   });
 
   test('is no longer due once the van itself has recorded its exchange', () => {
@@ -95,6 +128,12 @@ describe('"leave now"', () => {
   test('waits for the end of a hold on the van’s runner', () => {
     const team = deriveEvenRace({ legs: { 2: { driveMin: 60, holdEndsAt: atMinute(120) } } });
     expect(listAlarms(team, 6, 'leave')[1].at).toBe(atMinute(120));
+  });
+
+  test('does not wait for a drive around skipped legs that the van does not make', () => {
+    const team = deriveEvenRace({ done: 4, legs: { 5: { skipped: true }, 6: { skipped: true } } });
+    const { at, stop } = listAlarms(team, 8, 'leave', 161).find(({ exchange }) => exchange.number === 7);
+    expect(at).toBe(stop.leaveByAt);
   });
 
   test('does not wait for earlier runners when the stop is a restart', () => {

@@ -4,17 +4,11 @@ import type { Exchange } from '@/domain/exchange';
 import { getRaceStatus, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { clampMistimedRecords } from './mistimedRecords';
-import {
-  getDepartureAt,
-  getRestartDepartureAt,
-  getWakeAt,
-  isRest,
-  listVanStops,
-  type VanStop,
-} from './itinerary';
-import { type LegPlan, listLegPlans } from './legPlans';
+import { getDepartureAt, getRestartDepartureAt, getWakeAt, listVanStops, type VanStop } from './itinerary';
+import type { LegPlan } from './legPlans';
+import { isRest } from './rests';
 import { listRemainingLegs } from './runnerLegs';
-import { hasVanRecorded, listRemainingStops } from './vanStatus';
+import { hasVanTapped, listRemainingStops } from './vanStatus';
 
 /** How long before `readyByAt` a runner is called. */
 const UP_NEXT_LEAD_MS = 10 * MINUTE_MS;
@@ -30,19 +24,26 @@ export type Alarm = {
 /** A van that was woken too soon may be asleep again, so the "leave now" that ends its rest is as loud as a wake-up. */
 export const mustWakeSleeper = (alarmId: string): boolean => /^(wake|leave\/rested)\//.test(alarmId);
 
+const getStopAlarmId = (kind: 'wake' | 'leave', { exchange, endsRest }: VanStop): string =>
+  `${kind === 'leave' && endsRest ? 'leave/rested' : kind}/${exchange.incoming?.id ?? 'start'}`;
+
 function createStopAlarm(kind: 'wake' | 'leave', at: number | null, stop: VanStop): Alarm {
-  const { exchange, endsRest } = stop;
-  const id = `${kind === 'leave' && endsRest ? 'leave/rested' : kind}/${exchange.incoming?.id ?? 'start'}`;
-  return { id, kind, at, exchange, stop };
+  return { id: getStopAlarmId(kind, stop), kind, at, exchange: stop.exchange, stop };
+}
+
+/** When a van that only drops a runner is free to go without a record. Null if it must wait for a handoff. */
+function getDroppedAt({ collects, drop, drive }: VanStop): number | null {
+  if (collects || !drop || drop.start.releasedAt === null) return null;
+  // Only a van that follows the course is delayed by the drive around a skipped leg.
+  return drive.source === 'course' ? drop.start.releasedAt : drop.start.expectedAt;
 }
 
 /** A van cannot leave while it may still be waiting at `previous`, except for a restart, which waits for nobody. */
 function getLeaveAlarmAt(stop: VanStop, previous: VanStop | undefined, now: number): number | null {
   const departureAt = getDepartureAt(stop);
   if (departureAt === null || !previous) return departureAt;
-  const releasedAt = previous.collects ? null : previous.drop?.start.releasedAt;
   const freeAt = Math.max(
-    releasedAt ?? previous.incoming?.overdueAt ?? 0,
+    getDroppedAt(previous) ?? previous.incoming?.overdueAt ?? 0,
     previous.drop?.start.holdEndsAt ?? 0,
   );
   return Math.min(Math.max(departureAt, freeAt), getRestartDepartureAt(stop, now));
@@ -54,16 +55,19 @@ function needsLeaveAlarm({ reason, drive, incoming }: VanStop, me: Member): bool
   return incoming?.leg.runnerId !== me.id;
 }
 
-/** The race has passed the end of this van's rest, and no record from the van shows that it is awake. */
+/** The race has passed the end of this van's rest, and no tap from the van shows that it is awake. */
 function planMissedWakeUp(team: Team, next: VanStop, now: number): Alarm[] {
   const passed = listVanStops(team, next.van).findLast(
     ({ exchange, endsRest }) => endsRest && exchange.number <= next.exchange.number,
   );
-  if (!passed || passed === next || hasVanRecorded(team, passed)) return [];
+  if (!passed || passed === next || hasVanTapped(team, passed)) return [];
   const passedAt = Math.max(latestRealHandoff(team)?.at ?? 0, passed.drop?.start.releasedAt ?? 0);
   // A time after `now`, from a clock that is slightly ahead, would ring a wake-up that has already rung.
-  const { id } = createStopAlarm('wake', null, passed);
-  return [{ ...createStopAlarm('wake', Math.min(passedAt, now), next), id }];
+  const at = Math.min(passedAt, now);
+  // Unless that leg is over, a van that is still asleep must first take its runner to their start.
+  const isRunnerAboard = passed.drop?.leg.number === next.exchange.number;
+  const destination = isRunnerAboard ? { ...passed, leaveByAt: at, saferLeaveAt: null } : next;
+  return [{ ...createStopAlarm('wake', at, destination), id: getStopAlarmId('wake', passed) }];
 }
 
 function planVanAlarms(team: Team, me: Member, wakeLeadMin: number, now: number): Alarm[] {
@@ -83,10 +87,10 @@ function planVanAlarms(team: Team, me: Member, wakeLeadMin: number, now: number)
 
 /** With no vans, each runner sleeps between their own legs. */
 function planRunnerWakeUp(team: Team, me: Member, plan: LegPlan, wakeLeadMin: number): Alarm[] {
-  const earlierLegs = listLegPlans(team).filter(({ leg }) => leg.number < plan.leg.number);
-  const idleLegs = earlierLegs.slice(earlierLegs.findLastIndex(({ leg }) => leg.runnerId === me.id) + 1);
+  const earlierLegs = team.legs.slice(0, plan.leg.number - 1);
+  const lastOwnIndex = earlierLegs.findLastIndex(({ runnerId, skipped }) => runnerId === me.id && !skipped);
   const stop = listVanStops(team, me.van).find(({ drop }) => drop === plan);
-  if (!stop || !isRest(idleLegs)) return [];
+  if (!stop || !isRest(team, earlierLegs.slice(lastOwnIndex + 1))) return [];
   return [createStopAlarm('wake', getWakeAt({ ...stop, endsRest: true }, wakeLeadMin), stop)];
 }
 

@@ -48,9 +48,12 @@ function savePatches({ signer, credentials, derive }, patches) {
 
 function expectAlarmsToAgree(team, member, { stop, state, wakeAt }, now) {
   const alarms = planAlarms(team, member, WAKE_LEAD_MIN, now);
-  expect(
-    alarms.filter(({ kind, exchange }) => kind !== 'upNext' && exchange.number < stop.exchange.number),
-  ).toEqual([]);
+  const earlierAlarms = alarms.filter(
+    ({ kind, exchange }) => kind !== 'upNext' && exchange.number < stop.exchange.number,
+  );
+  // Only an overdue wake-up names an earlier exchange: the one where the van's runner starts.
+  for (const { kind, at, exchange } of earlierAlarms)
+    expect([kind, at <= now, exchange.number]).toEqual(['wake', true, stop.exchange.number - 1]);
   if (state === 'sleeping')
     expect(
       alarms.find(({ kind, exchange }) => kind === 'wake' && exchange.number === stop.exchange.number).at,

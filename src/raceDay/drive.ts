@@ -1,7 +1,9 @@
 // How long a van needs to reach a stop.
-import type { Patch, Team, Van } from '@/domain/entities';
+import type { Leg, Patch, Team, Van } from '@/domain/entities';
 import { buildExchangePatch, type Exchange, sumDriveMin } from '@/domain/exchange';
 import { totalKm } from '@/domain/roster/assignments';
+import { getLegVan } from './legVans';
+import { findExchangeBefore, listPlannedIdleLegs } from './rests';
 
 const ESTIMATE_SPEED_KMH = 50;
 const ESTIMATE_OVERHEAD_MIN = 10;
@@ -17,13 +19,27 @@ export type Drive =
   | { source: 'stated'; minutes: number }
   /** From `distanceKm`, the course distance since the van's previous stop. */
   | { source: 'estimated'; minutes: number; distanceKm: number }
-  /** The van's first stop, before which its location is unknown. `minutes` is the exchange's drive time. */
+  /** The exchange's drive time at the van's first stop, or a longer one that the van stated before its stop moved. */
   | { source: 'assumed'; minutes: number };
 
 export const isDriveGuessed = ({ source }: Drive): boolean => source === 'estimated' || source === 'assumed';
 
 /** Whether the van comes from off the course, so that those in it may state the drive. */
 export const hasOwnDrive = (drive: Drive): boolean => drive.source === 'stated' || isDriveGuessed(drive);
+
+/** The longest drive that `van` has stated after `fromExchange`, up to the end of its next turn. 0 if there is none. */
+function getLongestStatedMin(team: Team, van: Van, fromExchange: number): number {
+  const turnStart = listPlannedIdleLegs(team, van, fromExchange).at(-1)?.number ?? fromExchange;
+  const turnEnd = findExchangeBefore(team, turnStart, (leg) => getLegVan(team, leg) !== van);
+  const rows = [...(fromExchange === 0 ? [team.race] : []), ...team.legs.slice(fromExchange, turnEnd)];
+  return Math.max(0, ...rows.map((row) => row[VAN_DRIVE_FIELDS[van]] ?? 0));
+}
+
+function estimateDrive(legs: readonly Leg[], exchange: Exchange): Drive {
+  const distanceKm = totalKm(legs);
+  const estimatedMin = Math.ceil((distanceKm * 60) / ESTIMATE_SPEED_KMH) + ESTIMATE_OVERHEAD_MIN;
+  return { source: 'estimated', minutes: Math.max(exchange.driveMin, estimatedMin), distanceKm };
+}
 
 /** `fromExchange` is the number of the van's previous stop, or null before its first. */
 export function getDrive(
@@ -41,10 +57,11 @@ export function getDrive(
 
   const statedMin = exchange[VAN_DRIVE_FIELDS[van]];
   if (statedMin !== null) return { source: 'stated', minutes: statedMin };
-  if (fromExchange === null) return { source: 'assumed', minutes: exchange.driveMin };
-  const distanceKm = totalKm(legs);
-  const estimatedMin = Math.ceil((distanceKm * 60) / ESTIMATE_SPEED_KMH) + ESTIMATE_OVERHEAD_MIN;
-  return { source: 'estimated', minutes: Math.max(exchange.driveMin, estimatedMin), distanceKm };
+  const guess: Drive =
+    fromExchange === null ? { source: 'assumed', minutes: exchange.driveMin } : estimateDrive(legs, exchange);
+  // An incident may move the stop to a nearby exchange, but the van still rests where it said.
+  const carriedMin = getLongestStatedMin(team, van, fromExchange ?? 0);
+  return carriedMin > guess.minutes ? { source: 'assumed', minutes: carriedMin } : guess;
 }
 
 /** Sets one van's own drive to an exchange. Null `minutes` returns to the estimate. */

@@ -2,9 +2,15 @@
 // The team's start and the race's status are `getRaceStartAt` and `getRaceStatus` in `@/domain/race`.
 export { buildVanDrivePatch, hasOwnDrive, isDriveGuessed } from './drive';
 export { clampMistimedRecords, listMistimedRecords } from './mistimedRecords';
-export { getDepartureAt, listActiveVans, listVanStops, type VanStop } from './itinerary';
+export { getDepartureAt, getNextEvent, listActiveVans, listVanStops, type VanStop } from './itinerary';
 export { getLegPlan, type LegPlan, listLegPlans } from './legPlans';
 export { getRacePosition, hasLegBegun, listLegsAhead, type RacePosition } from './position';
 export { getRaceHoursStartAt, getRacePeriod } from './raceHours';
 export { listRemainingLegs } from './runnerLegs';
-export { findConflictingRestart, getVanStatus, listRemainingStops, type VanStatus } from './vanStatus';
+export {
+  findConflictingRestart,
+  findUnconfirmedDrop,
+  getVanStatus,
+  listRemainingStops,
+  type VanStatus,
+} from './vanStatus';

@@ -80,6 +80,19 @@ describe('a resting van’s drive', () => {
     ]);
   });
 
+  test.each([
+    ['earlier', 17, { 18: { van2DriveMin: 120, runner: 6 } }],
+    ['later', 19, { 18: { van2DriveMin: 120 }, 19: { skipped: true } }],
+    ['earlier, before the van’s first leg', 5, { 6: { van2DriveMin: 120, runner: 6 } }],
+  ])('is no shorter than stated when an incident moves the stop %s', (_, number, legs) => {
+    expect(findStop(deriveEvenRace({ legs }), 2, number).drive).toEqual({ source: 'assumed', minutes: 120 });
+  });
+
+  test('is not taken from another rest', () => {
+    const team = deriveEvenRace({ legs: { 6: { van2DriveMin: 120 }, 30: { van2DriveMin: 120 } } });
+    expect(findStop(team, 2, 18).drive.minutes).toBe(68);
+  });
+
   test('no longer applies once the van follows its own runner to that exchange', () => {
     const team = deriveEvenRace({ legs: { 18: { van2DriveMin: 0, runner: 8 } } });
     expect(findStop(team, 2, 18).drive).toEqual({ source: 'course', minutes: 20 });

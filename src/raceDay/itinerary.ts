@@ -1,16 +1,12 @@
 // Each van's stops: where it must be, by when, for whom and why.
-import type { Team, Van } from '@/domain/entities';
+import type { Leg, Team, Van } from '@/domain/entities';
 import { type Exchange, listExchanges } from '@/domain/exchange';
 import { finishNumber, getRaceStartAt } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { perTeam } from '@/projection/perTeam';
 import { type Drive, getDrive } from './drive';
 import { type LegPlan, type LegStart, listLegPlans } from './legPlans';
-
-/** Less running than this by others is a wait, not a rest. */
-const MIN_REST_SEC = 90 * 60;
-/** Stands in for a leg with no projection when a rest is measured. */
-const DEFAULT_LEG_SEC = 45 * 60;
+import { isRest, listPlannedIdleLegs } from './rests';
 
 export interface VanStop {
   van: Van;
@@ -22,7 +18,7 @@ export interface VanStop {
   collects: boolean;
   /** The leg whose runner this van drops here. */
   drop: LegPlan | null;
-  /** The van comes from a rest, so it needs waking. */
+  /** The van comes from a rest, which an incident may have cut short, so it needs waking. */
   endsRest: boolean;
   drive: Drive;
   /** When the van must be here: the early arrival, or its runner's early start if that is sooner. */
@@ -34,10 +30,6 @@ export interface VanStop {
   /** Earlier than `leaveByAt`, and set only while the team is ahead of its efforts. */
   saferLeaveAt: number | null;
 }
-
-/** Whether `legs` take long enough for those who are not running them to sleep. */
-export const isRest = (legs: readonly LegPlan[]): boolean =>
-  legs.reduce((sum, { times }) => sum + (times.bestSec ?? DEFAULT_LEG_SEC), 0) >= MIN_REST_SEC;
 
 function getDueAt(team: Team, incoming: LegPlan | null, drop: LegPlan | null, collects: boolean) {
   if (!drop) return incoming?.times.earlyArrivalAt ?? null;
@@ -56,18 +48,23 @@ function buildStops(team: Team, van: Van): VanStop[] {
   const plansByNumber = new Map(plans.map((plan) => [plan.leg.number, plan]));
   const finishExchange = finishNumber(team);
   const stops: VanStop[] = [];
-  let idleLegs: LegPlan[] = [];
+  let idleLegs: Leg[] = [];
   for (const exchange of listExchanges(team)) {
     const incoming = plansByNumber.get(exchange.number) ?? null;
     const outgoing = plansByNumber.get(exchange.number + 1);
     const collects = incoming?.van === van;
     const drop = outgoing?.start.van === van ? outgoing : null;
     const isFinish = exchange.number === finishExchange;
-    if (incoming && !collects) idleLegs.push(incoming);
+    if (incoming && !collects) idleLegs.push(incoming.leg);
     if (!collects && !drop && !isFinish) continue;
 
-    const endsRest = isRest(idleLegs);
-    const drive = getDrive(team, van, stops.at(-1)?.exchange.number ?? null, exchange, endsRest);
+    const previous = stops.at(-1);
+    const fromExchange = previous?.exchange.number ?? null;
+    const hasRested = isRest(team, idleLegs);
+    const wasIdle = exchange.number > 0 && !previous?.drop;
+    const endsRest =
+      hasRested || (wasIdle && isRest(team, listPlannedIdleLegs(team, van, fromExchange ?? 0)));
+    const drive = getDrive(team, van, fromExchange, exchange, hasRested);
     const driveMs = drive.minutes * MINUTE_MS;
     const dueAt = getDueAt(team, incoming, drop, collects);
     const saferDueAt = incoming ? incoming.saferArrivalAt : (drop?.start.readyByAt ?? null);
@@ -98,6 +95,12 @@ export const listVanStops = (team: Team, van: Van): readonly VanStop[] => getIti
 /** The vans that have an itinerary. */
 export const listActiveVans = (team: Team): Van[] =>
   ([1, 2] as const).filter((van) => getItineraries(team)[van].length > 0);
+
+/** The leg whose runner is still to arrive at `stop` and when; or with none, the start of the van's own runner. */
+export function getNextEvent({ incoming, drop, expectedAt }: VanStop) {
+  if (!incoming?.times.actualArrivalAt || !drop) return { awaited: incoming, at: expectedAt };
+  return { awaited: null, at: drop.start.expectedAt };
+}
 
 /** The time that the van's state and its alarms go by. */
 export const getDepartureAt = ({ saferLeaveAt, leaveByAt }: VanStop): number | null =>

@@ -1,6 +1,8 @@
+import { rowId } from '@shared/ids';
 import { atMinute, createEvenRace, deriveEvenRace } from '@dev/testing/evenRace';
+import { buildDeleteRecordPatch } from '@/domain/handoffs';
 import { MINUTE_MS } from '@/lib/time';
-import { findConflictingRestart, getVanStatus } from '.';
+import { findConflictingRestart, findUnconfirmedDrop, getVanStatus } from '.';
 
 const WAKE_LEAD_MIN = 25;
 
@@ -103,6 +105,19 @@ describe('with leg 7 held until 13:00', () => {
     });
   });
 
+  test('van 2 must still deliver its runner after its lead has typed in the arrival', () => {
+    const { signer, record, credentials, derive } = createEvenRace({ legs, done: 5 });
+    signer.sign([record(6, atMinute(240), 'heard')], credentials[6]);
+    expect(getNextExchange(derive(), 2, 250)).toBe(6);
+  });
+
+  test('van 2 must still deliver its runner after a tap of its own that was undone', () => {
+    const { signer, record, credentials, derive } = createEvenRace({ legs, done: 6 });
+    const tap = signer.sign([record(6, atMinute(100))], credentials[6]);
+    signer.sign([buildDeleteRecordPatch(rowId(tap))], credentials[6]);
+    expect(getNextExchange(derive(), 2, 250)).toBe(6);
+  });
+
   test('van 2 is not sent on during the hold, however long the arrival has gone unrecorded', () => {
     expect(getNextExchange(deriveEvenRace({ legs, done: 5 }), 2, 415)).toBe(6);
   });
@@ -111,4 +126,15 @@ describe('with leg 7 held until 13:00', () => {
 test('after a skipped leg, the van goes to the next runner’s start, for as long as that drive takes', () => {
   const team = deriveEvenRace({ done: 2, legs: { 3: { skipped: true, driveMin: 15 } } });
   expect([94, 95].map((minute) => getNextExchange(team, 1, minute))).toEqual([3, 4]);
+});
+
+test.each([
+  ['a skipped leg', { done: 5, legs: { 6: { skipped: true } } }, 6],
+  ['a restart', { done: 5, legs: { 7: { leftAt: atMinute(230) } } }, 6],
+  ['a handoff before the van was due', { done: 5, taps: { 6: 230 } }, 6],
+  ['a handoff on time', { done: 6 }, undefined],
+])('the drop that a van may have missed, after %s', (_, race, exchangeNumber) => {
+  const team = deriveEvenRace(race);
+  const { stop } = getStatus(team, 2, atMinute(245));
+  expect(findUnconfirmedDrop(team, stop)?.exchange.number).toBe(exchangeNumber);
 });

@@ -1,5 +1,6 @@
 // Where a van must be next at a given instant, and what it should be doing until then.
 import type { Team, Van } from '@/domain/entities';
+import { isWithdrawn } from '@/domain/handoffs';
 import { getRaceStatus, ownerOfDevice, realHandoff } from '@/domain/race';
 import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
@@ -10,11 +11,14 @@ import { getHeldUntil, isLegOverdue } from './legPlans';
 /** Long enough that an unreported hold or injury never sends a waiting van away from its exchange. */
 const OVERDUE_TIMEOUT_MS = 2 * HOUR_MS;
 
-/** Whether a phone in the stop's van has made a record at the stop or beyond it. */
-export const hasVanRecorded = (team: Team, { van, exchange }: VanStop): boolean =>
+/** Whether a phone in the stop's van has tapped at the stop or beyond it. A typed time can be entered from anywhere. */
+export const hasVanTapped = (team: Team, { van, exchange }: VanStop): boolean =>
   team.records.some(
-    ({ exchangeNumber, device }) =>
-      exchangeNumber >= exchange.number && ownerOfDevice(team, device)?.van === van,
+    (record) =>
+      record.exchangeNumber >= exchange.number &&
+      record.kind === 'tap' &&
+      !isWithdrawn(record) &&
+      ownerOfDevice(team, record.device)?.van === van,
   );
 
 /** Whether the van's runner is still out, though a restart has let later exchanges be recorded. */
@@ -36,7 +40,7 @@ function isPending(team: Team, stop: VanStop, now: number): boolean {
   if (collects || !drop) return !isRecorded;
   if (!isRecorded) return now < (drop.start.releasedAt ?? Infinity);
   // The other van recorded its own runner's arrival, and this van still has to deliver the held runner.
-  return getHeldUntil(drop.start, now) !== null && !hasVanRecorded(team, stop);
+  return getHeldUntil(drop.start, now) !== null && !hasVanTapped(team, stop);
 }
 
 /** The stops that the van has yet to make according to the records, however overdue. */
@@ -63,6 +67,21 @@ function omitPresumedPassed(pendingStops: VanStop[], now: number): VanStop[] {
 /** The pending stops, less those that are presumed passed for want of a record. The first is the van's next stop. */
 export const listRemainingStops = (team: Team, van: Van, now: number): VanStop[] =>
   omitPresumedPassed(listPendingStops(team, van, now), now);
+
+/** Whether only the clock ended the stop, or the incoming runner arrived before the van was due. */
+function mayHaveEndedWithoutVan({ reason, incoming, drop }: VanStop): boolean {
+  if (reason === 'start') return false;
+  // After a skip, the leg's own `leftAt` is how a lead states that the runner has set off.
+  if (reason === 'skippedLeg') return drop?.leg.leftAt === null;
+  if (reason === 'restart' || drop?.start.holdEndsAt) return true;
+  return (incoming?.times.actualArrivalAt ?? Infinity) < (incoming?.times.earlyArrivalAt ?? 0);
+}
+
+/** The stop where the van was to drop the runner whom it collects at `next`, if it may never have got there. */
+export function findUnconfirmedDrop(team: Team, next: VanStop): VanStop | null {
+  const stop = listVanStops(team, next.van).find(({ drop }) => drop?.leg.number === next.exchange.number);
+  return stop && !stop.collects && mayHaveEndedWithoutVan(stop) && !hasVanTapped(team, stop) ? stop : null;
+}
 
 type VanState =
   | { state: 'sleeping'; wakeAt: number }

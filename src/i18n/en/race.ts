@@ -28,7 +28,7 @@ export const race = {
     wasExpected: 'Was due at the exchange',
     expected: 'Expected',
     setsOff: 'Runner sets off',
-    afterTransfer: 'Or after the drive round the skipped leg',
+    afterTransfer: 'Plus any drive round the skipped leg',
     likely: 'Likely between',
     basis: {
       arrival: {
@@ -54,6 +54,7 @@ export const race = {
     hold: 'Leg {{number}} is held until {{time}}.',
     restart: 'Leg {{number}} restarts at {{time}}.',
     following: 'After this: {{exchange}}. {{label}} {{time}}.',
+    unconfirmedDrop: 'Is {{name}} still with you? Leg {{number}} starts at {{exchange}}.',
     hasSetOff: 'Leg {{number}} is setting off now',
   },
   drive: {

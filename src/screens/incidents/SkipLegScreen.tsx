@@ -14,7 +14,7 @@ import { LegField } from './LegField';
 import { IncidentFrame, NothingToMend } from './IncidentFrame';
 import { useLegsAhead, useOpenedAt, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
 
-const restarts = ['now', 'afterDrive', 'atHandoff'] as const;
+const restarts = ['afterDrive', 'now', 'atHandoff'] as const;
 
 export function SkipLegScreen() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function SkipLegScreen() {
   const now = useOpenedAt();
   const position = useOpeningPosition();
   const [legId, setLegId] = useState(legs[0]?.id);
-  const [restart, setRestart] = useState<(typeof restarts)[number]>('now');
+  const [restart, setRestart] = useState<(typeof restarts)[number]>('afterDrive');
   if (legs.length === 0) return <NothingToMend title={t('incidents.SkipLeg.title')} lacking="legsToRun" />;
 
   const leg = legs.find(({ id }) => id === legId);

@@ -5,7 +5,7 @@ import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { getLeaveByLabel } from '@/i18n/stops';
-import type { VanStatus } from '@/raceDay';
+import { getNextEvent, type VanStatus } from '@/raceDay';
 import { DriveControl } from './DriveControl';
 import { ExchangePlace } from './ExchangePlace';
 import { Figure, HeroClock, HeroFigure } from './Figures';
@@ -41,24 +41,26 @@ function Departure({ vanStatus: { state, stop }, now, isSecondary }: Props) {
   );
 }
 
-function Arrival({ state, stop: { incoming, drop, reason, dueAt, expectedAt, drive } }: VanStatus) {
+function Arrival({ state, stop }: VanStatus) {
   const { t } = useTranslation();
   const format = useFormat();
   const { bufferPct } = useTeam().race;
-  const likely = incoming?.times.likely;
+  const { incoming, drop, dueAt, drive } = stop;
+  const { awaited, at } = getNextEvent(stop);
+  const likely = awaited?.times.likely;
+  const start = (awaited ?? drop)?.start;
+  const omitsTransfer = start?.reason === 'skippedLeg' && (start.restartAt ?? start.holdEndsAt) === null;
   const basis = dueAt === incoming?.times.earlyArrivalAt ? 'arrival' : 'start';
   return (
     <>
       <Row wrap align="flex-start">
         <Figure
-          name={t(incoming ? 'race.stop.expected' : 'race.stop.setsOff')}
-          value={format.clock(expectedAt, { weekday: true })}
-          detail={
-            reason === 'skippedLeg' && drop?.start.restartAt === null ? t('race.stop.afterTransfer') : ''
-          }
+          name={t(awaited ? 'race.stop.expected' : 'race.stop.setsOff')}
+          value={format.clock(at, { weekday: true })}
+          detail={omitsTransfer ? t('race.stop.afterTransfer') : ''}
           testID="expected"
         />
-        {incoming && (
+        {awaited && (
           <Figure
             name={t('race.stop.likely')}
             value={format.range(likely?.from, likely?.to)}

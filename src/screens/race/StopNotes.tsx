@@ -1,4 +1,4 @@
-// What is unusual about a stop: a hold or restart, and the stop after it where no tap may move the card on.
+// What is unusual about a stop: a hold or restart, and the stop before or after it where no tap confirms the handoff.
 import { useTranslation } from 'react-i18next';
 import { Button, Fact } from '@/components/ui';
 import { buildLegStartPatches } from '@/domain/incidents/adjustments';
@@ -6,12 +6,27 @@ import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
 import { exchangeText } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
-import type { VanStatus } from '@/raceDay';
+import { findUnconfirmedDrop, type VanStatus, type VanStop } from '@/raceDay';
 
 interface Props {
   vanStatus: VanStatus;
   now: number;
   omitsOverride?: boolean;
+}
+
+function UnconfirmedDrop({ nextStop }: { nextStop: VanStop }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const team = useTeam();
+  const drop = findUnconfirmedDrop(team, nextStop)?.drop;
+  if (!drop?.start.runner) return null;
+  const { short, place } = exchangeText(team, drop.start.exchange.number);
+  const text = t('race.stop.unconfirmedDrop', {
+    name: format.name(drop.start.runner),
+    number: drop.leg.number,
+    exchange: [short, place].filter(Boolean).join(', '),
+  });
+  return <Fact icon="map-marker-question-outline" tone="warning" text={text} />;
 }
 
 export function StopNotes({ vanStatus: { state, stop, laterStops }, now, omitsOverride }: Props) {
@@ -25,6 +40,7 @@ export function StopNotes({ vanStatus: { state, stop, laterStops }, now, omitsOv
   const following = state === 'overdue' || !incoming ? laterStops[0] : undefined;
   return (
     <>
+      <UnconfirmedDrop nextStop={stop} />
       {!!override && <Fact icon="pause-circle-outline" tone="warning" text={override} />}
       {following && following.leaveByAt !== null && (
         <Fact
