@@ -1,5 +1,5 @@
 // The recorder's state: the exchange shown, the last tap, and any question about it.
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rowId } from '@shared/ids';
 import type { Handoff, Team } from '@/domain/entities';
@@ -106,7 +106,8 @@ export function useRecorder(initialExchange: number | undefined) {
     return clock.after(NOTICE_DURATION_MS, () => updateTap({ step: 'settled' }));
   });
   const undoableRecordId = tap?.step === 'undoable' ? tap.recordId : null;
-  useEffect(() => (undoableRecordId === null ? undefined : offerUndo()), [undoableRecordId]);
+  // A layout effect shows Undo in the same frame as the record.
+  useLayoutEffect(() => (undoableRecordId === null ? undefined : offerUndo()), [undoableRecordId]);
 
   // While a question is open, or once the tap is deleted, an Undo on screen would not undo this tap.
   const hasStaleUndo = tapState !== null && tapState.step !== 'settled' && undoableRecordId === null;
