@@ -156,6 +156,15 @@ test('a network that returns prompts a sync, with no timer', async ({ openPhone,
   await expect(getSyncBadge(page)).toContainText('Online');
 });
 
+test('the first touch after a pause prompts a sync, with no timer', async ({ openPhone, supabase }) => {
+  const { captain } = await createCloudTeam(supabase, { people: 1, startAt: Date.now() + 86_400_000 });
+  const page = await moveToBrowser(openPhone, supabase, captain, { time: Date.now() });
+  const waitForPoll = () => page.waitForResponse(/\/rest\/v1\/teams\?/, { timeout: 10_000 });
+  await Promise.all([waitForPoll(), page.clock.fastForward(5 * 60_000)]);
+  const [response] = await Promise.all([waitForPoll(), openTab(page, 'Course')]);
+  expect(response.ok()).toBe(true);
+});
+
 test('a sign-in that has ended is renewed from inside the race, and the waiting handoff is sent', async ({
   openPhone,
   supabase,
