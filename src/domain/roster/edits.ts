@@ -2,7 +2,7 @@
 import { newRow, ONLY_ROW } from '@shared/ids';
 import { blankContact } from '../blanks';
 import type { Effort, Member, Patch, Team, Van } from '../entities';
-import { buildAssignPatches, isUnplanned, legsToRun } from './assignments';
+import { isUnplanned } from './assignments';
 import { getDefaultDriverVan, getDefaultVan } from './vans';
 
 /** What a list or a form states about one person. A value that is null, empty or false leaves the stored one alone. */
@@ -19,27 +19,17 @@ export interface PersonInput {
 
 const getPersonId = ({ member }: PersonInput, index: number): string => member?.id ?? newRow(index);
 
-/** A driver gives up the legs that they have yet to run. */
-const buildUnassignPatches = (team: Team, memberId: string): Patch[] =>
-  legsToRun(team)
-    .filter(({ runnerId }) => runnerId === memberId)
-    .flatMap((leg) => buildAssignPatches(leg, null));
-
-/** Drivers leave the running order. Until a leg is assigned, `runnerIds` go to its end. */
+/** Until a leg is assigned, `runnerIds` go to the end of the running order, and `driverIds` leave it. */
 function updateRunningOrder(
   team: Team,
   runnerIds: readonly string[],
   driverIds: readonly string[],
-): string[] {
-  const { runningOrder } = team.race;
+): readonly string[] {
+  if (!isUnplanned(team)) return team.race.runningOrder;
+  const keptIds = team.race.runningOrder.filter((id) => !driverIds.includes(id));
   // A partial list, such as a few late efforts, does not reorder those who already have a slot.
-  const isWholeOrder = runningOrder.every((id) => runnerIds.includes(id) || driverIds.includes(id));
-  const statedIds = runnerIds.filter((id) => isWholeOrder || !runningOrder.includes(id));
-  const appendedIds = isUnplanned(team) ? statedIds : [];
-  return [
-    ...runningOrder.filter((id) => !appendedIds.includes(id) && !driverIds.includes(id)),
-    ...appendedIds,
-  ];
+  const isWholeOrder = keptIds.every((id) => runnerIds.includes(id));
+  return isWholeOrder ? runnerIds : [...new Set([...keptIds, ...runnerIds])];
 }
 
 const buildOrderPatches = ({ race }: Team, runningOrder: readonly string[]): Patch[] =>
@@ -62,7 +52,7 @@ function buildPersonPatches(team: Team, person: PersonInput, id: string, van: Va
       id,
       set: { phone: phone || contact.phone, note: note || contact.note },
     });
-  return isDriver ? [...patches, ...buildUnassignPatches(team, id)] : patches;
+  return patches;
 }
 
 export function buildRosterPatches(team: Team, people: readonly PersonInput[]): Patch[] {
@@ -103,7 +93,6 @@ export function buildMemberEditPatches(team: Team, { id, contact }: Member, edit
       team,
       updateRunningOrder(team, isDriver === false ? [id] : [], isDriver ? [id] : []),
     ),
-    ...(isDriver ? buildUnassignPatches(team, id) : []),
     // Last, because a captain who steps down loses the role that the other patches need.
     { table: 'members', id, set: { van, role, isDriver } },
   ];

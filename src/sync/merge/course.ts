@@ -3,7 +3,7 @@ import type { Row } from '@shared/tables';
 import { judgeExchange } from '@shared/winner';
 import type { Handoff, Leg, Team } from '@/domain/entities';
 import { addTo } from '@/lib/collections';
-import { resolveRunner } from './roster';
+import { resolveMember, resolveRunner } from './roster';
 import type { Authored, Rows } from './rows';
 
 type RecordRow = Authored<Row<'handoffs'>>;
@@ -71,7 +71,7 @@ function deriveLegs(rows: Rows): Leg[] {
       number: index + 1,
       ...row,
       runnerId: resolveRunner(rows, row.runnerId, passedTimestamps[index]),
-      firstRunnerId: resolveRunner(rows, row.firstRunnerId, passedTimestamps[index]),
+      firstRunnerId: resolveMember(rows, row.firstRunnerId, passedTimestamps[index]),
       typedTempC,
       forecastTempC,
       forecastFetchedAt,

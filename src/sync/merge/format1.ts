@@ -9,7 +9,7 @@ import { resolveRunner } from './roster';
 import { foldRows, type Rows } from './rows';
 
 type LegRows = [id: string, row: Row<'legs'>][];
-type MigrationPatch = Patch<'race' | 'legs'>;
+type MigrationPatch = Patch<'race' | 'legs' | 'members'>;
 
 /** Format 1 stored the place of exchange n on leg n + 1, and that of the finish on the race. */
 function migratePlaces(race: Row<'race'>, legs: LegRows): MigrationPatch[] {
@@ -55,6 +55,24 @@ function migrateSkips(changes: readonly Change[]): MigrationPatch[] {
     .map(({ table, id, set }) => ({ table, id, set: { resumesAt: set.leftAt, leftAt: null } }));
 }
 
+/** Format 1 stored the legs and van that were planned after a claim on the claimer, and not on the roster entry. */
+function migrateClaims(changes: readonly Change[], { claimedEntryIds }: Rows): MigrationPatch[] {
+  const entryIds = new Map<string | null, string>();
+  const patchesById = new Map<string, MigrationPatch>();
+  for (const { table, id, set } of changes.flatMap(({ patches }) => patches)) {
+    if (table === 'members') {
+      const entryId = entryIds.get(id);
+      if (entryId && set.van) patchesById.set(entryId, { table, id: entryId, set: { van: set.van } });
+      if (set.claimedBy && claimedEntryIds.get(set.claimedBy) === id) entryIds.set(set.claimedBy, id);
+    } else if (table === 'legs' && set.runnerId !== undefined) {
+      const runnerId = entryIds.get(set.runnerId);
+      if (runnerId) patchesById.set(id, { table, id, set: { runnerId } });
+      else patchesById.delete(id);
+    }
+  }
+  return [...patchesById.values()];
+}
+
 /**
  * In format 1, a paste or a rotation set the vans of its members in one change, in running order. Other runners
  * followed, ordered by the first leg assigned to each. It had no drivers: anyone whom a rotation left out, or who
@@ -80,9 +98,12 @@ function migrateRunningOrder(changes: readonly Change[], rows: Rows, legs: LegRo
   }
   for (const [id] of [...firstLegIndexes].sort((a, b) => a[1] - b[1])) orderedIds.add(id);
   const runnerIds = new Set(legs.map(([, { runnerId }]) => resolveRunner(rows, runnerId)));
-  const runningOrder = [...orderedIds].filter(
-    (id) => runnerIds.has(null) || runnerIds.has(resolveRunner(rows, id)),
-  );
+  const runningOrder = [...orderedIds]
+    .filter((id) => runnerIds.has(null) || runnerIds.has(resolveRunner(rows, id)))
+    .map((id) => {
+      const entryId = rows.claimedEntryIds.get(id);
+      return entryId && !orderedIds.has(entryId) ? entryId : id;
+    });
   return { table: 'race', id: ONLY_ROW, set: { runningOrder } };
 }
 
@@ -98,10 +119,13 @@ export function foldMigratedRows(changes: readonly Change[]): Rows {
     ...migratePlaces(format1Rows.race, legs),
     ...migrateDelayedStart(format1Rows, legs),
     ...migrateSkips(format1Changes),
+    ...migrateClaims(format1Changes, format1Rows),
     migrateRunningOrder(format1Changes, format1Rows, legs),
   ];
   const laterFormatChanges = changes.filter(({ format }) => format > 1);
-  for (const { table, id, set } of omitOverwrittenFields(patches, laterFormatChanges))
-    Object.assign((table === 'race' ? rows.race : rows.legs.get(id)) ?? {}, set);
+  for (const { table, id, set } of omitOverwrittenFields(patches, laterFormatChanges)) {
+    const row = table === 'legs' || table === 'members' ? rows[table].get(id) : rows.race;
+    Object.assign(row ?? {}, set);
+  }
   return rows;
 }

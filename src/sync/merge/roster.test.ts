@@ -1,6 +1,8 @@
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { newRow, rowId } from '@shared/ids';
 import { getLegRunner } from '@/domain/race';
 import { findMatchingEntry } from '@/domain/roster/claims';
+import { buildMemberEditPatches } from '@/domain/roster/edits';
 import { buildRotationPatches, getRotation } from '@/domain/roster/rotation';
 import { describeChange } from '@/i18n/describeChange';
 import { createFormat } from '@/i18n/format';
@@ -151,4 +153,73 @@ test('a format 1 rotation leaves out the drivers who were pasted before it', () 
   signer.sign([...buildVanPatches([2, 1]), ...legPatches], credentials[0]);
   const team = deriveTeam(signer.changes.map((change) => ({ ...change, format: 1 })));
   expect(team.race.runningOrder).toEqual([ids[2], ids[1]]);
+});
+
+describe('undoing a claim that was made in format 1', () => {
+  /** The claimer is given leg 1 before the claim. After it, a format 1 rotation gives them leg 2 and van 2. */
+  function deriveAfterUndo() {
+    const { signer, credentials, legId } = createTestTeam({
+      people: [{ name: 'Sam' }, { name: 'Joiner', van: 1 }],
+      legs: [{ runner: 1 }, { runner: null }, { runner: 0 }],
+    });
+    const [captainId, joinerId] = credentials.map(({ memberId }) => memberId);
+    const save = (...patches) => signer.sign(patches, credentials[0]);
+    const entryId = rowId(save({ table: 'members', id: newRow(), set: { van: 1 } }));
+    save({ table: 'names', id: entryId, set: { name: 'Ana' } });
+    signer.sign([{ table: 'members', id: entryId, set: { claimedBy: joinerId } }]);
+    save(
+      { table: 'members', id: captainId, set: { van: 1 } },
+      { table: 'members', id: joinerId, set: { van: 2 } },
+      { table: 'legs', id: legId(2), set: { runnerId: joinerId } },
+    );
+    const format1Changes = signer.changes.map((change) => ({ ...change, format: 1 }));
+    const undo = signer.sign([{ table: 'members', id: entryId, set: { claimedBy: null } }]);
+    return deriveTeam([...format1Changes, undo]);
+  }
+
+  test('returns only the legs given since the claim to the typed runner', () => {
+    expect(getLegRunners(deriveAfterUndo())).toEqual(['Joiner', 'Ana', 'Sam']);
+  });
+
+  test('returns the slot and its van to the typed runner', () => {
+    const team = deriveAfterUndo();
+    expect(getRotation(team).slots[1]).toMatchObject({ runnerId: team.members[2].id, van: 2 });
+  });
+});
+
+describe('a runner who becomes a driver', () => {
+  async function createDriverFixture() {
+    const fixture = createTestTeam({ people: [{ name: 'Sam' }, { name: 'Pat' }], legs: 4 });
+    const phone = await fixture.phone(0);
+    const driverId = phone.team.members[1].id;
+    const setDriver = (isDriver) =>
+      phone.save(buildMemberEditPatches(phone.team, phone.team.members[1], { isDriver }));
+    await phone.save([fixture.record(2, RACE_START + 5e6)]);
+    await setDriver(true);
+    const editLeg = (number, set) => phone.save([{ table: 'legs', id: fixture.legId(number), set }]);
+    return { phone, driverId, setDriver, editLeg };
+  }
+
+  test('keeps only their finished legs', async () => {
+    const { phone } = await createDriverFixture();
+    expect(getLegRunners(phone.team)).toEqual(['Sam', 'Pat', 'Sam', null]);
+  });
+
+  test('does not get a leg that another captain assigned while offline', async () => {
+    const { phone, driverId, editLeg } = await createDriverFixture();
+    await editLeg(3, { runnerId: driverId });
+    expect(phone.team.legs[2].runnerId).toBeNull();
+  });
+
+  test('keeps their part of the leg on which they dropped out', async () => {
+    const { phone, driverId, editLeg } = await createDriverFixture();
+    await editLeg(3, { firstRunnerId: driverId, firstRunnerKm: 2 });
+    expect(phone.team.legs[2].firstRunnerId).toBe(driverId);
+  });
+
+  test('has the same legs again after changing back', async () => {
+    const { phone, setDriver } = await createDriverFixture();
+    await setDriver(false);
+    expect(getLegRunners(phone.team)).toEqual(['Sam', 'Pat', 'Sam', 'Pat']);
+  });
 });

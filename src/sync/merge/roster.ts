@@ -21,13 +21,22 @@ function resolvePerson(rows: Rows, id: string): string {
 }
 
 /**
- * The listed member that a stored `runnerId` stands for, if any. It may be a former member if `finishedAt`, the
- * logical timestamp at which their leg was finished, is before they left.
+ * The listed member that `storedId` stands for, if any. It may be a former member if `finishedAt`, the logical
+ * timestamp at which their leg was finished, is before they left.
  */
-export function resolveRunner(rows: Rows, runnerId: string | null, finishedAt = Infinity): string | null {
-  if (runnerId === null) return null;
-  const id = resolvePerson(rows, runnerId);
+export function resolveMember(rows: Rows, storedId: string | null, finishedAt = Infinity): string | null {
+  if (storedId === null) return null;
+  const id = resolvePerson(rows, storedId);
   return isPresent(rows, id) || finishedAt < (rows.removalTimestamps.get(id) ?? 0) ? id : null;
+}
+
+/** Like `resolveMember`, but null for someone who became a driver before `finishedAt`. */
+export function resolveRunner(rows: Rows, storedId: string | null, finishedAt = Infinity): string | null {
+  const id = resolveMember(rows, storedId, finishedAt);
+  if (id === null) return null;
+  const { driverTimestamps } = rows;
+  const driverSince = driverTimestamps.get(id) ?? driverTimestamps.get(findClaimedEntry(rows, id)?.id ?? '');
+  return driverSince !== undefined && driverSince < finishedAt ? null : id;
 }
 
 function deriveFitness(rows: Rows, ids: string[]): Fitness | null {
@@ -70,7 +79,7 @@ function deriveMember(rows: Rows, id: string, row: Row<'members'>): Member {
     claimedEntry: entry && { id: entry.id, name: rows.names.get(entry.id)?.name ?? '' },
     fitness: deriveFitness(rows, ids),
     contact: row.deleted ? blankContact : { phone, note },
-    preferences: { maxKm, avoidsClimbs, avoidsDescents, rideWithId: resolveRunner(rows, rideWithId) },
+    preferences: { maxKm, avoidsClimbs, avoidsDescents, rideWithId: resolveMember(rows, rideWithId) },
   };
 }
 

@@ -22,6 +22,8 @@ export interface Rows {
   claimedEntryIds: Map<string, string>;
   /** By member id, the logical timestamp of their latest removal. */
   removalTimestamps: Map<string, number>;
+  /** By member id, the logical timestamp at which a current driver became one. */
+  driverTimestamps: Map<string, number>;
   /** Every setting of a temperature, so that a finished leg can keep the one it had. */
   temperatures: { logicalTimestamp: number; patch: Patch<'legs'> }[];
 }
@@ -35,6 +37,8 @@ function update<K, T extends object>(table: Map<K, T>, id: K, set: Partial<T>, c
 
 function trackMembership(rows: Rows, { id, set }: Patch<'members'>, logicalTimestamp: number): void {
   if (set.deleted) rows.removalTimestamps.set(id, logicalTimestamp);
+  if (set.isDriver && !rows.driverTimestamps.has(id)) rows.driverTimestamps.set(id, logicalTimestamp);
+  if (set.isDriver === false) rows.driverTimestamps.delete(id);
   if (set.claimedBy) rows.claimedEntryIds.set(set.claimedBy, id);
   const claimerId = set.claimedBy === null && rows.members.get(id)?.claimedBy;
   if (claimerId && !rows.members.get(claimerId)?.deleted) rows.claimedEntryIds.delete(claimerId);
@@ -114,6 +118,7 @@ export function foldRows(changes: readonly Change[]): Rows {
     devices: new Map(),
     claimedEntryIds: new Map(),
     removalTimestamps: new Map(),
+    driverTimestamps: new Map(),
     temperatures: [],
   };
   for (const change of changes) for (const patch of change.patches) apply(rows, patch, change);
