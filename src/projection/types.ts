@@ -48,6 +48,8 @@ export interface LikelyArrival extends Span {
 /** What the likely arrivals have learned from the finished legs. */
 export interface Trend {
   legCount: number;
+  /** The sum of the legs' weights: 1 for an ordinary leg, and less for an outlier. */
+  weight: number;
   /** The team's time over its efforts' time: 0.94 is 6% faster. Null until a leg counts. */
   paceRatio: number | null;
   /** A runner's time over their time one run earlier, on equal legs. */

@@ -58,6 +58,8 @@ export const pace = {
   },
   trend: {
     untested: 'The range narrows once there are finished legs to go by.',
+    outliers_one: 'The one leg so far was unusual, so it counts for little.',
+    outliers_other: 'The legs so far were unusual, so they count for little.',
     faster: 'The team is running {{percent}}% faster than its efforts, over {{legs}}.',
     slower: 'The team is running {{percent}}% slower than its efforts, over {{legs}}.',
     level: 'The team is running just as its efforts suggest, over {{legs}}.',

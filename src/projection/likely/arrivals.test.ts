@@ -132,6 +132,19 @@ describe('outliers', () => {
     expect(Math.abs(change - 1)).toBeLessThan(0.02);
   });
 
+  test.each([
+    ['the team’s last two legs', [1.25, 1.25, 1.25], 2.5],
+    ['its runner’s last leg', repeat(1, 13).with(0, 0.84).with(12, 0.84), 0.42],
+  ])('a mild outlier on %s does not make an extreme one count in full', (_, ratios, ratio) => {
+    const change = getRemainingMs({ ratios: ratios.with(-1, ratio) }) / getRemainingMs({ ratios });
+    expect(Math.abs(change - 1)).toBeLessThan(0.03);
+  });
+
+  test('missed handoffs that are tapped seconds apart teach nothing', () => {
+    const ratios = [...repeat(1, 6), 5.95, ...repeat(0.01, 5)];
+    expect(projectRace({ ratios }).trend).toEqual(projectRace({ ratios: repeat(1, 6) }).trend);
+  });
+
   test('a runner who is far slower twice running is believed', () => {
     const ratios = repeat(1, 24).with(2, 1.5).with(14, 1.5);
     expect(getLegRatio({ ratios }, 27)).toBeGreaterThan(1.3);

@@ -66,6 +66,7 @@ export function estimateLikelyArrivals(
 
   const trend = {
     legCount: model.totals.legCount,
+    weight: model.totals.weight,
     paceRatio: getPaceRatio(model),
     fatigueRatio: Math.exp(model.means.fatigue),
   };

@@ -17,13 +17,16 @@ import {
   ZERO_TERMS,
 } from './terms';
 
+/** A leg that took over 2.5 times its prediction, or under 0.4 of it, is a recording error. */
+const MAX_RESIDUAL = Math.log(2.5);
+
 interface RunnerState {
   /** Means over the runner's finished legs, shrunk toward 0 by the prior. */
   logRatio: number;
   features: Terms;
   variance: number;
-  /** 1 if the runner's last leg was a slow outlier, -1 if it was a fast one, else 0. */
-  outlierSign: number;
+  /** The residual of the runner's last leg if that was an outlier, else 0. */
+  outlierResidual: number;
 }
 
 export interface PaceModel {
@@ -31,8 +34,8 @@ export interface PaceModel {
   means: Terms;
   covariance: Matrix;
   runners: Map<string, RunnerState>;
-  /** The `outlierSign` of the team's last two finished legs. */
-  outlierSigns: [number, number];
+  /** The `outlierResidual` of the team's last two finished legs. */
+  outlierResiduals: [number, number];
   /** Sums over the finished legs. */
   totals: { legCount: number; weight: number; weightedLogRatio: number };
 }
@@ -49,7 +52,7 @@ export const createPaceModel = (priors: Priors): PaceModel => ({
   means: priors.means,
   covariance: createCovariance(priors.deviations),
   runners: new Map(),
-  outlierSigns: [0, 0],
+  outlierResiduals: [0, 0],
   totals: { legCount: 0, weight: 0, weightedLogRatio: 0 },
 });
 
@@ -58,7 +61,7 @@ const getRunnerState = ({ runners, priors }: PaceModel, runnerId: string): Runne
     logRatio: 0,
     features: ZERO_TERMS,
     variance: priors.runnerDeviation ** 2,
-    outlierSign: 0,
+    outlierResidual: 0,
   };
 
 export function predictLeg(model: PaceModel, runnerId: string, features: Terms): Prediction {
@@ -69,20 +72,27 @@ export function predictLeg(model: PaceModel, runnerId: string, features: Terms):
 }
 
 /**
- * Updates `model` in place with a finished leg. An outlier has less weight the larger its residual is, unless it
- * repeats the direction of its runner's last leg or of the team's last two legs.
+ * 1 within `outlierThreshold`, and falling with the square of `residual` beyond it. Earlier outliers in the same
+ * direction, on the runner's last leg or on both of the team's last two, extend the threshold by their own size.
  */
+function getWeight({ priors, outlierResiduals }: PaceModel, runner: RunnerState, residual: number): number {
+  const sign = Math.sign(residual);
+  const teamExtension = Math.min(outlierResiduals[0] * sign, outlierResiduals[1] * sign);
+  const threshold = priors.outlierThreshold + Math.max(0, runner.outlierResidual * sign, teamExtension);
+  return Math.min(1, (threshold / residual) ** 2);
+}
+
+/** Updates `model` in place with a finished leg. */
 export function observeLeg(model: PaceModel, runnerId: string, features: Terms, logRatio: number): void {
   const { noiseDeviation, outlierThreshold } = model.priors;
   const runner = getRunnerState(model, runnerId);
   const { logRatio: predicted, gradient } = predictLeg(model, runnerId, features);
   const residual = logRatio - predicted;
+  if (Math.abs(residual) > MAX_RESIDUAL) return;
 
-  const outlierSign = Math.abs(residual) > outlierThreshold ? Math.sign(residual) : 0;
-  const isRepeated =
-    runner.outlierSign === outlierSign || model.outlierSigns.every((sign) => sign === outlierSign);
-  const weight = outlierSign === 0 || isRepeated ? 1 : (outlierThreshold / residual) ** 2;
-  model.outlierSigns = [model.outlierSigns[1], outlierSign];
+  const weight = getWeight(model, runner, residual);
+  const outlierResidual = Math.abs(residual) > outlierThreshold ? residual : 0;
+  model.outlierResiduals = [model.outlierResiduals[1], outlierResidual];
 
   const covariances = multiplyMatrix(model.covariance, gradient);
   const sharedVariance = getDotProduct(covariances, gradient);
@@ -95,7 +105,7 @@ export function observeLeg(model: PaceModel, runnerId: string, features: Terms, 
     logRatio: runner.logRatio + gain * (logRatio - runner.logRatio),
     features: addScaled(runner.features, gradient, gain),
     variance: runner.variance * (1 - gain),
-    outlierSign,
+    outlierResidual,
   });
   model.totals.legCount += 1;
   model.totals.weight += weight;

@@ -6,10 +6,14 @@ import type { Projection, Trend } from '@/projection/types';
 
 const { t } = i18n;
 
+/** Below this `Trend.weight`, `paceRatio` describes outliers that the likely arrivals mostly ignore. */
+const MIN_TREND_WEIGHT = 0.5;
+
 const toPercentChange = (ratio: number) => Math.round((ratio - 1) * 100);
 
-function describePace({ paceRatio, legCount }: Trend): string {
+function describePace({ paceRatio, legCount, weight }: Trend): string {
   if (paceRatio === null) return t('pace.trend.untested');
+  if (weight < MIN_TREND_WEIGHT) return t('pace.trend.outliers', { count: legCount });
   const percent = toPercentChange(paceRatio);
   const direction = percent === 0 ? 'level' : percent < 0 ? 'faster' : 'slower';
   return t(`pace.trend.${direction}`, {
