@@ -1,7 +1,13 @@
 import { into, teamAfter } from '@dev/testing/teamAfter';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
-import { getClosingTime, getLatestSafeStart, getTightestClosingTime, listClosingTimes } from './closingTimes';
+import {
+  getClosingRisk,
+  getClosingTime,
+  getLatestSafeStart,
+  getTightestClosingTime,
+  listClosingTimes,
+} from './closingTimes';
 
 const DAY_BEFORE = into(-86_400);
 
@@ -14,7 +20,9 @@ test.each([
   ['safe', 'at the end of the likely range', getLikely(6).to],
   ['tight', 'just inside the likely range', getLikely(6).to - 1],
   ['tight', 'at the likely arrival', getLikely(6).at],
-  ['late', 'before the likely arrival', getLikely(6).at - 1],
+  ['atRisk', 'just before the likely arrival', getLikely(6).at - 1],
+  ['atRisk', 'at the start of the likely range', getLikely(6).from],
+  ['late', 'before the likely range', getLikely(6).from - 1],
 ])('the risk is %s for a closing time %s', (risk, _, closesAt) => {
   expect(listClosingTimes(createTeam({ 6: { closesAt } }))).toMatchObject([
     { exchangeNumber: 6, risk, arrivalAt: getLikely(6).at },
@@ -27,6 +35,12 @@ test.each([
   ['passed', [[2, 4800]]],
 ])('an exchange behind the race is %s', (risk, records) => {
   expect(getClosingTime(createTeam({ 1: { closesAt: into(2400) } }, records), 1).risk).toBe(risk);
+});
+
+test('a safe closing time is unrecorded once its whole likely range has passed', () => {
+  const closing = getClosingTime(createTeam({ 1: { closesAt: into(5000) } }), 1);
+  expect(getClosingRisk(closing, getLikely(1).to)).toBe('safe');
+  expect(getClosingRisk(closing, getLikely(1).to + 1)).toBe('unrecorded');
 });
 
 test('a gap in the plan makes the risk unknown', () => {
@@ -88,6 +102,25 @@ describe('the latest safe start', () => {
     expect(exchangeNumber).toBe(3);
     expect(listRisks(at)).toEqual(['safe', 'safe']);
     expect(listRisks(at + 5 * MINUTE_MS)).toEqual(['tight', 'safe']);
+  });
+
+  test('allows for the trail legs that it moves into the dark', () => {
+    const createTrailTeam = (race) =>
+      createTeam({ 6: { closesAt: into(20 * 3600) } }, [], { terrain: 'trail', ...race });
+    const { at } = getLatestSafeStart(createTrailTeam(), DAY_BEFORE);
+    expect(getClosingTime(createTrailTeam({ teamStartAt: at }), 6).risk).toBe('safe');
+  });
+
+  test('is null where a hold makes the only closing time late from any start', () => {
+    const team = createTeam({ 6: { holdEndsAt: into(8 * 3600), closesAt: into(8.1 * 3600) } });
+    expect(getLatestSafeStart(team, DAY_BEFORE)).toBeNull();
+  });
+
+  test('uses the time that the team would spend on hold', () => {
+    const closesAt = into(9 * 3600);
+    expect(
+      getLatestSafeStart(createTeam({ 4: { holdEndsAt: into(5 * 3600) }, 6: { closesAt } }), DAY_BEFORE),
+    ).toEqual(getLatestSafeStart(createTeam({ 6: { closesAt } }), DAY_BEFORE));
   });
 
   test('ignores closing times after a restart', () => {

@@ -6,19 +6,23 @@ export const closing = {
   risk: {
     safe: 'Should make it',
     tight: 'Could be close',
+    atRisk: 'May miss it',
     late: 'Likely to miss it',
     made: 'Made it',
     missed: 'In after closing',
     passed: 'Passed',
+    unrecorded: 'No word yet',
     unknown: 'Not known yet',
   },
   margin: {
     safe: 'Likely there {{time}}, with {{span}} to spare.',
     tight: 'Likely there {{time}}, with {{span}} to spare. A slow stretch could use that up.',
+    atRisk: 'Likely there {{time}}, which is {{span}} too late. A fast stretch could make that up.',
     late: 'Likely there {{time}}, which is {{span}} too late. Ask the organiser what your options are.',
     made: 'In at {{time}}, with {{span}} to spare.',
     missed: 'In at {{time}}, {{span}} after it closed.',
     passed: 'The race has gone past here, and no time was recorded.',
+    unrecorded: 'The runner was due {{time}}, and this phone has no record of them arriving.',
     unknown: 'Every leg up to here needs a runner, a distance and a recent effort.',
   },
   none: {
@@ -30,7 +34,8 @@ export const closing = {
   },
   start: {
     name: 'Latest safe start',
-    inTime: 'Start by then and even a slow race should beat every closing time. You start {{time}}.',
+    inTime:
+      'Start by then and even a slow race should beat the closing times that your start decides. You start {{time}}.',
     tooLate: 'You start {{time}}, which is after that. Ask the organiser for an earlier start.',
     decidedBy: 'Set by: {{exchange}}',
   },
@@ -38,7 +43,8 @@ export const closing = {
     title: 'For the organiser',
     time: 'Predicted time',
     pace: 'Average pace',
-    basis: 'This is the likely time, which allows for tiring and hills. Races use it to give you a start.',
+    basis:
+      'Races use this to give you a start. It allows for tiring and hills, and could be {{from}} to {{to}}. If anyone gave an easy pace as their effort, expect to be faster.',
     copy: 'Copy time and pace',
     text: '{{team}}: predicted time {{time}} for {{distance}}, average pace {{pace}}.',
     copied: 'Copied. Paste it into the organiser’s form or an e-mail.',

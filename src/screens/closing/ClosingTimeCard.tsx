@@ -4,13 +4,20 @@ import { Card, Icon, IconDisc, Row, Stack, Tag, Text } from '@/components/ui';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { MINUTE_MS } from '@/lib/time';
-import type { ClosingTime } from '@/raceDay/closingTimes';
+import { type ClosingTime, getClosingRisk } from '@/raceDay/closingTimes';
 import { RISK_TONES } from './riskTones';
 
-export function ClosingTimeCard({ closing, onPress }: { closing: ClosingTime; onPress?(): void }) {
+interface Props {
+  closing: ClosingTime;
+  now: number;
+  onPress?(): void;
+}
+
+export function ClosingTimeCard({ closing, now, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { exchangeNumber, closesAt, risk } = closing;
+  const { exchangeNumber, closesAt } = closing;
+  const risk = getClosingRisk(closing, now);
   const { short, place } = useExchangeText(exchangeNumber);
   const arrivalAt = 'arrivalAt' in closing ? closing.arrivalAt : null;
   // Whole clock minutes, so that the margin agrees with the two times shown.

@@ -28,6 +28,7 @@ export function ClosingTimesScreen() {
         <ClosingTimeCard
           key={closing.exchangeNumber}
           closing={closing}
+          now={now}
           onPress={isCaptain ? () => editExchange(closing.exchangeNumber) : undefined}
         />
       ))}

@@ -5,7 +5,7 @@ import { courseTotals } from '@/domain/course/totals';
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
-import { MINUTE_MS } from '@/lib/time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { copyText } from '@/services/device/clipboard';
 import { Figure } from '../race/Figures';
@@ -17,14 +17,16 @@ export function OrganiserPrediction({ team }: { team: Team }) {
   const { startAt, finish } = projectTeam(team);
   if (!finish?.likely || finish.actualArrivalAt !== null) return null;
 
-  const totalMinutes = Math.round((finish.likely.at - startAt) / MINUTE_MS);
-  const { distanceKm } = courseTotals(team.legs);
   // `format.span` would round two days or more to whole days.
-  const time = t('format.hoursAndMinutes', {
-    hours: Math.floor(totalMinutes / 60),
-    minutes: totalMinutes % 60,
-  });
-  const pace = format.pace((totalMinutes * 60) / distanceKm);
+  function formatTimeTo(at: number): string {
+    const totalMinutes = Math.round((at - startAt) / MINUTE_MS);
+    return t('format.hoursAndMinutes', { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 });
+  }
+
+  const { from, at, to } = finish.likely;
+  const { distanceKm } = courseTotals(team.legs);
+  const time = formatTimeTo(at);
+  const pace = format.pace((at - startAt) / SECOND_MS / distanceKm);
 
   async function copyPrediction() {
     const distance = format.distance(distanceKm);
@@ -41,7 +43,7 @@ export function OrganiserPrediction({ team }: { team: Team }) {
           <Figure name={t('closing.organiser.pace')} value={pace} />
         </Row>
         <Text variant="small" tone="secondary">
-          {t('closing.organiser.basis')}
+          {t('closing.organiser.basis', { from: formatTimeTo(from), to: formatTimeTo(to) })}
         </Text>
         <Button
           variant="tonal"

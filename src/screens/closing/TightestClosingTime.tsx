@@ -7,5 +7,5 @@ import { ClosingTimeCard } from './ClosingTimeCard';
 export function TightestClosingTime({ team, now }: { team: Team; now: number }) {
   const { navigate } = useNavigation();
   const closing = getTightestClosingTime(team, now);
-  return closing && <ClosingTimeCard closing={closing} onPress={() => navigate('ClosingTimes')} />;
+  return closing && <ClosingTimeCard closing={closing} now={now} onPress={() => navigate('ClosingTimes')} />;
 }

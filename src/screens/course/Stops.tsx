@@ -50,7 +50,7 @@ function LegFacts({ leg }: { leg: Leg }) {
           text={t('closing.short', { time: format.clock(closing.closesAt, { weekday: true }) })}
         />
       )}
-      {(closing?.risk === 'tight' || closing?.risk === 'late') && (
+      {closing && ['tight', 'atRisk', 'late'].includes(closing.risk) && (
         <Tag tone={RISK_TONES[closing.risk]} label={t(`closing.risk.${closing.risk}`)} />
       )}
       {!!note && <Fact icon="note-text-outline" tone="accent" text={note} />}

@@ -70,7 +70,7 @@ export function LegEnd({ team, now, plan: { leg, times, van } }: RaceNow & { pla
           </Text>
         )}
       </Card>
-      {closing && <ClosingTimeCard closing={closing} />}
+      {closing && <ClosingTimeCard closing={closing} now={now} />}
     </Section>
   );
 }
