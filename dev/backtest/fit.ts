@@ -110,7 +110,7 @@ function descend(
   return best === initial ? best : descend(best, steps, getLoss);
 }
 
-/** Returns a function that fits on the `terrain` events in `races`, leaving out `excludedEvent`. */
+/** Returns a function that fits on the `terrain` events in `races`, from `initial` and without `excludedEvent`. */
 export function createFitter(races: readonly SplitRace[], terrain: Terrain) {
   const teamsByEvent = groupTeams(
     races.filter((race) => race.terrain === terrain),
@@ -134,7 +134,7 @@ export function createFitter(races: readonly SplitRace[], terrain: Terrain) {
     return { name, measure };
   });
 
-  return (excludedEvent?: string): FittedValues => {
+  return (excludedEvent?: string, initial = SEARCHES[terrain].initial): FittedValues => {
     const included = events.filter(({ name }) => name !== excludedEvent);
     const sumOverHorizons =
       (getLoss: (metrics: Metrics, maxWidth: number) => number) => (values: FittedValues) =>
@@ -144,7 +144,7 @@ export function createFitter(races: readonly SplitRace[], terrain: Terrain) {
         }, 0);
     const getMeanLoss = sumOverHorizons(({ error }) => error);
     const getRangeLoss = sumOverHorizons(({ width, miss }, maxWidth) => (width > maxWidth ? Infinity : miss));
-    const { initial, meanSteps, rangeSteps } = SEARCHES[terrain];
+    const { meanSteps, rangeSteps } = SEARCHES[terrain];
     return descend(descend(initial, meanSteps, getMeanLoss), rangeSteps, getRangeLoss);
   };
 }
