@@ -170,7 +170,9 @@ test('a finger holding a leg at the edge carries it far down a course of 360', a
   const { x, y } = await middleOf(page.getByTestId('drag-leg-2'));
   const screen = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { width } = await row(page, 2).boundingBox();
   await touch('touchStart', { x, y });
+  await expect.poll(async () => (await row(page, 2).boundingBox()).width).toBeGreaterThan(width);
   for (const to of [y + 20, y + 40, 500, 835]) await touch('touchMove', { x, y: to });
   await expect(row(page, 40)).toBeAttached();
   await expect.poll(async () => (await row(page, 14).boundingBox()).y).toBeLessThan(-500);

@@ -1,12 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Icon, IconButton, Row, Stack, Text, TextDisc } from '@/components/ui';
 import { layout, radius, space, type Tone, useTheme } from '@/theme';
-
-/** A browser would scroll the list for a touch that starts on the handle. */
-const noBrowserScroll = Platform.select<object>({ web: { touchAction: 'none' } });
 
 interface Props {
   legId: string;
@@ -33,7 +30,7 @@ export const ReorderRow = memo(function ReorderRow(props: Props) {
         </View>
       ) : (
         <Sortable.Handle>
-          <View testID={`drag-leg-${number}`} style={[styles.handle, noBrowserScroll]}>
+          <View testID={`drag-leg-${number}`} style={styles.handle}>
             <Icon name="drag" size={24} />
           </View>
         </Sortable.Handle>

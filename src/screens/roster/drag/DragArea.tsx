@@ -1,8 +1,15 @@
 // A scrolling list in which legs can be dragged onto runners.
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, use, useMemo, useRef, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import {
+  type FlatList,
+  type FlatListProps,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
@@ -27,24 +34,17 @@ export function DragArea(list: FlatListProps<Member>) {
     createLegDrag(assign, (legId) => navigation.navigate('AssignLeg', { legId })),
   );
   const listRef = useAnimatedRef<FlatList<Member>>();
-  const viewportRef = useRef<View>(null);
-  const scrollMetrics = useRef({ offset: 0, contentHeight: 0 });
-  const dragList = useMemo(
-    () => ({
-      listRef,
-      measureContentAround(top: number, bottom: number): [number, number] {
-        const { offset, contentHeight } = scrollMetrics.current;
-        const contentTop = (viewportRef.current?.getBoundingClientRect().top ?? 0) - offset;
-        return [top - contentTop, contentTop + contentHeight - bottom];
-      },
-    }),
-    [listRef],
-  );
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const remainingHeight = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    drag.scrollStore.setState({ isAtTop: contentOffset.y < 1, isAtBottom: remainingHeight < 1 });
+  }
 
   return (
     <LegDragContext value={drag}>
-      <DragListContext value={dragList}>
-        <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <DragListContext value={listRef}>
+        <View style={styles.viewport}>
           <Sortable.MultiZoneProvider>
             <Sortable.BaseZone
               collapsable={false}
@@ -55,8 +55,8 @@ export function DragArea(list: FlatListProps<Member>) {
               <ScreenList
                 ref={listRef}
                 scrollEventThrottle={16}
-                onScroll={({ nativeEvent }) => (scrollMetrics.current.offset = nativeEvent.contentOffset.y)}
-                onContentSizeChange={(_, height) => (scrollMetrics.current.contentHeight = height)}
+                onScroll={handleScroll}
+                onContentSizeChange={() => drag.scrollStore.setState({ isAtBottom: false })}
                 initialNumToRender={INITIAL_CARD_COUNT}
                 maxToRenderPerBatch={CARDS_PER_BATCH}
                 windowSize={RENDER_WINDOW_SIZE}

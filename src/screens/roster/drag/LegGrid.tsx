@@ -1,7 +1,8 @@
 // Lays out legs three to a row. Inside a DragArea, whoever may edit the roster can drag them to a DropTarget.
-import { type ReactNode, use, useRef, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Sortable, { type DragStartParams, type SortStrategyFactory } from 'react-native-sortables';
+import { useStore } from 'zustand';
 import { Row } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
 import { useCan } from '@/hooks/useTeam';
@@ -9,6 +10,9 @@ import { radius, space, useTheme } from '@/theme';
 import { DragListContext, LegDragContext } from './legDrag';
 
 const COLUMN_COUNT = 3;
+const SCROLL_POINTS_PER_SEC = 900;
+/** Auto-scroll slows to a stop over this distance past the grid, which is a small part of the list. */
+const UNLIMITED_OVERSCROLL = 1_000_000;
 
 /** On a phone a swipe over a leg scrolls, and a hold lifts it. A mouse drags without holding still. */
 const activation = Platform.select({
@@ -30,13 +34,13 @@ interface Props {
 export function LegGrid({ legs, renderLeg }: Props) {
   const { colors } = useTheme();
   const drag = use(LegDragContext);
-  const dragList = use(DragListContext);
+  const listRef = use(DragListContext);
   const canEdit = useCan('editRoster');
-  const gridRef = useRef<View>(null);
-  // Set only during a drag, because an idle grid with auto-scroll enabled runs a callback on every frame.
-  const [overscroll, setOverscroll] = useState<[number, number]>();
+  const [isDragging, setIsDragging] = useState(false);
+  const canScrollUp = useStore(drag.scrollStore, ({ isAtTop }) => isDragging && !isAtTop);
+  const canScrollDown = useStore(drag.scrollStore, ({ isAtBottom }) => isDragging && !isAtBottom);
 
-  if (!canEdit || !dragList)
+  if (!canEdit || !listRef)
     return (
       <Row wrap>
         {legs.map((leg) => (
@@ -49,42 +53,44 @@ export function LegGrid({ legs, renderLeg }: Props) {
 
   function startDrag({ key }: DragStartParams) {
     const leg = legs.find(({ id }) => id === key);
-    const bounds = gridRef.current?.getBoundingClientRect();
     if (leg) drag.startDrag(leg);
-    // Auto-scroll stops at the grid's own edges unless it is allowed the rest of the list.
-    if (bounds) setOverscroll(dragList?.measureContentAround(bounds.top, bounds.bottom));
+    setIsDragging(true);
   }
 
   function endDrag() {
-    setOverscroll(undefined);
+    setIsDragging(false);
     drag.endDrag();
   }
 
   return (
-    <View ref={gridRef} collapsable={false}>
-      <Sortable.Grid
-        data={[...legs]}
-        renderItem={({ item }) => (
-          <View style={[styles.opaque, { backgroundColor: colors.card }]}>{renderLeg(item)}</View>
-        )}
-        columns={COLUMN_COUNT}
-        columnGap={space.sm}
-        rowGap={space.sm}
-        strategy={keepOrder}
-        {...activation}
-        activationAnimationDuration={150}
-        dropAnimationDuration={0}
-        enableActiveItemSnap={false}
-        inactiveItemOpacity={1}
-        itemEntering={null}
-        itemExiting={null}
-        scrollableRef={dragList.listRef}
-        autoScrollEnabled={!!overscroll}
-        autoScrollMaxOverscroll={overscroll ?? 0}
-        onDragStart={startDrag}
-        onDragEnd={endDrag}
-      />
-    </View>
+    <Sortable.Grid
+      data={[...legs]}
+      renderItem={({ item }) => (
+        <View style={[styles.opaque, { backgroundColor: colors.card }]}>{renderLeg(item)}</View>
+      )}
+      columns={COLUMN_COUNT}
+      columnGap={space.sm}
+      rowGap={space.sm}
+      strategy={keepOrder}
+      {...activation}
+      activationAnimationDuration={150}
+      dropAnimationDuration={0}
+      enableActiveItemSnap={false}
+      inactiveItemOpacity={1}
+      itemEntering={null}
+      itemExiting={null}
+      scrollableRef={listRef}
+      // An idle grid with auto-scroll enabled would run a callback on every frame.
+      autoScrollEnabled={isDragging}
+      autoScrollMaxOverscroll={UNLIMITED_OVERSCROLL}
+      // The library would go on advancing its offset past the list's end, and be slow to reverse.
+      autoScrollMaxVelocity={[
+        canScrollUp ? SCROLL_POINTS_PER_SEC : 0,
+        canScrollDown ? SCROLL_POINTS_PER_SEC : 0,
+      ]}
+      onDragStart={startDrag}
+      onDragEnd={endDrag}
+    />
   );
 }
 

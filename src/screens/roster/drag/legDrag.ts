@@ -27,11 +27,13 @@ export function createLegDrag(
   onTap: (legId: string) => unknown,
 ) {
   const store = createStore(() => IDLE_STATE);
+  const scrollStore = createStore(() => ({ isAtTop: true, isAtBottom: false }));
   /** True during a drag and for one task after it, because a browser fires a click when the drag ends. */
   let isPressSuppressed = false;
 
   return {
     store,
+    scrollStore,
 
     handlePress(legId: string): void {
       if (!isPressSuppressed) onTap(legId);
@@ -75,10 +77,5 @@ const noop = () => {};
 
 export const LegDragContext = createContext(createLegDrag(noop, noop));
 
-interface DragList {
-  listRef: AnimatedRef<FlatList<Member>>;
-  /** The heights of the list's content above `top` and below `bottom`, which are window coordinates. */
-  measureContentAround(top: number, bottom: number): [above: number, below: number];
-}
-
-export const DragListContext = createContext<DragList | null>(null);
+/** The list that a drag scrolls. Null outside a DragArea. */
+export const DragListContext = createContext<AnimatedRef<FlatList<Member>> | null>(null);
