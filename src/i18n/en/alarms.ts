@@ -26,6 +26,7 @@ export const alarms = {
     action: 'Wake me',
     ios: 'Turn the ringer on and Focus off. On silent, this iPhone only vibrates.',
     android: 'It’s only a notification, so it may be late or silent.',
+    doNotDisturb: 'Do Not Disturb is on. Make sure that it lets alarms through.',
   },
   test: {
     title: 'Ring a test alarm',

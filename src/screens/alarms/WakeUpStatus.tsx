@@ -7,7 +7,7 @@ import { useIsPractice } from '@/hooks/useTeam';
 /** Goes beneath "Sleep until". States whether the system holds that wake-up, and what could still silence it. */
 export function WakeUpStatus({ exchangeNumber }: { exchangeNumber: number }) {
   const { t } = useTranslation();
-  const { scheduled, wakeMe } = useAlarms();
+  const { scheduled, obstacles, wakeMe } = useAlarms();
   if (useIsPractice() || !scheduled) return null;
   const wakeUp = scheduled.find(
     ({ kind, exchange }) => kind === 'wake' && exchange.number === exchangeNumber,
@@ -30,6 +30,9 @@ export function WakeUpStatus({ exchangeNumber }: { exchangeNumber: number }) {
     <Stack gap="xs" align="flex-start">
       <Fact icon="alarm-check" tone="success" text={t('alarms.wakeUp.set')} />
       {wakeUp.delivery === 'notification' && <NotificationWarning />}
+      {obstacles?.includes('doNotDisturb') && (
+        <Fact icon="minus-circle-outline" tone="warning" text={t('alarms.wakeUp.doNotDisturb')} />
+      )}
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { createFakeSystem } from '@dev/alarms/fakeSystem';
+import { createMemoryHost } from '@dev/testing/memoryHost';
 import { press, renderApp } from '@dev/testing/renderApp';
 import { bootPhone, createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
@@ -38,7 +39,7 @@ async function createFixture(settings = {}, plan = undefined) {
     getStore: () => fixture.phone.stores.alarms.getState(),
     /** Starts the app again on the same storage. The earlier run gets no further event. */
     async restartApp() {
-      const { foreground, setForeground } = (await team.phone(7)).host;
+      const { foreground, setForeground } = createMemoryHost(clock, 1);
       fixture.phone = await bootPhone({
         ...host,
         foreground,
@@ -223,6 +224,16 @@ describe.each(['granted', 'denied'])('with system alarms %s', (alarms) => {
     expect(listPending(system)).toEqual(expected);
   });
 
+  test('a background launch that cannot read storage cancels nothing', async () => {
+    const { system, clock } = await createFixture({ alarms });
+    const expected = listPending(system);
+    const lockedHost = createMemoryHost(clock, 'locked');
+    lockedHost.setForeground(false);
+    await bootPhone({ ...lockedHost, alarms: createAlarmService(lockedHost) });
+    await clock.advance(MINUTE_MS);
+    expect(listPending(system)).toEqual(expected);
+  });
+
   test('a notification that is in neither the plan nor the ledger is cancelled', async () => {
     const { restartApp, listNotificationTimes } = await createFixture({ alarms });
     const trigger = { date: RACE_START + DAY_MS };
@@ -338,6 +349,11 @@ if (isIos) {
     });
   });
 } else {
+  test('Race home warns about Do Not Disturb beside a system alarm', async () => {
+    await renderApp((await createFixture({ interruptionFilter: 3 })).phone);
+    expect(screen.getByText(/Do Not Disturb is on/)).toBeOnTheScreen();
+  });
+
   test('the channels use the alarm stream, and the one for a ringing system alarm has no sound', async () => {
     const { system } = await createFixture();
     const audioAttributes = { usage: Notifications.AndroidAudioUsage.ALARM };

@@ -44,7 +44,7 @@ function limitToBudget(alarms: readonly TimedAlarm[]): TimedAlarm[] {
 
 export function createScheduler(
   { notifier, listScheduled }: AlarmService,
-  { storage, clock, diagnostics }: Pick<Host, 'storage' | 'clock' | 'diagnostics'>,
+  { storage, clock, diagnostics, foreground }: Host,
 ) {
   const storedLedger = storedValue(
     { storage, diagnostics },
@@ -112,6 +112,14 @@ export function createScheduler(
     }
   }
 
+  /** The ledger lacks an alarm if its write failed before a restart, so the system's own list is checked too. */
+  async function cancelOrphans(systemIds: readonly string[], plan: readonly PlannedAlarm[]): Promise<void> {
+    for (const id of systemIds) {
+      const isOrphan = id !== TEST_ALARM_ID && !plan.some((alarm) => alarm.id === id);
+      if (isOrphan) await notifier.cancel(id);
+    }
+  }
+
   return {
     /**
      * `plan` is in ascending order of time, and calls must not overlap. `isInitial` means that the user has just
@@ -134,11 +142,8 @@ export function createScheduler(
       await saveLedger(ledger);
 
       const deliveries = await listScheduled();
-      // The ledger lacks an alarm if its write failed before a restart.
-      for (const id of deliveries.keys()) {
-        const isOrphan = id !== TEST_ALARM_ID && !plan.some((alarm) => alarm.id === id);
-        if (isOrphan) await notifier.cancel(id);
-      }
+      // A background launch, before the phone's first unlock, may have been unable to read the team.
+      if (foreground.isForeground()) await cancelOrphans([...deliveries.keys()], plan);
 
       const scheduled: ScheduledAlarm[] = [];
       let isComplete = true;
