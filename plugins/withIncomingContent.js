@@ -1,7 +1,7 @@
 // Lets other apps hand Legwork a course file or, on Android, a text. src/services/device/incoming.ts receives them.
 const { withMainActivity, withPlugins } = require('expo/config-plugins');
 
-// `parentUti` marks a type that iOS does not declare itself.
+// `parentUti` marks a type that iOS may not declare itself.
 const fileTypes = [
   {
     extension: 'gpx',

@@ -6,9 +6,9 @@ import { Stack } from './Layout';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 
-const WIDEST = 400;
+const MAX_WIDTH = 400;
 
-interface Props extends Pick<OverlayProps, 'title' | 'onClose'> {
+interface Props extends OverlayProps {
   text?: string;
   /** Shown between the text and the actions. */
   children?: ReactNode;
@@ -17,9 +17,9 @@ interface Props extends Pick<OverlayProps, 'title' | 'onClose'> {
 }
 
 export function Dialog({ text, children, actions, ...overlay }: Props) {
-  const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.lg);
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.lg);
   return (
-    <Overlay {...overlay} placeStyle={styles.place} panelStyle={[styles.dialog, { width }]}>
+    <Overlay {...overlay} containerStyle={styles.container} panelStyle={[styles.dialog, { width }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Text role="heading" variant="heading">
           {overlay.title}
@@ -37,7 +37,7 @@ export function Dialog({ text, children, actions, ...overlay }: Props) {
 }
 
 const styles = StyleSheet.create({
-  place: { paddingVertical: space.lg },
+  container: { paddingVertical: space.lg },
   dialog: { borderRadius: radius.xl },
   content: { gap: space.md, padding: space.xl, paddingBottom: space.lg },
   actions: { marginTop: space.sm },

@@ -28,7 +28,7 @@ export interface OverlayProps {
 }
 
 interface Props extends OverlayProps {
-  placeStyle: StyleProp<ViewStyle>;
+  containerStyle: StyleProp<ViewStyle>;
   panelStyle: AnimatedViewProps['style'];
   panelEntering?: AnimatedViewProps['entering'];
   children: ReactNode;
@@ -36,7 +36,7 @@ interface Props extends OverlayProps {
 
 const fadeIn = Platform.select({ native: FadeIn.duration(150) });
 
-/** Draws a dialog or sheet above all screens and clear of the keyboard, with the stores, team and theme of its own. */
+/** Draws a dialog or sheet above all screens and clear of the keyboard, and passes on its caller's contexts. */
 export function Overlay(props: Props) {
   const stores = use(StoresContext);
   const teamView = use(TeamContext);
@@ -59,7 +59,7 @@ export function Overlay(props: Props) {
   );
 }
 
-function OverlayContent({ title, onClose, placeStyle, panelStyle, panelEntering, children }: Props) {
+function OverlayContent({ title, onClose, containerStyle, panelStyle, panelEntering, children }: Props) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
@@ -88,7 +88,7 @@ function OverlayContent({ title, onClose, placeStyle, panelStyle, panelEntering,
             styles.container,
             styles.passThrough,
             { marginTop: insets.top, marginBottom: insets.bottom },
-            placeStyle,
+            containerStyle,
           ]}
         >
           <Animated.View entering={panelEntering ?? fadeIn} style={[styles.panel, surface, panelStyle]}>

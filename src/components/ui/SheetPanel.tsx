@@ -56,7 +56,7 @@ export function SheetPanel({ title, onClose, isTall, isContentScrollable, childr
     <Overlay
       title={title}
       onClose={onClose}
-      placeStyle={styles.container}
+      containerStyle={styles.container}
       panelStyle={[styles.panel, isTall && styles.tall, size, translation]}
       panelEntering={slideIn}
     >

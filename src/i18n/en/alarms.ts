@@ -30,7 +30,7 @@ export const alarms = {
   },
   test: {
     title: 'Ring a test alarm',
-    detail: 'Try it with your phone locked',
+    detail: 'Try it locked and on silent',
     set: 'Lock your phone. It rings in {{seconds}} seconds.',
   },
   note: {

@@ -15,7 +15,7 @@ const leadOptions = [10, 20, 30, 45, 60].map((value) => ({ value, label: String(
 export function AlarmSettings() {
   const { t } = useTranslation();
   const { notifications, wakeLeadMin, change } = useSettings();
-  const { isAvailable, obstacles, turnOn, turnOff, ringTest, remove } = useAlarms();
+  const { isAvailable, obstacles, turnOn, turnOff, ringTest, removeObstacle } = useAlarms();
   const isPractice = useIsPractice();
   const isRinging = notifications && canRing(obstacles);
   return (
@@ -28,7 +28,10 @@ export function AlarmSettings() {
             tone={obstacle === 'unasked' ? 'info' : 'warning'}
             title={t(`alarms.obstacle.${obstacle}.title`)}
             text={t(`alarms.obstacle.${obstacle}.text`)}
-            action={{ label: t(`alarms.obstacle.${obstacle}.action`), onPress: () => remove(obstacle) }}
+            action={{
+              label: t(`alarms.obstacle.${obstacle}.action`),
+              onPress: () => removeObstacle(obstacle),
+            }}
           />
         ))}
       <ListGroup>

@@ -39,7 +39,7 @@ export function WakeUpStatus({ exchangeNumber }: { exchangeNumber: number }) {
 
 function NotificationWarning() {
   const { t } = useTranslation();
-  const { obstacles, remove } = useAlarms();
+  const { obstacles, removeObstacle } = useAlarms();
   const obstacle = obstacles?.[0];
   const text =
     obstacle === 'silent'
@@ -54,7 +54,7 @@ function NotificationWarning() {
           size="small"
           variant="outline"
           tone="warning"
-          onPress={() => remove(obstacle)}
+          onPress={() => removeObstacle(obstacle)}
         />
       )}
     </>

@@ -61,11 +61,11 @@ function useBluetoothStep(): Step {
 
 function useAlarmStep(): Step {
   const { t } = useTranslation();
-  const { obstacles, remove } = useAlarms();
+  const { obstacles, removeObstacle } = useAlarms();
   // Do Not Disturb is how many phones spend the night, and usually lets alarms through.
   const obstacle = useSettings().notifications && obstacles?.find((one) => one !== 'doNotDisturb');
   if (!obstacle) return null;
-  const onPress = () => remove(obstacle);
+  const onPress = () => removeObstacle(obstacle);
   if (obstacle === 'unasked')
     return { icon: 'alarm', tone: 'primary', ...t('sync.ready.alarms', { returnObjects: true }), onPress };
   const { title, text } = t(`alarms.obstacle.${obstacle}`, { returnObjects: true });

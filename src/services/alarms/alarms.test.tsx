@@ -317,7 +317,7 @@ if (isIos) {
 
     test('after a denial the fix opens the app’s settings', async () => {
       const { getStore } = await createFixture({ alarms: 'denied' });
-      await getStore().remove('needsRinger');
+      await getStore().removeObstacle('needsRinger');
       expect(Linking.openSettings).toHaveBeenCalled();
     });
   });

@@ -198,10 +198,10 @@ test('alarms left by an app killed while signing out are cleared at the next sta
 
 test('the system is not asked until the user says so', async () => {
   const { alarms, phone, settle } = await setUp({ obstacles: ['unasked', 'late'] });
-  const { remove } = phone.stores.alarms.getState();
+  const { removeObstacle } = phone.stores.alarms.getState();
   expect(alarms.calls).toEqual([]);
-  await remove('unasked');
-  await remove('late');
+  await removeObstacle('unasked');
+  await removeObstacle('late');
   await settle();
   expect(alarms.settingsOpened).toEqual(['late']);
   expect(alarms.pending()).not.toEqual([]);

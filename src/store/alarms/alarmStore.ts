@@ -31,7 +31,7 @@ interface AlarmState {
   wakeMe(): Promise<void>;
   ringTest(): Promise<void>;
   /** Asks for permission, or opens the page of the system's settings that helps. */
-  remove(obstacle: AlarmObstacle): Promise<void>;
+  removeObstacle(obstacle: AlarmObstacle): Promise<void>;
 }
 
 export const canRing = (obstacles: AlarmState['obstacles']): boolean =>
@@ -60,7 +60,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     async wakeMe() {
       await get().turnOn();
       const owner = getOwner();
-      if (!owner) return get().remove('blocked');
+      if (!owner) return get().removeObstacle('blocked');
       await enqueue(async () => scheduler?.resetRungAlarms(buildPlan(owner)));
       refresh();
     },
@@ -70,7 +70,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
         .schedule(TEST_ALARM_ID, clock.now() + TEST_DELAY_SEC * SECOND_MS, i18n.t('alarms.ring.test'))
         .then(() => show({ text: i18n.t('alarms.test.set', { seconds: TEST_DELAY_SEC }) }), reportError);
     },
-    async remove(obstacle) {
+    async removeObstacle(obstacle) {
       if (obstacle === 'unasked') return void (await register());
       await alarms?.openSettings(obstacle).catch((error: unknown) => {
         diagnostics.logError('alarms.openSettingsFailed', error, { obstacle });
