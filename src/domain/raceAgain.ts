@@ -3,6 +3,7 @@ import { newRow, ONLY_ROW } from '@shared/ids';
 import { limits } from '@shared/limits';
 import type { Member, Patch, Team } from './entities';
 import { buildExchangePatch, getExchange, listExchanges, toEndFields } from './exchange';
+import { getVanForCount } from './roster/vans';
 
 function buildCoursePatches(source: Team, target: Team, firstRowIndex: number): Patch[] {
   const shiftMs = target.race.startAt - source.race.startAt;
@@ -43,7 +44,7 @@ export function buildRaceAgainPatches(
     const { fitness, contact, preferences, isDriver } = member;
     const id = getTargetId(member.id);
     const isCaptain = id === captain.targetId;
-    const van = target.race.vanCount === 2 ? member.van : 1;
+    const van = getVanForCount(source, member, target.race.vanCount);
     const patches: Patch[] = [{ table: 'members', id, set: { van, isDriver } }];
     if (!isCaptain)
       patches.push({ table: 'names', id, set: { name: member.name.slice(0, limits.nameChars) } });

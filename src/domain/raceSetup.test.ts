@@ -4,11 +4,11 @@ import { lastFilledLeg, buildRaceSetupPatches } from './raceSetup';
 const draft = { distanceKm: null, runner: null };
 
 test('the exchange count adds drafts at the end, and drops only drafts', async () => {
-  const world = createTestTeam({
+  const fixture = createTestTeam({
     people: 2,
     legs: [{}, draft, { ...draft, endName: 'Mill' }, draft, draft],
   });
-  const phone = await world.phone(0);
+  const phone = await fixture.phone(0);
   const ids = () => phone.team.legs.map(({ id }) => id);
   const before = ids();
   expect(lastFilledLeg(phone.team)).toBe(3);
@@ -16,7 +16,7 @@ test('the exchange count adds drafts at the end, and drops only drafts', async (
   await phone.save(buildRaceSetupPatches(phone.team, { legCount: 18 }));
   expect(ids()).toHaveLength(18);
   expect(ids().slice(0, 5)).toEqual(before);
-  await phone.save([world.record(4, RACE_START)]);
+  await phone.save([fixture.record(4, RACE_START)]);
   await phone.save(buildRaceSetupPatches(phone.team, { legCount: 1 }));
   expect(ids()).toEqual(before.slice(0, 4));
 });
@@ -33,4 +33,10 @@ test('only what was changed is written', async () => {
     buildRaceSetupPatches(phone.team, { bufferPct: 10, teamStartAt: null }),
   );
   expect(change.patches).toEqual([{ table: 'race', id: '', set: { bufferPct: 10, teamStartAt: null } }]);
+});
+
+test('a new second van takes the second half of the running order', async () => {
+  const phone = await createTestTeam({ people: Array(4).fill({ van: 1 }), race: { vanCount: 1 } }).phone(0);
+  await phone.save(buildRaceSetupPatches(phone.team, { vanCount: 2 }));
+  expect(phone.team.members.map(({ van }) => van)).toEqual([1, 1, 2, 2]);
 });

@@ -41,7 +41,7 @@ export const lastFilledLeg = ({ legs, handoffs }: Team): number =>
       handoffs[leg.number],
   )?.number ?? 0;
 
-function legCountPatches(team: Team, count: number): Patch[] {
+function buildLegCountPatches(team: Team, count: number): Patch[] {
   const lastPosition = Math.floor(team.legs.at(-1)?.position ?? 0);
   const added = Array.from({ length: Math.max(0, count - team.legs.length) }, (_, index): Patch => ({
     table: 'legs',
@@ -64,6 +64,6 @@ export function buildRaceSetupPatches(
     { table: 'team', id: ONLY_ROW, set: { name: teamName } },
     { table: 'race', id: ONLY_ROW, set: isStartEdited ? { ...race, delayedStartAt: null } : race },
     ...buildVanCountPatches(team, race.vanCount ?? team.race.vanCount),
-    ...(legCount === undefined ? [] : legCountPatches(team, legCount)),
+    ...(legCount === undefined ? [] : buildLegCountPatches(team, legCount)),
   ];
 }

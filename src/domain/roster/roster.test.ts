@@ -1,17 +1,16 @@
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
+import { addRunners } from '@/store/addRunners';
 import { getLegRunner } from '../race';
 import { buildAssignPatches, getRunnerTotalKm } from './assignments';
 import { isLastCaptain } from './members';
 import {
-  appendRunners,
-  arrangeVans,
   buildRotationPatches,
   getRotation,
-  listReassignedLegs,
+  listOverwrittenLegs,
   listRosterMembers,
-  moveRunner,
   toSlot,
 } from './rotation';
+import { appendRunners, arrangeVans, moveRunner } from './slotEdits';
 import { listVans } from './vans';
 
 const getNames = (members) => members.map((member) => member?.name.replace('Runner ', '') ?? '-').join(' ');
@@ -48,12 +47,71 @@ test.each([
   expect(getLegRunners(phone.team)).toBe(expected);
 });
 
-test('a new rotation leaves finished legs and the one under way with their runners', async () => {
-  const fixture = createTestTeam({ people: 6, legs: 6 });
-  const phone = await fixture.phone(0);
-  await phone.save([fixture.record(2, RACE_START + 5e6)]);
-  await saveRotation(phone, { slots: phone.team.members.map(toSlot).reverse() });
-  expect(getLegRunners(phone.team)).toBe('1 2 3 3 2 1');
+/** Moves the member at `memberIndex` to `slotIndex`, or out of the order if that is null. */
+function saveMove(phone, memberIndex, slotIndex, raceStatus) {
+  const rotation = getRotation(phone.team);
+  const slots = moveRunner(rotation.slots, phone.team.members[memberIndex], slotIndex);
+  return phone.save(buildRotationPatches(phone.team, { ...rotation, slots }, raceStatus));
+}
+
+describe('in mid-race', () => {
+  /** Four runners, and a fifth with no slot. Leg `exchange` + 1 is under way. */
+  async function createMidRacePhone(exchange, legsPerTurn = 1) {
+    const legs = Array.from({ length: 16 }, (_, index) => ({ runner: Math.floor(index / legsPerTurn) % 4 }));
+    const fixture = createTestTeam({ people: 5, legs, race: { legsPerTurn } });
+    const phone = await fixture.phone(0);
+    await phone.save([fixture.record(exchange, RACE_START + 5e6)]);
+    return phone;
+  }
+
+  test.each([
+    ['a swap changes only the legs that have not begun', 2, 3, '1 2 3 4 1 2 4 3 1 2 4 3 1 2 4 3'],
+    ['removing a runner skips nobody else', 3, null, '1 2 3 4 1 2 3 1 2 3 1 2 3 1 2 3'],
+    ['removing the current runner continues with the next', 1, null, '1 2 3 4 1 2 3 4 1 3 4 1 3 4 1 3'],
+    ['adding a runner makes nobody run twice in a row', 4, 4, '1 2 3 4 1 2 3 4 5 1 2 3 4 5 1 2'],
+  ])('%s', async (_, memberIndex, slotIndex, expected) => {
+    const phone = await createMidRacePhone(5);
+    await saveMove(phone, memberIndex, slotIndex, 'live');
+    expect(getLegRunners(phone.team)).toBe(expected);
+  });
+
+  test('a runner finishes their double turn when another is removed', async () => {
+    const phone = await createMidRacePhone(8, 2);
+    await saveMove(phone, 3, null, 'live');
+    expect(getLegRunners(phone.team)).toBe('1 1 2 2 3 3 4 4 1 1 2 2 3 3 1 1');
+  });
+
+  test('applying a shortened order again changes nothing', async () => {
+    const phone = await createMidRacePhone(5);
+    await saveMove(phone, 3, null, 'live');
+    expect(listOverwrittenLegs(phone.team, getRotation(phone.team))).toEqual([]);
+  });
+});
+
+describe('two captains who each swap runners while offline', () => {
+  async function mergeSwaps(raceStatus, ...swaps) {
+    const fixture = createTestTeam({ people: [{}, {}, {}, { role: 'captain' }, {}, {}], legs: 6 });
+    const phones = [await fixture.phone(0), await fixture.phone(3)];
+    for (const [index, swap] of swaps.entries()) {
+      await fixture.clock.advance(1000);
+      await saveMove(phones[index], ...swap, raceStatus);
+    }
+    await phones[0].replica.receiveFromServer(phones[1].team.changes.map(({ bytes }) => bytes));
+    return phones[0].team;
+  }
+
+  test('before the race, end with the later order and its vans', async () => {
+    const team = await mergeSwaps('planning', [1, 4], [1, 2]);
+    expect([getLegRunners(team), getVans(team.members)]).toEqual(['1 3 2 4 5 6', '111222']);
+  });
+
+  test('in mid-race, end with the later order of a van that both changed', async () => {
+    expect(getLegRunners(await mergeSwaps('live', [0, 1], [1, 2]))).toBe('1 3 2 4 5 6');
+  });
+
+  test('in mid-race, keep both swaps if they are in different vans', async () => {
+    expect(getLegRunners(await mergeSwaps('live', [0, 1], [4, 5]))).toBe('2 1 3 4 6 5');
+  });
 });
 
 describe('moveRunner', () => {
@@ -61,6 +119,7 @@ describe('moveRunner', () => {
   test.each([
     ['swaps two runners and their vans', 'a', 2, 'c1 b1 a2'],
     ['inserts a new runner without moving anyone’s van', 'd', 1, 'a1 d1 b1 c2'],
+    ['puts a runner inserted between the vans in the emptier one', 'd', 2, 'a1 b1 d2 c2'],
     ['removes a runner without moving anyone’s van', 'b', null, 'a1 c2'],
   ])('%s', (_, id, index, expected) => {
     const moved = moveRunner(slots, { id, van: 1, isPinned: false }, index);
@@ -73,10 +132,30 @@ test('a team that all joined by code is split between the vans when everyone is 
   expect(getVans(appendRunners(getRotation(team), team.members))).toBe('111111222222');
 });
 
-test('a leg that was moved by hand is listed as reassigned', async () => {
+test('a leg that was moved by hand is listed as overwritten', async () => {
   const phone = await createTestTeam().phone(0);
   await phone.save(buildAssignPatches(phone.team.legs[12], phone.team.members[4].id));
-  expect(listReassignedLegs(phone.team).map(({ number }) => number)).toEqual([13]);
+  expect(listOverwrittenLegs(phone.team, getRotation(phone.team)).map(({ number }) => number)).toEqual([13]);
+});
+
+describe('a substitute in the slot of van 1’s last runner', () => {
+  async function createSubstitution() {
+    const phone = await createTestTeam().phone(0);
+    await phone.save([{ table: 'members', id: phone.team.members[5].id, set: { deleted: true } }]);
+    await addRunners(phone.stores, [{ name: 'Zoe' }], '');
+    const { team } = phone;
+    const rotation = getRotation(team);
+    return { team, draft: { ...rotation, slots: moveRunner(rotation.slots, team.members.at(-1), 5) } };
+  }
+
+  test('rides in van 1', async () => {
+    expect(getVans((await createSubstitution()).draft.slots)).toBe('111111222222');
+  });
+
+  test('overwrites no leg', async () => {
+    const { team, draft } = await createSubstitution();
+    expect(listOverwrittenLegs(team, draft)).toEqual([]);
+  });
 });
 
 test('arranging alternating vans groups the runners and keeps them in their vans', () => {

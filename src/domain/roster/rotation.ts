@@ -1,9 +1,9 @@
 // The rotation: runners take the legs in turn, in the stored running order.
 import { ONLY_ROW } from '@shared/ids';
-import type { Leg, Member, Patch, Race, Team, Van } from '../entities';
+import type { Leg, Member, Patch, Race, RaceStatus, Team, Van } from '../entities';
 import { latestRealHandoff } from '../race';
 import { buildAssignPatches, legsToRun } from './assignments';
-import { buildVanCountPatches, getDefaultVan } from './vans';
+import { buildVanCountPatches } from './vans';
 
 /** One position in the running order. */
 export interface Slot {
@@ -35,89 +35,95 @@ export const getRotation = (team: Team): Rotation => ({
   vanCount: team.race.vanCount,
 });
 
-const getSlotIndex = ({ slots, legsPerTurn }: Rotation, leg: Leg): number =>
-  Math.floor((leg.number - 1) / legsPerTurn) % slots.length;
-
 /** The legs that a rotation may assign: those still to run, except one that its runner has begun. */
-function listAssignableLegs(team: Team): Leg[] {
+export function listAssignableLegs(team: Team): Leg[] {
   const legs = legsToRun(team);
   return latestRealHandoff(team) && legs[0]?.runnerId ? legs.slice(1) : legs;
 }
 
+/** `slotOffset` is the index of the slot that would have leg 1. */
+const getSlotIndex = ({ slots, legsPerTurn }: Rotation, leg: Leg, slotOffset = 0): number =>
+  (Math.floor((leg.number - 1) / legsPerTurn) + slotOffset) % slots.length;
+
+/**
+ * 0 if counting from leg 1 leaves most of `legs` with their runners. Otherwise, as when the slot count changes in
+ * mid-race, the offset that continues the order from the latest runner, so that nobody is skipped or runs twice in a row.
+ */
+function getSlotOffset(team: Team, rotation: Rotation, legs: readonly Leg[]): number {
+  const findSlotIndex = (leg: Leg) => rotation.slots.findIndex(({ runnerId }) => runnerId === leg.runnerId);
+  const unchangedCount = legs.filter((leg) => findSlotIndex(leg) === getSlotIndex(rotation, leg)).length;
+  const [nextLeg] = legs;
+  if (!nextLeg || unchangedCount > legs.length / 2) return 0;
+  const latestLeg = team.legs
+    .slice(0, nextLeg.number - 1)
+    .findLast((leg) => !leg.skipped && findSlotIndex(leg) >= 0);
+  if (!latestLeg) return 0;
+  const isNewTurn = getSlotIndex(rotation, latestLeg) !== getSlotIndex(rotation, nextLeg);
+  return (
+    findSlotIndex(latestLeg) + Number(isNewTurn) - getSlotIndex(rotation, nextLeg) + rotation.slots.length
+  );
+}
+
 /** By slot index, the legs that `rotation` assigns. */
 export function groupLegsBySlot(team: Team, rotation: Rotation): Leg[][] {
+  const legs = listAssignableLegs(team);
+  const slotOffset = getSlotOffset(team, rotation, legs);
   const legsBySlot = rotation.slots.map((): Leg[] => []);
-  for (const leg of listAssignableLegs(team)) legsBySlot[getSlotIndex(rotation, leg)]?.push(leg);
+  for (const leg of legs) legsBySlot[getSlotIndex(rotation, leg, slotOffset)]?.push(leg);
   return legsBySlot;
 }
 
-/** The legs whose runner is not the one that the stored rotation gives them. */
-export function listReassignedLegs(team: Team): Leg[] {
-  const rotation = getRotation(team);
-  return listAssignableLegs(team).filter(
-    (leg) => leg.runnerId !== null && leg.runnerId !== rotation.slots[getSlotIndex(rotation, leg)]?.runnerId,
+const listLegsChangedBy = (team: Team, rotation: Rotation): Leg[] =>
+  groupLegsBySlot(team, rotation).flatMap((legs, index) =>
+    legs.filter(({ runnerId }) => runnerId !== rotation.slots[index]?.runnerId),
   );
+
+/** The legs that have a runner other than the stored rotation's, and that `draft` would take from that runner. */
+export function listOverwrittenLegs(team: Team, draft: Rotation): Leg[] {
+  const changedLegSets = [getRotation(team), draft].map((each) => new Set(listLegsChangedBy(team, each)));
+  return team.legs.filter((leg) => leg.runnerId !== null && changedLegSets.every((legs) => legs.has(leg)));
 }
 
-export const buildRotationLegPatches = (team: Team, rotation: Rotation): Patch<'legs'>[] =>
-  groupLegsBySlot(team, rotation).flatMap((legs, index) =>
-    legs.flatMap((leg) => buildAssignPatches(leg, rotation.slots[index]?.runnerId ?? null)),
-  );
-
-/** Sets only what differs, so that a teammate's concurrent edit stands. */
-function buildSlotMemberPatches(team: Team, { runnerId, van, isPinned }: Slot): Patch[] {
+/** With `writesUnchanged`, the van and the legs' runner are written even if they already have those values. */
+function buildSlotPatches(team: Team, slot: Slot, legs: readonly Leg[], writesUnchanged: boolean): Patch[] {
+  const { runnerId, van, isPinned } = slot;
   const member = team.membersById.get(runnerId);
   if (!member) return [];
   const set = {
-    van: van === member.van ? undefined : van,
+    van: writesUnchanged || van !== member.van ? van : undefined,
     isPinned: isPinned === member.isPinned ? undefined : isPinned,
     outFromLeg: member.outFromLeg === null ? undefined : null,
   };
-  return [{ table: 'members', id: member.id, set }];
+  const legPatches = legs.flatMap((leg): Patch[] =>
+    writesUnchanged && leg.runnerId === runnerId
+      ? [{ table: 'legs', id: leg.id, set: { runnerId } }]
+      : buildAssignPatches(leg, runnerId),
+  );
+  return [{ table: 'members', id: runnerId, set }, ...legPatches];
 }
 
-export function buildRotationPatches(team: Team, rotation: Rotation): Patch[] {
+/**
+ * Fields merge one by one, so two concurrent orders that wrote only their differences could give one runner two slots.
+ * While `raceStatus` is planning, every slot is written and the later order wins whole. After that only the vans in
+ * which a leg changes are, so that each van's captain can reorder their own while offline.
+ */
+export function buildRotationPatches(
+  team: Team,
+  rotation: Rotation,
+  raceStatus: RaceStatus = 'planning',
+): Patch[] {
   const { slots, legsPerTurn, vanCount } = rotation;
   const runningOrder = slots.map(({ runnerId }) => runnerId);
+  const legsBySlot = groupLegsBySlot(team, rotation);
+  const changedSlots = slots.filter((slot, index) =>
+    legsBySlot[index]?.some(({ runnerId }) => runnerId !== slot.runnerId),
+  );
+  const writtenVans = new Set((raceStatus === 'planning' ? slots : changedSlots).map(({ van }) => van));
   return [
     { table: 'race', id: ONLY_ROW, set: { runningOrder, legsPerTurn, vanCount } },
     ...buildVanCountPatches(team, vanCount).filter(({ id }) => !runningOrder.includes(id)),
-    ...slots.flatMap((slot) => buildSlotMemberPatches(team, slot)),
-    ...buildRotationLegPatches(team, rotation),
+    ...slots.flatMap((slot, index) =>
+      buildSlotPatches(team, slot, legsBySlot[index] ?? [], writtenVans.has(slot.van)),
+    ),
   ];
 }
-
-/** Puts the runners of `slots` in the order of `runnerIds`. Each slot keeps its van, and each runner their pin. */
-export const reorderSlots = (slots: readonly Slot[], runnerIds: readonly string[]): Slot[] =>
-  slots.map((slot, index) => ({
-    ...(slots.find(({ runnerId }) => runnerId === runnerIds[index]) ?? slot),
-    van: slot.van,
-  }));
-
-/** Swaps `member` with the runner at `index`, or inserts them there if they have no slot. Null removes them. */
-export function moveRunner(slots: readonly Slot[], member: Member, index: number | null): Slot[] {
-  if (index === null) return slots.filter(({ runnerId }) => runnerId !== member.id);
-  const runnerIds = slots.map(({ runnerId }) => runnerId);
-  const currentIndex = runnerIds.indexOf(member.id);
-  if (currentIndex < 0) {
-    const van = (slots[index] ?? slots.at(-1))?.van ?? 1;
-    return [...slots.slice(0, index), { ...toSlot(member), van }, ...slots.slice(index)];
-  }
-  runnerIds[currentIndex] = runnerIds[index] ?? member.id;
-  runnerIds[index] = member.id;
-  return reorderSlots(slots, runnerIds);
-}
-
-/** Adds `members` at the end. Unless anyone has been put in van 2, they get the default vans. */
-export function appendRunners({ slots, vanCount }: Rotation, members: readonly Member[]): Slot[] {
-  const addedSlots = members.map(toSlot).sort((a, b) => a.van - b.van);
-  const allSlots = [...slots, ...addedSlots];
-  if (vanCount === 2 && allSlots.some(({ van }) => van === 2)) return allSlots;
-  return allSlots.map((slot, index) => ({ ...slot, van: getDefaultVan(index, allSlots.length, vanCount) }));
-}
-
-/** Gives van 1 the first slots and van 2 the rest, in equal shares, moving as few runners between vans as possible. */
-export const arrangeVans = (slots: readonly Slot[], vanCount: Race['vanCount']): Slot[] =>
-  [...slots]
-    .sort((a, b) => (vanCount === 2 ? a.van - b.van : 0))
-    .map((slot, index) => ({ ...slot, van: vanCount === 2 && index >= slots.length / 2 ? 2 : 1 }));

@@ -1,5 +1,5 @@
 // Which vans a team has.
-import type { Patch, Race, Team, Van } from '../entities';
+import type { Member, Patch, Race, Team, Van } from '../entities';
 
 const RUNNERS_PER_VAN = 6;
 
@@ -14,9 +14,13 @@ export const listVans = ({ race, members }: Team): Van[] =>
 /** Van numbers, colours and filters are shown only if this is true. */
 export const hasTwoVans = (team: Team): boolean => listVans(team).length === 2;
 
+/** The van of the slot at `index`, if the first half of the running order is in van 1. */
+export const getEvenSplitVan = (index: number, slotCount: number, vanCount: Race['vanCount']): Van =>
+  vanCount === 2 && index >= slotCount / 2 ? 2 : 1;
+
 /** The van of the slot at `index`, if nobody has stated one. A team that fits in one van rides together. */
 export const getDefaultVan = (index: number, slotCount: number, vanCount: Race['vanCount']): Van =>
-  vanCount === 2 && slotCount > RUNNERS_PER_VAN && index >= slotCount / 2 ? 2 : 1;
+  slotCount > RUNNERS_PER_VAN ? getEvenSplitVan(index, slotCount, vanCount) : 1;
 
 /** Drivers go to each van in turn, if the runners need two. */
 export const getDefaultDriverVan = (driverIndex: number, slotCount: number): Van =>
@@ -26,8 +30,15 @@ export const getDefaultDriverVan = (driverIndex: number, slotCount: number): Van
 export const getNextVan = ({ race }: Team): Van =>
   race.vanCount === 2 && race.runningOrder.length >= RUNNERS_PER_VAN ? 2 : 1;
 
-/** Empties van 2 if `vanCount` has none. The server checks who may edit a van's drive against the stored van. */
-export const buildVanCountPatches = ({ members }: Team, vanCount: Race['vanCount']): Patch[] =>
-  members
-    .filter(({ van }) => van === 2 && vanCount < 2)
-    .map(({ id }) => ({ table: 'members', id, set: { van: 1 } }));
+/** The van of `member` once the team has `vanCount` vans. A new second van takes the second half of the running order. */
+export function getVanForCount({ race }: Team, member: Member, vanCount: Race['vanCount']): Van {
+  if (vanCount === race.vanCount) return member.van;
+  return getEvenSplitVan(race.runningOrder.indexOf(member.id), race.runningOrder.length, vanCount);
+}
+
+/** Van 2 is emptied explicitly, because the server checks who may edit a van's drive against the stored van. */
+export const buildVanCountPatches = (team: Team, vanCount: Race['vanCount']): Patch[] =>
+  team.members.flatMap((member): Patch | [] => {
+    const van = getVanForCount(team, member, vanCount);
+    return van === member.van ? [] : { table: 'members', id: member.id, set: { van } };
+  });

@@ -2,7 +2,7 @@
 import type { Leg, Member, Team } from '@/domain/entities';
 import { legTempC } from '@/domain/race';
 import { type Load, sumLoad } from '@/domain/roster/assignments';
-import { buildRotationLegPatches, groupLegsBySlot, type Rotation, type Slot } from '@/domain/roster/rotation';
+import { buildRotationPatches, groupLegsBySlot, type Rotation, type Slot } from '@/domain/roster/rotation';
 import { breakDown, type RecentEffort } from '../legTime';
 
 /** Stands in for a missing effort if nobody on the team has one. */
@@ -57,7 +57,8 @@ export const getLoadSec = (effort: RecentEffort, load: Load): number =>
 export function previewRotation(team: Team, rotation: Rotation): Team {
   const assumedFitness = getAssumedFitness(team);
   const members = team.members.map((member) => ({ ...member, fitness: member.fitness ?? assumedFitness }));
-  const assignments = new Map(buildRotationLegPatches(team, rotation).map(({ id, set }) => [id, set]));
+  const legPatches = buildRotationPatches(team, rotation).filter((patch) => patch.table === 'legs');
+  const assignments = new Map(legPatches.map(({ id, set }) => [id, set]));
   const legs = team.legs.map((leg) => ({ ...leg, ...assignments.get(leg.id) }));
   const race = { ...team.race, legsPerTurn: rotation.legsPerTurn };
   return { ...team, race, legs, members, membersById: new Map(members.map((member) => [member.id, member])) };

@@ -1,6 +1,7 @@
 // Suggests a running order. It keeps the pins, then meets the wishes, then serves the goal, then moves the fewest runners.
 import type { Team } from '@/domain/entities';
-import { reorderSlots, type Rotation } from '@/domain/roster/rotation';
+import type { Rotation } from '@/domain/roster/rotation';
+import { reorderSlots } from '@/domain/roster/slotEdits';
 import type { RecentEffort } from '../legTime';
 import {
   getAssumedFitness,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getVanCountChoices } from '@/components/roster/choices';
 import { Button, Field, Segmented } from '@/components/ui';
-import { arrangeVans, type Rotation } from '@/domain/roster/rotation';
+import type { Rotation } from '@/domain/roster/rotation';
+import { arrangeVans } from '@/domain/roster/slotEdits';
 
 const LEGS_PER_TURN = [1, 2, 3];
 

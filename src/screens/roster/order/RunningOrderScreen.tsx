@@ -6,9 +6,11 @@ import { getProfileScale, SketchNote } from '@/components/roster/LegProfiles';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, FormScreen, ScreenList, Stack } from '@/components/ui';
 import type { Member } from '@/domain/entities';
-import { buildRotationPatches, listReassignedLegs, moveRunner } from '@/domain/roster/rotation';
+import { getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { buildRotationPatches, listAssignableLegs, listOverwrittenLegs } from '@/domain/roster/rotation';
+import { moveRunner } from '@/domain/roster/slotEdits';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjection } from '@/hooks/useProjection';
+import { useStores } from '@/hooks/useStores';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
 import { describeSlotReason, legNumbersText } from '@/i18n/roster';
 import { RotationOptions } from './RotationOptions';
@@ -25,16 +27,29 @@ export function RunningOrderScreen() {
   const team = useTeam();
   const save = useSave();
   const canEdit = useCan('editRoster');
-  const isUnderWay = useProjection().reached > 0;
+  const { clock } = useStores();
+  const isUnderWay = latestRealHandoff(team) !== null;
   const { rotation, slots, wishes, preview, suggestion, isDirty, suggest, update } = useRotationDraft(team);
   const [movingMember, setMovingMember] = useState<Member | null>(null);
   if (!canEdit) return <Unavailable title={t('roster.order.title')} lost="role" />;
 
   const scale = getProfileScale(slots.map(({ legs }) => legs));
-  const movedLegs = listReassignedLegs(team);
+  const [nextLeg] = listAssignableLegs(team);
+  const overwrittenLegs = slots.length > 0 ? listOverwrittenLegs(team, rotation) : [];
+  const warning = [
+    isUnderWay && nextLeg && t('roster.order.underWay', { number: nextLeg.number }),
+    overwrittenLegs.length > 0 &&
+      t('roster.order.replaces', {
+        count: overwrittenLegs.length,
+        numbers: legNumbersText(overwrittenLegs, format),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   async function apply() {
-    if (await save(buildRotationPatches(team, rotation), t('roster.order.done'))) navigation.goBack();
+    const patches = buildRotationPatches(team, rotation, getRaceStatus(team, clock.now()));
+    if (await save(patches, t('roster.order.done'))) navigation.goBack();
   }
 
   const togglePin = (runnerId: string) =>
@@ -46,15 +61,7 @@ export function RunningOrderScreen() {
 
   const header = (
     <Stack gap="lg">
-      {isUnderWay && <Banner text={t('roster.order.underWay')} />}
-      {!isUnderWay && movedLegs.length > 0 && (
-        <Banner
-          text={t('roster.order.replaces', {
-            count: movedLegs.length,
-            numbers: legNumbersText(movedLegs, format),
-          })}
-        />
-      )}
+      {!!warning && <Banner text={warning} />}
       <RotationOptions rotation={rotation} onChange={update} />
       {!isUnderWay && slots.length > 1 && scale.distanceKm > 0 && (
         <SuggestionCard suggestion={suggestion} slots={slots} wishes={wishes} onSuggest={suggest} />

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Icon, ListGroup, ListRow, Section } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { findMatchingEntry, shouldOfferClaim } from '@/domain/roster/claims';
-import { appendRunners, type Rotation } from '@/domain/roster/rotation';
+import type { Rotation } from '@/domain/roster/rotation';
+import { appendRunners } from '@/domain/roster/slotEdits';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { outText } from '@/i18n/roster';
@@ -36,7 +37,7 @@ export function UnslottedRunners({ rotation, onChange, onPick }: Props) {
   };
   return (
     <Section
-      title={t('roster.order.notRunning')}
+      title={t('roster.order.unslotted')}
       action={availableMembers.length > 0 ? addEveryone : undefined}
     >
       <ListGroup>
