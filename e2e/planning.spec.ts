@@ -215,7 +215,7 @@ test('planning: an eight-person trail relay repeats three loops with no vans, in
     /Leg 1.*Green.*Leg 9.*Red.*Leg 17.*Yellow.*24.5 km/,
   );
   await expectPlannedInFewTaps(page);
-  for (const tab of ['Race', 'Pace', 'Course', 'Roster']) {
+  for (const tab of ['Race', 'Pace', 'Course', 'Roster', 'Settings']) {
     await openTab(page, tab);
     await expect(shown(page, /van [12]|leave (by|now)|drive/i)).toHaveCount(0);
   }

@@ -3,8 +3,8 @@ import type { Leg, Team } from '@/domain/entities';
 import { getRunnerTotalKm, listRunnerLegs, type Load, sumLoad, totalKm } from '@/domain/roster/assignments';
 import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
-import { isNightLeg } from './night';
 import { projectTeam } from './projectTeam';
+import { isPlannedNightLeg } from './runningOrder/slots';
 
 export interface Workload extends Load {
   legs: readonly Leg[];
@@ -41,7 +41,7 @@ export function getLegsWorkload(team: Team, legs: readonly Leg[]): Workload {
     ...sumLoad(legs),
     longestTurn: { distanceKm: totalKm(longestTurn), legCount: longestTurn.length },
     shortestRestSec: getShortestRestSec(team, turns),
-    nightLegCount: legs.filter(({ number }) => isNightLeg(team, number)).length,
+    nightLegCount: legs.filter(({ number }) => isPlannedNightLeg(team, number)).length,
   };
 }
 

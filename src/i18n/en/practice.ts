@@ -7,7 +7,7 @@ export const practice = {
     title: 'Start again from',
     beforeStart: { title: 'Before the start', detail: 'Forty minutes to go' },
     underWay: { title: 'The first legs', detail: 'Your own leg is next' },
-    night: { title: 'The night', detail: 'Van 1 is asleep, somewhere that it is dark now' },
+    night: { title: 'The night', detail: 'After midnight, with van 1 asleep' },
     finish: { title: 'The finish', detail: 'The last runner is nearly in' },
   },
   viewAs: {

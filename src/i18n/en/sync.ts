@@ -96,10 +96,10 @@ export const sync = {
     },
   },
   peer: {
-    inStep: '{{van}} · Up to date',
-    catchingUp: '{{van}} · Catching up…',
+    inStep: 'Up to date',
+    catchingUp: 'Catching up…',
     near: 'Nearby',
-    heard: '{{van}} · Last heard {{ago}}',
+    heard: 'Last heard {{ago}}',
     unheard: 'Not heard yet',
     relayed: 'Each phone links to only a few at a time. They pass everything on to the rest of the van.',
     alone: 'No other phone has joined',

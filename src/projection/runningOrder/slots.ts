@@ -4,6 +4,8 @@ import { legTempC } from '@/domain/race';
 import { type Load, sumLoad } from '@/domain/roster/assignments';
 import { buildRotationPatches, groupLegsBySlot, type Rotation, type Slot } from '@/domain/roster/rotation';
 import { breakDown, type RecentEffort } from '../legTime';
+import { isNightLeg } from '../night';
+import { perTeam } from '../perTeam';
 
 /** Stands in for a missing effort if nobody on the team has one. */
 const DEFAULT_FITNESS = { distanceKm: 10, durationSec: 3600, runDate: '', updatedBy: null, updatedAt: 0 };
@@ -53,13 +55,21 @@ export const getFlatEquivalentKm = ({ distanceKm, gainM, lossM }: Load): number 
 export const getLoadSec = (effort: RecentEffort, load: Load): number =>
   getFlatSec(effort, getFlatEquivalentKm(load));
 
-/** `team` with `rotation` applied and every missing effort assumed, so that the whole race can be projected. */
-export function previewRotation(team: Team, rotation: Rotation): Team {
+const assumeMissingEfforts = perTeam((team): Team => {
+  if (team.members.every(({ fitness, isDriver }) => fitness || isDriver)) return team;
   const assumedFitness = getAssumedFitness(team);
   const members = team.members.map((member) => ({ ...member, fitness: member.fitness ?? assumedFitness }));
+  return { ...team, members, membersById: new Map(members.map((member) => [member.id, member])) };
+});
+
+/** Like `isNightLeg`, but a missing effort is assumed, so that it does not hide the night on every later leg. */
+export const isPlannedNightLeg = (team: Team, legNumber: number): boolean =>
+  isNightLeg(assumeMissingEfforts(team), legNumber);
+
+/** `team` with `rotation` applied. */
+export function previewRotation(team: Team, rotation: Rotation): Team {
   const legPatches = buildRotationPatches(team, rotation).filter((patch) => patch.table === 'legs');
   const assignments = new Map(legPatches.map(({ id, set }) => [id, set]));
   const legs = team.legs.map((leg) => ({ ...leg, ...assignments.get(leg.id) }));
-  const race = { ...team.race, legsPerTurn: rotation.legsPerTurn };
-  return { ...team, race, legs, members, membersById: new Map(members.map((member) => [member.id, member])) };
+  return { ...team, race: { ...team.race, legsPerTurn: rotation.legsPerTurn }, legs };
 }

@@ -11,20 +11,20 @@ import { vanTone } from '@/theme';
 export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(memberId: string): unknown }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { members } = useTeam();
+  const { members, race } = useTeam();
   const me = useMe();
   const [isOpen, setIsOpen] = useState(false);
 
-  const nameOf = (member: Member) =>
+  const formatName = (member: Member) =>
     member.id === me.id ? t('fitness.you', { name: format.name(member) }) : format.name(member);
   const options = [
     ...members.filter(({ van }) => van === me.van),
     ...members.filter(({ van }) => van !== me.van),
   ].map((member) => ({
     value: member.id,
-    label: nameOf(member),
+    label: formatName(member),
     detail: dotted(
-      format.van(member.van),
+      race.vanCount === 2 && format.van(member.van),
       member.fitness ? effortText(member.fitness, format) : t('fitness.noEffort'),
     ),
     left: <Avatar name={member.name} tone={vanTone(member.van)} size={36} />,
@@ -35,7 +35,7 @@ export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(member
       <SelectField
         label={t('fitness.runner')}
         icon="account-outline"
-        value={nameOf(runner)}
+        value={formatName(runner)}
         onPress={() => setIsOpen(true)}
       />
       <PickerSheet

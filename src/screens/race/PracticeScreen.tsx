@@ -35,6 +35,7 @@ export function PracticeScreen() {
   const confirmReset = useConfirmReset();
   const stores = useStores();
   const { members } = useTeam();
+  const vans = [...new Set(members.map(({ van }) => van))].sort();
   const me = useMe();
   const [isBusy, setIsBusy] = useState(false);
 
@@ -92,7 +93,7 @@ export function PracticeScreen() {
       </ListGroup>
       <Section title={t('practice.viewAs.title')}>
         <Text tone="secondary">{t('practice.viewAs.text')}</Text>
-        {([1, 2] as const).map((van) => (
+        {vans.map((van) => (
           <Field key={van} label={format.van(van)}>
             <ListGroup>
               {members

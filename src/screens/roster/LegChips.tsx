@@ -7,7 +7,7 @@ import type { Leg } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { isNightLeg } from '@/projection';
+import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { layout, radius, space, tint, type Tone, useTheme } from '@/theme';
 import { LegDragContext } from './drag/legDrag';
 import { LegGrid } from './drag/LegGrid';
@@ -16,7 +16,7 @@ export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
   const team = useTeam();
   const { reached } = useProjection();
   function renderLeg({ id, number, name, distanceKm }: Leg) {
-    const mark = number <= reached ? 'finished' : isNightLeg(team, number) && 'atNight';
+    const mark = number <= reached ? 'finished' : isPlannedNightLeg(team, number) && 'atNight';
     return <LegChip {...{ id, number, name, distanceKm, mark, tone }} />;
   }
   return <LegGrid legs={legs} renderLeg={renderLeg} />;

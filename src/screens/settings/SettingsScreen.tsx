@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { getNameVariant } from '@/components/roster/nameVariant';
 import { Card, HeroScreen, Icon, IconButton, IconDisc, Row, Stack, Tag, Text, VanTag } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsPractice, useMe } from '@/hooks/useTeam';
+import { useIsPractice, useMe, useTeam } from '@/hooks/useTeam';
 import { effortText } from '@/i18n/roster';
 import { AlarmSettings } from '../alarms/AlarmSettings';
 import { SignInEndedBanner } from '../auth/SignInEndedBanner';
@@ -10,13 +11,12 @@ import { AccountSection } from './AccountSection';
 import { Preferences } from './Preferences';
 import { TeamSection } from './TeamSection';
 
-const LONG_NAME = 20;
-
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
   const me = useMe();
+  const { vanCount } = useTeam().race;
   const isPractice = useIsPractice();
   const effort = me.fitness ? effortText(me.fitness, format) : t('settings.fitness.none');
 
@@ -27,7 +27,7 @@ export function SettingsScreen() {
           <Text role="heading" variant="fieldName" tone="secondary">
             {t('settings.title')}
           </Text>
-          <Text variant={me.name.length > LONG_NAME ? 'heading' : 'title'}>{format.name(me)}</Text>
+          <Text variant={getNameVariant(me.name)}>{format.name(me)}</Text>
         </Stack>
         <IconButton
           icon="pencil-outline"
@@ -38,7 +38,7 @@ export function SettingsScreen() {
       </Row>
       <Row wrap>
         <Tag label={format.role(me.role)} tone="text" />
-        <VanTag van={me.van} />
+        {vanCount === 2 && <VanTag van={me.van} />}
       </Row>
     </>
   );

@@ -5,6 +5,7 @@ import { useBluetooth } from '@/hooks/useBluetooth';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useMe, useTeam } from '@/hooks/useTeam';
+import { dotted } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
 import { hasEnoughLinks } from '@/store/bluetooth/condition';
 import { listPhones } from '@/store/bluetooth/phones';
@@ -15,7 +16,8 @@ export function PeerList() {
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const { status } = useBluetooth();
-  const { heard, unheard } = listPhones(useTeam(), useMe(), status.peers);
+  const team = useTeam();
+  const { heard, unheard } = listPhones(team, useMe(), status.peers);
   return (
     <>
       <ListGroup>
@@ -24,10 +26,12 @@ export function PeerList() {
             key={device}
             left={<Avatar name={owner.name} tone={isNear ? vanTone(owner.van) : 'secondary'} size={36} />}
             title={format.name(owner)}
-            detail={t(`sync.peer.${!isNear ? 'heard' : isSynced ? 'inStep' : 'catchingUp'}`, {
-              van: format.van(owner.van),
-              ago: format.ago(lastSeenAt, now),
-            })}
+            detail={dotted(
+              team.race.vanCount === 2 && format.van(owner.van),
+              t(`sync.peer.${!isNear ? 'heard' : isSynced ? 'inStep' : 'catchingUp'}`, {
+                ago: format.ago(lastSeenAt, now),
+              }),
+            )}
             right={isNear && <Tag label={t('sync.peer.near')} tone="success" />}
           />
         ))}

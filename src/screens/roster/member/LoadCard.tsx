@@ -6,7 +6,7 @@ import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { legsText } from '@/i18n/roster';
-import { isNightLeg } from '@/projection';
+import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { getWorkload } from '@/projection/workload';
 import { vanTone } from '@/theme';
 import { WorkloadFacts } from '../WorkloadFacts';
@@ -58,7 +58,7 @@ export function LoadCard({ member }: { member: Member }) {
       <LegProfiles
         legs={legs}
         tone={vanTone(member.van)}
-        isNight={({ number }) => isNightLeg(team, number)}
+        isNight={({ number }) => isPlannedNightLeg(team, number)}
       />
       <WorkloadFacts workload={workload} show={['longestTurn', 'rest']} />
       <SketchNote legs={legs} />

@@ -10,7 +10,7 @@ import { listRunnerLegs } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { describeWishes, dotted, effortText, startText, describeTerrain } from '@/i18n/roster';
-import { isNightLeg } from '@/projection';
+import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { useCanEditMember } from './useCanEditMember';
 
 export function MemberDetails({ member }: { member: Member }) {
@@ -74,7 +74,7 @@ export function MemberDetails({ member }: { member: Member }) {
                 )}
                 detail={dotted(
                   describeTerrain([leg], format),
-                  isNightLeg(team, leg.number) && t('roster.atNight'),
+                  isPlannedNightLeg(team, leg.number) && t('roster.atNight'),
                 )}
                 onPress={() => navigate('LegBreakdown', { legId: leg.id })}
               />

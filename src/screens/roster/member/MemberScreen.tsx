@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getNameVariant } from '@/components/roster/nameVariant';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Avatar, Button, HeroScreen, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -36,10 +37,10 @@ export function MemberScreen({ route: { params } }: { route: { params: { memberI
           />
         )}
       </Row>
-      <Row gap="lg">
-        <Avatar name={member.name} tone={vanTone(member.van)} size={64} />
+      <Row gap="md">
+        <Avatar name={member.name} tone={vanTone(member.van)} size={56} />
         <Stack gap="xs" grow>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={getNameVariant(member.name)}>
             {format.name(member)}
           </Text>
           <MemberTags member={member} />

@@ -6,7 +6,7 @@ import { getMemberOption } from '@/components/roster/options';
 import { ListGroup, ListRow, PickerSheet, useConfirm } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { legsToRun } from '@/domain/roster/assignments';
-import { canClaim } from '@/domain/roster/claims';
+import { canClaim, findMatchingEntry } from '@/domain/roster/claims';
 import { useCloudStatus } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useIsPractice, useMe, useSave, useTeam } from '@/hooks/useTeam';
@@ -27,6 +27,8 @@ export function MembershipRows({ member }: { member: Member }) {
   const [isPicking, setIsPicking] = useState(false);
   const { id, hasAccount, claimedEntry } = member;
   const name = format.name(member);
+  const mayBeMe =
+    canClaim(me) && (!team.race.runningOrder.includes(me.id) || findMatchingEntry(team, me) === member);
   const teammates = team.members.filter((other) => other.id !== me.id && canClaim(other));
 
   const leaveIf = (isDone: unknown) =>
@@ -59,7 +61,7 @@ export function MembershipRows({ member }: { member: Member }) {
   return (
     <>
       <ListGroup>
-        {hasServer && !hasAccount && canClaim(me) && (
+        {hasServer && !hasAccount && mayBeMe && (
           <ListRow
             icon="account-check-outline"
             title={t('roster.claim.mine')}

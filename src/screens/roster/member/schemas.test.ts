@@ -25,3 +25,10 @@ test.each([
 ])('the phone number %j is read as %j', (phone, expected) => {
   expect(parse({ phone }).data?.phone).toBe(expected);
 });
+
+test('a member whose stored name is invisible can still save a phone number', () => {
+  const unnamedTeam = createTestTeam({ people: [{}, { name: '\u200b' }], legs: 0 }).derive();
+  const member = unnamedTeam.members[1];
+  const values = { ...member, phone: '555 0100', note: '' };
+  expect(createMemberSchema(unnamedTeam, member).safeParse(values).success).toBe(true);
+});

@@ -18,7 +18,7 @@ export const createMemberSchema = (team: Team, member: Member | undefined) =>
     name: z
       .string()
       .trim()
-      .refine(hasVisibleText, i18n.t('roster.member.nameMissing'))
+      .refine((name) => name === member?.name || hasVisibleText(name), i18n.t('roster.member.nameMissing'))
       .refine((name) => name === member?.name || name.length <= limits.nameChars)
       .refine((name) => !isNameTaken(team, name, member?.id), i18n.t('roster.member.nameTaken')),
     isDriver: z.boolean(),

@@ -6,8 +6,7 @@ import { Card, Fact, Facts, Icon, IconButton, Row, Tappable, Text, TextDisc } fr
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { describeWish, dotted, legsText } from '@/i18n/roster';
-import { isNightLeg } from '@/projection';
-import type { SlotDetails } from '@/projection/runningOrder/slots';
+import { isPlannedNightLeg, type SlotDetails } from '@/projection/runningOrder/slots';
 import type { WishResult } from '@/projection/runningOrder/wishes';
 import { getLegsWorkload } from '@/projection/workload';
 import { layout, radius, space, vanTone } from '@/theme';
@@ -68,7 +67,7 @@ export function SlotCard({
         legs={legs}
         tone={vanTone(van)}
         scale={scale}
-        isNight={({ number }) => isNightLeg(preview, number)}
+        isNight={({ number }) => isPlannedNightLeg(preview, number)}
       />
       {legs.length > 0 && (
         <WorkloadFacts workload={getLegsWorkload(preview, legs)} show={['totals', 'longestTurn']} />
