@@ -58,7 +58,7 @@ export const sumDriveMin = (legs: readonly Leg[]): number => legs.reduce((sum, l
 
 /** The minutes to drive around the skipped legs between the end of `leg` and the next leg that is run. */
 export function getTransferMin(team: Team, leg: Leg): number {
-  if (leg.skipped || !team.legs[leg.number]?.skipped) return 0;
+  if (team.race.vanCount === 0 || leg.skipped || !team.legs[leg.number]?.skipped) return 0;
   const { outgoing } = getExchange(team, leg.number);
   const skippedLegs = outgoing ? team.legs.slice(leg.number, outgoing.number - 1) : [];
   return sumDriveMin(skippedLegs);

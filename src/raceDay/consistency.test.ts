@@ -28,6 +28,7 @@ import { buildUndoPatches } from '@/sync/revert';
 import {
   buildVanDrivePatch,
   getLegPlan,
+  getNextEvent,
   getRacePosition,
   getVanStatus,
   listRemainingLegs,
@@ -74,7 +75,10 @@ function expectPositionToAgree(team, member, { stop }, now) {
   const position = getRacePosition(team, member.van, now);
   expect(position !== null).toBe(getRaceStatus(team, now) === 'live');
   if (!position) return;
-  expect(position.current.leg.number).toBeLessThanOrEqual((stop.incoming ?? stop.drop).leg.number);
+  expect(position.current.leg.number).toBeLessThanOrEqual(
+    (getNextEvent(stop).awaited ?? stop.drop).leg.number,
+  );
+  expect(position.current.times.actualArrivalAt).toBeNull();
   const ownLeg = listRemainingLegs(team, member, now).find(
     ({ plan }) => plan.leg.id === position.current.leg.id,
   );

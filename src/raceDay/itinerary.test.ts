@@ -158,6 +158,11 @@ describe('a skipped leg', () => {
     expect(driven).toEqual(undriven);
   });
 
+  test('adds no drive for a team with no vans', () => {
+    const team = deriveEvenRace({ done: 2, legs: { 3: { skipped: true } }, race: { vanCount: 0 } });
+    expect(findStop(team, 1, 3).drop.start.releasedAt).toBe(atMinute(80));
+  });
+
   test('moves the start to its end, if it is the first leg', () => {
     const [stop] = listVanStops(deriveEvenRace({ legs: { 1: { skipped: true } } }), 1);
     expect(stop).toMatchObject({ reason: 'start', exchange: { number: 1 }, dueAt: atMinute(0) });

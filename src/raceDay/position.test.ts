@@ -65,6 +65,14 @@ describe('the race’s position', () => {
     });
   });
 
+  test('is the held leg for the van that has yet to deliver its runner', () => {
+    const team = deriveEvenRace({ done: 6, legs: { 7: { holdEndsAt: atMinute(420) } } });
+    expect(getRacePosition(team, 2, atMinute(250))).toMatchObject({
+      current: { leg: { number: 7 } },
+      heldUntil: atMinute(420),
+    });
+  });
+
   test('has a held runner waiting, not running', () => {
     const held = deriveEvenRace({ done: 1, legs: { 2: { holdEndsAt: atMinute(120) } } });
     expect(getPosition(held, 1, 60)).toMatchObject({

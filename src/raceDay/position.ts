@@ -4,6 +4,7 @@ import { getRaceStatus, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { clampMistimedRecords } from './mistimedRecords';
+import { getNextEvent } from './itinerary';
 import { getHeldUntil, isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
 import { listRemainingStops } from './vanStatus';
 
@@ -51,7 +52,7 @@ export function getRacePosition(recordedTeam: Team, van: Van, now: number): Race
   const estimated =
     laterLegs.find(({ times }) => now < (times.likely?.at ?? Infinity)) ?? laterLegs.at(-1) ?? recorded;
   const [nextStop] = listRemainingStops(team, van, now);
-  const furthest = nextStop?.incoming ?? nextStop?.drop;
+  const furthest = nextStop && (getNextEvent(nextStop).awaited ?? nextStop.drop);
   const current = furthest && furthest.leg.number < estimated.leg.number ? furthest : estimated;
   return {
     recorded,

@@ -69,8 +69,8 @@ export const listRemainingStops = (team: Team, van: Van, now: number): VanStop[]
   omitPresumedPassed(listPendingStops(team, van, now), now);
 
 /** Whether only the clock ended the stop, or the incoming runner arrived before the van was due. */
-function mayHaveEndedWithoutVan({ reason, incoming, drop }: VanStop): boolean {
-  if (reason === 'start') return false;
+function mayHaveEndedWithoutVan({ reason, incoming, drop, drive }: VanStop): boolean {
+  if (reason === 'start' || drive.source === 'none') return false;
   // After a skip, the leg's own `leftAt` is how a lead states that the runner has set off.
   if (reason === 'skippedLeg') return drop?.leg.leftAt === null;
   if (reason === 'restart' || drop?.start.holdEndsAt) return true;

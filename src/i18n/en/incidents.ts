@@ -63,6 +63,8 @@ export const incidents = {
     back: '{{name}} is back in',
     underWay:
       'Leg {{number}} has begun. Whoever takes it over finishes it, and it counts toward nobody’s form.',
+    alreadyShared:
+      'Leg {{number}} has changed runner once already. Whoever takes it over is credited with all of it since then.',
     distance: 'How far they got',
     about: 'About {{distance}}',
     distanceHint: 'Of {{total}}. Leave it empty to use this estimate.',
@@ -134,7 +136,7 @@ export const incidents = {
   SkipLeg: {
     title: 'Skip a leg',
     detail: 'It is closed, or nobody will run it',
-    intro: 'The other legs keep their numbers, and the drive round it counts toward nobody’s form.',
+    intro: 'The other legs keep their numbers, and getting round it counts toward nobody’s form.',
     nextStart: 'The next runner starts at {{exchange}}',
     restart: 'The next runner sets off',
     now: 'Now',

@@ -47,6 +47,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
   const title = t('incidents.RunnerOut.heading', { name });
   if (!first) return <NothingToMend title={title} lacking="legsToRun" />;
 
+  const isShared = first.firstRunnerKm !== null;
   const withChoices = (cover: Cover) => new Map([...cover].map(([leg, id]) => [leg, chosen[leg.id] ?? id]));
   const cover =
     way === 'share' ? withChoices(shareOut(team, out, first.number)) : shiftRotation(team, out, first.number);
@@ -62,7 +63,11 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
     <IncidentFrame
       incident="RunnerOut"
       title={title}
-      intro={isUnderWay ? t('incidents.RunnerOut.underWay', { number: first.number }) : undefined}
+      intro={
+        isUnderWay
+          ? t(`incidents.RunnerOut.${isShared ? 'alreadyShared' : 'underWay'}`, { number: first.number })
+          : undefined
+      }
       patches={buildCoverPatches(out, cover, isUnderWay ? { leg: first, distanceKm } : null)}
       form={isUnderWay ? { handleSubmit: form.handleSubmit, isDirty: form.formState.isDirty } : undefined}
       doneText={t('incidents.RunnerOut.done', { name })}
@@ -80,7 +85,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
           />
         </Field>
       )}
-      {isUnderWay && first.firstRunnerKm === null && (
+      {isUnderWay && !isShared && (
         <FormMeasure
           control={form.control}
           name="distanceKm"

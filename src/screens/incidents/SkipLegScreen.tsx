@@ -14,7 +14,7 @@ import { LegField } from './LegField';
 import { IncidentFrame, NothingToMend } from './IncidentFrame';
 import { useLegsAhead, useOpenedAt, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
 
-const restarts = ['afterDrive', 'now', 'atHandoff'] as const;
+const START_CHOICES = ['afterDrive', 'now', 'atHandoff'] as const;
 
 export function SkipLegScreen() {
   const { t } = useTranslation();
@@ -24,7 +24,8 @@ export function SkipLegScreen() {
   const now = useOpenedAt();
   const position = useOpeningPosition();
   const [legId, setLegId] = useState(legs[0]?.id);
-  const [restart, setRestart] = useState<(typeof restarts)[number]>('afterDrive');
+  const choices = START_CHOICES.filter((value) => value !== 'afterDrive' || team.race.vanCount > 0);
+  const [choice, setChoice] = useState(choices[0] ?? 'now');
   if (legs.length === 0) return <NothingToMend title={t('incidents.SkipLeg.title')} lacking="legsToRun" />;
 
   const leg = legs.find(({ id }) => id === legId);
@@ -32,7 +33,7 @@ export function SkipLegScreen() {
   const isLast = number === finishNumber(team);
   // Otherwise the next runner would be timed from a handoff that may be long past.
   const asksRestart = !!leg && !isLast && hasLegBegun(position, leg);
-  const restartAt = { now, afterDrive: now + driveMin * MINUTE_MS, atHandoff: undefined }[restart];
+  const restartAt = { now, afterDrive: now + driveMin * MINUTE_MS, atHandoff: undefined }[choice];
   const { title, place } = exchangeText(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
   const values = {
     span: format.span(driveMin * 60),
@@ -59,9 +60,9 @@ export function SkipLegScreen() {
         <Field label={t('incidents.SkipLeg.restart')}>
           <FilterChips
             label={t('incidents.SkipLeg.restart')}
-            options={restarts.map((value) => ({ value, label: t(`incidents.SkipLeg.${value}`, values) }))}
-            value={restart}
-            onChange={setRestart}
+            options={choices.map((value) => ({ value, label: t(`incidents.SkipLeg.${value}`, values) }))}
+            value={choice}
+            onChange={setChoice}
           />
         </Field>
       )}

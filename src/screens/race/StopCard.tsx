@@ -49,7 +49,10 @@ function Arrival({ state, stop }: VanStatus) {
   const { awaited, at } = getNextEvent(stop);
   const likely = awaited?.times.likely;
   const start = (awaited ?? drop)?.start;
-  const omitsTransfer = start?.reason === 'skippedLeg' && (start.restartAt ?? start.holdEndsAt) === null;
+  const omitsTransfer =
+    drive.source !== 'none' &&
+    start?.reason === 'skippedLeg' &&
+    (start.restartAt ?? start.holdEndsAt) === null;
   const basis = dueAt === incoming?.times.earlyArrivalAt ? 'arrival' : 'start';
   return (
     <>
