@@ -97,6 +97,7 @@ export function writeCautiousReport(races: readonly SplitRace[]): string {
       const rows = [
         { doneCount: 0, exchangeNumber: vanSize },
         { doneCount: Math.floor(vanSize / 2), exchangeNumber: vanSize },
+        { doneCount: vanSize - 1, exchangeNumber: vanSize },
         { doneCount: Math.floor(runnerCount / 2), exchangeNumber: runnerCount },
       ].map((change) =>
         formatRow(
