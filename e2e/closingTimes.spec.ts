@@ -18,7 +18,7 @@ test('planning: a typed closing time shows on the course and on Race home, with 
   await expect(closingCards(page)).toContainText(/Finish closes.*Could be close.*with 7 min to spare/);
   await closingCards(page).click();
   await expect(page.getByTestId('latest-safe-start')).toHaveText('05:50');
-  await expect(shown(page, /Ask the organiser for an earlier start/)).toBeVisible();
+  await expect(shown(page, /An earlier start is safer/)).toBeVisible();
 });
 
 test('a closing time can be put on another day, and cleared', async ({ openPhone }) => {
@@ -42,6 +42,14 @@ test('race day: a runner sees only the closing time most at risk, and can open t
   await closingCards(page).click();
   await expect(closingCards(page)).toHaveText([/Likely to miss it/, /Finish closes.*Should make it/]);
   await expect(shown(page, 'For the organiser')).toHaveCount(0);
+});
+
+test('while a runner is overdue, closing times say what has not been recorded', async ({ openPhone }) => {
+  const legs = [{}, { closesAt: into(9000) }, {}, { closesAt: into(12_000) }];
+  const page = await openTeam(openPhone, { plan: { legs }, records: [[1, 2400]], atSec: 7000 });
+  await expect(closingCards(page)).toHaveText([/Finish closes.*Nothing is recorded since leg 2 began/]);
+  await closingCards(page).click();
+  await expect(closingCards(page)).toHaveText([/Exchange 2 closes.*No word yet/, /Finish closes/]);
 });
 
 test('a captain copies the predicted time and pace for the organiser', async ({ openPhone }) => {

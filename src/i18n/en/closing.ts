@@ -25,6 +25,7 @@ export const closing = {
     unrecorded: 'The runner was due {{time}}, and this phone has no record of them arriving.',
     unknown: 'Every leg up to here needs a runner, a distance and a recent effort.',
   },
+  stale: 'Nothing is recorded since leg {{number}} began, so any delay since then comes off this.',
   none: {
     title: 'No closing times yet',
     captain:
@@ -36,7 +37,7 @@ export const closing = {
     name: 'Latest safe start',
     inTime:
       'Start by then and even a slow race should beat the closing times that your start decides. You start {{time}}.',
-    tooLate: 'You start {{time}}, which is after that. Ask the organiser for an earlier start.',
+    tooLate: 'You start {{time}}, so a slow race could miss a closing time. An earlier start is safer.',
     decidedBy: 'Set by: {{exchange}}',
   },
   organiser: {

@@ -5,15 +5,16 @@ import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { MINUTE_MS } from '@/lib/time';
 import { type ClosingTime, getClosingRisk } from '@/raceDay/closingTimes';
+import type { RaceNow } from '../race/useRaceNow';
 import { RISK_TONES } from './riskTones';
 
-interface Props {
+interface Props extends Pick<RaceNow, 'now' | 'position'> {
   closing: ClosingTime;
-  now: number;
+  omitsPlace?: boolean;
   onPress?(): void;
 }
 
-export function ClosingTimeCard({ closing, now, onPress }: Props) {
+export function ClosingTimeCard({ closing, now, position, omitsPlace, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { exchangeNumber, closesAt } = closing;
@@ -23,6 +24,8 @@ export function ClosingTimeCard({ closing, now, onPress }: Props) {
   // Whole clock minutes, so that the margin agrees with the two times shown.
   const marginMin = arrivalAt && Math.floor(closesAt / MINUTE_MS) - Math.floor(arrivalAt / MINUTE_MS);
   const tone = RISK_TONES[risk];
+  // The likely arrivals do not move with the clock, so a margin omits the delay of an overdue runner.
+  const isMarginStale = !!position?.isStale && (risk === 'safe' || risk === 'tight');
   return (
     <Card testID={`closing-time-${exchangeNumber}`} onPress={onPress}>
       <Row gap="md" align="flex-start">
@@ -35,7 +38,7 @@ export function ClosingTimeCard({ closing, now, onPress }: Props) {
             <Text variant="heading">{format.clock(closesAt, { weekday: true })}</Text>
             <Tag tone={tone} label={t(`closing.risk.${risk}`)} />
           </Row>
-          {!!place && (
+          {!!place && !omitsPlace && (
             <Text variant="small" tone="secondary" numberOfLines={2}>
               {place}
             </Text>
@@ -49,6 +52,11 @@ export function ClosingTimeCard({ closing, now, onPress }: Props) {
           span: format.span(marginMin && marginMin * 60),
         })}
       </Text>
+      {isMarginStale && (
+        <Text variant="small" tone="secondary">
+          {t('closing.stale', { number: position.recorded.leg.number })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { OrganiserPrediction } from './OrganiserPrediction';
 export function ClosingTimesScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { team, now } = useRaceNow();
+  const { team, now, position } = useRaceNow();
   const isCaptain = useCan('editCourse');
   const closings = listClosingTimes(team);
 
@@ -29,6 +29,7 @@ export function ClosingTimesScreen() {
           key={closing.exchangeNumber}
           closing={closing}
           now={now}
+          position={position}
           onPress={isCaptain ? () => editExchange(closing.exchangeNumber) : undefined}
         />
       ))}

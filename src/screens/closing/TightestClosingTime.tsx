@@ -1,11 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Team } from '@/domain/entities';
 import { getTightestClosingTime } from '@/raceDay/closingTimes';
+import type { RaceNow } from '../race/useRaceNow';
 import { ClosingTimeCard } from './ClosingTimeCard';
 
 /** The closing time most at risk, which leads to the others. */
-export function TightestClosingTime({ team, now }: { team: Team; now: number }) {
+export function TightestClosingTime({ team, now, position }: RaceNow) {
   const { navigate } = useNavigation();
   const closing = getTightestClosingTime(team, now);
-  return closing && <ClosingTimeCard closing={closing} now={now} onPress={() => navigate('ClosingTimes')} />;
+  return (
+    closing && (
+      <ClosingTimeCard
+        closing={closing}
+        now={now}
+        position={position}
+        onPress={() => navigate('ClosingTimes')}
+      />
+    )
+  );
 }

@@ -87,14 +87,9 @@ export function LegStop({ leg }: { leg: Leg }) {
         testID={`course-leg-${number}`}
         onPress={() => navigate(canEdit ? 'LegForm' : 'LegBreakdown', { legId })}
       >
-        <Row align="flex-start">
+        <Row>
           <Stack gap="none" grow>
             <Text variant="strong">{dotted(t('course.leg', { number }), leg.name)}</Text>
-            {!!status && (
-              <Text variant="smallStrong" tone={tone}>
-                {status}
-              </Text>
-            )}
           </Stack>
           {distanceKm === null ? (
             <Tag tone="warning" label={t('course.card.noDistance')} />
@@ -112,6 +107,11 @@ export function LegStop({ leg }: { leg: Leg }) {
             </>
           )}
         </Row>
+        {!!status && (
+          <Text variant="smallStrong" tone={tone}>
+            {status}
+          </Text>
+        )}
         {!!from && <Text variant="small" tone="secondary">{`${t('course.card.from')} ${from}`}</Text>}
         {!!to && <Text variant="small" numberOfLines={1}>{`${t('course.card.to')} ${to}`}</Text>}
         <LegFacts leg={leg} />

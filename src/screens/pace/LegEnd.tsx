@@ -42,7 +42,7 @@ function LikelyRange({
   );
 }
 
-export function LegEnd({ team, now, plan: { leg, times, van } }: RaceNow & { plan: LegPlan }) {
+export function LegEnd({ team, now, position, plan: { leg, times, van } }: RaceNow & { plan: LegPlan }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { reached, trend } = projectTeam(team);
@@ -70,7 +70,7 @@ export function LegEnd({ team, now, plan: { leg, times, van } }: RaceNow & { pla
           </Text>
         )}
       </Card>
-      {closing && <ClosingTimeCard closing={closing} now={now} />}
+      {closing && <ClosingTimeCard closing={closing} now={now} position={position} omitsPlace />}
     </Section>
   );
 }

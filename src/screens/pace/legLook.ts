@@ -12,7 +12,7 @@ export const runnerTone = (runner: Member | null): Tone => (runner ? vanTone(run
 export const varianceTone = (sec: number): Tone =>
   Math.round(sec) === 0 ? 'secondary' : sec > 0 ? 'warning' : 'success';
 
-export const againstText = (sec: number, format: Format): string =>
+export const describeVariance = (sec: number, format: Format): string =>
   i18n.t(`results.against.${Math.round(sec) === 0 ? 'level' : sec > 0 ? 'slower' : 'faster'}`, {
     time: format.elapsed(Math.round(Math.abs(sec))),
   });

@@ -39,7 +39,7 @@ export function RaceHomeScreen() {
       {(isPlanning || !hasCourse) && <Checklist />}
       {status !== 'finished' && <GetReadyPrompt />}
       {hasCourse && <WholeRace {...race} />}
-      <TightestClosingTime team={team} now={now} />
+      <TightestClosingTime {...race} />
       {isPlanning ? hasCourse && <Button {...recorder} variant="tonal" /> : <MyLegs {...race} />}
       <RaceLinks status={status} hasVans={team.race.vanCount > 0} />
     </HeroScreen>

@@ -22,7 +22,7 @@ import { useTeam } from '@/hooks/useTeam';
 import { dotted } from '@/i18n/roster';
 import { getResults } from '@/raceDay/results';
 import { shareText, shareTextFile } from '@/services/device/share';
-import { againstText, varianceTone } from '../pace/legLook';
+import { describeVariance, varianceTone } from '../pace/legLook';
 import { buildResultsCsv } from './resultsCsv';
 import { buildResultsText, describeProgress } from './resultsText';
 import { RunnerCard } from './RunnerCard';
@@ -87,7 +87,7 @@ export function ResultsScreen() {
         </Text>
         <Text tone="secondary">{describeProgress(team, format)}</Text>
         {planVarianceSec !== null && (
-          <Tag tone={varianceTone(planVarianceSec)} label={againstText(planVarianceSec, format)} />
+          <Tag tone={varianceTone(planVarianceSec)} label={describeVariance(planVarianceSec, format)} />
         )}
       </Card>
       <StatTiles>

@@ -17,7 +17,7 @@ import { useConfirmDisplacement } from '../useConfirmDisplacement';
 import { ExchangeSection } from './ExchangeSection';
 import { PlaceFields } from './PlaceFields';
 import { RouteFields } from './RouteFields';
-import { legSchema } from './schemas';
+import { createLegSchema } from './schemas';
 
 export function LegFormScreen({ route: { params } }: { route: { params?: { legId: string } } }) {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ function LegForm({
   const team = useTeam();
   const save = useSave();
   const [{ distanceKm, ...opened }] = useState(() => legValues(team, leg));
-  const form = useSchemaForm(legSchema(format), { ...opened, distanceKm: distanceKm ?? undefined });
+  const form = useSchemaForm(createLegSchema(format), { ...opened, distanceKm: distanceKm ?? undefined });
   const { control } = form;
   const [newProfile, setNewProfile] = useState<Leg['profile']>();
   const [newNumber] = useState(team.legs.length + 1);

@@ -39,7 +39,7 @@ export const createLoopsSchema = (format: Format, minLegCount: number) =>
     legCount: between({ min: minLegCount, max: limits.legs }, String).int(),
   });
 
-export function legSchema(format: Format) {
+export function createLegSchema(format: Format) {
   const driveError = i18n.t('course.form.errors.drive', { most: bounds.driveMin.max });
   return z.object({
     ...createRouteShape(format),
@@ -57,7 +57,7 @@ export function legSchema(format: Format) {
   });
 }
 
-export type LegFields = z.infer<ReturnType<typeof legSchema>>;
+export type LegFields = z.infer<ReturnType<typeof createLegSchema>>;
 
 export const temperaturesSchema = (format: Format) =>
   z
