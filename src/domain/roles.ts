@@ -5,7 +5,7 @@ import { getCurrentOwnership, isOwnRow, type Ownership } from './ownership';
 
 const rank: Record<Role, number> = { runner: 0, vanLead: 1, captain: 2 };
 
-const leastRoleFor = {
+const MIN_ROLES = {
   recordHandoff: 'runner',
   editOwn: 'runner',
   editAnyFitness: 'vanLead',
@@ -16,11 +16,11 @@ const leastRoleFor = {
   editRace: 'captain',
 } as const satisfies Record<string, Role>;
 
-export type Capability = keyof typeof leastRoleFor;
+export type Capability = keyof typeof MIN_ROLES;
 
 export const outranks = (role: Role, other: Role): boolean => rank[role] > rank[other];
 
-export const can = (role: Role, capability: Capability): boolean => !outranks(leastRoleFor[capability], role);
+export const can = (role: Role, capability: Capability): boolean => !outranks(MIN_ROLES[capability], role);
 
 /** `unlessOwn` is needed for other people's rows, and `unlessInVan` by anyone who does not ride in `van`. */
 type Need = Capability | 'server' | { unlessOwn: Capability } | { unlessInVan: Capability; van: Van };
@@ -61,7 +61,7 @@ const needs: { [T in Table]: { rest: Need } & Partial<Record<keyof Row<T>, Need>
 };
 
 /** Only leads type times, and only a captain brings back a deleted record. */
-function neededForValues({ set }: Patch<'handoffs'>): Capability {
+function getRecordCapability({ set }: Patch<'handoffs'>): Capability {
   if (set.deleted === false) return 'editLog';
   return set.kind === 'correction' || set.kind === 'heard' ? 'correctTimes' : 'recordHandoff';
 }
@@ -73,7 +73,7 @@ export interface Author {
 
 export function isPatchAllowed(author: Author, patch: Patch, ownership: Ownership): boolean {
   const { id, role } = author;
-  if (patch.table === 'handoffs' && !can(role, neededForValues(patch))) return false;
+  if (patch.table === 'handoffs' && !can(role, getRecordCapability(patch))) return false;
   if (patch.table === 'summaries' && outranks(patch.set.role ?? 'captain', role)) return false;
   const table: { rest: Need } & Partial<Record<string, Need>> = needs[patch.table];
   return Object.entries(patch.set).every(([field, value]) => {

@@ -8,7 +8,7 @@ import type { FormUse, Gap, GapCause, LegInput, LegProjection, Projection, RaceI
 /** An arrival within this offset of the next leg's `holdEndsAt` was probably tapped when the held runner left. */
 const HOLD_END_WINDOW_MS = { from: -MINUTE_MS, to: 3 * MINUTE_MS };
 
-function gapOf(leg: LegInput): GapCause | null {
+function getGapCause(leg: LegInput): GapCause | null {
   if (leg.skipped) return null;
   if (leg.runnerId === null) return 'noRunner';
   if (!leg.distanceKm) return 'noDistance';
@@ -60,7 +60,7 @@ function getFormUse(
   return leg.outOfForm ? 'leftOut' : 'counted';
 }
 
-const after = ({ at }: Anchor, sec: number | null, share = 1) =>
+const getTimeAfter = ({ at }: Anchor, sec: number | null, share = 1) =>
   sec === null ? null : at + sec * share * SECOND_MS;
 
 export function project(race: RaceInput): Projection {
@@ -81,17 +81,17 @@ export function project(race: RaceInput): Projection {
       chainSec = 0;
       isStartKnown = true;
     }
-    const isHeld = holdEndsAt !== null && holdEndsAt > (after(anchor, chainSec) ?? Infinity);
+    const isHeld = holdEndsAt !== null && holdEndsAt > (getTimeAfter(anchor, chainSec) ?? Infinity);
     if (isHeld) {
       // `holdEndsAt` is only a lower bound, so the start stays a projection until the incoming arrival is recorded.
       anchor = { at: holdEndsAt, trust: isStartKnown ? 'counted' : 'noRealStart' };
       chainSec = 0;
     }
-    const gap = gapOf(leg);
+    const gap = getGapCause(leg);
     const form = (runnerId !== null && forms.get(runnerId)) || FRESH_FORM;
     const time = getLegDuration(leg, forms);
     const toEnd = chainSec === null || !time ? null : chainSec + time.sec;
-    const earlyArrivalAt = after(anchor, toEnd, earlyShare);
+    const earlyArrivalAt = getTimeAfter(anchor, toEnd, earlyShare);
     const isFinished = arrivedAt !== null && !skipped;
     const isTimed = isFinished && anchor.trust !== 'noRealStart' && arrivedAt > anchor.at;
     const actualSec = isTimed ? (arrivedAt - anchor.at) / SECOND_MS : null;
@@ -106,12 +106,12 @@ export function project(race: RaceInput): Projection {
       earlyPaceSecPerKm: time && (time.sec * earlyShare) / time.km,
       breakdown: time && time.breakdown,
       form,
-      startAt: after(anchor, chainSec),
-      earlyStartAt: after(anchor, chainSec, earlyShare),
+      startAt: getTimeAfter(anchor, chainSec),
+      earlyStartAt: getTimeAfter(anchor, chainSec, earlyShare),
       isStartKnown,
       isHeld,
       earlyArrivalAt,
-      bestArrivalAt: after(anchor, toEnd),
+      bestArrivalAt: getTimeAfter(anchor, toEnd),
       likely: null,
       actualArrivalAt: arrivedAt,
       actualSec,

@@ -10,10 +10,10 @@ import { movePatches } from '@/domain/course/order';
 import { listExchanges } from '@/domain/exchange';
 import { buildRecordPatch } from '@/domain/handoffs';
 import {
-  adjustPatches,
+  buildAdjustPatches,
   buildLegStartPatches,
   buildSkipPatches,
-  swapPatches,
+  buildSwapPatches,
 } from '@/domain/incidents/adjustments';
 import { buildCoverPatches, shareOut, shiftRotation } from '@/domain/incidents/runnerOut';
 import { buildStartDelayPatch } from '@/domain/incidents/times';
@@ -137,7 +137,7 @@ describe('on random plans, incidents, taps and instants', () => {
     skip: (_, { leg }) => buildSkipPatches(leg),
     skipAndResume: (_, { leg, at }) => buildSkipPatches(leg, at),
     clearRunner: (_, { leg }) => buildAssignPatches(leg, null),
-    swap: (_, { leg, otherLeg }) => swapPatches(leg, otherLeg),
+    swap: (_, { leg, otherLeg }) => buildSwapPatches(leg, otherLeg),
     share: (team, { leg }) => coverRunner(team, leg, shareOut),
     shift: (team, { leg }) => coverRunner(team, leg, shiftRotation),
     move: (team, { leg, otherLeg }) => movePatches(team, leg, otherLeg.number),
@@ -253,11 +253,11 @@ testWithData('on Hood to Coast with every kind of incident, each van is sent to 
   /** By leg number. Each is entered as the previous leg ends. */
   const incidents = {
     1: () => [buildStartDelayPatch(atMinute(45))],
-    3: (team, leg) => adjustPatches(leg, 'paceSecPerKm', 420),
+    3: (team, leg) => buildAdjustPatches(leg, 'paceSecPerKm', 420),
     5: (team, leg, now) => buildLegStartPatches(leg, { holdEndsAt: now + 50 * MINUTE_MS }),
-    8: (team) => swapPatches(team.legs[9], team.legs[14]),
+    8: (team) => buildSwapPatches(team.legs[9], team.legs[14]),
     13: (team) => [buildVanDrivePatch(team, 2, 18, 55)],
-    14: (team) => adjustPatches(team.legs[12], 'outOfForm', true),
+    14: (team) => buildAdjustPatches(team.legs[12], 'outOfForm', true),
     18: (team, leg, now) => buildLegStartPatches(team.legs[18], { leftAt: now + 30 * MINUTE_MS }),
     20: (team, leg) => coverRunner(team, leg, shareOut),
     22: (team) => buildSkipPatches(team.legs[23]),

@@ -16,8 +16,11 @@ const adjustments = [
 
 export type Adjustment = (typeof adjustments)[number];
 
-export const adjustPatches = <Kind extends Adjustment>(leg: Leg, kind: Kind, value: Leg[Kind]): Patch[] =>
-  leg[kind] === value ? [] : [{ table: 'legs', id: leg.id, set: { [kind]: value } }];
+export const buildAdjustPatches = <Kind extends Adjustment>(
+  leg: Leg,
+  kind: Kind,
+  value: Leg[Kind],
+): Patch[] => (leg[kind] === value ? [] : [{ table: 'legs', id: leg.id, set: { [kind]: value } }]);
 
 /** A hold and a restart exclude each other, so both fields are written and an omitted one is cleared. */
 export function buildLegStartPatches(
@@ -59,13 +62,13 @@ export const listAdjustments = (team: Team): { leg: Leg; kind: Adjustment }[] =>
     adjustments.filter((kind) => isInEffect(leg, kind)).map((kind) => ({ leg, kind })),
   );
 
-export const swapPatches = (one: Leg, other: Leg): Patch[] => [
+export const buildSwapPatches = (one: Leg, other: Leg): Patch[] => [
   ...buildAssignPatches(one, other.runnerId),
   ...buildAssignPatches(other, one.runnerId),
 ];
 
 /** A runner may set off before the last one is in, but not after their own leg's end. */
-export function holdClash(team: Team, leg: Leg, startAt: number): Handoff | null {
+export function findStartConflict(team: Team, leg: Leg, startAt: number): Handoff | null {
   const end = realHandoff(team, leg.number);
   return end && end.at <= startAt ? end : null;
 }

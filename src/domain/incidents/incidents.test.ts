@@ -10,15 +10,15 @@ import { buildRecordPatch } from '../handoffs';
 import { getRotation } from '../roster/rotation';
 import {
   listAdjustments,
-  adjustPatches,
+  buildAdjustPatches,
   buildLegStartPatches,
   buildClearPatches,
-  holdClash,
+  findStartConflict,
   canAdjustLeg,
   buildSkipPatches,
-  swapPatches,
+  buildSwapPatches,
 } from './adjustments';
-import { buildCoverPatches, shareOut, shiftRotation, strandedLegs } from './runnerOut';
+import { buildCoverPatches, shareOut, shiftRotation, listUncoveredLegs } from './runnerOut';
 import { buildRaceStartPatches } from './times';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
@@ -60,7 +60,7 @@ describe('a runner is out', () => {
   });
 
   test('the leg under way is shared, and loses a pace that was set for the hurt runner', () => {
-    const limping = apply(team, adjustPatches(team.legs[19], 'paceSecPerKm', 600));
+    const limping = apply(team, buildAdjustPatches(team.legs[19], 'paceSecPerKm', 600));
     const covered = apply(
       limping,
       buildCoverPatches(runner(8), shareOut(limping, runner(8), 20), {
@@ -117,7 +117,7 @@ describe('a runner is out', () => {
 
   test('a leg that two captains, apart, leave with a runner who is out is found and can be covered', () => {
     const merged = apply(apply(team, takeOut(team, 8, 20)), takeOut(team, 11, 23));
-    const stranded = (race) => race.members.flatMap((member) => strandedLegs(race, member));
+    const stranded = (race) => race.members.flatMap((member) => listUncoveredLegs(race, member));
     expect(stranded(merged)).toMatchObject([
       { number: 35, runnerId: runner(8).id },
       { number: 32, runnerId: runner(11).id },
@@ -148,7 +148,7 @@ describe('the effect', () => {
   });
 
   test('of a skip is the next exchange along, and a finish one leg sooner', () => {
-    const { next, finish } = effect(adjustPatches(team.legs[19], 'skipped', true));
+    const { next, finish } = effect(buildAdjustPatches(team.legs[19], 'skipped', true));
     expect(next.exchangeNumber).toBe(21);
     expect(movedMs(finish)).toBeCloseTo(-LEG_MS, -1);
   });
@@ -197,7 +197,7 @@ describe('the effect', () => {
   });
 
   test('of a swap is two legs changing hands', () => {
-    const { runners } = effect(swapPatches(team.legs[19], team.legs[21]));
+    const { runners } = effect(buildSwapPatches(team.legs[19], team.legs[21]));
     expect(runners.map(({ to }) => [to.number, numberOf(to.runnerId)])).toEqual([
       [20, 10],
       [22, 8],
@@ -251,8 +251,8 @@ test('a hold replaces a restart on the same leg', () => {
 });
 
 test('a restart may come before the last handoff, but not after the leg’s own end', () => {
-  expect(holdClash(team, team.legs[18], after(17.5))).toBeNull();
-  expect(holdClash(team, team.legs[18], after(19.1)).exchangeNumber).toBe(19);
+  expect(findStartConflict(team, team.legs[18], after(17.5))).toBeNull();
+  expect(findStartConflict(team, team.legs[18], after(19.1)).exchangeNumber).toBe(19);
 });
 
 test('a runner’s load shows what covering costs them', () => {

@@ -5,12 +5,12 @@ import { buildAssignPatches, legsOf, legsToRun, totalKm } from '../roster/assign
 /** Who takes each leg. */
 export type Cover = ReadonlyMap<Leg, string | null>;
 
-export const legsLeftFor = (team: Team, runnerId: string, fromNumber = 0): Leg[] =>
+export const listUnrunLegs = (team: Team, runnerId: string, fromNumber = 0): Leg[] =>
   legsToRun(team).filter((leg) => leg.runnerId === runnerId && leg.number >= fromNumber);
 
 /** Two captains out of each other's reach may each give a leg to the runner whom the other took out. */
-export const strandedLegs = (team: Team, { id, outFromLeg }: Member): Leg[] =>
-  outFromLeg ? legsLeftFor(team, id, outFromLeg) : [];
+export const listUncoveredLegs = (team: Team, { id, outFromLeg }: Member): Leg[] =>
+  outFromLeg ? listUnrunLegs(team, id, outFromLeg) : [];
 
 /** Excludes drivers, and anyone else who has no leg. */
 const listAvailableRunners = (team: Team, out: Member): Member[] =>
@@ -26,7 +26,7 @@ const listAvailableRunners = (team: Team, out: Member): Member[] =>
 export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
   const loads = listAvailableRunners(team, out).map((runner) => ({ runner, legs: legsOf(team, runner.id) }));
   const cover = new Map<Leg, string | null>();
-  for (const leg of legsLeftFor(team, out.id, fromNumber)) {
+  for (const leg of listUnrunLegs(team, out.id, fromNumber)) {
     const apart = (legs: Leg[]) =>
       Math.min(team.legs.length, ...legs.map(({ number }) => Math.abs(number - leg.number)));
     const [first] = loads.sort(

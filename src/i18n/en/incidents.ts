@@ -166,5 +166,5 @@ export const incidents = {
   suggestions: 'Quick choices',
   now: 'Now',
   delay: '+{{span}}',
-  clash: 'That would be out of order with {{exchange}}, at {{time}}.',
+  orderConflict: 'That would be out of order with {{exchange}}, at {{time}}.',
 } as const;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, Segmented } from '@/components/ui';
-import { buildLegStartPatches, holdClash } from '@/domain/incidents/adjustments';
+import { buildLegStartPatches, findStartConflict } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { projectTeam } from '@/projection';
-import { clashText } from './clashText';
+import { describeOrderConflict } from './describeOrderConflict';
 import { DelayForm } from './DelayForm';
 import { LegField } from './LegField';
-import { NothingToMend } from './IncidentFrame';
+import { EmptyIncident } from './IncidentFrame';
 import { useLegsAhead, usePreview, useIncidentTeam } from './useIncidentTeam';
 
 const START_KINDS = ['hold', 'restart'] as const;
@@ -24,7 +24,7 @@ export function HoldScreen() {
   const [selectedKind, setSelectedKind] = useState<StartKind>();
   const leg = legs.find(({ id }) => id === legId) ?? legs[0];
   const teamWithoutOverride = usePreview(leg ? buildLegStartPatches(leg, {}) : []);
-  if (!leg) return <NothingToMend title={t('incidents.Hold.title')} lacking="course" />;
+  if (!leg) return <EmptyIncident title={t('incidents.Hold.title')} lacking="course" />;
   const { number } = leg;
   const dueAt = projectTeam(teamWithoutOverride).legs[number - 1]?.startAt ?? null;
 
@@ -41,7 +41,7 @@ export function HoldScreen() {
     if (!kind) return { patches: [], problem: t('incidents.Hold.kindRequired'), doneText: '' };
     return {
       patches: buildLegStartPatches(leg, kind === 'hold' ? { holdEndsAt: at } : { leftAt: at }),
-      problem: clashText(team, holdClash(team, leg, at), format),
+      problem: describeOrderConflict(team, findStartConflict(team, leg, at), format),
       doneText: t(`incidents.Hold.${kind}.done`, { number, time: format.clock(at, { weekday: true }) }),
     };
   };

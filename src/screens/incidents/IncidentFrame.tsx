@@ -8,7 +8,7 @@ import type { Leg, Patch } from '@/domain/entities';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
 import { catalogue, type Incident } from './catalogue';
 import { EffectPreview } from './EffectPreview';
-import { holdingTeam, useIsSaving } from './useIncidentTeam';
+import { runWithFrozenTeam, useIsSaving } from './useIncidentTeam';
 
 export interface IncidentFrameProps {
   incident: Incident;
@@ -43,7 +43,7 @@ export function IncidentFrame(props: IncidentFrameProps) {
 
   const leave = onDone ?? (() => navigation.dispatch(StackActions.popToTop()));
   const apply = () =>
-    holdingTeam(team, () => unguarded(async () => (await save(patches, doneText)) && leave()));
+    runWithFrozenTeam(team, () => unguarded(async () => (await save(patches, doneText)) && leave()));
 
   const confirm = (
     <Button
@@ -66,7 +66,7 @@ export function IncidentFrame(props: IncidentFrameProps) {
   );
 }
 
-export function NothingToMend({
+export function EmptyIncident({
   title,
   lacking,
 }: {

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { legOption, getMemberOption } from '@/components/roster/options';
 import { DetailScreen, ListGroup, ListRow, PickerSheet, Section, Text } from '@/components/ui';
 import { canAdjustLeg } from '@/domain/incidents/adjustments';
-import { legsLeftFor } from '@/domain/incidents/runnerOut';
+import { listUnrunLegs } from '@/domain/incidents/runnerOut';
 import { getRaceStatus, getLegRunner } from '@/domain/race';
 import { can } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { catalogue, groupTones, type Incident } from './catalogue';
 import { InEffect } from './InEffect';
-import { NothingToMend } from './IncidentFrame';
+import { EmptyIncident } from './IncidentFrame';
 import { useLegsAhead, useOpenedAt } from './useIncidentTeam';
 
 export function IncidentsScreen() {
@@ -23,7 +23,7 @@ export function IncidentsScreen() {
   const ahead = useLegsAhead();
   const status = getRaceStatus(team, useOpenedAt());
   const [asking, setAsking] = useState<'RunnerOut' | 'LegPace' | null>(null);
-  if (team.legs.length === 0) return <NothingToMend title={t('incidents.title')} lacking="course" />;
+  if (team.legs.length === 0) return <EmptyIncident title={t('incidents.title')} lacking="course" />;
 
   const legs = ahead.filter((leg) => canAdjustLeg(team, me, leg, 'paceSecPerKm'));
   // Whoever is running now comes first.
@@ -67,7 +67,7 @@ export function IncidentsScreen() {
         <PickerSheet
           title={t('incidents.RunnerOut.pick')}
           options={runners.map((runner) =>
-            getMemberOption(team, runner, format, legsLeftFor(team, runner.id)),
+            getMemberOption(team, runner, format, listUnrunLegs(team, runner.id)),
           )}
           onPick={(memberId) => navigation.navigate('RunnerOut', { memberId })}
           onClose={() => setAsking(null)}

@@ -5,7 +5,7 @@ import { latestRealHandoff, realHandoff, getPlannedStartAt } from '@/domain/race
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { MINUTE_MS } from '@/lib/time';
-import { clashText } from './clashText';
+import { describeOrderConflict } from './describeOrderConflict';
 import { DelayForm } from './DelayForm';
 import { usePreview, useIncidentTeam } from './useIncidentTeam';
 
@@ -24,7 +24,7 @@ export function LateStartScreen() {
       problem:
         isInFuture && latestRealHandoff(team)
           ? t('incidents.LateStart.future')
-          : clashText(team, findOrderConflict(teamWithoutOverride, 0, at), format),
+          : describeOrderConflict(team, findOrderConflict(teamWithoutOverride, 0, at), format),
       doneText: t('incidents.LateStart.done', { time: format.clock(at, { weekday: true }) }),
     };
   }

@@ -8,7 +8,7 @@ import { FormMeasure, useSchemaForm } from '@/components/forms';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FilterChips } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { adjustPatches, buildClearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
+import { buildAdjustPatches, buildClearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import { dotted, runnerText, describeTerrain } from '@/i18n/roster';
@@ -67,7 +67,7 @@ function PaceForm({ leg }: { leg: Leg }) {
       title={t('incidents.LegPace.heading', { number })}
       subtitle={dotted(runnerText(team, leg, format), describeTerrain([leg], format))}
       intro={t('incidents.LegPace.intro')}
-      patches={isAllowed(pace) ? adjustPatches(leg, 'paceSecPerKm', pace) : []}
+      patches={isAllowed(pace) ? buildAdjustPatches(leg, 'paceSecPerKm', pace) : []}
       doneText={t(pace ? 'incidents.LegPace.done' : 'incidents.inEffect.removed.paceSecPerKm', {
         number,
         pace: format.pace(pace),

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { adjustPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
+import { buildAdjustPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useMe } from '@/hooks/useTeam';
 import { projectTeam } from '@/projection';
 import { LegField } from './LegField';
-import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { IncidentFrame, EmptyIncident } from './IncidentFrame';
 import { useIncidentTeam } from './useIncidentTeam';
 
 export function OutOfFormScreen() {
@@ -19,13 +19,13 @@ export function OutOfFormScreen() {
     )
     .reverse();
   const [legId, setLegId] = useState(legs[0]?.id);
-  if (legs.length === 0) return <NothingToMend title={t('incidents.OutOfForm.title')} lacking="finished" />;
+  if (legs.length === 0) return <EmptyIncident title={t('incidents.OutOfForm.title')} lacking="finished" />;
   const leg = legs.find(({ id }) => id === legId);
   return (
     <IncidentFrame
       incident="OutOfForm"
       intro={t('incidents.OutOfForm.intro')}
-      patches={leg ? adjustPatches(leg, 'outOfForm', true) : []}
+      patches={leg ? buildAdjustPatches(leg, 'outOfForm', true) : []}
       doneText={t('incidents.OutOfForm.done', { number: leg?.number ?? 0 })}
     >
       <LegField legs={legs} value={legId} onChange={setLegId} />

@@ -8,15 +8,15 @@ import type { Leg } from '@/domain/entities';
 import {
   type Cover,
   buildCoverPatches,
-  legsLeftFor,
+  listUnrunLegs,
   shareOut,
   shiftRotation,
-  strandedLegs,
+  listUncoveredLegs,
 } from '@/domain/incidents/runnerOut';
 import { legsOf, totalKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { hasLegBegun } from '@/raceDay';
-import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { IncidentFrame, EmptyIncident } from './IncidentFrame';
 import { useLegsAhead, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
 import { usePartialLeg } from './usePartialLeg';
 
@@ -34,10 +34,10 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
   const [chosen, setChosen] = useState<Record<string, string>>({});
   const [choosingFor, setChoosingFor] = useState<Leg>();
   const out = team.membersById.get(params.memberId);
-  const legs = legsLeftFor(team, params.memberId);
+  const legs = listUnrunLegs(team, params.memberId);
   const first =
     legs.find(({ id }) => id === firstId) ??
-    (out && strandedLegs(team, out)[0]) ??
+    (out && listUncoveredLegs(team, out)[0]) ??
     ahead.find((leg) => legs.includes(leg));
   const isUnderWay = !!first && hasLegBegun(position, first);
   const { form, estimatedKm, distanceKm } = usePartialLeg(first, position);
@@ -45,7 +45,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
 
   const name = format.name(out);
   const title = t('incidents.RunnerOut.heading', { name });
-  if (!first) return <NothingToMend title={title} lacking="legsToRun" />;
+  if (!first) return <EmptyIncident title={title} lacking="legsToRun" />;
 
   const isShared = first.firstRunnerKm !== null;
   const withChoices = (cover: Cover) => new Map([...cover].map(([leg, id]) => [leg, chosen[leg.id] ?? id]));

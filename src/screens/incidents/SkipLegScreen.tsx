@@ -11,7 +11,7 @@ import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { hasLegBegun } from '@/raceDay';
 import { LegField } from './LegField';
-import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { IncidentFrame, EmptyIncident } from './IncidentFrame';
 import { useLegsAhead, useOpenedAt, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
 
 const START_CHOICES = ['afterDrive', 'now', 'atHandoff'] as const;
@@ -26,7 +26,7 @@ export function SkipLegScreen() {
   const [legId, setLegId] = useState(legs[0]?.id);
   const choices = START_CHOICES.filter((value) => value !== 'afterDrive' || team.race.vanCount > 0);
   const [choice, setChoice] = useState(choices[0] ?? 'now');
-  if (legs.length === 0) return <NothingToMend title={t('incidents.SkipLeg.title')} lacking="legsToRun" />;
+  if (legs.length === 0) return <EmptyIncident title={t('incidents.SkipLeg.title')} lacking="legsToRun" />;
 
   const leg = legs.find(({ id }) => id === legId);
   const { number = 0, driveMin = 0 } = leg ?? {};

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { swapPatches } from '@/domain/incidents/adjustments';
+import { buildSwapPatches } from '@/domain/incidents/adjustments';
 import { LegField } from './LegField';
-import { IncidentFrame, NothingToMend } from './IncidentFrame';
+import { IncidentFrame, EmptyIncident } from './IncidentFrame';
 import { useLegsAhead } from './useIncidentTeam';
 
 export function SwapLegsScreen() {
@@ -11,7 +11,7 @@ export function SwapLegsScreen() {
   const [secondId, setSecondId] = useState<string>();
   const legs = useLegsAhead();
   if (new Set(legs.map(({ runnerId }) => runnerId)).size < 2)
-    return <NothingToMend title={t('incidents.SwapLegs.title')} lacking="legsToRun" />;
+    return <EmptyIncident title={t('incidents.SwapLegs.title')} lacking="legsToRun" />;
 
   const first = legs.find(({ id }) => id === firstId);
   const others = legs.filter(({ runnerId }) => runnerId !== first?.runnerId);
@@ -20,7 +20,7 @@ export function SwapLegsScreen() {
     <IncidentFrame
       incident="SwapLegs"
       intro={t('incidents.SwapLegs.intro')}
-      patches={first && second ? swapPatches(first, second) : []}
+      patches={first && second ? buildSwapPatches(first, second) : []}
       doneText={t('incidents.SwapLegs.done', { first: first?.number ?? 0, second: second?.number ?? 0 })}
     >
       <LegField label={t('incidents.SwapLegs.first')} legs={legs} value={firstId} onChange={setFirstId} />

@@ -1,5 +1,5 @@
-// The team that an adjustment's screen works on. It stands still while the adjustment is saved: otherwise the screen would
-// slide away already proposing the same adjustment a second time.
+// The team that an incident screen edits. It is frozen during the save, so that the closing screen does not preview the
+// same adjustment applied twice.
 import { useState } from 'react';
 import { create } from 'zustand';
 import type { Leg, Patch, Team } from '@/domain/entities';
@@ -8,21 +8,21 @@ import { useMe, useTeam } from '@/hooks/useTeam';
 import { getRacePosition, listLegsAhead, type RacePosition } from '@/raceDay';
 import { previewTeam } from '@/sync/preview';
 
-const useHeld = create<{ team: Team | null }>(() => ({ team: null }));
+const useFrozenTeam = create<{ team: Team | null }>(() => ({ team: null }));
 
-export async function holdingTeam(team: Team, saveAndLeave: () => Promise<void>): Promise<void> {
-  useHeld.setState({ team });
-  await saveAndLeave().finally(() => requestAnimationFrame(() => useHeld.setState({ team: null })));
+export async function runWithFrozenTeam(team: Team, saveAndLeave: () => Promise<void>): Promise<void> {
+  useFrozenTeam.setState({ team });
+  await saveAndLeave().finally(() => requestAnimationFrame(() => useFrozenTeam.setState({ team: null })));
 }
 
-export const useIsSaving = (): boolean => useHeld().team !== null;
+export const useIsSaving = (): boolean => useFrozenTeam().team !== null;
 
 export function useIncidentTeam(): Team {
   const team = useTeam();
-  return useHeld().team ?? team;
+  return useFrozenTeam().team ?? team;
 }
 
-/** An adjustment's "now", which holds still so that what is proposed does not change under the user's thumb. */
+/** The time at which the screen mounted, so that its preview does not change while it is open. */
 export const useOpenedAt = (): number => useState(useStores().clock.now)[0];
 
 export const useLegsAhead = (): Leg[] => listLegsAhead(useIncidentTeam(), useMe().van, useOpenedAt());

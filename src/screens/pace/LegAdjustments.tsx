@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
-import { adjustPatches } from '@/domain/incidents/adjustments';
+import { buildAdjustPatches } from '@/domain/incidents/adjustments';
 import { canEditFitness } from '@/domain/roles';
 import { useProjection } from '@/hooks/useProjection';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
@@ -20,7 +20,7 @@ export function LegAdjustments({ row: { leg, runner, times } }: { row: Scheduled
   const { formUse } = times;
   const count = (counts: boolean) =>
     save(
-      adjustPatches(leg, 'outOfForm', !counts),
+      buildAdjustPatches(leg, 'outOfForm', !counts),
       t(counts ? 'pace.why.countedAgain' : 'pace.why.leftOut', { number: leg.number }),
     );
   return (

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { strandedLegs } from '@/domain/incidents/runnerOut';
+import { listUncoveredLegs } from '@/domain/incidents/runnerOut';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { legNumbersText } from '@/i18n/roster';
@@ -13,9 +13,9 @@ export function StrandedLegs() {
   const format = useFormat();
   const team = useTeam();
   const canEdit = useCan('editRoster');
-  const member = team.members.find((other) => strandedLegs(team, other).length > 0);
+  const member = team.members.find((other) => listUncoveredLegs(team, other).length > 0);
   if (!member) return null;
-  const legs = strandedLegs(team, member);
+  const legs = listUncoveredLegs(team, member);
   const reassign = () => navigation.navigate('RunnerOut', { memberId: member.id });
   return (
     <Banner

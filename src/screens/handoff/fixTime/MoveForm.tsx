@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { exchangeText } from '@/i18n/exchange';
 import { findBestExchange } from '@/raceDay/recordChecks';
-import { clashText } from '../../incidents/clashText';
+import { describeOrderConflict } from '../../incidents/describeOrderConflict';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
 import { useIncidentTeam, usePreview } from '../../incidents/useIncidentTeam';
 import { ExchangeField } from './ExchangeField';
@@ -48,7 +48,9 @@ export function MoveForm({ exchangeNumber, records, initialRecord, onDone, child
     <IncidentFrame
       incident="FixTime"
       patches={isMoved ? selected.map(({ id }) => buildMoveRecordPatch(team, id, target)) : []}
-      problem={isMoved ? clashText(team, findOrderConflict(teamWithout, target, at), format) : null}
+      problem={
+        isMoved ? describeOrderConflict(team, findOrderConflict(teamWithout, target, at), format) : null
+      }
       doneText={t('handoff.fix.moved', { exchange: exchangeText(team, target).short })}
       onDone={onDone}
     >
