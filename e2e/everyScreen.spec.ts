@@ -75,7 +75,7 @@ test('so are Sign in, the practice race’s controls and a dialog', async ({ ope
   await press(page, 'Try a practice race');
   await press(page, /^Practice race/);
   await inspect(page);
-  await press(page, /^Reset the practice/);
+  await press(page, 'Before the start');
   await expect(page.getByRole('dialog')).toBeVisible();
   await inspect(page);
 });

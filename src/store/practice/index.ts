@@ -8,7 +8,7 @@ import { PRACTICE_TEAM_ID } from '../teamStore';
 import { writePracticeHistory } from './history';
 import { getStageSchedule, type PracticeStage } from './stages';
 
-const keyOf = (device: number) => `${teamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
+const getStorageKey = (device: number) => `${teamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
 
 export function createPractice(services: Services, { team, notices }: CoreStores) {
   const { storage, clock, localTimeZone, diagnostics } = services;
@@ -23,19 +23,21 @@ export function createPractice(services: Services, { team, notices }: CoreStores
     const schedule = getStageSchedule(stage, clock.now(), localTimeZone);
     const { changes, people, captain } = await writePracticeHistory(schedule, services);
     await forget(PRACTICE_TEAM_ID);
-    await storage.set(people.map(({ device, secretKey }) => [keyOf(device), base64.encode(secretKey)]));
+    await storage.set(
+      people.map(({ device, secretKey }) => [getStorageKey(device), base64.encode(secretKey)]),
+    );
     await enter(
       captain,
       changes.map(({ bytes }) => bytes),
     );
   }
 
-  async function become(memberId: string): Promise<void> {
+  async function switchMember(memberId: string): Promise<void> {
     const { replica } = team.getState();
     const device = [...(replica?.team.devices.values() ?? [])].find(
       (phone) => phone.memberId === memberId,
     )?.number;
-    const key = device && (await storage.get(keyOf(device)));
+    const key = device && (await storage.get(getStorageKey(device)));
     if (replica && device && key)
       await enter({ ...replica.credentials, memberId, device, secretKey: base64.decode(key) }, []);
   }
@@ -48,6 +50,6 @@ export function createPractice(services: Services, { team, notices }: CoreStores
         .catch(showError),
     reset: (stage: PracticeStage = 'underWay'): Promise<void> => createRace(stage).catch(showError),
     /** Takes over one teammate's phone, with their role and van. */
-    viewAs: (memberId: string): Promise<void> => become(memberId).catch(showError),
+    viewAs: (memberId: string): Promise<void> => switchMember(memberId).catch(showError),
   };
 }

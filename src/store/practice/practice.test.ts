@@ -5,9 +5,10 @@ import { createVirtualClock } from '@dev/testing/virtualClock';
 import { isNightLeg } from '@/projection';
 import { HOUR_MS } from '@/lib/time';
 import { getRacePosition, getVanStatus } from '@/raceDay';
+import { listClosingTimes } from '@/raceDay/closingTimes';
 import { whileRealTeamOpen } from '../teamStore';
 
-async function practising() {
+async function startPractice() {
   const phone = await bootPhone(createMemoryHost(createVirtualClock(RACE_START), 1));
   const startSync = jest.fn();
   whileRealTeamOpen(phone.stores.team, startSync);
@@ -20,7 +21,7 @@ async function practising() {
 }
 
 test('it opens under way, fully planned, and starts no sync', async () => {
-  const { phone, startSync } = await practising();
+  const { phone, startSync } = await startPractice();
   expect(getRaceStatus(phone.team, RACE_START)).toBe('live');
   expect(latestRealHandoff(phone.team).at).toBeLessThan(RACE_START);
   expect(phone.team.legs.filter(({ runnerId }) => phone.team.membersById.get(runnerId).fitness)).toHaveLength(
@@ -30,14 +31,14 @@ test('it opens under way, fully planned, and starts no sync', async () => {
 });
 
 test("viewing it as a runner brings a runner's rights, also after a restart", async () => {
-  const { phone, lengthen } = await practising();
+  const { phone, lengthen } = await startPractice();
   await phone.stores.practice.viewAs(phone.team.members.find(({ role }) => role === 'runner').id);
   expect(await lengthen()).toBe(false);
   expect((await bootPhone(phone.host)).stores.team.getState().me.role).toBe('runner');
 });
 
 test('it keeps edits until it is reset', async () => {
-  const { phone, lengthen } = await practising();
+  const { phone, lengthen } = await startPractice();
   await lengthen();
   await phone.stores.team.getState().close();
   await phone.stores.practice.start();
@@ -68,4 +69,8 @@ test.each([0, 5, 10, 15, 20])(
 
 test('it can jump to the finish', async () => {
   expect(getVanStatus(await jumpToStage('finish'), 2, RACE_START, 20).stop.reason).toBe('finish');
+});
+
+test.each(['beforeStart', 'finish'])('at stage %s its finish closes with a safe margin', async (stage) => {
+  expect(listClosingTimes(await jumpToStage(stage))).toMatchObject([{ exchangeNumber: 36, risk: 'safe' }]);
 });

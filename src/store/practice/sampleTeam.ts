@@ -7,15 +7,21 @@ export const sampleNames = {
   start: 'Summit Lodge',
 };
 
-/** In running order: the first six ride in van 1. */
-export const sampleRunners: { name: string; role: Role; effortKm: number; effortSec: number }[] = [
-  { name: 'Priya Nair', role: 'vanLead', effortKm: 10, effortSec: 2820 },
+/** In running order: the first six ride in van 1. Numbers from 555 0100 to 555 0199 are reserved for fiction. */
+export const sampleRunners: {
+  name: string;
+  role: Role;
+  effortKm: number;
+  effortSec: number;
+  phone?: string;
+}[] = [
+  { name: 'Priya Nair', role: 'vanLead', effortKm: 10, effortSec: 2820, phone: '503 555 0101' },
   { name: 'Tomás Vega', role: 'runner', effortKm: 5, effortSec: 1390 },
   { name: 'Hana Sato', role: 'runner', effortKm: 21.1, effortSec: 6720 },
-  { name: 'Owen Blake', role: 'runner', effortKm: 10, effortSec: 3240 },
+  { name: 'Owen Blake', role: 'runner', effortKm: 10, effortSec: 3240, phone: '503 555 0104' },
   { name: 'Jo Lindqvist', role: 'captain', effortKm: 10, effortSec: 3000 },
   { name: 'Marcus Bell', role: 'runner', effortKm: 8, effortSec: 2150 },
-  { name: 'Amara Obi', role: 'vanLead', effortKm: 10, effortSec: 2910 },
+  { name: 'Amara Obi', role: 'vanLead', effortKm: 10, effortSec: 2910, phone: '503 555 0107' },
   { name: 'Felix Braun', role: 'runner', effortKm: 5, effortSec: 1620 },
   { name: 'Noor Haddad', role: 'runner', effortKm: 15, effortSec: 4680 },
   { name: 'Cal Murphy', role: 'runner', effortKm: 10, effortSec: 2580 },
