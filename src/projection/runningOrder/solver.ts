@@ -14,7 +14,7 @@ export interface AssignmentProblem {
   slotVans: readonly Van[];
   /** The slots whose runners may move. */
   freeSlots: readonly number[];
-  pairs: readonly (readonly [runner: number, otherRunner: number])[];
+  pairs: readonly { runner: number; partner: number }[];
   splitPairCost: number;
 }
 
@@ -32,17 +32,23 @@ function optimizeSlots(
   const vanOneSlots = slotSubset.filter((slot) => slotVans[slot] === 1);
   const slots = [...vanOneSlots, ...slotSubset.filter((slot) => slotVans[slot] === 2)];
   const runners = slots.flatMap((slot) => order[slot] ?? []);
+  const masksByRunner = new Int32Array(order.length);
+  runners.forEach((runner, bit) => (masksByRunner[runner] = 1 << bit));
 
   function createVanOneTest(runner: number): (mask: number) => boolean {
-    const bit = runners.indexOf(runner);
+    const runnerMask = masksByRunner[runner];
+    if (runnerMask) return (mask) => (mask & runnerMask) !== 0;
     const isFixedInVanOne = slotVans[order.indexOf(runner)] === 1;
-    return (mask) => (bit < 0 ? isFixedInVanOne : (mask & (1 << bit)) !== 0);
+    return () => isFixedInVanOne;
   }
   const pairTests = problem.pairs
-    .filter(([a, b]) => runners.includes(a) || runners.includes(b))
-    .map(([a, b]) => ({ isFirstInVanOne: createVanOneTest(a), isSecondInVanOne: createVanOneTest(b) }));
+    .filter(({ runner, partner }) => masksByRunner[runner] || masksByRunner[partner])
+    .map(({ runner, partner }) => ({
+      isRunnerInVanOne: createVanOneTest(runner),
+      isPartnerInVanOne: createVanOneTest(partner),
+    }));
   const countSplitPairs = (mask: number) =>
-    pairTests.filter((pair) => pair.isFirstInVanOne(mask) !== pair.isSecondInVanOne(mask)).length;
+    pairTests.filter((pair) => pair.isRunnerInVanOne(mask) !== pair.isPartnerInVanOne(mask)).length;
 
   const costsByBit = slots.map((slot) => runners.map((runner) => costs[slot]?.[runner] ?? 0));
   const maskCount = 1 << runners.length;
@@ -87,10 +93,15 @@ export function solveAssignment(problem: AssignmentProblem): number[] {
   const subsets = blocks.flatMap((block, index) =>
     blocks.slice(index + 1).map((other) => [...block, ...other]),
   );
+  // A subset is solved again only if its runners have changed since.
+  const getRunnersKey = (subset: readonly number[]) => subset.map((slot) => order[slot]).join();
+  const solvedKeys = new Map<readonly number[], string>();
   for (let pass = 0; pass < MAX_PASSES; pass++) {
-    const previousOrder = order;
-    for (const subset of subsets) order = optimizeSlots(problem, order, subset);
-    if (order.join() === previousOrder.join()) break;
+    for (const subset of subsets) {
+      if (solvedKeys.get(subset) === getRunnersKey(subset)) continue;
+      order = optimizeSlots(problem, order, subset);
+      solvedKeys.set(subset, getRunnersKey(subset));
+    }
   }
   return order;
 }

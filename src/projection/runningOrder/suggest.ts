@@ -61,7 +61,7 @@ function buildProblem(team: Team, slots: readonly SlotDetails[], goal: Goal): As
     costs,
     slotVans: slots.map(({ van }) => van),
     freeSlots: slots.flatMap(({ isPinned }, index) => (isPinned ? [] : index)),
-    pairs: partnerIndexes.flatMap((partner, index) => (partner < 0 ? [] : [[index, partner] as const])),
+    pairs: partnerIndexes.flatMap((partner, runner) => (partner < 0 ? [] : { runner, partner })),
     splitPairCost: getWishCost(1),
   };
 }
