@@ -11,7 +11,7 @@ import {
   toSlot,
 } from './rotation';
 import { appendRunners, arrangeVans, moveRunner } from './slotEdits';
-import { listVans } from './vans';
+import { getNextVan, listVans } from './vans';
 
 const getNames = (members) => members.map((member) => member?.name.replace('Runner ', '') ?? '-').join(' ');
 const getLegRunners = (team) => getNames(team.legs.map((leg) => getLegRunner(team, leg)));
@@ -175,6 +175,15 @@ test.each([
 ])('the vans of a team with %s', (_, vanCount, memberVans, expected) => {
   const people = memberVans.map((van) => ({ van }));
   expect(listVans(createTestTeam({ people, race: { vanCount } }).derive())).toEqual(expected);
+});
+
+test.each([
+  ['both vans are full', [6, 6], 2],
+  ['van 1 has lost a runner', [5, 6], 1],
+  ['the legs are planned with one van', [6, 0], 1],
+])('the van offered for one more person if %s', (_, runnerCounts, expected) => {
+  const people = runnerCounts.flatMap((count, index) => Array(count).fill({ van: index + 1 }));
+  expect(getNextVan(createTestTeam({ people }).derive())).toBe(expected);
 });
 
 test('undoing a change to one van puts everyone back in their van', async () => {

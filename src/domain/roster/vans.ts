@@ -1,5 +1,6 @@
 // Which vans a team has.
 import type { Member, Patch, Race, Team, Van } from '../entities';
+import { isUnplanned } from './assignments';
 
 const RUNNERS_PER_VAN = 6;
 
@@ -26,9 +27,12 @@ export const getDefaultVan = (index: number, slotCount: number, vanCount: Race['
 export const getDefaultDriverVan = (driverIndex: number, slotCount: number): Van =>
   slotCount > RUNNERS_PER_VAN && driverIndex % 2 === 1 ? 2 : 1;
 
-/** The van to offer for one more runner: van 1 until it is full. */
-export const getNextVan = ({ race }: Team): Van =>
-  race.vanCount === 2 && race.runningOrder.length >= RUNNERS_PER_VAN ? 2 : 1;
+/** The van to offer for one more person: van 1 until it is full, and always if the legs are planned with one van. */
+export function getNextVan(team: Team): Van {
+  const vanOneIds = team.race.runningOrder.filter((id) => team.membersById.get(id)?.van === 1);
+  const canUseVanTwo = hasTwoVans(team) || (team.race.vanCount === 2 && isUnplanned(team));
+  return canUseVanTwo && vanOneIds.length >= RUNNERS_PER_VAN ? 2 : 1;
+}
 
 /** The van of `member` once the team has `vanCount` vans. A new second van takes the second half of the running order. */
 export function getVanForCount({ race }: Team, member: Member, vanCount: Race['vanCount']): Van {
