@@ -4,7 +4,7 @@ export interface InspectOptions {
   sheet?: string;
 }
 
-/** Gives one result for each race or file. A refusal is `{ error }`, with the message that the user would see. */
+/** Gives one result for each race or file. A rejection is `{ error }`, with the message that the user would see. */
 export type Inspector = (file: string, options: InspectOptions) => Promise<object[]>;
 
 /** A kind reads either each file separately or all files as one input. */

@@ -21,7 +21,7 @@ function inspect(kind, contents, ...options) {
   };
 }
 
-test('prints a line for each GPX file, and fails if any is refused', () => {
+test('prints a line for each GPX file, and fails if any is rejected', () => {
   expect(inspect('gpx', [gpxOf(legTrack(40)), gpxOf(''), gpxOf(trackOf(pointsOf([null, null])))])).toEqual({
     status: 1,
     lines: [
@@ -48,7 +48,7 @@ test('--units answers only for the units that a table leaves out', () => {
   });
 });
 
-test('a table’s question or refusal is the error, in the user’s words', () => {
+test('a table’s question or rejection is the error, in the user’s words', () => {
   expect(
     inspect('table', [
       'Leg,Distance\n1,8.4',

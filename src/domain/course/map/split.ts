@@ -48,10 +48,14 @@ export function planSplit(
 ): Split {
   const lengthM = getLengthM(track);
   const { stops, suggested, isCertain } = findStops(track, waypoints, answers.isExchange);
-  const cutAt = (exchanges: readonly Stop[]) => [0, ...exchanges.map(({ distanceM }) => distanceM), lengthM];
+  const listBoundaries = (exchanges: readonly Stop[]) => [
+    0,
+    ...exchanges.map(({ distanceM }) => distanceM),
+    lengthM,
+  ];
   const enteredM = legDistancesKm.map((distanceKm) => (distanceKm ?? NaN) * 1000);
   const boundaries: Record<SplitMode, number[]> = {
-    waypoints: cutAt(stops.filter(({ isExchange }) => isExchange)),
+    waypoints: listBoundaries(stops.filter(({ isExchange }) => isExchange)),
     distances: divideLength(lengthM, enteredM),
     parts: divideLength(lengthM, track.segments.map(getSegmentLengthM)),
     none: [0, lengthM],
@@ -64,7 +68,7 @@ export function planSplit(
   };
   const modes = (['waypoints', 'distances', 'parts', 'none'] as const).filter((mode) => isAvailable[mode]);
   const matchesCourse = legDistancesKm.length === 0 || legDistancesKm.length === suggested.length + 1;
-  const areExchangesCertain = isCertain && matchesCourse && hasPlausibleLegs(cutAt(suggested));
+  const areExchangesCertain = isCertain && matchesCourse && hasPlausibleLegs(listBoundaries(suggested));
 
   function suggestMode(): SplitMode | undefined {
     const isMarkedAsCourse =

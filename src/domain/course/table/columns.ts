@@ -1,33 +1,26 @@
-// What each column holds: by its heading where its cells bear that out, else by its cells alone.
-import { bounds, limits } from '@shared/limits';
-import { parseAngle, parsePoint } from '../coordinates';
+// Tests of what a column's cells look like.
+import { bounds } from '@shared/limits';
+import { parsePoint } from '../coordinates';
 import { isMostly } from '../series';
-import { holdsPlacePairs } from './places';
-import { parseHills, parseLegNumber, parseMinutes, parseQuantity, parseValues } from './quantities';
-import { isCounter, isRunningTotalOf } from './relations';
-import type { Meaning, Sheet, SheetColumn, Unit } from './types';
-import { findUnit, getMeaning, hasWord, namesLandmark, namesLeg } from './words';
+import { parseHills, parseQuantity, parseValues } from './quantities';
+import type { Meaning, SheetColumn, Unit } from './types';
+import { findUnit } from './words';
 
-interface Layout {
+export interface Layout {
   meanings: Map<Meaning, SheetColumn>;
   /** True where the cells leave room for another reading, so that the user has to look. */
   isUnsure: boolean;
 }
 
 const CLOCK_OR_DATE = /\d:\d\d|\d[/.-]\d+[/.-]\d|^\d+ ?[ap]m$/i;
-const MIN_LEG_M = 400;
+export const MIN_LEG_M = 400;
 
-const isWords = (cell: string) =>
+export const isWords = (cell: string) =>
   /[a-z\u00c0-\uffff]/i.test(cell) && !parseQuantity(cell) && !CLOCK_OR_DATE.test(cell);
 export const isNumeric = ({ samples }: SheetColumn): boolean =>
   parseValues(samples).length * 2 >= Math.max(1, samples.length);
-const holdsPoints = ({ samples }: SheetColumn) =>
+export const holdsPoints = ({ samples }: SheetColumn) =>
   isMostly(samples, (cell) => /[.,]\d{3}|°/.test(cell) && !parseQuantity(cell) && parsePoint(cell));
-const holdsLegNames = ({ samples }: SheetColumn) =>
-  isMostly(samples, (cell) => isWords(cell) && !/\d/.test(cell)) &&
-  samples.every((cell) => cell.length <= limits.nameChars);
-const countFalls = (values: number[]) =>
-  values.filter((value, index) => value < (values[index - 1] ?? 0)).length;
 const rises = (values: number[]) => values.every((value, index) => value > (values[index - 1] ?? -1));
 
 export const getStatedUnit = ({ heading, group, samples }: SheetColumn): Unit | null =>
@@ -35,121 +28,13 @@ export const getStatedUnit = ({ heading, group, samples }: SheetColumn): Unit | 
   samples.map((cell) => (parseHills(cell)?.[0] ?? parseQuantity(cell))?.unit).find(Boolean) ??
   findUnit(group);
 
-const growsLikeTotal = (values: number[]) =>
+export const growsLikeTotal = (values: number[]) =>
   values.length >= 3 && rises(values) && isMostly(values.slice(1), (value) => value > 2 * (values[0] ?? 0));
 
 /** Values that keep rising, to several times the first and past the length of any leg. */
-function looksLikeRunningTotal({ samples }: SheetColumn): boolean {
+export function looksLikeRunningTotal({ samples }: SheetColumn): boolean {
   const values = parseValues(samples);
   return growsLikeTotal(values) && (values[0] === 0 || (values.at(-1) ?? 0) > bounds.legKm.max);
-}
-
-function getHeadedMeaning(column: SheetColumn): Meaning | 'height' | null {
-  const { heading, group, samples } = column;
-  const meaning = getMeaning(heading, group);
-  // A sparse column may be empty as far down as the samples go.
-  if (samples.length === 0)
-    return /^(start|end|note|drive|closesAt|legName)/.test(meaning ?? '') ? meaning : null;
-  const values = parseValues(samples);
-  // "Climb" may hold ratings. "Climb (m)" holds heights, so a cell that is not one is refused by its row.
-  const holdsHeights = values.length > 0 || findUnit(heading) !== null;
-  switch (meaning) {
-    case 'number':
-      if (isMostly(samples, (cell) => parseLegNumber(cell) !== null || namesLandmark(cell, 'end')))
-        return meaning;
-      return namesLeg(heading) && holdsLegNames(column) ? 'legName' : null;
-    case 'legName':
-      return hasWord(heading, 'name') || holdsLegNames(column) ? meaning : null;
-    case 'distance':
-      return values.length === 0 ? null : looksLikeRunningTotal(column) ? 'runningTotal' : meaning;
-    case 'runningTotal':
-      return values.length === 0 ? null : countFalls(values) * 5 < values.length ? meaning : 'distance';
-    case 'gain':
-    case 'hills':
-    case 'net':
-    case 'height':
-      if (isMostly(samples, parseHills)) return 'hills';
-      if (!holdsHeights) return null;
-      if (meaning === 'gain' || meaning === 'net') return meaning;
-      return values.some((value) => value < 0) ? 'net' : 'height';
-    case 'loss':
-      return holdsHeights ? meaning : null;
-    case 'Name':
-    case 'startName':
-    case 'endName':
-      if (holdsPoints(column))
-        return ({ Name: 'Point', startName: 'startPoint', endName: 'endPoint' } as const)[meaning];
-      if (meaning === 'Name' && samples.every((cell) => /^\d{1,3}$/.test(cell) || namesLandmark(cell, 'end')))
-        return samples.length === column.values.length ? 'number' : null;
-      // A column headed "Start" may hold times or kilometre marks.
-      return /name/i.test(heading) || isMostly(samples, isWords) ? meaning : null;
-    case 'drive':
-      return isMostly(samples, (cell) => parseMinutes(cell) !== null) ? meaning : null;
-    case 'closesAt':
-      return samples.some((cell) => /\d|noon|midnight/i.test(cell)) ? meaning : null;
-    case 'note':
-      return samples.every((cell) => cell.length <= limits.noteChars) ? meaning : null;
-    default:
-      return samples.some((cell) => /\d/.test(cell)) ? meaning : null;
-  }
-}
-
-/** A column of "A → B" gives both ends whatever its heading says, unless each end has a column of its own. */
-function assignPlacePairs(meanings: Layout['meanings'], columns: readonly SheetColumn[]): void {
-  if (meanings.has('startName') && meanings.has('endName')) return;
-  const pairs = columns.find((column) => column !== meanings.get('note') && holdsPlacePairs(column));
-  if (!pairs) return;
-  for (const [meaning, column] of meanings) if (column === pairs) meanings.delete(meaning);
-  meanings.set('places', pairs);
-}
-
-function detectByHeadings(columns: SheetColumn[]): Layout {
-  const meanings = new Map<Meaning, SheetColumn>();
-  let height: SheetColumn | undefined;
-  // Of two columns that hold the same, the first is read, unless the other is plainer about it.
-  const scoreColumn = (column: SheetColumn, meaning: Meaning) =>
-    column.samples.length &&
-    1 +
-      // A total at each leg's end also gives the last leg's length.
-      (meaning === 'runningTotal' && column.values[0] ? 0.5 : 0) +
-      (getMeaning(column.heading, column.group) === meaning ? 2 : 0) +
-      ((meaning === 'number' ? namesLeg(column.heading) : getStatedUnit(column)) ? 1 : 0);
-  for (const column of columns) {
-    const meaning = getHeadedMeaning(column);
-    if (meaning === 'height') height ??= column;
-    else if (meaning) {
-      const rival = meanings.get(meaning);
-      if (!rival || scoreColumn(column, meaning) > scoreColumn(rival, meaning)) meanings.set(meaning, column);
-    }
-  }
-  assignPlacePairs(meanings, columns);
-  const total = meanings.get('runningTotal');
-  const lengths = total && columns.find((column) => !isCounter(column) && isRunningTotalOf(total, column));
-  if (lengths && !meanings.has('distance') && ![...meanings.values()].includes(lengths))
-    meanings.set('distance', lengths);
-  if (meanings.has('distance')) meanings.delete('runningTotal');
-  if (meanings.has('gain') && meanings.has('loss')) meanings.delete('hills');
-  if (meanings.has('hills') || (meanings.has('gain') && meanings.has('loss'))) meanings.delete('net');
-  if (!height || meanings.has('gain') || meanings.has('hills')) return { meanings, isUnsure: false };
-  // "Elevation" may be the climb, or the height above the sea.
-  return { meanings: meanings.set('gain', height), isUnsure: !meanings.has('loss') };
-}
-
-function countsLegs({ samples }: SheetColumn): boolean {
-  const numbers = new Set(samples.map(parseLegNumber));
-  return (
-    numbers.size > samples.length * 0.8 &&
-    isMostly([...numbers], (number) => number === 1 || (number && numbers.has(number - 1)))
-  );
-}
-
-function holdsAngles({ samples }: SheetColumn): boolean {
-  const angles = samples.flatMap((cell) => parseAngle(cell, 'longitude') ?? []);
-  return (
-    angles.length > 0 &&
-    isMostly(samples, (cell) => /[.,]\d{4}|°/.test(cell)) &&
-    Math.max(...angles) - Math.min(...angles) < 10
-  );
 }
 
 export function couldBeDistance(column: SheetColumn): boolean {
@@ -157,89 +42,4 @@ export function couldBeDistance(column: SheetColumn): boolean {
   const inMetres = isMostly(parseValues(column.samples, 'thousands'), (value) => value >= MIN_LEG_M);
   if (unit) return unit === 'm' && inMetres;
   return inMetres || isMostly(parseValues(column.samples), (value) => value > 0 && value <= bounds.legKm.max);
-}
-
-/** Whether one leg's `to` is the next one's `from`. */
-const chains = (from: SheetColumn, to: SheetColumn) =>
-  isMostly(to.samples.slice(0, -1), (place, index) => from.samples.slice(index, index + 2).includes(place)) &&
-  from.samples.at(-1) !== to.samples.at(-1);
-
-function detectByCells(columns: SheetColumn[]): Layout {
-  const meanings = new Map<Meaning, SheetColumn>();
-  let free = columns;
-  function take(meaning: Meaning, fits: (column: SheetColumn) => boolean): SheetColumn | undefined {
-    const column = free.find(fits);
-    if (column) meanings.set(meaning, column);
-    free = free.filter((other) => other !== column);
-    return column;
-  }
-
-  take(
-    'number',
-    (column) => countsLegs(column) && free.some((other) => other !== column && isNumeric(other)),
-  );
-  take('Point', holdsPoints);
-  take('places', holdsPlacePairs);
-  take('hills', ({ samples }) => isMostly(samples, parseHills));
-  const isPairedWithNext = (column: SheetColumn) =>
-    holdsAngles(column) && free.some((next) => next.index === column.index + 1 && holdsAngles(next));
-  for (const side of free.filter(holdsAngles).length >= 4 ? (['start', 'end'] as const) : ([''] as const)) {
-    const lat = take(`${side}Lat`, isPairedWithNext);
-    take(`${side}Lon`, ({ index }) => index - 1 === lat?.index);
-  }
-
-  const names = free.filter(
-    ({ samples }) => isMostly(samples, isWords) && new Set(samples).size > samples.length * 0.7,
-  );
-  const from = take(
-    'startName',
-    (column) => names.includes(column) && names.some((to) => chains(column, to)),
-  );
-  take(from ? 'endName' : 'Name', (column) => names.includes(column) && (!from || chains(from, column)));
-
-  free = free.filter((column) => isNumeric(column) && !isCounter(column));
-  const total = take('runningTotal', looksLikeRunningTotal);
-  const [firstNumeric] = free;
-  const distance =
-    take('distance', (column) => ['km', 'mi'].includes(getStatedUnit(column) ?? '')) ??
-    take('distance', couldBeDistance);
-  const hasBoth = !!distance && !!total && !isRunningTotalOf(total, distance);
-  if (distance) meanings.delete('runningTotal');
-  const signsOf = ({ samples }: SheetColumn) => new Set(parseValues(samples).map(Math.sign));
-  if (!meanings.has('hills')) {
-    take('gain', (column) => !signsOf(column).has(-1));
-    take('loss', (column) => !signsOf(column).has(-1) || !signsOf(column).has(1));
-  }
-  const hasLoneClimb = meanings.has('gain') !== meanings.has('loss');
-  const gain = meanings.get('gain');
-  const isClimbGuessed = !!gain?.heading && getStatedUnit(gain) === null;
-  return { meanings, isUnsure: hasBoth || hasLoneClimb || isClimbGuessed || distance !== firstNumeric };
-}
-
-/** Whether the distances could be read the other way: as running totals instead of lengths, or the reverse. */
-function isDistanceAmbiguous(meanings: Layout['meanings']): boolean {
-  const column = meanings.get('distance') ?? meanings.get('runningTotal');
-  if (!column) return false;
-  const values = parseValues(column.samples);
-  const isHeadedAsTotal = getMeaning(column.heading, column.group) === 'runningTotal';
-  const isInLegOrder = namesLeg(meanings.get('number')?.heading ?? '');
-  // Totals also fall where the rows are out of order, or where they restart for each van.
-  if (meanings.has('distance'))
-    return isHeadedAsTotal
-      ? !isInLegOrder || countFalls(values) * 3 < values.length - 1
-      : !namesLeg(column.heading) && values.length > 3 && growsLikeTotal(values);
-  const [first = 0, ...rest] = values;
-  if (rest.length === 0 || first === 0) return false;
-  const last = Math.max(...rest);
-  // Values that rise without doubling, or in metres without passing the longest leg, may be lengths.
-  const mayBeMetres = !isHeadedAsTotal && first >= MIN_LEG_M && last <= bounds.legKm.max * 1000;
-  return last < 2 * first || mayBeMetres;
-}
-
-export function detectLayout({ columns, headingCount }: Sheet): Layout {
-  const { meanings, isUnsure } = (headingCount === null ? detectByCells : detectByHeadings)(columns);
-  // A loss with no gain may be a heading such as "Elevation - m", whose dash is no minus.
-  const hasLoneLoss =
-    meanings.has('loss') && !(['gain', 'hills', 'net'] as const).some((role) => meanings.has(role));
-  return { meanings, isUnsure: isUnsure || hasLoneLoss || isDistanceAmbiguous(meanings) };
 }

@@ -5,8 +5,9 @@ import { type Answers, createConfirmation, findOpenQuestion, type Question, toCh
 import { getRejection, type Rejection } from '../rejection';
 import { isMostly } from '../series';
 import { climbRoles, createCellReader, MIN_LEG_METRES } from './cells';
-import { detectLayout, getStatedUnit } from './columns';
+import { getStatedUnit } from './columns';
 import { assertOneLegPerRow, findGrid, unrollGrid } from './grid';
+import { detectLayout } from './layout';
 import { parseValues } from './quantities';
 import { readLegs } from './readLegs';
 import { assignRoles, findEvidentSide, findUnplacedSample, listUnreadColumns, mayBeNeeded } from './roles';

@@ -61,7 +61,7 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
     return !isValidLeg || !textRoles.some((role) => isSummaryLabel(read.text(row, role), 'total'));
   }
 
-  function kindOf(
+  function classifyRow(
     row: CellRow,
     number: number | null,
     km: number | null,
@@ -101,7 +101,7 @@ function pickRows({ rows, headingCount }: Sheet, read: CellReader): SortedRows {
   for (const row of rows) {
     const number = parseLegNumber(read.text(row, 'number'));
     const km = read.distanceKm(row);
-    const kind = kindOf(row, number, km);
+    const kind = classifyRow(row, number, km);
     isBelowTotal = kind !== 'leg' && (isBelowTotal || says(row, 'total'));
     if (kind === 'other') sorted.skipped.push(row.number);
     else if (kind !== 'leg') sorted[kind] = row;

@@ -1,0 +1,90 @@
+// What each column holds in a table with no known headings.
+import { parseAngle } from '../coordinates';
+import { isMostly } from '../series';
+import {
+  couldBeDistance,
+  getStatedUnit,
+  holdsPoints,
+  isNumeric,
+  isWords,
+  type Layout,
+  looksLikeRunningTotal,
+} from './columns';
+import { holdsPlacePairs } from './places';
+import { parseHills, parseLegNumber, parseValues } from './quantities';
+import { isCounter, isRunningTotalOf } from './relations';
+import type { Meaning, SheetColumn } from './types';
+
+function countsLegs({ samples }: SheetColumn): boolean {
+  const numbers = new Set(samples.map(parseLegNumber));
+  return (
+    numbers.size > samples.length * 0.8 &&
+    isMostly([...numbers], (number) => number === 1 || (number && numbers.has(number - 1)))
+  );
+}
+
+function holdsAngles({ samples }: SheetColumn): boolean {
+  const angles = samples.flatMap((cell) => parseAngle(cell, 'longitude') ?? []);
+  return (
+    angles.length > 0 &&
+    isMostly(samples, (cell) => /[.,]\d{4}|°/.test(cell)) &&
+    Math.max(...angles) - Math.min(...angles) < 10
+  );
+}
+
+/** Whether one leg's `to` is the next one's `from`. */
+const chains = (from: SheetColumn, to: SheetColumn) =>
+  isMostly(to.samples.slice(0, -1), (place, index) => from.samples.slice(index, index + 2).includes(place)) &&
+  from.samples.at(-1) !== to.samples.at(-1);
+
+export function detectByCells(columns: SheetColumn[]): Layout {
+  const meanings = new Map<Meaning, SheetColumn>();
+  let free = columns;
+  function take(meaning: Meaning, fits: (column: SheetColumn) => boolean): SheetColumn | undefined {
+    const column = free.find(fits);
+    if (column) meanings.set(meaning, column);
+    free = free.filter((other) => other !== column);
+    return column;
+  }
+
+  take(
+    'number',
+    (column) => countsLegs(column) && free.some((other) => other !== column && isNumeric(other)),
+  );
+  take('Point', holdsPoints);
+  take('places', holdsPlacePairs);
+  take('hills', ({ samples }) => isMostly(samples, parseHills));
+  const isPairedWithNext = (column: SheetColumn) =>
+    holdsAngles(column) && free.some((next) => next.index === column.index + 1 && holdsAngles(next));
+  for (const side of free.filter(holdsAngles).length >= 4 ? (['start', 'end'] as const) : ([''] as const)) {
+    const lat = take(`${side}Lat`, isPairedWithNext);
+    take(`${side}Lon`, ({ index }) => index - 1 === lat?.index);
+  }
+
+  const names = free.filter(
+    ({ samples }) => isMostly(samples, isWords) && new Set(samples).size > samples.length * 0.7,
+  );
+  const from = take(
+    'startName',
+    (column) => names.includes(column) && names.some((to) => chains(column, to)),
+  );
+  take(from ? 'endName' : 'Name', (column) => names.includes(column) && (!from || chains(from, column)));
+
+  free = free.filter((column) => isNumeric(column) && !isCounter(column));
+  const total = take('runningTotal', looksLikeRunningTotal);
+  const [firstNumeric] = free;
+  const distance =
+    take('distance', (column) => ['km', 'mi'].includes(getStatedUnit(column) ?? '')) ??
+    take('distance', couldBeDistance);
+  const hasBoth = !!distance && !!total && !isRunningTotalOf(total, distance);
+  if (distance) meanings.delete('runningTotal');
+  const getSigns = ({ samples }: SheetColumn) => new Set(parseValues(samples).map(Math.sign));
+  if (!meanings.has('hills')) {
+    take('gain', (column) => !getSigns(column).has(-1));
+    take('loss', (column) => !getSigns(column).has(-1) || !getSigns(column).has(1));
+  }
+  const hasLoneClimb = meanings.has('gain') !== meanings.has('loss');
+  const gain = meanings.get('gain');
+  const isClimbGuessed = !!gain?.heading && getStatedUnit(gain) === null;
+  return { meanings, isUnsure: hasBoth || hasLoneClimb || isClimbGuessed || distance !== firstNumeric };
+}
