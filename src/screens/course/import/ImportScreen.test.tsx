@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildKml, buildZip } from '@dev/testing/courseFiles';
+import { renderApp, runAndSettle } from '@dev/testing/renderApp';
+import { createTestTeam } from '@dev/testing/testTeam';
+
+const mockContentsByUri = {
+  'content://mail/1': buildZip({ 'doc.kml': buildKml(['Leg 2', 12, 21], ['Leg 1', 0, 12]) }),
+  'content://mail/2': Uint8Array.from('km\n5', (character) => character.charCodeAt(0)),
+};
+
+jest.mock('expo-file-system', () => ({
+  File: function File(uri) {
+    return { size: 0, bytes: async () => mockContentsByUri[uri] ?? Promise.reject(new Error('No access')) };
+  },
+}));
+
+async function openSharedFiles(...uris) {
+  const phone = await createTestTeam({ people: 2, legs: 2 }).phone(0);
+  Linking.getInitialURL.mockResolvedValue(null);
+  await renderApp(phone);
+  for (const url of uris) await runAndSettle(() => Linking.addEventListener.mock.lastCall[1]({ url }));
+  return phone;
+}
+
+async function importDistances(phone) {
+  await screen.findByTestId('preview-leg-1');
+  await runAndSettle(() => fireEvent.press(screen.getByRole('button', { name: 'Import' })));
+  return phone.team.legs.map(({ distanceKm }) => distanceKm);
+}
+
+test('a file shared from mail is previewed and imported', async () =>
+  expect(await importDistances(await openSharedFiles('content://mail/1'))).toEqual([12, 9]));
+
+test('a second shared file replaces the one in the preview', async () =>
+  expect(await importDistances(await openSharedFiles('content://mail/1', 'content://mail/2'))).toEqual([
+    5, 8,
+  ]));
+
+test('a shared file that cannot be opened says so', async () => {
+  await openSharedFiles('content://mail/3');
+  expect(await screen.findByText(/could not be opened/)).toBeOnTheScreen();
+});
