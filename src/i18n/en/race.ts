@@ -197,7 +197,7 @@ export const race = {
     askLead: 'They or a van lead can enter one',
     course: {
       title: 'The course is still empty',
-      detail: 'Paste a leg table, import GPX files or type it in',
+      detail: 'Import a table, a workbook or a map, or type it in',
     },
     distances: {
       title_one: 'Leg {{list}} has no distance',
