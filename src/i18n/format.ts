@@ -1,4 +1,4 @@
-// Every figure as the user reads it: in their units and the race's time zone, with a dash for what is not known.
+// Every value as the user reads it: in their units and the race's time zone, with a dash for what is not known.
 import type { Role, Van } from '@/domain/entities';
 import {
   type ClockFormat,
@@ -15,7 +15,7 @@ import { i18n } from '.';
 
 export const DASH = '—';
 
-type Figure = number | null | undefined;
+type OptionalNumber = number | null | undefined;
 
 interface MeasureOptions {
   /** Leaves the unit off, for a table that has it in the heading. */
@@ -43,21 +43,21 @@ const formatWeekday = dayWriter('EEE');
 const formatShortDate = dayWriter('EEE d MMM');
 const formatDate = dayWriter('EEE d MMM yyyy');
 
-const isKnown = (figure: Figure): figure is number => Number.isFinite(figure);
+const isKnown = (value: OptionalNumber): value is number => Number.isFinite(value);
 
 const orDash =
-  <Rest extends unknown[]>(write: (figure: number, ...rest: Rest) => string) =>
-  (figure: Figure, ...rest: Rest): string =>
-    isKnown(figure) ? write(figure, ...rest) : DASH;
+  <Rest extends unknown[]>(write: (value: number, ...rest: Rest) => string) =>
+  (value: OptionalNumber, ...rest: Rest): string =>
+    isKnown(value) ? write(value, ...rest) : DASH;
 
-function digits(value: number, places: number): string {
+function formatNumber(value: number, places: number): string {
   const text = roundTo(value, places).toFixed(places).replace('-', '−');
   return Math.abs(value) < 999
     ? text
     : text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
-function span(seconds: number): string {
+function formatSpan(seconds: number): string {
   const total = Math.round(Math.abs(seconds) / 60);
   const hours = Math.floor(total / 60);
   const minutes = total % 60;
@@ -85,12 +85,12 @@ const plain = {
     return sign + formatDuration(seconds);
   }),
   /** From seconds, to the minute: "12 min", "5 h 20 min", "3 days". */
-  span: orDash(span),
+  span: orDash(formatSpan),
   /** "just now", "12 min ago". */
   ago: orDash((at, now: number) => {
     const minutes = Math.floor((now - at) / MINUTE_MS);
     if (minutes < 1) return i18n.t('format.justNow');
-    return i18n.t('format.ago', { span: span((minutes * MINUTE_MS) / SECOND_MS) });
+    return i18n.t('format.ago', { span: formatSpan((minutes * MINUTE_MS) / SECOND_MS) });
   }),
   /** A former member has no name once their account is deleted. */
   name: (member: { name: string; hasLeft?: boolean } | null | undefined): string =>
@@ -109,13 +109,13 @@ export function createFormat(units: Units, timeZone: string, clockFormat: ClockF
 
   const measure = (kind: Measure, usualPlaces: number) =>
     orDash((value, { bare, places = usualPlaces }: MeasureOptions = {}) => {
-      const text = digits(fromMetric(kind, value, units), places);
+      const text = formatNumber(fromMetric(kind, value, units), places);
       return bare ? text : `${text} ${unit[kind]}`;
     });
 
   const getDay = (at: number) => toWallTime(at, timeZone).day;
 
-  function getClockParts(at: Figure, { seconds, weekday }: ClockOptions = {}): ClockParts {
+  function getClockParts(at: OptionalNumber, { seconds, weekday }: ClockOptions = {}): ClockParts {
     if (!isKnown(at)) return { digits: DASH, period: '' };
     const { day, secondOfDay } = toWallTime(at, timeZone);
     const prefix = weekday ? `${formatWeekday(day)} ` : '';
@@ -125,12 +125,16 @@ export function createFormat(units: Units, timeZone: string, clockFormat: ClockF
   }
 
   // With no space before the period, a time never wraps and stays within the SMS character set.
-  function formatTime(at: Figure, options?: ClockOptions): string {
+  function formatTime(at: OptionalNumber, options?: ClockOptions): string {
     const parts = getClockParts(at, options);
     return parts.digits + parts.period;
   }
 
-  function formatRange(from: Figure, to: Figure, { weekday, bare }: RangeOptions = {}): string {
+  function formatRange(
+    from: OptionalNumber,
+    to: OptionalNumber,
+    { weekday, bare }: RangeOptions = {},
+  ): string {
     if (!isKnown(from) || !isKnown(to)) return DASH;
     const isSameDay = getDay(from) === getDay(to);
     const start = getClockParts(from, { weekday });

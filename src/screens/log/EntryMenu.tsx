@@ -28,7 +28,7 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
   const save = useSave();
   const format = useFormat();
 
-  function recordItems({ id, exchangeNumber, kind, recordStatus }: Handoff): MenuItem[] {
+  function listRecordItems({ id, exchangeNumber, kind, recordStatus }: Handoff): MenuItem[] {
     const items: MenuItem[] = [
       {
         label: t('log.actions.correct'),
@@ -47,7 +47,7 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
     return items;
   }
 
-  function editItems(): MenuItem[] {
+  function listEditItems(): MenuItem[] {
     function revert() {
       const patches = buildUndoPatches(team, [change]);
       if (patches.length > 0) return save(patches, t('log.actions.reverted'));
@@ -68,7 +68,7 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
     return items;
   }
 
-  const items = record ? recordItems(record) : editItems();
+  const items = record ? listRecordItems(record) : listEditItems();
   return (
     <PickerSheet
       title={record ? exchangeText(team, record.exchangeNumber).title : describeChange(change, team, format)}

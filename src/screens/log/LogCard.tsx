@@ -16,7 +16,7 @@ const kindTones = { tap: 'primary', estimate: 'accent', correction: 'info', hear
   Tone
 >;
 
-const toneOf = ({ kind, recordStatus }: Handoff): Tone =>
+const getRecordTone = ({ kind, recordStatus }: Handoff): Tone =>
   recordStatus === 'winner' ? kindTones[kind] : 'faint';
 
 function RecordSummary({ record }: { record: Handoff }) {
@@ -29,7 +29,7 @@ function RecordSummary({ record }: { record: Handoff }) {
     <>
       <Row wrap justify="space-between">
         <Row gap="xs">
-          <Tag label={t(`log.kind.${record.kind}`)} tone={toneOf(record)} />
+          <Tag label={t(`log.kind.${record.kind}`)} tone={getRecordTone(record)} />
           {recordStatus !== 'winner' && (
             <Tag
               label={t(`log.recordStatus.${recordStatus}`)}
@@ -38,7 +38,7 @@ function RecordSummary({ record }: { record: Handoff }) {
           )}
           {recordStatus === 'winner' && isInFuture && <Tag label={t('log.inFuture')} tone="warning" />}
         </Row>
-        <Text variant="subheading" tone={toneOf(record)}>
+        <Text variant="subheading" tone={getRecordTone(record)}>
           {format.clock(record.at, { seconds: true, weekday: true })}
         </Text>
       </Row>
@@ -61,7 +61,11 @@ export function LogCard({ entry: { change, record }, onPress, ...rail }: Props) 
   const team = useTeam();
   const format = useFormat();
   return (
-    <TimelineItem tone={record ? toneOf(record) : 'accent'} icon={record ? 'run-fast' : 'pencil'} {...rail}>
+    <TimelineItem
+      tone={record ? getRecordTone(record) : 'accent'}
+      icon={record ? 'run-fast' : 'pencil'}
+      {...rail}
+    >
       <Card gap="xs" onPress={onPress}>
         {record ? (
           <RecordSummary record={record} />
