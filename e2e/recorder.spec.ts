@@ -6,13 +6,13 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 
 /** `taps` gives the minute of each exchange that is already recorded. The page's clock stands still at `at`. */
 async function openRace(openPhone, { person = 0, taps = [], at, legs = 36 }) {
-  const world = createTestTeam({ legs });
+  const fixture = createTestTeam({ legs });
   taps.forEach((minute, index) =>
-    world.signer.sign([world.record(index + 1, minutes(minute))], world.credentials[2]),
+    fixture.signer.sign([fixture.record(index + 1, minutes(minute))], fixture.credentials[2]),
   );
-  const page = await openPhone({ phone: await world.phone(person), time: minutes(at - 2) });
+  const page = await openPhone({ phone: await fixture.phone(person), time: minutes(at - 2) });
   await expect(page.getByRole('tab', { name: 'Race' })).toBeVisible();
-  return { world, page, freeze: () => page.clock.pauseAt(minutes(at)) };
+  return { page, freeze: () => page.clock.pauseAt(minutes(at)) };
 }
 
 async function openRecorder(openPhone, plan) {
@@ -26,9 +26,9 @@ test('check 7: a handoff undone within five seconds leaves none, and the project
   openPhone,
 }) => {
   const { page, freeze } = await openRace(openPhone, { at: 43 });
-  const figures = () =>
+  const readProjections = () =>
     Promise.all(['expected', 'projected-finish'].map((id) => page.getByTestId(id).textContent()));
-  const before = await figures();
+  const before = await readProjections();
   await press(page, 'Record a handoff');
   await freeze();
   await press(page, 'Handoff now');
@@ -38,7 +38,7 @@ test('check 7: a handoff undone within five seconds leaves none, and the project
   await expect(shown(page, 'Expected Fri 06:39')).toBeVisible();
   await page.clock.resume();
   await page.reload();
-  await expect.poll(figures).toEqual(before);
+  await expect.poll(readProjections).toEqual(before);
 });
 
 test('a double tap records once, undo ends after five seconds, and the recorder moves on', async ({
@@ -159,6 +159,6 @@ test('a tap that cannot be stored says so and is not shown as recorded', async (
     }
   });
   await press(page, 'Handoff now');
-  await expect(page.getByRole('alert')).toContainText('storage is full');
+  await expect(page.getByRole('alert')).toContainText(['is not saved for Exchange 1', 'storage is full']);
   await expect(shown(page, 'Expected Fri 06:39')).toBeVisible();
 });

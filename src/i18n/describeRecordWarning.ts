@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@/lib/time';
-import type { RecordWarning } from '@/raceDay/recordChecks';
+import { CLOCK_ERROR_MS, type RecordWarning } from '@/raceDay/recordChecks';
 import { i18n } from '.';
 import type { Format } from './format';
 
@@ -15,3 +15,14 @@ export const describeRecordWarning = (
     time: format.clock(at),
     span: format.span(offsetMs / SECOND_MS),
   });
+
+/** The same for a time that came from the phone's clock, which a large offset calls into question. */
+export function describeTapWarning(
+  warning: RecordWarning,
+  exchange: string,
+  at: number,
+  format: Format,
+): string {
+  const text = describeRecordWarning(warning, exchange, at, format);
+  return Math.abs(warning.offsetMs) < CLOCK_ERROR_MS ? text : `${text} ${i18n.t('handoff.checkClock')}`;
+}

@@ -2,19 +2,34 @@
 import type { Team, Van } from '@/domain/entities';
 import { findOrderConflict, listRecordableExchanges } from '@/domain/handoffs';
 import { getRaceStartAt, latestRealHandoff, realHandoff } from '@/domain/race';
-import { HOUR_MS } from '@/lib/time';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { getLegPlan } from './legPlans';
-import { getRecorderTarget } from './recorderTarget';
+import { getLastKnownAt, getRecorderTarget, MAX_UNRECORDED_MS } from './recorderTarget';
 
 /** The bounds of a plausible running time, as a ratio to the projected one. */
 const MIN_ELAPSED_RATIO = 0.5;
 const MAX_ELAPSED_RATIO = 2;
 const MAX_START_OFFSET_MS = 2 * HOUR_MS;
+/** The bounds of a plausible running time for a leg that has no projection. */
+const MIN_ELAPSED_MS = 3 * MINUTE_MS;
+const MAX_ELAPSED_MS = 3 * HOUR_MS;
+/** A time this far from the expected one suggests a wrong phone clock. */
+export const CLOCK_ERROR_MS = 6 * HOUR_MS;
 
 export interface RecordWarning {
-  kind: 'outOfOrder' | 'beforeStart' | 'alreadyRecorded' | 'tooEarly' | 'tooLate';
-  /** From the exchange's recorded or expected time; positive is later. 0 if it has neither. */
+  kind:
+    | 'outOfOrder'
+    | 'beforeStart'
+    | 'alreadyRecorded'
+    | 'tooEarly'
+    | 'tooLate'
+    | 'shortInterval'
+    | 'longInterval';
+  /**
+   * From the exchange's recorded or expected time, or 0 if it has neither; positive is later. For the two interval
+   * kinds, from the last known time before the exchange.
+   */
   offsetMs: number;
 }
 
@@ -49,10 +64,9 @@ export function getNearestExchange(team: Team, van: Van, now: number): number {
   return sortByProximity(team, [latest, target], now)[0] ?? target;
 }
 
-/** The time to `at` over the projected time, both from the last known or held start. NaN without a projection. */
+/** The time to `at` over the projected time, both from the last known time. NaN without a projection. */
 function getElapsedRatio(team: Team, exchangeNumber: number, at: number): number {
-  const earlierLegs = projectTeam(team).legs.slice(0, exchangeNumber);
-  const startAt = earlierLegs.findLast((leg) => leg.isStartKnown || leg.isHeld)?.startAt ?? NaN;
+  const startAt = getLastKnownAt(team, exchangeNumber);
   return (at - startAt) / ((getExpectedAt(team, exchangeNumber) ?? NaN) - startAt);
 }
 
@@ -66,6 +80,16 @@ function isPlausible(team: Team, exchangeNumber: number, at: number, isBestFit: 
   return ratio >= MIN_ELAPSED_RATIO && (isInLikelyRange || (isBestFit && ratio <= MAX_ELAPSED_RATIO));
 }
 
+/** The check that needs no projection. It also catches a fast clock, whose time fits a later exchange. */
+function checkInterval(team: Team, exchangeNumber: number, at: number): RecordWarning | null {
+  const offsetMs = at - getLastKnownAt(team, exchangeNumber);
+  const times = getLegPlan(team, exchangeNumber)?.times;
+  const isUnprojected = times?.bestArrivalAt === null;
+  if (isUnprojected && offsetMs < MIN_ELAPSED_MS) return { kind: 'shortInterval', offsetMs };
+  const maxOffsetMs = isUnprojected && times.isStartKnown ? MAX_ELAPSED_MS : MAX_UNRECORDED_MS;
+  return offsetMs > maxOffsetMs ? { kind: 'longInterval', offsetMs } : null;
+}
+
 /** Why `at` may be wrong at `exchangeNumber`, or null. `team` must not contain the record in question. */
 export function checkRecordTime(team: Team, exchangeNumber: number, at: number): RecordWarning | null {
   const offsetMs = getOffsetMs(team, exchangeNumber, at) ?? 0;
@@ -73,7 +97,10 @@ export function checkRecordTime(team: Team, exchangeNumber: number, at: number):
   if (exchangeNumber > 0 && at < getRaceStartAt(team)) return { kind: 'beforeStart', offsetMs };
   const isBestFit = findBestExchange(team, at) === exchangeNumber;
   const isRecorded = realHandoff(team, exchangeNumber) !== null;
-  if ((isRecorded && isBestFit) || isPlausible(team, exchangeNumber, at, isBestFit)) return null;
+  if (isRecorded && isBestFit) return null;
+  const intervalWarning = checkInterval(team, exchangeNumber, at);
+  if (intervalWarning && Math.abs(offsetMs) < CLOCK_ERROR_MS) return intervalWarning;
+  if (isPlausible(team, exchangeNumber, at, isBestFit)) return null;
   if (isRecorded && offsetMs > 0) return { kind: 'alreadyRecorded', offsetMs };
   return { kind: offsetMs < 0 ? 'tooEarly' : 'tooLate', offsetMs };
 }

@@ -2,17 +2,17 @@ import { listMissingExchanges, findOrderConflict } from '@/domain/handoffs';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { estimateMissingTimes } from './estimates';
-import { checkRecordTime, findBestExchange, getNearestExchange } from './recordChecks';
+import { checkRecordTime, CLOCK_ERROR_MS, findBestExchange, getNearestExchange } from './recordChecks';
 import { getRecorderTarget } from './recorderTarget';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
 const getInstant = (legCount) => Math.round(RACE_START + legCount * LEG_MS);
 
 function buildTeam(taps, plan) {
-  const world = createTestTeam(plan);
+  const fixture = createTestTeam(plan);
   for (const [exchange, legs] of Object.entries(taps))
-    world.signer.sign([world.record(Number(exchange), getInstant(legs))]);
-  return world.derive();
+    fixture.signer.sign([fixture.record(Number(exchange), getInstant(legs))]);
+  return fixture.derive();
 }
 
 describe('the recorder’s target', () => {
@@ -133,23 +133,72 @@ test('a time at an exchange with no projection gets no warning', () => {
   expect(checkRecordTime(buildTeam({}, { legs: [{ runner: null }, {}] }), 1, getInstant(1))).toBeNull();
 });
 
+test.each([
+  [MINUTE_MS, 'shortInterval'],
+  [4 * HOUR_MS, 'longInterval'],
+])('a tap %d ms into a leg with no projection has the warning %s', (elapsedMs, expectedKind) => {
+  const team = buildTeam({ 1: 1 }, { legs: [{}, { runner: null }] });
+  expect(checkRecordTime(team, 2, getInstant(1) + elapsedMs).kind).toBe(expectedKind);
+});
+
+describe.each([
+  ['12 hours', 12 * HOUR_MS],
+  ['a day', DAY_MS],
+  ['a year', 365 * DAY_MS],
+])('on a clock that is %s fast', (_, clockErrorMs) => {
+  /** Taps the recorder's target at the moment when `exchangeNumber` is reached. */
+  function simulateTap(exchangeNumber, van, plan) {
+    const team = buildTeam(exchangeNumber > 1 ? { [exchangeNumber - 1]: exchangeNumber - 1 } : {}, plan);
+    const at = getInstant(exchangeNumber) + clockErrorMs;
+    const target = getRecorderTarget(team, van, at);
+    return { target, warning: checkRecordTime(team, target, at) };
+  }
+  const stops = [
+    [0, 1],
+    [3, 1],
+    [6, 2],
+    [12, 1],
+    [18, 2],
+    [24, 1],
+    [33, 2],
+  ];
+
+  test.each(stops)('a tap at exchange %d by van %d calls the clock into question', (exchangeNumber, van) => {
+    expect(simulateTap(exchangeNumber, van).warning.offsetMs).toBeGreaterThan(CLOCK_ERROR_MS);
+  });
+
+  test.each(stops)('a tap at exchange %d by van %d does not finish the race', (exchangeNumber, van) => {
+    expect(simulateTap(exchangeNumber, van).target).toBeLessThan(36);
+  });
+
+  test('a tap at an exchange with no projection calls the clock into question', () => {
+    const { warning } = simulateTap(2, 1, { legs: [{}, { distanceKm: null }, {}] });
+    expect(warning.offsetMs).toBeGreaterThan(CLOCK_ERROR_MS);
+  });
+});
+
+test('a tap after an overnight hold gets no warning', () => {
+  const team = buildTeam({ 1: 1 }, { legs: [{}, { holdEndsAt: getInstant(1) + 12 * HOUR_MS }, {}] });
+  expect(checkRecordTime(team, 2, getInstant(2) + 12 * HOUR_MS)).toBeNull();
+});
+
 describe('estimates', () => {
-  const times = (team, exchange) =>
+  const listEstimates = (team, exchange) =>
     estimateMissingTimes(team, exchange).map(({ at }) => (at - RACE_START) / LEG_MS);
-  const near = (...legs) => legs.map((value) => expect.closeTo(value, 4));
+  const matchCloseTo = (...legs) => legs.map((value) => expect.closeTo(value, 4));
 
   test('are the best arrivals where those are in order', () => {
-    expect(times(buildTeam({ 1: 1, 4: 4.4 }), 4)).toEqual(near(2, 3));
+    expect(listEstimates(buildTeam({ 1: 1, 4: 4.4 }), 4)).toEqual(matchCloseTo(2, 3));
   });
 
   test('spread the time in proportion where they are not', () => {
-    expect(times(buildTeam({ 1: 1, 4: 2.5 }), 4)).toEqual(near(1.5, 2));
+    expect(listEstimates(buildTeam({ 1: 1, 4: 2.5 }), 4)).toEqual(matchCloseTo(1.5, 2));
   });
 
   test('go by distance across a leg with no runner', () => {
     expect(
-      times(buildTeam({ 2: 2 }, { legs: [{ runner: null, distanceKm: 2 }, { distanceKm: 6 }] }), 2),
-    ).toEqual(near(0.5));
+      listEstimates(buildTeam({ 2: 2 }, { legs: [{ runner: null, distanceKm: 2 }, { distanceKm: 6 }] }), 2),
+    ).toEqual(matchCloseTo(0.5));
   });
 
   test('are not asked for at the start or for a skipped leg', () => {
@@ -159,10 +208,10 @@ describe('estimates', () => {
 
 test('a correction keeps the exchanges in order, except across a restart', () => {
   const taps = { 1: 1, 3: 3 };
-  const clashes = (team) =>
+  const listConflicts = (team) =>
     [0.9, 2, 3.1].map((legs) => findOrderConflict(team, 2, getInstant(legs))?.exchangeNumber);
-  expect(clashes(buildTeam(taps))).toEqual([1, undefined, 3]);
-  expect(clashes(buildTeam(taps, { legs: [{}, {}, { leftAt: getInstant(2) }] }))).toEqual([
+  expect(listConflicts(buildTeam(taps))).toEqual([1, undefined, 3]);
+  expect(listConflicts(buildTeam(taps, { legs: [{}, {}, { leftAt: getInstant(2) }] }))).toEqual([
     1,
     undefined,
     undefined,

@@ -1,7 +1,8 @@
 // Which exchange the recorder offers at a given instant.
 import type { Team, Van } from '@/domain/entities';
 import { finishNumber, getRaceStartAt, latestRealHandoff } from '@/domain/race';
-import { MINUTE_MS } from '@/lib/time';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { projectTeam } from '@/projection';
 import { clampMistimedRecords } from './mistimedRecords';
 import type { VanStop } from './itinerary';
 import { isLegOverdue, type LegPlan, listLegPlans } from './legPlans';
@@ -9,6 +10,14 @@ import { listPendingStops } from './vanStatus';
 
 /** How long after its due time an unrecorded start is still offered. */
 const START_WINDOW_MS = 10 * MINUTE_MS;
+/** A clock that is 12 hours fast always exceeds this, and a van's rest does not. */
+export const MAX_UNRECORDED_MS = 11 * HOUR_MS;
+
+/** The last start, handoff, restart or end of a hold before `exchangeNumber`. */
+export const getLastKnownAt = (team: Team, exchangeNumber: number): number =>
+  projectTeam(team)
+    .legs.slice(0, exchangeNumber)
+    .findLast((leg) => leg.isStartKnown || leg.isHeld)?.startAt ?? getRaceStartAt(team);
 
 const getArrivalOffsetMs = ({ times }: LegPlan, now: number): number =>
   Math.abs((times.likely?.at ?? Infinity) - now);
@@ -43,5 +52,9 @@ export function getRecorderTarget(recordedTeam: Team, van: Van, now: number): nu
     if (nextStop && target === nextOwn && isWaitingAt(nextStop, later, now)) break;
     target = later;
   }
-  return target.leg.number;
+  const { number } = target.leg;
+  // A finish record cancels the other van's alarms, so a clock that may be fast never skips ahead to it.
+  const isSuspectFinish =
+    number === finishNumber(team) && now - getLastKnownAt(team, number) > MAX_UNRECORDED_MS;
+  return isSuspectFinish && nextOwn ? nextOwn.leg.number : number;
 }

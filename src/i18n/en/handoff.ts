@@ -17,7 +17,7 @@ export const handoff = {
   },
   saved: '{{exchange}} recorded at {{time}}',
   last: { text: '{{exchange}} is saved as {{time}}', change: 'Change', move: 'Move it' },
-  unsaved: { text: 'Your long press at {{time}} is not saved for {{exchange}}.', record: 'Record it' },
+  unsaved: { text: 'Your press at {{time}} is not saved for {{exchange}}.', record: 'Record it' },
   inFuture: 'That time has not come yet on this phone, so one of the two clocks is wrong.',
   passedOver:
     'Of your exchanges, this one is due nearest to now. There is no news of exchange {{number}} yet.',
@@ -43,6 +43,8 @@ export const handoff = {
   warning: {
     tooEarly: '{{time}} is {{span}} early for {{exchange}}.',
     tooLate: '{{time}} is {{span}} late for {{exchange}}.',
+    shortInterval: '{{time}} is too soon for {{exchange}}: its leg has barely begun.',
+    longInterval: '{{time}} is {{span}} after your last news of the race.',
     beforeStart: '{{time}} puts {{exchange}} before your start.',
     outOfOrder: '{{time}} puts {{exchange}} out of order.',
     alreadyRecorded: '{{exchange}} was already recorded, {{span}} before your tap at {{time}}.',

@@ -5,13 +5,9 @@ import { realHandoff } from '@/domain/race';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { describeRecordWarning } from '@/i18n/describeRecordWarning';
-import { HOUR_MS } from '@/lib/time';
+import { describeTapWarning } from '@/i18n/describeRecordWarning';
 import type { Tone } from '@/theme';
 import type { Tap } from './useRecorder';
-
-/** A tap this far from its expected time suggests a wrong phone clock. */
-const CLOCK_ERROR_MS = 6 * HOUR_MS;
 
 interface NoteProps {
   text: string;
@@ -45,9 +41,9 @@ export function LastTap({ tap: { record, warning, step }, onMove, onFix }: Props
   const { short: exchange } = useExchangeText(record.exchangeNumber);
   const handoff = realHandoff(useTeam(), record.exchangeNumber) ?? record;
   const isCorrected = handoff.kind === 'correction' && handoff.createdAt >= record.createdAt;
-  if (warning && !isCorrected) {
-    const clockHint = Math.abs(warning.offsetMs) >= CLOCK_ERROR_MS ? ` ${t('handoff.checkClock')}` : '';
-    const text = describeRecordWarning(warning, exchange, record.at, format) + clockHint;
+  // The estimate question covers this line, and shows the warning itself.
+  if (warning && !isCorrected && step !== 'askToEstimate') {
+    const text = describeTapWarning(warning, exchange, record.at, format);
     return <PressNote text={text} tone="warning" label={t('handoff.last.move')} onPress={onMove} />;
   }
   if (step !== 'settled') return null;

@@ -1,6 +1,5 @@
 // The handoff recorder: always dark, kept awake, with one button across its lower half.
-import { type RouteProp, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,12 +13,11 @@ import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { layout, palettes, space, ThemeScope } from '@/theme';
 import { TellVanButton } from '../updates/TellVanButton';
-import type { HandoffRoutes } from '.';
 import { ExchangeFace } from './ExchangeFace';
 import { ExchangeStatus } from './ExchangeStatus';
 import { LastTap } from './LastTap';
 import { TapQuestions } from './TapQuestions';
-import { type LongPress, UnsavedPress } from './UnsavedPress';
+import { UnsavedPress } from './UnsavedPress';
 import { useRecorder } from './useRecorder';
 
 /** Only the upper half takes swipes, so that a thumb which slips on the button still records. */
@@ -27,14 +25,13 @@ const SWIPE_DISTANCE = 20;
 /** A window shorter than this has no room for the runners' names beside the last tap or a warning. */
 const MIN_TALL_HEIGHT = 700;
 
-export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Recorder'> }) {
+export function RecorderScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useStores();
   const team = useTeam();
-  const recorder = useRecorder(route.params?.exchangeNumber);
-  const { exchangeNumber, tap } = recorder;
-  const [longPress, setLongPress] = useState<LongPress | null>(null);
+  const recorder = useRecorder();
+  const { exchangeNumber, tap, unsavedPress } = recorder;
   const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   useStayAwake();
 
@@ -56,7 +53,7 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
     navigation.navigate('FixTime', { exchangeNumber: number, pressedAt, isOverRecorder: true });
   function handleLongPress(heldMs: number) {
     const at = clock.now() - heldMs;
-    setLongPress({ exchangeNumber, at });
+    recorder.setUnsavedPress({ exchangeNumber, at });
     openFixTime(exchangeNumber, at);
   }
   const isCrowded = tap !== null || (canFix && !!findRivalTap(team, exchangeNumber));
@@ -98,11 +95,8 @@ export function RecorderScreen({ route }: { route: RouteProp<HandoffRoutes, 'Rec
                     />
                     <ExchangeStatus exchangeNumber={exchangeNumber} isTarget={recorder.isTarget} />
                   </ScrollView>
-                  {longPress && (
-                    <UnsavedPress
-                      press={longPress}
-                      onRecord={() => recorder.recordTap(longPress.at, longPress.exchangeNumber)}
-                    />
+                  {unsavedPress && (
+                    <UnsavedPress press={unsavedPress} onRecord={() => recorder.recordTap(unsavedPress)} />
                   )}
                   {tap && (
                     <LastTap

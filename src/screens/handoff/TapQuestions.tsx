@@ -2,13 +2,15 @@
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exchangeOption } from '@/components/roster/options';
-import { Dialog, ListGroup, ListRow } from '@/components/ui';
+import { Banner, Dialog, ListGroup, ListRow } from '@/components/ui';
 import { listRecordableExchanges } from '@/domain/handoffs';
 import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
-import { useTeam } from '@/hooks/useTeam';
+import { useMe, useTeam } from '@/hooks/useTeam';
+import { describeTapWarning } from '@/i18n/describeRecordWarning';
 import { estimateMissingTimes } from '@/raceDay/estimates';
 import { sortByProximity } from '@/raceDay/recordChecks';
+import { listPendingStops } from '@/raceDay/vanStatus';
 import type { Recorder, Tap } from './useRecorder';
 
 const SUGGESTION_COUNT = 3;
@@ -20,7 +22,7 @@ interface Props {
   recorder: Recorder;
 }
 
-function useEstimateQuestion({ tap: { record }, recorder }: Props): Question {
+function useEstimateQuestion({ tap: { record, warning }, recorder }: Props): Question {
   const { t } = useTranslation();
   const format = useFormat();
   const estimates = estimateMissingTimes(useTeam(), record.exchangeNumber);
@@ -36,22 +38,30 @@ function useEstimateQuestion({ tap: { record }, recorder }: Props): Question {
   return {
     title: t('handoff.missing.title', values),
     text: t('handoff.missing.text', values),
+    children: warning && (
+      <Banner tone="warning" text={describeTapWarning(warning, exchange, record.at, format)} />
+    ),
     actions: [
       { label: t('handoff.missing.confirm', values), onPress: recorder.saveEstimates },
       { label: t('handoff.missing.decline'), onPress: () => recorder.setStep('askExchange') },
-      { label: t('handoff.missing.undo'), onPress: recorder.undoTap },
+      { label: t('handoff.missing.undo'), onPress: recorder.undoUnlessDoubleTap },
     ],
   };
 }
 
-function useExchangeQuestion({ tap: { record, teamBefore }, recorder }: Props): Question {
+function useExchangeQuestion({ tap: { record, teamBefore, warning }, recorder }: Props): Question {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();
+  const { van } = useMe();
   const { short: exchange } = useExchangeText(record.exchangeNumber);
   const [rowCount, setRowCount] = useState(SUGGESTION_COUNT);
   const others = listRecordableExchanges(team).filter((number) => number !== record.exchangeNumber);
+  // A time from a fast clock is nearest to the wrong exchanges, so the van's next stop is listed first.
+  const [nextStop] = warning?.kind === 'longInterval' ? listPendingStops(teamBefore, van, record.at) : [];
+  const isNextStop = (number: number) => Number(number === nextStop?.exchange.number);
   const options = sortByProximity(teamBefore, others, record.at)
+    .sort((a, b) => isNextStop(b) - isNextStop(a))
     .slice(0, rowCount)
     .map((number) => exchangeOption(team, number));
   return {
@@ -70,9 +80,9 @@ function useExchangeQuestion({ tap: { record, teamBefore }, recorder }: Props): 
       {
         label: t('handoff.where.keep', { exchange }),
         variant: 'outline',
-        onPress: () => recorder.moveTap(record.exchangeNumber),
+        onPress: recorder.confirmTap,
       },
-      { label: t('handoff.missing.undo'), onPress: recorder.undoTap },
+      { label: t('handoff.missing.undo'), onPress: recorder.undoUnlessDoubleTap },
     ],
   };
 }

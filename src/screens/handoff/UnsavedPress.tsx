@@ -4,15 +4,10 @@ import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { PressNote } from './LastTap';
+import type { Press } from './useRecorder';
 
-export interface LongPress {
-  exchangeNumber: number;
-  /** When the press began. */
-  at: number;
-}
-
-/** A long press may have been meant as a tap. Until something is saved after it, this offers to record its time. */
-export function UnsavedPress({ press, onRecord }: { press: LongPress; onRecord(): void }) {
+/** Offers to record the time of a long press or of a tap that failed to save, until something is saved after it. */
+export function UnsavedPress({ press, onRecord }: { press: Press; onRecord(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useTeam();

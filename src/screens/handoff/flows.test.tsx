@@ -53,6 +53,20 @@ describe('recording', () => {
     expect(phone.team.records).toMatchObject([{ exchangeNumber: 1, at: getInstant(40) }]);
   });
 
+  test.each([
+    [700, 'winner'],
+    [2000, 'deleted'],
+  ])(
+    'a press on the question’s Undo %d ms after the tap leaves it as %s',
+    async (delayMs, expectedStatus) => {
+      const phone = await openRecorder({ minute: 80, person: RUNNER });
+      await press('Handoff now');
+      await runAndSettle(() => phone.host.clock.advance(delayMs));
+      await press('Undo the tap');
+      expect(phone.team.records).toMatchObject([{ recordStatus: expectedStatus }]);
+    },
+  );
+
   test('the time of a cancelled long press can still be recorded', async () => {
     const phone = await openRecorder();
     await runAndSettle(() => fireEvent(screen.getByText('Handoff now'), 'longPress'));

@@ -3,7 +3,7 @@ import { FixTimeScreen } from './fixTime/FixTimeScreen';
 import { RecorderScreen } from './RecorderScreen';
 
 export type HandoffRoutes = {
-  Recorder: { exchangeNumber: number } | undefined;
+  Recorder: undefined;
   /** `pressedAt` is when a long press began, in case it was meant as a tap. */
   FixTime:
     { exchangeNumber?: number; wasHeard?: boolean; pressedAt?: number; isOverRecorder?: boolean } | undefined;

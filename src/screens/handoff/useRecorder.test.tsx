@@ -23,7 +23,7 @@ async function renderRecorder(person) {
       </StoresContext>
     </I18nextProvider>
   );
-  const { result } = renderHook(() => useRecorder(undefined), { wrapper: Wrapper });
+  const { result } = renderHook(useRecorder, { wrapper: Wrapper });
   return {
     phone,
     result,
@@ -103,3 +103,37 @@ test.each([
     expect(phone.team.records.map(({ exchangeNumber }) => exchangeNumber)).toEqual(expected);
   },
 );
+
+test('undoing a moved tap returns a teammate’s tap to its own exchange', async () => {
+  const { phone, result, tap, receiveTap } = await renderRecorder(CAPTAIN);
+  await receiveTap(1);
+  await tap();
+  await act(() => result.current.moveTap(2));
+  await act(() => result.current.moveTap(3));
+  await act(() => result.current.undoTap());
+  expect(phone.team.handoffs.filter(Boolean)).toMatchObject([{ exchangeNumber: 1 }]);
+});
+
+test('a tap that is moved to an implausible exchange is questioned there', async () => {
+  const { result, tap } = await renderRecorder(VAN_1_RUNNER);
+  await tap();
+  await act(() => result.current.moveTap(5));
+  expect(result.current.tap.warning.kind).toBe('tooEarly');
+});
+
+test('a tap that failed to save can be recorded later with its own time', async () => {
+  const { phone, result, advance, tap } = await renderRecorder(VAN_1_RUNNER);
+  const pressedAt = phone.host.clock.now();
+  jest.spyOn(phone.host.storage, 'set').mockRejectedValueOnce(new Error('Storage is full'));
+  await tap();
+  await advance(3 * MINUTE_MS);
+  await act(() => result.current.recordTap(result.current.unsavedPress));
+  expect(phone.team.records).toMatchObject([{ exchangeNumber: 1, at: pressedAt }]);
+});
+
+test.each(['skipped', 'deleted'])('it leaves a selected exchange whose leg is %s', async (field) => {
+  const { phone, result } = await renderRecorder(CAPTAIN);
+  act(() => result.current.selectExchange(36));
+  await act(() => phone.save([{ table: 'legs', id: phone.team.legs[35].id, set: { [field]: true } }]));
+  expect(result.current.exchangeNumber).toBe(1);
+});

@@ -1,6 +1,7 @@
 // The recorder's state: the exchange shown, the last tap, and any question about it.
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Change } from '@shared/change';
 import { rowId } from '@shared/ids';
 import type { Handoff, Team } from '@/domain/entities';
 import {
@@ -21,9 +22,15 @@ import { buildEstimatePatches } from '@/raceDay/estimates';
 import { checkRecordTime, type RecordWarning } from '@/raceDay/recordChecks';
 import { haptics } from '@/services/device/haptics';
 import { NOTICE_DURATION_MS } from '@/store/noticeStore';
+import { buildUndoPatches } from '@/sync/revert';
 import { useShownExchange } from './useShownExchange';
 
 const DOUBLE_TAP_MS = 2000;
+
+export interface Press {
+  exchangeNumber: number;
+  at: number;
+}
 
 interface TapState {
   recordId: string;
@@ -32,11 +39,13 @@ interface TapState {
   warning: RecordWarning | null;
   /** The team without the tap, against which its time is judged. */
   teamBefore: Team;
+  /** The changes that moved the tap, which may have moved teammates' records too. */
+  moves: readonly Change[];
 }
 
 export type Tap = TapState & { record: Handoff };
 
-export function useRecorder(initialExchange: number | undefined) {
+export function useRecorder() {
   const { t } = useTranslation();
   const { clock, notices, team: teamStore } = useStores();
   const team = useTeam();
@@ -44,13 +53,14 @@ export function useRecorder(initialExchange: number | undefined) {
   const save = useSave();
   const format = useFormat();
   const [tapState, setTapState] = useState<TapState | null>(null);
+  const [unsavedPress, setUnsavedPress] = useState<Press | null>(null);
   const lastPressAt = useRef(-Infinity);
 
   // The record is read from the team, so a teammate's move or deletion of it shows here too.
   const record = team.records.find((other) => other.id === tapState?.recordId && !isWithdrawn(other)) ?? null;
   const tap: Tap | null = tapState && record && { ...tapState, record };
   const isTapActive = tap !== null && tap.step !== 'settled';
-  const { exchangeNumber, isTarget, selectExchange } = useShownExchange(initialExchange, record, isTapActive);
+  const { exchangeNumber, isTarget, selectExchange } = useShownExchange(record, isTapActive);
 
   const updateTap = (values: Partial<TapState>) =>
     setTapState((current) => current && { ...current, ...values });
@@ -61,12 +71,16 @@ export function useRecorder(initialExchange: number | undefined) {
   if (tap?.step === 'askToEstimate' && getFirstStep(tap.record.exchangeNumber) === 'undoable')
     updateTap({ step: 'undoable' });
 
-  async function recordTap(at = clock.now(), number = exchangeNumber) {
-    if (Math.abs(at - lastPressAt.current) < DOUBLE_TAP_MS) return;
+  const isDoubleTap = (at: number) => Math.abs(at - lastPressAt.current) < DOUBLE_TAP_MS;
+
+  async function recordTap(press: Press = { exchangeNumber, at: clock.now() }) {
+    const { exchangeNumber: number, at } = press;
+    if (isDoubleTap(at)) return;
     lastPressAt.current = at;
     const saved = await save([buildRecordPatch(team, number, at, 'tap')]);
     if (!saved || !saved.change) {
       lastPressAt.current = -Infinity;
+      setUnsavedPress(press);
       return;
     }
     haptics.success();
@@ -76,24 +90,32 @@ export function useRecorder(initialExchange: number | undefined) {
       step: getFirstStep(number),
       warning: checkRecordTime(teamBefore, number, at),
       teamBefore,
+      moves: [],
     });
   }
 
   async function undoTap() {
-    if (!record) return;
+    if (!tap) return;
     lastPressAt.current = -Infinity;
-    await save([buildDeleteRecordPatch(record.id)]);
+    const restorePatches = buildUndoPatches(teamStore.getState().team, tap.moves).filter(
+      ({ id }) => id !== tap.recordId,
+    );
+    await save([buildDeleteRecordPatch(tap.recordId), ...restorePatches]);
   }
 
-  /** Moving the tap to its own exchange confirms it there. */
   async function moveTap(number: number) {
-    if (!record) return;
-    const patches = listRecordsOfSameHandoff(team, record)
+    if (!tap) return;
+    const patches = listRecordsOfSameHandoff(team, tap.record)
       .map(({ id }) => buildMoveRecordPatch(team, id, number))
       .filter((patch) => canWrite(team, me, patch));
-    if (number !== record.exchangeNumber && !(await save(patches))) return;
-    selectExchange(number, record.at);
-    updateTap({ step: getFirstStep(number), warning: null });
+    const saved = await save(patches);
+    if (!saved || !saved.change) return;
+    selectExchange(number, tap.record.at);
+    updateTap({
+      step: getFirstStep(number),
+      warning: checkRecordTime(tap.teamBefore, number, tap.record.at),
+      moves: [...tap.moves, saved.change],
+    });
   }
 
   const offerUndo = useEffectEvent(() => {
@@ -119,10 +141,15 @@ export function useRecorder(initialExchange: number | undefined) {
     exchangeNumber,
     isTarget,
     tap,
+    unsavedPress,
+    setUnsavedPress,
     selectExchange,
     recordTap,
     undoTap,
+    /** A question's Undo opens over the main button, where the second press of a double tap lands. */
+    undoUnlessDoubleTap: () => isDoubleTap(clock.now()) || undoTap(),
     moveTap,
+    confirmTap: () => record && updateTap({ step: getFirstStep(record.exchangeNumber), warning: null }),
     setStep: (step: Tap['step']) => updateTap({ step }),
     saveEstimates: () => record && save(buildEstimatePatches(team, record.exchangeNumber)),
   };

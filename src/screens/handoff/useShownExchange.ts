@@ -1,6 +1,7 @@
 // The exchange that the recorder shows. It follows the race unless the user selects one.
 import { useState } from 'react';
 import type { Handoff } from '@/domain/entities';
+import { listRecordableExchanges } from '@/domain/handoffs';
 import { realHandoff } from '@/domain/race';
 import { useNow } from '@/hooks/useNow';
 import { useProjection } from '@/hooks/useProjection';
@@ -14,20 +15,16 @@ const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 const GRACE_PERIOD_MS = MINUTE_MS;
 
 /** `ownTap` is this recorder's last tap. While `isLocked`, only `selectExchange` changes the exchange. */
-export function useShownExchange(
-  initialExchange: number | undefined,
-  ownTap: Handoff | null,
-  isLocked: boolean,
-) {
+export function useShownExchange(ownTap: Handoff | null, isLocked: boolean) {
   const { clock } = useStores();
   const team = useTeam();
   const { reached } = useProjection();
   const now = useNow(REFRESH_INTERVAL_MS);
   const target = getRecorderTarget(team, useMe().van, now);
-  const [{ exchangeNumber, selectedAt }, setShown] = useState({
-    exchangeNumber: initialExchange ?? target,
-    selectedAt: initialExchange === undefined ? undefined : now,
-  });
+  const [{ exchangeNumber, selectedAt }, setShown] = useState<{
+    exchangeNumber: number;
+    selectedAt?: number;
+  }>({ exchangeNumber: target });
 
   const isRecent = (at?: number) => at !== undefined && Math.abs(now - at) < GRACE_PERIOD_MS;
   const handoff = realHandoff(team, exchangeNumber);
@@ -36,8 +33,9 @@ export function useShownExchange(
   const shouldStay = isPassed
     ? !isTappedHere && (isRecent(selectedAt) || isRecent(handoff?.at))
     : selectedAt !== undefined;
-  if (exchangeNumber !== target && !isLocked && !shouldStay)
-    setShown({ exchangeNumber: target, selectedAt: undefined });
+  const isRecordable = listRecordableExchanges(team).includes(exchangeNumber);
+  if (exchangeNumber !== target && !(isRecordable && (isLocked || shouldStay)))
+    setShown({ exchangeNumber: target });
 
   const selectExchange = (number: number, at = clock.now()) =>
     setShown({ exchangeNumber: number, selectedAt: at });

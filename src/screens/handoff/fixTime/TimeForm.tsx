@@ -13,14 +13,13 @@ import { i18n } from '@/i18n';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { exchangeText } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { MINUTE_MS } from '@/lib/time';
+import { CLOCK_ERROR_MS } from '@/raceDay/recordChecks';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
 import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
 import { usePlausibility } from './usePlausibility';
 
 const OFFSETS_MIN = [1, 2, 3, 5, 10];
-/** A record further than this from the projection is no basis for a correction: its day or am/pm may be wrong. */
-const MAX_REUSABLE_OFFSET_MS = 6 * HOUR_MS;
 
 interface Props {
   exchangeNumber: number;
@@ -54,8 +53,8 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
   const openedAt = useOpenedAt();
   const { referenceAt, confirmTime } = usePlausibility(exchangeNumber);
   const handoff = realHandoff(team, exchangeNumber);
-  const recordedAt =
-    handoff && Math.abs(handoff.at - referenceAt) <= MAX_REUSABLE_OFFSET_MS ? handoff.at : undefined;
+  // A record from a wrong clock is no basis for a correction: its day or am/pm may be wrong.
+  const recordedAt = handoff && Math.abs(handoff.at - referenceAt) < CLOCK_ERROR_MS ? handoff.at : undefined;
   const schema = createSchema(team, exchangeNumber, format);
   const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
     at: recordedAt ?? pressedAt,
