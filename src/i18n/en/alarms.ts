@@ -8,7 +8,7 @@ export const alarms = {
   tapToStop: 'Tap to stop the alarm.',
   failed: 'Your phone wouldn’t set an alarm. Legwork will keep trying, but set one in your clock app too.',
   title: 'Alarms',
-  toggle: { title: 'Notifications', detail: 'Wake up, leave now, up next' },
+  toggle: { title: 'Notifications', detail: 'When to wake up, set off and run' },
   lead: {
     label: 'Minutes to get up',
     hint: 'A resting van is woken {{minutes}} minutes before it has to leave.',

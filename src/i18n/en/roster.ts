@@ -156,7 +156,7 @@ export const roster = {
   },
   wishes: {
     title: 'Wishes',
-    none: 'A distance cap, hills to avoid, whom to ride with',
+    none: 'Such as a distance cap, or hills to avoid',
     intro: 'A suggested running order meets these where it can, and tells the captain where it can’t.',
     maxKm: 'Distance cap',
     maxKmHint: 'All legs together. Leave it empty for no cap.',
@@ -211,7 +211,7 @@ export const roster = {
     notePlaceholder: 'e.g. Arrives Friday noon, has the spare key',
     removeReturns: '“{{name}}” stays on the roster as it was typed, with the same legs.',
     fitness: 'Recent effort',
-    noFitness: 'None yet, so their legs cannot be projected',
+    noFitness: 'None yet. Projections need one',
     legs: 'Legs',
     added: '{{name}} is on the roster.',
     remove: 'Remove from the team',
