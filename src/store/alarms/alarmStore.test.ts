@@ -42,6 +42,14 @@ test('alarms say where to be, and move with the projection and the lead time', a
   expect(alarms.pending()[0]).toEqual({ id: first.id, at, text: expect.stringContaining('leave by 09:31') });
 });
 
+test('a wake-up keeps its time when a gap opens and its stop moves to another exchange', async () => {
+  const { alarms, hear, legId } = await setUp();
+  const [{ at }] = alarms.pending();
+  await hear({ table: 'legs', id: legId(4), set: { runnerId: null } });
+  await hear({ table: 'legs', id: legId(7), set: { skipped: true } });
+  expect(alarms.pending()[0]).toMatchObject({ at, text: expect.stringMatching(/^Wake up\nExchange 7/) });
+});
+
 test('a change that moves nothing does not trouble the system', async () => {
   const { alarms, hear } = await setUp();
   alarms.calls.length = 0;

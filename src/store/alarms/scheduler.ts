@@ -42,6 +42,13 @@ function limitToBudget(alarms: readonly TimedAlarm[]): TimedAlarm[] {
   });
 }
 
+/** The times of the pending wake-ups whose ids are no longer in `plan`, soonest first. */
+const listDisplacedWakeTimes = (plan: readonly PlannedAlarm[], ledger: Ledger, now: number): number[] =>
+  [...ledger]
+    .filter(([id, at]) => id.startsWith('wake/') && at > now && !plan.some((alarm) => alarm.id === id))
+    .map(([, at]) => at)
+    .sort((a, b) => a - b);
+
 export function createScheduler(
   { notifier, listScheduled }: AlarmService,
   { storage, clock, diagnostics, foreground }: Host,
@@ -63,9 +70,12 @@ export function createScheduler(
     const overdueKinds = new Set<string>();
     const previouslySkippedIds = skippedIds;
     skippedIds = new Set();
+    // On an initial plan, the ledger may hold the alarms of another team.
+    const displacedWakeTimes = isInitial ? [] : listDisplacedWakeTimes(plan, ledger, now);
     return plan.flatMap((alarm): TimedAlarm | [] => {
       const ledgerAt = ledger.get(alarm.id);
-      const at = alarm.at ?? ledgerAt;
+      // An untimed wake-up has a new id if its stop has moved to another exchange.
+      const at = alarm.at ?? ledgerAt ?? displacedWakeTimes.shift();
       if (at === undefined) return [];
       if (ledgerAt !== undefined && ledgerAt <= now && at <= Math.max(now, ledgerAt + FALSE_ALARM_MS))
         return [];
