@@ -1,7 +1,6 @@
 // Updates by text message and QR code, for the open team. Each function rejects with a SaveError.
-import type { Change } from '@shared/change';
 import { getOtherVan } from '@/raceDay/vanChange';
-import { isHeldByVan } from '@/sync/bluetooth/delivery';
+import { createDeliveryTest } from '@/sync/bluetooth/delivery';
 import { SaveError } from '@/sync/drafting';
 import { applyUpdate, createUpdateLink, type UpdateResult } from '@/sync/update';
 import type { Stores } from '..';
@@ -26,9 +25,9 @@ export async function createUpdateText(stores: Stores): Promise<PreparedUpdate |
   const { replica, team, me } = getOpenTeam(stores);
   const otherVan = getOtherVan(team, me.van);
   const { peers } = stores.bluetooth.getState().status;
-  const isHeld = (change: Change) => otherVan !== null && isHeldByVan(team, peers, otherVan, [change]);
-  // If one phone of the other van holds everything, the text is for a phone that Bluetooth has not reached.
-  const update = (await createUpdateLink(replica, isHeld)) ?? (await createUpdateLink(replica));
+  const isDelivered = otherVan === null ? undefined : createDeliveryTest(team, peers, otherVan);
+  // If the other van holds everything, the text is for a phone that Bluetooth has not reached.
+  const update = (await createUpdateLink(replica, isDelivered)) ?? (await createUpdateLink(replica));
   if (!update) return null;
   const format = createUserFormat(stores.settings.getState(), team.race.timeZone);
   const text = `${formatUpdateLine(team, me.van, clock.now(), format)} ${update.link}`;

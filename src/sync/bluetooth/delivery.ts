@@ -6,6 +6,12 @@ import { ownerOfDevice } from '@/domain/race';
 import { hasNumber, unpackRanges } from './ranges';
 import type { PeerStatus } from './status';
 
+const listVanPhones = (team: Team, peers: readonly PeerStatus[], van: Van) =>
+  peers.flatMap(({ device, heldRanges }) => {
+    const owner = ownerOfDevice(team, device);
+    return owner?.van === van ? { ownerId: owner.id, ranges: unpackRanges(heldRanges) } : [];
+  });
+
 /** True if one phone of a member of `van` has confirmed to this phone that it stores all of `changes`. */
 export function isHeldByVan(
   team: Team,
@@ -13,8 +19,25 @@ export function isHeldByVan(
   van: Van,
   changes: readonly ChangeNumber[],
 ): boolean {
-  return peers
-    .filter(({ device }) => ownerOfDevice(team, device)?.van === van)
-    .map(({ heldRanges }) => unpackRanges(heldRanges))
-    .some((ranges) => changes.every((change) => hasNumber(ranges, change)));
+  return listVanPhones(team, peers, van).some(({ ranges }) =>
+    changes.every((change) => hasNumber(ranges, change)),
+  );
+}
+
+/**
+ * Returns a test of whether a change has reached the vehicle of `van`. One member may be out running, so the phones of
+ * two must have confirmed it, unless only one has an account.
+ */
+export function createDeliveryTest(
+  team: Team,
+  peers: readonly PeerStatus[],
+  van: Van,
+): (change: ChangeNumber) => boolean {
+  const phones = listVanPhones(team, peers, van);
+  const accountCount = team.members.filter((member) => member.van === van && member.hasAccount).length;
+  const requiredCount = accountCount > 1 ? 2 : 1;
+  return (change) => {
+    const ownerIds = phones.filter(({ ranges }) => hasNumber(ranges, change)).map(({ ownerId }) => ownerId);
+    return new Set(ownerIds).size >= requiredCount;
+  };
 }

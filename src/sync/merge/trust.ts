@@ -9,12 +9,17 @@ import { addTo } from '@/lib/collections';
 import { getServerPatches } from '../changeLog';
 import { canSummarize, getCopies, getSummaryPatch } from './summaries';
 
+/** The ids of `changes`, and of the changes that they tombstone. */
+export function getSettledIds(changes: readonly Change[]): Set<string> {
+  const tombstones = changes.flatMap((change) => getServerPatches(change, 'voids'));
+  return new Set([...changes, ...tombstones].map(({ id }) => id));
+}
+
 /** Adds the copies in the summaries among `originals`, except those whose original or tombstone is there too. */
 function addSummarizedCopies(originals: Change[], ownership: Ownership): Change[] {
   const summaries = originals.filter(getSummaryPatch);
   if (summaries.length === 0) return originals;
-  const tombstones = originals.flatMap((change) => getServerPatches(change, 'voids'));
-  const takenIds = new Set([...originals, ...tombstones].map(({ id }) => id));
+  const takenIds = getSettledIds(originals);
   const changes = [...originals];
   for (const summary of summaries) {
     const id = ownership.getDeviceOwnerId(summary.device) ?? '';

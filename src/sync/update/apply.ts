@@ -2,9 +2,9 @@
 import { type Change, compareChanges, readChange } from '@shared/change';
 import { SERVER_DEVICE } from '@shared/ids';
 import type { Team } from '@/domain/entities';
-import { getServerPatches } from '../changeLog';
 import { deriveTeam } from '../merge';
 import { getCopies, getSummaryPatch } from '../merge/summaries';
+import { getSettledIds } from '../merge/trust';
 import type { Replica } from '../replica';
 import { decodeLinkToken, findLinkTokens } from './link';
 
@@ -25,6 +25,7 @@ function decodeChanges(text: string, { credentials }: Replica): Change[] | Updat
     if (typeof payload === 'string') return payload;
     for (const change of payload.map(readChange)) {
       if (!change || change.errorCode) return 'damaged';
+      if (getSummaryPatch(change) && getCopies(change).length === 0) return 'damaged';
       changesById.set(change.id, change);
     }
   }
@@ -35,12 +36,13 @@ function decodeChanges(text: string, { credentials }: Replica): Change[] | Updat
 function validateEffect({ log }: Replica, changes: readonly Change[]): UpdateErrorCode | null {
   const newChanges = changes.filter(({ id }) => !log.get(id) && !log.tombstones.has(id));
   const preview = deriveTeam([...log.changes, ...newChanges].sort(compareChanges));
-  const tombstones = preview.changes.flatMap((change) => getServerPatches(change, 'voids'));
-  const settledIds = new Set([...preview.changes, ...tombstones].map(({ id }) => id));
+  const settledIds = getSettledIds(preview.changes);
   const isSettled = ({ id }: Change) => settledIds.has(id);
   if (newChanges.some(({ device }) => device !== SERVER_DEVICE && !preview.devices.has(device)))
     return 'unknownPhone';
-  return newChanges.every((change) => isSettled(change) && getCopies(change).every(isSettled))
+  return changes.every(
+    (change) => log.tombstones.has(change.id) || [change, ...getCopies(change)].every(isSettled),
+  )
     ? null
     : 'unknownRole';
 }

@@ -22,16 +22,25 @@ const isPlanningChange = (change: Change): boolean =>
     (patch) => isPersonalPatch(patch) || (patch.table === 'legs' && isCreatedBy(patch.id, change)),
   );
 
-/** In logical timestamp order. */
-export function listRaceDayChanges({ team, log, credentials }: Replica): Change[] {
+/** Whether other changes may depend on `patch` for their effect: a registration, a promotion or a claim. */
+const isGrantPatch = ({ table, set }: Patch): boolean =>
+  table === 'devices' || (table === 'members' && ('role' in set || 'claimedBy' in set));
+
+/** Of the changes from the travel window that the server has, only those that pass `isRelevant` are listed. */
+function listRecentChanges({ team, log }: Replica, isRelevant: (change: Change) => boolean): Change[] {
   const startAt = getPlannedStartAt(team.race);
-  const registersThisPhone = ({ table, id }: Patch) =>
-    table === 'devices' && Number(id) === credentials.device;
   return team.changes.filter((change) => {
     if (!change.patches.some(canMoveTimes)) return false;
     const isOnServer = log.get(change.id) !== undefined && !log.unconfirmed.has(change.id);
     if (!isOnServer || change.createdAt > startAt) return true;
-    if (change.logicalTimestamp < startAt - TRAVEL_WINDOW_MS) return false;
-    return !isPlanningChange(change) || change.patches.some(registersThisPhone);
+    return change.logicalTimestamp >= startAt - TRAVEL_WINDOW_MS && isRelevant(change);
   });
 }
+
+/** In logical timestamp order. */
+export const listRaceDayChanges = (replica: Replica): Change[] =>
+  listRecentChanges(replica, (change) => !isPlanningChange(change));
+
+/** The registrations, promotions and claims that another phone may lack. */
+export const listRecentGrants = (replica: Replica): Change[] =>
+  listRecentChanges(replica, () => true).filter(({ patches }) => patches.some(isGrantPatch));

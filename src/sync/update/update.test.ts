@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ONLY_ROW, rowId } from '@shared/ids';
+import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 import { seeded } from '@dev/testing/seeded';
 import { bootPhone, createTestTeam } from '@dev/testing/testTeam';
 import { buildReopenPatches, buildDeleteRecordPatch, buildMoveRecordPatch } from '@/domain/handoffs';
@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@/lib/time';
 import { listVanStops } from '@/raceDay';
 import { encodeCopies, isCopy } from '../merge/summaries';
 import { applyUpdate, createUpdateLink } from '.';
+import { encodeLink } from './link';
 
 const CAPTAIN = 0;
 const RUNNER = 1;
@@ -113,6 +114,80 @@ describe('an update', () => {
     expect([omittedCount, receiver.team.records.length]).toEqual([1, 1]);
   });
 
+  test('carries the registration of a lead who signed up on the morning of the race', async () => {
+    const { fixture, runner, receiver, tapExchange, holdLeg, sendUpdate } = await createVans();
+    const { signer } = fixture;
+    const lead = signer.addMember({ name: 'Late', role: 'vanLead', van: 1, platform: 'ios' });
+    await runner.replica.receiveFromServer(signer.changes.map(({ bytes }) => bytes));
+    await tapExchange(1);
+    const hold = signer.sign([holdLeg(2)], lead);
+    await runner.replica.receiveFromPeer([hold.bytes]);
+    await sendUpdate(runner);
+    expect(receiver.team.legs[1]).toMatchObject(hold.patches[0].set);
+  });
+
+  test('carries the claim of a runner who claimed a roster entry on the morning of the race', async () => {
+    const { fixture, runner, receiver, saveInVan, editLeg, sendUpdate } = await createVans();
+    const { signer, credentials } = fixture;
+    const entry = signer.sign(
+      [{ table: 'members', id: newRow(), set: { van: 1 } }, editLeg(3, { runnerId: newRow() })],
+      credentials[CAPTAIN],
+    );
+    const set = { claimedBy: credentials[RUNNER].memberId };
+    const claim = signer.sign([{ table: 'members', id: rowId(entry), set }]);
+    await receiver.replica.receiveFromServer([entry.bytes]);
+    await runner.replica.receiveFromServer([entry.bytes, claim.bytes]);
+    await saveInVan(runner, editLeg(3, { paceSecPerKm: 500 }));
+    await sendUpdate(runner);
+    expect(receiver.team.legs[2].paceSecPerKm).toBe(500);
+  });
+
+  describe('with more taps than fit', () => {
+    async function createLongRace() {
+      const vans = await createVans();
+      const { fixture, captain, runner, saveInVan, holdLeg } = vans;
+      const { clock, signer, credentials, record } = fixture;
+      await saveInVan(captain, {
+        table: 'members',
+        id: credentials[RUNNER].memberId,
+        set: { role: 'vanLead' },
+      });
+      const hold = await saveInVan(runner, holdLeg(LEG_COUNT));
+      const random = seeded(1);
+      const taps = [];
+      for (let index = 0; index < 110; index++) {
+        await clock.advance(random.below(MINUTE_MS));
+        const tap = record(1 + Math.floor(index / 20), clock.now() - random.below(5000));
+        taps.push(signer.sign([tap], credentials[OTHER_VAN_RUNNER]));
+      }
+      await runner.replica.receiveFromServer(taps.map(({ bytes }) => bytes));
+      const { link, omittedCount } = await createUpdateLink(runner.replica);
+      expect(omittedCount).toBeGreaterThan(0);
+      await applyUpdate(vans.receiver.replica, link);
+      return {
+        team: vans.receiver.team,
+        hold,
+        latestTap: taps.at(-1),
+        senderId: credentials[RUNNER].memberId,
+      };
+    }
+
+    let race;
+    beforeAll(async () => void (race = await createLongRace()));
+
+    test('keeps the latest tap', () => {
+      expect(race.team.records.map(({ id }) => id)).toContain(rowId(race.latestTap));
+    });
+
+    test('keeps a hold that is older than the taps', () => {
+      expect(race.team.legs.at(-1)).toMatchObject(race.hold.patches[0].set);
+    });
+
+    test('keeps the promotion of its sender', () => {
+      expect(race.team.membersById.get(race.senderId).role).toBe('vanLead');
+    });
+  });
+
   test('that is created twice adds one summary to the log', async () => {
     const { runner, tapExchange, createLink } = await createVans();
     for (const number of [1, 2]) await tapExchange(number);
@@ -157,6 +232,24 @@ describe('nothing changes', () => {
       errorCode: 'unknownRole',
     });
     expect(receiver.team.records).toEqual([]);
+  });
+
+  test('if the copies in a summary cannot be read', async () => {
+    const { runner, receiver, saveInVan } = await createVans();
+    const set = { role: 'runner', changes: Uint8Array.of(1, 2, 3) };
+    const summary = await saveInVan(runner, { table: 'summaries', id: ONLY_ROW, set });
+    const link = encodeLink([summary.bytes], runner.replica.credentials);
+    expect(await applyUpdate(receiver.replica, link)).toEqual({ status: 'rejected', errorCode: 'damaged' });
+  });
+
+  test('if the phone holds a change of the update that still has no effect', async () => {
+    const { captain, runner, receiver, saveInVan, holdLeg } = await createVans();
+    const { credentials } = runner.replica;
+    await saveInVan(captain, { table: 'members', id: credentials.memberId, set: { role: 'vanLead' } });
+    const { bytes } = await saveInVan(runner, holdLeg(2));
+    await receiver.replica.receiveFromPeer([bytes]);
+    const result = await applyUpdate(receiver.replica, encodeLink([bytes], credentials));
+    expect(result).toEqual({ status: 'rejected', errorCode: 'unknownRole' });
   });
 
   test('if storage is full', async () => {
@@ -210,6 +303,21 @@ describe('a copy in a summary', () => {
     });
     await receiver.replica.receiveFromPeer([summary.bytes]);
     expect(receiver.team.legs[1].holdEndsAt).toBeNull();
+  });
+
+  test('that has no effect does not block the updates of a runner who holds it', async () => {
+    const { fixture, captain, runner, receiver, tapExchange, holdLeg, editLeg, sendUpdate } =
+      await createVans();
+    const { signer, credentials } = fixture;
+    const copies = [holdLeg(2), editLeg(3, { skipped: true })].map((patch) =>
+      signer.sign([patch], credentials[CAPTAIN]),
+    );
+    const set = { role: 'vanLead', changes: encodeCopies(copies) };
+    const summary = signer.sign([{ table: 'summaries', id: ONLY_ROW, set }], captain.replica.credentials);
+    await runner.replica.receiveFromPeer([summary.bytes]);
+    await tapExchange(1);
+    await sendUpdate(runner);
+    expect(receiver.team.records).toHaveLength(1);
   });
 
   test('cannot be saved under a role that the sender lacks', async () => {
