@@ -88,10 +88,10 @@ describe('Android', () => {
     expect(tagged(MANIFEST, 'uses-permission-sdk-23')).toEqual([]);
   });
 
-  test('has a private foreground service for connected devices', () => {
+  test('has a private foreground service with the types that a background scan needs', () => {
     const services = tagged(resolve('modules/race-service/android/src/main/AndroidManifest.xml'), 'service');
     expect(services).toMatchObject([
-      { name: '.RaceService', exported: 'false', foregroundServiceType: 'connectedDevice' },
+      { name: '.RaceService', exported: 'false', foregroundServiceType: 'connectedDevice|location' },
     ]);
   });
 
