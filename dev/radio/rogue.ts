@@ -71,6 +71,7 @@ export async function connectAs(scene: Scene, victim: RadioPhone, credentials: C
       clock: 0,
       linkCount: 1,
       isHidden: false,
+      requestsOffers: undefined,
     });
   }
 

@@ -5,6 +5,7 @@ import { buildProofText, buildRegistrationMessage, storeRegistration, verifyHell
 import type { Curves } from './curves';
 import { type CloseReason, decodeMessage, encodeMessage, type Message, WIRE_VERSION } from './messages';
 import { createHandshake, KEY_BYTES, type NoiseSession } from './noise';
+import { shouldRequestOffers } from './offers';
 import { createPeer, type Peer, type PeerContext } from './peer';
 import { assertProtocol } from './protocolError';
 import type { LinkRole, Pipe, PipeListener } from './radio';
@@ -98,7 +99,14 @@ export function openLink(pipe: Pipe, role: LinkRole, context: LinkContext, liste
     const { device, secretKey } = replica.credentials;
     const proof = curves.sign(buildProofText(noise.handshakeHash, role), secretKey);
     const info = context.getOwnInfo();
-    const ownHello = { kind: 'hello', device, proof, ...info, linkCount: info.linkCount + 1 } as const;
+    const ownHello: Message<'hello'> = {
+      kind: 'hello',
+      device,
+      proof,
+      ...info,
+      linkCount: info.linkCount + 1,
+      requestsOffers: shouldRequestOffers(pipe.getFrameBytes()) || undefined,
+    };
     state = { status: 'authenticating', noise, ownHello };
     send(ownHello);
   }

@@ -57,6 +57,7 @@ export function createMesh(options: MeshOptions) {
     ...options,
     inventory,
     addChunk: createChunkAssembler(),
+    listAcceptedRanges: () => listPeers().flatMap(({ syncSession }) => syncSession.getAcceptedRanges() ?? []),
     getOwnInfo: () => ({
       clock: Math.round(host.clock.now()),
       linkCount: new Set(listPeers().map(({ device }) => device)).size,

@@ -1,5 +1,6 @@
 // The messages of an encrypted link. A message is its kind's index, then its fields, in MessagePack. The order of
-// the kinds and of their fields, and the goodbye reasons, are part of version 1.
+// the kinds and of their fields, and the goodbye reasons, are part of version 1. A reader ignores extra fields, so a
+// message's last field may be optional.
 import { decodeMulti, Encoder } from '@msgpack/msgpack';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
@@ -21,7 +22,12 @@ const senderInfo = { clock: z.int(), linkCount: count, isHidden: z.boolean() };
 export const packedRangesSchema = z.array(z.union([count, z.array(count)]));
 
 const schemas = {
-  hello: z.object({ device: count, proof: defineFixedBytes(SIGNATURE_BYTES), ...senderInfo }),
+  hello: z.object({
+    device: count,
+    proof: defineFixedBytes(SIGNATURE_BYTES),
+    ...senderInfo,
+    requestsOffers: z.literal(true).optional(),
+  }),
   registrationRequest: z.object({}),
   registration: z.object({ change: bytes }),
   info: z.object(senderInfo),
@@ -34,6 +40,8 @@ const schemas = {
   resume: z.object({ offset: count }),
   stored: z.object({}),
   storeFailed: z.object({}),
+  offer: z.object({ runs: z.array(count) }),
+  accept: z.object({ runs: z.array(count) }),
 };
 
 type Kind = keyof typeof schemas;
@@ -53,7 +61,9 @@ export function encodeMessage(message: Message): Uint8Array {
   const values: Record<string, unknown> = message;
   const fields = Object.keys(schemas[message.kind].shape);
   const sequence = [kinds.indexOf(message.kind), ...fields.map((field) => values[field])];
-  return concatBytes(...sequence.map((value) => encoder.encode(value)));
+  return concatBytes(
+    ...sequence.filter((value) => value !== undefined).map((value) => encoder.encode(value)),
+  );
 }
 
 /** Throws on anything but a well-formed message. */

@@ -84,7 +84,7 @@ export function createPeer(
     tick(): void {
       if (syncSession.isAwaitingResponse() && transport.getIdleMs() >= TIMEOUT_MS.response)
         return close('silent');
-      syncSession.flush();
+      syncSession.flush({ shouldOffer: hello.requestsOffers === true && info.linkCount > 1 });
       // Each frame wakes a locked iPhone, so background heartbeats would keep two of them awake indefinitely.
       if (host.foreground.isForeground()) sendHeartbeatIfDue();
       const { linkCount, isHidden } = getOwnInfo();

@@ -9,19 +9,30 @@ import { unpackBatch } from './batches';
 import type { AddChunk } from './chunks';
 import { type Inventory, listFilledNumbers } from './inventory';
 import type { Message, SendMessage } from './messages';
+import { OFFER_LIMITS, packRuns, unpackRuns } from './offers';
 import { createOutbox } from './outbox';
 import { assertProtocol } from './protocolError';
-import { areEqual, countMissing, packRanges, type Ranges, unpackRanges, addNumbers } from './ranges';
+import {
+  areEqual,
+  countMissing,
+  hasNumber,
+  packRanges,
+  type Ranges,
+  unpackRanges,
+  addNumbers,
+} from './ranges';
 
 export interface SyncContext {
   replica: Replica;
   host: Pick<Host, 'diagnostics'>;
   inventory: Inventory;
   addChunk: AddChunk;
+  /** What this phone has accepted, on any link, and has yet to store. */
+  listAcceptedRanges(): Ranges[];
 }
 
 export function createSyncSession(
-  { replica, host, inventory, addChunk }: SyncContext,
+  { replica, host, inventory, addChunk, listAcceptedRanges }: SyncContext,
   peerDevice: number,
   send: SendMessage,
   getFrameBytes: () => number,
@@ -33,11 +44,16 @@ export function createSyncSession(
   let reportedRanges: Ranges = new Map();
   /** What this phone held when it sent the digest that awaits a response. */
   let digestRanges: Ranges | null = null;
+  /** What this phone has accepted from the peer's latest offer, until it is stored. */
+  let acceptedRanges: Ranges | null = null;
+  /** The peer offers a declined change again only after it has received this phone's ranges. */
+  let hasDeclined = false;
   let hasConflict = false;
 
   /** The peer responds with its own ranges unless `isFinal`. */
   function sendRanges(isFinal: boolean): void {
     reportedRanges = inventory.getRanges();
+    hasDeclined = false;
     send({ kind: 'ranges', isFinal, ranges: packRanges(reportedRanges) });
   }
 
@@ -70,6 +86,18 @@ export function createSyncSession(
     peerRanges !== null &&
     countMissing(peerRanges, reportedRanges) > countMissing(peerRanges, inventory.getRanges());
 
+  function handleOffer({ runs }: Message<'offer'>): void {
+    const offered = unpackRuns(runs);
+    const excludedRanges = [inventory.getRanges(), ...listAcceptedRanges()];
+    const accepted = offered
+      .filter((number) => !excludedRanges.some((ranges) => hasNumber(ranges, number)))
+      .slice(0, OFFER_LIMITS.acceptedCount);
+    peerRanges &&= addNumbers(peerRanges, offered);
+    hasDeclined ||= accepted.length === 0;
+    acceptedRanges = accepted.length > 0 ? addNumbers(new Map(), accepted) : null;
+    send({ kind: 'accept', runs: packRuns(accepted) });
+  }
+
   async function storeBatch(packed: Uint8Array): Promise<void> {
     const batch = unpackBatch(packed);
     recordTransfer(batch.map(readChange).filter((change) => change !== null));
@@ -78,23 +106,30 @@ export function createSyncSession(
       assertProtocol(!receipts.includes('forged') && !receipts.includes('unreadable'), 'invalidChange');
       const addedCount = receipts.filter((receipt) => receipt === 'added').length;
       if (addedCount > 0) host.diagnostics.logEvent('peer.received', { device: peerDevice, addedCount });
-      if (isReportStale()) sendRanges(true);
+      if (!acceptedRanges && isReportStale()) sendRanges(true);
       send({ kind: 'stored' });
     } catch (error) {
       if (!(error instanceof SaveError)) throw error;
       host.diagnostics.logError('peer.storeFailed', error, { device: peerDevice });
       send({ kind: 'storeFailed' });
     }
+    acceptedRanges = null;
   }
 
   return {
     getPeerRanges: (): Ranges | null => peerRanges,
+    getAcceptedRanges: (): Ranges | null => acceptedRanges,
     hasConflict: (): boolean => hasConflict,
-    isAwaitingResponse: (): boolean => digestRanges !== null || outbox.isAwaitingResponse(),
+    isAwaitingResponse: (): boolean =>
+      digestRanges !== null || acceptedRanges !== null || outbox.isAwaitingResponse(),
     isSynced: (): boolean => peerRanges !== null && areEqual(peerRanges, inventory.getRanges()),
 
-    flush(): void {
-      if (peerRanges) outbox.flush(peerRanges);
+    flush({ shouldOffer }: { shouldOffer: boolean }): void {
+      const isReceiving = listAcceptedRanges().length > 0;
+      if (hasDeclined && !isReceiving) sendRanges(true);
+      // Peers usually get the same backlog sooner from a phone with large frames, so receiving comes first.
+      const offerAction = isReceiving ? 'wait' : 'offer';
+      if (peerRanges) outbox.flush(peerRanges, shouldOffer ? offerAction : 'send');
     },
 
     sendDigest(): void {
@@ -119,6 +154,10 @@ export function createSyncSession(
           if (areEqual(takeDigestRanges(), ranges)) hasConflict = true;
           return sendRanges(true);
         }
+        case 'offer':
+          return handleOffer(message);
+        case 'accept':
+          return outbox.handleAccept(message);
         case 'batch':
           return storeBatch(message.packed);
         case 'chunk': {
