@@ -39,7 +39,7 @@ for (const build of ['release', 'ios', 'android'])
   test(`the ${build} bundle exports, with nothing from dev/, no secret key and no test login`, async () => {
     const bundle = await bundleOf(build);
     expect(bundle.includes('Handoff now')).toBe(true);
-    expect(bundle.includes('startRaceService')).toBe(build !== 'release');
+    expect(bundle.includes('BlePeripheral')).toBe(build !== 'release');
     expect(devMarks().filter((mark) => bundle.includes(mark))).toEqual([]);
     expect(SECRETS.filter((secret) => secret.test(bundle))).toEqual([]);
   });
