@@ -11,6 +11,9 @@ test.each([
   ['a dropout near sea level', [12, 14, 0, 16], 4],
   ['a spike', [820, 822, 1400, 826, 828], 8],
   ['a placeholder other than 0', [-1, -1, 820, 822, 824], 4],
+  ['a dropout to -1 on low ground', [50, 52, -1, -1, 58, 60], 10],
+  ['a spike of 50 m', [820, 822, 874, 826, 828], 8],
+  ['a ramp up from zero', [0, 0, 60, 120, 180, 240, 242, 244], 4],
   ['an altimeter reset', [820, 822, 824, 1000, 1002], 6],
 ])('%s adds no climb, and is reported', async (_, heightsM, gainM) =>
   expect(await measure(heightsM)).toMatchObject({
@@ -30,6 +33,39 @@ test.each([
 ])('%s is left as it is', async (_, heightsM, stepM, gainM) =>
   expect(await measure(heightsM, stepM)).toMatchObject({ hills: { gainM, lossM: gainM }, warnings: [] }),
 );
+
+test('a dropout between sparse points on low ground adds no climb', async () =>
+  expect((await measure([20, 22, 0, 0, 28, 30], 200)).hills).toMatchObject({ gainM: 10, lossM: 0 }));
+
+/** Level ground with an error of which `persistence` (0 to 1) carries over to the next point. */
+function buildNoisyHeights(count, noiseM, persistence) {
+  const { below } = seeded(1);
+  let errorM = 0;
+  return Array.from({ length: count }, () => {
+    errorM = persistence * errorM + (below(201) / 100 - 1) * noiseM;
+    return 100 + errorM;
+  });
+}
+
+test.each([
+  ['drifts from point to point', buildNoisyHeights(1500, 1.5, 0.9), 3],
+  [
+    'is held for several points',
+    buildNoisyHeights(250, 5, 0).flatMap((heightM) => Array(4).fill(heightM)),
+    3,
+  ],
+  ['covers a fifth of the track', [...buildNoisyHeights(150, 5, 0), ...Array(650).fill(100)], 10],
+  ['has a point every 60 m', buildNoisyHeights(80, 7, 0), 60],
+])('noise that %s gains under 20 m on level ground', async (_, heightsM, stepM) =>
+  expect((await measure(heightsM, stepM)).hills.gainM).toBeLessThan(20),
+);
+
+test('a clean hill far from a noisy stretch keeps its height', async () => {
+  const start = [...buildNoisyHeights(50, 5, 0), ...Array(100).fill(100)];
+  const level = await measure([...start, 100, 100, 100, 100]);
+  const hilly = await measure([...start, 105, 110, 105, 100]);
+  expect(hilly.hills.gainM - level.hills.gainM).toBeGreaterThan(8);
+});
 
 describe.each([
   [3, 2],

@@ -10,15 +10,23 @@ export interface HeightSeries {
 
 /** A rise or fall counts once it reaches this, so that jitter does not add up to a hill. */
 const HYSTERESIS_M = 2;
-/** A run of zeros is a missing fix if the steps into and out of it are at least this abrupt. */
+/** A run of placeholders is a missing fix if the steps into and out of it are at least this abrupt. */
 const DROPOUT_STEP = { riseM: 8, grade: 0.2 };
+/** Between sparse samples a dropout has a low grade, but one this many times that of the adjacent step. */
+const DROPOUT_GRADE_RATIO = 5;
+/** A spike is a single sample with such a step on both sides. */
+const SPIKE_STEP = { riseM: 20, grade: 0.8 };
 /** No ground that is run on has such a step. */
 const IMPOSSIBLE_STEP = { riseM: 80, grade: 0.8 };
-/** A zigzag is a sample at least `riseM` above or below both neighbours, which lie within `spanM` of each other. */
-const ZIGZAG = { riseM: 1, spanM: 110 };
-const MIN_NOISY_ZIGZAG_SHARE = 0.15;
-const MIN_NOISY_ZIGZAG_COUNT = 6;
-const SMOOTHING_RADIUS_M = 80;
+/** Heights are noisy where they reverse `count` times within `spanM`. Rolling ground reverses about half as often. */
+const NOISE_PATTERNS = [
+  { count: 6, spanM: 250 },
+  { count: 12, spanM: 1000 },
+  { count: 20, spanM: 2500 },
+];
+/** Smoothing extends this far beyond a noisy stretch, since noise has quiet spells. */
+const NOISE_MARGIN_M = 1000;
+const SMOOTHING_RADIUS = { minM: 80, sampleCount: 4 };
 
 type Step = typeof DROPOUT_STEP;
 
@@ -29,23 +37,49 @@ function isAbrupt({ distancesM, heightsM }: HeightSeries, index: number, limit: 
   return riseM >= limit.grade * ((distancesM[index] ?? 0) - (distancesM[index - 1] ?? 0));
 }
 
-/** Devices and planners write 0 for a height that they do not know. Zeros that the ground descends to are kept. */
+/** Devices and planners write 0 or -1 for a height that they do not know. */
+const isPlaceholder = (heightM: number | undefined) => heightM === 0 || heightM === -1;
+
+/** Whether the step to sample `index` is too abrupt to continue the step to sample `adjacentIndex`. */
+function isDropoutEdge(series: HeightSeries, index: number, adjacentIndex: number): boolean {
+  const getStep = (values: number[]) => (values[adjacentIndex] ?? NaN) - (values[adjacentIndex - 1] ?? NaN);
+  const grade = DROPOUT_GRADE_RATIO * Math.abs(getStep(series.heightsM) / getStep(series.distancesM));
+  return isAbrupt(series, index, DROPOUT_STEP) || isAbrupt(series, index, { ...DROPOUT_STEP, grade });
+}
+
+function isSpike(series: HeightSeries, index: number): boolean {
+  if (index === 0 || !isAbrupt(series, index, SPIKE_STEP)) return false;
+  const [before = NaN, heightM = NaN, after = NaN] = series.heightsM.slice(index - 1, index + 2);
+  return (heightM - before) * (heightM - after) > 0 && isAbrupt(series, index + 1, SPIKE_STEP);
+}
+
+/** Removes spikes and runs of placeholders. Zeros that the ground descends to are kept. */
 function removeDropouts(series: HeightSeries): HeightSeries {
   const { distancesM, heightsM } = series;
   const isDropped = new Uint8Array(heightsM.length);
-  for (let start = heightsM.indexOf(0); start >= 0;) {
-    let end = start;
-    while (heightsM[end] === 0) end++;
-    const borders = [start, end].filter((index) => index > 0 && index < heightsM.length);
-    if (borders.every((index) => isAbrupt(series, index, DROPOUT_STEP))) isDropped.fill(1, start, end);
-    start = heightsM.indexOf(0, end);
+  for (let start = 0, end = 1; start < heightsM.length; start = end++) {
+    if (isPlaceholder(heightsM[start])) {
+      while (isPlaceholder(heightsM[end])) end++;
+      const isDropout =
+        (start === 0 || isDropoutEdge(series, start, start - 1)) &&
+        (end === heightsM.length || isDropoutEdge(series, end, end + 1));
+      if (!isDropout) continue;
+      // A device that averages its heights ramps up from the placeholder.
+      while (
+        end + 1 < heightsM.length &&
+        !isPlaceholder(heightsM[end + 1]) &&
+        isAbrupt(series, end + 1, SPIKE_STEP)
+      )
+        end++;
+      isDropped.fill(1, start, end);
+    } else if (isSpike(series, start)) isDropped[start] = 1;
   }
   if (!isDropped.includes(1)) return series;
   const isKept = (_: number, index: number) => !isDropped[index];
   return { distancesM: distancesM.filter(isKept), heightsM: heightsM.filter(isKept), isRepaired: true };
 }
 
-/** Levels out spikes and altimeter resets, relative to the majority of the samples. */
+/** Levels out altimeter resets and longer spikes, relative to the majority of the samples. */
 function removeJumps(series: HeightSeries): HeightSeries {
   const isJump = (index: number) => index > 0 && isAbrupt(series, index, IMPOSSIBLE_STEP);
   if (!series.heightsM.some((_, index) => isJump(index))) return series;
@@ -61,35 +95,60 @@ function removeJumps(series: HeightSeries): HeightSeries {
   return { ...series, heightsM, isRepaired: true };
 }
 
-function isNoisy({ distancesM, heightsM }: HeightSeries): boolean {
-  let zigzagCount = 0;
-  for (let index = 1; index < heightsM.length - 1; index++) {
-    const aboveLastM = (heightsM[index] ?? 0) - (heightsM[index - 1] ?? 0);
-    const aboveNextM = (heightsM[index] ?? 0) - (heightsM[index + 1] ?? 0);
-    if (aboveLastM * aboveNextM <= 0) continue;
-    const spanM = (distancesM[index + 1] ?? 0) - (distancesM[index - 1] ?? 0);
-    const riseM = Math.min(Math.abs(aboveLastM), Math.abs(aboveNextM));
-    if (riseM >= ZIGZAG.riseM && spanM <= ZIGZAG.spanM) zigzagCount++;
+/** The distances of the peaks and troughs that count towards the climb. */
+function listReversalsM({ distancesM, heightsM }: HeightSeries): number[] {
+  const reversalsM: number[] = [];
+  let direction = 0;
+  let extremeIndex = 0;
+  for (let index = 1; index < heightsM.length; index++) {
+    const riseM = (heightsM[index] ?? 0) - (heightsM[extremeIndex] ?? 0);
+    if (riseM * direction <= 0) {
+      if (Math.abs(riseM) < HYSTERESIS_M) continue;
+      if (direction !== 0) reversalsM.push(distancesM[extremeIndex] ?? 0);
+      direction = Math.sign(riseM);
+    }
+    extremeIndex = index;
   }
-  return zigzagCount >= Math.max(MIN_NOISY_ZIGZAG_COUNT, heightsM.length * MIN_NOISY_ZIGZAG_SHARE);
+  return reversalsM;
+}
+
+/** The noisy stretches with their margins, in order of `fromM`. They may overlap. */
+function listNoisyRanges(series: HeightSeries): { fromM: number; toM: number }[] {
+  return listReversalsM(series).flatMap((fromM, index, reversalsM) => {
+    const getEndM = (count: number) => reversalsM[index + count] ?? Infinity;
+    const pattern = NOISE_PATTERNS.findLast(({ count, spanM }) => getEndM(count) - fromM <= spanM);
+    return pattern ? { fromM: fromM - NOISE_MARGIN_M, toM: getEndM(pattern.count) + NOISE_MARGIN_M } : [];
+  });
 }
 
 /** A moving average over distance. */
 function smoothHeights({ distancesM, heightsM }: HeightSeries): HeightSeries {
+  const meanStepM = ((distancesM.at(-1) ?? 0) - (distancesM[0] ?? 0)) / distancesM.length;
+  const radiusM = Math.max(SMOOTHING_RADIUS.minM, SMOOTHING_RADIUS.sampleCount * meanStepM);
   let start = 0;
   let end = 0;
   let sumM = 0;
   const meansM = distancesM.map((distanceM) => {
-    while ((distancesM[end] ?? Infinity) <= distanceM + SMOOTHING_RADIUS_M) sumM += heightsM[end++] ?? 0;
-    while ((distancesM[start] ?? Infinity) < distanceM - SMOOTHING_RADIUS_M) sumM -= heightsM[start++] ?? 0;
+    while ((distancesM[end] ?? Infinity) <= distanceM + radiusM) sumM += heightsM[end++] ?? 0;
+    while ((distancesM[start] ?? Infinity) < distanceM - radiusM) sumM -= heightsM[start++] ?? 0;
     return sumM / (end - start);
   });
   return { distancesM, heightsM: meansM, isRepaired: true };
 }
 
-/** Two passes give a triangular window, which leaves far less ripple than one wider pass. */
-const removeNoise = (series: HeightSeries): HeightSeries =>
-  isNoisy(series) ? smoothHeights(smoothHeights(series)) : series;
+function removeNoise(series: HeightSeries): HeightSeries {
+  const ranges = listNoisyRanges(series);
+  if (ranges.length === 0) return series;
+  // Two passes give a triangular window, which leaves far less ripple than one wider pass.
+  const smoothed = smoothHeights(smoothHeights(series));
+  let rangeIndex = 0;
+  const heightsM = series.distancesM.map((distanceM, index) => {
+    while ((ranges[rangeIndex]?.toM ?? Infinity) < distanceM) rangeIndex++;
+    const isNoisy = (ranges[rangeIndex]?.fromM ?? Infinity) <= distanceM;
+    return (isNoisy ? smoothed : series).heightsM[index] ?? 0;
+  });
+  return { ...smoothed, heightsM };
+}
 
 /** To be applied in this order. They are separate so that the caller can yield between them. */
 export const heightFilters = [removeDropouts, removeJumps, removeNoise];
