@@ -2,12 +2,16 @@
 import { metresBetween, type Point } from '../coordinates';
 import { sumValues } from '../series';
 import { reverseRoute, type Route } from './route';
+import { locateFraction, type Track } from './track';
 
 /** Two points this close are one exchange. It allows for a car park that lies off the road. */
 export const EXCHANGE_RADIUS_M = 300;
 
 export const isNearby = (first: Point, second: Point): boolean =>
   metresBetween(first, second) <= EXCHANGE_RADIUS_M;
+
+export const isFollowedBy = (track: Track, next: Track): boolean =>
+  isNearby(locateFraction(track, 1), locateFraction(next, 0));
 
 const countJoints = (routes: readonly Route[]): number =>
   routes.filter(({ end }, index) => isNearby(end, routes[index + 1]?.start ?? end)).length - 1;

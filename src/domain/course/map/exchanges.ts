@@ -1,12 +1,12 @@
 // Finds the exchanges among a map's waypoints, which may also mark water, hazards and turns.
 import { metresBetween, type Point } from '../coordinates';
+import { SAME_PLACE_RADIUS_M } from '../importLegs';
 import type { Answers } from '../questions';
-import { isMostly } from '../series';
 import { namesLandmark } from '../table/words';
-import { EXCHANGE_RADIUS_M } from './chain';
+import { EXCHANGE_RADIUS_M, isNearby } from './chain';
 import type { Waypoint } from './content';
-import { findExchangeNumber, isExchangeName, isPointOfInterest } from './names';
-import { findPasses, getLengthM, type Pass, type Track } from './track';
+import { findExchangeNumber, isExchangeName, isPointOfInterest, listNumbers } from './names';
+import { findPasses, getLengthM, locateFraction, type Pass, reverseTrack, type Track } from './track';
 
 /** A waypoint that lies on a track, away from its ends. */
 export interface Stop extends Waypoint, Pass {
@@ -42,6 +42,16 @@ export function findWaypoint(
     ?.waypoint;
 }
 
+/** Reverses a track that was drawn from its "Finish" waypoint to its "Start" waypoint. */
+export function orientTrack(track: Track, waypoints: readonly Waypoint[]): Track {
+  const isMarked = (side: 'start' | 'end', fraction: number) =>
+    waypoints.some(
+      ({ name, point }) => namesLandmark(name, side) && isNearby(point, locateFraction(track, fraction)),
+    );
+  const isForward = isMarked('start', 0) || isMarked('end', 1);
+  return !isForward && (isMarked('start', 1) || isMarked('end', 0)) ? reverseTrack(track) : track;
+}
+
 function findNearestPasses(track: Track, point: Point): Pass[] {
   const passes = findPasses(track, point, EXCHANGE_RADIUS_M);
   const nearestM = Math.min(...passes.map(({ offsetM }) => offsetM));
@@ -60,6 +70,28 @@ function mergeClusters(stops: readonly Stop[]): Stop[] {
   return merged;
 }
 
+/** The exchanges among `candidates`, which are in track order. `isComplete` is false if their names leave doubt. */
+function selectExchanges(candidates: Stop[]): { suggested: Stop[]; isComplete: boolean } {
+  const labelled = candidates.filter(({ name }) => isExchangeName(name));
+  const exchangeNumbers = labelled.map(({ name }) => findExchangeNumber(name));
+  if (exchangeNumbers.some((number) => number !== null))
+    return {
+      suggested: labelled,
+      isComplete: exchangeNumbers.every((number, index) => number === index + 1),
+    };
+  if (labelled.length * 2 > candidates.length)
+    return { suggested: labelled, isComplete: labelled.length === candidates.length };
+
+  // In any language, a series counts from 1, or from 2 if it numbers the legs that start there.
+  const numbered = candidates.filter(({ name }) => listNumbers(name).length > 0);
+  const isSeries = [1, 2].some((first) =>
+    numbered.every(({ name }, index) => listNumbers(name)[0] === first + index),
+  );
+  if (isSeries && numbered.length > 1)
+    return { suggested: numbered, isComplete: numbered.length * 2 >= candidates.length };
+  return { suggested: candidates, isComplete: isSeries || numbered.length * 2 <= candidates.length };
+}
+
 /** `isCertain` is false if the waypoints allow another choice of exchanges. The user's choices do not affect it. */
 export function findStops(track: Track, waypoints: readonly Waypoint[], choices: Answers['isExchange']) {
   const lengthM = getLengthM(track);
@@ -70,11 +102,11 @@ export function findStops(track: Track, waypoints: readonly Waypoint[], choices:
 
   const placed: Stop[] = [];
   const repeatedIndexes = new Set<number>();
-  let hasStrayExchange = false;
+  const offTrack: Waypoint[] = [];
   let previous = { number: 0, distanceM: 0 };
   for (const { number, ...waypoint } of numbered) {
     const passes = findNearestPasses(track, waypoint.point);
-    hasStrayExchange ||= passes.length === 0 && isExchangeName(waypoint.name);
+    if (passes.length === 0) offTrack.push(waypoint);
     let used = passes.filter(isInside);
     if (used.length > 1) repeatedIndexes.add(waypoint.index);
     if (number !== null) {
@@ -88,18 +120,19 @@ export function findStops(track: Track, waypoints: readonly Waypoint[], choices:
   }
 
   const stops = mergeClusters(placed.sort((a, b) => a.distanceM - b.distanceM));
-  const candidates = stops.filter(({ name }) => !isPointOfInterest(name));
-  const labelled = candidates.filter(({ name }) => isExchangeName(name));
-  const numbers = labelled.flatMap(({ name }) => findExchangeNumber(name) ?? []);
-  const suggested =
-    numbers.length > 0 || isMostly(candidates, ({ name }) => isExchangeName(name)) ? labelled : candidates;
-  const isComplete =
-    numbers.length > 0
-      ? suggested.every(({ name }, index) => findExchangeNumber(name) === index + 1)
-      : suggested.length === candidates.length;
+  const { suggested, isComplete } = selectExchanges(stops.filter(({ name }) => !isPointOfInterest(name)));
+  const mayBeExchange = ({ name, point }: Waypoint) =>
+    isExchangeName(name) ||
+    (!isPointOfInterest(name) &&
+      !isLandmarkName(name) &&
+      !suggested.some((stop) => isExchangeName(stop.name)) &&
+      findPasses(track, point, SAME_PLACE_RADIUS_M).length > 0);
   return {
     stops: stops.map((stop) => ({ ...stop, isExchange: choices?.[stop.index] ?? suggested.includes(stop) })),
     suggested,
-    isCertain: isComplete && !hasStrayExchange && !suggested.some(({ index }) => repeatedIndexes.has(index)),
+    isCertain:
+      isComplete &&
+      !offTrack.some(mayBeExchange) &&
+      !suggested.some(({ index }) => repeatedIndexes.has(index)),
   };
 }

@@ -1,9 +1,10 @@
 // Turns map files into lines: the units that can each become a leg, be left out, or be split into legs.
 import type { Rejection } from '../rejection';
 import { sumValues } from '../series';
+import { findLongestChain, isContinuous, isFollowedBy } from './chain';
 import type { MapContent } from './content';
 import { joinTracks } from './duplicates';
-import { findLegNumber, getSortKey, isVanRouteName, listNumbers } from './names';
+import { findLegNumber, getSortKey, isContinuationName, isVanRouteName, listNumbers } from './names';
 import { MAX_LEG_M, measureRoute, type Route } from './route';
 import { getLengthM, type Track } from './track';
 
@@ -39,15 +40,38 @@ export const isTooLong = (line: Line): boolean => isMeasured(line) && getLengthM
 export const isVanRoute = ({ name, folderName }: Track): boolean =>
   isVanRouteName(name) || isVanRouteName(folderName);
 
+/** Whether the tracks join up, but only in another order. The parts of a recording are never out of order. */
+function areOutOfOrder(tracks: readonly Track[]): boolean {
+  const routes = tracks.map((track) => measureRoute(track));
+  return !isContinuous(routes) && findLongestChain(routes).length === routes.length;
+}
+
 /** Whether a file's tracks are parts of one leg, as a paused recording gives, and not separate legs. */
 function isOneLeg(fileName: string, tracks: readonly Track[]): boolean {
   if (tracks.length === 1) return true;
   const statedNumbers = new Set(tracks.flatMap(({ name }) => findLegNumber(name) ?? []));
   if (statedNumbers.size > 1 || tracks.some(isVanRoute)) return false;
+  if (sumValues(tracks.map(getLengthM)) > 2 * MAX_LEG_M || getLengthM(joinTracks(tracks)) > MAX_LEG_M)
+    return false;
   const leadingNumbers = tracks.map(({ name }) => (/^\d/.test(name) ? listNumbers(name)[0] : null));
   const isNumbered = tracks.every((_, index) => leadingNumbers.includes(index + 1));
-  if (isNumbered && findLegNumber(fileName) === null) return false;
-  return sumValues(tracks.map(getLengthM)) <= 2 * MAX_LEG_M && getLengthM(joinTracks(tracks)) <= MAX_LEG_M;
+  return findLegNumber(fileName) !== null || !(isNumbered || areOutOfOrder(tracks));
+}
+
+/** Joins tracks such as "Leg 3a" and "Leg 3b": one leg's number, with the second leading on from the first. */
+function joinLegParts(tracks: readonly Track[]): Track[] {
+  const arePartsOfLeg = (first: Track, second: Track) =>
+    findLegNumber(first.name) !== null &&
+    findLegNumber(first.name) === findLegNumber(second.name) &&
+    isContinuationName(second.name) &&
+    isFollowedBy(first, second);
+  const joined: Track[] = [];
+  for (const track of tracks) {
+    const last = joined.at(-1);
+    if (last && arePartsOfLeg(last, track)) joined.splice(-1, 1, joinTracks([last, track]));
+    else joined.push(track);
+  }
+  return joined;
 }
 
 function listFileLines({ name, content }: MapFile, fileIndex: number): Line[] {
@@ -63,7 +87,7 @@ function listFileLines({ name, content }: MapFile, fileIndex: number): Line[] {
     return [{ ...file, statedNumber, track, route: measureRoute(track), isJoined: tracks.length > 1 }];
   }
   const isFileOneLeg = tracks.filter((track) => !isVanRoute(track)).length === 1;
-  return tracks.map((track, index) => ({
+  return joinLegParts(tracks).map((track, index) => ({
     id: `${fileIndex}.${index}`,
     name: track.name,
     trackNumber: index + 1,

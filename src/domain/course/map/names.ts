@@ -17,6 +17,8 @@ const VAN_ROUTE = new RegExp(String.raw`\b(?:${VEHICLE})(?: ?\d)?[ -]*(?:routes?
 const VEHICLE_WORD = new RegExp(String.raw`\b(?:${VEHICLE})\b`);
 /** What a second download or a copy adds to a file's name. */
 const COPY_MARK = /(?: ?\(\d+\)|(?: -)? copy)$/;
+const CONTINUATION = /\d ?[b-f]\b|\b(?:part|pt|cont(?:inued)?)\b/;
+const ISO_DATE = /\d{4}-\d\d-\d\d(?:[t ]\d\d[:-]\d\d(?:[:-]\d\d)?)?/;
 
 const normalizeName = (name: string): string =>
   foldText(name.replace(/\.(?:gpx|km[lz]|(?:geo)?json|xml)$/i, '').replaceAll('_', ' '));
@@ -29,7 +31,10 @@ export function findLegNumber(name: string): number | null {
 }
 
 export const listNumbers = (name: string): number[] =>
-  (normalizeName(name).replace(COPY_MARK, '').match(/\d+/g) ?? []).map(Number);
+  (normalizeName(name).replace(COPY_MARK, '').replace(ISO_DATE, '').match(/\d+/g) ?? []).map(Number);
+
+/** "Leg 3b", "Leg 3 part 2" or "Leg 3 (continued)". */
+export const isContinuationName = (name: string): boolean => CONTINUATION.test(normalizeName(name));
 
 export const isExchangeName = (name: string): boolean => EXCHANGE.test(normalizeName(name));
 

@@ -18,6 +18,8 @@ export interface Numbering {
 /** An overview is often simplified, so it may stray this far from the legs that it summarises. */
 const OVERVIEW_RADIUS_M = 100;
 const MIN_OVERVIEW_COVERAGE = 0.8;
+/** Bounds the numbers of a batch while the course has no legs. */
+const USUAL_LEG_COUNT = 36;
 
 const sumDistancesKm = (lines: readonly MeasuredLine[]) =>
   sumValues(lines.map(({ route }) => route.distanceKm));
@@ -59,7 +61,8 @@ function groupByNumber(lines: readonly Line[], legCount: number): Map<number, Li
   const stated = group(({ statedNumber }) => statedNumber);
   if (stated.size > 2 || (stated.size > 0 && stated.size * 2 >= candidateCount)) return stated;
 
-  const maxNumber = Math.max(legCount, lines.length + Math.floor(lines.length / 2));
+  const expectedCount = legCount === 0 && lines.length > 1 ? USUAL_LEG_COUNT : legCount;
+  const maxNumber = Math.max(expectedCount, lines.length + Math.floor(lines.length / 2));
   const countLegs = (groups: Map<number, Line[]>) => groups.size - (groups.has(0) ? 0.5 : 0);
   const bare = [0, 1, 2, -1]
     .map((position) =>
@@ -81,6 +84,9 @@ function fillsGap({ route }: MeasuredLine, groups: ReadonlyMap<number, Line[]>):
   });
 }
 
+const countVehicleMentions = (line: Line): number =>
+  [line.name, isMeasured(line) ? line.track.folderName : ''].filter(mentionsVehicle).length;
+
 function numberByName(lines: readonly Line[], groups: Map<number, Line[]>, answers: Answers): Numbering {
   const assignments: Numbering['assignments'] = new Map(
     lines.map((line) => [line, isTooLong(line) ? 'overview' : 'unnumbered']),
@@ -89,10 +95,10 @@ function numberByName(lines: readonly Line[], groups: Map<number, Line[]>, answe
   const shift = groups.has(0) ? 1 : 0;
   for (const [claimedNumber, claimants] of groups) {
     const number = claimedNumber + shift;
-    const hasRunLine = claimants.some(({ name }) => !mentionsVehicle(name));
+    const minMentionCount = Math.min(...claimants.map(countVehicleMentions));
     const rivals: Line[] = [];
     for (const line of claimants) {
-      if (hasRunLine && mentionsVehicle(line.name)) assignments.set(line, 'vanRoute');
+      if (countVehicleMentions(line) > minMentionCount) assignments.set(line, 'vanRoute');
       else if (rivals.some((other) => isCopy(line, other))) assignments.set(line, 'duplicate');
       else rivals.push(line);
     }
@@ -138,6 +144,22 @@ function numberByPosition(lines: readonly Line[], answers: Answers): Numbering {
   return { assignments, questions: needsConfirmation ? [createConfirmation('order', answers)] : [] };
 }
 
+/** Numbers that restart each day, or that count exchanges, repeat among lines that all join up. Position then decides. */
+function chooseNumbering(lines: readonly Line[], legCount: number, answers: Answers): Numbering {
+  const groups = groupByNumber(lines, legCount);
+  if (groups.size === 0) return numberByPosition(lines, answers);
+  const rivals = [...groups.values()].filter((group) => group.length > 1).flat();
+  if (
+    rivals.length * 2 > Math.max(4, lines.length) ||
+    rivals.some(({ statedNumber }) => statedNumber === null)
+  ) {
+    const byPosition = numberByPosition(lines, answers);
+    const usesEveryLine = [...byPosition.assignments.values()].every((each) => typeof each === 'number');
+    if (usesEveryLine && lines.every(isMeasured) && byPosition.questions.length === 0) return byPosition;
+  }
+  return numberByName(lines, groups, answers);
+}
+
 export function numberLines(lines: readonly Line[], legCount: number, answers: Answers): Numbering {
   const exclusions = new Map<Line, Exclusion>();
   const measured = lines.filter(isMeasured);
@@ -147,8 +169,6 @@ export function numberLines(lines: readonly Line[], legCount: number, answers: A
     exclusions.set(line, 'overview');
 
   const remaining = lines.filter((line) => !exclusions.has(line));
-  const groups = groupByNumber(remaining, legCount);
-  const { assignments, questions } =
-    groups.size > 0 ? numberByName(remaining, groups, answers) : numberByPosition(remaining, answers);
+  const { assignments, questions } = chooseNumbering(remaining, legCount, answers);
   return { assignments: new Map([...assignments, ...exclusions]), questions };
 }

@@ -35,6 +35,8 @@ describe('a file for each leg', () => {
     [{ 'route.gpx': 1, 'route (1).gpx': 2, 'route (2).gpx': 3 }],
     [{ 'a.gpx': 1, 'B.gpx': 2, 'c.gpx': 3 }],
     [{ '0-1.gpx': 1, '1-2.gpx': 2, '2-3.gpx': 3 }],
+    [{ 'Start to Ex1.gpx': 1, 'Ex1 to Ex2.gpx': 2, 'Ex2 to Finish.gpx': 3 }],
+    [{ '2026-08-14.gpx': 1, '2026-08-15.gpx': 2 }],
     [{ '4. etapa.gpx': 4, 'L05.gpx': 5 }],
     [{ 'Mill.gpx': 1, 'Ferry.gpx': 2, 'Sea.gpx': 3 }],
     [{ '01.gpx': 1, '02.gpx': 2, '04.gpx': 4, 'parking.gpx': null }],
@@ -95,6 +97,11 @@ describe('a file for each leg', () => {
     );
   });
 
+  test('keeps the bare numbers of one van’s files while the course is empty', async () => {
+    const reading = await readCourseFiles({ '07.gpx': buildLine(0, 5), '08.gpx': buildLine(5, 9) });
+    expect(summarize(reading)).toEqual(['7: 5', '8: 4']);
+  });
+
   test('takes exchange names from a file of waypoints', async () => {
     const { legs } = await readCourseFiles({ ...BATCH, 'exchanges.kml': buildKml(['Mill', 12.05]) });
     expect(getImportedPlace(legs, 1).name).toBe('Mill');
@@ -147,6 +154,15 @@ describe('a track for each leg in one file', () => {
         ['', 21, 35],
       ],
     ],
+    [
+      'with a leg in two parts',
+      [
+        ['Leg 1', 0, 12],
+        ['Leg 2a', 12, 15],
+        ['Leg 2b', 15, 21],
+        ['Leg 3', 21, 35],
+      ],
+    ],
   ])('is read %s', async (_, shapes) => expect(summarize(await readShapes(shapes))).toEqual(EXPECTED));
 
   test('gives separate legs to numbered tracks that together are no longer than one leg', async () => {
@@ -158,6 +174,25 @@ describe('a track for each leg in one file', () => {
         ]),
       ),
     ).toEqual(['1: 5', '2: 4']);
+  });
+
+  test('orders short unnumbered tracks by their ends', async () => {
+    expect(
+      summarize(
+        await readShapes([
+          ['Ferry', 5, 9],
+          ['Mill', 0, 5],
+        ]),
+      ),
+    ).toEqual(['1: 5', '2: 4']);
+  });
+
+  test('orders tracks by their ends if their numbers restart each day', async () => {
+    const names = ['Fri stage 1', 'Fri stage 2', 'Sat stage 1', 'Sat stage 2'];
+    const reading = await readShapes(names.map((name, index) => [name, index * 9, index * 9 + 9]).reverse());
+    expect(reading.map.matches.map(({ line, legNumber }) => [line.name, legNumber])).toEqual(
+      names.map((name, index) => [name, index + 1]),
+    );
   });
 
   test('asks whether short unnumbered tracks are one leg', async () => {
@@ -265,6 +300,22 @@ describe('one track for the whole course', () => {
         ['Exch. 1', 12],
       ],
     ],
+    [
+      'a numbered series among other places',
+      [
+        ['Växel 1', 12],
+        ['Kiosk', 17],
+        ['Växel 2', 21],
+      ],
+    ],
+    [
+      'the starts of legs among other places',
+      [
+        ['Leg 2 start', 12],
+        ['Kiosk', 17],
+        ['Leg 3 start', 21],
+      ],
+    ],
   ])('is split at %s', async (_, waypoints) =>
     expect(summarize(await readShapes([...waypoints, COURSE]))).toEqual(EXPECTED),
   );
@@ -297,6 +348,20 @@ describe('one track for the whole course', () => {
         ['Mill', 12],
         ['Bridge', 12.5],
         ['Ferry', 21],
+      ],
+    ],
+    [
+      'a number is missing in another language',
+      [
+        ['Växel 1', 12],
+        ['Växel 3', 21],
+      ],
+    ],
+    [
+      'a place lies just off the track',
+      [
+        ['Mill', 12],
+        ['Ferry', 35.5],
       ],
     ],
     ['the course has another number of legs', [['Mill', 12]], buildCourse(null, null, null)],
@@ -332,6 +397,16 @@ describe('one track for the whole course', () => {
     expect(legs).toMatchObject([{ gainM: 120, end: { name: 'Mill' } }, { gainM: 230 }]);
   });
 
+  test('is reversed if it was drawn from the finish', async () => {
+    const shapes = [
+      ['Start', 0],
+      ['Mill', 12],
+      ['Ferry', 21],
+      ['Course', 35, 0],
+    ];
+    expect(summarize(await readShapes(shapes))).toEqual(EXPECTED);
+  });
+
   test('may come in several long pieces', async () => {
     const shapes = [
       ['Mill', 20],
@@ -344,6 +419,19 @@ describe('one track for the whole course', () => {
 
   test('is rejected if the entered distances are those of another course', async () => {
     expect((await readShapes([COURSE], {}, buildCourse(8, 8))).rejection.cause).toBe('cannotSplit');
+  });
+});
+
+describe('a repeated track is counted once, with a warning', () => {
+  const buildPoints = (count, stepM) => pointsOf(Array(count).fill(100), { stepM });
+
+  test.each([
+    ['within one segment', trackOf(buildPoints(41, 100) + buildPoints(41, 100))],
+    ['as a resampled segment', trackOf(buildPoints(41, 100), buildPoints(81, 50))],
+    ['as a slightly longer recording', trackOf(buildPoints(41, 100)) + trackOf(buildPoints(83, 50))],
+  ])('%s', async (_, tracks) => {
+    const { map } = await readCourseFiles({ 'leg 1.gpx': gpxOf(tracks) });
+    expect(map.matches[0].outcome).toMatchObject({ distanceKm: 4, warnings: ['duplicate'] });
   });
 });
 

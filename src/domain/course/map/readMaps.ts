@@ -9,7 +9,7 @@ import { isMostly } from '../series';
 import { orientRoutes } from './chain';
 import { MAX_TRACKS, MAX_WAYPOINTS, type Waypoint } from './content';
 import { joinTracks } from './duplicates';
-import { findWaypoint, type Stop } from './exchanges';
+import { findWaypoint, orientTrack, type Stop } from './exchanges';
 import { isMeasured, isTooLong, type Line, listLines, type MapFile, type MeasuredLine } from './lines';
 import { type Exclusion, numberLines } from './numbering';
 import { measureRoute, type Route, validateLeg } from './route';
@@ -119,7 +119,7 @@ export function readMaps(
   const usedLines = lineMatches.flatMap(({ line, legNumber }) => (legNumber === null ? [] : line));
   if (!mayBeWholeCourse(usedLines)) return complete(connectMatches(lineMatches));
 
-  const track = joinTracks(usedLines.map((line) => line.track));
+  const track = orientTrack(joinTracks(usedLines.map((line) => line.track)), waypoints);
   const isJoined = usedLines.some((line) => line.isJoined);
   const split = planSplit({ track, isJoined, waypoints, legDistancesKm }, answers);
   const details = { stops: split.stops, questions: [...questions, ...split.questions] };

@@ -77,6 +77,7 @@ export function measureRoute(track: Track, startM = 0, endM = getLengthM(track))
   else if (spans.some(({ segment }) => segment.heights.isRepaired)) warnings.push('repairedHeights');
   if (getLengthM(track) / pointCount > SPARSE_STEP_M) warnings.push('sparse');
   if (track.hadDuplicate) warnings.push('duplicate');
+  if (track.isReversed) warnings.push('reversed');
   return {
     distanceKm: roundTo((endM - startM) / 1000, 4),
     start: locateInSegment(first.segment, first.fromM),

@@ -18,6 +18,8 @@ export interface Track {
   segments: Segment[];
   /** Whether a second copy of the track or of a segment was removed. */
   hadDuplicate: boolean;
+  /** Whether it runs against the direction in which it was drawn. */
+  isReversed?: boolean;
 }
 
 /** One approach of a track to a point. */
@@ -58,6 +60,27 @@ export function locateFraction(track: Track, fraction: number): Point {
   }
   return ORIGIN;
 }
+
+function reverseSegment(segment: Segment): Segment {
+  const { points, distancesM, heights } = segment;
+  const lengthM = getSegmentLengthM(segment);
+  const reverseDistances = (values: number[]) => values.map((distanceM) => lengthM - distanceM).reverse();
+  return {
+    points: [...points].reverse(),
+    distancesM: reverseDistances(distancesM),
+    heights: {
+      ...heights,
+      distancesM: reverseDistances(heights.distancesM),
+      heightsM: [...heights.heightsM].reverse(),
+    },
+  };
+}
+
+export const reverseTrack = (track: Track): Track => ({
+  ...track,
+  segments: track.segments.map(reverseSegment).reverse(),
+  isReversed: true,
+});
 
 /** The fraction of the edge `from`–`to` that is nearest to `point`, on a local equirectangular projection. */
 function projectOntoEdge(point: Point, from: Point, to: Point): number {
