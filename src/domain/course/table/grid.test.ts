@@ -15,6 +15,16 @@ test.each([
   ['a total row', 'Runner,First leg,Second leg\n1,6.4,4.5\n2,4.8,5.1\n3,8,6.6\nTotal,19.2,16.2'],
   ['an unlabelled total row', 'Name,Round 1,Round 2\nIda,6.4,4.5\nMax,4.8,5.1\nPia,8,6.6\n,19.2,16.2'],
   ['a block for each van', 'Name,1st,2nd\nVan 1\nIda,6.4,4.5\nOmar,4.8,5.1\nVan 2\nName,1st,2nd\nPia,8,6.6'],
+  ['a subtotal for a van', 'Name,Leg 1,Leg 2\nIda,6.4,4.5\nOmar,4.8,5.1\nVan 1,11.2,9.6\nPia,8,6.6'],
+  [
+    'numbered runners out of order',
+    'Name,Slot,Leg 1,Leg 2\nAda,Runner 3,8,6.6\nIda,Runner 1,6.4,4.5\nMax,Runner 2,4.8,5.1',
+  ],
+  ['a rank for each runner', 'Name,Rank,Leg 1,Leg 2\nIda,2,6.4,4.5\nOmar,3,4.8,5.1\nPia,1,8,6.6'],
+  [
+    'ratings in the cells',
+    'Name,Leg 1,Leg 2\nIda,6.4 Hard,4.5 Easy\nOmar,4.8 / Moderate,5.1 Easy\nPia,8 Very Hard,6.6 Hard',
+  ],
   ['a column for each runner', 'Round,Runner 1,Runner 2,Runner 3\n1,6.4,4.8,8\n2,4.5,5.1,6.6'],
   [
     'leg numbers in the cells',

@@ -1,4 +1,5 @@
 // A grid has a leg in each cell, usually with a row for each runner. It is rewritten as a sheet with a row for each leg.
+import { limits } from '@shared/limits';
 import type { CellRow } from '@/lib/cells';
 import { addTo } from '@/lib/collections';
 import { rejectInput } from '../rejection';
@@ -120,27 +121,50 @@ export function findGrid({ columns }: Sheet): Grid | null {
   return columns.filter(isNumeric).every(isAccountedFor) ? grid : { ...grid, layout: undefined };
 }
 
-/** Leaves out titles, repeated headings, and totals whether or not they are labelled. */
+/** Leaves out titles, repeated headings, and totals or subtotals whether or not they are labelled. */
 function listGridRows({ rows }: Sheet, columns: readonly SheetColumn[]): CellRow[] {
   const getValues = ({ cells }: CellRow) =>
     columns.map(({ index }) => parseValues([cells[index] ?? ''])[0] ?? 0);
+  const valuesByRow = new Map(rows.map((row) => [row, getValues(row)]));
   const isSummary = (cell: string) => isSummaryLabel(cell, 'total') || /^(?:average|avg|mean)\b/i.test(cell);
+  const areColumnSums = (values: number[], block: CellRow[]) =>
+    block.length > 1 &&
+    values.every(
+      (value, index) =>
+        Math.abs(value - sumValues(block.map((row) => valuesByRow.get(row)?.[index] ?? 0))) < value * 0.005,
+    );
   const gridRows: CellRow[] = [];
+  let blockStart = 0;
   for (const row of rows) {
     const cells = columns.map(({ index }) => row.cells[index] ?? '');
     const isHeading = columns.every(({ heading }, index) => heading.includes(cells[index] ?? ''));
     const hasLegs = cells.some(isQuantityCell) || (cells.every(Boolean) && !isHeading);
     if (!hasLegs || row.cells.some(isSummary)) continue;
-    const isColumnSum = (value: number, index: number) =>
-      Math.abs(value - sumValues(gridRows.map((above) => getValues(above)[index] ?? 0))) < value * 0.005;
-    if (gridRows.length < 2 || row !== rows.at(-1) || !getValues(row).every(isColumnSum)) gridRows.push(row);
+    const values = getValues(row);
+    // Equal legs, such as 10 and 10 below two rows of 5 and 5, add up by chance.
+    const mayBeTotal = row === rows.at(-1) || new Set(values).size > 1;
+    const isTotal =
+      mayBeTotal && [0, blockStart].some((start) => areColumnSums(values, gridRows.slice(start)));
+    if (isTotal) blockStart = gridRows.length;
+    else if (gridRows.push(row) > limits.legs) rejectInput('tooManyLegs');
   }
   return gridRows;
 }
 
+/** A grid may be sorted by name or by total, with each row's position before its legs: "3" or "Runner 3". */
+function sortGridRows(rows: CellRow[], labelColumns: readonly SheetColumn[]): CellRow[] {
+  for (const { index } of labelColumns.filter(({ heading }) => !hasWord(heading, 'other'))) {
+    const rowsByNumber = new Map(rows.map((row) => [Number(/\d+/.exec(row.cells[index] ?? '')?.[0]), row]));
+    const sorted = rows.flatMap((_, position) => rowsByNumber.get(position + 1) ?? []);
+    if (sorted.length === rows.length) return sorted;
+  }
+  return rows;
+}
+
 /** Unless the cells number their legs, the runners are taken to follow one another in the usual rotation. */
 export function unrollGrid(sheet: Sheet, { columns, details }: Grid, layout: GridLayout): Sheet {
-  const gridRows = listGridRows(sheet, columns);
+  const labelColumns = sheet.columns.filter(({ index }) => columns.every((column) => index < column.index));
+  const gridRows = sortGridRows(listGridRows(sheet, columns), labelColumns);
   const getLeg = (row: CellRow, position: number) => ({
     number: row.number,
     cells: [columns, ...details].map((group) => row.cells[group[position]?.index ?? -1] ?? ''),

@@ -15,7 +15,7 @@ import { holdsPlacePairs } from './places';
 import { parseHills, parseLegNumber, parseMinutes, parseValues } from './quantities';
 import { isCounter, isRunningTotalOf } from './relations';
 import type { Meaning, Sheet, SheetColumn } from './types';
-import { findUnit, getMeaning, hasWord, namesLandmark, namesLeg } from './words';
+import { findUnit, getMeaning, hasWord, isIrrelevantHeading, namesLandmark, namesLeg } from './words';
 
 const holdsLegNames = ({ samples }: SheetColumn) =>
   isMostly(samples, (cell) => isWords(cell) && !/\d/.test(cell)) &&
@@ -134,10 +134,28 @@ function isDistanceAmbiguous(meanings: Layout['meanings']): boolean {
   return last < 2 * first || mayBeMetres;
 }
 
-export function detectLayout({ columns, headingCount }: Sheet): Layout {
-  const { meanings, isUnsure } = (headingCount === null ? detectByCells : detectByHeadings)(columns);
+/** A column under an unknown heading that numbers the rows in another order than they stand in. */
+function findUnsortedNumbers({ columns, rows }: Sheet): SheetColumn | undefined {
+  return columns.find((column) => {
+    if (getMeaning(column.heading) || isIrrelevantHeading(column.heading)) return false;
+    const numbers = rows.flatMap(({ cells }) => parseLegNumber(cells[column.index] ?? '') ?? []);
+    const sorted = column.samples.map(parseLegNumber);
+    const isSequence = [0, 1].some((first) => sorted.every((number, index) => number === first + index));
+    return sorted.length > 1 && isSequence && countFalls(numbers) > 0;
+  });
+}
+
+export function detectLayout(sheet: Sheet): Layout {
+  const { meanings, isUnsure } = (sheet.headingCount === null ? detectByCells : detectByHeadings)(
+    sheet.columns,
+  );
+  const unsortedNumbers = meanings.has('number') ? undefined : findUnsortedNumbers(sheet);
+  if (unsortedNumbers) meanings.set('number', unsortedNumbers);
+  // After the distances, such a column may rank the legs instead.
+  const distance = meanings.get('distance') ?? meanings.get('runningTotal');
+  const mayBeRanks = !!unsortedNumbers && unsortedNumbers.index > (distance?.index ?? 0);
   // A loss with no gain may be a heading such as "Elevation - m", whose dash is no minus.
   const hasLoneLoss =
     meanings.has('loss') && !(['gain', 'hills', 'net'] as const).some((role) => meanings.has(role));
-  return { meanings, isUnsure: isUnsure || hasLoneLoss || isDistanceAmbiguous(meanings) };
+  return { meanings, isUnsure: isUnsure || mayBeRanks || hasLoneLoss || isDistanceAmbiguous(meanings) };
 }

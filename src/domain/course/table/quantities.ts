@@ -22,6 +22,8 @@ const MAX_QUANTITY_CHARS = 48;
 const QUANTITY = /^'?[~≈↑↓▲▼]? ?([+-]?) ?([.,]?\d(?:[\d.,]*\d)?(?:e[+-]?\d+)?) ?([a-zè]+|['′’])?\.?$/i;
 /** The same quantity in another unit, or the mark of a footnote. */
 const ASIDE = /([a-z]) ?\/ ?[\d.,]+ ?[a-z]+$|(.) ?\(.*\)$|\*+$/i;
+/** A leg's difficulty after its distance, as in "6.4 Hard" or "6.4 mi / Easy". */
+const RATING = /[ ,/-]+(?:very )?(?:easy|mod(?:erate)?|medium|hard|difficult)$/i;
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 
 export const isBlank = (cell: string): boolean => /^(?:[-–—?]*|#?n\/?a|null|none|nan|tb[acd])$/i.test(cell);
@@ -32,6 +34,7 @@ export function parseQuantity(cell: string): Quantity | null {
   if (cell.length > MAX_QUANTITY_CHARS) return null;
   const text = normalizeCell(cell)
     .replace(/^\((.*)\)$/, '-$1')
+    .replace(RATING, '')
     .replace(ASIDE, '$1$2')
     .replace(/(\d)[ '’](?=\d{3}(?!\d))/g, '$1');
   const [, sign, digits, word] = QUANTITY.exec(text.trim()) ?? [];

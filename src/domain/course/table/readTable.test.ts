@@ -22,6 +22,19 @@ const asked = ({ questions }) => questions.map(({ about }) => about);
 
 test.each([
   ['commas', `${HEAD}\n${ROWS}`],
+  [
+    'unsorted numbers under an unknown heading',
+    'Szakasz,km,Gain (m),Loss (m)\n3,7,0,15\n1,8.4,1200,80\n2,6.1,35,210',
+  ],
+  ['a page footer', `${HEAD}\n1,8.4,1200,80\nPage 1 of 2\n2,6.1,35,210\n3,7,0,15`],
+  [
+    'labels after the heights',
+    'Leg 1 - 8.4 km - 80 m loss, 1200 m gain\nLeg 2 - 6.1 km - 210 m loss, 35 m gain\nLeg 3 - 7 km - 15 m loss, 0 m gain',
+  ],
+  [
+    'labels before the heights',
+    'Leg 1 (8.4 km, down 80 m, up 1200 m)\nLeg 2 (6.1 km, down 210 m, up 35 m)\nLeg 3 (7 km, down 15 m, up 0 m)',
+  ],
   ['tabs and CRLF', `${HEAD}\n${ROWS}\n`.replaceAll(',', '\t').replaceAll('\n', '\r\n')],
   ['a space after each comma', `${HEAD}\n${ROWS}`.replaceAll(',', ', ')],
   ['capitals', `LEG NO.,DIST. (KM),ASC. (M),DESC. (M)\n${ROWS}`],
@@ -297,3 +310,6 @@ test('a mangled table gives legs that can be saved, or else changes nothing', as
   }
   expect(saved).toBeGreaterThan(100);
 });
+
+test('asks before ordering the legs by an unknown column that may rank them', () =>
+  expect(asked(read('km,To,Sorrend\n8.4,Mill,2\n6.1,Ferry,3\n7,Kiln,1'))).toEqual(['columns']));

@@ -6,7 +6,7 @@ import { rejectInput } from '../rejection';
 import { isMostly } from '../series';
 import { isGarbled } from './encodings';
 import { hasQuantity, parseLegNumber, parseQuantity } from './quantities';
-import { findUnit } from './words';
+import { findUnit, hasWord } from './words';
 
 export const SAMPLE_ROWS = 60;
 export const MAX_COLUMNS = 100;
@@ -20,6 +20,11 @@ const BRACKETED =
   /^(\D{0,16}\d{1,3})[.:)]?((?:(?!\d\.\d|\d ?(?:km?|mi|miles?)\b)[^(\t;|,]){0,200})\(([^()]*)\)([^\d\t]*)$/;
 /** The second line of a cell such as "6.4\nL1", which a browser copies without quotation marks. */
 const WRAPPED_LABEL = /\r?\n(\(?(?:l|leg ?)\d{1,3}\)?)(?=\t|\r?\n|$)/gi;
+const PAGE_FOOTER = /^ *page \d+(?: (?:of|\/) \d+)? *$/gim;
+const HEIGHT = String.raw`[+-]?(?<![\d.,])(\d[\d.,]{0,8} ?(?:(?:ft|feet|m)\b|['’′]))`;
+const DIRECTION = String.raw`\b(?:elev(?:ation)? )?(?:gain|up|climb|ascent|loss|down|descent)\b`;
+const LABEL_BEFORE_HEIGHT = new RegExp(`${DIRECTION}:? ${HEIGHT}`, 'gi');
+const LABEL_AFTER_HEIGHT = new RegExp(`${HEIGHT} (?:of )?${DIRECTION}`, 'gi');
 
 export const isPlainText = (text: string): boolean => !NOT_TEXT.test(text);
 
@@ -35,7 +40,10 @@ function isSpaced(line: string): boolean {
 
 /** Each quantity, with its unit, is a cell, and so is each run of words. In a heading, each word is. */
 function insertTabs(line: string): string {
-  const words = line.trim().split(/ +/, MAX_COLUMNS);
+  const words = signHeights(line)
+    .replace(/\b(ft|feet|m), /g, '$1 ')
+    .trim()
+    .split(/ +/, MAX_COLUMNS);
   const isQuantity = (word = '') => /^[+−–-]?[\d.,]*\d/.test(word);
   const isUnit = (index: number) =>
     isQuantity(words[index - 1]) && !!parseQuantity(`1 ${words[index]}`)?.unit;
@@ -61,11 +69,21 @@ function isLoneColumn(lines: readonly string[]): boolean {
   );
 }
 
+/** Rewrites "538 ft down" and "loss: 538 ft" as "-538 ft", since running text has no headings to tell gain from loss. */
+function signHeights(line: string): string {
+  const countMatches = (pattern: RegExp) => line.match(pattern)?.length ?? 0;
+  const isLabelAfter = countMatches(LABEL_AFTER_HEIGHT) > countMatches(LABEL_BEFORE_HEIGHT);
+  return line.replace(
+    isLabelAfter ? LABEL_AFTER_HEIGHT : LABEL_BEFORE_HEIGHT,
+    (phrase, height) => `${hasWord(phrase, 'loss') ? '-' : '+'}${height}`,
+  );
+}
+
 function splitBracketed(line: string): string {
   const [, label, before = '', inside = '', after = ''] = BRACKETED.exec(line) ?? [];
   if (!label) return line;
   const [title, remark] = [before, after].map((text) => text.replace(/^[\s:–—-]+/, ''));
-  return [label, title, ...inside.split(/[,;] /), remark].join('\t');
+  return [label, title, ...signHeights(inside).split(/[,;] /), remark].join('\t');
 }
 
 function splitSpaced(lines: readonly string[], isAligned: boolean): CellRow[] {
@@ -96,7 +114,7 @@ export function splitText(input: string): CellRow[] {
   if (!isPlainText(input)) rejectInput('unknownFormat');
   if (isGarbled(input)) rejectInput('garbled');
   if (input.split(FILLED_LINE, MAX_LINES).length === MAX_LINES) rejectInput('tooManyLegs');
-  const text = unwrapLabels(input);
+  const text = unwrapLabels(input).replace(PAGE_FOOTER, '');
   const firstLines = text.split(/[\r\n]+/, SAMPLE_ROWS);
   if (text.includes(',') && isLoneColumn(firstLines)) return splitCells(text, '\t');
   const sample = firstLines.filter((line) => /\d/.test(line));
