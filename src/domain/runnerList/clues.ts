@@ -54,7 +54,10 @@ const TIME =
   /\b\d+(?::\d+)+(?:[.,]\d+)?|\b\d\d? ?h(?:ours?|rs?)?(?: ?\d\d?(?: ?m(?:in(?:ute)?s?)?(?: ?\d\d? ?(?:s(?:ecs?)?|$))?)?)?\b|\b\d+ ?(?:min(?:ute)?s?\b|m(?= ?\d\d? ?s|\d\d$))(?: ?\d\d? ?(?:s(?:ecs?)?\b|$))?|\b\d+['’′]\d\d["”″]?/gi;
 const TIME_OR_PACE = new RegExp(`(${TIME.source})(?: ?(?:/|per|a) ?(${UNIT})\\b)?`, 'gi');
 const DISTANCE = new RegExp(`\\b(\\d+(?:[.,]\\d+)?)[ -]?(${UNIT}|m)\\b`, 'gi');
-const NAMED_RACE = /\b(?:(half|semi|1\/2)(?:[ -]?marathon)?|(hm)|(?:full )?marathon)\b/gi;
+const MARATHON = 'marat(?:h?on|ón|ona)';
+/** Most words for "half" count only before "marathon", since they are also names and ordinary words. */
+const HALF_MARATHON = `(?:half|semi|1/2)(?:[ -]?${MARATHON})?|(?:hal[bv]e?|medi[ao]|meia|mezza|p[oóůu][lł]|f[eé]l|puoli)[ -]?${MARATHON}|hm`;
+const NAMED_RACE = new RegExp(`\\b(?:(${HALF_MARATHON})|(?:full )?${MARATHON})\\b`, 'gi');
 export const usualRacesKm = { five: 5, ten: 10, half: 21.0975, marathon: 42.195 };
 /** Fewer "m" than this are not metres. They may be miles. */
 const MIN_METRES = 400;
@@ -69,7 +72,7 @@ const TAKEN = '\x01';
 const UNCLEAR = /(?:(?:\d )?\d+[./-]|(?:^| )\.)\x01|\x01(?:[-–]\d| ?\d+ ?sec)/;
 /** What is left of a sentence once its values are taken. */
 const CONNECTIVES =
-  /^(?:(?:in|at|on|for|was|is|a|an|and|mins?|pace|time|pb|pr|tel|phone|cell|about|around|[ap]m)\b\W*)+$/;
+  /^(?:(?:in|en|at|on|for|was|is|a|an|and|mins?|pace|time|pb|pr|tel|phone|cell|about|around|[ap]m)\b\W*)+$/;
 
 export function findUnits(text: string): Units | null {
   const word = UNIT_WORD.exec(text)?.[0];
@@ -122,8 +125,8 @@ export function findClues(text: string): Clues {
         : take(clues.timesSec, value);
     })
     .replace(DISTANCE, (_, digits, unit) => take(clues.distances, parseDistance(digits, unit)))
-    .replace(NAMED_RACE, (_, half, initials) => {
-      const race: Amount = { value: usualRacesKm[half || initials ? 'half' : 'marathon'], units: 'metric' };
+    .replace(NAMED_RACE, (_, half) => {
+      const race: Amount = { value: usualRacesKm[half ? 'half' : 'marathon'], units: 'metric' };
       return take(clues.distances, clues.distances.length > 0 ? null : race);
     });
   const [name = '', ...remarks] = rest

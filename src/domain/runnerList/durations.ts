@@ -13,8 +13,13 @@ export const PACE_BOUNDS_SEC = { min: 180, max: 1200 };
 /** The ends of a range are no further apart than this factor. Other pairs are not ranges. */
 const MAX_RANGE_RATIO = 1.35;
 
-const SPELLED_OUT =
-  /\b(?:(\d\d?) ?(?:hours?|hrs?),? (?:and )?)?(\d{1,3}) ?min(?:ute)?s?\b(?:,? (?:and )?(\d\d?) ?sec(?:ond)?s?\b)?/gi;
+const HOURS = 'hours?|hrs?|horas?|heures?|stunden?|std|uur|ore|hod|godz';
+const JOINER = ',? (?:(?:and|und|et|en|[yea]) )?';
+const SPELLED_OUT = new RegExp(
+  String.raw`\b(?:(\d\d?) ?(?:${HOURS})\.?${JOINER})?(\d{1,3}) ?min(?:ut[a-z]{0,2}|s)?\b(?:${JOINER}(\d\d?) ?se[ckg](?:[ou]nd[a-z]{0,2}|s)?\b)?`,
+  'gi',
+);
+const SPELLED_OUT_RANGE = /\bbetween ([\d:]{1,8}) and (?=\d)/gi;
 const RANGE_MARK = ' ?(?:[-–—]|to) ?';
 const CLOCK = String.raw`\d\d?(?::\d\d){1,2}`;
 const CLOCK_RANGE = new RegExp(String.raw`\b(${CLOCK})${RANGE_MARK}(${CLOCK})\b`, 'g');
@@ -25,13 +30,15 @@ function getMidpoint(low: number | null | undefined, high: number | null | undef
   return low && high && low < high && high <= low * MAX_RANGE_RATIO ? (low + high) / 2 : null;
 }
 
-/** Rewrites "46 minutes, 50 seconds" as "0:46:50", before its comma or "and" can split a row. */
+/** Rewrites "46 minutes, 50 seconds" as "0:46:50" and "between 50 and 55" as "50-55", before a comma or "and" can split a row. */
 export const joinSpelledOutTimes = (text: string): string =>
-  text.replace(SPELLED_OUT, (whole, hours, minutes, seconds) =>
-    hours || seconds
-      ? formatDuration(Number(hours ?? 0) * 3600 + minutes * 60 + Number(seconds ?? 0), true)
-      : whole,
-  );
+  text
+    .replace(SPELLED_OUT_RANGE, '$1-')
+    .replace(SPELLED_OUT, (whole, hours, minutes, seconds) =>
+      hours || seconds
+        ? formatDuration(Number(hours ?? 0) * 3600 + minutes * 60 + Number(seconds ?? 0), true)
+        : whole.replace(/minut\w*/i, 'min'),
+    );
 
 /** Replaces "9:00-9:30" and "50-52 min" with their midpoints. */
 export function collapseRanges(text: string): string {
@@ -57,10 +64,11 @@ export function parseDecimalPace(text: string): PaceValue | null {
 }
 
 function parseSinglePace(text: string): PaceValue | null {
-  // A spreadsheet may also show 0:05:45 as the time of day 12:05:45 AM.
+  // A spreadsheet may also show 0:05:45 as the time of day 12:05:45 AM, and 13:00 as 1:00:00 PM.
   const clock = text
     .replace(/^12(?=:.* ?am$)/, '0')
-    .replace(/ ?am$/, '')
+    .replace(/^\d\d?(?=:.* ?pm$)/, (hours) => `${(Number(hours) % 12) + 12}`)
+    .replace(/ ?[ap]m$/, '')
     .replace(/^(\d+):0$/, '$1:00');
   const seconds = parseDuration(clock);
   return parseDecimalPace(text) ?? (seconds ? { value: undoHours(seconds) } : null);

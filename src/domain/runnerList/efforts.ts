@@ -48,8 +48,11 @@ export function findBarePace({ timesSec, paces, distances: [distance], bareDecim
   const pace = seconds === undefined ? bareDecimal : { value: undoHours(seconds) };
   if (!pace || !isWithin(pace.value, PACE_BOUNDS_SEC)) return null;
   const distanceKm = distance && toMetric('distance', distance.value, distance.units ?? 'metric');
+  const mayBeAge =
+    distance?.units === null && Number.isInteger(distance.value) && distance.value > LONG_RACE_KM;
   const isTime =
     distanceKm &&
+    !mayBeAge &&
     (!isWithin(distanceKm, PACED_DISTANCE_KM) || findPlausibleTime(distanceKm, seconds ?? 0, false));
   return isTime ? null : { ...pace, units: null };
 }
@@ -59,7 +62,15 @@ export function resolveBareValue(clues: Clues, { bareValues }: ListAnswers): Clu
   const pace = findBarePace(clues);
   if (!pace || !bareValues) return clues;
   if (bareValues === 'times') return { ...clues, bareDecimal: null, isUnclear: clues.timesSec.length === 0 };
-  return { ...clues, bareDecimal: null, timesSec: [], paces: bareValues === 'paces' ? [pace] : [] };
+  // Beside a pace, a number with no unit may as well be an age or a leg.
+  const distances = clues.distances.filter(({ units }) => units !== null);
+  return {
+    ...clues,
+    distances,
+    bareDecimal: null,
+    timesSec: [],
+    paces: bareValues === 'paces' ? [pace] : [],
+  };
 }
 
 /** A pace matters only where there is no time. */

@@ -25,10 +25,13 @@ const headingPatterns = [
   ['note', /\b(notes?|comments?|remarks?)\b/],
   ['role', /\b(role|driver|driving)\b/],
   ['other', /^(?!.*pace).*\b(team|legs?|start|total|birth|age)\b|(race|event) name/],
-  ['speed', /\b(km ?\/ ?h|mph|kph)\b/],
+  ['speed', /\b(km ?\/ ?[hut]|mph|kph)\b/],
   ['van', /\bvan\b/],
   ['date', /\b(date|when)\b/],
-  ['pace', /\b(pace|tempo|allure|ritmo|passo)\b|\bmins? ?\//],
+  [
+    'pace',
+    /\b(pace|tempo|allure|ritmo|passo)\b|\bmins? ?\/|(\/ ?|\b(per|pro|par|por|avg|average) )(km|kilomet(er|re)|mi|mile)\b/,
+  ],
   ['time', /\b(time|result|pb|pr|best|duration)\b/],
   ['distance', /\b(distance|dist|length|effort|race|kms?|mi|miles)\b/],
 ] as const;

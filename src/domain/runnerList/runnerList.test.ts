@@ -44,6 +44,9 @@ test.each([
   'Team member,Distance (m),Time (min)\nAna Silva,10000,48.5',
   'Ana Silva 10k 48 min 30',
   'Ana Silva 10k 48m30',
+  'Ana Silva 10 km in 48 Minuten 30 Sekunden',
+  'Ana Silva 10 km en 48 minutos y 30 segundos',
+  'Ana Silva 10k between 48 and 49 minutes',
   '#\tName\tTime\n1\tAna Silva 10k 48:30',
   '```\nAna Silva, 10k, ４８：３０\n```',
   'Ana Silva 10k in 48 minutes and 30 seconds',
@@ -336,4 +339,22 @@ test('no text gives an effort that the form would reject', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test.each(['Halve marathon', 'Halbmarathon', 'Media maratón', 'Półmaraton', 'Mezza maratona'])(
+  'a column headed %s holds half marathons',
+  (heading) => expect(runners(`Name;${heading}\nIda;2:12:10`)).toEqual([['Ida', 21.098, 7930]]),
+);
+
+test.each([
+  ['its unit in words', 'Name,Minutes per mile\nIda,9', 3355],
+  ['a spreadsheet’s afternoon time', 'Name,Pace (min/mi)\nIda,1:00:00 PM', 4847],
+])('reads a pace with %s', (_, text, durationSec) =>
+  expect(runners(text, 'metric', 10)).toEqual([['Ida', 10, durationSec]]),
+);
+
+test('an age beside a bare pace is not its distance', () => {
+  const answers = { bareValues: 'paces', units: 'metric', distanceKm: 10 };
+  const list = readRunnerList('Nimi,Ikä,Vauhti\nAino,34,5:30\nEero,41,6:05', team, TODAY, answers);
+  expect(list.runners.map(({ effort }) => effort.distanceKm)).toEqual([10, 10]);
 });
