@@ -9,6 +9,8 @@ export function CourseTotals({ legs }: { legs: Parameters<typeof courseTotals>[0
   const { distance, height, unit } = useFormat();
   const { distanceKm, gainM, lossM } = courseTotals(legs);
   const bare = { bare: true };
+  // An import without heights says nothing of the climb, which is not the same as none.
+  const hasHills = legs.some((leg) => leg.gainM !== undefined || leg.lossM !== undefined);
   // In pairs, so that a narrow phone shows two and two.
   return (
     <Row wrap align="stretch">
@@ -20,18 +22,20 @@ export function CourseTotals({ legs }: { legs: Parameters<typeof courseTotals>[0
         />
         <StatTile tone="primary" value={distance(distanceKm, bare)} label={unit.distance} />
       </Row>
-      <Row align="stretch" style={styles.pair}>
-        <StatTile
-          tone="accent"
-          value={height(gainM, bare)}
-          label={t('course.totals.gain', { unit: unit.height })}
-        />
-        <StatTile
-          tone="info"
-          value={height(lossM, bare)}
-          label={t('course.totals.loss', { unit: unit.height })}
-        />
-      </Row>
+      {hasHills && (
+        <Row align="stretch" style={styles.pair}>
+          <StatTile
+            tone="accent"
+            value={height(gainM, bare)}
+            label={t('course.totals.gain', { unit: unit.height })}
+          />
+          <StatTile
+            tone="info"
+            value={height(lossM, bare)}
+            label={t('course.totals.loss', { unit: unit.height })}
+          />
+        </Row>
+      )}
     </Row>
   );
 }
