@@ -59,6 +59,7 @@ test.each([
     ['27 17:00', '27 16:30'],
   ],
   ['puts a lone finish time on the second day', { Finish: '9 pm' }, ['28 21:00']],
+  ['tells minute 24 from 24:00', { 3: '09:24:00', 12: '24:00:00' }, ['27 09:24', '28 00:00']],
   ['reads noon and midnight', { 3: 'Noon', 12: 'midnight' }, ['27 12:00', '28 00:00']],
 ])('%s', (_, cells, expected) => expect(listDaysAndTimes(read(cells))).toEqual(expected));
 
@@ -70,3 +71,6 @@ test.each([
 ])('rejects %j as %s', (cell, cause) =>
   expect(read({ 6: '17:00', 30: cell }).rejection).toMatchObject({ cause, row: 3 }),
 );
+
+test('does not take the cutoff at a leg’s start for the one at its end', () =>
+  expect(readTableText('Leg,km,Start cutoff\n1,9,9:30 AM', {}, course).legs[0].closesAt).toBeUndefined());

@@ -32,7 +32,7 @@ function splitCell(text: string): { clock: string; dayText: string } {
     .replace(/\s+/g, ' ')
     .replace(/(\d)t(?=\d)/, '$1 ')
     .replace(/(?:12(?::00)? )?noon/, '12:00 pm')
-    .replace(/(?:12(?::00)? )?midnight|\b24:00(?::00)?/, '12:00 am');
+    .replace(/(?:12(?::00)? )?midnight|(?<![\d:])24:00(?::00)?/, '12:00 am');
   const [last, previous] = [...normalized.matchAll(CLOCK)].reverse();
   if (!last) return { clock: '', dayText: '' };
   const before = normalized.slice(previous ? previous.index + previous[0].length : 0, last.index);

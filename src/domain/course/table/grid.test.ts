@@ -42,6 +42,11 @@ test.each([
   expect(summarize(text, { layout: 'runners' })).toEqual(EXPECTED);
 });
 
+test('keeps a runner whose whole distances are the sums of those above', () =>
+  expect(summarize('Name,Leg 1,Leg 2\nIda,3,4\nOmar,5,3\nPia,8,7\nRaf,6,6')).toEqual([
+    3, 5, 8, 6, 4, 3, 7, 6,
+  ]));
+
 test('keeps each round’s gain with its distance', () => {
   const text =
     'Runner,Leg 1 km,Leg 1 gain (m),Leg 2 km,Leg 2 gain (m)\nIda,6.4,100,4.5,300\nOmar,4.8,200,5.1,400';

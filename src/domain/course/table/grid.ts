@@ -141,8 +141,9 @@ function listGridRows({ rows }: Sheet, columns: readonly SheetColumn[]): CellRow
     const hasLegs = cells.some(isQuantityCell) || (cells.every(Boolean) && !isHeading);
     if (!hasLegs || row.cells.some(isSummary)) continue;
     const values = getValues(row);
-    // Equal legs, such as 10 and 10 below two rows of 5 and 5, add up by chance.
-    const mayBeTotal = row === rows.at(-1) || new Set(values).size > 1;
+    // Whole distances, such as 8 and 7 below 3, 4 and 5, 3, may add up by chance.
+    const mayBeTotal =
+      row === rows.at(-1) || values.some((value) => value % 1) || /^van\b/i.test(row.cells[0] ?? '');
     const isTotal =
       mayBeTotal && [0, blockStart].some((start) => areColumnSums(values, gridRows.slice(start)));
     if (isTotal) blockStart = gridRows.length;

@@ -11,9 +11,10 @@ import {
   looksLikeRunningTotal,
 } from './columns';
 import { holdsPlacePairs } from './places';
-import { parseHills, parseLegNumber, parseValues } from './quantities';
+import { parseHills, parseLegNumber, parseMinutes, parseValues } from './quantities';
 import { isCounter, isRunningTotalOf } from './relations';
 import type { Meaning, SheetColumn } from './types';
+import { hasWord, namesLeg } from './words';
 
 function countsLegs({ samples }: SheetColumn): boolean {
   const numbers = new Set(samples.map(parseLegNumber));
@@ -32,6 +33,9 @@ function holdsAngles({ samples }: SheetColumn): boolean {
   );
 }
 
+const holdsMinutes = ({ heading, samples }: SheetColumn): boolean =>
+  isMostly(samples, (cell) => parseMinutes(cell) !== null && hasWord(`${heading} ${cell}`, 'minutes'));
+
 /** Whether one leg's `to` is the next one's `from`. */
 const chains = (from: SheetColumn, to: SheetColumn) =>
   isMostly(to.samples.slice(0, -1), (place, index) => from.samples.slice(index, index + 2).includes(place)) &&
@@ -49,7 +53,14 @@ export function detectByCells(columns: SheetColumn[]): Layout {
 
   take(
     'number',
-    (column) => countsLegs(column) && free.some((other) => other !== column && isNumeric(other)),
+    (column) =>
+      countsLegs(column) &&
+      free.some((other) => other !== column && (isNumeric(other) || holdsMinutes(other))),
+  );
+  // Beside distances, minutes are more likely to be running times.
+  const drive = take(
+    'drive',
+    (column) => holdsMinutes(column) && !free.some((other) => other !== column && isNumeric(other)),
   );
   take('Point', holdsPoints);
   take('places', holdsPlacePairs);
@@ -70,7 +81,9 @@ export function detectByCells(columns: SheetColumn[]): Layout {
   );
   take(from ? 'endName' : 'Name', (column) => names.includes(column) && (!from || chains(from, column)));
 
-  free = free.filter((column) => isNumeric(column) && !isCounter(column));
+  free = free.filter(
+    (column) => isNumeric(column) && !isCounter(column) && !(namesLeg(column.heading) && countsLegs(column)),
+  );
   const total = take('runningTotal', looksLikeRunningTotal);
   const [firstNumeric] = free;
   const distance =
@@ -86,5 +99,8 @@ export function detectByCells(columns: SheetColumn[]): Layout {
   const hasLoneClimb = meanings.has('gain') !== meanings.has('loss');
   const gain = meanings.get('gain');
   const isClimbGuessed = !!gain?.heading && getStatedUnit(gain) === null;
-  return { meanings, isUnsure: hasBoth || hasLoneClimb || isClimbGuessed || distance !== firstNumeric };
+  return {
+    meanings,
+    isUnsure: !!drive || hasBoth || hasLoneClimb || isClimbGuessed || distance !== firstNumeric,
+  };
 }

@@ -40,13 +40,14 @@ function isSpaced(line: string): boolean {
 
 /** Each quantity, with its unit, is a cell, and so is each run of words. In a heading, each word is. */
 function insertTabs(line: string): string {
-  const words = signHeights(line)
+  const shortLine = line.trim().split(/ +/, MAX_COLUMNS).join(' ');
+  const words = signHeights(shortLine)
     .replace(/\b(ft|feet|m), /g, '$1 ')
-    .trim()
-    .split(/ +/, MAX_COLUMNS);
+    .split(' ');
   const isQuantity = (word = '') => /^[+−–-]?[\d.,]*\d/.test(word);
   const isUnit = (index: number) =>
-    isQuantity(words[index - 1]) && !!parseQuantity(`1 ${words[index]}`)?.unit;
+    isQuantity(words[index - 1]) &&
+    (!!parseQuantity(`1 ${words[index]}`)?.unit || hasWord(words[index] ?? '', 'minutes'));
   const isHeading = !words.some(isQuantity);
   const cells = words.reduce((text, word, index) => {
     const isLabelled = index === 1 && !isQuantity(text) && parseLegNumber(`${text} ${word}`) !== null;

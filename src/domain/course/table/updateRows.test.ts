@@ -12,6 +12,11 @@ test.each([
     'Drive (min)\n35\n15\n25',
     [{ driveMin: 35 }, { driveMin: 15 }, { driveMin: 25 }],
   ],
+  [
+    'drives with their own distances',
+    'Wechsel;Fahrstrecke km;Fahrzeit\n1;12;35\n3;14;25',
+    [{ driveMin: 35 }, {}, { driveMin: 25 }],
+  ],
   ['notes by exchange number', 'Exchange,Notes\n0,Be early\n2,Gravel', [{}, { note: 'Gravel' }, {}]],
   [
     'notes by exchange label',
@@ -36,6 +41,15 @@ test.each([
 ])('an update is rejected as %s for %j', (cause, text) =>
   expect(readTableText(text, {}, fixture.derive()).rejection).toMatchObject({ cause }),
 );
+
+test('takes a lone column of minutes for drives once the user confirms', () => {
+  const read = (answers) => readTableText('Leg,Minutes\n1,15\n2,25', answers, fixture.derive()).legs;
+  expect(read({})).toEqual([]);
+  expect(read({ columns: 'confirmed' })).toMatchObject([{ driveMin: 15 }, { driveMin: 25 }]);
+});
+
+test('never takes typed minutes for distances', () =>
+  expect(readTableText('Leg 1: 15 min\nLeg 2: 25 min', { distanceUnit: 'km' }).legs).toEqual([]));
 
 test('an update needs a course', () =>
   expect(readTableText('Leg,Drive\n1,35').rejection).toEqual({ cause: 'noCourse' }));

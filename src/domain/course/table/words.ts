@@ -71,12 +71,13 @@ const words = {
   lon: anyOf('lon lng long longitud* langengrad lengtegraad', /zemepisna d|dlugosc geo/),
   point: anyOf('gps coord* koordin* souradnice suradnice latlon* latlng'),
   drive: anyOf(
-    'drive driving travel fahrt* fahrzeit prejezd presun dojazd rijtijd trajet',
-    /\bvan (?:time|min|mil|km|dist)/,
+    'drive driving travel fahrt* fahrzeit fahrstrecke anfahrt autem voiture prejezd presun dojazd rijtijd trajet',
+    /\b(?:van|car|auto|vehicle)[ -](?:time|min|mil|km|dist)|\bby (?:van|car)\b/,
   ),
   note: anyOf(
     'note* comment* remark* description parking poznamk* uwagi notiz* bemerk* hinweis* opmerk* remarque* nota notas',
   ),
+  minutes: anyOf('min mins minut*'),
   closing: anyOf(
     'close closes closing cutoff deadline uzavir* schliess* schluss fermeture cierre chiusura',
     /\bcut[ -]off/,
@@ -121,8 +122,9 @@ export function getMeaning(heading: string, group = ''): Meaning | 'height' | nu
   const placed = (part: PlacePart): Meaning => `${side ?? findSide(group) ?? ''}${part}`;
 
   if (has('note')) return 'note';
-  if (has('drive')) return isLength ? null : 'drive';
-  if (has('closing')) return 'closesAt';
+  // A leg's drive and closing time are those of its end. One for its start would land an exchange late.
+  if (has('drive')) return isLength || /\bto (?:the |leg )?start\b/.test(said) ? null : 'drive';
+  if (has('closing')) return /\bstart\b/.test(said) ? null : 'closesAt';
   if (has('other') || (has('person') && (!isLength || has('total')))) return null;
   if (has('soFar') && !isLength && (has('gain') || has('loss') || has('height'))) return null;
   if (has('lat') !== has('lon')) return placed(has('lat') ? 'Lat' : 'Lon');
