@@ -4,10 +4,12 @@ import { DAY_MS, MINUTE_MS } from '@/lib/time';
 import { getPollIntervalMs } from './pollInterval';
 
 const UNTOUCHED = { isForeground: true, isActive: false };
+const BACKGROUND = { isForeground: false, isActive: false };
 const MID_LEG = RACE_START + 15 * MINUTE_MS;
 
 test.each([
   ['a day before the start', RACE_START - DAY_MS, UNTOUCHED, 30],
+  ['half an hour before the start, in the background', RACE_START - 30 * MINUTE_MS, BACKGROUND, 60],
   ['a minute before the start', RACE_START - MINUTE_MS, UNTOUCHED, 5],
   ['in the middle of a leg', MID_LEG, UNTOUCHED, 30],
   ['in the middle of a leg, while in use', MID_LEG, { isForeground: true, isActive: true }, 5],
@@ -16,6 +18,18 @@ test.each([
 ])('the poll interval %s', (_, now, activity, expectedSec) => {
   expect(getPollIntervalMs(createTestTeam({ people: 2 }).derive(), now, activity)).toBe(expectedSec * 1000);
 });
+
+test.each([
+  [1, 60],
+  [90, 1800],
+])(
+  '%i min after a finish, which may be withdrawn, a background phone polls every %i s',
+  (minutes, expectedSec) => {
+    const { signer, credentials, record, derive } = createTestTeam({ people: 2, legs: 2 });
+    signer.sign([record(2, MID_LEG)], credentials[0]);
+    expect(getPollIntervalMs(derive(), MID_LEG + minutes * MINUTE_MS, BACKGROUND)).toBe(expectedSec * 1000);
+  },
+);
 
 test('a race without a projection is polled at a constant 12 s', () => {
   const team = createTestTeam({ people: [{ effort: null }] }).derive();

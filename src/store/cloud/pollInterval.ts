@@ -2,11 +2,14 @@
 import type { Team } from '@/domain/entities';
 import { getRaceStartAt, getRaceStatus, latestRealHandoff } from '@/domain/race';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-import { clampMistimedRecords, type LegPlan, listLegPlans } from '@/raceDay';
+import { clampMistimedRecords, getRacePeriod, type LegPlan, listLegPlans } from '@/raceDay';
 
 export const MIN_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
-/** `untimed` is a live race whose next handoff has no projection. */
+/**
+ * `untimed` is a live race whose next handoff has no projection. `live` includes the hour before the start, which can
+ * still move, and the hour after the finish, which can be a mistaken tap.
+ */
 const POLL_INTERVALS_MS = {
   due: { foreground: MIN_POLL_INTERVAL_MS, background: 30 * SECOND_MS },
   untimed: { foreground: 12 * SECOND_MS, background: MINUTE_MS },
@@ -30,11 +33,12 @@ function isArrivalDue({ times: { likely, bestSec } }: LegPlan, isNextLeg: boolea
 
 function getPollPhase(recordedTeam: Team, now: number): keyof typeof POLL_INTERVALS_MS {
   const raceStatus = getRaceStatus(recordedTeam, now);
-  if (raceStatus === 'finished') return raceStatus;
+  const period = getRacePeriod(recordedTeam, now);
+  if (raceStatus === 'finished') return period === 'justFinished' ? 'live' : raceStatus;
   const team = clampMistimedRecords(recordedTeam, now);
   const latest = latestRealHandoff(team);
   if (!latest && Math.abs(now - getRaceStartAt(team)) <= START_MARGIN_MS) return 'due';
-  if (raceStatus === 'planning') return raceStatus;
+  if (raceStatus === 'planning') return period === 'running' ? 'live' : raceStatus;
   const unrecorded = listLegPlans(team).filter(({ leg }) => leg.number > (latest?.exchangeNumber ?? 0));
   if (unrecorded.some((plan, index) => isArrivalDue(plan, index === 0, now))) return 'due';
   return unrecorded[0]?.times.likely ? 'live' : 'untimed';
