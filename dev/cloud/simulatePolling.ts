@@ -33,7 +33,11 @@ export async function simulatePolling({
   const getPage = (after: number, limit: number) =>
     signer.changes
       .slice(after, after + limit)
-      .map(({ bytes }, index) => ({ position: after + index + 1, bytes: base64.encode(bytes) }));
+      .map(({ bytes }, index) => ({
+        position: after + index + 1,
+        bytes: base64.encode(bytes),
+        acceptanceToken: null,
+      }));
   const cloud: Partial<CloudService> = {
     getLogHead: () =>
       countRequest({ position: signer.changes.length, checksum: getChecksum(signer.changes) }),

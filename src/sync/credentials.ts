@@ -62,14 +62,21 @@ export function createKeyring({
     },
 
     /**
-     * Call before a change numbered `seq` is stored. The keychain is a separate store from the log, so a log that loses
-     * its last entries gets a gap, and no sequence number is used twice.
+     * Call as a change numbered `seq` is stored. The keychain is a separate store from the log, so a log that loses its
+     * last entries gets a gap, and no sequence number is used twice. The log alone is enough to save a tap, so this
+     * write is not awaited: a keychain that is slow or unavailable neither delays nor rejects one.
      */
-    reserveSeq: ({ teamId, device }: Credentials, seq: number): Promise<void> =>
-      vault.set(getSequenceKey(teamId), changeId({ device, seq })),
+    reserveSeq({ teamId, device }: Credentials, seq: number): void {
+      vault
+        .set(getSequenceKey(teamId), changeId({ device, seq }))
+        .catch((error) => diagnostics.logError('log.sequenceUnsaved', error));
+    },
 
     async loadReservedSeq({ teamId, device }: Credentials): Promise<number> {
-      const reserved = originOf((await vault.get(getSequenceKey(teamId))) ?? '');
+      const reservedId = await vault
+        .get(getSequenceKey(teamId))
+        .catch((error) => diagnostics.logError('log.sequenceUnreadable', error));
+      const reserved = originOf(reservedId ?? '');
       return reserved.device === device ? reserved.seq : 0;
     },
 

@@ -1,4 +1,5 @@
-// One change as it is stored: base64 of a checksum, a flags byte, and the change's bytes.
+// One change as it is stored: base64 of a checksum, a flags byte, and the change's bytes. An acceptance token follows
+// after a dot. It is outside the checksum, since the server verifies it.
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
@@ -9,6 +10,7 @@ export interface Entry {
   change: Change;
   /** The server holds it. */
   confirmed: boolean;
+  acceptanceToken?: string | null;
 }
 
 const CHECKSUM_BYTES = 4;
@@ -18,22 +20,23 @@ const CRC32_FLAG = 2;
 
 const readInt32 = (bytes: Uint8Array): number => new DataView(bytes.buffer, bytes.byteOffset).getInt32(0);
 
-export function encodeEntry({ change, confirmed }: Entry): string {
+export function encodeEntry({ change, confirmed, acceptanceToken }: Entry): string {
   const payload = concatBytes(Uint8Array.of(CRC32_FLAG | (confirmed ? CONFIRMED_FLAG : 0)), change.bytes);
   const checksum = new Uint8Array(CHECKSUM_BYTES);
   new DataView(checksum.buffer).setInt32(0, crc32(payload));
-  return base64.encode(concatBytes(checksum, payload));
+  return base64.encode(concatBytes(checksum, payload)) + (acceptanceToken ? `.${acceptanceToken}` : '');
 }
 
 /** Null if `text` is damaged. */
 export function decodeEntry(text: string): Entry | null {
   try {
-    const bytes = base64.decode(text);
+    const [encodedBytes = '', acceptanceToken] = text.split('.');
+    const bytes = base64.decode(encodedBytes);
     const payload = bytes.subarray(CHECKSUM_BYTES);
     const flags = payload[0] ?? 0;
     const checksum = flags & CRC32_FLAG ? crc32(payload) : readInt32(sha256(payload));
     const change = checksum === readInt32(bytes) ? readChange(payload.subarray(1)) : null;
-    return change && { change, confirmed: (flags & CONFIRMED_FLAG) !== 0 };
+    return change && { change, confirmed: (flags & CONFIRMED_FLAG) !== 0, acceptanceToken };
   } catch {
     return null;
   }

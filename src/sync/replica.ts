@@ -53,14 +53,17 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   const keyring = createKeyring(host);
   const verifier = createVerifier(credentials, host.verify ?? isSignedBy, host.yieldToEventLoop);
   const log = new ChangeLog();
+  const acceptanceTokens = new WeakMap<Change, Entry['acceptanceToken']>();
   const updates = createSignal<Update>();
   const writeQueue = createQueue();
   const verifyQueue = createQueue();
   let isClosed = false;
 
   function addToLog(entries: Entry[]): void {
-    for (const { change, confirmed } of entries.sort((a, b) => compareChanges(a.change, b.change))) {
+    entries.sort((a, b) => compareChanges(a.change, b.change));
+    for (const { change, confirmed, acceptanceToken } of entries) {
       log.put(change, confirmed);
+      acceptanceTokens.set(change, acceptanceToken);
       verifier.addDeviceKeys(change);
     }
   }
@@ -105,6 +108,12 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     return dropped;
   }
 
+  const createEntry = (change: Change, confirmed: boolean): Entry => ({
+    change,
+    confirmed,
+    acceptanceToken: acceptanceTokens.get(change),
+  });
+
   async function storeEntries(entries: Entry[], isAtomic = false): Promise<void> {
     if (isClosed) throw new SaveError('closed');
     await (isAtomic ? logStorage.saveAtomically(entries) : logStorage.save(entries)).catch(throwStorageError);
@@ -115,10 +124,9 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
   async function apply(changes: readonly Change[], source: Source, isAtomic = false): Promise<void> {
     const newChanges = changes.filter((change) => isNewChange(change, source));
     const confirmedChanges = source === 'server' ? changes.filter(({ id }) => log.unconfirmed.has(id)) : [];
-    const entries = [...new Set([...newChanges, ...confirmedChanges])].map((change) => ({
-      change,
-      confirmed: source === 'server' || change.device === SERVER_DEVICE,
-    }));
+    const entries = [...new Set([...newChanges, ...confirmedChanges])].map((change) =>
+      createEntry(change, source === 'server' || change.device === SERVER_DEVICE),
+    );
     if (entries.length === 0) return;
     const tombstones = newChanges.flatMap((change) => getServerPatches(change, 'voids'));
     const dropped = listDropped(newChanges, tombstones);
@@ -155,7 +163,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
       throw new SaveError('invalid', cause);
     }
     reservedSeq = seq + changes.length - 1;
-    await keyring.reserveSeq(credentials, reservedSeq).catch(throwStorageError);
+    keyring.reserveSeq(credentials, reservedSeq);
     await apply(changes, 'local', true);
     return changes;
   }
@@ -197,6 +205,12 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
 
     listUnsent: (): Change[] => listUnsentChanges(log, team.changes, device),
 
+    /** The server's proof that it accepted the change `id`, if this phone was given one. */
+    getAcceptanceToken(id: string): Entry['acceptanceToken'] {
+      const change = log.get(id);
+      return change && acceptanceTokens.get(change);
+    },
+
     /** Signs one user action and stores all its changes or none. Empty if it sets nothing. Rejects with a SaveError. */
     commit: (draft: readonly Patch[]): Promise<Change[]> =>
       writeQueue(async () => {
@@ -214,9 +228,16 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     receiveFromPeer: (batch: readonly Uint8Array[], { isAtomic = false } = {}): Promise<Receipt[]> =>
       verifyQueue(() => verifyAndApply(batch.map(readChange), isAtomic)),
 
-    /** For changes that the server holds: pulled ones, and pushed ones that it applied. */
-    async receiveFromServer(batch: readonly Uint8Array[]): Promise<Change[]> {
-      const changes = batch.map(readChange).filter((change) => change !== null);
+    /** For changes that the server holds: pulled ones, and pushed ones that it applied. `tokens` match by index. */
+    async receiveFromServer(
+      batch: readonly Uint8Array[],
+      tokens: readonly (string | null)[] = [],
+    ): Promise<Change[]> {
+      const changes = batch.flatMap((bytes, index) => {
+        const change = readChange(bytes);
+        if (change) acceptanceTokens.set(change, tokens[index]);
+        return change ?? [];
+      });
       await writeQueue(() => apply(changes, 'server'));
       await verifyQueue(() => verifyAndApply([]));
       return changes;
@@ -226,7 +247,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     markUnconfirmed: (ids: readonly string[]): Promise<void> =>
       writeQueue(async () => {
         const changes = ids.flatMap((id) => log.get(id) ?? []);
-        await storeEntries(changes.map((change) => ({ change, confirmed: false })));
+        await storeEntries(changes.map((change) => createEntry(change, false)));
         updates.emit({ source: 'server', added: [], dropped: [] });
       }),
 

@@ -31,12 +31,23 @@ describe('a phone whose log has lost its last change', () => {
   });
 });
 
-test('a change is not stored if its sequence number cannot be reserved', async () => {
+test.each([
+  ['fails', () => Promise.reject(new Error('The keychain is unavailable'))],
+  ['never settles', () => new Promise(() => {})],
+])('a tap is stored although the keychain write %s', async (_, writeToKeychain) => {
   const fixture = createTestTeam({ people: 2, legs: 6 });
   const phone = await fixture.phone(0);
-  phone.host.vault.set = () => Promise.reject(new Error('The keychain is unavailable'));
-  expect(await phone.save([fixture.record(1, RACE_START)])).toBe(false);
-  expect((await bootPhone(phone.host)).team.records).toEqual([]);
+  phone.host.vault.set = writeToKeychain;
+  await phone.save([fixture.record(1, RACE_START)]);
+  expect(listHandoffs(await bootPhone(phone.host))).toEqual([[1, 0]]);
+});
+
+test('a team opens although its reserved sequence number cannot be read', async () => {
+  const { host } = await createTestTeam({ people: 2, legs: 6 }).phone(0);
+  const { get } = host.vault;
+  host.vault.get = (key) =>
+    key.includes('sequence') ? Promise.reject(new Error('Cannot decrypt')) : get(key);
+  expect((await bootPhone(host)).team.legs).toHaveLength(6);
 });
 
 describe('a copy of a phone, keychain included', () => {

@@ -191,12 +191,18 @@ begin
     update private.ledgers set change_count = change_count - 1, needs_replay = true where team_id = team;
     -- Only the deletion of an account erases a name.
     update public.memberships set erased = true, has_left = has_account
-    where team_id = team and id = target.subject and reason = 'erased' and target.is_erased_on_leaving is not true;
+    where team_id = team and id = target.subject and reason = 'erased' and target.is_erased_on_leaving is not true
+      and target.stamp = target_stamp;
   end if;
   insert into public.changes (team_id, device, seq, stamp, made_at, void_reason)
   values (team, target_device, target_seq, target_stamp, target_stamp, reason)
   on conflict (team_id, device, seq) do update set bytes = null, draft = null, void_reason = reason;
 end $$;
+
+create function private.has_signed_in_since(account_id uuid, instant bigint) returns boolean
+language sql stable security definer set search_path = '' as $$
+  select exists (select from auth.users where id = account_id and private.to_ms(last_sign_in_at) > instant)
+$$;
 
 -- Takes back a change that the server signed. It was judged when it was written, so it is never rejected.
 create function private.restore_server_change(change public.changes, patches jsonb) returns text
@@ -217,6 +223,10 @@ begin
       change.revokes := (select member_id from public.devices where team_id = team and number::text = patch->>'id');
     end if;
   end loop;
+  -- An erased member's `user_id` is an account that the restore has brought back. The push function deletes it again,
+  -- unless its owner has chosen to use it since.
+  update public.memberships set user_id = null
+  where team_id = team and erased and private.has_signed_in_since(user_id, change.made_at);
   perform private.append(change);
   -- The counter is about to reach this number, so the restore went undetected, as from a virtual machine's snapshot.
   if change.seq - (private.lock_team(team)).last_server_seq between 1 and 1e5 then
@@ -229,6 +239,58 @@ exception
   when others then
     raise warning 'Change 0.% of team % is deferred: %', change.seq, team, sqlerrm;
     return 'notYet';
+end $$;
+
+-- The order of delivery decides a verdict, and a restore loses that order. So phones get a token with each accepted
+-- change, which proves when it was accepted.
+alter table public.changes
+  -- By the server's clock, the first time.
+  add accepted_at bigint,
+  add acceptance_token text,
+  -- The lowest role that allows the change. Null for one that no loss of a role rejects.
+  add required_role public.member_role;
+
+-- "accepted_at:MAC". The hash is truncated, so it cannot be extended.
+create function private.create_acceptance_token(change public.changes) returns text
+language sql stable set search_path = '' as $$
+  select change.accepted_at || ':' || left(encode(sha256(convert_to(
+    concat_ws(' ', 'acceptance', signing_key, change.accepted_at, change.bytes), 'utf8'
+  )), 'base64'), 16)
+  from private.ledgers where team_id = change.team_id
+$$;
+
+-- When the server accepted or wrote `change` before a restore. Null unless `token` or the server's signature proves it.
+create function private.get_earlier_acceptance(change public.changes, token text) returns bigint
+language plpgsql stable set search_path = '' as $$
+begin
+  change.accepted_at := substring(token from '^[0-9]{1,15}');
+  return case
+    when change.device = 0 then change.made_at
+    when token = private.create_acceptance_token(change) then change.accepted_at
+  end;
+end $$;
+
+-- A restored database judges by the backup's roles until a phone delivers the newer ones. This then rejects each edit
+-- that was accepted after its author had been removed, or demoted below its required role.
+create function private.reject_stale_role_edits(team uuid) returns void
+language plpgsql set search_path = '' as $$
+declare
+  tombstones jsonb[] := array(
+    select private.void_patch(jsonb_populate_record(
+      edit, jsonb_build_object('void_reason', case when author.deleted then 'removed' else 'role' end)
+    ))
+    from public.memberships as author
+    join public.changes as role_change on role_change.team_id = team
+      and jsonb_build_array(role_change.stamp, role_change.device, role_change.seq)
+        = author.stamps->(case when author.deleted then 'deleted' else 'role' end)
+    join public.devices on devices.team_id = team and member_id = author.id
+    join public.changes as edit on edit.team_id = team and edit.device = number
+    where author.team_id = team and edit.bytes is not null and edit.accepted_at > role_change.accepted_at
+      and edit.required_role is not null and (author.deleted or author.role < edit.required_role)
+  );
+begin
+  perform private.restore_tombstone(team, tombstone) from unnest(tombstones) as tombstone;
+  perform private.issue(team, tombstones);
 end $$;
 
 create function public.read_log(team uuid) returns jsonb

@@ -73,12 +73,14 @@ language sql stable set search_path = '' as $$
   select exists (select from public.memberships where team_id = team and role = 'captain' and has_account and not deleted)
 $$;
 
+-- A team that is being recreated may have no captain yet. The next two functions leave it to wait for that member.
 create or replace function private.promote_successor(team uuid) returns void
 language sql set search_path = '' as $$
   select private.issue(team, array(
     select private.patch('members', id, '{"role": "captain"}')
     from public.memberships
     where team_id = team and has_account and not deleted and not private.has_captain(team)
+      and exists (select from public.memberships where team_id = team and role = 'captain' and deleted)
     order by role desc, stamps->'created'
     limit 1
   ))
@@ -89,7 +91,7 @@ language plpgsql set search_path = '' as $$
 declare
   team uuid := member.team_id;
 begin
-  if not exists (
+  if member.role = 'captain' and not exists (
     select from public.memberships where team_id = team and id <> member.id and has_account and not deleted
   ) then
     perform private.delete_team(team, member.user_id);

@@ -13,7 +13,9 @@ begin
     'private.delete_team', 'private.restore_tombstone', 'private.restore_server_change', 'private.revert_tombstoned',
     'private.erase_personal_data', 'private.process_departures', 'private.is_listed', 'private.is_patch_allowed',
     'private.parse_change', 'public.derive_team_keys', 'public.insert_team', 'public.link_membership',
-    'public.read_log', 'public.replay_log', 'public.get_team_access'
+    'public.read_log', 'public.replay_log', 'public.get_team_access', 'private.has_signed_in_since',
+    'private.create_acceptance_token', 'private.get_earlier_acceptance', 'private.reject_stale_role_edits',
+    'private.get_required_role'
   ] loop
     execute format('revoke all on function %s from public, anon, authenticated', function_name);
     execute format('grant execute on function %s to service_role', function_name);

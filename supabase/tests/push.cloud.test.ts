@@ -54,7 +54,7 @@ describeWithSupabase('push', () => {
 
     const changes = ['not base64!', base64.encode(real.bytes)];
     const { verdicts } = await runner.account.call('push', { teamId, changes });
-    expect(verdicts).toEqual([{ verdict: 'discarded' }, { verdict: 'applied' }]);
+    expect(verdicts).toMatchObject([{ verdict: 'discarded' }, { verdict: 'applied' }]);
   });
 
   test('a refusal is whole, is voided by the server, and costs its batch nothing', async () => {
@@ -195,7 +195,10 @@ describeWithSupabase('push', () => {
       await holder`select from legs where team_id = ${teamId} and id = ${legIds[0]} for update`;
       await supabase.sql.begin(async (sql) => {
         await sql`set local lock_timeout = '50ms'`;
-        expect(await pushInSql(sql, captain, edits)).toEqual([{ verdict: 'notYet' }, { verdict: 'applied' }]);
+        expect(await pushInSql(sql, captain, edits)).toMatchObject([
+          { verdict: 'notYet' },
+          { verdict: 'applied' },
+        ]);
       });
     });
     expect(await captain.push(...edits)).toEqual(['applied', 'applied']);

@@ -206,7 +206,7 @@ describeWithSupabase('roles straight to the database', () => {
     await expect(call('forecast', { teamId, legs: [] })).rejects.toThrow(code);
     const pushed = call('push', { teamId, changes: [] });
     if (who === 'removed') expect(await pushed).toEqual({ verdicts: [], isMember: false });
-    else await expect(pushed).rejects.toThrow(code);
+    else await expect(pushed).rejects.toThrow(who === 'outsider' ? 'teamMissing' : code);
   });
 
   test.each(['join', 'push', 'forecast', 'delete-account'])(

@@ -1,4 +1,6 @@
 // The database is restored from a backup while phones hold later changes.
+import { base64 } from '@scure/base';
+import { signChange } from '@shared/change';
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 import { succeed } from '@dev/cloud/cloudPhone';
 import { assertConverged, createCloudTeam } from '@dev/cloud/cloudTeam';
@@ -208,5 +210,163 @@ describeWithSupabase('after a restore', () => {
     await expect(pushAsStranger()).rejects.toThrow('notMember');
     await supabase.sql`delete from teams where id = ${teamId}`;
     await expect(pushAsStranger()).rejects.toThrow('teamMissing');
+  });
+
+  test('a push without a proof is not answered with the code on which release 1.0.0 erases its team', async () => {
+    const { captain, teamId } = await createBackedUpTeam({ people: 1 });
+    await supabase.sql`delete from teams where id = ${teamId}`;
+    await expect(captain.host.cloud.push({ teamId, changes: [] })).rejects.toThrow('teamMissing');
+  });
+
+  test('a team that the server cannot take back counts as unsent', async () => {
+    const { captain, restore, joinTeam } = await createBackedUpTeam({ people: 1 });
+    const joiner = await joinTeam('Ana');
+    await restore();
+    await succeed(captain.actions.deleteAccount());
+    await signInWithNewAccount(joiner);
+    expect(await joiner.actions.countUnsent()).toBe(joiner.team.changes.length);
+  });
+
+  test('a member who is then removed first delivers the confirmed tap that only their phone has', async () => {
+    const { captain, phones, restore, saveAndSync, buildTap, buildMemberEdit } = await createBackedUpTeam();
+    await saveAndSync(phones[1], buildTap(1));
+    await restore();
+    await saveAndSync(captain, buildMemberEdit(1, { deleted: true }));
+    await phones[1].sync();
+    expect(phones[1].stores.team.getState().replica).toBeNull();
+    expect(listRecordedExchanges(await assertConverged(supabase, [captain]))).toEqual([1]);
+  });
+
+  test('a runner who deletes their account while the team is half recreated does not delete the team', async () => {
+    const { captain, phones, teamId } = await createBackedUpTeam();
+    const [, runner] = phones;
+    await supabase.sql`delete from teams where id = ${teamId}`;
+    runner.network.failOnce('/push', 'lostReply');
+    await runner.stores.online.syncNow();
+    await runner.host.cloud.deleteAccount();
+    expect((await assertConverged(supabase, [captain, phones[2]])).members).toHaveLength(2);
+  });
+
+  test.each([1, 2, 3, 4, 5, 6, 7])(
+    'a phone that is killed after request %i of recreating its team finishes on restart',
+    async (requestNumber) => {
+      const { captain, phones, teamId, saveAndSync, buildTap } = await createBackedUpTeam({ people: 2 });
+      const [, runner] = phones;
+      await saveAndSync(runner, buildTap(1));
+      const expected = runner.team;
+      await supabase.sql`delete from teams where id = ${teamId}`;
+      let requestCount = 0;
+      runner.network.incident = () => (++requestCount >= requestNumber ? 'lostReply' : null);
+      await runner.stores.online.syncNow();
+      expect(await assertConverged(supabase, [await runner.restart(), captain])).toEqual(expected);
+    },
+  );
+});
+
+describeWithSupabase(
+  'after a restore, a correction that was accepted before an older demotion arrived',
+  () => {
+    async function createFixture() {
+      const fixture = await createBackedUpTeam({ people: 2 });
+      const { captain, phones, restore, saveAndSync, buildMemberEdit, record, clock } = fixture;
+      await saveAndSync(captain, buildMemberEdit(1, { role: 'vanLead' }));
+      await phones[1].sync();
+      captain.network.setSignal(false);
+      await captain.save(buildMemberEdit(1, { role: 'runner' }));
+      const correction = await saveAndSync(phones[1], [record(1, clock.now(), 'correction')]);
+      captain.network.setSignal(true);
+      await assertConverged(supabase, phones);
+      await restore();
+      return { ...fixture, correction };
+    }
+
+    test('stands', async () => {
+      const { captain, phones } = await createFixture();
+      const team = await assertConverged(supabase, [await captain.restart(), phones[1]]);
+      expect(team.handoffs[1]?.kind).toBe('correction');
+    });
+
+    test('does not let its acceptance token pass for another change', async () => {
+      const { phones, teamId, correction, record, clock } = await createFixture();
+      const [, demoted] = phones;
+      await assertConverged(supabase, phones);
+      const patches = [record(2, clock.now(), 'correction')];
+      const { secretKey } = demoted.replica.credentials;
+      const { id, bytes } = signChange(
+        { ...correction, seq: correction.seq + 1, patches },
+        teamId,
+        secretKey,
+      );
+      const { verdicts } = await demoted.host.cloud.push({
+        teamId,
+        changes: [base64.encode(bytes)],
+        acceptanceTokens: { [id]: demoted.replica.getAcceptanceToken(correction.id) },
+      });
+      expect(verdicts).toEqual([{ verdict: 'refused', reason: 'role' }]);
+    });
+  },
+);
+
+describeWithSupabase('after a restore, a former captain whose phone syncs first', () => {
+  async function createFixture(set) {
+    const fixture = await createBackedUpTeam();
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit } = fixture;
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'captain' }));
+    await assertConverged(supabase, phones);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await saveAndSync(captain, buildMemberEdit(1, set));
+    await restore();
+    return { ...fixture, formerCaptain: phones[1] };
+  }
+
+  test.each([
+    ['removed', { deleted: true }, ['captain', 'runner']],
+    ['demoted', { role: 'runner' }, ['captain', 'runner', 'runner']],
+  ])('cannot remove the captain who %s them', async (_, set, expectedRoles) => {
+    const { captain, formerCaptain, phones, memberIds, saveAndSync, buildMemberEdit } =
+      await createFixture(set);
+    await saveAndSync(formerCaptain, buildMemberEdit(0, { deleted: true }));
+    const { members } = await assertConverged(supabase, [captain, phones[2]]);
+    expect([members[0].id, members.map(({ role }) => role)]).toEqual([memberIds[0], expectedRoles]);
+  });
+
+  test('keeps only the changes that a runner may make', async () => {
+    const { formerCaptain, phones, memberIds, saveAndSync, buildLegEdit, buildTap } = await createFixture({
+      role: 'runner',
+    });
+    await saveAndSync(formerCaptain, buildLegEdit(1, { distanceKm: 1 }));
+    await saveAndSync(formerCaptain, [{ table: 'names', id: memberIds[1], set: { name: 'Ana' } }]);
+    await saveAndSync(formerCaptain, buildTap(1));
+    const team = await assertConverged(supabase, phones);
+    expect([team.legs[0].distanceKm, team.members[1].name, team.records.length]).toEqual([8, 'Ana', 1]);
+  });
+});
+
+describeWithSupabase('after a restore, an account that was deleted since the backup', () => {
+  async function createFixture() {
+    const fixture = await createBackedUpTeam({ people: 2 });
+    const { userId, email } = fixture.phones[1].account().identity;
+    const { sql } = supabase;
+    const [user] = await sql`
+      select id, aud, role, email, email_confirmed_at, created_at, last_sign_in_at from auth.users where id = ${userId}`;
+    await succeed(fixture.phones[1].actions.deleteAccount());
+    await fixture.captain.sync();
+    await sql`insert into auth.users ${sql(user)}`;
+    await fixture.restore();
+    return { ...fixture, email };
+  }
+
+  test('is deleted again once a teammate syncs', async () => {
+    const { captain, email } = await createFixture();
+    await assertConverged(supabase, [captain]);
+    expect(await searchDatabase(supabase.sql, email)).toEqual([]);
+  });
+
+  test('is kept, without the team, if its owner has signed in again', async () => {
+    const { captain, email, newPhone } = await createFixture();
+    const { cloud } = (await newPhone(undefined, email)).host;
+    await assertConverged(supabase, [captain]);
+    await cloud.checkSignIn();
+    expect(await cloud.listTeams()).toEqual([]);
   });
 });

@@ -49,7 +49,10 @@ export function createPuller(
     pageSize = Math.ceil(limit / 2);
     const page = await server.pull(credentials.teamId, position, limit);
     pageSize = page.length < limit ? limit : Math.min(limit * 2, MAX_PAGE_SIZE);
-    const changes = await replica.receiveFromServer(page.map(({ bytes }) => base64.decode(bytes)));
+    const changes = await replica.receiveFromServer(
+      page.map(({ bytes }) => base64.decode(bytes)),
+      page.map(({ acceptanceToken }) => acceptanceToken),
+    );
     for (const { id } of changes) unseenIds?.delete(id);
     await savePosition(page.at(-1)?.position ?? head.position);
   }

@@ -35,19 +35,25 @@ export function createPusher(replica: Replica, server: Pick<Server, 'push'>, clo
 
   /** Resolves with the changes whose verdict is `notYet`. */
   async function sendBatch(batch: readonly Change[]): Promise<Change[]> {
+    const acceptanceTokens: Record<string, string> = {};
+    for (const { id } of batch) {
+      const token = replica.getAcceptanceToken(id);
+      if (token) acceptanceTokens[id] = token;
+    }
     const { verdicts } = await server.push({
       teamId,
       changes: batch.map(({ bytes }) => base64.encode(bytes)),
+      acceptanceTokens,
     });
-    const confirmed: Uint8Array[] = [];
+    const tokensByConfirmed = new Map<Uint8Array, string | null>();
     for (const [index, { id, bytes }] of batch.entries()) {
       const result = verdicts[index];
       const delayMs = Math.min(2 * (backoffsById.get(id)?.delayMs ?? SECOND_MS), MINUTE_MS);
-      if (result?.verdict === 'applied') confirmed.push(bytes);
-      else if (result?.verdict === 'displaced') confirmed.push(base64.decode(result.held));
+      if (result?.verdict === 'applied') tokensByConfirmed.set(bytes, result.acceptanceToken);
+      else if (result?.verdict === 'displaced') tokensByConfirmed.set(base64.decode(result.held), null);
       else backoffsById.set(id, { attemptedAt: clock.now(), delayMs });
     }
-    await replica.receiveFromServer(confirmed);
+    await replica.receiveFromServer([...tokensByConfirmed.keys()], [...tokensByConfirmed.values()]);
     return batch.filter((_, index) => verdicts[index]?.verdict === 'notYet');
   }
 

@@ -34,7 +34,7 @@ export function createReconciler(
       server
         .push(request)
         .then(rejectIfStopped, (error: unknown) =>
-          hasErrorCode(error, 'notMember') ? pushWithProof(request) : Promise.reject(error),
+          hasErrorCode(error, 'teamMissing') ? pushWithProof(request) : Promise.reject(error),
         ),
     getLogHead: (...args) => server.getLogHead(...args).then(rejectIfStopped),
     pull: (...args) => server.pull(...args).then(rejectIfStopped),
@@ -42,11 +42,33 @@ export function createReconciler(
   const { pushTaps, pushAll } = createPusher(replica, teamServer, host.clock);
   const pull = createPuller(replica, teamServer, host);
 
+  let isLogRequeued = false;
+
+  /**
+   * A phone that cannot read the server's log cannot tell what a restore has removed from it, and may hold the only
+   * copy. So all its changes become unsent, which also has them delivered before the team is erased.
+   */
+  async function requeueLog(): Promise<void> {
+    if (isLogRequeued) return;
+    const { changes, unconfirmed } = replica.log;
+    await replica.markUnconfirmed(changes.map(({ id }) => id).filter((id) => !unconfirmed.has(id)));
+    isLogRequeued = true;
+  }
+
   /** Resolves with whether the account is a member. A team that is not shown was either left, or lost in a restore. */
   async function pullOrRecover(): Promise<boolean> {
-    if (await pull()) return true;
-    const { isMember, revocation } = await pushWithProof({ teamId, changes: [] });
+    if (await pull()) {
+      isLogRequeued = false;
+      return true;
+    }
+    const { isMember, revocation } = await pushWithProof({ teamId, changes: [] }).catch(
+      async (error: unknown) => {
+        if (hasErrorCode(error, 'teamMissing', 'notMember')) await requeueLog();
+        throw error;
+      },
+    );
     host.diagnostics.logEvent('cloud.membershipChecked', { isMember, isRevoked: !!revocation });
+    if (!isMember) await requeueLog();
     if (revocation) await replica.receiveFromServer([base64.decode(revocation)]);
     return isMember && pull();
   }

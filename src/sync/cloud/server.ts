@@ -7,6 +7,7 @@ import type {
   JoinActions,
   JoinReply,
   LogHead,
+  LogRow,
   PushReply,
   PushRequest,
   TeamSummary,
@@ -71,6 +72,6 @@ export interface Server {
   /** Null unless the database has the caller as a member. */
   getLogHead(teamId: string): Promise<LogHead | null>;
   /** Up to `limit` changes of the log, after a position. */
-  pull(teamId: string, after: number, limit: number): Promise<{ position: number; bytes: string }[]>;
+  pull(teamId: string, after: number, limit: number): Promise<LogRow[]>;
   forecast(request: ForecastRequest): Promise<ForecastReply>;
 }

@@ -26,6 +26,7 @@ export interface Delivered extends Omit<Change, 'bytes' | 'patches'> {
   patches: object[];
   subject: string | null;
   isTapOrUndo: boolean;
+  acceptanceToken?: string;
 }
 
 /** Public keys in base64. */
@@ -36,6 +37,8 @@ export type TeamKeys = Record<'teamId' | 'signingKey' | 'serverKey' | 'teamSecre
 export interface Pushed extends PushReply {
   hasDrafts: boolean;
   needsReplay: boolean;
+  /** Accounts that were deleted, and that a restore has brought back. */
+  deletedAccountIds: string[];
   pushNumber: number;
   contested: (Candidate & { duplicate: boolean })[][];
 }

@@ -20,7 +20,10 @@ export const errorStatuses = {
   notMember: 403,
   /** The caller deleted it, by leaving as its last member with an account. */
   teamDeleted: 410,
-  /** Someone else deleted the team, or a restore has lost both it and its signing key. */
+  /**
+   * Someone else deleted the team, or a restore has lost both it and its signing key. A push without a `proof` also gets
+   * this in place of `notMember`, on which release 1.0.0 erases its copy of the team.
+   */
   teamMissing: 404,
   notCaptain: 403,
   /** A captain removed the caller, and has not replaced the code since. */
@@ -104,7 +107,7 @@ export type JoinReply<A extends JoinAction = JoinAction> = JoinActions[A]['reply
 
 export type Verdict =
   /** The server holds these very bytes. */
-  | { verdict: 'applied' }
+  | { verdict: 'applied'; acceptanceToken: LogRow['acceptanceToken'] }
   /** Its tombstone is in the log, and the next pull brings it. */
   | { verdict: 'refused'; reason: TombstoneReason }
   /** A row that it edits has not arrived, its format is newer, or a transient error occurred. Send it again later. */
@@ -129,6 +132,8 @@ export interface MembershipProof {
 export interface PushRequest {
   teamId: string;
   changes: string[];
+  /** By change id, for those that the server has accepted before. */
+  acceptanceTokens?: Record<string, string>;
   proof?: MembershipProof;
 }
 
@@ -197,11 +202,18 @@ export const selectLogHead = (client: SupabaseClient, teamId: string) =>
     .select<string, LogHead>('position:log_position,checksum:log_checksum')
     .eq('id', teamId);
 
+export interface LogRow {
+  position: number;
+  bytes: string;
+  /** Proves to a restored server that it had accepted the change. Null for its own, and those from before 2.0.0. */
+  acceptanceToken: string | null;
+}
+
 /** One page of the log. `after` is the last position held, or 0. Positions have gaps where a change was erased. */
 export const selectChanges = (client: SupabaseClient, teamId: string, after: number) =>
   client
     .from('changes')
-    .select<'position,bytes', { position: number; bytes: string }>('position,bytes')
+    .select<string, LogRow>('position,bytes,acceptanceToken:acceptance_token')
     .eq('team_id', teamId)
     .gt('position', after)
     .order('position')

@@ -1,8 +1,9 @@
 // Has SQL judge authenticated changes, then does what SQL cannot: decoding the log, ranking handoffs and signing.
 import { base64 } from '@scure/base';
 import { call, type Pushed } from '../_server/database.ts';
+import { deleteUser } from '../_server/deleteUser.ts';
 import { signDrafts } from '../_server/signDrafts.ts';
-import type { PushReply, Verdict } from '../_shared/api.ts';
+import type { PushReply, PushRequest, Verdict } from '../_shared/api.ts';
 import { type Change, readChange } from '../_shared/change.ts';
 import { toDelivered } from './authenticate.ts';
 import { markDuplicates } from './duplicates.ts';
@@ -19,10 +20,15 @@ export async function deliverChanges(
   caller: string,
   team: string,
   changes: readonly (Change | null)[],
+  acceptanceTokens: PushRequest['acceptanceTokens'] = {},
 ): Promise<PushReply> {
   const authenticated = changes.filter((change) => change !== null);
+  const attachToken = (change: Change) => ({
+    ...toDelivered(change),
+    acceptanceToken: acceptanceTokens[change.id],
+  });
   const pushChanges = (batch: Change[]) =>
-    call('push_changes', { caller, team, batch: { changes: batch.map(toDelivered) } });
+    call('push_changes', { caller, team, batch: { changes: batch.map(attachToken) } });
 
   let result = await pushChanges(authenticated);
   const verdicts = changes.map(
@@ -34,5 +40,6 @@ export async function deliverChanges(
     result = await pushChanges([]);
   }
   await Promise.all([markDuplicates(team, result), result.hasDrafts && signDrafts(team)]);
+  for (const userId of result.deletedAccountIds) await deleteUser(userId);
   return { verdicts, isMember: result.isMember };
 }

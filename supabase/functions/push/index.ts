@@ -1,7 +1,7 @@
 // Takes changes from any of a team's phones, whoever wrote them, and gives a verdict on each.
 import { z } from 'zod';
 import { ApiError } from '../_server/apiError.ts';
-import { call } from '../_server/database.ts';
+import { call, type KeysByDevice } from '../_server/database.ts';
 import { serve } from '../_server/serve.ts';
 import { MAX_CHANGES_PER_PUSH } from '../_shared/api.ts';
 import { limits } from '../_shared/limits.ts';
@@ -20,16 +20,27 @@ const proofSchema = z.object({
 const schema = z.object({
   teamId: z.guid(),
   changes: z.array(z.string()).max(MAX_CHANGES_PER_PUSH),
+  /** A token that was damaged in storage must not fail its batch. */
+  acceptanceTokens: z
+    .record(
+      z.string(),
+      z
+        .string()
+        .regex(/^[\w:+/]{1,40}$/)
+        .catch(''),
+    )
+    .optional(),
   proof: proofSchema.optional(),
 });
 
-serve('push', schema, async ({ teamId, changes, proof }, caller) => {
+serve('push', schema, async ({ teamId, changes, acceptanceTokens, proof }, caller) => {
   const access = await call('get_team_access', { caller: caller.id, team: teamId });
+  const deliverWithKeys = (keys: KeysByDevice) =>
+    deliverChanges(caller.id, teamId, authenticateChanges(changes, teamId, keys), acceptanceTokens);
   if (proof) {
     const { keys, revocation } = await recoverMembership(caller, teamId, access.keys, proof);
-    const reply = await deliverChanges(caller.id, teamId, authenticateChanges(changes, teamId, keys));
-    return { ...reply, revocation };
+    return { ...(await deliverWithKeys(keys)), revocation };
   }
-  if (!access.keys || !access.wasEverMember) throw new ApiError('notMember');
-  return deliverChanges(caller.id, teamId, authenticateChanges(changes, teamId, access.keys));
+  if (!access.keys || !access.wasEverMember) throw new ApiError('teamMissing');
+  return deliverWithKeys(access.keys);
 });
