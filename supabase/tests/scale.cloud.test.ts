@@ -156,7 +156,7 @@ describeWithSupabase('limits', () => {
     const { account } = (await teamWith()).captain;
     await supabase.sql`
       with more as (insert into teams select from generate_series(1, 98) returning id)
-      insert into memberships (team_id, id, user_id) select id, '0.1.0', ${account.id} from more`;
+      insert into memberships (team_id, id, user_id, role) select id, '0.1.0', ${account.id}, 'captain' from more`;
     await createTeam(account);
     await expect(createTeam(account)).rejects.toThrow('tooManyTeams');
     await account.call('delete-account', {});
