@@ -55,7 +55,12 @@ export function UiProvider({ settings, children }: { settings?: Stores['settings
         <PaperProvider theme={theme.paper} settings={paperSettings}>
           <ThemeScope name={theme.name}>
             <SystemBars />
-            <View aria-hidden={isModalOpen} style={[styles.page, { backgroundColor: theme.colors.page }]}>
+            {/* If this view could be flattened, each change of `aria-hidden` would detach and reattach every screen. */}
+            <View
+              collapsable={false}
+              aria-hidden={isModalOpen}
+              style={[styles.page, { backgroundColor: theme.colors.page }]}
+            >
               <CrashBoundary>
                 <ConfirmProvider>{areFontsSettled && children}</ConfirmProvider>
               </CrashBoundary>

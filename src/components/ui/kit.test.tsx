@@ -81,6 +81,11 @@ describe('overlays', () => {
     expect(screen.getByText('Page')).toBeOnTheScreen();
   });
 
+  test('the view that a dialog hides is never flattened, so its screens keep their native parent', async () => {
+    await renderInKit(<Text>Page</Text>);
+    expect(screen.UNSAFE_getByProps({ 'aria-hidden': false }).props.collapsable).toBe(false);
+  });
+
   test('the back button closes a dialog, and goes no further', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
