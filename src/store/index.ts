@@ -19,7 +19,6 @@ export async function createStores(services: Services) {
     practice: createPractice(services, core),
     ...(await createCloudStores(services, core)),
     ...createBluetoothStores(services, core),
-    ...createAlarmStores(services, core),
   };
   startRaceService(services, core);
   await core.team
@@ -29,5 +28,6 @@ export async function createStores(services: Services) {
       services.diagnostics.logError('app.openTeamFailed', error);
       core.notices.getState().show({ text: i18n.t('storage.unreadable'), isProblem: true });
     });
-  return stores;
+  // Created last, because it cancels every alarm while no team is open.
+  return { ...stores, ...createAlarmStores(services, core) };
 }

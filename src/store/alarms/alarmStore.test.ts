@@ -120,6 +120,19 @@ test.each([3, 7])(
   },
 );
 
+test('a launch cancels no alarm if the app becomes active before its team has opened', async () => {
+  const { alarms, phone, clock, settle } = await setUp();
+  const { foreground, setForeground } = createMemoryHost(clock, 1);
+  async function readSecretSlowly(key) {
+    setForeground(true);
+    await settle();
+    return phone.host.vault.get(key);
+  }
+  await bootPhone({ ...phone.host, foreground, vault: { ...phone.host.vault, get: readSecretSlowly } });
+  await settle();
+  expect(alarms.calls.filter(({ method }) => method === 'cancel')).toEqual([]);
+});
+
 test('an alarm whose time jumps into the past rings shortly, however often news keeps coming', async () => {
   const { alarms, clock, hear, record } = await setUp();
   await clock.advance(170 * MINUTE_MS);
@@ -194,6 +207,17 @@ test.each([
   await act(test);
   await test.settle();
   expect(test.alarms.pending()).toEqual([]);
+});
+
+test('a ringing alarm stops if the user opens the app and turns alarms off', async () => {
+  const { alarms, phone, clock, settle } = await setUp();
+  const [{ id, at }] = alarms.pending();
+  await clock.advance(at - clock.now() + 1000);
+  phone.host.setForeground(true);
+  await settle();
+  await phone.stores.alarms.getState().turnOff();
+  await settle();
+  expect(alarms.calls).toContainEqual({ method: 'cancel', id });
 });
 
 test('alarms left by an app killed while signing out are cleared at the next start', async () => {

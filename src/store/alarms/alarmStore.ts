@@ -163,8 +163,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
       refresh();
     });
     void enqueue(readObstacles);
-    // Should no team reopen, as after a kill while signing out, this clears what was left.
-    cancelTimer = clock.after(5 * SECOND_MS, refresh);
+    refresh();
   }
   return store;
 }

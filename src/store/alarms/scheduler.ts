@@ -62,6 +62,8 @@ export function createScheduler(
   let savedJson = '';
   /** What `notifier` accepted since the app started. A force-stop clears alarms, so each start submits all again. */
   const submitted = new Map<string, { at: number; text: string }>();
+  /** Alarms that stay in the ledger because they have rung, and have been cancelled since the app started. */
+  const cancelledIds = new Set<string>();
   /** Overdue alarms that were not scheduled. They count again if their time moves back into the future. */
   let skippedIds = new Set<string>();
 
@@ -143,10 +145,15 @@ export function createScheduler(
         const isListed = (at > now ? pending : plan).some((alarm) => alarm.id === id);
         if (isListed) continue;
         // One whose time has passed may still be ringing, or delayed by Android.
-        if (submitted.delete(id) || at > now) await notifier.cancel(id);
+        if (!cancelledIds.has(id)) await notifier.cancel(id);
+        submitted.delete(id);
         if (at > now || at < now - DAY_MS) ledger.delete(id);
+        else cancelledIds.add(id);
       }
-      for (const { id, at } of pending) ledger.set(id, at);
+      for (const { id, at } of pending) {
+        ledger.set(id, at);
+        cancelledIds.delete(id);
+      }
       await saveLedger(ledger);
       const wasAccepted = await Promise.all(pending.map((alarm) => submitAlarm(alarm, ledger)));
       await saveLedger(ledger);
