@@ -128,6 +128,17 @@ describe('the alarm module', () => {
     expect(findAll(androidXml, /android:name="\.(\w+)"/g)).toEqual(classNames);
   });
 
+  test('can run all of its Android components before the first unlock', () => {
+    expect(findAll(androidXml, /android:name="\.(\w+)"\s+android:directBootAware="true"/g)).toHaveLength(3);
+    expect(androidXml).toContain('android.intent.action.LOCKED_BOOT_COMPLETED');
+  });
+
+  test('uses only the storage that Android can read before the first unlock', () => {
+    expect(findAll(kotlinSource, /(\S*)getSharedPreferences/g)).toEqual([
+      'context.createDeviceProtectedStorageContext().',
+    ]);
+  });
+
   test('uses exactly the view ids of its layout', () => {
     expect(findAll(kotlinSource, /R\.id\.(\w+)/g)).toEqual(findAll(androidXml, /@\+id\/(\w+)/g));
   });
