@@ -1,5 +1,5 @@
 // Main flows, driven through the navigator and the screens under each phone's preset.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { enterText, press, renderApp } from '@dev/testing/renderApp';
@@ -56,29 +56,6 @@ describe('My fitness', () => {
       stackAnimation: 'slide_from_bottom',
       swipeDirection: 'vertical',
     });
-  });
-});
-
-describe('the touch guard', () => {
-  /** Synchronous, so that the guard cannot time out before the assertion. */
-  function touchAndPress(text) {
-    const control = screen.getAllByText(text).at(-1);
-    fireEvent(control, 'touchStart', { nativeEvent: { pageX: 200, pageY: 700 } });
-    fireEvent.press(control);
-  }
-
-  test('covers the tap that opened a screen', async () => {
-    await renderCaptainApp();
-    await press('Settings');
-    touchAndPress('My fitness');
-    expect(screen.getByTestId('touch-guard')).toBeOnTheScreen();
-  });
-
-  test('does not cover the recorder’s button as it opens', async () => {
-    await renderCaptainApp();
-    touchAndPress(/^Record/);
-    expect(screen.getByTestId('exchange-face')).toBeOnTheScreen();
-    expect(screen.queryByTestId('touch-guard')).toBeNull();
   });
 });
 

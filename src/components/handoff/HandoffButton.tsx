@@ -1,7 +1,6 @@
-import { useLayoutEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { radius, space, useTheme } from '@/theme';
-import { clearTouchGuard, Icon, Text } from '../ui';
+import { Icon, Text } from '../ui';
 
 /** Long enough that a firm press with a cold thumb still counts as a tap. */
 const LONG_PRESS_MS = 900;
@@ -15,8 +14,6 @@ interface Props {
 /** Fills the room that it is given, so that either thumb finds it without looking. */
 export function HandoffButton({ label, onPress, onLongPress }: Props) {
   const { colors } = useTheme();
-  // It appears over the button that opens the recorder, and a runner may already be arriving.
-  useLayoutEffect(() => clearTouchGuard(), []);
   return (
     <Pressable
       role="button"

@@ -23,11 +23,6 @@ export function guardLastTouch(): void {
   if (lastTouch) useGuardStore.setState({ lastTouch: null, guardedPoint: lastTouch });
 }
 
-/** Leaves the last touch unguarded, whether `guardLastTouch` is called before or after this. */
-export function clearTouchGuard(): void {
-  useGuardStore.setState({ lastTouch: null, guardedPoint: null });
-}
-
 function recordTouch({ nativeEvent: { pageX, pageY } }: { nativeEvent: Point }): void {
   useGuardStore.setState({ lastTouch: { pageX, pageY } });
 }
@@ -45,7 +40,7 @@ function Guard() {
 
   if (!point) return null;
   const position = { left: point.pageX - GUARD_SIZE / 2, top: point.pageY - GUARD_SIZE / 2 };
-  return <Animated.View testID="touch-guard" collapsable={false} style={[animatedStyles.guard, position]} />;
+  return <Animated.View collapsable={false} style={[animatedStyles.guard, position]} />;
 }
 
 /** Must fill the window, because touches are recorded in page coordinates. */

@@ -7,7 +7,7 @@ export { type Choice, ChoiceTiles, FilterChips, Segmented } from './Choices';
 export { useConfirm } from './Confirm';
 export { Dialog } from './Dialog';
 export { Avatar, IconDisc, TextDisc } from './Disc';
-export { clearTouchGuard, guardLastTouch } from './DoubleTapGuard';
+export { guardLastTouch } from './DoubleTapGuard';
 export { CrashScreen, OtherTabScreen } from './Fallbacks';
 export { Field } from './Field';
 export { FormScreen, useDiscardGuard } from './FormScreen';
