@@ -73,14 +73,15 @@ language sql stable set search_path = '' as $$
   select exists (select from public.memberships where team_id = team and role = 'captain' and has_account and not deleted)
 $$;
 
--- A team that is being recreated may have no captain yet. The next two functions leave it to wait for that member.
+-- A team that is being recreated has no captain until device 1, its creator's, is delivered. Until then the next two
+-- functions neither promote a member nor delete the team.
 create or replace function private.promote_successor(team uuid) returns void
 language sql set search_path = '' as $$
   select private.issue(team, array(
     select private.patch('members', id, '{"role": "captain"}')
     from public.memberships
     where team_id = team and has_account and not deleted and not private.has_captain(team)
-      and exists (select from public.memberships where team_id = team and role = 'captain' and deleted)
+      and exists (select from public.devices where team_id = team and number = 1)
     order by role desc, stamps->'created'
     limit 1
   ))

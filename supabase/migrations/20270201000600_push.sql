@@ -200,6 +200,10 @@ begin
   if has_redelivery then
     perform private.reject_stale_role_edits(team);
   end if;
+  -- One captain may have stepped down before a restore, and the other after it.
+  if not (select needs_replay from private.ledgers where team_id = team) then
+    perform private.promote_successor(team);
+  end if;
   perform private.process_departures(team);
 
   return jsonb_build_object(

@@ -247,6 +247,18 @@ describeWithSupabase('after a restore', () => {
     expect((await assertConverged(supabase, [captain, phones[2]])).members).toHaveLength(2);
   });
 
+  test('a team keeps a captain if one stepped down before it and the other after it', async () => {
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit } = await createBackedUpTeam({ people: 2 });
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'captain' }));
+    await assertConverged(supabase, phones);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await saveAndSync(phones[1], buildMemberEdit(1, { role: 'runner' }));
+    await restore();
+    await saveAndSync(captain, buildMemberEdit(0, { role: 'runner' }));
+    const { members } = await assertConverged(supabase, phones);
+    expect(members.map(({ role }) => role)).toEqual(['captain', 'runner']);
+  });
+
   test.each([1, 2, 3, 4, 5, 6, 7])(
     'a phone that is killed after request %i of recreating its team finishes on restart',
     async (requestNumber) => {
