@@ -92,9 +92,7 @@ test('a leg held at the edge scrolls the roster to its last card', async ({ open
 
 test('two taps move a leg without dragging', async ({ openPhone }) => {
   const page = await openRoster(openPhone);
-  await expect(getCard(page, 'Runner 1')).toContainText(
-    /24.0 km.*0 m up.*1 night leg.*7 h 14 min shortest rest/,
-  );
+  await expect(getCard(page, 'Runner 1')).toContainText(/24.0 km.*1 night leg.*7 h 14 min shortest rest/);
   await press(page, /^Leg 13,/);
   await chooseOption(page, 'Runner 4');
   await expectLegs(page, 'Runner 4', [4, 13, 16, 28]);

@@ -15,6 +15,8 @@ export const tour: Record<string, Step[]> = {
   Recorder: [/^Record a handoff/],
   FixTimeOverRecorder: [/^Record a handoff/, /^Fix a time/],
   TextUpdate: [/^Text update/],
+  UpdateCode: [/^Text update/, /^Show a QR code/],
+  ScanUpdate: [/^Text update/, /^Scan a QR code/],
   RaceLog: [/^Race log/],
   DriveTimes: [/^Drive times/],
   Fitness: [/^My fitness/],

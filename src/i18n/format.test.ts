@@ -54,6 +54,10 @@ describe('on a 12-hour clock', () => {
   });
 });
 
+test('elapsed time under a minute omits the minutes', () => {
+  expect([5, 59.9, 60].map((seconds) => metric.elapsed(seconds))).toEqual(['5s', '59s', '1m 00s']);
+});
+
 test('elapsed time has units, so it cannot be read as a clock time', () => {
   expect([1390.9, 5103, 93_850].map((seconds) => metric.elapsed(seconds))).toEqual([
     '23m 10s',

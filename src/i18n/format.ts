@@ -70,6 +70,7 @@ function formatElapsed(totalSeconds: number): string {
   const [seconds = '', minutes = '', hours = ''] = formatDuration(Math.max(0, Math.floor(totalSeconds)))
     .split(':')
     .reverse();
+  if (totalSeconds < 60) return i18n.t('format.elapsedSeconds', { seconds: Number(seconds) });
   return i18n.t(hours ? 'format.elapsedHours' : 'format.elapsedMinutes', { hours, minutes, seconds });
 }
 
@@ -77,7 +78,7 @@ function formatElapsed(totalSeconds: number): string {
 const plain = {
   /** From seconds: "39:28". It resembles a clock time, so it needs a label, as in "10 km in 50:00" or a "Best time" column. */
   duration: orDash((seconds) => formatDuration(seconds)),
-  /** From seconds, rounded down and with units: "39m 28s", "26h 04m 10s". */
+  /** From seconds, rounded down and with units: "22s", "39m 28s", "26h 04m 10s". */
   elapsed: orDash(formatElapsed),
   /** From seconds: "+1:05", "−0:42". */
   variance: orDash((seconds) => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Segmented, Stack } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Segmented } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { type DayPeriod, parseClock, setDayPeriod } from '@/lib/duration';
 import { findNearestInstant, toWallTime } from '@/lib/time';
@@ -48,22 +49,25 @@ export function FormClock<Values extends FieldValues, Output>({
   }
 
   return (
-    <Stack gap="sm">
-      <TypedField
-        notation={notation}
-        inputMode="numeric"
-        placeholder={t(`forms.clockShape.${clockFormat}`)}
-        suffix={format.weekday(value || reference)}
-        {...input}
-      />
-      {period !== '' && (
-        <Segmented
-          label={t('forms.dayPeriod')}
-          options={PERIOD_OPTIONS}
-          value={value ? period : (selectedPeriod ?? period)}
-          onChange={selectPeriod}
-        />
-      )}
-    </Stack>
+    <TypedField
+      notation={notation}
+      inputMode="numeric"
+      placeholder={t(`forms.clockShape.${clockFormat}`)}
+      suffix={format.weekday(value || reference)}
+      accessory={
+        period !== '' && (
+          <Segmented
+            label={t('forms.dayPeriod')}
+            options={PERIOD_OPTIONS}
+            value={value ? period : (selectedPeriod ?? period)}
+            onChange={selectPeriod}
+            style={styles.period}
+          />
+        )
+      }
+      {...input}
+    />
   );
 }
+
+const styles = StyleSheet.create({ period: { flexGrow: 1, minWidth: 120 } });

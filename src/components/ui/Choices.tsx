@@ -157,6 +157,12 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radius.xl,
   },
-  segment: { flexGrow: 1, minHeight: 36, paddingHorizontal: space.md, borderRadius: radius.xl - space.xs },
+  segment: {
+    flexGrow: 1,
+    minHeight: 36,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.xl - space.xs,
+  },
   disabled: { opacity: 0.45 },
 });

@@ -2,6 +2,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider, Switch } from 'react-native-paper';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { haptics } from '@/services/device/haptics';
 import { radius, space, type Tone, useTheme } from '@/theme';
 import { IconDisc } from './Disc';
@@ -37,6 +38,8 @@ interface RowText {
 interface RowProps extends RowText {
   /** Shown at the right, before the chevron. */
   value?: string;
+  /** Lines of figures, shown at the right, or under `detail` with large text. */
+  figures?: ReactNode;
   /** In place of the icon. */
   left?: ReactNode;
   /** In place of the chevron. It may hold a control only if the row has no `onPress`. */
@@ -54,6 +57,7 @@ export function ListRow({
   icon,
   tone,
   value,
+  figures,
   left,
   right,
   checked,
@@ -61,6 +65,7 @@ export function ListRow({
   disabled,
   accessibilityLabel,
 }: RowProps) {
+  const hasLargeText = useHasLargeText();
   const isRadio = checked !== undefined;
   const mark = isRadio ? (checked ? 'check-circle' : 'circle-outline') : 'chevron-right';
   const content = (
@@ -75,7 +80,13 @@ export function ListRow({
             {detail}
           </Text>
         )}
+        {hasLargeText && figures}
       </Stack>
+      {!hasLargeText && !!figures && (
+        <Stack gap="none" align="flex-end">
+          {figures}
+        </Stack>
+      )}
       {!!value && (
         <Text tone="secondary" align="right" style={styles.value}>
           {value}

@@ -35,7 +35,7 @@ export function Text({ variant = 'body', tone = 'text', align, grow, style, ...r
 const variants = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

@@ -1,8 +1,9 @@
-import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, space, useTheme } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -33,6 +34,8 @@ export function useInputLook(): TextInputProps {
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** A unit, shown at the right of the box. */
   suffix?: string;
+  /** A control beside the box, which wraps beneath it when the row is too narrow. */
+  accessory?: ReactNode;
   icon?: IconName;
   /** For codes and pasted tables. */
   mono?: boolean;
@@ -47,6 +50,7 @@ export function TextField({
   error,
   grow,
   suffix,
+  accessory,
   icon,
   mono,
   inputStyle,
@@ -64,37 +68,45 @@ export function TextField({
   );
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
-      <Pressable accessible={false} tabIndex={-1} onPress={() => box.current?.focus()} style={boxStyle}>
-        {icon && <Icon name={icon} />}
-        <TextInput
-          ref={box}
-          aria-label={label}
-          // eslint-disable-next-line no-restricted-syntax -- phones get the error from accessibilityHint
-          aria-invalid={!!error}
-          accessibilityHint={error ?? hint ?? suffix}
-          {...useInputLook()}
-          style={[
-            styles.input,
-            input.multiline && styles.lines,
-            mono && styles.mono,
-            { color: colors.text },
-            inputStyle,
-          ]}
-          {...input}
-          onFocus={(event) => {
-            setIsFocused(true);
-            // iOS applies `selectTextOnFocus` only in the focus() command, which `autoFocus` bypasses.
-            if (Platform.OS === 'ios' && input.selectTextOnFocus)
-              box.current?.setSelection(0, input.value?.length ?? 0);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            input.onBlur?.(event);
-          }}
-        />
-        {!!suffix && <Text tone="secondary">{suffix}</Text>}
-      </Pressable>
+      <Row wrap={!!accessory}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => box.current?.focus()}
+          style={[boxStyle, styles.inputBox]}
+        >
+          {icon && <Icon name={icon} />}
+          <TextInput
+            ref={box}
+            aria-label={label}
+            // eslint-disable-next-line no-restricted-syntax -- phones get the error from accessibilityHint
+            aria-invalid={!!error}
+            accessibilityHint={error ?? hint ?? suffix}
+            {...useInputLook()}
+            style={[
+              styles.input,
+              input.multiline && styles.lines,
+              mono && styles.mono,
+              { color: colors.text },
+              inputStyle,
+            ]}
+            {...input}
+            onFocus={(event) => {
+              setIsFocused(true);
+              // iOS applies `selectTextOnFocus` only in the focus() command, which `autoFocus` bypasses.
+              if (Platform.OS === 'ios' && input.selectTextOnFocus)
+                box.current?.setSelection(0, input.value?.length ?? 0);
+              input.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              input.onBlur?.(event);
+            }}
+          />
+          {!!suffix && <Text tone="secondary">{suffix}</Text>}
+        </Pressable>
+        {accessory}
+      </Row>
     </Field>
   );
 }
@@ -113,7 +125,7 @@ export function SelectField({ value, placeholder = '', icon, onPress, ...field }
     <Field {...field}>
       <Tappable aria-label={`${field.label}, ${value || placeholder}`} onPress={onPress} style={boxStyle}>
         {icon && <Icon name={icon} />}
-        <Text tone={value ? 'text' : 'faint'} grow>
+        <Text tone={value ? 'text' : 'faint'} grow style={styles.selectedValue}>
           {value || placeholder}
         </Text>
         <Icon name="chevron-down" />
@@ -133,6 +145,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
+  inputBox: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  selectedValue: { paddingVertical: space.sm },
   // The box shows the focus, in place of the browser's own ring.
   input: {
     flex: 1,

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { space } from '@/theme';
 import { columnStyle } from './Frame';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
-
-/** Above this system font scale, a title beside buttons is too narrow for its longest word. */
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 interface Props {
   title: string;
@@ -16,7 +14,7 @@ interface Props {
 }
 
 export function TitleBar({ title, subtitle, exit, action }: Props) {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const isStacked = hasLargeText && !!action;
   const texts = (
     <>

@@ -8,6 +8,7 @@ export const format = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  elapsedSeconds: '{{seconds}}s',
   elapsedMinutes: '{{minutes}}m {{seconds}}s',
   elapsedHours: '{{hours}}h {{minutes}}m {{seconds}}s',
   days: '{{days}} days',

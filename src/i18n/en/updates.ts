@@ -37,7 +37,7 @@ export const updates = {
   },
   scan: {
     title: 'Scan a QR code',
-    instructions: 'Point the camera at the code on your teammate’s phone',
+    instructions: 'Point the camera at your teammate’s code',
     otherCode: 'That code is not a Legwork update.',
     denied: 'Legwork needs the camera',
     purpose: 'It only reads the code. No picture is taken or kept.',

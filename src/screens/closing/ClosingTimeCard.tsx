@@ -35,7 +35,7 @@ export function ClosingTimeCard({ closing, now, position, omitsPlace, onPress }:
             {t('closing.closes', { exchange: short })}
           </Text>
           <Row wrap lineGap="xs">
-            <Text variant="heading">{format.clock(closesAt, { weekday: true })}</Text>
+            <Text variant="subheading">{format.clock(closesAt, { weekday: true })}</Text>
             <Tag tone={tone} label={t(`closing.risk.${risk}`)} />
           </Row>
           {!!place && !omitsPlace && (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ElevationProfile } from '@/components/course/ElevationProfile';
+import { HillFacts } from '@/components/course/HillFacts';
 import { Card, Fact, Facts, Row, Stack, Tag, Text, TimelineItem } from '@/components/ui';
 import { getPlaceValues } from '@/domain/course/edits';
 import type { Leg, Team } from '@/domain/entities';
@@ -32,12 +33,7 @@ function LegFacts({ leg }: { leg: Leg }) {
   const closing = getClosingTime(team, number);
   return (
     <Facts>
-      {gainM > 0 && (
-        <Fact icon="trending-up" text={t('course.card.gain', { height: format.height(gainM) })} />
-      )}
-      {lossM > 0 && (
-        <Fact icon="trending-down" text={t('course.card.loss', { height: format.height(lossM) })} />
-      )}
+      <HillFacts gainM={gainM} lossM={lossM} />
       {team.race.vanCount > 0 && (
         <Fact icon="van-passenger" text={t('course.card.drive', { minutes: driveMin })} />
       )}

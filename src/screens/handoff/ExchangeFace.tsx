@@ -1,6 +1,6 @@
 // The exchange on show in the recorder, said whole, with arrows to its neighbours.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, IconButton, Row, Stack, Text, useAnnouncement } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
@@ -9,6 +9,9 @@ import { useExchangeText } from '@/hooks/useExchangeText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { getLegPlan } from '@/raceDay';
+
+/** The narrowest window in which "Exchange 36" fits between the arrows at the larger size. */
+const MIN_LARGE_NAME_WIDTH = 360;
 
 function Runner({ label, runner }: { label: string; runner: Member | null }) {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: 
   const { t } = useTranslation();
   const { incoming } = getExchange(useTeam(), exchangeNumber);
   const { short, place } = useExchangeText(exchangeNumber);
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_NAME_WIDTH;
   const where = [incoming && t('handoff.endOfLeg', { number: exchangeNumber }), place]
     .filter(Boolean)
     .join(' · ');
@@ -76,8 +80,8 @@ export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: 
             role="heading"
             variant="title"
             align="center"
-            maxFontSizeMultiplier={1.15}
-            style={styles.name}
+            maxFontSizeMultiplier={isNarrow ? 1 : 1.15}
+            style={!isNarrow && styles.name}
           >
             {short}
           </Text>

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { legOption } from '@/components/roster/options';
-import { Button, ListGroup, ListRow, Section, Stack, Text } from '@/components/ui';
+import { Button, ListGroup, ListRow, Section, Text } from '@/components/ui';
 import type { Leg, Patch, Team } from '@/domain/entities';
 import { getRunnerTotalKm, legsOf } from '@/domain/roster/assignments';
 import { hasTwoVans } from '@/domain/roster/vans';
@@ -60,7 +60,7 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
           <ListRow
             key={member.id}
             title={t('incidents.effect.form', { name: format.name(member) })}
-            right={
+            figures={
               <Outcome
                 value={`×${to.toFixed(2)}`}
                 note={t('incidents.effect.was', { value: `×${from.toFixed(2)}` })}
@@ -72,7 +72,7 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
           <ListRow
             title={t('incidents.effect.next')}
             detail={describeExchange(next.exchangeNumber)}
-            right={<TimeShift {...next} />}
+            figures={<TimeShift {...next} />}
           />
         )}
         {team.race.vanCount > 0 &&
@@ -85,13 +85,13 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
                   : t('race.stop.leaveBy')
               }
               detail={describeExchange(nextStop.to.exchange.number)}
-              right={<LeaveByShift {...nextStop} />}
+              figures={<LeaveByShift {...nextStop} />}
             />
           ))}
         <ListRow
           title={t('incidents.effect.finish')}
           detail={exchangeText(after, finish.exchangeNumber).place}
-          right={<TimeShift {...finish} />}
+          figures={<TimeShift {...finish} />}
         />
       </ListGroup>
     </Section>
@@ -155,11 +155,11 @@ const tones = { same: 'secondary', later: 'warning', sooner: 'success' } as cons
 
 function Outcome({ value, note, way = 'same' }: { value: string; note: string; way?: keyof typeof tones }) {
   return (
-    <Stack gap="none" align="flex-end">
+    <>
       <Text variant="subheading">{value}</Text>
       <Text variant={way === 'same' ? 'small' : 'smallStrong'} tone={tones[way]}>
         {note}
       </Text>
-    </Stack>
+    </>
   );
 }

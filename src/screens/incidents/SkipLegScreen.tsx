@@ -34,7 +34,7 @@ export function SkipLegScreen() {
   // Otherwise the next runner would be timed from a handoff that may be long past.
   const asksRestart = !!leg && !isLast && hasLegBegun(position, leg);
   const restartAt = { now, afterDrive: now + driveMin * MINUTE_MS, atHandoff: undefined }[choice];
-  const { title, place } = exchangeText(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
+  const { short, place } = exchangeText(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
   const values = {
     span: format.span(driveMin * 60),
     time: format.clock(projectTeam(team).legs[number - 1]?.startAt),
@@ -53,7 +53,7 @@ export function SkipLegScreen() {
       {leg && !isLast && (
         <Fact
           icon="map-marker-outline"
-          text={t('incidents.SkipLeg.nextStart', { exchange: dotted(title, place) })}
+          text={t('incidents.SkipLeg.nextStart', { exchange: dotted(short, place) })}
         />
       )}
       {asksRestart && (

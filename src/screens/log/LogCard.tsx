@@ -75,7 +75,7 @@ export function LogCard({ entry: { change, record }, onPress, ...rail }: Props) 
               variant="small"
               tone="secondary"
             >{`${format.date(change.createdAt, { year: false })}, ${format.clock(change.createdAt)}`}</Text>
-            <Text variant="strong">{describeChange(change, team, format)}</Text>
+            <Text>{describeChange(change, team, format)}</Text>
           </>
         )}
         <Row justify="space-between">

@@ -1,7 +1,9 @@
 // Which leg this is, who runs it and over what, with a way to the legs either side.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { HillFacts } from '@/components/course/HillFacts';
 import { HeroBar } from '@/components/pace/HeroBar';
+import { getNameVariant } from '@/components/roster/nameVariant';
 import { Fact, Facts, IconButton, Text } from '@/components/ui';
 import { getStartingRunner, legTempC } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
@@ -22,6 +24,7 @@ export function LegHeader({ row: { leg, runner, times } }: { row: ScheduledLeg }
   const runners = leg.firstRunnerKm
     ? t('pace.why.sharedBy', { first: runnerName(getStartingRunner(team, leg), format), second: name })
     : name;
+  const title = leg.skipped ? t('pace.skipped') : runners;
   const subtitle = dotted(leg.name, !leg.skipped && hasTwoVans(team) && runner && format.van(runner.van));
   const tempC = legTempC(leg);
   function turnTo(number: number) {
@@ -34,12 +37,11 @@ export function LegHeader({ row: { leg, runner, times } }: { row: ScheduledLeg }
         <IconButton icon="chevron-left" label={t('pace.why.previous')} {...turnTo(leg.number - 1)} />
         <IconButton icon="chevron-right" label={t('pace.why.next')} {...turnTo(leg.number + 1)} />
       </HeroBar>
-      <Text variant="title">{leg.skipped ? t('pace.skipped') : runners}</Text>
+      <Text variant={getNameVariant(title)}>{title}</Text>
       {!!subtitle && <Text variant="subheading">{subtitle}</Text>}
       <Facts>
         <Fact icon="map-marker-distance" text={format.distance(leg.distanceKm)} />
-        <Fact icon="trending-up" text={`+${format.height(leg.gainM)}`} />
-        <Fact icon="trending-down" text={`−${format.height(leg.lossM)}`} />
+        <HillFacts gainM={leg.gainM} lossM={leg.lossM} />
         {times.actualArrivalAt === null && times.bestSec !== null && (
           <Fact icon="timer-outline" text={t('pace.why.about', { span: format.span(times.bestSec) })} />
         )}

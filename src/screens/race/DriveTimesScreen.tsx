@@ -8,6 +8,7 @@ import { changedValues, FormNumber, useSchemaForm } from '@/components/forms';
 import { DetailScreen, EmptyState, FormScreen, Row, Section, Stack, Text } from '@/components/ui';
 import type { Van } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { i18n } from '@/i18n';
 import { type DriveField, getStopFieldName, listDriveSections } from './driveFields';
@@ -25,8 +26,8 @@ function buildSchema(fields: DriveField[]) {
   );
 }
 
-const toPairs = (fields: DriveField[]): DriveField[][] =>
-  fields.flatMap((_, index) => (index % 2 === 0 ? [fields.slice(index, index + 2)] : []));
+const splitIntoRows = (fields: DriveField[], columnCount: number): DriveField[][] =>
+  fields.flatMap((_, index) => (index % columnCount === 0 ? [fields.slice(index, index + columnCount)] : []));
 
 export function DriveTimesScreen({ route: { params } }: { route: { params?: DriveTimesParams } }) {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function DriveTimesScreen({ route: { params } }: { route: { params?: Driv
   const team = useTeam();
   const me = useMe();
   const save = useSave();
+  const columnCount = useHasLargeText() ? 1 : 2;
   // The fields are fixed on opening, so that a sync cannot add or remove one while the user types.
   const [sections] = useState(() => listDriveSections(team, me, format));
   const fields = sections.flatMap((section) => section.fields);
@@ -83,10 +85,10 @@ export function DriveTimesScreen({ route: { params } }: { route: { params?: Driv
         : sections.map((section) => (
             <Section key={section.title} title={section.title}>
               <Stack gap="lg">
-                {toPairs(section.fields).map((pair) => (
-                  <Row key={pair[0]?.name} gap="md" align="flex-start">
-                    {pair.map(renderField)}
-                    {pair.length === 1 && <Stack grow />}
+                {splitIntoRows(section.fields, columnCount).map((row) => (
+                  <Row key={row[0]?.name} gap="md" align="flex-start">
+                    {row.map(renderField)}
+                    {row.length < columnCount && <Stack grow />}
                   </Row>
                 ))}
               </Stack>

@@ -25,6 +25,7 @@ export function MyLegCard({ now, team, vanStatus, plan }: RaceNow & { plan: LegP
   const format = useFormat();
   const { leg, start } = plan;
   const override = describeStartOverride(plan, format);
+  const hills = { gain: format.height(leg.gainM), loss: format.height(leg.lossM) };
   return (
     <Card raised gap="md" accessibilityLabel={t('race.mine.next')}>
       <HeroClock
@@ -47,7 +48,7 @@ export function MyLegCard({ now, team, vanStatus, plan }: RaceNow & { plan: LegP
         <Figure
           name={leg.name || t('race.mine.distance')}
           value={format.distance(leg.distanceKm)}
-          detail={t('race.mine.hills', { gain: format.height(leg.gainM), loss: format.height(leg.lossM) })}
+          detail={leg.gainM > 0 || leg.lossM > 0 ? t('race.mine.hills', hills) : ''}
         />
       </Row>
       <Row justify="space-between">

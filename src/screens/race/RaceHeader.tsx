@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Fact, Row, Stack, Tag, Tappable, Text } from '@/components/ui';
 import { getRaceStartAt, getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import { useIsPractice, useTeam } from '@/hooks/useTeam';
 import { phoneZone, SECOND_MS, toWallTime } from '@/lib/time';
@@ -37,19 +38,21 @@ function Elapsed({ startAt }: { startAt: number }) {
   const format = useFormat();
   const now = useNow(SECOND_MS);
   return (
-    <Stack gap="xs" align="flex-end">
+    <>
       <Text variant="fieldName" tone="secondary">
         {t('race.header.elapsed')}
       </Text>
       <Text variant="clock" testID="elapsed">
         {format.elapsed((now - startAt) / SECOND_MS)}
       </Text>
-    </Stack>
+    </>
   );
 }
 
 function Headline({ above, title, children }: { above: string; title: string; children?: ReactNode }) {
   const isNarrow = useWindowDimensions().width < MIN_LARGE_NAME_WIDTH;
+  const hasLargeText = useHasLargeText();
+  const sharesRow = !!children && !hasLargeText;
   const isCramped = !!children && (isNarrow || title.length > MAX_LARGE_NAME_CHARS);
   return (
     <Row gap="md" align="flex-start">
@@ -57,11 +60,20 @@ function Headline({ above, title, children }: { above: string; title: string; ch
         <Text variant="fieldName" tone="secondary">
           {above}
         </Text>
-        <Text role="heading" variant={isCramped ? 'heading' : 'title'} numberOfLines={children ? 1 : 2}>
+        <Text role="heading" variant={isCramped ? 'heading' : 'title'} numberOfLines={sharesRow ? 1 : 2}>
           {title}
         </Text>
+        {!!children && hasLargeText && (
+          <Row wrap lineGap="none">
+            {children}
+          </Row>
+        )}
       </Stack>
-      {children}
+      {sharesRow && (
+        <Stack gap="xs" align="flex-end">
+          {children}
+        </Stack>
+      )}
     </Row>
   );
 }

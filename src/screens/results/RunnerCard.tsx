@@ -1,9 +1,9 @@
 // One runner's totals, then each of their legs against its projection.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LeanBar } from '@/components/pace/LeanBar';
-import { Avatar, Card, Divider, Row, Stack, Tappable, Text } from '@/components/ui';
+import { Avatar, Card, Divider, ListRow, Tappable, Text } from '@/components/ui';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
@@ -58,39 +58,39 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
   ];
   return (
     <Card gap="none" accessibilityLabel={name} style={styles.card}>
-      <Row gap="md" style={styles.head}>
-        <Avatar name={runner?.name ?? ''} tone={runnerTone(runner)} />
-        <Stack gap="none" grow>
-          <Text variant="strong">{name}</Text>
-          <Text variant="small" tone="secondary">
-            {dotted(...facts)}
-          </Text>
-        </Stack>
-        <Stack gap="none" align="flex-end">
-          <Text variant="strong">{format.elapsed(actualSec)}</Text>
-          {varianceSec !== null && (
-            <Text variant="smallStrong" tone={varianceTone(varianceSec)}>
-              {format.variance(varianceSec)}
-            </Text>
-          )}
-          {actualSec !== null && timedLegCount < legs.length && (
-            <Text variant="caption" tone="secondary">
-              {t('results.partlyTimed', { timed: timedLegCount, total: legs.length })}
-            </Text>
-          )}
-        </Stack>
-      </Row>
-      <Divider />
-      {legs.map((row) => (
-        <LegLine key={row.leg.id} {...row} />
-      ))}
+      <ListRow
+        left={<Avatar name={runner?.name ?? ''} tone={runnerTone(runner)} />}
+        title={name}
+        detail={dotted(...facts)}
+        figures={
+          <>
+            <Text variant="strong">{format.elapsed(actualSec)}</Text>
+            {varianceSec !== null && (
+              <Text variant="smallStrong" tone={varianceTone(varianceSec)}>
+                {format.variance(varianceSec)}
+              </Text>
+            )}
+            {actualSec !== null && timedLegCount < legs.length && (
+              <Text variant="caption" tone="secondary">
+                {t('results.partlyTimed', { timed: timedLegCount, total: legs.length })}
+              </Text>
+            )}
+          </>
+        }
+      />
+      <View style={styles.legs}>
+        <Divider />
+        {legs.map((row) => (
+          <LegLine key={row.leg.id} {...row} />
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.xs },
-  head: { marginBottom: space.md },
+  card: { paddingHorizontal: 0, paddingVertical: space.xs },
+  legs: { paddingHorizontal: space.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: layout.touch },
   column: { minWidth: 56 },
 });

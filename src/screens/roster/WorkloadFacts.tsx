@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { HillFacts } from '@/components/course/HillFacts';
 import { Fact, Facts } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { Workload } from '@/projection/workload';
@@ -20,8 +21,7 @@ export function WorkloadFacts({ workload, show }: Props) {
       {show.includes('totals') && (
         <>
           <Fact icon="map-marker-distance" text={format.distance(distanceKm || null)} />
-          <Fact icon="trending-up" text={t('roster.climb', { height: format.height(gainM) })} />
-          <Fact icon="trending-down" text={t('roster.descent', { height: format.height(lossM) })} />
+          <HillFacts gainM={gainM} lossM={lossM} />
         </>
       )}
       {show.includes('longestTurn') && longestTurn.distanceKm > 0 && (

@@ -15,7 +15,7 @@ export function SendUpdate() {
   const line = formatUpdateLine(useTeam(), useMe().van, useNow(MINUTE_MS), format);
   const { recipient, button } = useSendUpdate();
   return (
-    <Card raised>
+    <Card raised gap="md">
       <Stack gap="xs">
         <Text variant="fieldName" tone="secondary">
           {t('updates.send.preview')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
-import { DetailScreen, useContentStyle } from '@/components/ui';
+import { DetailScreen, Text, useContentStyle } from '@/components/ui';
 import { lockedLegs, movePatches } from '@/domain/course/order';
 import type { Leg } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
@@ -68,6 +68,7 @@ function ReorderList() {
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={[useContentStyle(), styles.content]}>
+      <Text tone="secondary">{t('course.reorder.hint')}</Text>
       {team.legs.slice(0, lockedCount).map(renderRow)}
       <Sortable.Grid
         // The grid keeps a dropped order until its data changes, so it is remounted when a drop is not saved.
@@ -94,12 +95,7 @@ function ReorderList() {
 export function ReorderScreen() {
   const { t } = useTranslation();
   return (
-    <DetailScreen
-      exit="close"
-      title={t('course.reorder.title')}
-      subtitle={t('course.reorder.hint')}
-      scroll={false}
-    >
+    <DetailScreen exit="close" title={t('course.reorder.title')} scroll={false}>
       <ReorderList />
     </DetailScreen>
   );

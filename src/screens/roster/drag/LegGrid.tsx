@@ -1,15 +1,15 @@
-// Lays out legs three to a row. Inside a DragArea, whoever may edit the roster can drag them to a DropTarget.
+// Lays out legs in a grid. Inside a DragArea, whoever may edit the roster can drag them to a DropTarget.
 import { type ReactNode, use, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Sortable, { type DragStartParams, type SortStrategyFactory } from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { Row } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useCan } from '@/hooks/useTeam';
 import { radius, space, useTheme } from '@/theme';
 import { DragListContext, LegDragContext } from './legDrag';
 
-const COLUMN_COUNT = 3;
 const SCROLL_POINTS_PER_SEC = 900;
 /** Auto-scroll slows to a stop over this distance past the grid, which is a small part of the list. */
 const UNLIMITED_OVERSCROLL = 1_000_000;
@@ -36,6 +36,7 @@ export function LegGrid({ legs, renderLeg }: Props) {
   const drag = use(LegDragContext);
   const listRef = use(DragListContext);
   const canEdit = useCan('editRoster');
+  const hasLargeText = useHasLargeText();
   const [isDragging, setIsDragging] = useState(false);
   const canScrollUp = useStore(drag.scrollStore, ({ isAtTop }) => isDragging && !isAtTop);
   const canScrollDown = useStore(drag.scrollStore, ({ isAtBottom }) => isDragging && !isAtBottom);
@@ -44,7 +45,7 @@ export function LegGrid({ legs, renderLeg }: Props) {
     return (
       <Row wrap>
         {legs.map((leg) => (
-          <View key={leg.id} style={styles.cell}>
+          <View key={leg.id} style={hasLargeText ? styles.halfCell : styles.thirdCell}>
             {renderLeg(leg)}
           </View>
         ))}
@@ -68,7 +69,7 @@ export function LegGrid({ legs, renderLeg }: Props) {
       renderItem={({ item }) => (
         <View style={[styles.opaque, { backgroundColor: colors.card }]}>{renderLeg(item)}</View>
       )}
-      columns={COLUMN_COUNT}
+      columns={hasLargeText ? 2 : 3}
       columnGap={space.sm}
       rowGap={space.sm}
       strategy={keepOrder}
@@ -95,7 +96,8 @@ export function LegGrid({ legs, renderLeg }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexBasis: '28%', flexGrow: 1, maxWidth: '32%' },
+  halfCell: { flexBasis: '44%', flexGrow: 1, maxWidth: '49%' },
+  thirdCell: { flexBasis: '28%', flexGrow: 1, maxWidth: '32%' },
   // A chip's tint is translucent, and the cards would show through it during a drag.
   opaque: { borderRadius: radius.md },
 });

@@ -47,7 +47,7 @@ export function SlotCard({
       <Row gap="none" style={styles.bar}>
         <Tappable aria-label={t('roster.order.move', { name })} style={styles.header} onPress={onMove}>
           <TextDisc text={`${index + 1}`} tone={vanTone(van)} size={36} />
-          <Text variant="subheading" grow>
+          <Text variant="subheading" grow numberOfLines={2}>
             {name}
           </Text>
           <Icon name="swap-vertical" size={22} />
