@@ -26,15 +26,15 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async () => {},
 }));
 
-const world = createTestTeam({
+const fixture = createTestTeam({
   people: 4,
   legs: [{}, { gainM: 40, profile: [10, 50, 20], typedTempC: 25 }, {}, {}],
 });
-world.signer.sign([world.record(1, RACE_START + 2_400_000)], world.credentials[1]);
-const params = { legId: world.legId(2), memberId: world.credentials[1].memberId, exchangeNumber: 1 };
+fixture.signer.sign([fixture.record(1, RACE_START + 2_400_000)], fixture.credentials[1]);
+const params = { legId: fixture.legId(2), memberId: fixture.credentials[1].memberId, exchangeNumber: 1 };
 
 let complaints;
-beforeAll(() => world.clock.advance(4_800_000));
+beforeAll(() => fixture.clock.advance(4_800_000));
 beforeEach(() => {
   mockIsSignedIn = false;
   complaints = [];
@@ -55,7 +55,7 @@ const emptyPhone = () => createMemoryHost(createVirtualClock(RACE_START), 1);
 const launchers = {
   signedOut: () => launch(emptyPhone(), 'Try a practice race'),
   choosingTeam: () => (mockIsSignedIn = true) && launch(emptyPhone(), 'Your teams'),
-  inTeam: async () => launch((await world.phone(0)).host, 'Record a handoff'),
+  inTeam: async () => launch((await fixture.phone(0)).host, 'Record a handoff'),
 };
 
 const routes = Object.entries(screensWhen).flatMap(([when, screens]) =>

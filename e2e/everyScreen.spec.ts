@@ -20,7 +20,7 @@ const midRace = {
   atSec: 8000,
 };
 
-async function seriousFaults(page, options) {
+async function listSeriousViolations(page, options) {
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], ...options });
   return (await axe.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -39,9 +39,9 @@ const smallControls = (page) =>
 
 async function inspect(page) {
   await page.mouse.move(0, 0);
-  await expect.poll(() => seriousFaults(page)).toEqual([]);
+  await expect.poll(() => listSeriousViolations(page)).toEqual([]);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect.poll(() => seriousFaults(page, { runOnly: 'color-contrast' })).toEqual([]);
+  await expect.poll(() => listSeriousViolations(page, { runOnly: 'color-contrast' })).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
   expect(await smallControls(page)).toEqual([]);
   expect(await page.evaluate(() => document.body.scrollWidth)).toBeLessThanOrEqual(320);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buildKml, buildWorkbook, buildZip } from '@dev/testing/courseFiles';
-import { gpxOf, legTrack, longGpx, pointsOf, trackOf } from '@dev/testing/gpxFiles';
+import { createGpx, legTrack, createLongGpx, createPoints, createTrack } from '@dev/testing/gpxFiles';
 import { field } from './support/cloud';
 import { chooseFiles, drafts, holdNotices, legCard, openCourse, openTool, stored } from './support/course';
 import { expect, openTab, press, shown, test } from './support/fixtures';
@@ -14,16 +14,16 @@ test('a GPX file fills a leg, which stays editable', async ({ openPhone }) => {
   const page = await openCourse(openPhone, { plan: { legs: [{ gainM: 75 }] } });
   const choose = (content) => chooseFiles(page, 'Fill in from a GPX file', { 'leg.gpx': content });
   await legCard(page, 1).click();
-  await choose(gpxOf(legTrack(31)));
+  await choose(createGpx(legTrack(31)));
   await expect(shown(page, /^This route is 31\.0.km long/)).toBeVisible();
   await expect(field(page, 'Distance')).toHaveValue('8');
 
-  await choose(gpxOf(trackOf(pointsOf(Array(41).fill(null)))));
+  await choose(createGpx(createTrack(createPoints(Array(41).fill(null)))));
   await expect(shown(page, /This file has no heights/)).toBeVisible();
   await expect(field(page, 'Distance')).toHaveValue('4');
   await expect(field(page, 'Gain')).toHaveValue('75');
 
-  await choose(gpxOf(legTrack(6)));
+  await choose(createGpx(legTrack(6)));
   await expect(field(page, 'Gain')).toHaveValue('120');
   await expect(field(page, 'Start coordinates')).toHaveValue('45, -121');
   await field(page, 'Distance').fill('6.2');
@@ -36,9 +36,9 @@ test('many GPX files are matched to legs, shown first, and undone as one', async
   const page = await openCourse(openPhone, { plan: { legs: drafts(4) } });
   await press(page, 'Import the course');
   await chooseFiles(page, 'Choose files', {
-    'leg 3.gpx': gpxOf(legTrack(7, 5)),
+    'leg 3.gpx': createGpx(legTrack(7, 5)),
     'leg 2.gpx': 'Not found',
-    'leg 1.gpx': gpxOf(legTrack(5)),
+    'leg 1.gpx': createGpx(legTrack(5)),
   });
   await expect(page.getByRole('button', { name: '.gpx' })).toContainText([
     /leg 2.gpx.*This is not a GPX/,
@@ -62,8 +62,8 @@ test('cancelling a long read changes nothing', async ({ openPhone }) => {
   await holdNotices(page);
   const before = await stored(page);
   await chooseFiles(page, 'Choose files', {
-    'a.gpx': longGpx(5000, 'watch'),
-    'b.gpx': longGpx(5000, 'watch'),
+    'a.gpx': createLongGpx(5000, 'watch'),
+    'b.gpx': createLongGpx(5000, 'watch'),
   });
   await expect(page.getByRole('progressbar', { name: 'Reading 2 files…' })).toBeVisible();
   await press(page, 'Cancel');

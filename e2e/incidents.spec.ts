@@ -1,4 +1,4 @@
-import { into, testTeamAfter } from '@dev/testing/teamAfter';
+import { into, createTestTeamAfter } from '@dev/testing/teamAfter';
 import { expect, openTab, press, shown } from './support/fixtures';
 import { openTeam } from './support/openTeam';
 import { expectBadge, test } from './support/radio';
@@ -31,7 +31,7 @@ test('race day: an injury on leg 20 is dealt with in four taps, offline, and rea
   openRadioPhone,
 }) => {
   const people = Array.from({ length: 12 }, (_, index) => (index === 6 ? { role: 'captain' } : {}));
-  const fixture = testTeamAfter({ ...plan, people }, onTime(19));
+  const fixture = createTestTeamAfter({ ...plan, people }, onTime(19));
   const time = into(19.5 * LEG);
   const { page } = await openRadioPhone({ phone: await fixture.phone(6), time, place: 'leg 20' });
   const resting = await openRadioPhone({ phone: await fixture.phone(1), time, place: 'exchange 24' });

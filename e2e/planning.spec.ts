@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
-import { dataPath, runsWithData } from '@dev/testing/referenceData';
+import { getDataPath, runsWithData } from '@dev/testing/referenceData';
 import { buildRotationPatches, getRotation } from '@/domain/roster/rotation';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 import { addRunners } from '@/store/addRunners';
@@ -65,7 +65,7 @@ async function startHoodToCoast(openPhone, supabase, rows) {
   const page = await openCaptain(openPhone, supabase);
   await createTeam(page);
   await press(page, 'Import the course');
-  await copyText(page, readFileSync(dataPath('courses/hood-to-coast-2026/legs.csv'), 'utf8'));
+  await copyText(page, readFileSync(getDataPath('courses/hood-to-coast-2026/legs.csv'), 'utf8'));
   await press(page, /^Paste$/);
   await press(page, /^Import$/);
   await pasteRunners(page, rows);

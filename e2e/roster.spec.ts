@@ -219,9 +219,9 @@ test('the invite code is shared, and once it is replaced only the new one lets a
   openPhone,
   supabase,
 }) => {
-  const world = await createCloudTeam(supabase, { people: 1 });
-  const oldCode = world.captain.team.inviteCode;
-  const [page] = await rostersOnServer(openPhone, supabase, world.phones);
+  const fixture = await createCloudTeam(supabase, { people: 1 });
+  const oldCode = fixture.captain.team.inviteCode;
+  const [page] = await rostersOnServer(openPhone, supabase, fixture.phones);
   await press(page, 'Share the invite code');
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
@@ -230,17 +230,17 @@ test('the invite code is shared, and once it is replaced only the new one lets a
   await press(page, 'Replace the invite code');
   await agree(page, 'Replace');
   await expect(page.getByTestId('invite-code')).not.toHaveText(oldCode);
-  const newcomer = await world.newPhone();
+  const newcomer = await fixture.newPhone();
   expect(await newcomer.actions.joinTeam(oldCode, 'Ana Silva')).toBeTruthy();
   await newcomer.actions.joinTeam(await page.getByTestId('invite-code').textContent(), 'Ana Silva');
   await expect(getCard(page, 'Ana Silva')).toBeVisible({ timeout: 45_000 });
 });
 
 test('a newcomer can reach the first and the last name of a long roster', async ({ openPhone, supabase }) => {
-  const world = await createCloudTeam(supabase, { legs: 1 });
+  const fixture = await createCloudTeam(supabase, { legs: 1 });
   const entries = [...'ABCDEFGHIJKLMNOP'].map((letter) => ({ name: `Name ${letter}`, van: 1 }));
-  await addRunners(world.captain.stores, entries, '');
-  const [, newcomer] = await rostersOnServer(openPhone, supabase, world.phones);
+  await addRunners(fixture.captain.stores, entries, '');
+  const [, newcomer] = await rostersOnServer(openPhone, supabase, fixture.phones);
   await press(newcomer, 'Find my name');
   const picker = newcomer.getByRole('dialog');
   await expect(picker.getByText('Name A')).toBeInViewport();
@@ -252,13 +252,13 @@ test('a newcomer claims an entry once online, and the captain undoes that and li
   openPhone,
   supabase,
 }) => {
-  const world = await createCloudTeam(supabase, { legs: 2 });
+  const fixture = await createCloudTeam(supabase, { legs: 2 });
   const effort = { distanceKm: 5, durationSec: 1200, runDate: '2026-12-01' };
-  await addRunners(world.captain.stores, [{ name: 'Ana', member: null, van: 2, effort }], '');
-  await world.captain.save([
-    { table: 'legs', id: world.legId(2), set: { runnerId: world.captain.team.members[2].id } },
+  await addRunners(fixture.captain.stores, [{ name: 'Ana', member: null, van: 2, effort }], '');
+  await fixture.captain.save([
+    { table: 'legs', id: fixture.legId(2), set: { runnerId: fixture.captain.team.members[2].id } },
   ]);
-  const [captain, newcomer] = await rostersOnServer(openPhone, supabase, world.phones);
+  const [captain, newcomer] = await rostersOnServer(openPhone, supabase, fixture.phones);
 
   async function claim() {
     await press(newcomer, 'Find my name');
@@ -289,5 +289,5 @@ test('a newcomer claims an entry once online, and the captain undoes that and li
   await press(captain, 'Link to a teammate');
   await press(captain.getByRole('dialog'), 'Runner 2');
   await expectEverywhere('Runner 2', 'Leg 2');
-  await assertTablesMatchLog(supabase.sql, world.teamId);
+  await assertTablesMatchLog(supabase.sql, fixture.teamId);
 });

@@ -1,5 +1,5 @@
 // Taps that are missed, late, misplaced or made on a wrong clock, and how each is put right.
-import { into, testTeamAfter } from '@dev/testing/teamAfter';
+import { into, createTestTeamAfter } from '@dev/testing/teamAfter';
 import { expect, openTab, press, shown } from './support/fixtures';
 import { openTeam } from './support/openTeam';
 import { test } from './support/radio';
@@ -81,7 +81,7 @@ test('race day: undoing a tap also withdraws the estimates that it caused', asyn
 test('race day: two phones tap the same wrong exchange, and a lead’s one move corrects both', async ({
   openPhone,
 }) => {
-  const fixture = testTeamAfter(plan, listOnTimeTaps(18));
+  const fixture = createTestTeamAfter(plan, listOnTimeTaps(18));
   for (const person of [7, 8])
     fixture.signer.sign([fixture.record(20, into(19 * LEG_SEC + person - 7))], fixture.credentials[person]);
   const page = await openPhone({ phone: await fixture.phone(VAN_2_LEAD), time: into(19.1 * LEG_SEC) });
@@ -97,7 +97,7 @@ test('race day: two phones tap the same wrong exchange, and a lead’s one move 
 test('race day: a finish tap that arrives after the captain reopened the race leaves it open', async ({
   openRadioPhone,
 }) => {
-  const fixture = testTeamAfter({ legs: plan.legs.slice(0, 2) }, listOnTimeTaps(1));
+  const fixture = createTestTeamAfter({ legs: plan.legs.slice(0, 2) }, listOnTimeTaps(1));
   async function openAfterFinishTap(person) {
     const phone = await fixture.phone(person);
     await phone.save([fixture.record(2, into(2 * LEG_SEC + person))]);

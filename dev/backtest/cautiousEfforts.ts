@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/lib/time';
 import type { LegInput } from '@/projection/types';
 import { getDepartureAt, listVanStops } from '@/raceDay';
 import { type Seeded, seeded } from '../testing/seeded';
-import { into, teamAfter } from '../testing/teamAfter';
+import { into, deriveTeamAfter } from '../testing/teamAfter';
 import { buildSplitInput, type SplitRace } from './races';
 import { solveEfforts } from './replay';
 import { getMean } from './score';
@@ -55,7 +55,7 @@ export function simulateCautiousEfforts(
 ) {
   const random = seeded('cautious efforts');
   const runnerCount = teams[0]?.runners.length ?? 0;
-  const template = teamAfter(
+  const template = deriveTeamAfter(
     { people: runnerCount, legs: runnerCount + 1 },
     Array.from({ length: doneCount }, (_, index) => [index + 1, index + 1]),
   );

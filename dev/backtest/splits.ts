@@ -1,7 +1,7 @@
 // Finds and reads files of real splits, and classifies their races by name.
 import { readdirSync, statSync } from 'node:fs';
 import { addTo } from '@/lib/collections';
-import { dataPath } from '../testing/referenceData';
+import { getDataPath } from '../testing/referenceData';
 import { readRaces, type SplitRace } from './races';
 
 const REFERENCE_DIRECTORIES = ['splits', 'splits-vltava'];
@@ -20,11 +20,11 @@ const FITTED_EVENTS = [
 /** The files that the shipped priors were fitted on. Empty where the reference data is absent. */
 export const listReferenceFiles = (): string[] =>
   REFERENCE_DIRECTORIES.filter((directory) =>
-    statSync(dataPath(directory), { throwIfNoEntry: false }),
+    statSync(getDataPath(directory), { throwIfNoEntry: false }),
   ).flatMap((directory) =>
-    readdirSync(dataPath(directory))
+    readdirSync(getDataPath(directory))
       .filter((name) => name.endsWith('.jsonl'))
-      .map((name) => dataPath(directory, name)),
+      .map((name) => getDataPath(directory, name)),
   );
 
 /**

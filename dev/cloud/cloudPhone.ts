@@ -11,7 +11,7 @@ import { bootPhone, type TestPhone } from '../testing/testTeam';
 import { createNetwork, type Network } from './network';
 
 /** The server knows a repeat by the phone's key, and the database outlives a run, so no two hosts share a seed. */
-export const freshHost = (clock: Clock): MemoryHost => createMemoryHost(clock, randomUUID());
+export const createFreshHost = (clock: Clock): MemoryHost => createMemoryHost(clock, randomUUID());
 
 export async function succeed(action: Promise<CloudErrorCode | null>): Promise<void> {
   const errorCode = await action;

@@ -6,7 +6,7 @@ import type { LocalSupabase } from '../supabase/connect';
 import { assertTablesMatchLog } from '../supabase/tablesMatchLog';
 import type { MemoryHost } from '../testing/memoryHost';
 import { createVirtualClock, type VirtualClock } from '../testing/virtualClock';
-import { type CloudPhone, freshHost, startCloudPhone, succeed } from './cloudPhone';
+import { type CloudPhone, createFreshHost, startCloudPhone, succeed } from './cloudPhone';
 
 export interface CloudPlan {
   /** The first is captain. The rest are runners in van 1, and all run 10 km in 50:00. */
@@ -25,7 +25,7 @@ export async function createCloudTeam(supabase: LocalSupabase, plan: CloudPlan =
   const { people = 2, legs = 6, clock = createVirtualClock(Date.now()), startAt = clock.now() } = plan;
   const course = typeof legs === 'number' ? Array.from({ length: legs }, () => ({})) : legs;
 
-  async function newPhone(host = freshHost(clock), email?: string): Promise<CloudPhone> {
+  async function newPhone(host = createFreshHost(clock), email?: string): Promise<CloudPhone> {
     const phone = await startCloudPhone(supabase, host);
     await phone.signIn(email);
     return phone;

@@ -20,7 +20,7 @@ import {
   buildZip,
   readCourseFiles,
 } from '../testing/courseFiles';
-import { longGpx, pickedFile } from '../testing/gpxFiles';
+import { createLongGpx, createPickedFile } from '../testing/gpxFiles';
 import type { StoredPhone } from '../testing/storedPhone';
 import { createTimedHost } from './timedHost';
 
@@ -128,7 +128,7 @@ export const workloads = {
 
   gpx(input: WorkloadInput) {
     const { measure, host } = createPhone(input);
-    const file = pickedFile(longGpx(GPX_POINT_COUNT, 'watch'));
+    const file = createPickedFile(createLongGpx(GPX_POINT_COUNT, 'watch'));
     return measure(async () => {
       const source = await readSource([file], {
         pause: createTimeSlicedPause(host.clock, host.yieldToEventLoop),

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildGeoJson, buildKml, buildWorkbook } from '../testing/courseFiles';
-import { gpxOf, legTrack, pointsOf, trackOf } from '../testing/gpxFiles';
+import { createGpx, legTrack, createPoints, createTrack } from '../testing/gpxFiles';
 
 const folder = mkdtempSync(join(tmpdir(), 'legwork-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -22,7 +22,13 @@ function inspect(kind, contents, ...options) {
 }
 
 test('prints a line for each GPX file, and fails if any is rejected', () => {
-  expect(inspect('gpx', [gpxOf(legTrack(40)), gpxOf(''), gpxOf(trackOf(pointsOf([null, null])))])).toEqual({
+  expect(
+    inspect('gpx', [
+      createGpx(legTrack(40)),
+      createGpx(''),
+      createGpx(createTrack(createPoints([null, null]))),
+    ]),
+  ).toEqual({
     status: 1,
     lines: [
       { distanceKm: 40, gainM: 800, lossM: 0 },

@@ -3,7 +3,7 @@ import { parseFile } from '@/domain/course/fileBytes';
 import { decodeTable } from '@/domain/course/table/encodings';
 import { findBlockingQuestion, readRunnerList, usualRacesKm } from '@/domain/runnerList';
 import { i18n } from '@/i18n';
-import { localDay } from '@/lib/time';
+import { getLocalDay } from '@/lib/time';
 import { limits } from '@shared/limits';
 import { openDiskFile, toErrorResult } from './diskFile';
 import type { Inspector } from './inspector';
@@ -13,7 +13,7 @@ const emptyRoster = { name: '', race: blankRace, members: [] };
 export const inspect: Inspector = async (path, { units }) => {
   const text = await parseFile(openDiskFile(path), {}, async (bytes) => decodeTable(bytes));
   if (typeof text !== 'string') return [toErrorResult(text)];
-  const list = readRunnerList(text, emptyRoster, localDay(Date.now()), {
+  const list = readRunnerList(text, emptyRoster, getLocalDay(Date.now()), {
     bareValues: 'paces',
     distanceKm: usualRacesKm.ten,
     units,

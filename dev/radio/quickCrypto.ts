@@ -1,6 +1,6 @@
 // Curve arithmetic is nearly all the cost of a simulated run, so runs by the thousand do without most of it.
 import { createHash } from 'node:crypto';
-import { type Change, isSignedBy, publicKeyOf } from '@shared/change';
+import { type Change, isSignedBy, getPublicKey } from '@shared/change';
 import type { Curves } from '@/sync/bluetooth/curves';
 import type { Credentials } from '@/sync/credentials';
 import type { Verify } from '@/sync/verifier';
@@ -23,7 +23,7 @@ function createCache<T>() {
 const getCachedResult = createCache<boolean>();
 const getCachedKey = createCache<Uint8Array>();
 
-const getDeviceKey = (secret: Uint8Array) => getCachedKey([secret], () => publicKeyOf(secret));
+const getDeviceKey = (secret: Uint8Array) => getCachedKey([secret], () => getPublicKey(secret));
 
 /** Spares the check of bytes that were just seen being signed. */
 export const markVerified = ({ bytes }: Change, { teamId, secretKey }: Credentials): boolean =>

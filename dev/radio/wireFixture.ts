@@ -6,7 +6,7 @@ import type { Patch, Role, Row, Van } from '@shared/tables';
 import { DAY_MS } from '@/lib/time';
 import type { Credentials } from '@/sync/credentials';
 import { createLocalSigner } from '@/sync/localSigner';
-import { dataPath } from '../testing/referenceData';
+import { getDataPath } from '../testing/referenceData';
 import { seeded } from '../testing/seeded';
 
 interface FixtureRows {
@@ -24,7 +24,7 @@ interface FixtureRows {
 export type FixtureOp = [author: number, table: keyof FixtureRows, row: { id: string }];
 
 export const readFixture = (): FixtureOp[] =>
-  JSON.parse(readFileSync(dataPath('wire-fixture.json'), 'utf8')).ops;
+  JSON.parse(readFileSync(getDataPath('wire-fixture.json'), 'utf8')).ops;
 
 /** A tap is signed a moment after its time is read. */
 const SIGNING_DELAY_MS = 3;

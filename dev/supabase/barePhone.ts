@@ -6,7 +6,7 @@ import {
   type Change,
   type Draft,
   getNextLogicalTimestamp,
-  publicKeyOf,
+  getPublicKey,
   readChange,
   SECRET_KEY_BYTES,
   signChange,
@@ -19,7 +19,7 @@ import type { Account } from './account';
 
 export function newKey(): { secretKey: Uint8Array; phone: NewPhone } {
   const secretKey = new Uint8Array(randomBytes(SECRET_KEY_BYTES));
-  return { secretKey, phone: { publicKey: base64.encode(publicKeyOf(secretKey)), platform: 'ios' } };
+  return { secretKey, phone: { publicKey: base64.encode(getPublicKey(secretKey)), platform: 'ios' } };
 }
 
 export function putRows(log: ChangeLog, rows: readonly { bytes: string }[]): void {

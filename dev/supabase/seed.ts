@@ -3,7 +3,7 @@
 import { selectTeams } from '@shared/api';
 import { newRow, ONLY_ROW, rowId } from '@shared/ids';
 import type { Patch } from '@shared/tables';
-import { DAY_MS, fromWallTime, localDay, toWallTime } from '@/lib/time';
+import { DAY_MS, fromWallTime, getLocalDay, toWallTime } from '@/lib/time';
 import { sampleLegs, sampleNames, sampleRunners } from '@/store/practice/sampleTeam';
 import type { Account } from './account';
 import { createTeam, joinTeam } from './barePhone';
@@ -43,7 +43,11 @@ async function writeTeam(supabase: LocalSupabase, account: Account): Promise<str
       await captain.pull();
       await captain.save([{ table: 'members', id, set }]);
     }
-    const effort = { distanceKm: effortKm, durationSec: effortSec, runDate: localDay(startAt - 14 * DAY_MS) };
+    const effort = {
+      distanceKm: effortKm,
+      durationSec: effortSec,
+      runDate: getLocalDay(startAt - 14 * DAY_MS),
+    };
     await captain.save([{ table: 'fitness', id, set: effort }]);
     runnerIds.push(id);
   }

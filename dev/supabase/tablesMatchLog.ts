@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { base64 } from '@scure/base';
 import type { Row as SqlRow, Sql } from 'postgres';
-import { judgeExchange } from '@shared/winner';
+import { resolveRecordStatuses } from '@shared/winner';
 import type { Team } from '@/domain/entities';
 import { getExchange, listExchanges } from '@/domain/exchange';
 import { ChangeLog } from '@/sync/changeLog';
@@ -41,7 +41,7 @@ function expectedTables(teamId: string, team: Team): Record<string, [key: string
   const memberOf = (device: number) => rows.devices.get(device)?.memberId ?? null;
   const records = [...rows.handoffs].map(([id, row]) => ({ ...row, id, reopened: isReopened(rows, row) }));
   const judged = [...new Set(records.map(({ legId }) => legId))].flatMap((legId) =>
-    judgeExchange(records.filter((record) => record.legId === legId)),
+    resolveRecordStatuses(records.filter((record) => record.legId === legId)),
   );
   const getPersonalRows = (table: 'fitness' | 'contacts' | 'preferences'): Expected =>
     [...rows[table]]

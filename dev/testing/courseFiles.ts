@@ -4,7 +4,7 @@ import type { Course } from '@/domain/course/importLegs';
 import type { Answers } from '@/domain/course/questions';
 import { type CourseReading, emptyReading, readCourse } from '@/domain/course/readCourse';
 import { readSource } from '@/domain/course/source';
-import { getLatitude, gpxOf, pickedFile } from './gpxFiles';
+import { getLatitude, createGpx, createPickedFile } from './gpxFiles';
 
 /** A line from `fromKm` to `toKm` along a course that runs due north and climbs 10 m a kilometre, or a point on it. */
 type Shape = [name: string, fromKm: number, toKm?: number];
@@ -20,7 +20,7 @@ function listPositions([, fromKm, toKm = fromKm]: Shape): [lon: number, lat: num
 const isLine = (shape: Shape) => shape[2] !== undefined;
 
 export const buildGpx = (...shapes: Shape[]): string =>
-  gpxOf(
+  createGpx(
     shapes
       .map((shape) => {
         const name = `<name>${shape[0]}</name>`;
@@ -96,7 +96,9 @@ export async function readCourseFiles(
   answers: Answers = {},
   course: Course = { legs: [], race: null },
 ): Promise<CourseReading> {
-  const source = await readSource(Object.entries(files).map(([name, content]) => pickedFile(content, name)));
+  const source = await readSource(
+    Object.entries(files).map(([name, content]) => createPickedFile(content, name)),
+  );
   return 'cause' in source ? { ...emptyReading, rejection: source } : readCourse(source, course, answers);
 }
 

@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { launchOptions } from '../web/chromium';
 import { findProgram } from './programs';
-import { dataPath } from './referenceData';
+import { getDataPath } from './referenceData';
 
 const suites = [
   { name: 'lint', command: 'npm run -s lint' },
@@ -37,7 +37,7 @@ for (const { name, command, lacks } of suites) {
   const hasPassed = spawnSync(command, { shell: true, stdio: 'inherit' }).status === 0;
   note(name, hasPassed ? 'passed' : 'failed', !hasPassed);
 }
-if (!existsSync(dataPath()))
+if (!existsSync(getDataPath()))
   note('real courses and splits', 'skipped, as LEGWORK_DATA names no folder of them', mustRunAll);
 
 console.log(`\n${report.join('\n')}`);

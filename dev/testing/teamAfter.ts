@@ -8,12 +8,12 @@ export const into = (sec: number): number => RACE_START + sec * SECOND_MS;
 export type TimedRecord = [exchange: number, secIntoRace: number, kind?: HandoffKind];
 
 /** A test team whose captain has recorded these handoffs. */
-export function testTeamAfter(plan: TeamPlan, records: TimedRecord[] = []) {
+export function createTestTeamAfter(plan: TeamPlan, records: TimedRecord[] = []) {
   const team = createTestTeam(plan);
   for (const [exchange, sec, kind] of records)
     team.signer.sign([team.record(exchange, into(sec), kind)], team.credentials[0]);
   return team;
 }
 
-export const teamAfter = (plan: TeamPlan, records?: TimedRecord[]): Team =>
-  testTeamAfter(plan, records).derive();
+export const deriveTeamAfter = (plan: TeamPlan, records?: TimedRecord[]): Team =>
+  createTestTeamAfter(plan, records).derive();

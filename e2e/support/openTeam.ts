@@ -1,13 +1,13 @@
-import { into, testTeamAfter } from '@dev/testing/teamAfter';
+import { into, createTestTeamAfter } from '@dev/testing/teamAfter';
 
 /** Opens one person's phone `atSec` into a test race, once `records` are in and the server has said `server`. */
 export async function openTeam(
   openPhone,
   { plan = {}, records, server, person = 0, atSec = 60, units, ...options } = {},
 ) {
-  const world = testTeamAfter(plan, records);
-  if (server) world.signer.sign(server(world));
-  const phone = await world.phone(person);
+  const fixture = createTestTeamAfter(plan, records);
+  if (server) fixture.signer.sign(server(fixture));
+  const phone = await fixture.phone(person);
   await phone.stores.settings.getState().change({ units: units ?? 'metric' });
   return openPhone({ phone, time: into(atSec), ...options });
 }

@@ -2,7 +2,7 @@
 import { getNextLogicalTimestamp } from '@shared/change';
 import { newRow } from '@shared/ids';
 import type { Handoff, HandoffKind, Patch, Team } from './entities';
-import { finishNumber, getLegStartTimes, realHandoff } from './race';
+import { getFinishNumber, getLegStartTimes, getRealHandoff } from './race';
 
 /** Records of one exchange that are at most this far apart describe the same handoff. */
 const SAME_HANDOFF_MS = 2 * 60_000;
@@ -53,7 +53,7 @@ export const listRecordsOfSameHandoff = (team: Team, record: Handoff): Handoff[]
 
 /** Withdraws every finish record created before `now`, including any that has yet to reach this phone. */
 export function buildReopenPatches(team: Team, now: number): Patch[] {
-  const finishLeg = team.legs[finishNumber(team) - 1];
+  const finishLeg = team.legs[getFinishNumber(team) - 1];
   const reopenedAt = getNextLogicalTimestamp(now, team.changes.at(-1)?.logicalTimestamp ?? 0);
   return finishLeg ? [{ table: 'legs', id: finishLeg.id, set: { reopenedAt } }] : [];
 }
@@ -63,7 +63,7 @@ function findChainedNeighbor(team: Team, exchangeNumber: number, step: -1 | 1): 
   for (let number = exchangeNumber + step; number >= 0 && number <= team.legs.length; number += step) {
     const legBetween = team.legs[step === 1 ? number - 1 : number];
     if (legBetween && getLegStartTimes(legBetween).leftAt !== null) return null;
-    const handoff = realHandoff(team, number);
+    const handoff = getRealHandoff(team, number);
     if (handoff) return handoff;
   }
   return null;

@@ -1,5 +1,5 @@
 // Which rows belong to a member. Forms ask about the team as it stands, and the merge about its whole history.
-import { isNewRow, originOf } from '@shared/ids';
+import { isNewRow, getOrigin } from '@shared/ids';
 import type { Patch, Team, Van } from './entities';
 import { findPerson } from './race';
 
@@ -14,7 +14,7 @@ export interface Ownership {
 /** A member owns their personal data, the legs that they run and the records that their phones made. */
 export function isOwnRow(ownership: Ownership, memberId: string, { table, id }: Patch): boolean {
   if (table === 'handoffs')
-    return isNewRow(id) || ownership.getDeviceOwnerId(originOf(id).device) === memberId;
+    return isNewRow(id) || ownership.getDeviceOwnerId(getOrigin(id).device) === memberId;
   const personIds = table === 'legs' ? ownership.getLegRunnerIds(id) : [id];
   return personIds.some((personId) => ownership.isSamePerson(memberId, personId));
 }

@@ -5,34 +5,34 @@ import type { Handoff, Leg, Member, Race, RaceStatus, Team } from './entities';
 export const getPlannedStartAt = (race: Race): number => race.teamStartAt ?? race.startAt;
 
 /** The time that counts at an exchange, unless it is only an estimate. */
-export function realHandoff(team: Team, exchangeNumber: number): Handoff | null {
+export function getRealHandoff(team: Team, exchangeNumber: number): Handoff | null {
   const handoff = team.handoffs[exchangeNumber];
   return handoff && handoff.kind !== 'estimate' ? handoff : null;
 }
 
 /** The real handoff furthest along the course. */
-export function latestRealHandoff(team: Team): Handoff | null {
+export function getLatestRealHandoff(team: Team): Handoff | null {
   for (let number = team.legs.length; number >= 0; number--) {
-    const handoff = realHandoff(team, number);
+    const handoff = getRealHandoff(team, number);
     if (handoff) return handoff;
   }
   return null;
 }
 
 /** The exchange that ends the race: that of the last leg which is not skipped, or 0 with no such leg. */
-export const finishNumber = (team: Team): number => team.legs.findLast((leg) => !leg.skipped)?.number ?? 0;
+export const getFinishNumber = (team: Team): number => team.legs.findLast((leg) => !leg.skipped)?.number ?? 0;
 
 /** The delayed start, else the planned one. */
 export const getScheduledStartAt = (race: Race): number => race.delayedStartAt ?? getPlannedStartAt(race);
 
 /** When the team started or will start: a recorded start, else the scheduled one. */
 export const getRaceStartAt = (team: Team): number =>
-  realHandoff(team, 0)?.at ?? getScheduledStartAt(team.race);
+  getRealHandoff(team, 0)?.at ?? getScheduledStartAt(team.race);
 
 export function getRaceStatus(team: Team, now: number): RaceStatus {
-  const finish = finishNumber(team);
-  if (finish > 0 && realHandoff(team, finish)) return 'finished';
-  return now >= getRaceStartAt(team) || latestRealHandoff(team) ? 'live' : 'planning';
+  const finish = getFinishNumber(team);
+  if (finish > 0 && getRealHandoff(team, finish)) return 'finished';
+  return now >= getRaceStartAt(team) || getLatestRealHandoff(team) ? 'live' : 'planning';
 }
 
 export const getLegRunner = (team: Team, leg: Leg | null | undefined): Member | null =>
@@ -54,10 +54,10 @@ export const findPerson = (team: Team, id: string): Member | null =>
   null;
 
 /** Null for the server, and for a former member's phone. */
-export function ownerOfDevice(team: Team, device: number): Member | null {
+export function getDeviceOwner(team: Team, device: number): Member | null {
   const memberId = team.devices.get(device)?.memberId;
   return (memberId && team.membersById.get(memberId)) || null;
 }
 
 /** A typed temperature wins over the forecast. */
-export const legTempC = (leg: Leg): number | null => leg.typedTempC ?? leg.forecastTempC;
+export const getLegTempC = (leg: Leg): number | null => leg.typedTempC ?? leg.forecastTempC;

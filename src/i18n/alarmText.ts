@@ -2,7 +2,7 @@
 import type { Team } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
 import { i18n } from '.';
-import { exchangeText } from './exchange';
+import { getExchangeLabels } from './exchange';
 import type { Format } from './format';
 import { describeStartOverride } from './stops';
 import { getDepartureAt, getNextEvent, isDriveGuessed, type LegPlan, type VanStop } from '@/raceDay';
@@ -42,7 +42,7 @@ const describeLeg = (plan: LegPlan, format: Format): Sentences => [
 
 /** The title and the body, separated by a newline. */
 export function formatAlarmText(alarm: Alarm, team: Team, format: Format): string {
-  const { title, place } = exchangeText(team, alarm.exchange.number);
+  const { title, place } = getExchangeLabels(team, alarm.exchange.number);
   const [heading, ...sentences] =
     alarm.kind === 'upNext'
       ? describeLeg(alarm.plan, format)

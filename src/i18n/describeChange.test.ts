@@ -8,11 +8,14 @@ import { createFormat } from './format';
 const format = createFormat('metric', 'America/Los_Angeles');
 
 function setUp() {
-  const world = createTestTeam({ people: [{ name: 'Ana' }, { name: 'Ben', platform: 'android' }], legs: 6 });
-  const leg = (number, set) => ({ table: 'legs', id: world.legId(number), set });
-  const write = (...patches) => world.signer.sign(patches, world.credentials[0]);
-  const words = (...patches) => describeChange(write(...patches), world.derive(), format);
-  return { ...world, leg, write, words, ben: world.credentials[1].memberId };
+  const fixture = createTestTeam({
+    people: [{ name: 'Ana' }, { name: 'Ben', platform: 'android' }],
+    legs: 6,
+  });
+  const leg = (number, set) => ({ table: 'legs', id: fixture.legId(number), set });
+  const write = (...patches) => fixture.signer.sign(patches, fixture.credentials[0]);
+  const words = (...patches) => describeChange(write(...patches), fixture.derive(), format);
+  return { ...fixture, leg, write, words, ben: fixture.credentials[1].memberId };
 }
 
 test('edits read as sentences', () => {

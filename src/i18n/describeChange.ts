@@ -4,7 +4,7 @@ import { isCreatedBy, SERVER_DEVICE } from '@shared/ids';
 import { failsPrecondition } from '@shared/patches';
 import type { Table } from '@shared/tables';
 import type { Patch, Team } from '@/domain/entities';
-import { ownerOfDevice, findPerson } from '@/domain/race';
+import { getDeviceOwner, findPerson } from '@/domain/race';
 import { i18n } from '.';
 import { describeLegs, MAX_LISTED_COUNT, nameExchange } from './describeLegs';
 import { describeRace } from './describeRace';
@@ -76,7 +76,7 @@ function describeRecord(patch: Patch<'handoffs'>, team: Team, format: Format): s
 
 function describeDevice({ id, set }: Patch<'devices'>, team: Team, format: Format): string {
   if (set.revoked) return i18n.t('log.change.phoneRevoked');
-  return i18n.t('log.change.phone', { name: format.name(ownerOfDevice(team, Number(id))) });
+  return i18n.t('log.change.phone', { name: format.name(getDeviceOwner(team, Number(id))) });
 }
 
 /** One or more sentences with no closing stop, such as "Gave leg 20 to Ana". */
@@ -126,7 +126,7 @@ export function describeAuthor(device: number, team: Team, format: Format): stri
   const platform = team.devices.get(device)?.platform;
   if (!platform) return i18n.t('log.server');
   return i18n.t('log.author', {
-    name: format.name(ownerOfDevice(team, device)),
+    name: format.name(getDeviceOwner(team, device)),
     device: i18n.t(`log.device.${platform}`, { number: device }),
   });
 }

@@ -1,5 +1,5 @@
 import type { Handoff, Team } from '@/domain/entities';
-import { ownerOfDevice } from '@/domain/race';
+import { getDeviceOwner } from '@/domain/race';
 import { i18n } from '.';
 import type { Format } from './format';
 
@@ -7,5 +7,5 @@ import type { Format } from './format';
 export const describeRecordTime = ({ kind, at, device }: Handoff, team: Team, format: Format): string =>
   i18n.t(`handoff.kind.${kind}`, {
     time: format.clock(at, { seconds: true, weekday: true }),
-    name: format.name(ownerOfDevice(team, device)),
+    name: format.name(getDeviceOwner(team, device)),
   });

@@ -10,7 +10,7 @@ const { effortKm, effortPaceSecPerKm } = bounds;
 const paceBound = (secPerKm: number, round: (sec: number) => number, format: Format) =>
   format.pace(toMetric('pace', round(fromMetric('pace', secPerKm, format.units)), format.units));
 
-export const effortProblemText = (problem: EffortProblem, format: Format): string =>
+export const describeEffortError = (problem: EffortProblem, format: Format): string =>
   i18n.t(`fitness.problem.${problem}`, {
     shortest: format.distance(effortKm.min, { places: format.units === 'metric' ? 0 : 3 }),
     longest: format.distance(effortKm.max, { places: 0 }),

@@ -29,7 +29,7 @@ function getEvent(team: Team, { number, incoming, outgoing }: Exchange) {
   return start.isContinuation ? 'continuation' : start.reason;
 }
 
-export function exchangeText(team: Team, number: number): ExchangeText {
+export function getExchangeLabels(team: Team, number: number): ExchangeText {
   const exchange = getExchange(team, number);
   const { name: place, incoming, outgoing } = exchange;
   const kind = number === 0 ? 'start' : outgoing ? 'between' : 'finish';

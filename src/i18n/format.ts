@@ -9,7 +9,7 @@ import {
   getDayPeriod,
 } from '@/lib/duration';
 import { roundTo } from '@/lib/number';
-import { dayWriter, MINUTE_MS, SECOND_MS, toWallTime } from '@/lib/time';
+import { createDayFormatter, MINUTE_MS, SECOND_MS, toWallTime } from '@/lib/time';
 import { fromMetric, type Measure, type Units } from '@/lib/units';
 import { i18n } from '.';
 
@@ -39,9 +39,9 @@ interface ClockParts {
   period: DayPeriod | '';
 }
 
-const formatWeekday = dayWriter('EEE');
-const formatShortDate = dayWriter('EEE d MMM');
-const formatDate = dayWriter('EEE d MMM yyyy');
+const formatWeekday = createDayFormatter('EEE');
+const formatShortDate = createDayFormatter('EEE d MMM');
+const formatDate = createDayFormatter('EEE d MMM yyyy');
 
 const isKnown = (value: OptionalNumber): value is number => Number.isFinite(value);
 

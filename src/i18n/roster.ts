@@ -9,29 +9,29 @@ import type { Goal, Suggestion } from '@/projection/runningOrder/suggest';
 import { i18n } from '.';
 import type { Format } from './format';
 
-const MOST_NUMBERS = 6;
+const MAX_NUMBERS = 6;
 
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+export const joinWithDots = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
 /** "8, 20 and 32", or "1, 2, 3, 4, 5 and 31 more". */
-export function legNumbersText(legs: readonly Leg[], format: Format): string {
+export function formatLegNumbers(legs: readonly Leg[], format: Format): string {
   const numbers = legs.map(({ number }) => number);
-  if (numbers.length <= MOST_NUMBERS) return format.list(numbers);
-  const named = numbers.slice(0, MOST_NUMBERS - 1);
+  if (numbers.length <= MAX_NUMBERS) return format.list(numbers);
+  const named = numbers.slice(0, MAX_NUMBERS - 1);
   return format.list([...named, i18n.t('roster.moreLegs', { count: numbers.length - named.length })]);
 }
 
-export const legsText = (legs: readonly Leg[], format: Format): string =>
+export const describeLegNumbers = (legs: readonly Leg[], format: Format): string =>
   legs.length === 0
     ? i18n.t('roster.noLegs')
-    : i18n.t('roster.legs', { count: legs.length, numbers: legNumbersText(legs, format) });
+    : i18n.t('roster.legs', { count: legs.length, numbers: formatLegNumbers(legs, format) });
 
 /** "24.0 km · 310 m up · 95 m down", and nothing for no legs. */
 export function describeTerrain(legs: readonly Leg[], format: Format): string {
   if (legs.length === 0) return '';
   const { distanceKm, gainM, lossM } = sumLoad(legs);
-  return dotted(
+  return joinWithDots(
     format.distance(distanceKm || null),
     i18n.t('roster.climb', { height: format.height(gainM) }),
     lossM > 0 && i18n.t('roster.descent', { height: format.height(lossM) }),
@@ -78,15 +78,15 @@ export function startText(team: Team, leg: Leg, format: Format): string {
   return startAt ? format.clock(startAt, { weekday: true }) : '';
 }
 
-export const outText = ({ outFromLeg }: Member): string =>
+export const describeOutStatus = ({ outFromLeg }: Member): string =>
   outFromLeg ? i18n.t('roster.outFrom', { number: outFromLeg }) : '';
 
-export const runnerText = (team: Team, leg: Leg, format: Format): string =>
+export const describeRunner = (team: Team, leg: Leg, format: Format): string =>
   leg.runnerId ? format.name(getLegRunner(team, leg)) : i18n.t('roster.noRunner');
 
 /** "10.0 km in 48:30 · 4:51/km". */
-export const effortText = ({ distanceKm, durationSec }: Effort, format: Format): string =>
-  dotted(
+export const describeEffort = ({ distanceKm, durationSec }: Effort, format: Format): string =>
+  joinWithDots(
     i18n.t('roster.effort', { distance: format.distance(distanceKm), time: format.duration(durationSec) }),
     format.pace(durationSec / distanceKm),
   );

@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import type { Host } from './ports';
 
 /** One JSON value under one key. It reads as null when it is missing, damaged or of another shape. */
-export function storedValue<T>(
+export function createStoredValue<T>(
   { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,
   key: string,
   shape: ZodType<T>,

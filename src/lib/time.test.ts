@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { canonicalZone, findNearestInstant, fromWallTime, HOUR_MS, localDay, toWallTime } from './time';
+import { getCanonicalZone, findNearestInstant, fromWallTime, HOUR_MS, getLocalDay, toWallTime } from './time';
 
 const NEW_YORK = 'America/New_York';
 const utc = (text) => Date.parse(`${text}Z`);
@@ -44,7 +44,7 @@ test('a typed time in the repeated hour is the nearer of the two', () => {
 });
 
 test('an alias gives way to the listed name of its zone', () => {
-  expect(['US/Eastern', 'Asia/Calcutta', 'Nowhere/Land'].map(canonicalZone)).toEqual([
+  expect(['US/Eastern', 'Asia/Calcutta', 'Nowhere/Land'].map(getCanonicalZone)).toEqual([
     NEW_YORK,
     'Asia/Kolkata',
     'UTC',
@@ -64,5 +64,5 @@ test('a phone that does not know a name for a zone still shows its time', () => 
 });
 
 test('the local day is that of the phone', () => {
-  expect(localDay(new Date(2027, 8, 17, 23, 59).getTime())).toBe('2027-09-17');
+  expect(getLocalDay(new Date(2027, 8, 17, 23, 59).getTime())).toBe('2027-09-17');
 });

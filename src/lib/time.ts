@@ -13,9 +13,9 @@ export const DAY_MS = 24 * HOUR_MS;
 const listingOf = (zone: string) => zones.find(({ name, group }) => name === zone || group.includes(zone));
 
 /** The name under which the zone list holds a zone: `US/Eastern` is `America/New_York`. UTC for one it lacks. */
-export const canonicalZone = (zone: string): string => listingOf(zone)?.name ?? 'UTC';
+export const getCanonicalZone = (zone: string): string => listingOf(zone)?.name ?? 'UTC';
 
-export const phoneZone = (): string => canonicalZone(Intl.DateTimeFormat().resolvedOptions().timeZone);
+export const phoneZone = (): string => getCanonicalZone(Intl.DateTimeFormat().resolvedOptions().timeZone);
 
 /** A name for the zone that this phone knows. iOS knows no aliases, and some zones only by an older spelling. */
 export const usableZone = memoize(
@@ -77,7 +77,8 @@ export function findNearestInstant(secondsOfDay: readonly number[], reference: n
 }
 
 /** The day where the user is, which may not be the race's. */
-export const localDay = (at: number): string => format(at, 'yyyy-MM-dd');
+export const getLocalDay = (at: number): string => format(at, 'yyyy-MM-dd');
 
 /** Writes days by a date-fns pattern. */
-export const dayWriter = (pattern: string) => memoize((day: string) => format(parseISO(day), pattern));
+export const createDayFormatter = (pattern: string) =>
+  memoize((day: string) => format(parseISO(day), pattern));

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { dataPath } from '@dev/testing/referenceData';
-import { teamAfter } from '@dev/testing/teamAfter';
+import { getDataPath } from '@dev/testing/referenceData';
+import { deriveTeamAfter } from '@dev/testing/teamAfter';
 import { testWithData } from '@dev/testing/testWithData';
 import { projectTeam } from '.';
 
 testWithData.each(['hood-to-coast-2023', 'hood-to-coast-2026', 'ragnar-reachthebeach', 'vltava-run-2019'])(
   'every leg of %s matches the formula worked separately',
   (course) => {
-    const text = readFileSync(dataPath('courses', course, 'legs.csv'), 'utf8');
+    const text = readFileSync(getDataPath('courses', course, 'legs.csv'), 'utf8');
     const rows = Papa.parse(text, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
     const legs = rows.map(({ km, gainM, lossM }, index) => ({
       distanceKm: km,
@@ -22,7 +22,7 @@ testWithData.each(['hood-to-coast-2023', 'hood-to-coast-2026', 'ragnar-reachtheb
         (1 + 0.004 * Math.max(0, typedTempC - 15)),
     );
 
-    const projection = projectTeam(teamAfter({ legs }));
+    const projection = projectTeam(deriveTeamAfter({ legs }));
     expect(projection.legs).toHaveLength(36);
     expect(projection.legs.map(({ bestSec }) => bestSec)).toEqual(
       expected.map((sec) => expect.closeTo(sec, 6)),

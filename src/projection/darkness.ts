@@ -1,10 +1,10 @@
 // Whether it is dark at a given instant on a given leg.
 import { getPosition } from 'suncalc';
-import { pointAt } from '@/domain/course/coordinates';
+import { toPoint } from '@/domain/course/coordinates';
 import type { Team } from '@/domain/entities';
 import { listExchanges } from '@/domain/exchange';
 import { toWallTime } from '@/lib/time';
-import { perTeam } from './perTeam';
+import { cachePerTeam } from './perTeam';
 
 /** The sun's apparent altitude, in degrees, as its top edge meets the horizon. */
 const SUNSET_ALTITUDE = -0.3;
@@ -12,8 +12,8 @@ const SUNSET_ALTITUDE = -0.3;
 const NIGHT_HOURS = { from: 19, to: 6 };
 
 /** By exchange number: the exchange's coordinates, else the last known ones before it, else the course's first. */
-const listExchangePoints = perTeam((team) => {
-  const points = listExchanges(team).map(({ lat, lon }) => pointAt(lat, lon));
+const listExchangePoints = cachePerTeam((team) => {
+  const points = listExchanges(team).map(({ lat, lon }) => toPoint(lat, lon));
   let lastPoint = points.find(Boolean) ?? null;
   return points.map((point) => (lastPoint = point ?? lastPoint));
 });

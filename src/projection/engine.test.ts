@@ -1,4 +1,4 @@
-import { into, teamAfter, testTeamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter, createTestTeamAfter } from '@dev/testing/teamAfter';
 import { formatDuration } from '@/lib/duration';
 import { projectTeam, projectWithEffort } from '.';
 
@@ -11,7 +11,7 @@ const plan = (changed = {}, rest = {}) => ({
   legs: [1, 2, 3, 4, 5, 6].map((number) => changed[number] ?? {}),
   ...rest,
 });
-const projected = (changed, records, rest) => projectTeam(teamAfter(plan(changed, rest), records));
+const projected = (changed, records, rest) => projectTeam(deriveTeamAfter(plan(changed, rest), records));
 const sec = (at) => (at - into(0)) / 1000;
 const width = ({ likely, bestSec }) => (likely.to - likely.from) / 1000 / bestSec;
 
@@ -115,7 +115,7 @@ describe('form', () => {
   });
 
   test('stays as it was when a finished leg is given another temperature', () => {
-    const team = testTeamAfter(plan({ 1: { typedTempC: 25 } }), [[1, LEG * 1.04]]);
+    const team = createTestTeamAfter(plan({ 1: { typedTempC: 25 } }), [[1, LEG * 1.04]]);
     team.signer.sign([{ table: 'legs', id: team.legId(1), set: { typedTempC: 5 } }], team.credentials[0]);
     expect(projectTeam(team.derive()).legs[2].form.factor).toBeCloseTo(1, 5);
   });
@@ -123,8 +123,8 @@ describe('form', () => {
   test('cancels an effort that is edited mid-race, though not one edited before it', () => {
     const slower = (team) =>
       projectWithEffort(team, team.members[0].id, { distanceKm: 10, durationSec: 3300 });
-    expect(slower(teamAfter(plan())).legs[2].bestSec).toBeCloseTo(LEG * 1.1);
-    expect(slower(teamAfter(plan(), [[1, LEG]])).legs[2].bestSec).toBeCloseTo(LEG);
+    expect(slower(deriveTeamAfter(plan())).legs[2].bestSec).toBeCloseTo(LEG * 1.1);
+    expect(slower(deriveTeamAfter(plan(), [[1, LEG]])).legs[2].bestSec).toBeCloseTo(LEG);
   });
 
   test('takes nothing from legs that touch a pair of times out of order', () => {
@@ -311,6 +311,6 @@ test('the likely range is wider for a runner who has not run, and owes nothing t
 });
 
 test('a team is projected once', () => {
-  const team = teamAfter(plan());
+  const team = deriveTeamAfter(plan());
   expect(projectTeam(team)).toBe(projectTeam(team));
 });

@@ -2,7 +2,7 @@
 import type { Team } from '@/domain/entities';
 import { MINUTE_MS } from '@/lib/time';
 import { isDarkOnLeg } from './darkness';
-import { perTeam } from './perTeam';
+import { cachePerTeam } from './perTeam';
 import { projectTeam } from './projectTeam';
 import type { Span } from './types';
 
@@ -21,7 +21,7 @@ function darkPartOf({ from, to }: Span, isDark: IsDark): Span | null {
   return startsDark ? { from, to: past } : { from: before, to };
 }
 
-const nightOf = perTeam((team) => {
+const nightOf = cachePerTeam((team) => {
   const spans: Span[] = [];
   const legNumbers = new Set<number>();
   let open: Span | null = null;
@@ -41,7 +41,7 @@ const nightOf = perTeam((team) => {
 });
 
 /** The nights between the start and the last arrival that can be projected. */
-export const nightSpans = (team: Team): readonly Span[] => nightOf(team).spans;
+export const listNightSpans = (team: Team): readonly Span[] => nightOf(team).spans;
 
 /** Whether any of the leg is run in the dark, by its actual or best times. */
 export const isNightLeg = (team: Team, legNumber: number): boolean => nightOf(team).legNumbers.has(legNumber);

@@ -1,10 +1,10 @@
-import { into, teamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter } from '@dev/testing/teamAfter';
 import { listPlanOffsets } from './plan';
 
 /** Each leg is planned at 3000 s. */
 const listOffsets = (records, legs = {}) =>
   listPlanOffsets(
-    teamAfter(
+    deriveTeamAfter(
       { people: 2, legs: [1, 2, 3, 4].map((number) => ({ distanceKm: 10, ...legs[number] })) },
       records,
     ),

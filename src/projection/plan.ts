@@ -1,7 +1,7 @@
 // The plan is the projection from efforts alone, with no handoff, hold, restart or set pace.
 import { SECOND_MS } from '@/lib/time';
 import { project } from './engine';
-import { perTeam } from './perTeam';
+import { cachePerTeam } from './perTeam';
 import { buildRaceInput, projectTeam } from './projectTeam';
 
 /** Seconds behind the plan at the end of a leg; below 0 is ahead. The three values are equal for an actual arrival. */
@@ -12,7 +12,7 @@ export interface PlanOffset {
   toSec: number;
 }
 
-export const projectPlan = perTeam((team) => {
+export const projectPlan = cachePerTeam((team) => {
   const input = buildRaceInput(team);
   const legs = input.legs.map((leg) => ({
     ...leg,
@@ -25,7 +25,7 @@ export const projectPlan = perTeam((team) => {
 });
 
 /** By leg index. Null for a skipped leg, after a gap in the plan, and where a handoff was missed. */
-export const listPlanOffsets = perTeam((team): readonly (PlanOffset | null)[] => {
+export const listPlanOffsets = cachePerTeam((team): readonly (PlanOffset | null)[] => {
   const plan = projectPlan(team);
   const { legs, reached } = projectTeam(team);
   return legs.map(({ number, actualArrivalAt, likely }, index) => {

@@ -5,21 +5,21 @@ import {
   getLegStartTimes,
   getRaceStartAt,
   getStartingRunner,
-  legTempC,
-  realHandoff,
+  getLegTempC,
+  getRealHandoff,
   getLegRunner,
 } from '@/domain/race';
 import { isDarkOnLeg } from './darkness';
 import { project } from './engine';
 import type { RecentEffort } from './legTime';
-import { perTeam } from './perTeam';
+import { cachePerTeam } from './perTeam';
 import type { LegInput, Projection, RaceInput } from './types';
 
 function getStartOverrides(team: Team, leg: Leg): Pick<LegInput, 'leftAt' | 'holdEndsAt'> {
   const { leftAt, holdEndsAt } = getLegStartTimes(leg);
   if (leftAt === null || leg !== getExchange(team, 0).outgoing) return { leftAt, holdEndsAt };
   // On the first leg, a recorded start that is later than `leftAt` replaces it.
-  return { leftAt: Math.max(leftAt, realHandoff(team, 0)?.at ?? 0), holdEndsAt };
+  return { leftAt: Math.max(leftAt, getRealHandoff(team, 0)?.at ?? 0), holdEndsAt };
 }
 
 function getFirstPart(team: Team, leg: Leg): LegInput['firstPart'] {
@@ -39,8 +39,8 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     distanceKm: leg.distanceKm,
     gainM: leg.gainM,
     lossM: leg.lossM,
-    tempC: legTempC(leg),
-    arrivedAt: realHandoff(team, leg.number)?.at ?? null,
+    tempC: getLegTempC(leg),
+    arrivedAt: getRealHandoff(team, leg.number)?.at ?? null,
     ...getStartOverrides(team, leg),
     paceSecPerKm: leg.paceSecPerKm,
     firstPart: getFirstPart(team, leg),
@@ -50,7 +50,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
   })),
 });
 
-export const projectTeam = perTeam((team) => project(buildRaceInput(team)));
+export const projectTeam = cachePerTeam((team) => project(buildRaceInput(team)));
 
 /** The projection as it would be if one runner's effort were changed. */
 export function projectWithEffort(team: Team, runnerId: string, effort: RecentEffort): Projection {

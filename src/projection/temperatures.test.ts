@@ -1,4 +1,4 @@
-import { teamAfter, testTeamAfter } from '@dev/testing/teamAfter';
+import { deriveTeamAfter, createTestTeamAfter } from '@dev/testing/teamAfter';
 import { legsToCome, spreadTemperatures, temperatureAtHour, temperaturePatches } from './temperatures';
 
 /** Each takes two hours, from 06:00 in the race's zone. */
@@ -12,12 +12,12 @@ test('the low falls before dawn and the high in mid-afternoon', () => {
 });
 
 test('a leg gets the temperature of its middle, by the race’s clock', () => {
-  const spread = spreadTemperatures(teamAfter({ legs }), -4, 30);
+  const spread = spreadTemperatures(deriveTeamAfter({ legs }), -4, 30);
   expect([spread[4].tempC, spread[11].tempC]).toEqual([30, -4]);
 });
 
 test('legs past a gap in the plan get rough hours, and skipped legs none', () => {
-  const coming = legsToCome(teamAfter({ legs: [{}, { skipped: true }, { runner: null }, {}] }));
+  const coming = legsToCome(deriveTeamAfter({ legs: [{}, { skipped: true }, { runner: null }, {}] }));
   expect(coming.map(({ leg, isProjected }) => [leg.number, isProjected])).toEqual([
     [1, true],
     [3, false],
@@ -27,7 +27,7 @@ test('legs past a gap in the plan get rough hours, and skipped legs none', () =>
 });
 
 test('setting and clearing leave a finished leg’s temperature alone', async () => {
-  const phone = await testTeamAfter({ legs: [{ typedTempC: 12 }, {}, {}] }, [[1, 2400]]).phone(0);
+  const phone = await createTestTeamAfter({ legs: [{ typedTempC: 12 }, {}, {}] }, [[1, 2400]]).phone(0);
   await phone.save(temperaturePatches(spreadTemperatures(phone.team, 0, 0)));
   expect(typed(phone)).toEqual([12, 0, 0]);
   await phone.save(temperaturePatches(legsToCome(phone.team)));

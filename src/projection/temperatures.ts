@@ -1,6 +1,6 @@
 // One low and one high, spread over the hours at which the legs will be run.
 import type { Leg, Patch, Team } from '@/domain/entities';
-import { legsToRun } from '@/domain/roster/assignments';
+import { listLegsToRun } from '@/domain/roster/assignments';
 import { roundTo } from '@/lib/number';
 import { SECOND_MS, toWallTime } from '@/lib/time';
 import { projectTeam } from './projectTeam';
@@ -28,7 +28,7 @@ export function temperatureAtHour(hour: number, lowC: number, highC: number): nu
 export function legsToCome(team: Team): TimedLeg[] {
   const projection = projectTeam(team);
   let endAt = projection.legs[projection.reached - 1]?.actualArrivalAt ?? projection.startAt;
-  return legsToRun(team).map((leg) => {
+  return listLegsToRun(team).map((leg) => {
     const { startAt = null, bestArrivalAt = null, bestSec } = projection.legs[leg.number - 1] ?? {};
     const fromAt = startAt ?? endAt;
     const seconds = bestSec ?? (leg.distanceKm ?? USUAL_LEG.km) * USUAL_LEG.secPerKm;

@@ -1,6 +1,12 @@
 // What the plan asks of one runner.
 import type { Leg, Team } from '@/domain/entities';
-import { getRunnerTotalKm, listRunnerLegs, type Load, sumLoad, totalKm } from '@/domain/roster/assignments';
+import {
+  getRunnerTotalKm,
+  listRunnerLegs,
+  type Load,
+  sumLoad,
+  sumDistanceKm,
+} from '@/domain/roster/assignments';
 import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
 import { projectTeam } from './projectTeam';
@@ -35,11 +41,11 @@ function getShortestRestSec(team: Team, turns: readonly Leg[][]): number | null 
 
 export function getLegsWorkload(team: Team, legs: readonly Leg[]): Workload {
   const turns = groupByTurn(team, legs);
-  const [longestTurn = []] = [...turns].sort((a, b) => totalKm(b) - totalKm(a));
+  const [longestTurn = []] = [...turns].sort((a, b) => sumDistanceKm(b) - sumDistanceKm(a));
   return {
     legs,
     ...sumLoad(legs),
-    longestTurn: { distanceKm: totalKm(longestTurn), legCount: longestTurn.length },
+    longestTurn: { distanceKm: sumDistanceKm(longestTurn), legCount: longestTurn.length },
     shortestRestSec: getShortestRestSec(team, turns),
     nightLegCount: legs.filter(({ number }) => isPlannedNightLeg(team, number)).length,
   };

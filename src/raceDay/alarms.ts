@@ -1,7 +1,7 @@
 // When one member's phone should ring: to wake their resting van, to leave for a stop, and before they run.
 import type { Member, Team } from '@/domain/entities';
 import type { Exchange } from '@/domain/exchange';
-import { getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { getRaceStatus, getLatestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { clampMistimedRecords } from './mistimedRecords';
 import { getDepartureAt, getRestartDepartureAt, getWakeAt, listVanStops, type VanStop } from './itinerary';
@@ -61,7 +61,7 @@ function planMissedWakeUp(team: Team, next: VanStop, now: number): Alarm[] {
     ({ exchange, endsRest }) => endsRest && exchange.number <= next.exchange.number,
   );
   if (!passed || passed === next || hasVanTapped(team, passed)) return [];
-  const passedAt = Math.max(latestRealHandoff(team)?.at ?? 0, passed.drop?.start.releasedAt ?? 0);
+  const passedAt = Math.max(getLatestRealHandoff(team)?.at ?? 0, passed.drop?.start.releasedAt ?? 0);
   // A time after `now`, from a clock that is slightly ahead, would ring a wake-up that has already rung.
   const at = Math.min(passedAt, now);
   // Unless that leg is over, a van that is still asleep must first take its runner to their start.

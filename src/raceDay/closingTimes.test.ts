@@ -1,4 +1,4 @@
-import { into, teamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter } from '@dev/testing/teamAfter';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import {
@@ -12,7 +12,7 @@ import {
 const DAY_BEFORE = into(-86_400);
 
 const createTeam = (legs = {}, records = [], race = {}) =>
-  teamAfter({ people: 3, legs: [1, 2, 3, 4, 5, 6].map((number) => legs[number] ?? {}), race }, records);
+  deriveTeamAfter({ people: 3, legs: [1, 2, 3, 4, 5, 6].map((number) => legs[number] ?? {}), race }, records);
 const plannedLegs = projectTeam(createTeam()).legs;
 const getLikely = (number) => plannedLegs[number - 1].likely;
 

@@ -5,7 +5,7 @@ import { getRaceStatus } from '@/domain/race';
 import { DAY_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { project } from '@/projection/engine';
-import { perTeam } from '@/projection/perTeam';
+import { cachePerTeam } from '@/projection/perTeam';
 import { buildRaceInput } from '@/projection/projectTeam';
 import type { LikelyArrival } from '@/projection/types';
 import { type LegPlan, listLegPlans } from './legPlans';
@@ -42,7 +42,7 @@ function getOutlook({ times }: LegPlan, closesAt: number, reached: number): Clos
 }
 
 /** In course order. Nobody runs to the end of a skipped leg, so its closing time is omitted. */
-export const listClosingTimes = perTeam((team): readonly ClosingTime[] =>
+export const listClosingTimes = cachePerTeam((team): readonly ClosingTime[] =>
   listLegPlans(team).flatMap((plan) => {
     const { number: exchangeNumber, closesAt } = getExchange(team, plan.leg.number);
     if (closesAt === null) return [];

@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { atMinute } from '@dev/testing/evenRace';
-import { dataPath } from '@dev/testing/referenceData';
+import { getDataPath } from '@dev/testing/referenceData';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { testWithData } from '@dev/testing/testWithData';
-import { movePatches } from '@/domain/course/order';
+import { buildMoveLegPatches } from '@/domain/course/order';
 import { listExchanges } from '@/domain/exchange';
 import { buildRecordPatch } from '@/domain/handoffs';
 import {
@@ -140,7 +140,7 @@ describe('on random plans, incidents, taps and instants', () => {
     swap: (_, { leg, otherLeg }) => buildSwapPatches(leg, otherLeg),
     share: (team, { leg }) => coverRunner(team, leg, shareOut),
     shift: (team, { leg }) => coverRunner(team, leg, shiftRotation),
-    move: (team, { leg, otherLeg }) => movePatches(team, leg, otherLeg.number),
+    move: (team, { leg, otherLeg }) => buildMoveLegPatches(team, leg, otherLeg.number),
     stateDrive: (team, { leg, minutes }) => [
       buildVanDrivePatch(team, 1 + (leg.number % 2), leg.number, Math.abs(minutes)),
     ],
@@ -240,7 +240,7 @@ describe('on random plans, incidents, taps and instants', () => {
 });
 
 testWithData('on Hood to Coast with every kind of incident, each van is sent to each of its runners', () => {
-  const text = readFileSync(dataPath('courses', 'hood-to-coast-2026', 'legs.csv'), 'utf8');
+  const text = readFileSync(getDataPath('courses', 'hood-to-coast-2026', 'legs.csv'), 'utf8');
   const { data } = Papa.parse(text, { header: true, dynamicTyping: true, skipEmptyLines: true });
   const legs = data.map(({ km, gainM, lossM, endLat, endLon }) => ({
     distanceKm: km,

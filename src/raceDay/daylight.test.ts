@@ -1,10 +1,10 @@
-import { into, teamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter } from '@dev/testing/teamAfter';
 import { getLegDaylight } from './daylight';
 import { getLegPlan } from './legPlans';
 
 /** A 50-minute leg on a course with no coordinates, where night begins at 19:00. */
 function getDaylight(startHour, records) {
-  const team = teamAfter(
+  const team = deriveTeamAfter(
     { people: 1, legs: [{ distanceKm: 10 }], race: { teamStartAt: into((startHour - 6) * 3600) } },
     records,
   );

@@ -1,7 +1,7 @@
 // How long a van needs to reach a stop.
 import type { Leg, Patch, Team, Van } from '@/domain/entities';
 import { buildExchangePatch, type Exchange, sumDriveMin } from '@/domain/exchange';
-import { totalKm } from '@/domain/roster/assignments';
+import { sumDistanceKm } from '@/domain/roster/assignments';
 import { getLegVan } from './legVans';
 import { findExchangeBefore, listPlannedIdleLegs } from './rests';
 
@@ -36,7 +36,7 @@ function getLongestStatedMin(team: Team, van: Van, fromExchange: number): number
 }
 
 function estimateDrive(legs: readonly Leg[], exchange: Exchange): Drive {
-  const distanceKm = totalKm(legs);
+  const distanceKm = sumDistanceKm(legs);
   const estimatedMin = Math.ceil((distanceKm * 60) / ESTIMATE_SPEED_KMH) + ESTIMATE_OVERHEAD_MIN;
   return { source: 'estimated', minutes: Math.max(exchange.driveMin, estimatedMin), distanceKm };
 }

@@ -1,7 +1,7 @@
 // What a change would do to the race, for showing before it is made.
 import type { Leg, Member, Team, Van } from '@/domain/entities';
-import { finishNumber } from '@/domain/race';
-import { legsToRun } from '@/domain/roster/assignments';
+import { getFinishNumber } from '@/domain/race';
+import { listLegsToRun } from '@/domain/roster/assignments';
 import { projectTeam } from '@/projection';
 import { clampMistimedRecords } from './mistimedRecords';
 import { listActiveVans, type VanStop } from './itinerary';
@@ -37,7 +37,7 @@ export function getEffect(recordedBefore: Team, recordedAfter: Team, now: number
   const before = clampMistimedRecords(recordedBefore, now);
   const after = clampMistimedRecords(recordedAfter, now);
   const compare = <Value>(read: (team: Team) => Value) => ({ from: read(before), to: read(after) });
-  const next = legsToRun(after).slice(0, -1)[0]?.number;
+  const next = listLegsToRun(after).slice(0, -1)[0]?.number;
   return {
     runners: recordedBefore.legs.flatMap((from, index) => {
       const to = recordedAfter.legs[index];
@@ -55,8 +55,8 @@ export function getEffect(recordedBefore: Team, recordedAfter: Team, now: number
       return to ? { van, from, to } : [];
     }),
     finish: {
-      exchangeNumber: finishNumber(after),
-      ...compare((team) => getArrivalAt(team, finishNumber(team))),
+      exchangeNumber: getFinishNumber(after),
+      ...compare((team) => getArrivalAt(team, getFinishNumber(team))),
     },
   };
 }

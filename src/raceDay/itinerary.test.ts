@@ -1,7 +1,7 @@
 import { atMinute, deriveEvenRace } from '@dev/testing/evenRace';
-import { teamAfter } from '@dev/testing/teamAfter';
+import { deriveTeamAfter } from '@dev/testing/teamAfter';
 import { buildAssignPatches } from '@/domain/roster/assignments';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { MINUTE_MS } from '@/lib/time';
 import { previewTeam } from '@/sync/preview';
 import { listActiveVans, listVanStops } from '.';
@@ -24,7 +24,7 @@ describe('a van’s stops', () => {
 
   test('follow from the assignments', () => {
     const legs = [0, 0, 0, 1, 0, 0, 0, 0, 1].map((runner) => ({ runner }));
-    expect(listNumbers(listVanStops(teamAfter({ people: 2, legs }), 2))).toEqual([3, 4, 8, 9]);
+    expect(listNumbers(listVanStops(deriveTeamAfter({ people: 2, legs }), 2))).toEqual([3, 4, 8, 9]);
   });
 
   test('end a rest after 90 minutes or more of the other van’s running', () => {
@@ -127,7 +127,7 @@ describe('a skipped leg', () => {
   });
 
   test('names the next runner’s starting place at both of its ends', () => {
-    expect([23, 24].map((number) => exchangeText(team, number).runners)).toEqual([
+    expect([23, 24].map((number) => getExchangeLabels(team, number).runners)).toEqual([
       'Runner 11 stops here. Runner 1 starts at exchange 24, Mist',
       'Leg 24 is skipped, so Runner 1 starts here',
     ]);
@@ -183,7 +183,7 @@ test('a team with no vans has no drive, only a time to be at the exchange', () =
 });
 
 test('a runner with two legs in a row runs on, and does not hand to themselves', () => {
-  expect(exchangeText(deriveEvenRace({ legs: { 2: { runner: 0 } } }), 1).runners).toBe(
+  expect(getExchangeLabels(deriveEvenRace({ legs: { 2: { runner: 0 } } }), 1).runners).toBe(
     'Runner 1 runs on into leg 2',
   );
 });

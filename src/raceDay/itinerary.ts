@@ -1,9 +1,9 @@
 // Each van's stops: where it must be, by when, for whom and why.
 import type { Leg, Team, Van } from '@/domain/entities';
 import { type Exchange, listExchanges } from '@/domain/exchange';
-import { finishNumber, getRaceStartAt } from '@/domain/race';
+import { getFinishNumber, getRaceStartAt } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
-import { perTeam } from '@/projection/perTeam';
+import { cachePerTeam } from '@/projection/perTeam';
 import { type Drive, getDrive } from './drive';
 import { type LegPlan, type LegStart, listLegPlans } from './legPlans';
 import { isRest, listPlannedIdleLegs } from './rests';
@@ -46,7 +46,7 @@ function buildStops(team: Team, van: Van): VanStop[] {
   const plans = listLegPlans(team);
   if (!plans.some((plan) => plan.van === van || plan.start.van === van)) return [];
   const plansByNumber = new Map(plans.map((plan) => [plan.leg.number, plan]));
-  const finishExchange = finishNumber(team);
+  const finishExchange = getFinishNumber(team);
   const stops: VanStop[] = [];
   let idleLegs: Leg[] = [];
   for (const exchange of listExchanges(team)) {
@@ -87,7 +87,7 @@ function buildStops(team: Team, van: Van): VanStop[] {
   return stops;
 }
 
-const getItineraries = perTeam((team) => ({ 1: buildStops(team, 1), 2: buildStops(team, 2) }));
+const getItineraries = cachePerTeam((team) => ({ 1: buildStops(team, 1), 2: buildStops(team, 2) }));
 
 /** All of a van's stops, past ones included, in course order. Empty for a van with no legs. */
 export const listVanStops = (team: Team, van: Van): readonly VanStop[] => getItineraries(team)[van];

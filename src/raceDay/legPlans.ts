@@ -4,7 +4,7 @@ import { type Exchange, getExchange, getTransferMin } from '@/domain/exchange';
 import { getLegStartTimes, getStartingRunner } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { type LegProjection, projectTeam } from '@/projection';
-import { perTeam } from '@/projection/perTeam';
+import { cachePerTeam } from '@/projection/perTeam';
 import { getLegVan } from './legVans';
 
 export interface LegStart {
@@ -93,7 +93,7 @@ function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: Leg
 }
 
 /** Every leg that is run, in course order. */
-export const listLegPlans = perTeam((team): readonly LegPlan[] => {
+export const listLegPlans = cachePerTeam((team): readonly LegPlan[] => {
   const { legs, reached } = projectTeam(team);
   const plans: LegPlan[] = [];
   for (const times of legs) {

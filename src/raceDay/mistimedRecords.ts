@@ -4,8 +4,8 @@ import {
   getLegStartTimes,
   getRaceStatus,
   getScheduledStartAt,
-  latestRealHandoff,
-  realHandoff,
+  getLatestRealHandoff,
+  getRealHandoff,
 } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
@@ -35,7 +35,7 @@ function isBackdated(team: Team, record: Handoff, previous: Handoff | undefined)
  * far before it or before the start.
  */
 export function listMistimedRecords(team: Team, now: number): Handoff[] {
-  const records = team.handoffs.flatMap((_, number) => realHandoff(team, number) ?? []);
+  const records = team.handoffs.flatMap((_, number) => getRealHandoff(team, number) ?? []);
   const startAt = getScheduledStartAt(team.race);
   if (now < startAt || getRaceStatus(team, now) === 'finished')
     return records.filter(({ at }) => isFutureTime(at, now));
@@ -67,7 +67,7 @@ export function clampMistimedRecords(team: Team, now: number): Team {
   if (mistimedRecords.size === 0) return team;
   const handoffs = team.handoffs.map((handoff) => (mistimedRecords.has(handoff) ? null : handoff));
   const trustedTeam = { ...team, handoffs };
-  const latest = latestRealHandoff(team);
+  const latest = getLatestRealHandoff(team);
   if (!latest || !mistimedRecords.has(latest)) return trustedTeam;
 
   const { exchangeNumber } = latest;

@@ -1,6 +1,6 @@
 // Which leg is under way at a given instant, according to the records and by estimate.
 import type { Leg, Team, Van } from '@/domain/entities';
-import { getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { getRaceStatus, getLatestRealHandoff } from '@/domain/race';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { clampMistimedRecords } from './mistimedRecords';
@@ -60,7 +60,7 @@ export function getRacePosition(recordedTeam: Team, van: Van, now: number): Race
     progress: getProgress(team, current, now),
     isEstimate: current.leg.number > recorded.leg.number,
     heldUntil: getHeldUntil(current.start, now),
-    latestUpdateAt: started?.times.startAt ?? latestRealHandoff(team)?.at ?? null,
+    latestUpdateAt: started?.times.startAt ?? getLatestRealHandoff(team)?.at ?? null,
     isStale,
   };
 }

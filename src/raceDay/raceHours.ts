@@ -1,6 +1,6 @@
 // When a locked phone should spend battery on staying in sync.
 import type { Team } from '@/domain/entities';
-import { getRaceStartAt, getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { getRaceStartAt, getRaceStatus, getLatestRealHandoff } from '@/domain/race';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 
 const BEFORE_START_MS = HOUR_MS;
@@ -17,7 +17,7 @@ type RacePeriod = 'upcoming' | 'running' | 'justFinished' | 'none';
 export const getRaceHoursStartAt = (team: Team): number => getRaceStartAt(team) - BEFORE_START_MS;
 
 export function getRacePeriod(team: Team, now: number): RacePeriod {
-  const latest = latestRealHandoff(team);
+  const latest = getLatestRealHandoff(team);
   // A typed time can be hours older than its record, so either instant counts.
   const isLatestWithin = (ms: number) =>
     latest !== null && [latest.at, latest.createdAt].some((instant) => Math.abs(now - instant) < ms);

@@ -1,7 +1,7 @@
 // What a team's plan still lacks before the start.
 import type { Leg, Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { legTempC, getLegRunner } from '@/domain/race';
+import { getLegTempC, getLegRunner } from '@/domain/race';
 import type { Gap } from '@/projection';
 import { isDriveGuessed } from './drive';
 import { listActiveVans, listVanStops } from './itinerary';
@@ -32,6 +32,6 @@ export function getReadiness(team: Team) {
       .map(({ number }) => getExchange(team, number))
       .filter(({ name, lat }) => !name && lat === null)
       .map(({ number }) => number),
-    hasTemperatures: legs.some((leg) => legTempC(leg) !== null),
+    hasTemperatures: legs.some((leg) => getLegTempC(leg) !== null),
   };
 }

@@ -1,7 +1,7 @@
 // Whether a time is plausible at an exchange, and which exchange it fits best.
 import type { Team, Van } from '@/domain/entities';
 import { findOrderConflict, listRecordableExchanges } from '@/domain/handoffs';
-import { getRaceStartAt, latestRealHandoff, realHandoff } from '@/domain/race';
+import { getRaceStartAt, getLatestRealHandoff, getRealHandoff } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { getLegPlan } from './legPlans';
@@ -40,7 +40,7 @@ export const getExpectedAt = (team: Team, exchangeNumber: number): number | null
     : (projectTeam(team).legs[exchangeNumber - 1]?.bestArrivalAt ?? null);
 
 function getOffsetMs(team: Team, exchangeNumber: number, at: number): number | null {
-  const referenceAt = realHandoff(team, exchangeNumber)?.at ?? getExpectedAt(team, exchangeNumber);
+  const referenceAt = getRealHandoff(team, exchangeNumber)?.at ?? getExpectedAt(team, exchangeNumber);
   return referenceAt === null ? null : at - referenceAt;
 }
 
@@ -60,7 +60,7 @@ export const findBestExchange = (team: Team, at: number): number | undefined =>
 /** The last recorded exchange or the recorder's target, whichever is nearer to `now`. */
 export function getNearestExchange(team: Team, van: Van, now: number): number {
   const target = getRecorderTarget(team, van, now);
-  const latest = latestRealHandoff(team)?.exchangeNumber ?? target;
+  const latest = getLatestRealHandoff(team)?.exchangeNumber ?? target;
   return sortByProximity(team, [latest, target], now)[0] ?? target;
 }
 
@@ -96,7 +96,7 @@ export function checkRecordTime(team: Team, exchangeNumber: number, at: number):
   if (findOrderConflict(team, exchangeNumber, at)) return { kind: 'outOfOrder', offsetMs };
   if (exchangeNumber > 0 && at < getRaceStartAt(team)) return { kind: 'beforeStart', offsetMs };
   const isBestFit = findBestExchange(team, at) === exchangeNumber;
-  const isRecorded = realHandoff(team, exchangeNumber) !== null;
+  const isRecorded = getRealHandoff(team, exchangeNumber) !== null;
   if (isRecorded && isBestFit) return null;
   const intervalWarning = checkInterval(team, exchangeNumber, at);
   if (intervalWarning && Math.abs(offsetMs) < CLOCK_ERROR_MS) return intervalWarning;

@@ -1,6 +1,6 @@
 // Which exchange the recorder offers at a given instant.
 import type { Team, Van } from '@/domain/entities';
-import { finishNumber, getRaceStartAt, latestRealHandoff } from '@/domain/race';
+import { getFinishNumber, getRaceStartAt, getLatestRealHandoff } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { clampMistimedRecords } from './mistimedRecords';
@@ -33,13 +33,13 @@ const isWaitingAt = ({ incoming, drop }: VanStop, later: LegPlan, now: number): 
  */
 export function getRecorderTarget(recordedTeam: Team, van: Van, now: number): number {
   const team = clampMistimedRecords(recordedTeam, now);
-  const latest = latestRealHandoff(team);
+  const latest = getLatestRealHandoff(team);
   if (!latest && now < getRaceStartAt(team) + START_WINDOW_MS) return 0;
 
   const unrecorded = listLegPlans(team).filter(({ leg }) => leg.number > (latest?.exchangeNumber ?? 0));
   const stops = listPendingStops(team, van, now).filter(({ incoming }) => incoming !== null);
   const underWay = unrecorded.findLast(({ start }) => (start.restartAt ?? Infinity) <= now) ?? unrecorded[0];
-  if (!underWay) return finishNumber(team);
+  if (!underWay) return getFinishNumber(team);
 
   const [nextStop] = stops;
   const nextOwn = nextStop?.incoming;
@@ -55,6 +55,6 @@ export function getRecorderTarget(recordedTeam: Team, van: Van, now: number): nu
   const { number } = target.leg;
   // A finish record cancels the other van's alarms, so a clock that may be fast never skips ahead to it.
   const isSuspectFinish =
-    number === finishNumber(team) && now - getLastKnownAt(team, number) > MAX_UNRECORDED_MS;
+    number === getFinishNumber(team) && now - getLastKnownAt(team, number) > MAX_UNRECORDED_MS;
   return isSuspectFinish && nextOwn ? nextOwn.leg.number : number;
 }

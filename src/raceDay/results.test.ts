@@ -1,4 +1,4 @@
-import { into, teamAfter, testTeamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter, createTestTeamAfter } from '@dev/testing/teamAfter';
 import { getResults } from './results';
 
 /** Each leg of 10 km is projected at 3,000 seconds. */
@@ -39,16 +39,16 @@ test.each([
     ],
   ],
 ])('with %s, a team that ran a minute slow is a minute slower than projected', (_, legs, records) => {
-  expect(getResults(teamAfter(buildPlan(...legs), records)).planVarianceSec).toBeCloseTo(60);
+  expect(getResults(deriveTeamAfter(buildPlan(...legs), records)).planVarianceSec).toBeCloseTo(60);
 });
 
 test('a hold that was tapped at its end is not part of the incoming runner’s time', () => {
-  const team = teamAfter(buildPlan({}, { holdEndsAt: into(6600) }), [[1, 6600]]);
+  const team = deriveTeamAfter(buildPlan({}, { holdEndsAt: into(6600) }), [[1, 6600]]);
   expect(getResults(team).runners).toMatchObject([{ distanceKm: 10, actualSec: null, varianceSec: null }]);
 });
 
 describe('a shared leg', () => {
-  const fixture = testTeamAfter(buildPlan({ runner: 1 }), [[1, 3300]]);
+  const fixture = createTestTeamAfter(buildPlan({ runner: 1 }), [[1, 3300]]);
   const set = { firstRunnerId: fixture.credentials[0].memberId, firstRunnerKm: 3 };
   fixture.signer.sign([{ table: 'legs', id: fixture.legId(1), set }]);
   const results = getResults(fixture.derive());
@@ -66,11 +66,11 @@ describe('a shared leg', () => {
 });
 
 test('a race with no legs has no results', () => {
-  expect(getResults(teamAfter({ people: 1, legs: 0 }))).toMatchObject({ isFinal: false, runners: [] });
+  expect(getResults(deriveTeamAfter({ people: 1, legs: 0 }))).toMatchObject({ isFinal: false, runners: [] });
 });
 
 test('a race whose only tap is before the start has no time', () => {
-  expect(getResults(teamAfter({ people: 1, legs: 1 }, [[1, -60]]))).toMatchObject({
+  expect(getResults(deriveTeamAfter({ people: 1, legs: 1 }, [[1, -60]]))).toMatchObject({
     elapsedSec: null,
     planVarianceSec: null,
   });

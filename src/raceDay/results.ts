@@ -4,7 +4,7 @@ import { getRaceStartAt, getLegRunner } from '@/domain/race';
 import { getRunnerLegKm } from '@/domain/roster/assignments';
 import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
-import { perTeam } from '@/projection/perTeam';
+import { cachePerTeam } from '@/projection/perTeam';
 import { projectPlan } from '@/projection/plan';
 import { type LegPlan, listLegPlans } from './legPlans';
 
@@ -111,7 +111,7 @@ function getPlanVarianceSec(team: Team, plans: readonly LegPlan[], last: LegPlan
   return (arrivalAt - sumWaitingMs(team, plans) - plannedAt) / SECOND_MS;
 }
 
-export const getResults = perTeam((team): Results => {
+export const getResults = cachePerTeam((team): Results => {
   const allPlans = listLegPlans(team);
   const plans = allPlans.slice(0, allPlans.findLastIndex(({ times }) => times.actualArrivalAt !== null) + 1);
   const last = plans.at(-1);

@@ -1,7 +1,7 @@
 import type { Leg, Member } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
 import { isNightLeg, type LegProjection, projectTeam } from '@/projection';
-import { perTeam } from '@/projection/perTeam';
+import { cachePerTeam } from '@/projection/perTeam';
 
 /** A leg with all that a table says of it. */
 export interface ScheduledLeg {
@@ -13,7 +13,7 @@ export interface ScheduledLeg {
   estimatedAt: number | null;
 }
 
-export const listScheduledLegs = perTeam((team): readonly ScheduledLeg[] =>
+export const listScheduledLegs = cachePerTeam((team): readonly ScheduledLeg[] =>
   projectTeam(team).legs.flatMap((times) => {
     const leg = team.legs[times.number - 1];
     if (!leg) return [];

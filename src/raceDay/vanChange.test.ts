@@ -1,9 +1,9 @@
-import { into, teamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter } from '@dev/testing/teamAfter';
 import { getMeetingVan } from './vanChange';
 
 const LEG_SEC = 2368;
 const recordLegs = (legCount, plan = {}) =>
-  teamAfter(
+  deriveTeamAfter(
     plan,
     Array.from({ length: legCount }, (_, index) => [index + 1, (index + 1) * LEG_SEC]),
   );

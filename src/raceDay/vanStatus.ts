@@ -1,7 +1,7 @@
 // Where a van must be next at a given instant, and what it should be doing until then.
 import type { Team, Van } from '@/domain/entities';
 import { isWithdrawn } from '@/domain/handoffs';
-import { getRaceStatus, ownerOfDevice, realHandoff } from '@/domain/race';
+import { getRaceStatus, getDeviceOwner, getRealHandoff } from '@/domain/race';
 import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { clampMistimedRecords } from './mistimedRecords';
@@ -18,7 +18,7 @@ export const hasVanTapped = (team: Team, { van, exchange }: VanStop): boolean =>
       record.exchangeNumber >= exchange.number &&
       record.kind === 'tap' &&
       !isWithdrawn(record) &&
-      ownerOfDevice(team, record.device)?.van === van,
+      getDeviceOwner(team, record.device)?.van === van,
   );
 
 /** Whether the van's runner is still out, though a restart has let later exchanges be recorded. */
@@ -26,17 +26,17 @@ function isLeftBehind(team: Team, { collects, incoming }: VanStop): boolean {
   const { legs, reached } = projectTeam(team);
   if (!collects || !incoming?.overdueAt || incoming.times.bestArrivalAt === null) return false;
   const restarted = legs.slice(incoming.leg.number).find(({ isStartKnown }) => isStartKnown);
-  if (!restarted?.startAt || realHandoff(team, restarted.number - 1)) return false;
+  if (!restarted?.startAt || getRealHandoff(team, restarted.number - 1)) return false;
   return (
     restarted.startAt < incoming.times.bestArrivalAt &&
-    incoming.overdueAt > (realHandoff(team, reached)?.at ?? Infinity)
+    incoming.overdueAt > (getRealHandoff(team, reached)?.at ?? Infinity)
   );
 }
 
 function isPending(team: Team, stop: VanStop, now: number): boolean {
   const { exchange, collects, drop } = stop;
   if (exchange.number < projectTeam(team).reached) return isLeftBehind(team, stop);
-  const isRecorded = realHandoff(team, exchange.number) !== null;
+  const isRecorded = getRealHandoff(team, exchange.number) !== null;
   if (collects || !drop) return !isRecorded;
   if (!isRecorded) return now < (drop.start.releasedAt ?? Infinity);
   // The other van recorded its own runner's arrival, and this van still has to deliver the held runner.

@@ -1,6 +1,6 @@
 import { base64, base64urlnopad, hex } from '@scure/base';
 import { createFakeAlarms } from '@dev/alarms/fakeNotifier';
-import { freshHost } from '@dev/cloud/cloudPhone';
+import { createFreshHost } from '@dev/cloud/cloudPhone';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { createAir } from '@dev/radio/air';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
@@ -39,7 +39,7 @@ async function runRace() {
   for (const { diagnostics } of handsets.map(({ host }) => host))
     diagnostics.subscribe((area) => lines.push(diagnostics.getAreaLines(area).at(-1)));
   const hostFor = (person) => ({
-    ...freshHost(clock),
+    ...createFreshHost(clock),
     ...handsets[person].host,
     alarms: createFakeAlarms(clock),
   });

@@ -3,12 +3,12 @@ import { projectTeam } from '@/projection';
 import { checkRecordTime } from '@/raceDay/recordChecks';
 import { getRecorderTarget } from '@/raceDay/recorderTarget';
 import { readSplits } from '@dev/backtest/splits';
-import { dataPath } from '@dev/testing/referenceData';
+import { getDataPath } from '@dev/testing/referenceData';
 import { bootPhone, createTestTeam } from '@dev/testing/testTeam';
 import { testWithData } from '@dev/testing/testWithData';
 
 testWithData("a real team's race, tapped leg by leg with restarts on the way, loses nothing", async () => {
-  const [{ runners, legs }] = readSplits(dataPath('splits/overnight-road.jsonl'));
+  const [{ runners, legs }] = readSplits(getDataPath('splits/overnight-road.jsonl'));
   const {
     clock,
     record,

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
 import { createFormat, type Format } from '@/i18n/format';
 import type { ClockFormat } from '@/lib/duration';
-import { storedValue } from '@/lib/storedValue';
+import { createStoredValue } from '@/lib/storedValue';
 import type { Services } from '@/services';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { NoticeStore } from './noticeStore';
@@ -36,7 +36,7 @@ export const createUserFormat = (settings: SettingsState, timeZone: string): For
 
 export function createSettingsStore(services: Services, notices: NoticeStore) {
   const { storage, foreground, diagnostics, localUnits, getSystemClockFormat } = services;
-  const stored = storedValue({ storage, diagnostics }, `${STORAGE_ROOT}settings`, schema.partial());
+  const stored = createStoredValue({ storage, diagnostics }, `${STORAGE_ROOT}settings`, schema.partial());
   const store = createStore<SettingsState>()((set, get) => ({
     units: localUnits,
     clockFormat: 'system',

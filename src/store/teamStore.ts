@@ -1,6 +1,6 @@
 // The team that is open, and the one way in which screens change it.
 import { createStore } from 'zustand/vanilla';
-import { type Change, publicKeyOf } from '@shared/change';
+import { type Change, getPublicKey } from '@shared/change';
 import { limits } from '@shared/limits';
 import { createBlankMember } from '@/domain/blanks';
 import type { Member, Patch, Team } from '@/domain/entities';
@@ -99,7 +99,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         throw error;
       }
       // The signer's first use takes a quarter of a second on Hermes. Spend that now, not on the first tap.
-      host.clock.after(WARM_UP_AFTER_MS, () => publicKeyOf(credentials.secretKey));
+      host.clock.after(WARM_UP_AFTER_MS, () => getPublicKey(credentials.secretKey));
     }
 
     async function close(): Promise<void> {
@@ -165,7 +165,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
 }
 
 /** Runs `start` for each real team while it is open. The practice race never reaches a radio or a server. */
-export function whileRealTeamOpen(store: TeamStore, start: (replica: Replica) => Unsubscribe): void {
+export function runWhileRealTeamOpen(store: TeamStore, start: (replica: Replica) => Unsubscribe): void {
   let stop: Unsubscribe | null = null;
   store.subscribe(({ replica, isPractice }, previous) => {
     if (replica === previous.replica) return;

@@ -10,14 +10,14 @@ import { listVanStops } from '@/raceDay';
 import { buildEstimatePatches } from '@/raceDay/estimates';
 import { applyUpdate, createUpdateLink } from '@/sync/update';
 import { readSplits } from '@dev/backtest/splits';
-import { freshHost, startCloudPhone, succeed } from '@dev/cloud/cloudPhone';
+import { createFreshHost, startCloudPhone, succeed } from '@dev/cloud/cloudPhone';
 import { assertConverged, createCloudTeam } from '@dev/cloud/cloudTeam';
 import { upgradeFormat1Team } from '@dev/cloud/format1Team';
 import { createAir } from '@dev/radio/air';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { backUpTeam } from '@dev/supabase/teamDump';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
-import { dataPath } from '@dev/testing/referenceData';
+import { getDataPath } from '@dev/testing/referenceData';
 import { testWithData } from '@dev/testing/testWithData';
 import { createVirtualClock } from '@dev/testing/virtualClock';
 import format1Fixture from './fixtures/midRace.format1.json';
@@ -45,7 +45,7 @@ async function createPlannedTeam({ runners, legs }) {
   const clock = createVirtualClock(Date.now() - 36 * HOUR_MS);
   const air = createAir({ clock, seed: 1 });
   const handsets = runners.map((_, person) => air.addHandset({ platform: person % 3 ? 'ios' : 'android' }));
-  const memoryHosts = runners.map(() => freshHost(clock));
+  const memoryHosts = runners.map(() => createFreshHost(clock));
   const hostFor = (person) => ({
     ...memoryHosts[person],
     ...handsets[person].host,
@@ -82,7 +82,9 @@ describeWithSupabase('a whole race', () => {
   testWithData(
     'ends with the true times on every phone and on the server, through a night that goes wrong',
     async () => {
-      const race = readSplits(dataPath('splits/overnight-road.jsonl')).find(({ legs }) => legs.length === 36);
+      const race = readSplits(getDataPath('splits/overnight-road.jsonl')).find(
+        ({ legs }) => legs.length === 36,
+      );
       const { clock, air, phones, handsets, hostFor, runnerIndexes, teamId, memberIds, legId } =
         await createPlannedTeam(race);
       const startAt = clock.now();
@@ -189,7 +191,7 @@ describeWithSupabase('a whole race', () => {
     const clock = createVirtualClock(format1Fixture.phones[0].derived.startAt + 3 * HOUR_MS);
     const air = createAir({ clock, seed: 2 });
     const hosts = Array.from({ length: 12 }, (_, person) => ({
-      ...freshHost(clock),
+      ...createFreshHost(clock),
       ...air.addHandset({ platform: person % 3 ? 'ios' : 'android' }).host,
     }));
     const { phones, restoreFormat1Backup } = await upgradeFormat1Team(supabase, (index) => hosts[index]);

@@ -1,6 +1,6 @@
 // The changes that a phone holds, in memory: by id, in logical timestamp order, and with the server's verdicts.
 import { compareChanges, type Change } from '@shared/change';
-import { originOf, SERVER_DEVICE } from '@shared/ids';
+import { getOrigin, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Table, TombstoneReason } from '@shared/tables';
 
 /** The patches to `table` in `change`, if the server wrote it. */
@@ -78,7 +78,7 @@ export class ChangeLog implements ReadonlyLog {
     if (held) this.changes.splice(this.changes.lastIndexOf(held), 1);
     this.byId.delete(id);
     this.unconfirmed.delete(id);
-    const { device, seq } = originOf(id);
+    const { device, seq } = getOrigin(id);
     this.lastSeqs.set(device, Math.max(seq, this.getLastSeq(device)));
   }
 }

@@ -1,10 +1,10 @@
 // What a phone is given when it is registered with a team, and where it keeps that.
 import { base64 } from '@scure/base';
 import { z } from 'zod';
-import { changeId, originOf } from '@shared/ids';
+import { changeId, getOrigin } from '@shared/ids';
 import type { Host } from '@/lib/ports';
 import { SaveError } from './drafting';
-import { teamPrefix, TEAMS_ROOT } from './logStorage';
+import { getTeamPrefix, TEAMS_ROOT } from './logStorage';
 
 const bytes = z.codec(z.string(), z.custom<Uint8Array>(), {
   decode: (text) => base64.decode(text),
@@ -27,7 +27,7 @@ export type Credentials = z.output<typeof stored>;
 
 const getCredentialsKey = (teamId: string) => `legwork.1.team.${teamId}`;
 const getSequenceKey = (teamId: string) => `legwork.1.sequence.${teamId}`;
-const getDeviceKey = (teamId: string) => `${teamPrefix(teamId)}device`;
+const getDeviceKey = (teamId: string) => `${getTeamPrefix(teamId)}device`;
 
 export function createKeyring({
   storage,
@@ -76,7 +76,7 @@ export function createKeyring({
       const reservedId = await vault
         .get(getSequenceKey(teamId))
         .catch((error) => diagnostics.logError('log.sequenceUnreadable', error));
-      const reserved = originOf(reservedId ?? '');
+      const reserved = getOrigin(reservedId ?? '');
       return reserved.device === device ? reserved.seq : 0;
     },
 
@@ -92,7 +92,7 @@ export function createKeyring({
     async erase(teamId: string): Promise<void> {
       await vault.remove(getCredentialsKey(teamId));
       await vault.remove(getSequenceKey(teamId));
-      await storage.remove(await storage.keys(teamPrefix(teamId)));
+      await storage.remove(await storage.keys(getTeamPrefix(teamId)));
     },
   };
 }

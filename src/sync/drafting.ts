@@ -40,7 +40,7 @@ export function validateDraft(team: Team, memberId: string, patches: readonly Pa
 }
 
 /** Drops fields that are undefined, then patches that write nothing. */
-export const withoutBlanks = (patches: readonly Patch[]): Patch[] =>
+export const omitEmptyPatches = (patches: readonly Patch[]): Patch[] =>
   patches.flatMap((patch) => {
     const fields = Object.entries(patch.set).filter(([, value]) => value !== undefined);
     return fields.length > 0 ? [{ ...patch, set: Object.fromEntries(fields) }] : [];
@@ -66,7 +66,7 @@ export function omitOverwrittenFields(patches: readonly Patch[], laterChanges: r
       .flatMap((change) => change.patches)
       .flatMap((patch) => Object.keys(patch.set).map((field) => getFieldKey(patch, field))),
   );
-  return withoutBlanks(
+  return omitEmptyPatches(
     patches.map((patch) => {
       const fields = Object.entries(patch.set).filter(
         ([field]) => !overwrittenKeys.has(getFieldKey(patch, field)),

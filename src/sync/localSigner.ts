@@ -2,7 +2,7 @@
 import {
   type Change,
   getNextLogicalTimestamp,
-  publicKeyOf,
+  getPublicKey,
   SECRET_KEY_BYTES,
   signChange,
 } from '@shared/change';
@@ -24,7 +24,7 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
   const server: Author = { device: SERVER_DEVICE, secretKey: randomBytes(SECRET_KEY_BYTES) };
   const shared = {
     teamId,
-    serverKey: publicKeyOf(server.secretKey),
+    serverKey: getPublicKey(server.secretKey),
     teamSecret: randomBytes(SECRET_KEY_BYTES),
   };
   const changes: Change[] = [];
@@ -48,7 +48,7 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
       {
         table: 'devices',
         id: String(device),
-        set: { memberId: newRow(), publicKey: publicKeyOf(secretKey), platform },
+        set: { memberId: newRow(), publicKey: getPublicKey(secretKey), platform },
       },
     ]);
     const memberId = rowId(registration);

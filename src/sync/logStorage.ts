@@ -10,14 +10,14 @@ export const STORAGE_ROOT = 'legwork/1/';
 export const TEAMS_ROOT = `${STORAGE_ROOT}teams/`;
 
 /** Whatever is stored under this prefix goes when the team is cleared from the phone. */
-export const teamPrefix = (teamId: string): string => `${TEAMS_ROOT}${teamId}/`;
+export const getTeamPrefix = (teamId: string): string => `${TEAMS_ROOT}${teamId}/`;
 
 export function createLogStorage(
   { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,
   teamId: string,
 ) {
-  const logPrefix = `${teamPrefix(teamId)}log/`;
-  const journalPrefix = `${teamPrefix(teamId)}journal/`;
+  const logPrefix = `${getTeamPrefix(teamId)}log/`;
+  const journalPrefix = `${getTeamPrefix(teamId)}journal/`;
 
   const save = (entries: readonly Entry[]) =>
     storage.set(entries.map((entry) => [logPrefix + entry.change.id, encodeEntry(entry)]));

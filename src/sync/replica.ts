@@ -9,7 +9,7 @@ import {
   readChange,
   signChange,
 } from '@shared/change';
-import { originOf, SERVER_DEVICE } from '@shared/ids';
+import { getOrigin, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, TombstoneReason } from '@shared/tables';
 import type { Team } from '@/domain/entities';
 import type { Host } from '@/lib/ports';
@@ -17,7 +17,7 @@ import { createQueue } from '@/lib/queue';
 import { createSignal } from '@/lib/signal';
 import { ChangeLog, getServerPatches, listUnsentChanges, type ReadonlyLog } from './changeLog';
 import { createKeyring, type Credentials } from './credentials';
-import { copyLiveTaps, SaveError, splitDraft, validateDraft, withoutBlanks } from './drafting';
+import { copyLiveTaps, SaveError, splitDraft, validateDraft, omitEmptyPatches } from './drafting';
 import { createLogStorage, type Entry } from './logStorage';
 import { deriveTeam } from './merge';
 import { createVerifier, type Verify } from './verifier';
@@ -76,7 +76,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
 
   /** The highest sequence number among those of `ids` that belong to this device. */
   const getMaxOwnSeq = (ids: readonly string[]): number =>
-    ids.map(originOf).reduce((max, id) => (id.device === device ? Math.max(max, id.seq) : max), 0);
+    ids.map(getOrigin).reduce((max, id) => (id.device === device ? Math.max(max, id.seq) : max), 0);
 
   const { entries: storedEntries, damagedIds } = await logStorage.load();
   let reservedSeq = Math.max(await keyring.loadReservedSeq(credentials), getMaxOwnSeq(damagedIds));
@@ -214,7 +214,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
     /** Signs one user action and stores all its changes or none. Empty if it sets nothing. Rejects with a SaveError. */
     commit: (draft: readonly Patch[]): Promise<Change[]> =>
       writeQueue(async () => {
-        const patches = withoutBlanks(draft);
+        const patches = omitEmptyPatches(draft);
         if (patches.length === 0) return [];
         const errorCode = validateDraft(team, memberId, patches);
         if (errorCode) throw new SaveError(errorCode);

@@ -3,7 +3,7 @@ import type { Host } from '@/lib/ports';
 import { ChangeLog, listUnsentChanges } from './changeLog';
 import { createKeyring } from './credentials';
 import { createLogStorage } from './logStorage';
-import { effectiveChanges } from './merge/trust';
+import { listEffectiveChanges } from './merge/trust';
 
 /** The unsent changes of a stored team, without opening it. The phone need not have the team's key. */
 export async function loadUnsentChanges(host: Host, teamId: string): Promise<Change[]> {
@@ -12,5 +12,5 @@ export async function loadUnsentChanges(host: Host, teamId: string): Promise<Cha
   if (entries.every(({ confirmed }) => confirmed)) return [];
   const log = new ChangeLog();
   for (const { change, confirmed } of entries) log.put(change, confirmed);
-  return listUnsentChanges(log, effectiveChanges(log.changes), credentials?.device);
+  return listUnsentChanges(log, listEffectiveChanges(log.changes), credentials?.device);
 }

@@ -103,7 +103,7 @@ export const palettes = { light, dark, header, recorder };
 /** The colours that text and icons may take. */
 export type Tone = keyof typeof paleTones | 'secondary' | 'faint' | 'urgent' | 'onFill';
 
-export const vanTone = (van: 1 | 2): Tone => `van${van}`;
+export const getVanTone = (van: 1 | 2): Tone => `van${van}`;
 
 /** A tone's colour at 12%, to sit behind text or an icon of that colour. */
 export const tint = (color: string): string => `${color}1F`;

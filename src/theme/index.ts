@@ -1,4 +1,4 @@
-export { type Colors, palettes, tint, type Tone, vanTone } from './colors';
+export { type Colors, palettes, tint, type Tone, getVanTone } from './colors';
 export { layout, radius, type Space, space } from './spacing';
 export { type ThemeName, themes } from './themes';
 export { ThemeScope, useTheme } from './ThemeScope';

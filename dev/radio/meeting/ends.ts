@@ -1,5 +1,5 @@
 // The two phones of the recorded meeting: the shipped protocol on a bare pipe, with seeded keys and a stopped clock.
-import { publicKeyOf } from '@shared/change';
+import { getPublicKey } from '@shared/change';
 import { newRow } from '@shared/ids';
 import { startBluetoothSync } from '@/sync/bluetooth';
 import type { AcceptPipe, PipeListener, Radio } from '@/sync/bluetooth/radio';
@@ -22,7 +22,7 @@ export function getCredentials(role: Role): Credentials {
   const device = ROLES.indexOf(role) + 1;
   return {
     teamId: 'format-1',
-    serverKey: publicKeyOf(getSecret('server')),
+    serverKey: getPublicKey(getSecret('server')),
     teamSecret: getSecret('team'),
     memberId: `0.${device}.0`,
     device,

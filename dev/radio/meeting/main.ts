@@ -1,13 +1,13 @@
 // Records a meeting in today's wire format, and prints it as the fixture for that format.
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { publicKeyOf, signChange } from '@shared/change';
+import { getPublicKey, signChange } from '@shared/change';
 import { newRow, SERVER_DEVICE } from '@shared/ids';
 import type { Patch } from '@shared/tables';
 import { NOTIFY_UUID, WRITE_UUID } from '@/services/bluetooth/gatt';
 import { getCredentials, MEETING_AT, openEndpoint, ROLES, getSecret } from './ends';
 
 const log = ROLES.map(getCredentials).map(({ teamId, device, secretKey }) => {
-  const set = { memberId: newRow(), publicKey: publicKeyOf(secretKey), platform: 'ios' } as const;
+  const set = { memberId: newRow(), publicKey: getPublicKey(secretKey), platform: 'ios' } as const;
   const patches: Patch[] = [
     { table: 'members', id: newRow(), set: { role: 'captain', van: 1, hasAccount: true } },
     { table: 'devices', id: String(device), set },

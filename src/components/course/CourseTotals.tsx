@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, StatTile } from '@/components/ui';
-import { courseTotals } from '@/domain/course/totals';
+import { getCourseTotals } from '@/domain/course/totals';
 import { useFormat } from '@/hooks/useFormat';
 
-export function CourseTotals({ legs }: { legs: Parameters<typeof courseTotals>[0] }) {
+export function CourseTotals({ legs }: { legs: Parameters<typeof getCourseTotals>[0] }) {
   const { t } = useTranslation();
   const { distance, height, unit } = useFormat();
-  const { distanceKm, gainM, lossM } = courseTotals(legs);
+  const { distanceKm, gainM, lossM } = getCourseTotals(legs);
   const bare = { bare: true };
   // An import without heights says nothing of the climb, which is not the same as none.
   const hasHills = legs.some((leg) => leg.gainM !== undefined || leg.lossM !== undefined);

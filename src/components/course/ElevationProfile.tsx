@@ -4,7 +4,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { fromMetric, toMetric } from '@/lib/units';
 import { AreaChart, type Axes } from './AreaChart';
 
-const LEAST_SPAN_M = 80;
+const MIN_SPAN_M = 80;
 
 interface Props {
   /** At even steps along the leg. */
@@ -33,7 +33,7 @@ export function ElevationProfile({ heightsM, distanceKm, sketch }: Props) {
         (length * step) / Math.max(1, heightsM.length - 1),
         fromMetric('height', metres, units),
       ])}
-      leastSpan={fromMetric('height', LEAST_SPAN_M, units)}
+      leastSpan={fromMetric('height', MIN_SPAN_M, units)}
       height={sketch ? 36 : 150}
       axes={sketch ? undefined : axes}
       label={t('course.profile', {

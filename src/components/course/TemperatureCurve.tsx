@@ -6,9 +6,9 @@ import { fromMetric, toMetric } from '@/lib/units';
 import type { TimedLeg } from '@/projection/temperatures';
 import { AreaChart } from './AreaChart';
 
-const LEAST_SPAN_DEGREES = 10;
+const MIN_SPAN_DEGREES = 10;
 /** Of the chart's width, so that labels stay apart on the narrowest phone. */
-const LEAST_TICK_GAP = 0.4;
+const MIN_TICK_GAP = 0.4;
 
 const upToHour = (ms: number) => Math.ceil(ms / HOUR_MS) * HOUR_MS;
 
@@ -20,7 +20,7 @@ export function TemperatureCurve({ legs }: { legs: readonly (TimedLeg & { tempC:
   const warmest = legs.reduce((a, b) => (b.tempC > a.tempC ? b : a));
   const [from = 0, to = 0] = [legs[0]?.middleAt, legs.at(-1)?.middleAt];
   const xTicks = [0, 1, 2]
-    .map((index) => upToHour(from) + index * upToHour((to - from) * LEAST_TICK_GAP))
+    .map((index) => upToHour(from) + index * upToHour((to - from) * MIN_TICK_GAP))
     .filter((at) => at <= to)
     .map((at) => ({ at, label: clock(at, { weekday: true }) }));
   return (
@@ -30,7 +30,7 @@ export function TemperatureCurve({ legs }: { legs: readonly (TimedLeg & { tempC:
           <AreaChart
             tone="accent"
             height={160}
-            leastSpan={LEAST_SPAN_DEGREES}
+            leastSpan={MIN_SPAN_DEGREES}
             points={legs.map(({ middleAt, tempC }) => [middleAt, fromMetric('temperature', tempC, units)])}
             axes={{ xTicks, yLabel: (value) => temperature(toMetric('temperature', value, units)) }}
             label={t('course.temperatures.chart', {

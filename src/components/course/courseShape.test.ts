@@ -1,7 +1,7 @@
-import { teamAfter } from '@dev/testing/teamAfter';
+import { deriveTeamAfter } from '@dev/testing/teamAfter';
 import { buildOutline, buildProfile } from './courseShape';
 
-const createTeam = (legs, race) => teamAfter({ people: 1, legs, race });
+const createTeam = (legs, race) => deriveTeamAfter({ people: 1, legs, race });
 const toClosePoints = (points) => points.map((point) => point.map((value) => expect.closeTo(value)));
 
 describe('the outline', () => {

@@ -1,6 +1,6 @@
 // The whole course as geometry: a map outline and an elevation profile, each with one segment per leg.
 import { scaleLinear } from 'd3-scale';
-import { metresBetween, pointAt } from '@/domain/course/coordinates';
+import { getDistanceM, toPoint } from '@/domain/course/coordinates';
 import type { Leg, Team } from '@/domain/entities';
 import { listExchanges } from '@/domain/exchange';
 import type { ChartPoint } from './AreaChart';
@@ -21,11 +21,11 @@ function listDistancesKm(legs: readonly Leg[]): number[] {
 export function buildOutline(team: Team): ChartPoint[] | null {
   const distancesKm = listDistancesKm(team.legs);
   const located = listExchanges(team).flatMap(({ number, lat, lon }) => {
-    const point = pointAt(lat, lon);
+    const point = toPoint(lat, lon);
     return point ? { ...point, km: distancesKm[number] ?? 0 } : [];
   });
   const [origin] = located;
-  if (!origin || located.every((point) => metresBetween(origin, point) < MIN_EXTENT_M)) return null;
+  if (!origin || located.every((point) => getDistanceM(origin, point) < MIN_EXTENT_M)) return null;
 
   const eastScale = Math.cos((origin.lat * Math.PI) / 180);
   const domain = located.map(({ km }) => km);

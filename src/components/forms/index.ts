@@ -2,4 +2,4 @@
 export { FormClock } from './FormClock';
 export { FormChoice, FormDateTime, FormDay } from './PickedFields';
 export { FormDuration, FormMeasure, FormNumber, FormText } from './TypedFields';
-export { changedValues, useSchemaForm } from './useSchemaForm';
+export { getChangedValues, useSchemaForm } from './useSchemaForm';

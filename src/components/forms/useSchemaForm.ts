@@ -15,7 +15,7 @@ export const useSchemaForm = <Input extends FieldValues, Output>(
 ) => useForm<Input, unknown, Output>({ resolver: zodResolver(schema, { error }), defaultValues, mode });
 
 /** Saving only these leaves alone whatever a teammate changed while the form was open. */
-export function changedValues<Values extends FieldValues>(
+export function getChangedValues<Values extends FieldValues>(
   { formState }: { formState: { defaultValues?: Readonly<FieldValues> } },
   values: Values,
 ): Partial<Values> {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Fact, Facts, Row, Stack, Text } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { ElevationProfile } from '../course/ElevationProfile';
 
 interface Props {
@@ -38,7 +38,7 @@ export function LegSummary({ leg, from, to }: Props) {
     <>
       <Row>
         <Text variant="subheading" grow>
-          {dotted(t('course.leg', { number }), name)}
+          {joinWithDots(t('course.leg', { number }), name)}
         </Text>
         <Text variant="heading" tone={distanceKm === null ? 'faint' : 'primary'}>
           {format.distance(distanceKm, { bare: true })}

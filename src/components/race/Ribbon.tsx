@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { radius, useTheme, vanTone } from '@/theme';
+import { radius, useTheme, getVanTone } from '@/theme';
 import { Icon, Row, Text } from '../ui';
 import type { RibbonShape } from './ribbonShape';
 
@@ -40,7 +40,7 @@ const Legs = memo(function Legs({
         width={Math.max(room - 1.5, room * 0.75)}
         height={LANE}
         rx={2}
-        fill={colors[van ? vanTone(van) : 'faint']}
+        fill={colors[van ? getVanTone(van) : 'faint']}
         opacity={isDone ? 1 : 0.42}
       />
     );
@@ -67,7 +67,7 @@ export function Ribbon({ shape, mark, label }: Props) {
             <Text
               key={van}
               variant="caption"
-              tone={vanTone(van)}
+              tone={getVanTone(van)}
               allowFontScaling={false}
               style={styles.lane}
             >

@@ -1,11 +1,11 @@
 import { createTestTeam } from '@dev/testing/testTeam';
-import { ribbonShape } from './ribbonShape';
+import { getRibbonShape } from './ribbonShape';
 
 const hourLong = { distanceKm: 10, paceSecPerKm: 360 };
 
 test('legs share the ribbon by distance, each in its van’s lane, without the skipped ones', () => {
   const legs = [{ distanceKm: 5 }, { distanceKm: 10 }, { skipped: true }, { distanceKm: 5, runner: null }];
-  expect(ribbonShape(createTestTeam({ people: 2, legs }).derive()).legs).toMatchObject([
+  expect(getRibbonShape(createTestTeam({ people: 2, legs }).derive()).legs).toMatchObject([
     { number: 1, from: 0, to: 0.25, van: 1 },
     { number: 2, from: 0.25, to: 0.75, van: 2 },
     { number: 4, from: 0.75, to: 1, van: null },
@@ -13,6 +13,6 @@ test('legs share the ribbon by distance, each in its van’s lane, without the s
 });
 
 test('the night covers the legs run between 19:00 and 06:00', () => {
-  const { nights } = ribbonShape(createTestTeam({ people: 2, legs: Array(26).fill(hourLong) }).derive());
+  const { nights } = getRibbonShape(createTestTeam({ people: 2, legs: Array(26).fill(hourLong) }).derive());
   expect(nights).toEqual([{ from: expect.closeTo(13 / 26), to: expect.closeTo(24 / 26) }]);
 });

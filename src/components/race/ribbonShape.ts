@@ -2,7 +2,7 @@
 import type { Team, Van } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
-import { nightSpans, projectTeam, type Span } from '@/projection';
+import { listNightSpans, projectTeam, type Span } from '@/projection';
 
 /** Gives a leg with no distance yet some room. */
 const USUAL_LEG_KM = 8;
@@ -27,7 +27,7 @@ function placeOnLeg({ from, to, startAt, endAt }: RibbonLeg, at: number): number
   return from + (to - from) * Math.min(1, Math.max(0, (at - startAt) / (endAt - startAt)));
 }
 
-export function ribbonShape(team: Team): RibbonShape {
+export function getRibbonShape(team: Team): RibbonShape {
   const projection = projectTeam(team);
   const run = team.legs.filter(({ skipped }) => !skipped);
   const totalKm = run.reduce((sum, leg) => sum + (leg.distanceKm ?? USUAL_LEG_KM), 0);
@@ -53,6 +53,6 @@ export function ribbonShape(team: Team): RibbonShape {
   return {
     legs,
     hasTwoLanes: hasTwoVans(team),
-    nights: nightSpans(team).map(({ from, to }) => ({ from: placeOf(from), to: placeOf(to) })),
+    nights: listNightSpans(team).map(({ from, to }) => ({ from: placeOf(from), to: placeOf(to) })),
   };
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, Row, Text } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
-import { totalKm } from '@/domain/roster/assignments';
+import { sumDistanceKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { type Tone, useTheme } from '@/theme';
 
@@ -43,7 +43,7 @@ export interface ProfileScale {
 
 /** One scale for several runners, so that their profiles can be compared by eye. */
 export const getProfileScale = (legsByRunner: readonly (readonly Leg[])[]): ProfileScale => ({
-  distanceKm: Math.max(...legsByRunner.map(totalKm)),
+  distanceKm: Math.max(...legsByRunner.map(sumDistanceKm)),
   spanM: Math.max(MIN_SPAN_M, ...legsByRunner.flat().map((leg) => getHeightRange(leg).spanM)),
 });
 
@@ -87,7 +87,7 @@ export function LegProfiles({ legs, tone, isNight, scale = getProfileScale([legs
       aria-hidden
       gap={hasLabels ? 'xs' : 'none'}
       align="flex-start"
-      style={{ width: `${(100 * totalKm(legs)) / scale.distanceKm}%` }}
+      style={{ width: `${(100 * sumDistanceKm(legs)) / scale.distanceKm}%` }}
     >
       {measuredLegs.map((leg) => (
         <View key={leg.id} style={[styles.leg, { flexGrow: leg.distanceKm ?? 0 }]}>

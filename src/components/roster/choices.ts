@@ -2,7 +2,7 @@ import type { Choice, IconName } from '@/components/ui';
 import type { Race, Role, Van } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 
 export const roleIcons: Record<Role, IconName> = {
   runner: 'run',
@@ -11,7 +11,7 @@ export const roleIcons: Record<Role, IconName> = {
 };
 
 export const getVanChoices = (vans: readonly Van[], format: Format): Choice<Van>[] =>
-  vans.map((van) => ({ value: van, label: format.van(van), tone: vanTone(van), icon: 'van-passenger' }));
+  vans.map((van) => ({ value: van, label: format.van(van), tone: getVanTone(van), icon: 'van-passenger' }));
 
 export const getVanCountChoices = (): Choice<Race['vanCount']>[] => [
   { value: 2, label: i18n.t('roster.vanCount.two') },

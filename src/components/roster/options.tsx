@@ -2,48 +2,54 @@
 import { Avatar, type PickerOption, TextDisc } from '@/components/ui';
 import type { Leg, Member, Team } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
-import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { listAssignedLegs, sumDistanceKm } from '@/domain/roster/assignments';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { dotted, legsText, outText, runnerText, describeTerrain } from '@/i18n/roster';
-import { vanTone } from '@/theme';
+import {
+  joinWithDots,
+  describeLegNumbers,
+  describeOutStatus,
+  describeRunner,
+  describeTerrain,
+} from '@/i18n/roster';
+import { getVanTone } from '@/theme';
 
 export function getMemberOption(
   team: Team,
   member: Member,
   format: Format,
-  legs = legsOf(team, member.id),
+  legs = listAssignedLegs(team, member.id),
 ): PickerOption<string> {
   return {
     value: member.id,
     label: format.name(member),
-    detail: dotted(
+    detail: joinWithDots(
       hasTwoVans(team) && format.van(member.van),
-      outText(member),
-      member.isDriver ? i18n.t('roster.driver') : legsText(legs, format),
-      legs.length > 0 && format.distance(totalKm(legs)),
+      describeOutStatus(member),
+      member.isDriver ? i18n.t('roster.driver') : describeLegNumbers(legs, format),
+      legs.length > 0 && format.distance(sumDistanceKm(legs)),
     ),
-    left: <Avatar name={member.name} tone={vanTone(member.van)} size={40} />,
+    left: <Avatar name={member.name} tone={getVanTone(member.van)} size={40} />,
   };
 }
 
-export function legOption(team: Team, leg: Leg, format: Format): PickerOption<string> {
+export function getLegOption(team: Team, leg: Leg, format: Format): PickerOption<string> {
   const runner = getLegRunner(team, leg);
   return {
     value: leg.id,
-    label: dotted(i18n.t('roster.leg', { number: leg.number }), runnerText(team, leg, format)),
+    label: joinWithDots(i18n.t('roster.leg', { number: leg.number }), describeRunner(team, leg, format)),
     detail: describeTerrain([leg], format),
     left: (
-      <TextDisc square text={`${leg.number}`} tone={runner ? vanTone(runner.van) : 'warning'} size={40} />
+      <TextDisc square text={`${leg.number}`} tone={runner ? getVanTone(runner.van) : 'warning'} size={40} />
     ),
   };
 }
 
-export function exchangeOption(team: Team, value: number): PickerOption<number> {
-  const { title, place, runners } = exchangeText(team, value);
-  return { value, label: title, detail: dotted(place, runners) };
+export function getExchangeOption(team: Team, value: number): PickerOption<number> {
+  const { title, place, runners } = getExchangeLabels(team, value);
+  return { value, label: title, detail: joinWithDots(place, runners) };
 }
 
 /** The same option as the props of a `ListRow`. */

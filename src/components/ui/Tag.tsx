@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Van } from '@/domain/entities';
-import { radius, space, tint, type Tone, useTheme, vanTone } from '@/theme';
+import { radius, space, tint, type Tone, useTheme, getVanTone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -28,7 +28,7 @@ export function Tag({ label, tone = 'primary', icon }: Props) {
 
 export function VanTag({ van }: { van: Van }) {
   const { t } = useTranslation();
-  return <Tag label={t('common.van', { van })} tone={vanTone(van)} icon="van-passenger" />;
+  return <Tag label={t('common.van', { van })} tone={getVanTone(van)} icon="van-passenger" />;
 }
 
 const styles = StyleSheet.create({

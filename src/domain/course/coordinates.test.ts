@@ -1,4 +1,4 @@
-import { metresBetween, parsePoint } from './coordinates';
+import { getDistanceM, parsePoint } from './coordinates';
 
 test.each([
   '45.5, -121.75',
@@ -25,5 +25,5 @@ test.each([
 ])('finds no point in %j', (text) => expect(parsePoint(text)).toBeNull());
 
 test('measures the short way across the date line', () => {
-  expect(metresBetween({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111_195, 0);
+  expect(getDistanceM({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111_195, 0);
 });

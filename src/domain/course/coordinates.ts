@@ -35,10 +35,10 @@ export function parseAngle(text: string, axis: Axis): number | null {
   return isWithin(angle, bounds[axis]) ? roundTo(angle, 6) : null;
 }
 
-export const pointAt = (lat: number | null, lon: number | null): Point | null =>
+export const toPoint = (lat: number | null, lon: number | null): Point | null =>
   lat === null || lon === null ? null : { lat, lon };
 
-const pairOf = (lat = '', lon = '') => pointAt(parseAngle(lat, 'latitude'), parseAngle(lon, 'longitude'));
+const pairOf = (lat = '', lon = '') => toPoint(parseAngle(lat, 'latitude'), parseAngle(lon, 'longitude'));
 
 /** Latitude then longitude, or a map link that holds them. Null unless there is exactly one way to read the text. */
 export function parsePoint(text: string): Point | null {
@@ -65,7 +65,7 @@ const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;
 
 /** The haversine formula. */
-export function metresBetween(a: Point, b: Point): number {
+export function getDistanceM(a: Point, b: Point): number {
   const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
   const east = Math.sin(((b.lon - a.lon) * RADIANS) / 2);
   const chord = north * north + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;

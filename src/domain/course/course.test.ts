@@ -1,11 +1,11 @@
 // Edits, moves and imports, each saved through a phone's real stores.
-import { into, testTeamAfter } from '@dev/testing/teamAfter';
+import { into, createTestTeamAfter } from '@dev/testing/teamAfter';
 import { deriveTeam } from '@/sync/merge';
 import { getExchange, listExchanges, toEndFields } from '../exchange';
-import { legPatches, legValues, buildPlacePatch } from './edits';
+import { buildLegPatches, getLegValues, buildPlacePatch } from './edits';
 import { buildImportPatches, getImportedPlace } from './importLegs';
-import { deletePatches, movePatches } from './order';
-import { courseTotals } from './totals';
+import { buildDeleteLegPatches, buildMoveLegPatches } from './order';
+import { getCourseTotals } from './totals';
 
 const plan = {
   people: 4,
@@ -17,10 +17,10 @@ const plan = {
   })),
 };
 
-const captain = (records, changes) => testTeamAfter({ ...plan, ...changes }, records).phone(0);
+const captain = (records, changes) => createTestTeamAfter({ ...plan, ...changes }, records).phone(0);
 const lengths = ({ team }) => team.legs.map((leg) => leg.distanceKm);
 const places = ({ team }) => team.handoffs.map((_, number) => getExchange(team, number).name);
-const move = (phone, from, to) => phone.save(movePatches(phone.team, phone.team.legs[from - 1], to));
+const move = (phone, from, to) => phone.save(buildMoveLegPatches(phone.team, phone.team.legs[from - 1], to));
 const imported = (number, distanceKm, more) => ({ number, distanceKm, start: {}, end: {}, ...more });
 
 async function undo({ stores, save }) {
@@ -32,11 +32,14 @@ describe('the leg form', () => {
   test('the place where a leg ends is where the next one starts', async () => {
     const phone = await captain();
     await phone.save(
-      legPatches(phone.team, phone.team.legs[0], { endName: 'Barn', endPoint: '45.5 N, 121 W' }),
+      buildLegPatches(phone.team, phone.team.legs[0], { endName: 'Barn', endPoint: '45.5 N, 121 W' }),
     );
-    await phone.save(legPatches(phone.team, phone.team.legs[3], { endName: 'Pier' }));
+    await phone.save(buildLegPatches(phone.team, phone.team.legs[3], { endName: 'Pier' }));
     expect(places(phone)).toEqual(['Park', 'Barn', 'Ferry', 'Inn', 'Pier']);
-    expect(legValues(phone.team, phone.team.legs[1])).toMatchObject({ startPoint: '45.5, -121', gainM: 50 });
+    expect(getLegValues(phone.team, phone.team.legs[1])).toMatchObject({
+      startPoint: '45.5, -121',
+      gainM: 50,
+    });
   });
 
   test('stores cleared coordinates as none, never as 0, 0', async () => {
@@ -47,10 +50,10 @@ describe('the leg form', () => {
 
   test('starts a new leg where the course ended, and deleting it puts the finish back', async () => {
     const phone = await captain();
-    await phone.save(legPatches(phone.team, undefined, { distanceKm: 5 }));
+    await phone.save(buildLegPatches(phone.team, undefined, { distanceKm: 5 }));
     expect(phone.team.legs[4]).toMatchObject({ number: 5, gainM: 0, driveMin: 20 });
     expect(places(phone).slice(4)).toEqual(['Sea', '']);
-    await phone.save(deletePatches(phone.team, phone.team.legs[4]));
+    await phone.save(buildDeleteLegPatches(phone.team, phone.team.legs[4]));
     expect(places(phone)).toEqual(['Park', 'Mill', 'Ferry', 'Inn', 'Sea']);
   });
 });
@@ -70,25 +73,25 @@ describe('the order', () => {
 
   test('is locked up to the last recorded leg', async () => {
     const phone = await captain([[2, 900]]);
-    expect(movePatches(phone.team, phone.team.legs[0], 4)).toEqual([]);
-    expect(deletePatches(phone.team, phone.team.legs[1])).toEqual([]);
+    expect(buildMoveLegPatches(phone.team, phone.team.legs[0], 4)).toEqual([]);
+    expect(buildDeleteLegPatches(phone.team, phone.team.legs[1])).toEqual([]);
     await move(phone, 4, 1);
     expect(lengths(phone)).toEqual([1, 2, 4, 3]);
     expect(phone.team.handoffs[2].at).toBe(into(900));
   });
 
   test('two offline moves to one place give the same order on both phones', async () => {
-    const world = testTeamAfter({ ...plan, people: [{}, { role: 'captain' }] });
-    const [one, other] = [await world.phone(0), await world.phone(1)];
+    const fixture = createTestTeamAfter({ ...plan, people: [{}, { role: 'captain' }] });
+    const [one, other] = [await fixture.phone(0), await fixture.phone(1)];
     const moves = [(await move(one, 3, 2)).change, (await move(other, 4, 2)).change];
     for (const changes of [moves, [...moves].reverse()])
-      expect(lengths({ team: deriveTeam([...world.signer.changes, ...changes]) })).toEqual([1, 3, 4, 2]);
+      expect(lengths({ team: deriveTeam([...fixture.signer.changes, ...changes]) })).toEqual([1, 3, 4, 2]);
   });
 
   test('a deleted leg comes back in its place', async () => {
     const phone = await captain();
     const { legs } = phone.team;
-    await phone.save(deletePatches(phone.team, legs[1]), 'Deleted');
+    await phone.save(buildDeleteLegPatches(phone.team, legs[1]), 'Deleted');
     expect(lengths(phone)).toEqual([1, 3, 4]);
     await undo(phone);
     expect(phone.team.legs).toEqual(legs);
@@ -191,5 +194,5 @@ test('the totals leave out drafts and skipped legs', () => {
     { distanceKm: null },
     { distanceKm: 9, gainM: 70, skipped: true },
   ];
-  expect(courseTotals(legs)).toEqual({ distanceKm: 5, gainM: 10, lossM: 4 });
+  expect(getCourseTotals(legs)).toEqual({ distanceKm: 5, gainM: 10, lossM: 4 });
 });

@@ -3,8 +3,8 @@ import { newRow } from '@shared/ids';
 import { blankLeg } from '../blanks';
 import type { Leg, Patch, Team } from '../entities';
 import { buildExchangePatch, type ExchangeValues, getExchange, toEndFields } from '../exchange';
-import { parsePoint, pointAt, writePoint } from './coordinates';
-import { positionAfterLast } from './order';
+import { parsePoint, toPoint, writePoint } from './coordinates';
+import { getNextPosition } from './order';
 
 /** Coordinates are held as they were typed. */
 export type PlaceValues = { name: string; point: string };
@@ -23,11 +23,11 @@ export interface LegValues extends Pick<
 
 export function getPlaceValues(team: Team, exchangeNumber: number): PlaceValues {
   const { name, lat, lon } = getExchange(team, exchangeNumber);
-  return { name, point: writePoint(pointAt(lat, lon)) };
+  return { name, point: writePoint(toPoint(lat, lon)) };
 }
 
 /** A new leg carries on from where the course ends so far. */
-export function legValues(team: Team, leg: Leg | undefined): LegValues {
+export function getLegValues(team: Team, leg: Leg | undefined): LegValues {
   const { name, distanceKm, gainM, lossM, closesAt, driveMin, note, typedTempC } = leg ?? blankLeg;
   const start = getPlaceValues(team, leg ? leg.number - 1 : team.legs.length);
   const end = leg ? getPlaceValues(team, leg.number) : { name: '', point: '' };
@@ -59,7 +59,7 @@ export const buildPlacePatch = (
 ): Patch => buildExchangePatch(team, exchangeNumber, { ...parsePlace(place), closesAt });
 
 /** With no `leg`, adds one at the end. */
-export function legPatches(
+export function buildLegPatches(
   team: Team,
   leg: Leg | undefined,
   changed: Partial<LegValues & Pick<Leg, 'profile'>>,
@@ -70,7 +70,7 @@ export function legPatches(
     ...toEndFields(parsePlace({ name: endName, point: endPoint })),
     gainM: gainM === null ? 0 : gainM,
     lossM: lossM === null ? 0 : lossM,
-    position: leg ? undefined : positionAfterLast(team),
+    position: leg ? undefined : getNextPosition(team),
   };
   return [
     { table: 'legs', id: leg?.id ?? newRow(), set },

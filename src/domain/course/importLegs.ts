@@ -10,9 +10,9 @@ import {
   listExchanges,
   toEndFields,
 } from '../exchange';
-import { metresBetween, type Point, pointAt } from './coordinates';
+import { getDistanceM, type Point, toPoint } from './coordinates';
 import { getPlaceKey } from './map/names';
-import { lockedLegs, positionAfterLast } from './order';
+import { countLockedLegs, getNextPosition } from './order';
 
 /** What the readers need of the team's course. `race` is null when there is no team, as in the inspector. */
 export interface Course {
@@ -72,7 +72,7 @@ function pickChanged<Values extends object>(values: Values, current: object = {}
 
 /** Null if the two have neither coordinates nor place names to compare. */
 function isSamePlace(first: ImportedPlace, second: ImportedPlace): boolean | null {
-  const distanceM = first.point && second.point && metresBetween(first.point, second.point);
+  const distanceM = first.point && second.point && getDistanceM(first.point, second.point);
   if (distanceM !== undefined && distanceM <= SAME_SPOT_RADIUS_M) return true;
   if (distanceM !== undefined && distanceM > SAME_PLACE_RADIUS_M) return false;
   const [firstKey, secondKey] = [first, second].map(({ name = '' }) => getPlaceKey(name));
@@ -109,7 +109,7 @@ export function mergeLegs(
 
 const toPlace = ({ name, lat, lon }: ExchangeValues): ImportedPlace => ({
   name,
-  point: pointAt(lat, lon) ?? undefined,
+  point: toPoint(lat, lon) ?? undefined,
 });
 
 const toValues = ({ number, incoming, outgoing, ...values }: Exchange): ExchangeValues => values;
@@ -125,7 +125,7 @@ export function listLeftOverLegs(team: Team, imported: readonly ImportedLeg[]): 
   const isWholeCourse =
     imported.length > 0 &&
     imported.every(({ number, distanceKm }, index) => number === index + 1 && distanceKm);
-  return isWholeCourse && lockedLegs(team) <= imported.length ? team.legs.slice(imported.length) : [];
+  return isWholeCourse && countLockedLegs(team) <= imported.length ? team.legs.slice(imported.length) : [];
 }
 
 export function buildImportPatches(
@@ -160,7 +160,7 @@ export function buildImportPatches(
     const set = pickChanged({ ...route, ...toEndFields(getExchangeValues(index + 1)) }, existing ?? blankLeg);
     if (existing) return { table: 'legs', id: existing.id, set };
     const addedIndex = index - team.legs.length;
-    const position = positionAfterLast(team) + addedIndex;
+    const position = getNextPosition(team) + addedIndex;
     return { table: 'legs', id: newRow(addedIndex), set: { ...set, position } };
   }
 

@@ -1,4 +1,4 @@
-import { testTeamAfter } from '@dev/testing/teamAfter';
+import { createTestTeamAfter } from '@dev/testing/teamAfter';
 import { buildLoopPatches, listLoops } from './loops';
 
 const LOOPS = [
@@ -8,7 +8,7 @@ const LOOPS = [
 ];
 
 async function repeatLoops(legs, legCount) {
-  const phone = await testTeamAfter({ people: 2, legs }).phone(0);
+  const phone = await createTestTeamAfter({ people: 2, legs }).phone(0);
   const before = phone.team;
   await phone.save(buildLoopPatches(before, LOOPS, legCount));
   return { before, after: phone.team };

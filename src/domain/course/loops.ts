@@ -1,7 +1,7 @@
 // A trail relay's course: a few loops from one exchange, repeated in order.
 import { newRow } from '@shared/ids';
 import type { Leg, Patch, Team } from '../entities';
-import { deletePatches, positionAfterLast } from './order';
+import { buildDeleteLegPatches, getNextPosition } from './order';
 
 export interface Loop {
   name: string;
@@ -36,8 +36,8 @@ export function buildLoopPatches(team: Team, loops: readonly Loop[], legCount: n
     return {
       table: 'legs',
       id: newRow(newIndex),
-      set: { ...set, position: positionAfterLast(team) + newIndex },
+      set: { ...set, position: getNextPosition(team) + newIndex },
     };
   });
-  return [...legPatches, ...team.legs.slice(legCount).flatMap((leg) => deletePatches(team, leg))];
+  return [...legPatches, ...team.legs.slice(legCount).flatMap((leg) => buildDeleteLegPatches(team, leg))];
 }

@@ -3,18 +3,18 @@ import { roundTo } from '@/lib/number';
 import type { Leg, Patch, Team } from '../entities';
 
 /** How many legs, from the first, can be neither moved nor deleted: all up to the last one with a recorded time. */
-export const lockedLegs = (team: Team): number => Math.max(0, team.handoffs.findLastIndex(Boolean));
+export const countLockedLegs = (team: Team): number => Math.max(0, team.handoffs.findLastIndex(Boolean));
 
-export const positionAfterLast = (team: Team): number => Math.floor(team.legs.at(-1)?.position ?? 0) + 1;
+export const getNextPosition = (team: Team): number => Math.floor(team.legs.at(-1)?.position ?? 0) + 1;
 
 /** Makes the leg number `to`, or the nearest that is free to take. Empty if that moves nothing. */
-export function movePatches(team: Team, leg: Leg, to: number): Patch[] {
-  const locked = lockedLegs(team);
+export function buildMoveLegPatches(team: Team, leg: Leg, to: number): Patch[] {
+  const locked = countLockedLegs(team);
   const number = Math.min(Math.max(to, locked + 1), team.legs.length);
   if (leg.number <= locked || number === leg.number) return [];
 
   const others = team.legs.filter(({ id }) => id !== leg.id);
-  const after = others[number - 1]?.position ?? positionAfterLast(team) + 1;
+  const after = others[number - 1]?.position ?? getNextPosition(team) + 1;
   const before = others[number - 2]?.position ?? after - 2;
   const position = roundTo((before + after) / 2, 3);
   if (position > before && position < after) return [{ table: 'legs', id: leg.id, set: { position } }];
@@ -28,5 +28,5 @@ export function movePatches(team: Team, leg: Leg, to: number): Patch[] {
 }
 
 /** The exchange at the leg's end goes with it. */
-export const deletePatches = (team: Team, leg: Leg): Patch[] =>
-  leg.number <= lockedLegs(team) ? [] : [{ table: 'legs', id: leg.id, set: { deleted: true } }];
+export const buildDeleteLegPatches = (team: Team, leg: Leg): Patch[] =>
+  leg.number <= countLockedLegs(team) ? [] : [{ table: 'legs', id: leg.id, set: { deleted: true } }];

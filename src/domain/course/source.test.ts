@@ -8,7 +8,7 @@ import {
   listOpenTopics,
   readCourseFiles,
 } from '@dev/testing/courseFiles';
-import { pickedFile } from '@dev/testing/gpxFiles';
+import { createPickedFile } from '@dev/testing/gpxFiles';
 import fixtures from '@dev/testing/imports/expected.json';
 import { readSource } from './source';
 
@@ -115,7 +115,7 @@ test('reads no further file after a cancellation', async () => {
   const file = { name: 'leg.gpx', sizeBytes: 1, read: jest.fn() };
   const signal = { aborted: false };
   const pause = async () => void (signal.aborted = true);
-  expect(await readSource([pickedFile(KML), file], { pause, signal })).toEqual({ cause: 'cancelled' });
+  expect(await readSource([createPickedFile(KML), file], { pause, signal })).toEqual({ cause: 'cancelled' });
   expect(file.read).not.toHaveBeenCalled();
 });
 

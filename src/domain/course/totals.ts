@@ -3,7 +3,7 @@ import type { Leg } from '../entities';
 type Measured = Partial<Pick<Leg, 'distanceKm' | 'gainM' | 'lossM' | 'skipped'>>;
 
 /** Skipped legs are not run, so they add nothing. */
-export function courseTotals(legs: readonly Measured[]) {
+export function getCourseTotals(legs: readonly Measured[]) {
   const sum = (field: Exclude<keyof Measured, 'skipped'>) =>
     legs.reduce((total, leg) => total + (leg.skipped ? 0 : (leg[field] ?? 0)), 0);
   return { distanceKm: sum('distanceKm'), gainM: sum('gainM'), lossM: sum('lossM') };

@@ -1,7 +1,7 @@
 // What can be set on one leg during the race, and taken off it again.
 import { blankLeg } from '../blanks';
 import type { Handoff, Leg, Member, Patch, Team } from '../entities';
-import { realHandoff } from '../race';
+import { getRealHandoff } from '../race';
 import { canWrite } from '../roles';
 import { buildAssignPatches } from '../roster/assignments';
 
@@ -69,6 +69,6 @@ export const buildSwapPatches = (one: Leg, other: Leg): Patch[] => [
 
 /** A runner may set off before the last one is in, but not after their own leg's end. */
 export function findStartConflict(team: Team, leg: Leg, startAt: number): Handoff | null {
-  const end = realHandoff(team, leg.number);
+  const end = getRealHandoff(team, leg.number);
   return end && end.at <= startAt ? end : null;
 }

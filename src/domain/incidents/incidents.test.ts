@@ -27,11 +27,11 @@ const apply = (team, patches) => previewTeam(team, patches, after(20));
 const undoLast = (team) => apply(team, buildUndoPatches(team, team.changes.slice(-1)));
 
 function raceAt(reached, plan, stray) {
-  const world = createTestTeam(plan);
+  const fixture = createTestTeam(plan);
   for (let exchange = 1; exchange <= reached; exchange++)
-    world.signer.sign([world.record(exchange, after(exchange))]);
-  if (stray) world.signer.sign([world.record(stray.exchange, stray.at)]);
-  return world.derive();
+    fixture.signer.sign([fixture.record(exchange, after(exchange))]);
+  if (stray) fixture.signer.sign([fixture.record(stray.exchange, stray.at)]);
+  return fixture.derive();
 }
 
 const team = raceAt(19);

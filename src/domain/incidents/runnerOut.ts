@@ -1,12 +1,12 @@
 // Two ways to cover for a runner who cannot go on.
 import type { Leg, Member, Patch, Team } from '../entities';
-import { buildAssignPatches, legsOf, legsToRun, totalKm } from '../roster/assignments';
+import { buildAssignPatches, listAssignedLegs, listLegsToRun, sumDistanceKm } from '../roster/assignments';
 
 /** Who takes each leg. */
 export type Cover = ReadonlyMap<Leg, string | null>;
 
 export const listUnrunLegs = (team: Team, runnerId: string, fromNumber = 0): Leg[] =>
-  legsToRun(team).filter((leg) => leg.runnerId === runnerId && leg.number >= fromNumber);
+  listLegsToRun(team).filter((leg) => leg.runnerId === runnerId && leg.number >= fromNumber);
 
 /** Two captains out of each other's reach may each give a leg to the runner whom the other took out. */
 export const listUncoveredLegs = (team: Team, { id, outFromLeg }: Member): Leg[] =>
@@ -16,7 +16,7 @@ export const listUncoveredLegs = (team: Team, { id, outFromLeg }: Member): Leg[]
 const listAvailableRunners = (team: Team, out: Member): Member[] =>
   team.members.filter(
     ({ id, outFromLeg, isDriver }) =>
-      id !== out.id && !outFromLeg && !isDriver && legsOf(team, id).length > 0,
+      id !== out.id && !outFromLeg && !isDriver && listAssignedLegs(team, id).length > 0,
   );
 
 /**
@@ -24,7 +24,10 @@ const listAvailableRunners = (team: Team, out: Member): Member[] =>
  * in the same van and has nobody run twice in a row.
  */
 export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
-  const loads = listAvailableRunners(team, out).map((runner) => ({ runner, legs: legsOf(team, runner.id) }));
+  const loads = listAvailableRunners(team, out).map((runner) => ({
+    runner,
+    legs: listAssignedLegs(team, runner.id),
+  }));
   const cover = new Map<Leg, string | null>();
   for (const leg of listUnrunLegs(team, out.id, fromNumber)) {
     const apart = (legs: Leg[]) =>
@@ -34,7 +37,7 @@ export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
         Number(a.runner.van !== out.van) - Number(b.runner.van !== out.van) ||
         Number(!a.runner.fitness) - Number(!b.runner.fitness) ||
         Number(apart(a.legs) === 1) - Number(apart(b.legs) === 1) ||
-        totalKm(a.legs) - totalKm(b.legs) ||
+        sumDistanceKm(a.legs) - sumDistanceKm(b.legs) ||
         apart(b.legs) - apart(a.legs),
     );
     first?.legs.push(leg);
@@ -45,7 +48,7 @@ export function shareOut(team: Team, out: Member, fromNumber: number): Cover {
 
 /** Everyone moves up a place, and the rotation carries on round to fill the last legs. */
 export function shiftRotation(team: Team, out: Member, fromNumber: number): Cover {
-  const legs = legsToRun(team).filter(({ number }) => number >= fromNumber);
+  const legs = listLegsToRun(team).filter(({ number }) => number >= fromNumber);
   const queue = legs.map(({ runnerId }) => runnerId).filter((id) => id !== null && id !== out.id);
   const lastLeg = ({ id }: Member) => team.legs.findLastIndex(({ runnerId }) => runnerId === id);
   const nextRound = listAvailableRunners(team, out).sort((a, b) => lastLeg(a) - lastLeg(b));

@@ -1,17 +1,17 @@
 // Who runs which leg.
 import type { Leg, Patch, Team } from '../entities';
-import { latestRealHandoff } from '../race';
+import { getLatestRealHandoff } from '../race';
 
-export const legsOf = (team: Team, runnerId: string | null): Leg[] =>
+export const listAssignedLegs = (team: Team, runnerId: string | null): Leg[] =>
   team.legs.filter((leg) => leg.runnerId === runnerId && !leg.skipped);
 
 export const isUnplanned = (team: Team): boolean => team.legs.every(({ runnerId }) => runnerId === null);
 
 /** The legs past the latest real handoff, the one under way included. */
-export const legsToRun = (team: Team): Leg[] =>
-  team.legs.slice(latestRealHandoff(team)?.exchangeNumber ?? 0).filter(({ skipped }) => !skipped);
+export const listLegsToRun = (team: Team): Leg[] =>
+  team.legs.slice(getLatestRealHandoff(team)?.exchangeNumber ?? 0).filter(({ skipped }) => !skipped);
 
-export const totalKm = (legs: readonly Leg[]): number =>
+export const sumDistanceKm = (legs: readonly Leg[]): number =>
   legs.reduce((sum, leg) => sum + (leg.distanceKm ?? 0), 0);
 
 /** The part of `leg` that `runnerId` runs. On a shared leg, `firstRunnerId` runs `firstRunnerKm` and `runnerId` the rest. */
@@ -37,7 +37,7 @@ export interface Load {
 }
 
 export const sumLoad = (legs: readonly Leg[]): Load => ({
-  distanceKm: totalKm(legs),
+  distanceKm: sumDistanceKm(legs),
   gainM: legs.reduce((sum, leg) => sum + leg.gainM, 0),
   lossM: legs.reduce((sum, leg) => sum + leg.lossM, 0),
 });

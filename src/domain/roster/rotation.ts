@@ -1,8 +1,8 @@
 // The rotation: runners take the legs in turn, in the stored running order.
 import { ONLY_ROW } from '@shared/ids';
 import type { Leg, Member, Patch, Race, RaceStatus, Team, Van } from '../entities';
-import { latestRealHandoff } from '../race';
-import { buildAssignPatches, legsToRun } from './assignments';
+import { getLatestRealHandoff } from '../race';
+import { buildAssignPatches, listLegsToRun } from './assignments';
 import { buildVanCountPatches } from './vans';
 
 /** One position in the running order. */
@@ -37,8 +37,8 @@ export const getRotation = (team: Team): Rotation => ({
 
 /** The legs that a rotation may assign: those still to run, except one that its runner has begun. */
 export function listAssignableLegs(team: Team): Leg[] {
-  const legs = legsToRun(team);
-  return latestRealHandoff(team) && legs[0]?.runnerId ? legs.slice(1) : legs;
+  const legs = listLegsToRun(team);
+  return getLatestRealHandoff(team) && legs[0]?.runnerId ? legs.slice(1) : legs;
 }
 
 /** `slotOffset` is the index of the slot that would have leg 1. */

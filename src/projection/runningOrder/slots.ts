@@ -1,11 +1,11 @@
 // What each slot of a rotation asks of its runner.
 import type { Leg, Member, Team } from '@/domain/entities';
-import { legTempC } from '@/domain/race';
+import { getLegTempC } from '@/domain/race';
 import { type Load, sumLoad } from '@/domain/roster/assignments';
 import { buildRotationPatches, groupLegsBySlot, type Rotation, type Slot } from '@/domain/roster/rotation';
 import { breakDown, type RecentEffort } from '../legTime';
 import { isNightLeg } from '../night';
-import { perTeam } from '../perTeam';
+import { cachePerTeam } from '../perTeam';
 
 /** Stands in for a missing effort if nobody on the team has one. */
 const DEFAULT_FITNESS = { distanceKm: 10, durationSec: 3600, runDate: '', updatedBy: null, updatedAt: 0 };
@@ -44,7 +44,7 @@ export function getAssumedFitness({ members }: Team) {
 /** The sum of the best times of `legs`. */
 export const getRunningSec = (effort: RecentEffort, legs: readonly Leg[]): number =>
   legs.reduce((sum, leg) => {
-    const terrain = { gainM: leg.gainM, lossM: leg.lossM, tempC: legTempC(leg) };
+    const terrain = { gainM: leg.gainM, lossM: leg.lossM, tempC: getLegTempC(leg) };
     return sum + breakDown(effort, leg.distanceKm ?? 0, terrain, 1).unadjustedSec;
   }, 0);
 
@@ -55,7 +55,7 @@ export const getFlatEquivalentKm = ({ distanceKm, gainM, lossM }: Load): number 
 export const getLoadSec = (effort: RecentEffort, load: Load): number =>
   getFlatSec(effort, getFlatEquivalentKm(load));
 
-const assumeMissingEfforts = perTeam((team): Team => {
+const assumeMissingEfforts = cachePerTeam((team): Team => {
   if (team.members.every(({ fitness, isDriver }) => fitness || isDriver)) return team;
   const assumedFitness = getAssumedFitness(team);
   const members = team.members.map((member) => ({ ...member, fitness: member.fitness ?? assumedFitness }));

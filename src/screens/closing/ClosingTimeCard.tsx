@@ -1,7 +1,7 @@
 // One closing time, with its margin and its risk in words.
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, IconDisc, Row, Stack, Tag, Text } from '@/components/ui';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { MINUTE_MS } from '@/lib/time';
 import { type ClosingTime, getClosingRisk } from '@/raceDay/closingTimes';
@@ -19,7 +19,7 @@ export function ClosingTimeCard({ closing, now, position, omitsPlace, onPress }:
   const format = useFormat();
   const { exchangeNumber, closesAt } = closing;
   const risk = getClosingRisk(closing, now);
-  const { short, place } = useExchangeText(exchangeNumber);
+  const { short, place } = useExchangeLabels(exchangeNumber);
   const arrivalAt = 'arrivalAt' in closing ? closing.arrivalAt : null;
   // Whole clock minutes, so that the margin agrees with the two times shown.
   const marginMin = arrivalAt && Math.floor(closesAt / MINUTE_MS) - Math.floor(arrivalAt / MINUTE_MS);

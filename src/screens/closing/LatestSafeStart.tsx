@@ -3,7 +3,7 @@ import { Card, Fact, Text } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { getRaceStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { getLatestSafeStart } from '@/raceDay/closingTimes';
 import { HeroFigure } from '../race/Figures';
 
@@ -34,7 +34,9 @@ export function LatestSafeStart({ team, now }: { team: Team; now: number }) {
       </Text>
       <Fact
         icon="clock-alert-outline"
-        text={t('closing.start.decidedBy', { exchange: exchangeText(team, latest.exchangeNumber).title })}
+        text={t('closing.start.decidedBy', {
+          exchange: getExchangeLabels(team, latest.exchangeNumber).title,
+        })}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 // The team's predicted time and average pace, which organisers ask for to assign start times.
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Row, Section, Text } from '@/components/ui';
-import { courseTotals } from '@/domain/course/totals';
+import { getCourseTotals } from '@/domain/course/totals';
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
@@ -24,7 +24,7 @@ export function OrganiserPrediction({ team }: { team: Team }) {
   }
 
   const { from, at, to } = finish.likely;
-  const { distanceKm } = courseTotals(team.legs);
+  const { distanceKm } = getCourseTotals(team.legs);
   const time = formatTimeTo(at);
   const pace = format.pace((at - startAt) / SECOND_MS / distanceKm);
 

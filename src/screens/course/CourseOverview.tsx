@@ -16,8 +16,8 @@ import { useMe, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
 import { isNightLeg } from '@/projection';
 import { getRacePosition, listLegPlans } from '@/raceDay';
-import { space, vanTone } from '@/theme';
-import { runnerName, runnerTone } from '../pace/legLook';
+import { space, getVanTone } from '@/theme';
+import { getRunnerName, getRunnerTone } from '../pace/legLook';
 
 /** With more van changes than this, their markers would hide the outline. */
 const MAX_VAN_CHANGE_MARKERS = 8;
@@ -40,7 +40,7 @@ export function CourseOverview() {
   if (!outline && !hasElevation) return null;
 
   const legs = team.legs.map((leg) => ({
-    tone: runnerTone(leg.skipped ? null : getLegRunner(team, leg)),
+    tone: getRunnerTone(leg.skipped ? null : getLegRunner(team, leg)),
     isNight: isNightLeg(team, leg.number),
     isSkipped: leg.skipped,
   }));
@@ -52,7 +52,7 @@ export function CourseOverview() {
   ];
   const runnerText = position
     ? t(position.heldUntil === null ? 'course.overview.runner' : 'course.overview.heldRunner', {
-        name: runnerName(getLegRunner(team, position.current.leg), format),
+        name: getRunnerName(getLegRunner(team, position.current.leg), format),
         number: position.current.leg.number,
       })
     : '';
@@ -73,7 +73,9 @@ export function CourseOverview() {
       )}
       <Legend
         keys={[
-          ...listVans(team).map((van) => hasTwoVans(team) && { label: format.van(van), color: vanTone(van) }),
+          ...listVans(team).map(
+            (van) => hasTwoVans(team) && { label: format.van(van), color: getVanTone(van) },
+          ),
           legs.some(({ isNight }) => isNight) && { label: t('pace.chart.night'), color: 'nightShade' },
           !!position && { label: runnerText, color: 'urgent', isRound: true },
         ]}

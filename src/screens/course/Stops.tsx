@@ -7,17 +7,17 @@ import { HillFacts } from '@/components/course/HillFacts';
 import { Card, Fact, Facts, Row, Stack, Tag, Text, TimelineItem } from '@/components/ui';
 import { getPlaceValues } from '@/domain/course/edits';
 import type { Leg, Team } from '@/domain/entities';
-import { legTempC, realHandoff, getLegRunner } from '@/domain/race';
+import { getLegTempC, getRealHandoff, getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { isNightLeg } from '@/projection';
 import { getLegPlan } from '@/raceDay';
 import { getClosingTime } from '@/raceDay/closingTimes';
 import { space } from '@/theme';
 import { RISK_TONES } from '../closing/riskTones';
-import { runnerTone } from '../pace/legLook';
+import { getRunnerTone } from '../pace/legLook';
 
 function getPlaceText(team: Team, exchangeNumber: number): string {
   const { name, point } = getPlaceValues(team, exchangeNumber);
@@ -29,7 +29,7 @@ function LegFacts({ leg }: { leg: Leg }) {
   const format = useFormat();
   const team = useTeam();
   const { number, gainM, lossM, driveMin, note } = leg;
-  const tempC = legTempC(leg);
+  const tempC = getLegTempC(leg);
   const closing = getClosingTime(team, number);
   return (
     <Facts>
@@ -42,7 +42,7 @@ function LegFacts({ leg }: { leg: Leg }) {
       {closing && (
         <Fact
           icon="clock-outline"
-          tone={realHandoff(team, number) ? 'secondary' : 'urgent'}
+          tone={getRealHandoff(team, number) ? 'secondary' : 'urgent'}
           text={t('closing.short', { time: format.clock(closing.closesAt, { weekday: true }) })}
         />
       )}
@@ -62,16 +62,20 @@ export function LegStop({ leg }: { leg: Leg }) {
   const canEdit = useCan('editCourse');
   const { id: legId, number, distanceKm, profile } = leg;
   const runner = leg.skipped ? null : getLegRunner(team, leg);
-  const tone = runnerTone(runner);
+  const tone = getRunnerTone(runner);
   const name = format.name(runner);
-  const runnerText =
+  const describeRunner =
     runner &&
-    dotted(
+    joinWithDots(
       getLegPlan(team, number)?.start.isContinuation ? t('course.card.runsOn', { name }) : name,
       hasTwoVans(team) && format.van(runner.van),
     );
-  const isDone = realHandoff(team, number) !== null;
-  const status = dotted(runnerText, leg.skipped && t('course.card.skipped'), isDone && t('course.card.run'));
+  const isDone = getRealHandoff(team, number) !== null;
+  const status = joinWithDots(
+    describeRunner,
+    leg.skipped && t('course.card.skipped'),
+    isDone && t('course.card.run'),
+  );
   // Every other leg starts where the row above it ends.
   const from = number === 1 && getPlaceText(team, 0);
   const to = getPlaceText(team, number);
@@ -85,7 +89,7 @@ export function LegStop({ leg }: { leg: Leg }) {
       >
         <Row>
           <Stack gap="none" grow>
-            <Text variant="strong">{dotted(t('course.leg', { number }), leg.name)}</Text>
+            <Text variant="strong">{joinWithDots(t('course.leg', { number }), leg.name)}</Text>
           </Stack>
           {distanceKm === null ? (
             <Tag tone="warning" label={t('course.card.noDistance')} />

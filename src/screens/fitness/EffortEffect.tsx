@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ListGroup, ListRow, Section, Stack, Text, TextDisc } from '@/components/ui';
 import { runProblem } from '@/domain/effort';
 import type { Member } from '@/domain/entities';
-import { legsToRun } from '@/domain/roster/assignments';
+import { listLegsToRun } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useTeam } from '@/hooks/useTeam';
 import { SECOND_MS } from '@/lib/time';
 import { projectWithEffort, type RecentEffort } from '@/projection';
-import { vanTone } from '@/theme';
-import { varianceTone } from '../pace/legLook';
+import { getVanTone } from '@/theme';
+import { getVarianceTone } from '../pace/legLook';
 
 const change = (before: number | null = null, after: number | null = null) =>
   before === null || after === null ? 0 : after - before;
@@ -21,7 +21,7 @@ function Outcome({ text, changeSec }: { text: string; changeSec: number }) {
     <Stack gap="none" align="flex-end">
       <Text variant="strong">{text}</Text>
       {Math.round(changeSec) !== 0 && (
-        <Text variant="smallStrong" tone={varianceTone(changeSec)}>
+        <Text variant="smallStrong" tone={getVarianceTone(changeSec)}>
           {format.variance(changeSec)}
         </Text>
       )}
@@ -35,7 +35,7 @@ export function EffortEffect({ runner, typed }: { runner: Member; typed: RecentE
   const team = useTeam();
   const before = useProjection();
   const after = typed && !runProblem(typed) ? projectWithEffort(team, runner.id, typed) : before;
-  const coming = legsToRun(team).filter((leg) => leg.runnerId === runner.id);
+  const coming = listLegsToRun(team).filter((leg) => leg.runnerId === runner.id);
   // Form offsets a change of effort only while its factor is within its bounds.
   const isFormClamped = [before, after].some(({ forms }) => {
     const form = forms.get(runner.id);
@@ -56,7 +56,7 @@ export function EffortEffect({ runner, typed }: { runner: Member; typed: RecentE
             return (
               <ListRow
                 key={id}
-                left={<TextDisc text={`${number}`} tone={vanTone(runner.van)} size={36} square />}
+                left={<TextDisc text={`${number}`} tone={getVanTone(runner.van)} size={36} square />}
                 title={t('pace.leg', { number })}
                 detail={t('fitness.legDetail', {
                   distance: format.distance(legKm),

@@ -12,9 +12,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useMe, useSave, useTeam } from '@/hooks/useTeam';
-import { localDay, MINUTE_MS } from '@/lib/time';
+import { getLocalDay, MINUTE_MS } from '@/lib/time';
 import { EffortEffect } from './EffortEffect';
-import { effortSchema } from './effortSchema';
+import { createEffortSchema } from './effortSchema';
 import { PaceCard } from './PaceCard';
 import { RunnerPicker } from './RunnerPicker';
 
@@ -35,13 +35,16 @@ function EffortForm({ runner }: { runner: Member }) {
   const { membersById } = useTeam();
   const isMine = useMe().id === runner.id;
   const isLead = useCan('editAnyFitness');
-  const today = localDay(useNow(MINUTE_MS));
+  const today = getLocalDay(useNow(MINUTE_MS));
   const { fitness } = runner;
-  const { control, formState, handleSubmit, setValue, trigger } = useSchemaForm(effortSchema(today, format), {
-    distanceKm: fitness?.distanceKm,
-    durationSec: fitness?.durationSec,
-    runDate: fitness?.runDate ?? today,
-  });
+  const { control, formState, handleSubmit, setValue, trigger } = useSchemaForm(
+    createEffortSchema(today, format),
+    {
+      distanceKm: fitness?.distanceKm,
+      durationSec: fitness?.durationSec,
+      runDate: fitness?.runDate ?? today,
+    },
+  );
   const { isDirty, isSubmitted } = formState;
   const { distanceKm, durationSec } = useWatch({ control });
   const typed = distanceKm && durationSec ? { distanceKm, durationSec } : null;

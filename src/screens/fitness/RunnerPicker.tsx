@@ -5,8 +5,8 @@ import { Avatar, PickerSheet, SelectField } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { dotted, effortText } from '@/i18n/roster';
-import { vanTone } from '@/theme';
+import { joinWithDots, describeEffort } from '@/i18n/roster';
+import { getVanTone } from '@/theme';
 
 export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(memberId: string): unknown }) {
   const { t } = useTranslation();
@@ -23,11 +23,11 @@ export function RunnerPicker({ runner, onPick }: { runner: Member; onPick(member
   ].map((member) => ({
     value: member.id,
     label: formatName(member),
-    detail: dotted(
+    detail: joinWithDots(
       race.vanCount === 2 && format.van(member.van),
-      member.fitness ? effortText(member.fitness, format) : t('fitness.noEffort'),
+      member.fitness ? describeEffort(member.fitness, format) : t('fitness.noEffort'),
     ),
-    left: <Avatar name={member.name} tone={vanTone(member.van)} size={36} />,
+    left: <Avatar name={member.name} tone={getVanTone(member.van)} size={36} />,
   }));
 
   return (

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { effortProblem } from '@/domain/effort';
 import { i18n } from '@/i18n';
-import { effortProblemText } from '@/i18n/effort';
+import { describeEffortError } from '@/i18n/effort';
 import type { Format } from '@/i18n/format';
 
 const fieldOf = { distance: 'distanceKm', tooFast: 'durationSec', tooSlow: 'durationSec', future: 'runDate' };
 
-export const effortSchema = (latestDay: string, format: Format) =>
+export const createEffortSchema = (latestDay: string, format: Format) =>
   z
     .object({
       distanceKm: z.number(i18n.t('fitness.problem.noDistance')),
@@ -19,6 +19,6 @@ export const effortSchema = (latestDay: string, format: Format) =>
         context.addIssue({
           code: 'custom',
           path: [fieldOf[problem]],
-          message: effortProblemText(problem, format),
+          message: describeEffortError(problem, format),
         });
     });

@@ -5,7 +5,7 @@ import { Icon, IconButton, Row, Stack, Text, useAnnouncement } from '@/component
 import type { Member } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
 import { getStartingRunner, getLegRunner } from '@/domain/race';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { getLegPlan } from '@/raceDay';
@@ -58,7 +58,7 @@ interface Props {
 export function ExchangeFace({ exchangeNumber, showsRunners, canStep, onStep }: Props) {
   const { t } = useTranslation();
   const { incoming } = getExchange(useTeam(), exchangeNumber);
-  const { short, place } = useExchangeText(exchangeNumber);
+  const { short, place } = useExchangeLabels(exchangeNumber);
   const isNarrow = useWindowDimensions().width < MIN_LARGE_NAME_WIDTH;
   const where = [incoming && t('handoff.endOfLeg', { number: exchangeNumber }), place]
     .filter(Boolean)

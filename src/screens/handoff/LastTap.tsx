@@ -1,8 +1,8 @@
 // The line above the recorder's button, about the last press. It never blocks the next one.
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Text, useAnnouncement } from '@/components/ui';
-import { realHandoff } from '@/domain/race';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { getRealHandoff } from '@/domain/race';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { describeTapWarning } from '@/i18n/describeRecordWarning';
@@ -38,8 +38,8 @@ interface Props {
 export function LastTap({ tap: { record, warning, step }, onMove, onFix }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { short: exchange } = useExchangeText(record.exchangeNumber);
-  const handoff = realHandoff(useTeam(), record.exchangeNumber) ?? record;
+  const { short: exchange } = useExchangeLabels(record.exchangeNumber);
+  const handoff = getRealHandoff(useTeam(), record.exchangeNumber) ?? record;
   const isCorrected = handoff.kind === 'correction' && handoff.createdAt >= record.createdAt;
   // The estimate question covers this line, and shows the warning itself.
   if (warning && !isCorrected && step !== 'askToEstimate') {

@@ -7,7 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { HandoffButton } from '@/components/handoff/HandoffButton';
 import { Button, EmptyState, IconButton, InlineNotices, LightStatusBar, Row } from '@/components/ui';
 import { listRecordableExchanges, findRivalTap } from '@/domain/handoffs';
-import { finishNumber } from '@/domain/race';
+import { getFinishNumber } from '@/domain/race';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
@@ -57,7 +57,8 @@ export function RecorderScreen() {
     openFixTime(exchangeNumber, at);
   }
   const isCrowded = tap !== null || (canFix && !!findRivalTap(team, exchangeNumber));
-  const kind = exchangeNumber === 0 ? 'start' : exchangeNumber === finishNumber(team) ? 'finish' : 'exchange';
+  const kind =
+    exchangeNumber === 0 ? 'start' : exchangeNumber === getFinishNumber(team) ? 'finish' : 'exchange';
 
   return (
     <ThemeScope name="recorder">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { buildRecordPatch, findRivalTap } from '@/domain/handoffs';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
 
@@ -11,7 +11,7 @@ export function RivalTap({ exchangeNumber }: { exchangeNumber: number }) {
   const team = useTeam();
   const save = useSave();
   const format = useFormat();
-  const { short: exchange } = useExchangeText(exchangeNumber);
+  const { short: exchange } = useExchangeLabels(exchangeNumber);
   const rival = useCan('correctTimes') ? findRivalTap(team, exchangeNumber) : null;
   if (!rival) return null;
   const words = { exchange, time: format.clock(rival.at, { seconds: true }) };

@@ -1,10 +1,10 @@
 // What the recorder asks once a tap is saved: one dialog, whose content changes with the question.
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exchangeOption } from '@/components/roster/options';
+import { getExchangeOption } from '@/components/roster/options';
 import { Banner, Dialog, ListGroup, ListRow } from '@/components/ui';
 import { listRecordableExchanges } from '@/domain/handoffs';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { describeTapWarning } from '@/i18n/describeRecordWarning';
@@ -26,7 +26,7 @@ function useEstimateQuestion({ tap: { record, warning }, recorder }: Props): Que
   const { t } = useTranslation();
   const format = useFormat();
   const estimates = estimateMissingTimes(useTeam(), record.exchangeNumber);
-  const { short: exchange, runners } = useExchangeText(record.exchangeNumber);
+  const { short: exchange, runners } = useExchangeLabels(record.exchangeNumber);
   const values = {
     exchange,
     runners,
@@ -54,7 +54,7 @@ function useExchangeQuestion({ tap: { record, teamBefore, warning }, recorder }:
   const format = useFormat();
   const team = useTeam();
   const { van } = useMe();
-  const { short: exchange } = useExchangeText(record.exchangeNumber);
+  const { short: exchange } = useExchangeLabels(record.exchangeNumber);
   const [rowCount, setRowCount] = useState(SUGGESTION_COUNT);
   const others = listRecordableExchanges(team).filter((number) => number !== record.exchangeNumber);
   // A time from a fast clock is nearest to the wrong exchanges, so the van's next stop is listed first.
@@ -63,7 +63,7 @@ function useExchangeQuestion({ tap: { record, teamBefore, warning }, recorder }:
   const options = sortByProximity(teamBefore, others, record.at)
     .sort((a, b) => isNextStop(b) - isNextStop(a))
     .slice(0, rowCount)
-    .map((number) => exchangeOption(team, number));
+    .map((number) => getExchangeOption(team, number));
   return {
     title: t('handoff.where.title', { time: format.clock(record.at, { seconds: true }) }),
     children: (

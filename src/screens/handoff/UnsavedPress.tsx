@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ownerOfDevice, realHandoff } from '@/domain/race';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { getDeviceOwner, getRealHandoff } from '@/domain/race';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import { PressNote } from './LastTap';
@@ -12,11 +12,11 @@ export function UnsavedPress({ press, onRecord }: { press: Press; onRecord(): vo
   const format = useFormat();
   const team = useTeam();
   const me = useMe();
-  const { short: exchange } = useExchangeText(press.exchangeNumber);
+  const { short: exchange } = useExchangeLabels(press.exchangeNumber);
   const hasSavedSince = team.records.some(
-    ({ createdAt, device }) => createdAt >= press.at && ownerOfDevice(team, device)?.id === me.id,
+    ({ createdAt, device }) => createdAt >= press.at && getDeviceOwner(team, device)?.id === me.id,
   );
-  if (hasSavedSince || realHandoff(team, press.exchangeNumber)) return null;
+  if (hasSavedSince || getRealHandoff(team, press.exchangeNumber)) return null;
   const text = t('handoff.unsaved.text', { exchange, time: format.clock(press.at, { seconds: true }) });
   return <PressNote text={text} tone="warning" label={t('handoff.unsaved.record')} onPress={onRecord} />;
 }

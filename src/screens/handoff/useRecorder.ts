@@ -16,7 +16,7 @@ import { canWrite } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { clampMistimedRecords } from '@/raceDay';
 import { buildEstimatePatches } from '@/raceDay/estimates';
 import { checkRecordTime, type RecordWarning } from '@/raceDay/recordChecks';
@@ -120,7 +120,7 @@ export function useRecorder() {
 
   const offerUndo = useEffectEvent(() => {
     if (!record) return;
-    const exchange = exchangeText(team, record.exchangeNumber).short;
+    const exchange = getExchangeLabels(team, record.exchangeNumber).short;
     notices.getState().show({
       text: t('handoff.saved', { exchange, time: format.clock(record.at, { seconds: true }) }),
       action: { label: t('storage.undo'), run: undoTap },

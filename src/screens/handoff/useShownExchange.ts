@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import type { Handoff } from '@/domain/entities';
 import { listRecordableExchanges } from '@/domain/handoffs';
-import { realHandoff } from '@/domain/race';
+import { getRealHandoff } from '@/domain/race';
 import { useNow } from '@/hooks/useNow';
 import { useProjection } from '@/hooks/useProjection';
 import { useStores } from '@/hooks/useStores';
@@ -27,7 +27,7 @@ export function useShownExchange(ownTap: Handoff | null, isLocked: boolean) {
   }>({ exchangeNumber: target });
 
   const isRecent = (at?: number) => at !== undefined && Math.abs(now - at) < GRACE_PERIOD_MS;
-  const handoff = realHandoff(team, exchangeNumber);
+  const handoff = getRealHandoff(team, exchangeNumber);
   const isPassed = handoff !== null || reached > exchangeNumber;
   const isTappedHere = ownTap?.exchangeNumber === exchangeNumber && ownTap.createdAt >= (selectedAt ?? 0);
   const shouldStay = isPassed

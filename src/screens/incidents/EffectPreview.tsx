@@ -1,14 +1,14 @@
 // Who would run what, and how the next exchange and the finish would move.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { legOption } from '@/components/roster/options';
+import { getLegOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section, Text } from '@/components/ui';
 import type { Leg, Patch, Team } from '@/domain/entities';
-import { getRunnerTotalKm, legsOf } from '@/domain/roster/assignments';
+import { getRunnerTotalKm, listAssignedLegs } from '@/domain/roster/assignments';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
-import { exchangeText } from '@/i18n/exchange';
-import { dotted, runnerText } from '@/i18n/roster';
+import { getExchangeLabels } from '@/i18n/exchange';
+import { joinWithDots, describeRunner } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
 import { type Effect, getEffect, type Shift } from '@/raceDay/effect';
 import { useIncidentTeam, useOpenedAt, usePreview } from './useIncidentTeam';
@@ -30,8 +30,8 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
   const shown = isUnfolded ? runners : runners.slice(0, FIRST_LEGS_SHOWN);
 
   function describeExchange(exchangeNumber: number) {
-    const { short, place } = exchangeText(after, exchangeNumber);
-    return dotted(short, place);
+    const { short, place } = getExchangeLabels(after, exchangeNumber);
+    return joinWithDots(short, place);
   }
 
   return (
@@ -90,7 +90,7 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
           ))}
         <ListRow
           title={t('incidents.effect.finish')}
-          detail={exchangeText(after, finish.exchangeNumber).place}
+          detail={getExchangeLabels(after, finish.exchangeNumber).place}
           figures={<TimeShift {...finish} />}
         />
       </ListGroup>
@@ -101,12 +101,12 @@ export function EffectPreview({ patches, onPressLeg }: Props) {
 function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; onPress?(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const legs = to.runnerId ? legsOf(after, to.runnerId) : [];
+  const legs = to.runnerId ? listAssignedLegs(after, to.runnerId) : [];
   const isBackToBack = legs.some(({ number }) => Math.abs(number - to.number) === 1);
   const lines = [
     from.runnerId &&
-      t('incidents.effect.takesOver', { number: to.number, name: runnerText(after, from, format) }),
-    dotted(
+      t('incidents.effect.takesOver', { number: to.number, name: describeRunner(after, from, format) }),
+    joinWithDots(
       to.runnerId &&
         t('incidents.effect.total', { distance: format.distance(getRunnerTotalKm(after, to.runnerId)) }),
       isBackToBack && t('roster.noRest'),
@@ -114,8 +114,8 @@ function RunnerShift({ after, from, to, onPress }: Shift<Leg> & { after: Team; o
   ];
   return (
     <ListRow
-      left={legOption(after, to, format).left}
-      title={runnerText(after, to, format)}
+      left={getLegOption(after, to, format).left}
+      title={describeRunner(after, to, format)}
       detail={lines.filter(Boolean).join('\n')}
       onPress={onPress}
     />
@@ -129,7 +129,7 @@ function LeaveByShift({ to, from = to }: Effect['nextStops'][number]) {
   const team = useIncidentTeam();
   if (from.exchange.number === to.exchange.number)
     return <TimeShift from={from.leaveByAt} to={to.leaveByAt} />;
-  const note = t('incidents.effect.was', { value: exchangeText(team, from.exchange.number).short });
+  const note = t('incidents.effect.was', { value: getExchangeLabels(team, from.exchange.number).short });
   return <Outcome value={format.clock(to.leaveByAt, { weekday: true })} note={note} />;
 }
 

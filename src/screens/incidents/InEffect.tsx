@@ -1,18 +1,18 @@
 // Every adjustment that stands, for anyone to see and for those who may to remove.
 import { useTranslation } from 'react-i18next';
-import { legOption } from '@/components/roster/options';
+import { getLegOption } from '@/components/roster/options';
 import { Button, ListGroup, ListRow, Section } from '@/components/ui';
 import type { Patch, Team } from '@/domain/entities';
 import { buildClearPatches, listAdjustments } from '@/domain/incidents/adjustments';
 import { buildStartDelayPatch } from '@/domain/incidents/times';
-import { getStartingRunner, realHandoff } from '@/domain/race';
+import { getStartingRunner, getRealHandoff } from '@/domain/race';
 import { canWrite } from '@/domain/roles';
 import { buildBackInPatches } from '@/domain/roster/members';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { outText } from '@/i18n/roster';
+import { describeOutStatus } from '@/i18n/roster';
 import { catalogue, type Incident } from './catalogue';
 
 interface Entry {
@@ -34,7 +34,7 @@ const INCIDENTS_BY_ADJUSTMENT = {
 /** A recorded start replaces the delay, which then has no effect. */
 function listStartEntries(team: Team, format: Format): Entry[] {
   const { delayedStartAt } = team.race;
-  if (delayedStartAt === null || realHandoff(team, 0)) return [];
+  if (delayedStartAt === null || getRealHandoff(team, 0)) return [];
   const removal = {
     accessibilityLabel: i18n.t('incidents.inEffect.removeDelay'),
     patches: [buildStartDelayPatch(null)],
@@ -57,7 +57,7 @@ const listDropoutEntries = (team: Team, format: Format): Entry[] =>
         patches: buildBackInPatches(member),
         doneText: i18n.t('incidents.inEffect.removed.out', { name }),
       };
-      return { incident: 'RunnerOut', title: name, detail: outText(member), removal };
+      return { incident: 'RunnerOut', title: name, detail: describeOutStatus(member), removal };
     });
 
 const listLegEntries = (team: Team, format: Format): Entry[] =>
@@ -77,7 +77,7 @@ const listLegEntries = (team: Team, format: Format): Entry[] =>
     };
     return {
       incident: INCIDENTS_BY_ADJUSTMENT[kind],
-      title: legOption(team, leg, format).label,
+      title: getLegOption(team, leg, format).label,
       detail,
       removal,
     };

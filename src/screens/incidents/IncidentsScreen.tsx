@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { legOption, getMemberOption } from '@/components/roster/options';
+import { getLegOption, getMemberOption } from '@/components/roster/options';
 import { DetailScreen, ListGroup, ListRow, PickerSheet, Section, Text } from '@/components/ui';
 import { canAdjustLeg } from '@/domain/incidents/adjustments';
 import { listUnrunLegs } from '@/domain/incidents/runnerOut';
@@ -76,7 +76,7 @@ export function IncidentsScreen() {
       {asking === 'LegPace' && (
         <PickerSheet
           title={t('incidents.LegPace.pick')}
-          options={legs.map((leg) => legOption(team, leg, format))}
+          options={legs.map((leg) => getLegOption(team, leg, format))}
           onPick={(legId) => navigation.navigate('LegPace', { legId })}
           onClose={() => setAsking(null)}
         />

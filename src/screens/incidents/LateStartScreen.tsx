@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { findOrderConflict } from '@/domain/handoffs';
 import { buildRaceStartPatches } from '@/domain/incidents/times';
-import { latestRealHandoff, realHandoff, getPlannedStartAt } from '@/domain/race';
+import { getLatestRealHandoff, getRealHandoff, getPlannedStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { MINUTE_MS } from '@/lib/time';
@@ -15,14 +15,14 @@ export function LateStartScreen() {
   const team = useIncidentTeam();
   const { clock } = useStores();
   const teamWithoutOverride = usePreview(buildRaceStartPatches(team, getPlannedStartAt(team.race), false));
-  const started = realHandoff(team, 0);
+  const started = getRealHandoff(team, 0);
 
   function adjustment(at: number) {
     const isInFuture = at > clock.now() + MINUTE_MS;
     return {
       patches: buildRaceStartPatches(team, at, isInFuture),
       problem:
-        isInFuture && latestRealHandoff(team)
+        isInFuture && getLatestRealHandoff(team)
           ? t('incidents.LateStart.future')
           : describeOrderConflict(team, findOrderConflict(teamWithoutOverride, 0, at), format),
       doneText: t('incidents.LateStart.done', { time: format.clock(at, { weekday: true }) }),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { legOption } from '@/components/roster/options';
+import { getLegOption } from '@/components/roster/options';
 import type { Leg } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { PickField } from './PickField';
@@ -16,6 +16,6 @@ export function LegField({ label, legs, ...field }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useIncidentTeam();
-  const options = legs.map((leg) => legOption(team, leg, format));
+  const options = legs.map((leg) => getLegOption(team, leg, format));
   return <PickField label={label ?? t('incidents.leg')} options={options} {...field} />;
 }

@@ -11,7 +11,7 @@ import type { Leg } from '@/domain/entities';
 import { buildAdjustPatches, buildClearPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
-import { dotted, runnerText, describeTerrain } from '@/i18n/roster';
+import { joinWithDots, describeRunner, describeTerrain } from '@/i18n/roster';
 import { projectTeam } from '@/projection';
 import { IncidentFrame } from './IncidentFrame';
 import { usePreview, useIncidentTeam } from './useIncidentTeam';
@@ -65,7 +65,7 @@ function PaceForm({ leg }: { leg: Leg }) {
     <IncidentFrame
       incident="LegPace"
       title={t('incidents.LegPace.heading', { number })}
-      subtitle={dotted(runnerText(team, leg, format), describeTerrain([leg], format))}
+      subtitle={joinWithDots(describeRunner(team, leg, format), describeTerrain([leg], format))}
       intro={t('incidents.LegPace.intro')}
       patches={isAllowed(pace) ? buildAdjustPatches(leg, 'paceSecPerKm', pace) : []}
       doneText={t(pace ? 'incidents.LegPace.done' : 'incidents.inEffect.removed.paceSecPerKm', {

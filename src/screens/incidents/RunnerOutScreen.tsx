@@ -13,7 +13,7 @@ import {
   shiftRotation,
   listUncoveredLegs,
 } from '@/domain/incidents/runnerOut';
-import { legsOf, totalKm } from '@/domain/roster/assignments';
+import { listAssignedLegs, sumDistanceKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { hasLegBegun } from '@/raceDay';
 import { IncidentFrame, EmptyIncident } from './IncidentFrame';
@@ -56,7 +56,7 @@ export function RunnerOutScreen({ route: { params } }: { route: { params: { memb
     .sort(
       (a, b) =>
         Number(a.van !== out.van) - Number(b.van !== out.van) ||
-        totalKm(legsOf(team, a.id)) - totalKm(legsOf(team, b.id)),
+        sumDistanceKm(listAssignedLegs(team, a.id)) - sumDistanceKm(listAssignedLegs(team, b.id)),
     );
 
   return (

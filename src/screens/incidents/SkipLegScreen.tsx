@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Fact, Field, FilterChips } from '@/components/ui';
 import { getExchange } from '@/domain/exchange';
 import { buildSkipPatches } from '@/domain/incidents/adjustments';
-import { finishNumber } from '@/domain/race';
+import { getFinishNumber } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
-import { exchangeText } from '@/i18n/exchange';
-import { dotted } from '@/i18n/roster';
+import { getExchangeLabels } from '@/i18n/exchange';
+import { joinWithDots } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { hasLegBegun } from '@/raceDay';
@@ -30,11 +30,11 @@ export function SkipLegScreen() {
 
   const leg = legs.find(({ id }) => id === legId);
   const { number = 0, driveMin = 0 } = leg ?? {};
-  const isLast = number === finishNumber(team);
+  const isLast = number === getFinishNumber(team);
   // Otherwise the next runner would be timed from a handoff that may be long past.
   const asksRestart = !!leg && !isLast && hasLegBegun(position, leg);
   const restartAt = { now, afterDrive: now + driveMin * MINUTE_MS, atHandoff: undefined }[choice];
-  const { short, place } = exchangeText(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
+  const { short, place } = getExchangeLabels(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
   const values = {
     span: format.span(driveMin * 60),
     time: format.clock(projectTeam(team).legs[number - 1]?.startAt),
@@ -53,7 +53,7 @@ export function SkipLegScreen() {
       {leg && !isLast && (
         <Fact
           icon="map-marker-outline"
-          text={t('incidents.SkipLeg.nextStart', { exchange: dotted(short, place) })}
+          text={t('incidents.SkipLeg.nextStart', { exchange: joinWithDots(short, place) })}
         />
       )}
       {asksRestart && (

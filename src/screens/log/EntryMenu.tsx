@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { describeChange } from '@/i18n/describeChange';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { buildUndoPatches } from '@/sync/revert';
 
 interface MenuItem {
@@ -71,7 +71,9 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
   const items = record ? listRecordItems(record) : listEditItems();
   return (
     <PickerSheet
-      title={record ? exchangeText(team, record.exchangeNumber).title : describeChange(change, team, format)}
+      title={
+        record ? getExchangeLabels(team, record.exchangeNumber).title : describeChange(change, team, format)
+      }
       options={items.map(({ run, ...item }, value) => ({ ...item, value }))}
       onPick={(index) => items[index]?.run()}
       onClose={onClose}

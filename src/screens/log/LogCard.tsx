@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Fact, Icon, Row, Tag, Text, TimelineItem } from '@/components/ui';
 import type { Handoff } from '@/domain/entities';
 import type { LogEntry } from '@/domain/raceLog';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
@@ -22,7 +22,7 @@ const getRecordTone = ({ kind, recordStatus }: Handoff): Tone =>
 function RecordSummary({ record }: { record: Handoff }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { title, runners } = useExchangeText(record.exchangeNumber);
+  const { title, runners } = useExchangeLabels(record.exchangeNumber);
   const { recordStatus } = record;
   const isInFuture = isFutureTime(record.at, useNow(MINUTE_MS));
   return (

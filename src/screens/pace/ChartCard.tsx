@@ -9,13 +9,13 @@ import { PlanChart, RANGE_OPACITY } from '@/components/pace/PlanChart';
 import { Card, Divider, ListRow, Segmented, Stack, Text, TextDisc } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { type ScheduledLeg, listScheduledLegs } from '@/raceDay/schedule';
 import { listPlanOffsets } from '@/projection/plan';
 import { radius, space } from '@/theme';
 import { buildBar, describeBar } from './barValues';
 import type { Group } from './columns';
-import { runnerName, runnerTone } from './legLook';
+import { getRunnerName, getRunnerTone } from './legLook';
 import { describePlanOffset } from './likelyText';
 
 const VIEWS = ['legs', 'plan'] as const;
@@ -97,7 +97,7 @@ export function ChartCard({ team, rows: filteredRows, group, currentNumber = 0 }
 
   const { leg, runner } = selected;
   const ChartView = view === 'plan' ? PlanView : LegsView;
-  const name = dotted(leg.skipped ? t('pace.skipped') : runnerName(runner, format), leg.name);
+  const name = joinWithDots(leg.skipped ? t('pace.skipped') : getRunnerName(runner, format), leg.name);
   const values =
     view === 'plan'
       ? describePlanOffset(listPlanOffsets(team)[leg.number - 1] ?? null, format)
@@ -122,7 +122,7 @@ export function ChartCard({ team, rows: filteredRows, group, currentNumber = 0 }
       <Divider />
       <View style={styles.selected}>
         <ListRow
-          left={<TextDisc square text={`${leg.number}`} tone={runnerTone(runner)} size={36} />}
+          left={<TextDisc square text={`${leg.number}`} tone={getRunnerTone(runner)} size={36} />}
           title={name}
           detail={values}
           accessibilityLabel={t('pace.chart.selected', { number: leg.number, name, values })}

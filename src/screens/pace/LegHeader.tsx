@@ -5,14 +5,14 @@ import { HillFacts } from '@/components/course/HillFacts';
 import { HeroBar } from '@/components/pace/HeroBar';
 import { getNameVariant } from '@/components/roster/nameVariant';
 import { Fact, Facts, IconButton, Text } from '@/components/ui';
-import { getStartingRunner, legTempC } from '@/domain/race';
+import { getStartingRunner, getLegTempC } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import type { ScheduledLeg } from '@/raceDay/schedule';
 import { StaleForecastTag } from './ForecastNotes';
-import { runnerName } from './legLook';
+import { getRunnerName } from './legLook';
 
 export function LegHeader({ row: { leg, runner, times } }: { row: ScheduledLeg }) {
   const { t } = useTranslation();
@@ -20,13 +20,16 @@ export function LegHeader({ row: { leg, runner, times } }: { row: ScheduledLeg }
   const format = useFormat();
   const team = useTeam();
   const { legs } = team;
-  const name = runnerName(runner, format);
+  const name = getRunnerName(runner, format);
   const runners = leg.firstRunnerKm
-    ? t('pace.why.sharedBy', { first: runnerName(getStartingRunner(team, leg), format), second: name })
+    ? t('pace.why.sharedBy', { first: getRunnerName(getStartingRunner(team, leg), format), second: name })
     : name;
   const title = leg.skipped ? t('pace.skipped') : runners;
-  const subtitle = dotted(leg.name, !leg.skipped && hasTwoVans(team) && runner && format.van(runner.van));
-  const tempC = legTempC(leg);
+  const subtitle = joinWithDots(
+    leg.name,
+    !leg.skipped && hasTwoVans(team) && runner && format.van(runner.van),
+  );
+  const tempC = getLegTempC(leg);
   function turnTo(number: number) {
     const legId = legs[number - 1]?.id;
     return { disabled: !legId, onPress: () => legId && navigation.navigate('LegBreakdown', { legId }) };

@@ -4,7 +4,7 @@ import { Row, Stack, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { ScheduledLeg } from '@/raceDay/schedule';
 import { textStyles } from '@/theme';
-import { describeVariance, varianceTone } from './legLook';
+import { describeVariance, getVarianceTone } from './legLook';
 
 /** Best beside early until the leg has been timed, and then actual beside best. */
 export function LegSummary({ row: { times } }: { row: ScheduledLeg }) {
@@ -35,7 +35,7 @@ export function LegSummary({ row: { times } }: { row: ScheduledLeg }) {
         ))}
       </Row>
       {times.varianceSec !== null && (
-        <Tag tone={varianceTone(times.varianceSec)} label={describeVariance(times.varianceSec, format)} />
+        <Tag tone={getVarianceTone(times.varianceSec)} label={describeVariance(times.varianceSec, format)} />
       )}
     </>
   );

@@ -21,7 +21,7 @@ import { projectTeam } from '@/projection';
 import { isForecastStale } from '@/raceDay/forecast';
 import { listScheduledLegs } from '@/raceDay/schedule';
 import { clampMistimedRecords, getRacePosition } from '@/raceDay';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
 import { ChartCard } from './ChartCard';
 import { ForecastCredit, StaleForecastTag } from './ForecastNotes';
@@ -43,7 +43,7 @@ function useLegFilter(team: Team) {
   const createVanOption = (value: Van): Choice<Filter> => ({
     value,
     label: format.van(value),
-    tone: vanTone(value),
+    tone: getVanTone(value),
   });
   const filters: Choice<Filter>[] = [
     { value: 'all', label: t('pace.filter.all') },

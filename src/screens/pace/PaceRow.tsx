@@ -11,7 +11,7 @@ import type { ScheduledLeg } from '@/raceDay/schedule';
 import { getLegPlan, type RacePosition } from '@/raceDay';
 import { radius, space, tint, useTheme } from '@/theme';
 import { COLUMNS } from './columns';
-import { runnerName, runnerTone } from './legLook';
+import { getRunnerName, getRunnerTone } from './legLook';
 import type { TableSizes } from './useTableSizes';
 
 export const getCurrentState = ({ heldUntil, isEstimate }: RacePosition) =>
@@ -47,9 +47,9 @@ export const PinnedHalf = memo(function PinnedHalf(props: RowProps) {
   const { row, format, currentState, isStale } = props;
   const team = useTeam();
   const { leg, runner, isNight } = row;
-  const name = leg.skipped ? t('pace.skipped') : runnerName(runner, format);
+  const name = leg.skipped ? t('pace.skipped') : getRunnerName(runner, format);
   const van = runner && !leg.skipped && hasTwoVans(team) ? format.van(runner.van) : '';
-  const tone = runnerTone(leg.skipped ? null : runner);
+  const tone = getRunnerTone(leg.skipped ? null : runner);
   const isContinuation = getLegPlan(team, leg.number)?.start.isContinuation;
   const icon = currentState ? (currentState === 'held' ? 'pause' : 'run') : isNight && 'weather-night';
   const spoken = [

@@ -2,14 +2,14 @@
 import type { Bar } from '@/components/pace/LegBars';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { fromMetric, type Units } from '@/lib/units';
 import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Group } from './columns';
-import { runnerTone, describeTerrain } from './legLook';
+import { getRunnerTone, describeTerrain } from './legLook';
 
 export function buildBar({ leg, runner, times, isNight }: ScheduledLeg, group: Group, units: Units): Bar {
-  const bar = { number: leg.number, tone: runnerTone(runner), isNight };
+  const bar = { number: leg.number, tone: getRunnerTone(runner), isNight };
   if (group === 'terrain') {
     const climb = leg.skipped ? null : fromMetric('height', leg.gainM, units);
     return { ...bar, solid: climb, pale: climb, dot: null };
@@ -27,7 +27,7 @@ export function buildBar({ leg, runner, times, isNight }: ScheduledLeg, group: G
 export function describeBar({ leg, times }: ScheduledLeg, group: Group, format: Format): string {
   if (leg.skipped || group === 'terrain') return describeTerrain(leg, format);
   const names = times.actualSec === null ? (['early', 'best'] as const) : (['best', 'actual'] as const);
-  return dotted(
+  return joinWithDots(
     ...names.map((name) => {
       const value =
         group === 'paces' ? format.pace(times[`${name}PaceSecPerKm`]) : format.duration(times[`${name}Sec`]);

@@ -1,12 +1,12 @@
 // The pace table's columns, in three groups that each about fill a phone beside the pinned column.
-import { legTempC } from '@/domain/race';
+import { getLegTempC } from '@/domain/race';
 import { i18n } from '@/i18n';
 import type { pace } from '@/i18n/en/pace';
 import { DASH, type Format } from '@/i18n/format';
 import type { Measure } from '@/lib/units';
 import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Tone } from '@/theme';
-import { varianceTone } from './legLook';
+import { getVarianceTone } from './legLook';
 
 interface Cell {
   text: string;
@@ -48,7 +48,7 @@ function variance(format: Format, sec: number | null): Cell {
   if (sec === null) return blank;
   const note =
     Math.round(sec) === 0 ? undefined : i18n.t(sec > 0 ? 'pace.table.slower' : 'pace.table.faster');
-  return { text: format.variance(sec), note, tone: varianceTone(sec) };
+  return { text: format.variance(sec), note, tone: getVarianceTone(sec) };
 }
 
 export const COLUMNS: Column[] = [
@@ -98,7 +98,7 @@ export const COLUMNS: Column[] = [
       measured(
         format,
         'temperature',
-        legTempC(leg),
+        getLegTempC(leg),
         isStale && { note: `${format.unit.temperature} ${i18n.t('pace.table.stale')}`, tone: 'warning' },
       ),
   },

@@ -1,13 +1,13 @@
 // Puts a leg's projection into steps, each with its figure and a sentence.
 import type { Step } from '@/components/pace/TimeSteps';
-import { legTempC } from '@/domain/race';
+import { getLegTempC } from '@/domain/race';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { roundTo } from '@/lib/number';
 import { type Breakdown, CLIMB_SEC_PER_M, type Form, HEAT_FROM_C, type RecentEffort } from '@/projection';
 import type { ScheduledLeg } from '@/raceDay/schedule';
 import type { Tone } from '@/theme';
-import { varianceTone } from './legLook';
+import { getVarianceTone } from './legLook';
 
 const { t } = i18n;
 
@@ -22,7 +22,7 @@ const icons = {
 } as const;
 
 /** The largest adjustment fills its bar, unless it is under this share of the leg's time. */
-const LEAST_FULL_LEAN = 0.03;
+const MIN_FULL_LEAN = 0.03;
 
 const percentOff = (factor: number) => roundTo(Math.abs(factor - 1) * 100, 1);
 
@@ -45,7 +45,7 @@ function formText({ factor, meanRatio, legsCounted }: Form): string {
 }
 
 function adjustments({ leg, times }: ScheduledLeg, parts: Breakdown, format: Format) {
-  const tempC = legTempC(leg);
+  const tempC = getLegTempC(leg);
   const climbSec = leg.gainM * CLIMB_SEC_PER_M;
   const length = Math.round(parts.distanceSec) === 0 ? 'same' : parts.distanceSec > 0 ? 'longer' : 'shorter';
   const hills = t(`pace.why.hills.${leg.gainM + leg.lossM > 0 ? 'some' : 'flat'}`, {
@@ -76,7 +76,7 @@ function formulaSteps(row: ScheduledLeg, effort: RecentEffort, parts: Breakdown,
     distance: format.distance(row.leg.distanceKm),
   });
   const moves = adjustments(row, parts, format);
-  const fullLeanSec = Math.max(parts.effortSec * LEAST_FULL_LEAN, ...moves.map(([, sec]) => Math.abs(sec)));
+  const fullLeanSec = Math.max(parts.effortSec * MIN_FULL_LEAN, ...moves.map(([, sec]) => Math.abs(sec)));
   let totalSec = parts.effortSec;
   return [
     step('effort', 'primary', format.duration(totalSec), effortText),
@@ -85,7 +85,7 @@ function formulaSteps(row: ScheduledLeg, effort: RecentEffort, parts: Breakdown,
       const shownSec = Math.round(totalSec + sec) - Math.round(totalSec);
       totalSec += sec;
       return {
-        ...step(key, varianceTone(shownSec), format.variance(shownSec), text),
+        ...step(key, getVarianceTone(shownSec), format.variance(shownSec), text),
         lean: shownSec / fullLeanSec,
       };
     }),

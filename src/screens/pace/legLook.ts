@@ -2,14 +2,14 @@
 import type { Leg, Member } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { type Tone, vanTone } from '@/theme/colors';
+import { type Tone, getVanTone } from '@/theme/colors';
 
-export const runnerName = (runner: Member | null, format: Format): string =>
+export const getRunnerName = (runner: Member | null, format: Format): string =>
   runner ? format.name(runner) : i18n.t('pace.noRunner');
 
-export const runnerTone = (runner: Member | null): Tone => (runner ? vanTone(runner.van) : 'faint');
+export const getRunnerTone = (runner: Member | null): Tone => (runner ? getVanTone(runner.van) : 'faint');
 
-export const varianceTone = (sec: number): Tone =>
+export const getVarianceTone = (sec: number): Tone =>
   Math.round(sec) === 0 ? 'secondary' : sec > 0 ? 'warning' : 'success';
 
 export const describeVariance = (sec: number, format: Format): string =>

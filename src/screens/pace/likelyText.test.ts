@@ -1,10 +1,10 @@
-import { teamAfter } from '@dev/testing/teamAfter';
+import { deriveTeamAfter } from '@dev/testing/teamAfter';
 import { projectTeam } from '@/projection';
 import { describeTrend } from './likelyText';
 
 const describeAfterFirstLeg = (actualSec) =>
   describeTrend(
-    projectTeam(teamAfter({ people: 2, legs: [{ distanceKm: 10 }, {}] }, [[1, actualSec]])).trend,
+    projectTeam(deriveTeamAfter({ people: 2, legs: [{ distanceKm: 10 }, {}] }, [[1, actualSec]])).trend,
   );
 
 test('the trend states the team’s pace against its efforts', () => {

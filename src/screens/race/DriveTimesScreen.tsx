@@ -4,7 +4,7 @@ import { bounds } from '@shared/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { changedValues, FormNumber, useSchemaForm } from '@/components/forms';
+import { getChangedValues, FormNumber, useSchemaForm } from '@/components/forms';
 import { DetailScreen, EmptyState, FormScreen, Row, Section, Stack, Text } from '@/components/ui';
 import type { Van } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
@@ -46,7 +46,7 @@ export function DriveTimesScreen({ route: { params } }: { route: { params?: Driv
     params && fields.find(({ name }) => name === getStopFieldName(params.van, params.exchangeNumber));
 
   const submit = form.handleSubmit(async (values) => {
-    const changed = changedValues(form, values);
+    const changed = getChangedValues(form, values);
     const patches = fields.flatMap(({ name, buildPatch }) =>
       name in changed ? buildPatch(values[name] ?? null) : [],
     );

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { Fact, IconButton, Row, Stack, Text } from '@/components/ui';
 import { getExchange } from '@/domain/exchange';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 import { copyText } from '@/services/device/clipboard';
@@ -13,7 +13,7 @@ export function ExchangePlace({ number, runners }: { number: number; runners?: s
   const { t } = useTranslation();
   const { notices } = useStores();
   const { lat, lon, note } = getExchange(useTeam(), number);
-  const { short, title, place, runners: usualRunners } = useExchangeText(number);
+  const { short, title, place, runners: usualRunners } = useExchangeLabels(number);
 
   async function showOnMap(latitude: number, longitude: number) {
     if (await openInMaps(latitude, longitude, place || short)) return;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, TextDisc } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { isNightLeg } from '@/projection';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 import type { RaceNow } from './useRaceNow';
 
 /** More than an ultra runner has; the pace chart lists the rest. */
@@ -28,12 +28,12 @@ export function MyLegs({ now, team, myLegs, nearLeg }: RaceNow) {
           return (
             <ListRow
               key={leg.id}
-              left={<TextDisc text={`${leg.number}`} tone={vanTone(van)} size={36} square />}
+              left={<TextDisc text={`${leg.number}`} tone={getVanTone(van)} size={36} square />}
               title={t(`race.mine.${state === 'running' ? startedKey : upcomingKey}`, {
                 number: leg.number,
                 time: format.clock(start.expectedAt, { weekday: true }),
               })}
-              detail={dotted(
+              detail={joinWithDots(
                 leg.name,
                 format.distance(leg.distanceKm),
                 times.bestSec !== null && format.span(times.bestSec),

@@ -1,7 +1,7 @@
 // A handoff whose leg the server has rejected keeps its time, and can be moved to an exchange of the current course.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exchangeOption } from '@/components/roster/options';
+import { getExchangeOption } from '@/components/roster/options';
 import { Banner, PickerSheet } from '@/components/ui';
 import type { OrphanedRecord } from '@/domain/entities';
 import { buildDeleteRecordPatch, buildMoveRecordPatch, listRecordableExchanges } from '@/domain/handoffs';
@@ -26,7 +26,9 @@ export function OrphanedRecordBanner({ record: { id, at } }: { record: OrphanedR
   const [isChoosing, setIsChoosing] = useState(false);
 
   const options = [
-    ...sortByProximity(team, listRecordableExchanges(team), at).map((number) => exchangeOption(team, number)),
+    ...sortByProximity(team, listRecordableExchanges(team), at).map((number) =>
+      getExchangeOption(team, number),
+    ),
     ...(canWrite(team, me, buildDeleteRecordPatch(id))
       ? [{ value: null, label: t('cloud.orphan.delete') }]
       : []),

@@ -18,7 +18,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useMe, useTeam } from '@/hooks/useTeam';
 import type { PracticeStage } from '@/store/practice/stages';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 import { useConfirmReset } from './useConfirmReset';
 
 const STAGE_ICONS: [PracticeStage, IconName][] = [
@@ -101,7 +101,7 @@ export function PracticeScreen() {
                 .map((member) => (
                   <ListRow
                     key={member.id}
-                    left={<Avatar name={member.name} tone={vanTone(van)} size={36} />}
+                    left={<Avatar name={member.name} tone={getVanTone(van)} size={36} />}
                     title={format.name(member)}
                     detail={format.role(member.role)}
                     checked={member.id === me.id}

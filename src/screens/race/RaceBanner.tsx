@@ -7,7 +7,7 @@ import { getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { findConflictingRestart, listMistimedRecords } from '@/raceDay';
@@ -59,7 +59,7 @@ function useRestartBanner({ now, team, vanStatus }: RaceNow): Candidate {
   const format = useFormat();
   const stop = vanStatus && findConflictingRestart(vanStatus, now);
   if (!stop) return null;
-  const { title, place } = exchangeText(team, stop.exchange.number);
+  const { title, place } = getExchangeLabels(team, stop.exchange.number);
   return {
     tone: 'warning',
     icon: 'call-split',
@@ -122,7 +122,9 @@ function useMistimedRecordBanner({ now }: RaceNow): Candidate {
   return {
     tone: 'warning',
     icon: 'clock-alert-outline',
-    title: t(`race.banner.${kind}`, { exchange: exchangeText(recordedTeam, record.exchangeNumber).short }),
+    title: t(`race.banner.${kind}`, {
+      exchange: getExchangeLabels(recordedTeam, record.exchangeNumber).short,
+    }),
     text: t(`race.banner.${kind}Text`, { span: format.span(Math.abs(record.at - now) / SECOND_MS) }),
     action: createAction(t('race.banner.fixTime'), record.exchangeNumber),
   };

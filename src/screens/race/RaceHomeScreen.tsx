@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, HeroScreen } from '@/components/ui';
-import { totalKm } from '@/domain/roster/assignments';
+import { sumDistanceKm } from '@/domain/roster/assignments';
 import { TightestClosingTime } from '../closing/TightestClosingTime';
 import { GetReadyPrompt } from '../sync/GetReadyPrompt';
 import { Checklist } from './Checklist';
@@ -20,7 +20,7 @@ export function RaceHomeScreen() {
   const navigation = useNavigation();
   const race = useRaceNow();
   const { now, team, status, position, vanStatus, nearLeg } = race;
-  const hasCourse = totalKm(team.legs) > 0;
+  const hasCourse = sumDistanceKm(team.legs) > 0;
   const isPlanning = status === 'planning';
   const recorder = {
     label: t('race.record'),

@@ -4,7 +4,7 @@ import { Button, Fact } from '@/components/ui';
 import { buildLegStartPatches } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { findUnconfirmedDrop, type VanStatus, type VanStop } from '@/raceDay';
 
@@ -20,7 +20,7 @@ function UnconfirmedDrop({ nextStop }: { nextStop: VanStop }) {
   const team = useTeam();
   const drop = findUnconfirmedDrop(team, nextStop)?.drop;
   if (!drop?.start.runner) return null;
-  const { short, place } = exchangeText(team, drop.start.exchange.number);
+  const { short, place } = getExchangeLabels(team, drop.start.exchange.number);
   const text = t('race.stop.unconfirmedDrop', {
     name: format.name(drop.start.runner),
     number: drop.leg.number,
@@ -46,7 +46,7 @@ export function StopNotes({ vanStatus: { state, stop, laterStops }, now, omitsOv
         <Fact
           icon="arrow-right-bottom"
           text={t('race.stop.following', {
-            exchange: exchangeText(team, following.exchange.number).short,
+            exchange: getExchangeLabels(team, following.exchange.number).short,
             label: getLeaveByLabel(following),
             time: format.clock(following.leaveByAt),
           })}

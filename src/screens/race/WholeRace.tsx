@@ -2,9 +2,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Ribbon } from '@/components/race/Ribbon';
-import { ribbonShape } from '@/components/race/ribbonShape';
+import { getRibbonShape } from '@/components/race/ribbonShape';
 import { Card, Fact, Row, Stack, StatTile, StatTiles, Text } from '@/components/ui';
-import { legsToRun, totalKm } from '@/domain/roster/assignments';
+import { listLegsToRun, sumDistanceKm } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { SECOND_MS } from '@/lib/time';
 import { isNightLeg, projectTeam } from '@/projection';
@@ -22,11 +22,11 @@ export function WholeRace({ now, team, status, position }: RaceNow) {
   const { t } = useTranslation();
   const format = useFormat();
   const { startAt, finish } = projectTeam(team);
-  const shape = useMemo(() => ribbonShape(team), [team]);
+  const shape = useMemo(() => getRibbonShape(team), [team]);
   const legs = team.legs.filter(({ skipped }) => !skipped);
   if (!finish) return null;
 
-  const left = legsToRun(team);
+  const left = listLegsToRun(team);
   const counts = {
     done: legs.length - left.length,
     total: legs.length,
@@ -39,8 +39,8 @@ export function WholeRace({ now, team, status, position }: RaceNow) {
     legs: `${counts.total}`,
     legsDone: t('race.whole.doneOf', counts),
     atNight: `${counts.night}`,
-    inAll: format.distance(totalKm(legs)),
-    toGo: format.distance(totalKm(left)),
+    inAll: format.distance(sumDistanceKm(legs)),
+    toGo: format.distance(sumDistanceKm(left)),
     time: format.span(endAt === null ? null : (endAt - startAt) / SECOND_MS),
   };
   const clock = (at: number | null) => format.clock(at, { weekday: true });

@@ -3,7 +3,7 @@ import type { Member, Patch, Team, Van } from '@/domain/entities';
 import { buildExchangePatch } from '@/domain/exchange';
 import { canWrite } from '@/domain/roles';
 import { i18n } from '@/i18n';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { buildVanDrivePatch, hasOwnDrive, listActiveVans, listVanStops, type VanStop } from '@/raceDay';
 
@@ -22,7 +22,7 @@ export interface DriveField {
 export const getStopFieldName = (van: Van, exchangeNumber: number): string => `van${van}To${exchangeNumber}`;
 
 function describeDestination(team: Team, exchangeNumber: number) {
-  const { short, place } = exchangeText(team, exchangeNumber);
+  const { short, place } = getExchangeLabels(team, exchangeNumber);
   return { label: t('race.driveTimes.to', { exchange: short }), hint: place };
 }
 

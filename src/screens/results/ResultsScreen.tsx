@@ -19,10 +19,10 @@ import {
 import { useFormat } from '@/hooks/useFormat';
 import { useShareFeedback } from '@/hooks/useShareFeedback';
 import { useTeam } from '@/hooks/useTeam';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { getResults } from '@/raceDay/results';
 import { shareText, shareTextFile } from '@/services/device/share';
-import { describeVariance, varianceTone } from '../pace/legLook';
+import { describeVariance, getVarianceTone } from '../pace/legLook';
 import { buildResultsCsv } from './resultsCsv';
 import { buildResultsText, describeProgress } from './resultsText';
 import { RunnerCard } from './RunnerCard';
@@ -75,7 +75,7 @@ export function ResultsScreen() {
     <>
       <HeroBar title={t(isFinal ? 'results.title' : 'results.soFar')} />
       <Text variant="title">{team.name}</Text>
-      <Text tone="secondary">{dotted(team.race.name, format.date(team.race.startAt))}</Text>
+      <Text tone="secondary">{joinWithDots(team.race.name, format.date(team.race.startAt))}</Text>
     </>
   );
   return (
@@ -87,7 +87,7 @@ export function ResultsScreen() {
         </Text>
         <Text tone="secondary">{describeProgress(team, format)}</Text>
         {planVarianceSec !== null && (
-          <Tag tone={varianceTone(planVarianceSec)} label={describeVariance(planVarianceSec, format)} />
+          <Tag tone={getVarianceTone(planVarianceSec)} label={describeVariance(planVarianceSec, format)} />
         )}
       </Card>
       <StatTiles>

@@ -7,10 +7,10 @@ import { Avatar, Card, Divider, ListRow, Tappable, Text } from '@/components/ui'
 import { hasTwoVans } from '@/domain/roster/vans';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import type { LegResult, RunnerResult } from '@/raceDay/results';
 import { layout, space } from '@/theme';
-import { runnerName, runnerTone, varianceTone } from '../pace/legLook';
+import { getRunnerName, getRunnerTone, getVarianceTone } from '../pace/legLook';
 
 /** A leg this far off its projection fills its half of the bar. */
 const FULL_LEAN = 0.15;
@@ -19,7 +19,7 @@ function LegLine({ leg, distanceKm, isPart, actualSec, varianceSec }: LegResult)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const tone = varianceTone(varianceSec ?? 0);
+  const tone = getVarianceTone(varianceSec ?? 0);
   const lean = varianceSec && actualSec ? varianceSec / (actualSec - varianceSec) / FULL_LEAN : 0;
   return (
     <Tappable onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })} style={styles.line}>
@@ -50,7 +50,7 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
   const format = useFormat();
   const { runner, legs, distanceKm, actualSec, paceSecPerKm, varianceSec, timedLegCount } = result;
   const showsVan = hasTwoVans(useTeam());
-  const name = runnerName(runner, format);
+  const name = getRunnerName(runner, format);
   const facts = [
     showsVan && runner && format.van(runner.van),
     format.distance(distanceKm),
@@ -59,14 +59,14 @@ export function RunnerCard({ result }: { result: RunnerResult }) {
   return (
     <Card gap="none" accessibilityLabel={name} style={styles.card}>
       <ListRow
-        left={<Avatar name={runner?.name ?? ''} tone={runnerTone(runner)} />}
+        left={<Avatar name={runner?.name ?? ''} tone={getRunnerTone(runner)} />}
         title={name}
-        detail={dotted(...facts)}
+        detail={joinWithDots(...facts)}
         figures={
           <>
             <Text variant="strong">{format.elapsed(actualSec)}</Text>
             {varianceSec !== null && (
-              <Text variant="smallStrong" tone={varianceTone(varianceSec)}>
+              <Text variant="smallStrong" tone={getVarianceTone(varianceSec)}>
                 {format.variance(varianceSec)}
               </Text>
             )}

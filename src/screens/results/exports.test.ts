@@ -1,10 +1,10 @@
-import { teamAfter } from '@dev/testing/teamAfter';
+import { deriveTeamAfter } from '@dev/testing/teamAfter';
 import { createFormat } from '@/i18n/format';
 import { buildResultsCsv } from './resultsCsv';
 import { buildResultsText } from './resultsText';
 
 const metric = createFormat('metric', 'America/Los_Angeles');
-const team = teamAfter(
+const team = deriveTeamAfter(
   {
     people: [{ name: 'Ana' }, { name: 'Ben' }],
     race: { startName: 'Lodge' },

@@ -4,7 +4,7 @@ import { getExchange } from '@/domain/exchange';
 import { getStartingRunner } from '@/domain/race';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { type CsvCell, writeCsv } from '@/lib/csv';
 import { formatClock, formatDuration } from '@/lib/duration';
 import { roundTo } from '@/lib/number';
@@ -22,7 +22,7 @@ function getNote(team: Team, { leg, estimatedAt }: ScheduledLeg, format: Format)
     name: format.name(getStartingRunner(team, leg)),
     distance: format.distance(leg.firstRunnerKm),
   };
-  return dotted(
+  return joinWithDots(
     leg.firstRunnerId !== null && t('results.csv.shared', firstPart),
     estimatedAt !== null && t('results.csv.estimated'),
   );

@@ -2,10 +2,10 @@
 import type { Team } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { projectTeam } from '@/projection';
 import { getResults, type RunnerResult } from '@/raceDay/results';
-import { runnerName } from '../pace/legLook';
+import { getRunnerName } from '../pace/legLook';
 
 const { t } = i18n;
 
@@ -26,7 +26,7 @@ function describeRun(distanceKm: number, durationSec: number | null, format: For
 function describeRunnerResult(result: RunnerResult, format: Format): string {
   const { runner, legs, distanceKm, actualSec, paceSecPerKm, timedLegCount } = result;
   return t(paceSecPerKm === null ? 'results.text.runner' : 'results.text.runnerWithPace', {
-    name: runnerName(runner, format),
+    name: getRunnerName(runner, format),
     run: describeRun(distanceKm, timedLegCount === legs.length ? actualSec : null, format),
     pace: format.pace(paceSecPerKm),
   });
@@ -35,8 +35,8 @@ function describeRunnerResult(result: RunnerResult, format: Format): string {
 export function buildResultsText(team: Team, format: Format): string {
   const { elapsedSec, distanceKm, runners } = getResults(team);
   return [
-    dotted(team.name, team.race.name),
-    dotted(describeProgress(team, format), describeRun(distanceKm, elapsedSec, format)),
+    joinWithDots(team.name, team.race.name),
+    joinWithDots(describeProgress(team, format), describeRun(distanceKm, elapsedSec, format)),
     '',
     ...runners.map((result) => describeRunnerResult(result, format)),
   ].join('\n');

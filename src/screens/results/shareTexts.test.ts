@@ -1,4 +1,4 @@
-import { into, teamAfter } from '@dev/testing/teamAfter';
+import { into, deriveTeamAfter } from '@dev/testing/teamAfter';
 import { createFormat } from '@/i18n/format';
 import { getRacePosition } from '@/raceDay';
 import { buildEffortRequestText, buildPlanText, buildPositionText, buildRunnerText } from './shareTexts';
@@ -9,7 +9,7 @@ const people = ['Ana', 'Ben', 'Cy', 'Di'].map((name) => ({ name }));
 const legs = ['Mill', 'Quarry', 'Pier', 'Beach'].map((endName) => ({ endName, distanceKm: 10 }));
 
 function createContext(atSec, records = [], plan = {}) {
-  const team = teamAfter({ people, legs, race: { startName: 'Lodge' }, ...plan }, records);
+  const team = deriveTeamAfter({ people, legs, race: { startName: 'Lodge' }, ...plan }, records);
   return { team, now: into(atSec), format };
 }
 

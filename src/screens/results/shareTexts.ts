@@ -1,14 +1,14 @@
 // The plain texts of the Share menu. Every time in them comes from the race-day model.
 import type { Member, Team, Van } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
-import { finishNumber, getRaceStartAt, getLegRunner } from '@/domain/race';
-import { getRunnerTotalKm, isUnplanned, listRunnerLegs, totalKm } from '@/domain/roster/assignments';
+import { getFinishNumber, getRaceStartAt, getLegRunner } from '@/domain/race';
+import { getRunnerTotalKm, isUnplanned, listRunnerLegs, sumDistanceKm } from '@/domain/roster/assignments';
 import { canRun, listRosterMembers } from '@/domain/roster/rotation';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
-import { dotted, legsText, describeTerrain } from '@/i18n/roster';
+import { joinWithDots, describeLegNumbers, describeTerrain } from '@/i18n/roster';
 import { describeDrive, describeTakeover, getLeaveByLabel } from '@/i18n/stops';
 import { isNightLeg } from '@/projection';
 import {
@@ -22,7 +22,7 @@ import {
   type RacePosition,
 } from '@/raceDay';
 import { getReadiness } from '@/raceDay/readiness';
-import { runnerName } from '../pace/legLook';
+import { getRunnerName } from '../pace/legLook';
 
 const { t } = i18n;
 
@@ -36,7 +36,7 @@ type Line = string | false | null | undefined;
 
 const joinLines = (...lines: Line[]): string => lines.filter(Boolean).join('\n');
 
-const getHeading = (team: Team): string => dotted(team.name, team.race.name);
+const getHeading = (team: Team): string => joinWithDots(team.name, team.race.name);
 
 /** The heading, then `paragraphs`, then the time zone for readers who are elsewhere. */
 function buildMessage({ team, format }: TextContext, paragraphs: string[]): string {
@@ -45,7 +45,7 @@ function buildMessage({ team, format }: TextContext, paragraphs: string[]): stri
 }
 
 function describeExchange(team: Team, exchangeNumber: number): string {
-  const { short, place } = exchangeText(team, exchangeNumber);
+  const { short, place } = getExchangeLabels(team, exchangeNumber);
   return place ? `${short} (${place})` : short;
 }
 
@@ -65,7 +65,7 @@ export function buildPositionText(context: TextContext, position: RacePosition):
     joinLines(
       t(`share.position.${heldUntil === null ? runningState : 'held'}`, {
         now: format.clock(now, { weekday: true }),
-        name: runnerName(getLegRunner(team, current.leg), format),
+        name: getRunnerName(getLegRunner(team, current.leg), format),
         number: current.leg.number,
         total: team.legs.length,
         time: format.clock(heldUntil),
@@ -83,10 +83,10 @@ function describeMember({ team, now, format }: TextContext, member: Member): Lin
   if (legs.length === 0) return member.isDriver && t('share.plan.driver', { name });
   const nextStartAt = listRemainingLegs(team, member, now).find(({ state }) => state === 'upcoming')?.plan
     .start.expectedAt;
-  return dotted(
+  return joinWithDots(
     t('share.plan.runner', {
       name,
-      legs: legsText(legs, format).toLowerCase(),
+      legs: describeLegNumbers(legs, format).toLowerCase(),
       distance: format.distance(getRunnerTotalKm(team, member.id)),
     }),
     !!nextStartAt && t('share.plan.nextStart', { time: format.clock(nextStartAt, { weekday: true }) }),
@@ -104,7 +104,7 @@ function describeVan(context: TextContext, van: Van): string {
     hasTwoVans(team) && format.van(van),
     ...members.map((member) => describeMember(context, member)),
     ...stops.map((stop) =>
-      dotted(
+      joinWithDots(
         t('share.plan.stop', {
           label: getLeaveByLabel(stop),
           time: format.clock(getDepartureAt(stop), { weekday: true }),
@@ -124,12 +124,12 @@ export function buildPlanText(context: TextContext): string {
   const start = t('share.plan.start', { time: format.clock(startAt), date: format.date(startAt) });
   const finish = t('share.plan.finish', {
     time: format.clock(finishAt, { weekday: true }),
-    distance: format.distance(totalKm(plans.map(({ leg }) => leg))),
+    distance: format.distance(sumDistanceKm(plans.map(({ leg }) => leg))),
   });
   return buildMessage(context, [
     joinLines(
-      dotted(start, getExchange(team, 0).name),
-      !!finishAt && dotted(finish, getExchange(team, finishNumber(team)).name),
+      joinWithDots(start, getExchange(team, 0).name),
+      !!finishAt && joinWithDots(finish, getExchange(team, getFinishNumber(team)).name),
     ),
     ...listActiveVans(team).map((van) => describeVan(context, van)),
   ]);
@@ -141,7 +141,7 @@ export function buildRunnerText(context: TextContext, runner: Member): string {
     const { leg, start } = plan;
     const isUpcoming = state === 'upcoming';
     return joinLines(
-      dotted(
+      joinWithDots(
         t('share.runner.leg', { number: leg.number }),
         leg.name,
         describeTerrain([leg], format),

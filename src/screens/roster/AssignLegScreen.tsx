@@ -8,7 +8,7 @@ import { listRosterMembers } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { dotted, startText, describeTerrain } from '@/i18n/roster';
+import { joinWithDots, startText, describeTerrain } from '@/i18n/roster';
 import { useAssign } from './useAssign';
 
 export function AssignLegScreen({ route: { params } }: { route: { params: { legId: string } } }) {
@@ -31,7 +31,7 @@ export function AssignLegScreen({ route: { params } }: { route: { params: { legI
     <DetailScreen
       exit="close"
       title={t('roster.assign.title', { number: leg.number })}
-      subtitle={dotted(describeTerrain([leg], format), startText(team, leg, format))}
+      subtitle={joinWithDots(describeTerrain([leg], format), startText(team, leg, format))}
     >
       {leg.number <= projection.reached && <Banner text={t('roster.assign.finished')} />}
       <ListGroup>

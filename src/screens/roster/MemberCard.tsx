@@ -6,7 +6,7 @@ import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
 import { getWorkload } from '@/projection/workload';
-import { radius, space, vanTone } from '@/theme';
+import { radius, space, getVanTone } from '@/theme';
 import { DropTarget } from './drag/DragArea';
 import { LegChips } from './LegChips';
 import { MemberTags } from './MemberTags';
@@ -17,7 +17,7 @@ export const MemberCard = memo(function MemberCard({ member }: { member: Member 
   const format = useFormat();
   const workload = getWorkload(useTeam(), member.id);
   const hasLegs = workload.legs.length > 0;
-  const tone = vanTone(member.van);
+  const tone = getVanTone(member.van);
   const card = (
     <Card gap="md" accessibilityLabel={format.name(member)}>
       <Tappable style={styles.header} onPress={() => navigation.navigate('Member', { memberId: member.id })}>

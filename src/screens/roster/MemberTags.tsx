@@ -5,7 +5,7 @@ import type { Member } from '@/domain/entities';
 import { listRunnerLegs } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { outText } from '@/i18n/roster';
+import { describeOutStatus } from '@/i18n/roster';
 
 export function MemberTags({ member }: { member: Member }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function MemberTags({ member }: { member: Member }) {
       {isDriver && <Tag label={t('roster.driver')} icon="steering" tone="info" />}
       {!hasAccount && <Tag label={t('roster.notJoined')} tone="secondary" />}
       {isMe && <Tag label={t('roster.you')} />}
-      {!!member.outFromLeg && <Tag label={outText(member)} tone="warning" icon="bandage" />}
+      {!!member.outFromLeg && <Tag label={describeOutStatus(member)} tone="warning" icon="bandage" />}
       {!member.fitness && listRunnerLegs(team, member.id).length > 0 && (
         <Tag label={t('roster.noEffort')} tone="warning" icon="alert-outline" />
       )}

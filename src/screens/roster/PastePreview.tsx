@@ -17,10 +17,10 @@ import {
 import type { Correction, EffortRejection, LeftOutRow, ListedRunner, RunnerList } from '@/domain/runnerList';
 import { useFormat } from '@/hooks/useFormat';
 import { i18n } from '@/i18n';
-import { effortProblemText } from '@/i18n/effort';
+import { describeEffortError } from '@/i18n/effort';
 import type { Format } from '@/i18n/format';
 import { describeNumbers } from '@/i18n/importProblems';
-import { dotted, effortText } from '@/i18n/roster';
+import { joinWithDots, describeEffort } from '@/i18n/roster';
 import { addTo } from '@/lib/collections';
 import { PasteRowEditor } from './PasteRowEditor';
 
@@ -58,7 +58,7 @@ function getRejectionText(rejection: EffortRejection | null, format: Format): st
     case 'tooFast':
     case 'tooSlow':
     case 'future':
-      return effortProblemText(rejection, format);
+      return describeEffortError(rejection, format);
     default:
       return i18n.t(`runnerList.rejection.${rejection}`);
   }
@@ -97,9 +97,9 @@ function RunnerRow({
   );
   const summary = cause
     ? t('runnerList.row', { row, cause })
-    : dotted(
+    : joinWithDots(
         van && format.van(van),
-        effort ? effortText(effort, format) : noEffortText,
+        effort ? describeEffort(effort, format) : noEffortText,
         effort && effort.runDate !== today && format.day(effort.runDate),
       );
   const disc = isDriver ? (
@@ -112,7 +112,7 @@ function RunnerRow({
       tone={cause ? 'error' : undefined}
       left={cause ? <IconDisc icon="alert-outline" tone="error" size={36} /> : disc}
       title={name}
-      detail={[summary, dotted(phone, note)].filter(Boolean).join('\n')}
+      detail={[summary, joinWithDots(phone, note)].filter(Boolean).join('\n')}
       right={
         member && !namesake ? (
           <Tag label={t('runnerList.known')} tone="info" />

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { limits } from '@shared/limits';
 import { hasVisibleText } from '@shared/names';
 import {
-  changedValues,
+  getChangedValues,
   FormChoice,
   FormDay,
   FormDuration,
@@ -23,7 +23,7 @@ import { useTeam } from '@/hooks/useTeam';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { space } from '@/theme';
-import { effortSchema } from '../fitness/effortSchema';
+import { createEffortSchema } from '../fitness/effortSchema';
 import { createMemberSchema } from './member/schemas';
 
 interface Props {
@@ -55,7 +55,7 @@ const createRowSchema = (team: Team, otherNames: string[], today: string, format
     })
     .superRefine((values, context) => {
       if (values.distanceKm === null && values.durationSec === null) return;
-      for (const { path, message } of effortSchema(today, format).safeParse(values).error?.issues ?? [])
+      for (const { path, message } of createEffortSchema(today, format).safeParse(values).error?.issues ?? [])
         context.addIssue({ code: 'custom', path, message });
     });
 
@@ -78,8 +78,8 @@ export function PasteRowEditor({ runner, otherNames, today, onSave, onClose }: P
   // Only changed values become corrections, so that the others still follow the text and the answers.
   const submit = form.handleSubmit((values) => {
     const { distanceKm, durationSec, runDate, ...details } = values;
-    const correction: Correction = changedValues(form, details);
-    if (Object.keys(changedValues(form, { distanceKm, durationSec, runDate })).length > 0)
+    const correction: Correction = getChangedValues(form, details);
+    if (Object.keys(getChangedValues(form, { distanceKm, durationSec, runDate })).length > 0)
       correction.effort = distanceKm && durationSec ? { distanceKm, durationSec, runDate } : null;
     onSave(correction);
     onClose();

@@ -12,7 +12,7 @@ import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { isSmallEdit } from '@/lib/text';
-import { localDay, MINUTE_MS } from '@/lib/time';
+import { getLocalDay, MINUTE_MS } from '@/lib/time';
 import { pasteText } from '@/services/device/clipboard';
 import { addRunners } from '@/store/addRunners';
 import { describeHeadcount, PastePreview } from './PastePreview';
@@ -25,7 +25,7 @@ export function PasteRunnersScreen() {
   const stores = useStores();
   const team = useTeam();
   const canEdit = useCan('editRoster');
-  const today = localDay(useNow(MINUTE_MS));
+  const today = getLocalDay(useNow(MINUTE_MS));
   const [text, setText] = useState('');
   const [answers, setAnswers] = useState<ListAnswers>({});
   const [corrections, setCorrections] = useState(new Map<string, Correction>());

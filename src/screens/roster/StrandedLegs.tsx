@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui';
 import { listUncoveredLegs } from '@/domain/incidents/runnerOut';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
-import { legNumbersText } from '@/i18n/roster';
+import { formatLegNumbers } from '@/i18n/roster';
 
 export function StrandedLegs() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function StrandedLegs() {
       title={t('roster.stranded.title', {
         name: format.name(member),
         count: legs.length,
-        numbers: legNumbersText(legs, format),
+        numbers: formatLegNumbers(legs, format),
       })}
       text={t('roster.stranded.text')}
       action={canEdit ? { label: t('roster.stranded.fix'), onPress: reassign } : undefined}

@@ -8,7 +8,7 @@ import { useOnlineActions } from '@/hooks/useAccount';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
 import { shareText } from '@/services/device/share';
-import { fonts, vanTone } from '@/theme';
+import { fonts, getVanTone } from '@/theme';
 
 export function SummaryCard() {
   const { t } = useTranslation();
@@ -31,7 +31,9 @@ export function SummaryCard() {
           {hasTwoVans(team) &&
             listVans(team).map((van) => {
               const count = members.filter((member) => member.van === van).length;
-              return <Tag key={van} label={t('roster.summary.inVan', { van, count })} tone={vanTone(van)} />;
+              return (
+                <Tag key={van} label={t('roster.summary.inVan', { van, count })} tone={getVanTone(van)} />
+              );
             })}
           {driverCount > 0 && <Tag label={t('roster.summary.drivers', { count: driverCount })} tone="info" />}
         </Row>

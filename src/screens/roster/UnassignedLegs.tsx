@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, Row, Text } from '@/components/ui';
-import { isUnplanned, legsOf } from '@/domain/roster/assignments';
+import { isUnplanned, listAssignedLegs } from '@/domain/roster/assignments';
 import { buildRotationPatches, canRun, getRotation } from '@/domain/roster/rotation';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
-import { legNumbersText } from '@/i18n/roster';
+import { formatLegNumbers } from '@/i18n/roster';
 import { LegChips } from './LegChips';
 
 export function UnassignedLegs() {
@@ -14,11 +14,11 @@ export function UnassignedLegs() {
   const format = useFormat();
   const team = useTeam();
   const canEdit = useCan('editRoster');
-  const legs = legsOf(team, null);
+  const legs = listAssignedLegs(team, null);
   if (legs.length === 0) return null;
 
   const isFresh = isUnplanned(team);
-  const numbers = legNumbersText(legs, format);
+  const numbers = formatLegNumbers(legs, format);
   return (
     <Card tone="warning">
       <Row role="alert">

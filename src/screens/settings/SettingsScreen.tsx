@@ -4,7 +4,7 @@ import { getNameVariant } from '@/components/roster/nameVariant';
 import { Card, HeroScreen, Icon, IconButton, IconDisc, Row, Stack, Tag, Text, VanTag } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsPractice, useMe, useTeam } from '@/hooks/useTeam';
-import { effortText } from '@/i18n/roster';
+import { describeEffort } from '@/i18n/roster';
 import { AlarmSettings } from '../alarms/AlarmSettings';
 import { SignInEndedBanner } from '../auth/SignInEndedBanner';
 import { AccountSection } from './AccountSection';
@@ -18,7 +18,7 @@ export function SettingsScreen() {
   const me = useMe();
   const { vanCount } = useTeam().race;
   const isPractice = useIsPractice();
-  const effort = me.fitness ? effortText(me.fitness, format) : t('settings.fitness.none');
+  const effort = me.fitness ? describeEffort(me.fitness, format) : t('settings.fitness.none');
 
   const header = (
     <>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
-import { effectOfLeaving } from '@/domain/leaving';
+import { getLeaveEffect } from '@/domain/leaving';
 import { useStores } from '@/hooks/useStores';
 import { getErrorText } from '@/i18n/errorText';
 import type { CloudErrorCode } from '@/sync/cloud/server';
@@ -43,7 +43,7 @@ export function useExitActions() {
 
   async function leaveTeam() {
     const { team, me } = teamStore.getState();
-    const effect = effectOfLeaving(team, me);
+    const effect = getLeaveEffect(team, me);
     if (effect === 'noCaptain') {
       const question = { title: t('settings.leaveTeam.handOver'), text: getErrorText('lastCaptain') };
       if (await confirm({ ...question, confirmLabel: t('settings.leaveTeam.openRoster') }))

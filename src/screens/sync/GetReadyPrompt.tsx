@@ -38,7 +38,7 @@ function useBluetoothStep(): Step {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const condition = useBluetoothCondition();
-  const isClockInDoubt = useStore(useStores().bluetooth, ({ status }) => status.peers.some(hasWrongClock));
+  const isClockSuspect = useStore(useStores().bluetooth, ({ status }) => status.peers.some(hasWrongClock));
   const onPress = () => navigation.navigate('Sync');
   if (condition === 'unasked') {
     const title = t('sync.bluetooth.turnOn');
@@ -54,7 +54,7 @@ function useBluetoothStep(): Step {
     return { icon: 'bluetooth-off', title, detail: t('sync.ready.internetOnly'), onPress };
   }
   const title = t('sync.warning.clock.title');
-  return isClockInDoubt
+  return isClockSuspect
     ? { icon: 'clock-alert-outline', title, detail: t('sync.ready.clock'), onPress }
     : null;
 }

@@ -5,11 +5,11 @@ import { useBluetooth } from '@/hooks/useBluetooth';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
 import { hasEnoughLinks } from '@/store/bluetooth/condition';
 import { listPhones } from '@/store/bluetooth/phones';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 
 export function PeerList() {
   const { t } = useTranslation();
@@ -24,9 +24,9 @@ export function PeerList() {
         {heard.map(({ device, owner, isNear, isSynced, lastSeenAt }) => (
           <ListRow
             key={device}
-            left={<Avatar name={owner.name} tone={isNear ? vanTone(owner.van) : 'secondary'} size={36} />}
+            left={<Avatar name={owner.name} tone={isNear ? getVanTone(owner.van) : 'secondary'} size={36} />}
             title={format.name(owner)}
-            detail={dotted(
+            detail={joinWithDots(
               team.race.vanCount === 2 && format.van(owner.van),
               t(`sync.peer.${!isNear ? 'heard' : isSynced ? 'inStep' : 'catchingUp'}`, {
                 ago: format.ago(lastSeenAt, now),

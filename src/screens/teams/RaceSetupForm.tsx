@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
-import { changedValues, FormDateTime, FormNumber, FormText, useSchemaForm } from '@/components/forms';
+import { getChangedValues, FormDateTime, FormNumber, FormText, useSchemaForm } from '@/components/forms';
 import { Banner, FormScreen, ListGroup, Section, SwitchRow, useConfirm } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { getErrorText } from '@/i18n/errorText';
@@ -46,7 +46,7 @@ export function RaceSetupForm({
   });
   const [errorCode, setErrorCode] = useState<CloudErrorCode | null>(null);
   const save = form.handleSubmit(async (values) =>
-    setErrorCode(await onSave(values, changedValues(form, values))),
+    setErrorCode(await onSave(values, getChangedValues(form, values))),
   );
 
   /** A 06:00 start stays 06:00 in `zone`. Once the race has started, that shift needs confirmation. */

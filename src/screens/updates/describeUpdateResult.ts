@@ -2,7 +2,7 @@
 import type { Van } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import { describeChange } from '@/i18n/describeChange';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { listRemainingStops } from '@/raceDay';
 import type { UpdateResult } from '@/sync/update';
@@ -25,7 +25,7 @@ function describeLeaveBy({ before, after }: AppliedUpdate, van: Van, now: number
   );
   const time = format.clock(stop.leaveByAt, { weekday: true });
   const sentence = i18n.t(stop.drive.minutes > 0 ? 'updates.result.leaveBy' : 'updates.result.beThereBy', {
-    exchange: exchangeText(after, stop.exchange.number).short,
+    exchange: getExchangeLabels(after, stop.exchange.number).short,
     time,
   });
   if (!previous?.leaveByAt) return [`${sentence}.`];

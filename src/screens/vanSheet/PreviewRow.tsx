@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Fact, Facts, IconDisc, Row, Stack, Text, TextDisc } from '@/components/ui';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 import type { SheetRow } from './sheetRows';
 
 export function PreviewRow({ row }: { row: SheetRow }) {
@@ -15,7 +15,7 @@ export function PreviewRow({ row }: { row: SheetRow }) {
         {row.number === 0 ? (
           <IconDisc square icon="flag-outline" size={40} />
         ) : (
-          <TextDisc square text={`${row.number}`} tone={row.van ? vanTone(row.van) : 'faint'} size={40} />
+          <TextDisc square text={`${row.number}`} tone={row.van ? getVanTone(row.van) : 'faint'} size={40} />
         )}
         <Stack gap="none" grow>
           <Text variant="strong">{place || title}</Text>

@@ -9,7 +9,7 @@ import { useMe, useTeam } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
 import { listActiveVans } from '@/raceDay';
 import { pageMargin, printPage } from '@/services/device/print';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
 import { PhoneNumbers } from './PhoneNumbers';
 import { PreviewRow } from './PreviewRow';
@@ -68,7 +68,7 @@ export function VanSheetScreen() {
               <Segmented<SheetScope>
                 label={t('vanSheet.scope')}
                 options={[
-                  ...vans.map((van) => ({ value: van, label: format.van(van), tone: vanTone(van) })),
+                  ...vans.map((van) => ({ value: van, label: format.van(van), tone: getVanTone(van) })),
                   { value: 'team', label: t('vanSheet.team') },
                 ]}
                 value={scope}

@@ -3,13 +3,13 @@ import type { Team, Van } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
-import { type ExchangeText, exchangeText } from '@/i18n/exchange';
+import { type ExchangeText, getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { describeDrive, describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { SECOND_MS } from '@/lib/time';
 import { isNightLeg } from '@/projection';
 import { getLegPlan, listVanStops, type VanStop } from '@/raceDay';
-import { runnerName, describeTerrain } from '../pace/legLook';
+import { getRunnerName, describeTerrain } from '../pace/legLook';
 
 const { t } = i18n;
 
@@ -87,10 +87,10 @@ function buildRow(team: Team, stop: VanStop, otherStop: VanStop | undefined, for
     number,
     isNight: isNightLeg(team, number),
     van: incoming && incoming.van,
-    runner: incoming ? runnerName(getLegRunner(team, incoming.leg), format) : '',
+    runner: incoming ? getRunnerName(getLegRunner(team, incoming.leg), format) : '',
     vanName: incoming?.van && hasTwoVans(team) ? format.van(incoming.van) : '',
     terrain: incoming ? describeTerrain(incoming.leg, format) : '',
-    exchange: exchangeText(team, number),
+    exchange: getExchangeLabels(team, number),
     coordinates: lat === null || lon === null ? '' : `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
     note,
     alerts: alerts.filter(Boolean),

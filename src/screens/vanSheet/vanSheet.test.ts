@@ -1,5 +1,5 @@
 import { atMinute, createEvenRace, deriveEvenRace } from '@dev/testing/evenRace';
-import { teamAfter } from '@dev/testing/teamAfter';
+import { deriveTeamAfter } from '@dev/testing/teamAfter';
 import { createFormat } from '@/i18n/format';
 import { buildVanSheet } from './vanSheet';
 import { renderVanSheetHtml } from './vanSheetHtml';
@@ -77,7 +77,7 @@ test('no text that a user typed reaches the page as markup', () => {
     legs: [{ endName: text, note: text }],
     race: { name: text, startName: text },
   };
-  const html = renderVanSheetHtml(buildSheet({ ...teamAfter(plan), name: text }, 'team'), '0');
+  const html = renderVanSheetHtml(buildSheet({ ...deriveTeamAfter(plan), name: text }, 'team'), '0');
   expect(html).not.toContain('<script>');
   expect(html).toContain('<h1>&quot;&gt;&lt;/title&gt;&lt;script&gt;</h1>');
 });

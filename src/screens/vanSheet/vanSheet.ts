@@ -1,10 +1,10 @@
 // What the van sheet says, as plain text, for both the page and its preview.
 import type { Member, Team, Van } from '@/domain/entities';
-import { totalKm } from '@/domain/roster/assignments';
+import { sumDistanceKm } from '@/domain/roster/assignments';
 import { hasTwoVans } from '@/domain/roster/vans';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { isNightLeg, projectTeam } from '@/projection';
 import { clampMistimedRecords, listActiveVans, listMistimedRecords, listLegPlans } from '@/raceDay';
 import { buildSheetRows, type SheetRow } from './sheetRows';
@@ -35,7 +35,7 @@ const listContacts = (team: Team, format: Format): VanSheet['contacts'] =>
     .map((member) => ({
       member,
       name: format.name(member),
-      role: dotted(
+      role: joinWithDots(
         hasTwoVans(team) && format.van(member.van),
         member.role !== 'runner' && format.role(member.role),
         member.isDriver && t('vanSheet.driver'),
@@ -59,14 +59,14 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
     fileName: t('vanSheet.fileName', { team: team.name, scope: scopeName }),
     scopeName,
     teamName: team.name,
-    raceLine: dotted(team.race.name, format.date(startAt)),
+    raceLine: joinWithDots(team.race.name, format.date(startAt)),
     stats: [
       { value: format.clock(startAt, { weekday: true }), label: t('vanSheet.start') },
       {
         value: format.clock(finish?.actualArrivalAt ?? finish?.bestArrivalAt, { weekday: true }),
         label: t(finish?.actualArrivalAt ? 'vanSheet.finished' : 'vanSheet.finish'),
       },
-      { value: format.distance(totalKm(ownLegs)), label: t('vanSheet.distance') },
+      { value: format.distance(sumDistanceKm(ownLegs)), label: t('vanSheet.distance') },
       { value: `${ownLegs.length}`, label: t('vanSheet.legs') },
       {
         value: `${ownLegs.filter(({ number }) => isNightLeg(team, number)).length}`,

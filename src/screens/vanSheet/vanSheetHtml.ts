@@ -2,7 +2,7 @@
 import escapeHtml from 'escape-html';
 import { markShape } from '@/components/ui/markShape';
 import { i18n } from '@/i18n';
-import { dotted } from '@/i18n/roster';
+import { joinWithDots } from '@/i18n/roster';
 import { palettes } from '@/theme/colors';
 import type { SheetRow } from './sheetRows';
 import type { VanSheet } from './vanSheet';
@@ -94,7 +94,7 @@ ${row.breakBefore && safe`<tr class="break"><td colspan="${COLUMN_COUNT}">${row.
   <td>
     <strong>${exchange.place || exchange.title}</strong>
     <small>${exchange.place && exchange.title} <span class="whole">${row.coordinates && `(${row.coordinates})`}</span></small>
-    <small>${dotted(row.drive, exchange.runners)}</small>
+    <small>${joinWithDots(row.drive, exchange.runners)}</small>
     <small><em>${row.note}</em></small>
     ${row.alerts.map((alert) => safe`<small class="alert">${alert}</small>`)}
   </td>

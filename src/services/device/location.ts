@@ -11,9 +11,9 @@ const ROUGHEST_M = 200;
 /** `maximumAge` is for browsers, which would otherwise answer with a position from the last exchange. */
 const options = { accuracy: Accuracy.High, maximumAge: 0 };
 
-export type LocationFault = 'denied' | 'unavailable' | 'rough';
+export type LocationErrorCode = 'denied' | 'unavailable' | 'rough';
 
-export async function currentPoint(): Promise<Point | LocationFault> {
+export async function currentPoint(): Promise<Point | LocationErrorCode> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';

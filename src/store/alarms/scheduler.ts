@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { MAX_PENDING_NOTIFICATIONS, WAKE_CHAIN_LENGTH } from '@/config/alarms';
 import type { Host } from '@/lib/ports';
-import { storedValue } from '@/lib/storedValue';
+import { createStoredValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { type Alarm, mustWakeSleeper } from '@/raceDay/alarms';
 import type { AlarmDelivery, AlarmService } from '@/services/alarms';
@@ -53,7 +53,7 @@ export function createScheduler(
   { notifier, listScheduled }: AlarmService,
   { storage, clock, diagnostics, foreground }: Host,
 ) {
-  const storedLedger = storedValue(
+  const storedLedger = createStoredValue(
     { storage, diagnostics },
     LEDGER_KEY,
     z.array(z.tuple([z.string(), z.number()])),

@@ -9,7 +9,7 @@ import { type BluetoothStatus, initialStatus } from '@/sync/bluetooth/status';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 import type { CoreStores } from '../coreStores';
-import { whileRealTeamOpen } from '../teamStore';
+import { runWhileRealTeamOpen } from '../teamStore';
 import type { Access } from './condition';
 import { getRadioMode } from './radioMode';
 
@@ -111,7 +111,7 @@ export function createBluetoothStore(services: Services, { team, notices }: Core
     });
   }
 
-  whileRealTeamOpen(team, (opened) => {
+  runWhileRealTeamOpen(team, (opened) => {
     replica = opened;
     startOrStopSync();
     return () => {

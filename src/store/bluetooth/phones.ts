@@ -1,6 +1,6 @@
 // Puts names to the phones that Bluetooth has heard.
 import type { Member, Team } from '@/domain/entities';
-import { ownerOfDevice } from '@/domain/race';
+import { getDeviceOwner } from '@/domain/race';
 import type { PeerStatus } from '@/sync/bluetooth/status';
 
 export function listPhones(team: Team, me: Member, peers: readonly PeerStatus[]) {
@@ -8,7 +8,7 @@ export function listPhones(team: Team, me: Member, peers: readonly PeerStatus[])
   const recency = ({ isNear, lastSeenAt }: PeerStatus) => (isNear ? Number.MAX_SAFE_INTEGER : lastSeenAt);
   const heard = peers
     .flatMap((peer) => {
-      const owner = ownerOfDevice(team, peer.device);
+      const owner = getDeviceOwner(team, peer.device);
       return owner ? { ...peer, owner } : [];
     })
     .sort((a, b) => recency(b) - recency(a));

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { getRaceStatus, getRaceStartAt } from '@/domain/race';
 import type { Host } from '@/lib/ports';
-import { storedValue } from '@/lib/storedValue';
+import { createStoredValue } from '@/lib/storedValue';
 import type { CloudErrorCode } from '@/sync/cloud/server';
 import { STORAGE_ROOT } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
@@ -69,7 +69,7 @@ const buildTeamCard = ({ team, credentials, listUnsent }: Replica): TeamCard => 
 });
 
 export async function createAccountStore({ storage, diagnostics }: Host) {
-  const stored = storedValue({ storage, diagnostics }, `${STORAGE_ROOT}account`, accountSchema);
+  const stored = createStoredValue({ storage, diagnostics }, `${STORAGE_ROOT}account`, accountSchema);
   const account = (await stored.read()) ?? noAccount;
   return createStore<AccountState>()((set, get) => {
     const otherTeams = (teamId: string) => get().teams?.filter((card) => card.teamId !== teamId) ?? [];

@@ -2,11 +2,11 @@
 import { z } from 'zod';
 import type { Change } from '@shared/change';
 import type { Team } from '@/domain/entities';
-import { storedValue } from '@/lib/storedValue';
+import { createStoredValue } from '@/lib/storedValue';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { getExchange } from '@/domain/exchange';
 import { projectTeam } from '@/projection';
-import { teamPrefix } from '@/sync/logStorage';
+import { getTeamPrefix } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 import type { CloudContext } from './context';
 
@@ -35,7 +35,7 @@ function listComingLegs(team: Team, now: number) {
 
 export function createForecaster({ host, status, team, getServer }: CloudContext, replica: Replica) {
   const { teamId } = replica.credentials;
-  const storedCredit = storedValue(host, `${teamPrefix(teamId)}credit`, z.string().nullable());
+  const storedCredit = createStoredValue(host, `${getTeamPrefix(teamId)}credit`, z.string().nullable());
   const isStillOpen = () => team.getState().replica === replica;
   let last = { at: -Infinity, goodForMs: 0, hours: new Map<string, number>() };
 

@@ -4,8 +4,8 @@ import { passOn, storedBytes } from '@dev/cloud/peers';
 import { searchDatabase } from '@dev/supabase/searchDatabase';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
-import { ownerOfDevice } from '@/domain/race';
-import { teamPrefix } from '@/sync/logStorage';
+import { getDeviceOwner } from '@/domain/race';
+import { getTeamPrefix } from '@/sync/logStorage';
 
 const onServer = ({ teamId }) => assertTablesMatchLog(supabase.sql, teamId);
 const teamState = (phone) => phone.stores.team.getState();
@@ -101,7 +101,7 @@ describeWithSupabase('teams and accounts', () => {
     async function holdsLog() {
       phone.actions.refreshTeams();
       await phone.network.quiet();
-      return (await phone.host.storage.keys(teamPrefix(teamId))).length > 0;
+      return (await phone.host.storage.keys(getTeamPrefix(teamId))).length > 0;
     }
     expect(await holdsLog()).toBe(true);
     await captain.save([{ table: 'members', id: memberIds[1], set: { deleted: true } }]);
@@ -225,7 +225,7 @@ describeWithSupabase('teams and accounts', () => {
       expect(await searchDatabase(supabase.sql, trace)).toEqual([]);
       expect(fixture.phones.map((phone) => storedBytes(phone).includes(trace))).not.toContain(true);
     }
-    expect(ownerOfDevice(offline.team, offline.team.handoffs[1].device)).toBeNull();
+    expect(getDeviceOwner(offline.team, offline.team.handoffs[1].device)).toBeNull();
     expect(offline.noticeTexts()).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 // Getting into a team, and out of it.
 import { base64 } from '@scure/base';
 import type { JoinActions, NewPhone, Registration } from '@shared/api';
-import { publicKeyOf, SECRET_KEY_BYTES } from '@shared/change';
+import { getPublicKey, SECRET_KEY_BYTES } from '@shared/change';
 import { isTapOrUndo } from '@shared/patches';
 import { i18n } from '@/i18n';
 import { hasErrorCode } from '@/sync/cloud/server';
@@ -26,7 +26,7 @@ export function createMembership(context: CloudContext, closed: ClosedTeams) {
     const secretKey = pendingKeys.get(requestId) ?? host.randomBytes(SECRET_KEY_BYTES);
     pendingKeys.set(requestId, secretKey);
     const registration = await sendRequest({
-      publicKey: base64.encode(publicKeyOf(secretKey)),
+      publicKey: base64.encode(getPublicKey(secretKey)),
       platform: host.platform,
     });
     const serverKey = base64.decode(registration.serverKey);

@@ -5,7 +5,7 @@ import { createPoller } from '@/sync/cloud/poller';
 import { createReconciler, type MembershipStatus } from '@/sync/cloud/reconciler';
 import { CloudError } from '@/sync/cloud/server';
 import type { Replica } from '@/sync/replica';
-import { whileRealTeamOpen } from '../teamStore';
+import { runWhileRealTeamOpen } from '../teamStore';
 import type { CloudContext } from './context';
 import { createForecaster } from './forecaster';
 import { getPollIntervalMs } from './pollInterval';
@@ -94,7 +94,7 @@ function startSyncing(
 export function followOpenTeam(context: CloudContext, handleRemoval: RemovalHandler) {
   let current: ReturnType<typeof startSyncing> | null = null;
 
-  whileRealTeamOpen(context.team, (replica) => {
+  runWhileRealTeamOpen(context.team, (replica) => {
     const tracker = createStatusTracker(context, replica);
     const stopAnnouncing = announceRejections(context, replica);
     current = context.host.cloud && startSyncing(context, replica, tracker, handleRemoval);

@@ -1,6 +1,6 @@
 // How often a phone asks the server for new changes: often while one is expected, and seldom otherwise.
 import type { Team } from '@/domain/entities';
-import { getRaceStartAt, getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { getRaceStartAt, getRaceStatus, getLatestRealHandoff } from '@/domain/race';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { clampMistimedRecords, getRacePeriod, type LegPlan, listLegPlans } from '@/raceDay';
 
@@ -36,7 +36,7 @@ function getPollPhase(recordedTeam: Team, now: number): keyof typeof POLL_INTERV
   const period = getRacePeriod(recordedTeam, now);
   if (raceStatus === 'finished') return period === 'justFinished' ? 'live' : raceStatus;
   const team = clampMistimedRecords(recordedTeam, now);
-  const latest = latestRealHandoff(team);
+  const latest = getLatestRealHandoff(team);
   if (!latest && Math.abs(now - getRaceStartAt(team)) <= START_MARGIN_MS) return 'due';
   if (raceStatus === 'planning') return period === 'running' ? 'live' : raceStatus;
   const unrecorded = listLegPlans(team).filter(({ leg }) => leg.number > (latest?.exchangeNumber ?? 0));

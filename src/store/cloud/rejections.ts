@@ -1,6 +1,6 @@
 // Says what was rolled back and why, whether the server's rejection came by internet or from a teammate's phone.
 import type { Change } from '@shared/change';
-import { ownerOfDevice } from '@/domain/race';
+import { getDeviceOwner } from '@/domain/race';
 import { i18n } from '@/i18n';
 import { describeChange } from '@/i18n/describeChange';
 import type { Unsubscribe } from '@/lib/ports';
@@ -19,7 +19,7 @@ export function announceRejections({ showNotice, settings }: CloudContext, repli
     const rejected = dropped.flatMap(({ change, reason }) =>
       reason === 'erased' || !wasShown(change)
         ? []
-        : [{ change, reason, author: ownerOfDevice(team, change.device) }],
+        : [{ change, reason, author: getDeviceOwner(team, change.device) }],
     );
     const mine = rejected.find(({ author }) => author?.id === replica.credentials.memberId);
     const reported = mine ?? rejected[0];

@@ -1,4 +1,4 @@
-import { freshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
+import { createFreshHost, startCloudPhone } from '@dev/cloud/cloudPhone';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { storedBytes } from '@dev/cloud/peers';
 import { newEmail } from '@dev/supabase/connect';
@@ -21,7 +21,7 @@ async function endSession(phone) {
 
 describeWithSupabase('signing in', () => {
   test('a wrong, replaced or used code is refused, and the newest one works', async () => {
-    const phone = await startCloudPhone(supabase, freshHost(createVirtualClock(Date.now())), false);
+    const phone = await startCloudPhone(supabase, createFreshHost(createVirtualClock(Date.now())), false);
     const email = newEmail();
     expect(await phone.actions.sendCode(email)).toBe('offline');
     phone.network.setSignal(true);

@@ -1,9 +1,9 @@
 // Keeps the cloud status current for one open team, and stores the time of its last sync.
 import { z } from 'zod';
-import { storedValue } from '@/lib/storedValue';
+import { createStoredValue } from '@/lib/storedValue';
 import { MINUTE_MS } from '@/lib/time';
 import type { CloudErrorCode } from '@/sync/cloud/server';
-import { teamPrefix } from '@/sync/logStorage';
+import { getTeamPrefix } from '@/sync/logStorage';
 import type { Replica } from '@/sync/replica';
 import type { CloudContext } from './context';
 import { type CloudStatus, idleStatus } from './statusStore';
@@ -15,9 +15,9 @@ export type StatusTracker = ReturnType<typeof createStatusTracker>;
 
 export function createStatusTracker({ host, status, clearTransientErrors }: CloudContext, replica: Replica) {
   const { storage, clock, diagnostics } = host;
-  const stored = storedValue(
+  const stored = createStoredValue(
     { storage, diagnostics },
-    `${teamPrefix(replica.credentials.teamId)}syncedAt`,
+    `${getTeamPrefix(replica.credentials.teamId)}syncedAt`,
     z.number(),
   );
   const openedAt = clock.now();

@@ -2,13 +2,13 @@
 import { base64 } from '@scure/base';
 import { i18n } from '@/i18n';
 import type { Services } from '@/services';
-import { teamPrefix } from '@/sync/logStorage';
+import { getTeamPrefix } from '@/sync/logStorage';
 import type { CoreStores } from '../coreStores';
 import { PRACTICE_TEAM_ID } from '../teamStore';
 import { writePracticeHistory } from './history';
 import { getStageSchedule, type PracticeStage } from './stages';
 
-const getStorageKey = (device: number) => `${teamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
+const getStorageKey = (device: number) => `${getTeamPrefix(PRACTICE_TEAM_ID)}keys/${device}`;
 
 export function createPractice(services: Services, { team, notices }: CoreStores) {
   const { storage, clock, localTimeZone, diagnostics } = services;

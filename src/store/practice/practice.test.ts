@@ -1,4 +1,4 @@
-import { latestRealHandoff, getRaceStatus } from '@/domain/race';
+import { getLatestRealHandoff, getRaceStatus } from '@/domain/race';
 import { createMemoryHost } from '@dev/testing/memoryHost';
 import { bootPhone, RACE_START } from '@dev/testing/testTeam';
 import { createVirtualClock } from '@dev/testing/virtualClock';
@@ -6,12 +6,12 @@ import { isNightLeg } from '@/projection';
 import { HOUR_MS } from '@/lib/time';
 import { getRacePosition, getVanStatus } from '@/raceDay';
 import { listClosingTimes } from '@/raceDay/closingTimes';
-import { whileRealTeamOpen } from '../teamStore';
+import { runWhileRealTeamOpen } from '../teamStore';
 
 async function startPractice() {
   const phone = await bootPhone(createMemoryHost(createVirtualClock(RACE_START), 1));
   const startSync = jest.fn();
-  whileRealTeamOpen(phone.stores.team, startSync);
+  runWhileRealTeamOpen(phone.stores.team, startSync);
   await phone.stores.practice.start();
   return {
     phone,
@@ -23,7 +23,7 @@ async function startPractice() {
 test('it opens under way, fully planned, and starts no sync', async () => {
   const { phone, startSync } = await startPractice();
   expect(getRaceStatus(phone.team, RACE_START)).toBe('live');
-  expect(latestRealHandoff(phone.team).at).toBeLessThan(RACE_START);
+  expect(getLatestRealHandoff(phone.team).at).toBeLessThan(RACE_START);
   expect(phone.team.legs.filter(({ runnerId }) => phone.team.membersById.get(runnerId).fitness)).toHaveLength(
     36,
   );

@@ -3,7 +3,7 @@
 import type { Services } from '@/services';
 import type { CoreStores } from '../coreStores';
 import { createUserFormat } from '../settingsStore';
-import { whileRealTeamOpen } from '../teamStore';
+import { runWhileRealTeamOpen } from '../teamStore';
 import { controlRaceService } from './controller';
 import { buildServiceNotification } from './notification';
 
@@ -13,5 +13,5 @@ export function startRaceService(services: Services, core: CoreStores): void {
     const format = createUserFormat(core.settings.getState(), team.race.timeZone);
     return buildServiceNotification(team, me.van, services.clock.now(), format);
   }
-  whileRealTeamOpen(core.team, (replica) => controlRaceService(services, replica, getNotification));
+  runWhileRealTeamOpen(core.team, (replica) => controlRaceService(services, replica, getNotification));
 }

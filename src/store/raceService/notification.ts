@@ -1,7 +1,7 @@
 // The text of the race service's notification: the van's next Leave by, and where to.
 import type { Team, Van } from '@/domain/entities';
 import { i18n } from '@/i18n';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { listRemainingStops, type VanStop } from '@/raceDay';
 
@@ -29,7 +29,7 @@ export function buildServiceNotification(
 ): ServiceNotification {
   const [stop] = listRemainingStops(team, van, now);
   if (!stop) return { title: i18n.t('sync.service.syncing'), text: i18n.t('sync.service.noStop') };
-  const { title: exchange, place } = exchangeText(team, stop.exchange.number);
+  const { title: exchange, place } = getExchangeLabels(team, stop.exchange.number);
   return {
     title: buildTitle(stop, now, format),
     text: place ? i18n.t('sync.service.stop', { exchange, place }) : exchange,

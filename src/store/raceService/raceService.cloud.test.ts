@@ -1,5 +1,5 @@
 import { createFakeAlarms } from '@dev/alarms/fakeNotifier';
-import { freshHost } from '@dev/cloud/cloudPhone';
+import { createFreshHost } from '@dev/cloud/cloudPhone';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
 import { createAir } from '@dev/radio/air';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
@@ -11,7 +11,10 @@ describeWithSupabase('a locked Android phone with Bluetooth off', () => {
     const clock = createVirtualClock(Date.now() - 60 * MINUTE_MS);
     const handset = createAir({ clock, seed: 1 }).addHandset({ platform: 'android' });
     const alarms = createFakeAlarms(clock);
-    const hostFor = (person) => ({ ...freshHost(clock), ...(person === 1 && { ...handset.host, alarms }) });
+    const hostFor = (person) => ({
+      ...createFreshHost(clock),
+      ...(person === 1 && { ...handset.host, alarms }),
+    });
     const { captain, phones, memberIds, legId, record } = await createCloudTeam(supabase, { clock, hostFor });
     await captain.save([
       { table: 'members', id: memberIds[1], set: { van: 2 } },

@@ -2,13 +2,13 @@
 import type { ChangeNumber } from '@shared/ids';
 import type { Van } from '@shared/tables';
 import type { Team } from '@/domain/entities';
-import { ownerOfDevice } from '@/domain/race';
+import { getDeviceOwner } from '@/domain/race';
 import { hasNumber, unpackRanges } from './ranges';
 import type { PeerStatus } from './status';
 
 const listVanPhones = (team: Team, peers: readonly PeerStatus[], van: Van) =>
   peers.flatMap(({ device, heldRanges }) => {
-    const owner = ownerOfDevice(team, device);
+    const owner = getDeviceOwner(team, device);
     return owner?.van === van ? { ownerId: owner.id, ranges: unpackRanges(heldRanges) } : [];
   });
 

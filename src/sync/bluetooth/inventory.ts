@@ -1,6 +1,6 @@
 // The digest and the ranges of this phone's log, updated incrementally.
 import type { Change } from '@shared/change';
-import { changeId, type ChangeNumber, originOf } from '@shared/ids';
+import { changeId, type ChangeNumber, getOrigin } from '@shared/ids';
 import { getServerPatches, type ReadonlyLog } from '../changeLog';
 import type { Update } from '../replica';
 import { DIGEST_BYTES } from './messages';
@@ -11,7 +11,7 @@ const HASH_OFFSET_FROM_END = 32;
 
 /** The numbers of `changes`, and of the changes that they tombstone. */
 export const listFilledNumbers = (changes: readonly Change[]): ChangeNumber[] =>
-  changes.flatMap((change) => [change, ...getServerPatches(change, 'voids').map(({ id }) => originOf(id))]);
+  changes.flatMap((change) => [change, ...getServerPatches(change, 'voids').map(({ id }) => getOrigin(id))]);
 
 export type Inventory = ReturnType<typeof createInventory>;
 

@@ -1,5 +1,5 @@
 // This phone's links to its teammates: accepts and makes connections, and closes duplicate, surplus and revoked ones.
-import { ownerOfDevice } from '@/domain/race';
+import { getDeviceOwner } from '@/domain/race';
 import type { Host } from '@/lib/ports';
 import type { Replica, Update } from '../replica';
 import { type AddressEntry, createAddressBook } from './addressBook';
@@ -37,7 +37,7 @@ export function createMesh(options: MeshOptions) {
 
   const listPeers = (): Peer[] => links.map((link) => link.getPeer()).filter((peer) => peer !== null);
   const isHidden = () => host.platform === 'ios' && !host.foreground.isForeground();
-  const getVan = (device: number) => ownerOfDevice(replica.team, device)?.van;
+  const getVan = (device: number) => getDeviceOwner(replica.team, device)?.van;
   const isInOtherVan = (device: number) => getVan(device) !== getVan(replica.credentials.device);
   /** Scales `ms` by 0.75 to 1.25, so that phones do not act simultaneously. */
   const addJitter = (ms: number) => ms * (0.75 + (host.randomBytes(1)[0] ?? 0) / 512);

@@ -1,10 +1,10 @@
 // What this phone knows of each teammate's phone: when it last sent a message, and which changes it holds. Both
 // are persisted.
 import { z } from 'zod';
-import { originOf } from '@shared/ids';
+import { getOrigin } from '@shared/ids';
 import type { Host } from '@/lib/ports';
-import { storedValue } from '@/lib/storedValue';
-import { teamPrefix } from '../logStorage';
+import { createStoredValue } from '@/lib/storedValue';
+import { getTeamPrefix } from '../logStorage';
 import type { Replica, Update } from '../replica';
 import { packedRangesSchema } from './messages';
 import type { Peer } from './peer';
@@ -44,9 +44,9 @@ export function createPeerHistory(
   getElapsedMs: () => number,
 ) {
   const { log, credentials } = replica;
-  const stored = storedValue(host, `${teamPrefix(credentials.teamId)}contacts`, storedSchema);
+  const stored = createStoredValue(host, `${getTeamPrefix(credentials.teamId)}contacts`, storedSchema);
   const listOwnUnconfirmed = () =>
-    [...log.unconfirmed].filter((id) => originOf(id).device === credentials.device);
+    [...log.unconfirmed].filter((id) => getOrigin(id).device === credentials.device);
   const records = new Map<number, PeerRecord>();
   const unshared = new Set(listOwnUnconfirmed());
   let savedRecords = new Map(records);
@@ -92,7 +92,7 @@ export function createPeerHistory(
   function isHeldByAny(peers: readonly Peer[], id: string): boolean {
     return peers.some(({ syncSession }) => {
       const ranges = syncSession.getPeerRanges();
-      return ranges !== null && hasNumber(ranges, originOf(id));
+      return ranges !== null && hasNumber(ranges, getOrigin(id));
     });
   }
 

@@ -4,7 +4,7 @@ import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import { Inflate } from 'fflate';
 import { getFrameLimit, MTUS } from '@dev/radio/model';
-import { dataPath } from '@dev/testing/referenceData';
+import { getDataPath } from '@dev/testing/referenceData';
 import { seeded } from '@dev/testing/seeded';
 import { testWithData } from '@dev/testing/testWithData';
 import { limits } from '@shared/limits';
@@ -17,7 +17,7 @@ import { subtractRanges, hasNumber, packRanges, unpackRanges, addNumbers } from 
 const same = (a, b) => Buffer.compare(a, b) === 0;
 
 testWithData('the handshake and the session match the published Noise vectors', () => {
-  const { vectors } = JSON.parse(readFileSync(dataPath('noise-vectors.json'), 'utf8'));
+  const { vectors } = JSON.parse(readFileSync(getDataPath('noise-vectors.json'), 'utf8'));
   const vector = vectors.find(({ protocol_name }) => protocol_name === PROTOCOL_NAME);
   let sides = ['init', 'resp'].map((side) =>
     createHandshake({

@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { type LogHead, MAX_PAGE_SIZE } from '@shared/api';
 import { getChecksum } from '@shared/change';
 import type { Host } from '@/lib/ports';
-import { storedValue } from '@/lib/storedValue';
-import { teamPrefix } from '../logStorage';
+import { createStoredValue } from '@/lib/storedValue';
+import { getTeamPrefix } from '../logStorage';
 import type { Replica } from '../replica';
 import type { Server } from './server';
 
@@ -24,9 +24,9 @@ export function createPuller(
   { storage, diagnostics }: Pick<Host, 'storage' | 'diagnostics'>,
 ) {
   const { log, credentials } = replica;
-  const cursor = storedValue(
+  const cursor = createStoredValue(
     { storage, diagnostics },
-    `${teamPrefix(credentials.teamId)}cursor`,
+    `${getTeamPrefix(credentials.teamId)}cursor`,
     cursorSchema,
   );
   const listConfirmed = () => log.changes.filter(({ id }) => !log.unconfirmed.has(id));

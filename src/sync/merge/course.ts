@@ -1,6 +1,6 @@
 // The legs in running order, and the status of every handoff record along them.
 import type { Row } from '@shared/tables';
-import { judgeExchange } from '@shared/winner';
+import { resolveRecordStatuses } from '@shared/winner';
 import type { Handoff, Leg, Team } from '@/domain/entities';
 import { addTo } from '@/lib/collections';
 import { resolveMember, resolveRunner } from './roster';
@@ -97,7 +97,7 @@ function deriveRecords(rows: Rows, legs: readonly Leg[]): Handoff[][] {
     addTo(candidatesByLeg, row.legId, { id, ...row, deleted, reopened: isReopened(rows, row) });
   }
   return legIds.map((legId, exchangeNumber) =>
-    judgeExchange(candidatesByLeg.get(legId) ?? []).map(
+    resolveRecordStatuses(candidatesByLeg.get(legId) ?? []).map(
       ({ id, at, kind, recordStatus, device, createdAt }) => ({
         id,
         legId,

@@ -4,7 +4,7 @@ import { deriveCourse } from './course';
 import { foldMigratedRows } from './format1';
 import { deriveRoster, resolveRunner } from './roster';
 import type { Rows } from './rows';
-import { effectiveChanges } from './trust';
+import { listEffectiveChanges } from './trust';
 
 function deriveRace(rows: Rows): Race {
   const { finishName, finishLat, finishLon, ...race } = rows.race;
@@ -14,7 +14,7 @@ function deriveRace(rows: Rows): Race {
 
 /** A team is a pure function of its changes. Pass them in logical timestamp order, less the voided ones. */
 export function deriveTeam(held: readonly Change[]): Team {
-  const changes = effectiveChanges(held);
+  const changes = listEffectiveChanges(held);
   const rows = foldMigratedRows(changes);
   return {
     ...rows.team,

@@ -17,13 +17,13 @@ const effort = { distanceKm: 5, durationSec: 1500, runDate: '2027-01-02' };
 
 /** `as` signs with no check, as an altered app could. */
 function setUp() {
-  const world = createTestTeam({ people: 4, legs: 4 });
-  const as = (person, ...patches) => world.signer.sign(patches, world.credentials[person]);
-  const leg = (number, set) => ({ table: 'legs', id: world.legId(number), set });
-  const idOf = (person) => world.credentials[person].memberId;
+  const fixture = createTestTeam({ people: 4, legs: 4 });
+  const as = (person, ...patches) => fixture.signer.sign(patches, fixture.credentials[person]);
+  const leg = (number, set) => ({ table: 'legs', id: fixture.legId(number), set });
+  const idOf = (person) => fixture.credentials[person].memberId;
   const member = (person, set) => ({ table: 'members', id: idOf(person), set });
-  const standings = () => world.derive().records.map(({ recordStatus }) => recordStatus);
-  return { ...world, as, leg, idOf, member, standings };
+  const standings = () => fixture.derive().records.map(({ recordStatus }) => recordStatus);
+  return { ...fixture, as, leg, idOf, member, standings };
 }
 
 describe('handoffs', () => {
@@ -181,15 +181,17 @@ describe('properties', () => {
 
   test('any order of the same changes gives the same state, before and after a restart', async () => {
     const property = fc.asyncProperty(fc.nat(), async (seed) => {
-      const world = setUp();
+      const fixture = setUp();
       const random = seeded(seed);
-      const phones = [await world.phone(RUNNER), await world.phone(OTHER)];
-      const changes = Array.from({ length: 20 }, () => world.as(random.below(4), randomPatch(world, random)));
+      const phones = [await fixture.phone(RUNNER), await fixture.phone(OTHER)];
+      const changes = Array.from({ length: 20 }, () =>
+        fixture.as(random.below(4), randomPatch(fixture, random)),
+      );
       for (const phone of phones) {
         for (const { bytes } of random.shuffled([...changes, ...changes]))
           await phone.replica.receiveFromServer([bytes]);
-        expect(phone.team).toEqual(world.derive());
-        expect((await bootPhone(phone.host)).team).toEqual(world.derive());
+        expect(phone.team).toEqual(fixture.derive());
+        expect((await bootPhone(phone.host)).team).toEqual(fixture.derive());
       }
     });
     await fc.assert(property, { seed: 1, numRuns: 20 });
@@ -197,14 +199,14 @@ describe('properties', () => {
 
   test('undo restores exactly', () => {
     const property = fc.property(fc.nat(), (seed) => {
-      const world = setUp();
+      const fixture = setUp();
       const random = seeded(seed);
-      world.as(RUNNER, world.record(1, at(3)));
-      const before = world.derive();
-      const change = world.as(CAPTAIN, randomPatch(world, random));
-      const patches = buildUndoPatches(world.derive(), [change]);
-      if (patches.length > 0) world.as(CAPTAIN, ...patches);
-      expect(withoutLog(world.derive())).toEqual(withoutLog(before));
+      fixture.as(RUNNER, fixture.record(1, at(3)));
+      const before = fixture.derive();
+      const change = fixture.as(CAPTAIN, randomPatch(fixture, random));
+      const patches = buildUndoPatches(fixture.derive(), [change]);
+      if (patches.length > 0) fixture.as(CAPTAIN, ...patches);
+      expect(withoutLog(fixture.derive())).toEqual(withoutLog(before));
     });
     fc.assert(property, { seed: 2, numRuns: 60 });
   });

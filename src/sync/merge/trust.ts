@@ -33,7 +33,7 @@ function addSummarizedCopies(originals: Change[], ownership: Ownership): Change[
   return changes.sort(compareChanges);
 }
 
-export function effectiveChanges(changes: readonly Change[]): Change[] {
+export function listEffectiveChanges(changes: readonly Change[]): Change[] {
   const memberOfDevice = new Map<number, string>();
   const highestRole = new Map<string, Role>();
   const everRanLeg = new Map<string, string[]>();

@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import { publicKeyOf } from '../_shared/change.ts';
+import { getPublicKey } from '../_shared/change.ts';
 import { call, type TeamKeys } from './database.ts';
 
 /** The keys that `teamId` has under each master key. A new team gets the first. */
@@ -8,6 +8,6 @@ export async function deriveTeamKeys(teamId: string): Promise<TeamKeys[]> {
   return candidates.map((keys) => ({
     ...keys,
     teamId,
-    serverKey: base64.encode(publicKeyOf(base64.decode(keys.signingKey))),
+    serverKey: base64.encode(getPublicKey(base64.decode(keys.signingKey))),
   }));
 }

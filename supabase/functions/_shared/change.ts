@@ -56,7 +56,7 @@ export function getChecksum(changes: readonly Change[]): number {
   return checksum;
 }
 
-export const publicKeyOf = (secretKey: Uint8Array): Uint8Array => ed25519.getPublicKey(secretKey);
+export const getPublicKey = (secretKey: Uint8Array): Uint8Array => ed25519.getPublicKey(secretKey);
 
 const signedText = (teamId: string, body: Uint8Array) =>
   concatBytes(utf8ToBytes(`legwork change ${teamId} `), body);

@@ -24,7 +24,7 @@ export const isCreatedBy = (id: string, change: ChangeNumber): boolean =>
   id.startsWith(`${changeId(change)}.`);
 
 /** The change that an id names, or that created the row which it names. */
-export function originOf(id: string): ChangeNumber {
+export function getOrigin(id: string): ChangeNumber {
   const [device = NaN, seq = NaN] = id.split('.').map(Number);
   return { device, seq };
 }

@@ -1,7 +1,7 @@
 // A patch on the wire is [table, id, mask, ...values], with one bit of the mask for each field that is set.
 // A reader skips a table or a field that it does not know, so a later release may append either.
 import { assertValid, type Field, isCount, type Origin } from './fields.ts';
-import { isCreatedBy, originOf } from './ids.ts';
+import { isCreatedBy, getOrigin } from './ids.ts';
 import { bounds } from './limits.ts';
 import { isRetiredField, type Patch, personalTables, type Table, tables } from './tables.ts';
 
@@ -93,7 +93,7 @@ export const hasRetiredField = ({ table, set }: Patch): boolean =>
 export const isPersonalPatch = ({ table }: Patch): boolean => personalTables.includes(table);
 
 /** The member whose personal data the patches hold, if any. Erasure goes by this. */
-export const subjectOf = (patches: readonly Patch[]): string | null =>
+export const getSubjectId = (patches: readonly Patch[]): string | null =>
   patches.find(isPersonalPatch)?.id ?? null;
 
 /** Taps and their undoing: accepted from any device that was ever registered, even after its member has left. */
@@ -102,7 +102,7 @@ export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] 
   change.patches.every(
     (patch) =>
       patch.table === 'handoffs' &&
-      originOf(patch.id).device === change.device &&
+      getOrigin(patch.id).device === change.device &&
       patch.set.reopened === undefined &&
       patch.set.deleted !== false &&
       (patch.set.kind === 'tap' || (patch.set.deleted === true && patch.set.legId === undefined)),

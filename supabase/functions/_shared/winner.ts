@@ -19,7 +19,7 @@ const bestFirst = (a: Candidate, b: Candidate): number =>
   (a.id < b.id ? -1 : 1);
 
 /** Gives each record of one exchange its status. At most one is the winner. */
-export function judgeExchange<T extends Candidate>(
+export function resolveRecordStatuses<T extends Candidate>(
   records: readonly T[],
 ): (T & { recordStatus: RecordStatus })[] {
   const live = records.filter(({ deleted, reopened }) => !deleted && !reopened).sort(bestFirst);

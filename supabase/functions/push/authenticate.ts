@@ -4,7 +4,7 @@ import type { Delivered, KeysByDevice } from '../_server/database.ts';
 import { type Change, isSignedBy, readChange } from '../_shared/change.ts';
 import { SERVER_DEVICE } from '../_shared/ids.ts';
 import { limits } from '../_shared/limits.ts';
-import { isTapOrUndo, subjectOf } from '../_shared/patches.ts';
+import { isTapOrUndo, getSubjectId } from '../_shared/patches.ts';
 import type { Patch } from '../_shared/tables.ts';
 
 const MAX_BASE64_CHARS = Math.ceil(limits.changeBytes / 3) * 4;
@@ -22,7 +22,7 @@ export const toDelivered = (change: Change): Delivered => ({
   ...change,
   bytes: base64.encode(change.bytes),
   patches: change.patches.map(toJsonPatch),
-  subject: subjectOf(change.patches),
+  subject: getSubjectId(change.patches),
   isTapOrUndo: isTapOrUndo(change),
 });
 

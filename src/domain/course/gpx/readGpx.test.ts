@@ -1,12 +1,19 @@
 import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
-import { gpxOf, legTrack, longGpx, pickedFile, pointsOf, trackOf } from '@dev/testing/gpxFiles';
-import { dataPath } from '@dev/testing/referenceData';
+import {
+  createGpx,
+  legTrack,
+  createLongGpx,
+  createPickedFile,
+  createPoints,
+  createTrack,
+} from '@dev/testing/gpxFiles';
+import { getDataPath } from '@dev/testing/referenceData';
 import { testWithData } from '@dev/testing/testWithData';
 import { measureRoute } from '../map/route';
 import { parseGpx, readGpx } from './readGpx';
 
-const read = (content, options) => readGpx(pickedFile(content), options);
+const read = (content, options) => readGpx(createPickedFile(content), options);
 
 /** Metres, gain and loss, or the cause of the rejection. */
 async function measure(content) {
@@ -14,34 +21,38 @@ async function measure(content) {
   return cause ?? [Math.round(distanceKm * 1000), hills?.gainM ?? null, hills?.lossM ?? null];
 }
 
-const HILL = pointsOf([100, 130, 110]);
+const HILL = createPoints([100, 130, 110]);
 const route = (points) => `<rte>${points.replaceAll('trkpt', 'rtept')}</rte>`;
 
 test.each([
-  ['a track', trackOf(HILL), [200, 30, 20]],
+  ['a track', createTrack(HILL), [200, 30, 20]],
   [
     'nothing across the gap between segments',
-    trackOf(HILL, pointsOf([500, 510], { fromM: 5000 })),
+    createTrack(HILL, createPoints([500, 510], { fromM: 5000 })),
     [300, 40, 20],
   ],
-  ['nothing across the gap between tracks', trackOf(HILL) + legTrack(1, 9), [1200, 50, 20]],
-  ['no hill in jitter under 2 m', trackOf(pointsOf([100, 101.5, 99, 101, 100])), [400, 0, 0]],
-  ['a slow climb in small steps', trackOf(pointsOf([100, 101, 102, 103, 104, 105])), [500, 5, 0]],
-  ['past a missing height', trackOf(pointsOf([800, null, 810])), [200, 10, 0]],
-  ['past an empty or impossible height', trackOf(pointsOf([800, '', 'NaN', -32768, 810])), [400, 10, 0]],
-  ['heights below the sea', trackOf(pointsOf([5, 0, -20])), [200, 0, 25]],
-  ['no hills without heights', trackOf(pointsOf([null, null])), [100, null, null]],
-  ['no hills where every height is 0', trackOf(pointsOf([0, 0, 0])), [200, null, null]],
-  ['the route where there is no track', route(HILL) + trackOf(''), [200, 30, 20]],
+  ['nothing across the gap between tracks', createTrack(HILL) + legTrack(1, 9), [1200, 50, 20]],
+  ['no hill in jitter under 2 m', createTrack(createPoints([100, 101.5, 99, 101, 100])), [400, 0, 0]],
+  ['a slow climb in small steps', createTrack(createPoints([100, 101, 102, 103, 104, 105])), [500, 5, 0]],
+  ['past a missing height', createTrack(createPoints([800, null, 810])), [200, 10, 0]],
+  [
+    'past an empty or impossible height',
+    createTrack(createPoints([800, '', 'NaN', -32768, 810])),
+    [400, 10, 0],
+  ],
+  ['heights below the sea', createTrack(createPoints([5, 0, -20])), [200, 0, 25]],
+  ['no hills without heights', createTrack(createPoints([null, null])), [100, null, null]],
+  ['no hills where every height is 0', createTrack(createPoints([0, 0, 0])), [200, null, null]],
+  ['the route where there is no track', route(HILL) + createTrack(''), [200, 30, 20]],
   ['the track where there is a route too', route(HILL) + legTrack(1), [1000, 20, 0]],
-  ['a repeated track once', trackOf(HILL) + trackOf(HILL), [200, 30, 20]],
-  ['a repeated segment once', trackOf(HILL, HILL), [200, 30, 20]],
-  ['past an unescaped bracket in a name', `<name>Mill <-> Sea</name>${trackOf(HILL)}`, [200, 30, 20]],
-  ['no waypoint as part of the track', `<wpt lat="46" lon="-120"/>${trackOf(HILL)}`, [200, 30, 20]],
-  ['past points with no fix', trackOf(`<trkpt lat="0" lon="0"/><trkpt/>${HILL}`), [200, 30, 20]],
-  ['decimal commas', trackOf(pointsOf([1.5, 12.5]).replaceAll('.', ',')), [100, 11, 0]],
-  ['past a bare ampersand in a name', `<name>Fish & Chips&nbsp;</name>${trackOf(HILL)}`, [200, 30, 20]],
-])('measures %s', async (_, body, expected) => expect(await measure(gpxOf(body))).toEqual(expected));
+  ['a repeated track once', createTrack(HILL) + createTrack(HILL), [200, 30, 20]],
+  ['a repeated segment once', createTrack(HILL, HILL), [200, 30, 20]],
+  ['past an unescaped bracket in a name', `<name>Mill <-> Sea</name>${createTrack(HILL)}`, [200, 30, 20]],
+  ['no waypoint as part of the track', `<wpt lat="46" lon="-120"/>${createTrack(HILL)}`, [200, 30, 20]],
+  ['past points with no fix', createTrack(`<trkpt lat="0" lon="0"/><trkpt/>${HILL}`), [200, 30, 20]],
+  ['decimal commas', createTrack(createPoints([1.5, 12.5]).replaceAll('.', ',')), [100, 11, 0]],
+  ['past a bare ampersand in a name', `<name>Fish & Chips&nbsp;</name>${createTrack(HILL)}`, [200, 30, 20]],
+])('measures %s', async (_, body, expected) => expect(await measure(createGpx(body))).toEqual(expected));
 
 test.each([
   ['a prefix on every element', (text) => text.replace(/<(\/?)(?!hr:)(?=\w)/g, '<$1ns2:')],
@@ -51,7 +62,7 @@ test.each([
   ['points in a comment', (text) => text.replace('<trk>', `<!-- ${legTrack(50)} --><trk>`)],
   ['points in CDATA', (text) => text.replace('<trk>', `<trk><desc><![CDATA[${legTrack(50)}]]></desc>`)],
 ])('a long file reads the same with %s', async (_, saveAgain) => {
-  const text = longGpx(1000, 'watch');
+  const text = createLongGpx(1000, 'watch');
   expect(await measure(text)).toEqual([20_000, expect.closeTo(340, -1.3), expect.closeTo(295, -1.3)]);
   expect(await measure(saveAgain(text))).toEqual(await measure(text));
 });
@@ -64,12 +75,12 @@ test('wherever a long file is sliced, its tracks and segments stay as they were'
       async (tracks) => {
         let fromM = 0;
         const points = (length) =>
-          pointsOf(
+          createPoints(
             Array.from({ length }, (_, at) => 10 + 3 * at),
             { stepM: 10, fromM: (fromM += 5000) },
           );
         const gpx = await parseGpx(
-          Buffer.from(gpxOf(tracks.map((sizes) => trackOf(...sizes.map(points))).join(''))),
+          Buffer.from(createGpx(tracks.map((sizes) => createTrack(...sizes.map(points))).join(''))),
           {},
         );
         const steps = tracks.map((sizes) => sizes.reduce((sum, size) => sum + size - 1, 0));
@@ -85,7 +96,7 @@ test('wherever a long file is sliced, its tracks and segments stay as they were'
 });
 
 test('keeps the ends and a small profile, and marks a route of turn cues', async () => {
-  const whole = await read(gpxOf(legTrack(2)));
+  const whole = await read(createGpx(legTrack(2)));
   expect(whole).toMatchObject({
     start: { lat: 45, lon: -121 },
     end: { lat: expect.closeTo(45.018, 3) },
@@ -93,28 +104,34 @@ test('keeps the ends and a small profile, and marks a route of turn cues', async
   });
   expect(whole.hills.profile).toHaveLength(40);
   expect([0, 13, 39].map((step) => whole.hills.profile[step])).toEqual([100, 113, 140]);
-  expect((await read(gpxOf(route(pointsOf([1, 2, 3], { stepM: 900 }))))).warnings).toEqual(['sparse']);
+  expect((await read(createGpx(route(createPoints([1, 2, 3], { stepM: 900 }))))).warnings).toEqual([
+    'sparse',
+  ]);
 });
 
 test.each([
   ['emptyFile', ''],
   ['notGpx', 'Leg,km\n1,8'],
   ['notGpx', '<kml><Placemark/></kml>'],
-  ['noTrack', gpxOf(trackOf(''))],
-  ['onlyWaypoints', gpxOf('<wpt lat="46" lon="-120"/>')],
-  ['badPoint', gpxOf(trackOf(`${HILL}<trkpt lat="95" lon="0"/>`))],
-  ['badPoint', gpxOf(trackOf(`${HILL}<trkpt lat="north" lon="0"/>`))],
-  ['damaged', gpxOf('<a>'.repeat(500_000))],
-  ['damaged', gpxOf('<a/> '.repeat(500_000))],
+  ['noTrack', createGpx(createTrack(''))],
+  ['onlyWaypoints', createGpx('<wpt lat="46" lon="-120"/>')],
+  ['badPoint', createGpx(createTrack(`${HILL}<trkpt lat="95" lon="0"/>`))],
+  ['badPoint', createGpx(createTrack(`${HILL}<trkpt lat="north" lon="0"/>`))],
+  ['damaged', createGpx('<a>'.repeat(500_000))],
+  ['damaged', createGpx('<a/> '.repeat(500_000))],
 ])('rejects a file as %s', async (cause, content) => expect(await measure(content)).toBe(cause));
 
 test('rejects a file with 30,000 nested elements between two points', async () => {
   const nestedElements = '<a>'.repeat(30_000) + '</a>'.repeat(30_000);
-  expect(await read(gpxOf(trackOf(HILL + nestedElements + HILL)))).toEqual({ cause: 'damaged' });
+  expect(await read(createGpx(createTrack(HILL + nestedElements + HILL)))).toEqual({ cause: 'damaged' });
 });
 
 test('a file that is cut short is never measured as a shorter leg', async () => {
-  for (const text of [longGpx(400, 'watch'), longGpx(900, 'planner'), gpxOf(legTrack(1) + legTrack(1))]) {
+  for (const text of [
+    createLongGpx(400, 'watch'),
+    createLongGpx(900, 'planner'),
+    createGpx(legTrack(1) + legTrack(1)),
+  ]) {
     const atTags = [...text.matchAll(/<\/trk(seg)?>|<\/gpx/g)].flatMap(({ 0: tag, index }) => [
       index,
       index + tag.length,
@@ -137,7 +154,7 @@ test('reports its progress, and stops when it is cancelled', async () => {
   const signal = { aborted: false };
   const shares = [];
   const pause = async (share) => void (signal.aborted = shares.push(share) === 3);
-  expect(await read(longGpx(2000, 'watch'), { pause, signal })).toEqual({ cause: 'cancelled' });
+  expect(await read(createLongGpx(2000, 'watch'), { pause, signal })).toEqual({ cause: 'cancelled' });
   expect(shares).toEqual([0.09, 0.18, 0.18].map((share) => expect.closeTo(share, 1.5)));
 });
 
@@ -161,7 +178,7 @@ test('a mangled file gives a rejection or sound figures', async () => {
       ':',
     ),
   );
-  const whole = longGpx(120, 'watch');
+  const whole = createLongGpx(120, 'watch');
   await fc.assert(
     fc.asyncProperty(
       fc.array(fc.tuple(fc.nat(whole.length), fc.nat(6), junk), { minLength: 1, maxLength: 3 }),
@@ -179,8 +196,8 @@ test('a mangled file gives a rejection or sound figures', async () => {
 });
 
 testWithData('real files from many producers agree with their reference figures', async () => {
-  const reference = JSON.parse(readFileSync(dataPath('gpx/expected.json'), 'utf8'));
-  const names = readdirSync(dataPath('gpx')).filter((name) => name.endsWith('.gpx'));
+  const reference = JSON.parse(readFileSync(getDataPath('gpx/expected.json'), 'utf8'));
+  const names = readdirSync(getDataPath('gpx')).filter((name) => name.endsWith('.gpx'));
   expect(names.length).toBeGreaterThanOrEqual(20);
   const isNear = (metres, expected) =>
     expected === null ? metres === undefined : Math.abs(metres - expected) <= Math.max(5, expected * 0.05);
@@ -188,7 +205,7 @@ testWithData('real files from many producers agree with their reference figures'
   Object.assign(reference['ns2-prefixed.gpx'], { gainM: 108, lossM: 105 });
   for (const name of names) {
     const { points, distanceM, gainM, lossM } = reference[name];
-    const { cause, ...whole } = await read(readFileSync(dataPath('gpx', name)));
+    const { cause, ...whole } = await read(readFileSync(getDataPath('gpx', name)));
     const agrees =
       points === 0
         ? ['noTrack', 'onlyWaypoints'].includes(cause)

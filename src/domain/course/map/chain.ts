@@ -1,5 +1,5 @@
 // Orders and orients routes by where they start and end.
-import { metresBetween, type Point } from '../coordinates';
+import { getDistanceM, type Point } from '../coordinates';
 import { sumValues } from '../series';
 import { reverseRoute, type Route } from './route';
 import { locateFraction, type Track } from './track';
@@ -8,7 +8,7 @@ import { locateFraction, type Track } from './track';
 export const EXCHANGE_RADIUS_M = 300;
 
 export const isNearby = (first: Point, second: Point): boolean =>
-  metresBetween(first, second) <= EXCHANGE_RADIUS_M;
+  getDistanceM(first, second) <= EXCHANGE_RADIUS_M;
 
 export const isFollowedBy = (track: Track, next: Track): boolean =>
   isNearby(locateFraction(track, 1), locateFraction(next, 0));

@@ -1,7 +1,7 @@
 // What a map file holds, whatever its format, and the builder that each format's parser feeds.
 import { isWithin } from '@shared/fields';
 import { bounds, limits } from '@shared/limits';
-import { isNullIsland, metresBetween, type Point } from '../coordinates';
+import { isNullIsland, getDistanceM, type Point } from '../coordinates';
 import { type ReadOptions, reportProgress } from '../fileBytes';
 import { rejectInput } from '../rejection';
 import { removeDuplicateSegments } from './duplicates';
@@ -70,7 +70,7 @@ export function createMapBuilder() {
       if (!point) return;
       const { points, distancesM, heights } = (segment ??= appendSegment());
       const lastIndex = points.length - 1;
-      const distanceM = (distancesM[lastIndex] ?? 0) + metresBetween(points[lastIndex] ?? point, point);
+      const distanceM = (distancesM[lastIndex] ?? 0) + getDistanceM(points[lastIndex] ?? point, point);
       points.push(point);
       distancesM.push(distanceM);
       if (heightM === null || !isWithin(heightM, bounds.heightM)) return;

@@ -1,5 +1,5 @@
 // Exports and merged files often hold the same line twice, which would double a leg's distance and climb.
-import { metresBetween, type Point } from '../coordinates';
+import { getDistanceM, type Point } from '../coordinates';
 import { rejectInput } from '../rejection';
 import { findFloorIndex } from '../series';
 import { isFollowedBy, isNearby } from './chain';
@@ -17,7 +17,7 @@ export function isSameTrack(first: Track, second: Track, tolerance = COPY_TOLERA
     Math.abs(getLengthM(first) - getLengthM(second)) <= toleranceM &&
     SAMPLE_FRACTIONS.every(
       (fraction) =>
-        metresBetween(locateFraction(first, fraction), locateFraction(second, fraction)) <=
+        getDistanceM(locateFraction(first, fraction), locateFraction(second, fraction)) <=
         Math.min(toleranceM, tolerance.deviationM),
     )
   );
@@ -34,7 +34,7 @@ function removeRepeatedPoints(segment: Segment): Segment {
   const count = points.length / 2;
   const [first, last] = [points[0], points[count - 1]];
   const matchesCopy = (point: Point, index: number) =>
-    metresBetween(point, points[index + count] ?? point) === 0;
+    getDistanceM(point, points[index + count] ?? point) === 0;
   if (!first || !last || isNearby(first, last) || !points.every(matchesCopy)) return segment;
   const heightCount = findFloorIndex(heights.distancesM, distancesM[count - 1] ?? 0) + 1;
   return {

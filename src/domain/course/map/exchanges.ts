@@ -1,5 +1,5 @@
 // Finds the exchanges among a map's waypoints, which may also mark water, hazards and turns.
-import { metresBetween, type Point } from '../coordinates';
+import { getDistanceM, type Point } from '../coordinates';
 import { SAME_PLACE_RADIUS_M } from '../importLegs';
 import type { Answers } from '../questions';
 import { namesLandmark } from '../table/words';
@@ -36,7 +36,7 @@ export function findWaypoint(
   const isUsable = (name: string) =>
     !!name && !isPointOfInterest(name) && (exchangeNumber > 0 || !findExchangeNumber(name));
   return waypoints
-    .map((waypoint) => ({ waypoint, offsetM: metresBetween(point, waypoint.point) }))
+    .map((waypoint) => ({ waypoint, offsetM: getDistanceM(point, waypoint.point) }))
     .filter(({ waypoint: { name }, offsetM }) => offsetM <= EXCHANGE_RADIUS_M && isUsable(name))
     .sort((a, b) => getRank(a.waypoint.name) - getRank(b.waypoint.name) || a.offsetM - b.offsetM)[0]
     ?.waypoint;

@@ -1,8 +1,9 @@
-import { gpxOf, pickedFile, pointsOf, trackOf } from '@dev/testing/gpxFiles';
+import { createGpx, createPickedFile, createPoints, createTrack } from '@dev/testing/gpxFiles';
 import { seeded } from '@dev/testing/seeded';
 import { readGpx } from '../gpx/readGpx';
 
-const measure = (heightsM, stepM = 20) => readGpx(pickedFile(gpxOf(trackOf(pointsOf(heightsM, { stepM })))));
+const measure = (heightsM, stepM = 20) =>
+  readGpx(createPickedFile(createGpx(createTrack(createPoints(heightsM, { stepM })))));
 
 test.each([
   ['zeros before a fix', [0, 0, 820, 822, 824], 4],

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { buildGpx, buildKml, listOpenTopics, readCourseFiles } from '@dev/testing/courseFiles';
-import { gpxOf, pointsOf, trackOf } from '@dev/testing/gpxFiles';
-import { dataPath } from '@dev/testing/referenceData';
+import { createGpx, createPoints, createTrack } from '@dev/testing/gpxFiles';
+import { getDataPath } from '@dev/testing/referenceData';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { testWithData } from '@dev/testing/testWithData';
 import { buildImportPatches, getImportedPlace } from '../importLegs';
@@ -423,27 +423,29 @@ describe('one track for the whole course', () => {
 });
 
 describe('a repeated track is counted once, with a warning', () => {
-  const buildPoints = (count, stepM) => pointsOf(Array(count).fill(100), { stepM });
+  const buildPoints = (count, stepM) => createPoints(Array(count).fill(100), { stepM });
 
   test.each([
-    ['within one segment', trackOf(buildPoints(41, 100) + buildPoints(41, 100))],
-    ['as a resampled segment', trackOf(buildPoints(41, 100), buildPoints(81, 50))],
-    ['as a slightly longer recording', trackOf(buildPoints(41, 100)) + trackOf(buildPoints(83, 50))],
+    ['within one segment', createTrack(buildPoints(41, 100) + buildPoints(41, 100))],
+    ['as a resampled segment', createTrack(buildPoints(41, 100), buildPoints(81, 50))],
+    ['as a slightly longer recording', createTrack(buildPoints(41, 100)) + createTrack(buildPoints(83, 50))],
   ])('%s', async (_, tracks) => {
-    const { map } = await readCourseFiles({ 'leg 1.gpx': gpxOf(tracks) });
+    const { map } = await readCourseFiles({ 'leg 1.gpx': createGpx(tracks) });
     expect(map.matches[0].outcome).toMatchObject({ distanceKm: 4, warnings: ['duplicate'] });
   });
 });
 
 test('a file with no heights removes the leg’s old profile', async () => {
   const phone = await createTestTeam({ legs: [{ distanceKm: 4, gainM: 75, profile: [1, 2] }] }).phone(0);
-  const { legs } = await readCourseFiles({ 'leg 1.gpx': gpxOf(trackOf(pointsOf(Array(41).fill(0)))) });
+  const { legs } = await readCourseFiles({
+    'leg 1.gpx': createGpx(createTrack(createPoints(Array(41).fill(0)))),
+  });
   await phone.save(buildImportPatches(phone.team, legs));
   expect(phone.team.legs[0]).toMatchObject({ gainM: 75, profile: null });
 });
 
 testWithData('Reach the Beach’s 36 files go in as one change, close to the published figures', async () => {
-  const path = (...parts) => dataPath('courses/ragnar-reachthebeach', ...parts);
+  const path = (...parts) => getDataPath('courses/ragnar-reachthebeach', ...parts);
   const files = readdirSync(path('gpx')).map((name) => [name, readFileSync(path('gpx', name))]);
   const phone = await createTestTeam().phone(0);
   await phone.save(

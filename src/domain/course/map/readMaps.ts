@@ -1,7 +1,7 @@
 // From map files and the user's answers to legs: a line for each leg, or one line that is cut into legs.
 import { limits } from '@shared/limits';
 import { roundTo } from '@/lib/number';
-import { metresBetween, type Point } from '../coordinates';
+import { getDistanceM, type Point } from '../coordinates';
 import { type ImportedLeg, type ImportedPlace, SAME_PLACE_RADIUS_M } from '../importLegs';
 import type { Answers, Question } from '../questions';
 import type { Rejection } from '../rejection';
@@ -74,7 +74,7 @@ function connectMatches(matches: readonly Match[]): Match[] {
   return matches.map((match) => {
     if (!fillsLeg(match)) return match;
     const outcome = routesByLeg.get(match.legNumber) ?? match.outcome;
-    const gapM = metresBetween(routesByLeg.get(match.legNumber - 1)?.end ?? outcome.start, outcome.start);
+    const gapM = getDistanceM(routesByLeg.get(match.legNumber - 1)?.end ?? outcome.start, outcome.start);
     return { ...match, outcome, gapKm: gapM > SAME_PLACE_RADIUS_M ? gapM / 1000 : undefined };
   });
 }

@@ -1,5 +1,5 @@
 // A line on the ground, and the geometry that the readers need of it.
-import { metresBetween, type Point } from '../coordinates';
+import { getDistanceM, type Point } from '../coordinates';
 import type { HeightSeries } from './heights';
 import { findFloorIndex } from '../series';
 
@@ -101,7 +101,7 @@ export function findPasses(track: Track, point: Point, radiusM: number): Pass[] 
       const from = points[index] ?? ORIGIN;
       const fromM = distancesM[index] ?? 0;
       // By the triangle inequality, the track cannot enter the radius before it has covered the excess distance.
-      const excessM = metresBetween(from, point) - radiusM;
+      const excessM = getDistanceM(from, point) - radiusM;
       const skipIndex = excessM > 0 ? findFloorIndex(distancesM, fromM + excessM) : index;
       if (skipIndex > index) {
         index = skipIndex;
@@ -109,7 +109,7 @@ export function findPasses(track: Track, point: Point, radiusM: number): Pass[] 
       }
       const to = points[++index] ?? from;
       const fraction = projectOntoEdge(point, from, to);
-      const offsetM = metresBetween(interpolatePoint(from, to, fraction), point);
+      const offsetM = getDistanceM(interpolatePoint(from, to, fraction), point);
       if (offsetM > radiusM) continue;
       const distanceM = segmentStartM + fromM + ((distancesM[index] ?? fromM) - fromM) * fraction;
       const last = passes[passes.length - 1];

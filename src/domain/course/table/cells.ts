@@ -3,7 +3,7 @@ import { isWithin } from '@shared/fields';
 import { bounds, limits } from '@shared/limits';
 import type { CellRow } from '@/lib/cells';
 import { parseNumber, roundTo } from '@/lib/number';
-import { isNullIsland, parseAngle, parsePoint, type Point, pointAt } from '../coordinates';
+import { isNullIsland, parseAngle, parsePoint, type Point, toPoint } from '../coordinates';
 import type { ImportedLeg, ImportedPlace } from '../importLegs';
 import { rejectRow } from '../rejection';
 import { splitPlaces } from './places';
@@ -114,7 +114,7 @@ export function createCellReader(
     const [pair, lat, lon] = [given(row, `${side}Point`), given(row, `${side}Lat`), given(row, `${side}Lon`)];
     if (!pair && !lat && !lon) return undefined;
     const found =
-      lat || lon ? pointAt(parseAngle(lat, 'latitude'), parseAngle(lon, 'longitude')) : parsePoint(pair);
+      lat || lon ? toPoint(parseAngle(lat, 'latitude'), parseAngle(lon, 'longitude')) : parsePoint(pair);
     if (!found) rejectRow('notPoint', row, [lat, lon].filter(Boolean).join(', ') || pair);
     return isNullIsland(found) ? undefined : found;
   }

@@ -2,11 +2,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { readTableText } from '@dev/testing/readTableText';
-import { dataPath } from '@dev/testing/referenceData';
+import { getDataPath } from '@dev/testing/referenceData';
 import { testWithData } from '@dev/testing/testWithData';
 import { decodeTable, listSpellings } from './encodings';
 
-const bytesOf = (...path) => readFileSync(dataPath(...path));
+const bytesOf = (...path) => readFileSync(getDataPath(...path));
 const rowsOf = (text) => Papa.parse(text, { skipEmptyLines: true }).data;
 const figure = (cell) => Number(cell.replace(',', '.'));
 
@@ -32,7 +32,7 @@ function expectLegs(text, answers, count, legs) {
 }
 
 testWithData('four real courses import with no question', () => {
-  const courses = readdirSync(dataPath('courses'));
+  const courses = readdirSync(getDataPath('courses'));
   expect(courses.length).toBeGreaterThanOrEqual(4);
   for (const course of courses) {
     const text = decodeTable(bytesOf('courses', course, 'legs.csv'));

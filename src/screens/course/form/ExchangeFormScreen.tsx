@@ -1,12 +1,12 @@
 // The place and closing time of one exchange, or of the finish.
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { changedValues, useSchemaForm } from '@/components/forms';
+import { getChangedValues, useSchemaForm } from '@/components/forms';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FormScreen } from '@/components/ui';
 import { buildPlacePatch, getPlaceValues } from '@/domain/course/edits';
 import { getExchange } from '@/domain/exchange';
-import { useExchangeText } from '@/hooks/useExchangeText';
+import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useSave, useTeam } from '@/hooks/useTeam';
 import { ClosingTimeField } from './ClosingTimeField';
 import { PlaceFields } from './PlaceFields';
@@ -23,12 +23,12 @@ function ExchangeForm({ number }: { number: number }) {
   const navigation = useNavigation();
   const team = useTeam();
   const save = useSave();
-  const { short } = useExchangeText(number);
+  const { short } = useExchangeLabels(number);
   const { closesAt } = getExchange(team, number);
   const form = useSchemaForm(createExchangeSchema(), { ...getPlaceValues(team, number), closesAt });
   const { control } = form;
   const submit = form.handleSubmit(async (values) => {
-    if (await save([buildPlacePatch(team, number, changedValues(form, values))])) navigation.goBack();
+    if (await save([buildPlacePatch(team, number, getChangedValues(form, values))])) navigation.goBack();
   });
   return (
     <FormScreen

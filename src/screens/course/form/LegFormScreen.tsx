@@ -2,13 +2,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changedValues, FormMeasure, FormNumber, FormText, useSchemaForm } from '@/components/forms';
+import { getChangedValues, FormMeasure, FormNumber, FormText, useSchemaForm } from '@/components/forms';
 import { Button, DetailScreen, EmptyState, Fact, FormScreen, Section, Text } from '@/components/ui';
-import { legPatches, legValues } from '@/domain/course/edits';
-import { deletePatches, lockedLegs } from '@/domain/course/order';
+import { buildLegPatches, getLegValues } from '@/domain/course/edits';
+import { buildDeleteLegPatches, countLockedLegs } from '@/domain/course/order';
 import { isDraft } from '@/domain/course/totals';
 import type { Leg } from '@/domain/entities';
-import { realHandoff } from '@/domain/race';
+import { getRealHandoff } from '@/domain/race';
 import { useBusy } from '@/hooks/useBusy';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave, useTeam } from '@/hooks/useTeam';
@@ -32,7 +32,7 @@ export function LegFormScreen({ route: { params } }: { route: { params?: { legId
   async function remove(target: Leg) {
     if (!(await confirmDisplacement(target.number))) return;
     setLeaving(target);
-    if (await save(deletePatches(team, target), t('course.form.deleted', { number: target.number })))
+    if (await save(buildDeleteLegPatches(team, target), t('course.form.deleted', { number: target.number })))
       navigation.goBack();
     else setLeaving(undefined);
   }
@@ -63,7 +63,7 @@ function LegForm({
   const format = useFormat();
   const team = useTeam();
   const save = useSave();
-  const [{ distanceKm, ...opened }] = useState(() => legValues(team, leg));
+  const [{ distanceKm, ...opened }] = useState(() => getLegValues(team, leg));
   const form = useSchemaForm(createLegSchema(format), { ...opened, distanceKm: distanceKm ?? undefined });
   const { control } = form;
   const [newProfile, setNewProfile] = useState<Leg['profile']>();
@@ -72,7 +72,7 @@ function LegForm({
 
   const saveThen = (leave: () => void) =>
     form.handleSubmit(async (values) => {
-      const patches = legPatches(team, leg, { ...changedValues(form, values), profile: newProfile });
+      const patches = buildLegPatches(team, leg, { ...getChangedValues(form, values), profile: newProfile });
       if (await save(patches, leg ? undefined : t('course.form.added', { number }))) leave();
     })();
   const next = team.legs[number];
@@ -135,7 +135,7 @@ function LegForm({
         />
       </ExchangeSection>
       <Section title={t('course.form.weather')}>
-        {leg && realHandoff(team, number) ? (
+        {leg && getRealHandoff(team, number) ? (
           <Text tone="secondary">{t('course.temperatures.finished')}</Text>
         ) : (
           <FormMeasure
@@ -151,8 +151,8 @@ function LegForm({
           />
         )}
       </Section>
-      {leg && number <= lockedLegs(team) && <Fact icon="lock-outline" text={t('course.form.locked')} />}
-      {leg && number > lockedLegs(team) && (
+      {leg && number <= countLockedLegs(team) && <Fact icon="lock-outline" text={t('course.form.locked')} />}
+      {leg && number > countLockedLegs(team) && (
         <Button
           variant="outline"
           tone="error"

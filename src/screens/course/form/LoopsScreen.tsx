@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormMeasure, FormNumber, FormText, useSchemaForm } from '@/components/forms';
 import { Banner, Button, Card, FormScreen, IconButton, Row, Text } from '@/components/ui';
 import { buildLoopPatches, listLoops } from '@/domain/course/loops';
-import { lockedLegs } from '@/domain/course/order';
+import { countLockedLegs } from '@/domain/course/order';
 import { isDraft } from '@/domain/course/totals';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave, useTeam } from '@/hooks/useTeam';
@@ -22,7 +22,7 @@ export function LoopsScreen() {
   const team = useTeam();
   const save = useSave();
   const currentLoops = listLoops(team);
-  const form = useSchemaForm(createLoopsSchema(format, Math.max(1, lockedLegs(team))), {
+  const form = useSchemaForm(createLoopsSchema(format, Math.max(1, countLockedLegs(team))), {
     loops:
       currentLoops.length > 0
         ? currentLoops

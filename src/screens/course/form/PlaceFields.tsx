@@ -7,7 +7,7 @@ import { FormText } from '@/components/forms';
 import { Button, Stack } from '@/components/ui';
 import { writePoint } from '@/domain/course/coordinates';
 import { useBusy } from '@/hooks/useBusy';
-import { currentPoint, type LocationFault } from '@/services/device/location';
+import { currentPoint, type LocationErrorCode } from '@/services/device/location';
 import { space } from '@/theme';
 
 interface Props<Values extends FieldValues, Output> {
@@ -25,7 +25,7 @@ export function PlaceFields<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: point });
-  const [fault, setFault] = useState<LocationFault>();
+  const [fault, setFault] = useState<LocationErrorCode>();
   const [isLocating, locate] = useBusy(async () => {
     const found = await currentPoint();
     setFault(typeof found === 'string' ? found : undefined);

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { DetailScreen, Text, useContentStyle } from '@/components/ui';
-import { lockedLegs, movePatches } from '@/domain/course/order';
+import { countLockedLegs, buildMoveLegPatches } from '@/domain/course/order';
 import type { Leg } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useTeam } from '@/hooks/useTeam';
 import { haptics } from '@/services/device/haptics';
-import { space, vanTone } from '@/theme';
+import { space, getVanTone } from '@/theme';
 import { useConfirmDisplacement } from '../useConfirmDisplacement';
 import { ReorderRow } from './ReorderRow';
 
@@ -24,7 +24,7 @@ function ReorderList() {
   const confirmDisplacement = useConfirmDisplacement();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [unsavedDropCount, setUnsavedDropCount] = useState(0);
-  const lockedCount = lockedLegs(team);
+  const lockedCount = countLockedLegs(team);
 
   const moveLeg = useCallback(
     async (legId: string, to: number): Promise<boolean> => {
@@ -32,7 +32,7 @@ function ReorderList() {
       const leg = latestTeam.legs.find(({ id }) => id === legId);
       if (!leg || !(await confirmDisplacement(Math.min(leg.number, to)))) return false;
       return !!(await save(
-        movePatches(latestTeam, leg, to),
+        buildMoveLegPatches(latestTeam, leg, to),
         t('course.reorder.moved', { from: leg.number, to }),
       ));
     },
@@ -57,7 +57,7 @@ function ReorderList() {
           distance: format.distance(leg.distanceKm),
           runner: runner ? format.name(runner) : t('course.reorder.noRunner'),
         })}
-        tone={runner ? vanTone(runner.van) : 'secondary'}
+        tone={runner ? getVanTone(runner.van) : 'secondary'}
         isLocked={number <= lockedCount}
         canMoveUp={number > lockedCount + 1}
         canMoveDown={number < team.legs.length}

@@ -1,4 +1,4 @@
-import { exchangeOption } from '@/components/roster/options';
+import { getExchangeOption } from '@/components/roster/options';
 import { listRecordableExchanges } from '@/domain/handoffs';
 import { useTeam } from '@/hooks/useTeam';
 import { PickField } from '../../incidents/PickField';
@@ -15,5 +15,5 @@ export function ExchangeField({ near, ...field }: Props) {
   const team = useTeam();
   const isEarlier = (number: number) => Number(number < near - 2);
   const numbers = listRecordableExchanges(team).sort((a, b) => isEarlier(a) - isEarlier(b) || a - b);
-  return <PickField options={numbers.map((number) => exchangeOption(team, number))} {...field} />;
+  return <PickField options={numbers.map((number) => getExchangeOption(team, number))} {...field} />;
 }

@@ -11,7 +11,7 @@ import {
 } from '@/domain/handoffs';
 import { useFormat } from '@/hooks/useFormat';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { findBestExchange } from '@/raceDay/recordChecks';
 import { describeOrderConflict } from '../../incidents/describeOrderConflict';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
@@ -51,7 +51,7 @@ export function MoveForm({ exchangeNumber, records, initialRecord, onDone, child
       problem={
         isMoved ? describeOrderConflict(team, findOrderConflict(teamWithout, target, at), format) : null
       }
-      doneText={t('handoff.fix.moved', { exchange: exchangeText(team, target).short })}
+      doneText={t('handoff.fix.moved', { exchange: getExchangeLabels(team, target).short })}
       onDone={onDone}
     >
       {children}

@@ -7,11 +7,11 @@ import { FormClock, useSchemaForm } from '@/components/forms';
 import { FilterChips, ListGroup, SwitchRow, Text } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { findOrderConflict, buildRecordPatch } from '@/domain/handoffs';
-import { realHandoff } from '@/domain/race';
+import { getRealHandoff } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { i18n } from '@/i18n';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { MINUTE_MS } from '@/lib/time';
 import { CLOCK_ERROR_MS } from '@/raceDay/recordChecks';
@@ -38,7 +38,7 @@ const createSchema = (team: Team, exchangeNumber: number, format: Format) =>
         i18n.t(
           conflict.exchangeNumber < exchangeNumber ? 'handoff.fix.mustFollow' : 'handoff.fix.mustPrecede',
           {
-            exchange: exchangeText(team, conflict.exchangeNumber).short,
+            exchange: getExchangeLabels(team, conflict.exchangeNumber).short,
             time: format.clock(conflict.at, { seconds: true, weekday: true }),
           },
         ),
@@ -52,7 +52,7 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
   const team = useIncidentTeam();
   const openedAt = useOpenedAt();
   const { referenceAt, confirmTime } = usePlausibility(exchangeNumber);
-  const handoff = realHandoff(team, exchangeNumber);
+  const handoff = getRealHandoff(team, exchangeNumber);
   // A record from a wrong clock is no basis for a correction: its day or am/pm may be wrong.
   const recordedAt = handoff && Math.abs(handoff.at - referenceAt) < CLOCK_ERROR_MS ? handoff.at : undefined;
   const schema = createSchema(team, exchangeNumber, format);
@@ -79,7 +79,7 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
       form={{ handleSubmit: submit, isDirty: formState.isDirty }}
       patches={schema.safeParse({ at }).success ? [buildRecordPatch(team, exchangeNumber, at, kind)] : []}
       doneText={t('handoff.fix.saved', {
-        exchange: exchangeText(team, exchangeNumber).short,
+        exchange: getExchangeLabels(team, exchangeNumber).short,
         time: format.clock(at, { seconds: true, weekday: true }),
       })}
       onDone={onDone}

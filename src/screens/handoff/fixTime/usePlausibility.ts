@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useIsPractice } from '@/hooks/useTeam';
 import { describeRecordWarning } from '@/i18n/describeRecordWarning';
-import { exchangeText } from '@/i18n/exchange';
+import { getExchangeLabels } from '@/i18n/exchange';
 import { clampMistimedRecords } from '@/raceDay';
 import { isFutureTime } from '@/raceDay/mistimedRecords';
 import { checkRecordTime, getExpectedAt } from '@/raceDay/recordChecks';
@@ -32,7 +32,9 @@ export function usePlausibility(exchangeNumber: number) {
     if (isFutureTime(at, clock.now()))
       return isPractice ? null : t('handoff.fix.future', { time: format.clock(at, { weekday: true }) });
     const warning = checkRecordTime(team, exchangeNumber, at);
-    return warning && describeRecordWarning(warning, exchangeText(team, exchangeNumber).short, at, format);
+    return (
+      warning && describeRecordWarning(warning, getExchangeLabels(team, exchangeNumber).short, at, format)
+    );
   }
 
   /** Resolves to true if `at` is plausible, or if the user confirms it. */

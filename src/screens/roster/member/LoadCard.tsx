@@ -5,10 +5,10 @@ import { Card, Fact, IconDisc, Row, Stack, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { legsText } from '@/i18n/roster';
+import { describeLegNumbers } from '@/i18n/roster';
 import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { getWorkload } from '@/projection/workload';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 import { WorkloadFacts } from '../WorkloadFacts';
 
 export function LoadCard({ member }: { member: Member }) {
@@ -39,7 +39,7 @@ export function LoadCard({ member }: { member: Member }) {
       <Row wrap justify="space-between">
         <Stack gap="none">
           <Text variant="fieldName" tone="secondary">
-            {legsText(legs, format)}
+            {describeLegNumbers(legs, format)}
           </Text>
           <Row align="baseline">
             <Text variant="display" tone="primary">
@@ -57,7 +57,7 @@ export function LoadCard({ member }: { member: Member }) {
       </Row>
       <LegProfiles
         legs={legs}
-        tone={vanTone(member.van)}
+        tone={getVanTone(member.van)}
         isNight={({ number }) => isPlannedNightLeg(team, number)}
       />
       <WorkloadFacts workload={workload} show={['longestTurn', 'rest']} />

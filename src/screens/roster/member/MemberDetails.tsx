@@ -2,14 +2,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ContactButtons } from '@/components/roster/ContactButtons';
-import { legOption } from '@/components/roster/options';
+import { getLegOption } from '@/components/roster/options';
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { canEditFitness } from '@/domain/roles';
 import { listRunnerLegs } from '@/domain/roster/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { describeWishes, dotted, effortText, startText, describeTerrain } from '@/i18n/roster';
+import { describeWishes, joinWithDots, describeEffort, startText, describeTerrain } from '@/i18n/roster';
 import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { useCanEditMember } from './useCanEditMember';
 
@@ -43,7 +43,7 @@ export function MemberDetails({ member }: { member: Member }) {
             icon="timer-outline"
             tone={member.fitness ? 'primary' : 'warning'}
             title={t('roster.member.fitness')}
-            detail={member.fitness ? effortText(member.fitness, format) : t('roster.member.noFitness')}
+            detail={member.fitness ? describeEffort(member.fitness, format) : t('roster.member.noFitness')}
             onPress={canEditFitness(team, me, member.id) ? () => navigate('Fitness', params) : undefined}
           />
         )}
@@ -66,13 +66,13 @@ export function MemberDetails({ member }: { member: Member }) {
             {legs.map((leg) => (
               <ListRow
                 key={leg.id}
-                left={legOption(team, leg, format).left}
-                title={dotted(
+                left={getLegOption(team, leg, format).left}
+                title={joinWithDots(
                   t('roster.leg', { number: leg.number }),
                   leg.name,
                   startText(team, leg, format),
                 )}
-                detail={dotted(
+                detail={joinWithDots(
                   describeTerrain([leg], format),
                   isPlannedNightLeg(team, leg.number) && t('roster.atNight'),
                 )}

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { newRow } from '@shared/ids';
 import { limits } from '@shared/limits';
-import { changedValues, FormChoice, FormText, useSchemaForm } from '@/components/forms';
+import { getChangedValues, FormChoice, FormText, useSchemaForm } from '@/components/forms';
 import { getVanChoices, roleIcons } from '@/components/roster/choices';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FormScreen, useConfirm } from '@/components/ui';
@@ -53,7 +53,7 @@ function MemberForm({ member }: { member?: Member }) {
   const submit = form.handleSubmit(async (values) => {
     const stepsDown = isCaptain && member?.id === me.id && values.role !== 'captain';
     if (stepsDown && !(await confirm(t('roster.member.stepDown', { returnObjects: true })))) return;
-    const changes = changedValues(form, values);
+    const changes = getChangedValues(form, values);
     const undoText = changes.isDriver && !changes.role ? t('roster.member.drives', values) : undefined;
     const isSaved = member
       ? await save(buildMemberEditPatches(team, member, changes), undoText)

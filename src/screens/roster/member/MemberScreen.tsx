@@ -7,7 +7,7 @@ import { Unavailable } from '@/components/roster/Unavailable';
 import { Avatar, Button, HeroScreen, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { space, vanTone } from '@/theme';
+import { space, getVanTone } from '@/theme';
 import { MemberTags } from '../MemberTags';
 import { LoadCard } from './LoadCard';
 import { MemberDetails } from './MemberDetails';
@@ -38,7 +38,7 @@ export function MemberScreen({ route: { params } }: { route: { params: { memberI
         )}
       </Row>
       <Row gap="md">
-        <Avatar name={member.name} tone={vanTone(member.van)} size={56} />
+        <Avatar name={member.name} tone={getVanTone(member.van)} size={56} />
         <Stack gap="xs" grow>
           <Text role="heading" variant={getNameVariant(member.name)}>
             {format.name(member)}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getMemberOption } from '@/components/roster/options';
 import { ListGroup, ListRow, PickerSheet, useConfirm } from '@/components/ui';
 import type { Member } from '@/domain/entities';
-import { legsToRun } from '@/domain/roster/assignments';
+import { listLegsToRun } from '@/domain/roster/assignments';
 import { canClaim, findMatchingEntry } from '@/domain/roster/claims';
 import { useCloudStatus } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
@@ -40,7 +40,7 @@ export function MembershipRows({ member }: { member: Member }) {
   });
 
   async function remove() {
-    const count = legsToRun(team).filter(({ runnerId }) => runnerId === id).length;
+    const count = listLegsToRun(team).filter(({ runnerId }) => runnerId === id).length;
     const text = [
       hasAccount && t('roster.member.removeAccount'),
       claimedEntry

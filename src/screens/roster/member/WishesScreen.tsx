@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changedValues, FormMeasure, useSchemaForm } from '@/components/forms';
+import { getChangedValues, FormMeasure, useSchemaForm } from '@/components/forms';
 import { getMemberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { FormScreen, ListGroup, PickerSheet, SelectField, SwitchRow, Text } from '@/components/ui';
@@ -42,7 +42,7 @@ function WishesForm({ member }: { member: Member }) {
   const teammates = listRosterMembers(team).filter(({ id }) => id !== member.id);
 
   const submit = form.handleSubmit(async (values) => {
-    const changes = changedValues(form, values);
+    const changes = getChangedValues(form, values);
     const patch = {
       table: 'preferences',
       id: member.id,

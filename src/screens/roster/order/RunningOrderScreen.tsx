@@ -6,13 +6,13 @@ import { getProfileScale, SketchNote } from '@/components/roster/LegProfiles';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, FormScreen, ScreenList, Stack } from '@/components/ui';
 import type { Member } from '@/domain/entities';
-import { getRaceStatus, latestRealHandoff } from '@/domain/race';
+import { getRaceStatus, getLatestRealHandoff } from '@/domain/race';
 import { buildRotationPatches, listAssignableLegs, listOverwrittenLegs } from '@/domain/roster/rotation';
 import { moveRunner } from '@/domain/roster/slotEdits';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useSave, useTeam } from '@/hooks/useTeam';
-import { describeSlotReason, legNumbersText } from '@/i18n/roster';
+import { describeSlotReason, formatLegNumbers } from '@/i18n/roster';
 import { RotationOptions } from './RotationOptions';
 import { SlotCard } from './SlotCard';
 import { SlotPicker } from './SlotPicker';
@@ -28,7 +28,7 @@ export function RunningOrderScreen() {
   const save = useSave();
   const canEdit = useCan('editRoster');
   const { clock } = useStores();
-  const isUnderWay = latestRealHandoff(team) !== null;
+  const isUnderWay = getLatestRealHandoff(team) !== null;
   const { rotation, slots, wishes, preview, suggestion, isDirty, suggest, update } = useRotationDraft(team);
   const [movingMember, setMovingMember] = useState<Member | null>(null);
   if (!canEdit) return <Unavailable title={t('roster.order.title')} lost="role" />;
@@ -41,7 +41,7 @@ export function RunningOrderScreen() {
     overwrittenLegs.length > 0 &&
       t('roster.order.replaces', {
         count: overwrittenLegs.length,
-        numbers: legNumbersText(overwrittenLegs, format),
+        numbers: formatLegNumbers(overwrittenLegs, format),
       }),
   ]
     .filter(Boolean)

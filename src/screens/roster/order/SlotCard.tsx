@@ -5,11 +5,11 @@ import { LegProfiles, type ProfileScale } from '@/components/roster/LegProfiles'
 import { Card, Fact, Facts, Icon, IconButton, Row, Tappable, Text, TextDisc } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { describeWish, dotted, legsText } from '@/i18n/roster';
+import { describeWish, joinWithDots, describeLegNumbers } from '@/i18n/roster';
 import { isPlannedNightLeg, type SlotDetails } from '@/projection/runningOrder/slots';
 import type { WishResult } from '@/projection/runningOrder/wishes';
 import { getLegsWorkload } from '@/projection/workload';
-import { layout, radius, space, vanTone } from '@/theme';
+import { layout, radius, space, getVanTone } from '@/theme';
 import { WorkloadFacts } from '../WorkloadFacts';
 
 interface Props {
@@ -46,7 +46,7 @@ export function SlotCard({
     <Card accessibilityLabel={name} testID={`slot-${index + 1}`}>
       <Row gap="none" style={styles.bar}>
         <Tappable aria-label={t('roster.order.move', { name })} style={styles.header} onPress={onMove}>
-          <TextDisc text={`${index + 1}`} tone={vanTone(van)} size={36} />
+          <TextDisc text={`${index + 1}`} tone={getVanTone(van)} size={36} />
           <Text variant="subheading" grow numberOfLines={2}>
             {name}
           </Text>
@@ -61,11 +61,11 @@ export function SlotCard({
         />
       </Row>
       <Text variant="fieldName" tone="secondary">
-        {dotted(showsVan && format.van(van), legsText(legs, format))}
+        {joinWithDots(showsVan && format.van(van), describeLegNumbers(legs, format))}
       </Text>
       <LegProfiles
         legs={legs}
-        tone={vanTone(van)}
+        tone={getVanTone(van)}
         scale={scale}
         isNight={({ number }) => isPlannedNightLeg(preview, number)}
       />
@@ -86,7 +86,7 @@ export function SlotCard({
             />
           ))}
           {changesVan && (
-            <Fact icon="van-passenger" tone={vanTone(van)} text={t('roster.order.changesVan', { van })} />
+            <Fact icon="van-passenger" tone={getVanTone(van)} text={t('roster.order.changesVan', { van })} />
           )}
         </Facts>
       )}

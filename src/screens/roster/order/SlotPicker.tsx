@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { type PickerOption, PickerSheet, TextDisc } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
-import { legsText, describeTerrain } from '@/i18n/roster';
+import { describeLegNumbers, describeTerrain } from '@/i18n/roster';
 import type { SlotDetails } from '@/projection/runningOrder/slots';
-import { vanTone } from '@/theme';
+import { getVanTone } from '@/theme';
 
 interface Props {
   member: Member;
@@ -28,9 +28,9 @@ export function SlotPicker({ member, slots, ...picker }: Props) {
             name: format.name(runner),
           }),
           detail: isInOrder
-            ? `${legsText(legs, format)}\n${describeTerrain(legs, format)}`.trim()
+            ? `${describeLegNumbers(legs, format)}\n${describeTerrain(legs, format)}`.trim()
             : undefined,
-          left: <TextDisc text={`${index + 1}`} tone={vanTone(van)} size={40} />,
+          left: <TextDisc text={`${index + 1}`} tone={getVanTone(van)} size={40} />,
         },
   );
   const options: PickerOption<number | null>[] = isInOrder

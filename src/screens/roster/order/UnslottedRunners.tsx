@@ -7,7 +7,7 @@ import type { Rotation } from '@/domain/roster/rotation';
 import { appendRunners } from '@/domain/roster/slotEdits';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
-import { outText } from '@/i18n/roster';
+import { describeOutStatus } from '@/i18n/roster';
 
 interface Props {
   rotation: Rotation;
@@ -27,7 +27,7 @@ export function UnslottedRunners({ rotation, onChange, onPick }: Props) {
   /** Why `member` should not be added along with everyone. Empty if there is no reason. */
   function describeCaveat(member: Member): string {
     const entry = shouldOfferClaim(team, member) && findMatchingEntry(team, member);
-    return entry ? t('roster.order.maybeListed', { name: entry.name }) : outText(member);
+    return entry ? t('roster.order.maybeListed', { name: entry.name }) : describeOutStatus(member);
   }
 
   const availableMembers = members.filter((member) => !describeCaveat(member));
