@@ -28,10 +28,10 @@ const headingPatterns = [
   ['speed', /\b(km ?\/ ?[hut]|mph|kph)\b/],
   ['van', /\bvan\b/],
   ['date', /\b(date|when)\b/],
-  [
-    'pace',
-    /\b(pace|tempo|allure|ritmo|passo)\b|\bmins? ?\/|(\/ ?|\b(per|pro|par|por|avg|average) )(km|kilomet(er|re)|mi|mile)\b/,
-  ],
+  ['pace', /\b(pace|tempo|allure|ritmo|passo)\b|\bmins? ?\//],
+  ['pace', /\b(per|pro|par|por|avg|average) (km|kilomet(er|re)|mi|mile)\b/],
+  // A slash means "per" only after a duration. "Distance / km" and "mi/km" head distances.
+  ['pace', /(^|\(|\b(time|minut\w*|secs?|ss)) ?\/ ?(km|kilomet(er|re)|mi|mile)\b/],
   ['time', /\b(time|result|pb|pr|best|duration)\b/],
   ['distance', /\b(distance|dist|length|effort|race|kms?|mi|miles)\b/],
 ] as const;

@@ -348,9 +348,14 @@ test.each(['Halve marathon', 'Halbmarathon', 'Media maratón', 'Półmaraton', '
 
 test.each([
   ['its unit in words', 'Name,Minutes per mile\nIda,9', 3355],
+  ['its unit after a slash', 'Name,Time / mile\nIda,9:00', 3355],
   ['a spreadsheet’s afternoon time', 'Name,Pace (min/mi)\nIda,1:00:00 PM', 4847],
 ])('reads a pace with %s', (_, text, durationSec) =>
   expect(runners(text, 'metric', 10)).toEqual([['Ida', 10, durationSec]]),
+);
+
+test.each(['Distance / km', 'Distance (mi/km)', 'Miles/km'])('reads distances under "%s"', (heading) =>
+  expect(runners(`Name,${heading},Time\nIda,8 km,44:10`, 'metric', 10)).toEqual([['Ida', 8, 2650]]),
 );
 
 test('an age beside a bare pace is not its distance', () => {
