@@ -151,9 +151,8 @@ export function detectLayout(sheet: Sheet): Layout {
   );
   const unsortedNumbers = meanings.has('number') ? undefined : findUnsortedNumbers(sheet);
   if (unsortedNumbers) meanings.set('number', unsortedNumbers);
-  // After the distances, such a column may rank the legs instead.
-  const distance = meanings.get('distance') ?? meanings.get('runningTotal');
-  const mayBeRanks = !!unsortedNumbers && unsortedNumbers.index > (distance?.index ?? 0);
+  // Such a column may rank the legs instead, as by difficulty.
+  const mayBeRanks = !!unsortedNumbers;
   // A loss with no gain may be a heading such as "Elevation - m", whose dash is no minus.
   const hasLoneLoss =
     meanings.has('loss') && !(['gain', 'hills', 'net'] as const).some((role) => meanings.has(role));

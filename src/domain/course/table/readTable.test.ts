@@ -22,10 +22,6 @@ const asked = ({ questions }) => questions.map(({ about }) => about);
 
 test.each([
   ['commas', `${HEAD}\n${ROWS}`],
-  [
-    'unsorted numbers under an unknown heading',
-    'Szakasz,km,Gain (m),Loss (m)\n3,7,0,15\n1,8.4,1200,80\n2,6.1,35,210',
-  ],
   ['a page footer', `${HEAD}\n1,8.4,1200,80\nPage 1 of 2\n2,6.1,35,210\n3,7,0,15`],
   [
     'labels after the heights',
@@ -311,5 +307,19 @@ test('a mangled table gives legs that can be saved, or else changes nothing', as
   expect(saved).toBeGreaterThan(100);
 });
 
-test('asks before ordering the legs by an unknown column that may rank them', () =>
-  expect(asked(read('km,To,Sorrend\n8.4,Mill,2\n6.1,Ferry,3\n7,Kiln,1'))).toEqual(['columns']));
+test.each([
+  ['first', 'Toughest,km,To\n2,8.4,Mill\n3,6.1,Ferry\n1,7,Kiln'],
+  ['last', 'km,To,Sorrend\n8.4,Mill,2\n6.1,Ferry,3\n7,Kiln,1'],
+])('asks before ordering the legs by an unknown %s column that may rank them', (_, text) =>
+  expect(asked(read(text))).toEqual(['columns']),
+);
+
+test('orders the legs by an unknown column once the user confirms', () => {
+  const text = 'Szakasz,km,Gain (m),Loss (m)\n3,7,0,15\n1,8.4,1200,80\n2,6.1,35,210';
+  expect(listValues(read(text, { columns: 'confirmed' }))).toEqual(CLEAN);
+});
+
+test('a place name that starts with "Minute" is not a unit', () =>
+  expect(lengths(read('Leg km To\n1 8.4 Minuteman Park\n2 6.1 Mill Lane\n3 7 The Ferry'))).toEqual([
+    8.4, 6.1, 7,
+  ]));

@@ -77,7 +77,7 @@ const words = {
   note: anyOf(
     'note* comment* remark* description parking poznamk* uwagi notiz* bemerk* hinweis* opmerk* remarque* nota notas',
   ),
-  minutes: anyOf('min mins minut*'),
+  minutes: anyOf('min mins', /\bminut(?:[aiy]|t?e[nrs]?|os?)?\b/),
   closing: anyOf(
     'close closes closing cutoff deadline uzavir* schliess* schluss fermeture cierre chiusura',
     /\bcut[ -]off/,
