@@ -81,6 +81,14 @@ describe('in mid-race', () => {
     expect(getLegRunners(phone.team)).toBe('1 1 2 2 3 3 4 4 1 1 2 2 3 3 1 1');
   });
 
+  test('swapping the current runner within their van gives the other van no leg', async () => {
+    const fixture = createTestTeam();
+    const phone = await fixture.phone(0);
+    await phone.save([fixture.record(33, RACE_START + 5e6)]);
+    await saveMove(phone, 9, 11, 'live');
+    expect(getLegRunners(phone.team)).toMatch(/ 9 10 11 10$/);
+  });
+
   test('applying a shortened order again changes nothing', async () => {
     const phone = await createMidRacePhone(5);
     await saveMove(phone, 3, null, 'live');

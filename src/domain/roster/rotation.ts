@@ -45,15 +45,22 @@ export function listAssignableLegs(team: Team): Leg[] {
 const getSlotIndex = ({ slots, legsPerTurn }: Rotation, leg: Leg, slotOffset = 0): number =>
   (Math.floor((leg.number - 1) / legsPerTurn) + slotOffset) % slots.length;
 
+/** Whether counting `rotation` from leg 1 leaves most of `legs` with their runners. */
+const matchesMostLegs = (rotation: Rotation, legs: readonly Leg[]): boolean =>
+  legs.filter((leg) => rotation.slots[getSlotIndex(rotation, leg)]?.runnerId === leg.runnerId).length >
+  legs.length / 2;
+
 /**
- * 0 if counting from leg 1 leaves most of `legs` with their runners. Otherwise, as when the slot count changes in
- * mid-race, the offset that continues the order from the latest runner, so that nobody is skipped or runs twice in a row.
+ * 0 if `rotation`, or a stored one that it only reorders, matches most of `legs`. Otherwise, as when the slot count changes
+ * in mid-race, the offset that continues the order from the latest runner, so that nobody is skipped or runs twice in a row.
  */
 function getSlotOffset(team: Team, rotation: Rotation, legs: readonly Leg[]): number {
   const findSlotIndex = (leg: Leg) => rotation.slots.findIndex(({ runnerId }) => runnerId === leg.runnerId);
-  const unchangedCount = legs.filter((leg) => findSlotIndex(leg) === getSlotIndex(rotation, leg)).length;
+  const stored = getRotation(team);
+  const isReorder =
+    stored.slots.length === rotation.slots.length && stored.legsPerTurn === rotation.legsPerTurn;
   const [nextLeg] = legs;
-  if (!nextLeg || unchangedCount > legs.length / 2) return 0;
+  if (!nextLeg || matchesMostLegs(rotation, legs) || (isReorder && matchesMostLegs(stored, legs))) return 0;
   const latestLeg = team.legs
     .slice(0, nextLeg.number - 1)
     .findLast((leg) => !leg.skipped && findSlotIndex(leg) >= 0);
