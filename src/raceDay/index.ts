@@ -4,7 +4,7 @@ export { buildVanDrivePatch, hasOwnDrive, isDriveGuessed } from './drive';
 export { clampMistimedRecords, listMistimedRecords } from './mistimedRecords';
 export { getDepartureAt, getNextEvent, listActiveVans, listVanStops, type VanStop } from './itinerary';
 export { getLegPlan, type LegPlan, listLegPlans } from './legPlans';
-export { getRacePosition, hasLegBegun, listLegsAhead, type RacePosition } from './position';
+export { getLegStartAt, getRacePosition, hasLegBegun, listLegsAhead, type RacePosition } from './position';
 export { getRaceHoursStartAt, getRacePeriod } from './raceHours';
 export { listRemainingLegs } from './runnerLegs';
 export {

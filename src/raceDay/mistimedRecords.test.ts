@@ -1,6 +1,6 @@
-import { atMinute, deriveEvenRace } from '@dev/testing/evenRace';
+import { atMinute, createEvenRace, deriveEvenRace } from '@dev/testing/evenRace';
 import { MINUTE_MS } from '@/lib/time';
-import { getDepartureAt, getVanStatus, listMistimedRecords } from '.';
+import { getDepartureAt, getLegStartAt, getVanStatus, listLegsAhead, listMistimedRecords } from '.';
 
 const HALF_DAY_MIN = 12 * 60;
 
@@ -39,6 +39,38 @@ test('a tap long before the previous exchange’s is trusted after a restart', (
 test('taps are trusted when the team set off three hours before its scheduled start', () => {
   expect(listExchanges({ taps: { 1: -140 } }, 5)).toEqual([]);
 });
+
+describe('taps by both vans on the day before the scheduled start', () => {
+  function listMistimedAtStart(intervalMin) {
+    const { signer, credentials, record, derive } = createEvenRace();
+    for (let exchange = 0; exchange <= 12; exchange++) {
+      const at = atMinute(exchange * intervalMin - 2 * HALF_DAY_MIN);
+      signer.sign([record(exchange, at)], credentials[exchange <= 6 ? 0 : 6]);
+    }
+    return listMistimedRecords(derive(), atMinute(1));
+  }
+
+  test('are trusted if they time plausible legs', () => {
+    expect(listMistimedAtStart(40)).toEqual([]);
+  });
+
+  test('are mistimed if they are seconds apart', () => {
+    expect(listMistimedAtStart(0.1)).toHaveLength(13);
+  });
+});
+
+test('a tap from a slow clock leaves the leg under way as an incident’s first choice', () => {
+  const team = deriveEvenRace({ done: 13, taps: { 14: 560 - HALF_DAY_MIN } });
+  expect(listLegsAhead(team, 2, atMinute(561))[0].number).toBe(15);
+});
+
+test.each([-HALF_DAY_MIN, HALF_DAY_MIN])(
+  'a tap whose clock is off by %i minutes does not move the start that a hold is counted from',
+  (skewMin) => {
+    const team = deriveEvenRace({ done: 13, taps: { 14: 555 + skewMin } });
+    expect(getLegStartAt(team, 15, atMinute(555))).toBe(atMinute(555));
+  },
+);
 
 test('a tap from a fast clock does not postpone the wake-up of a team that is ahead of its efforts', () => {
   const taps = Object.fromEntries(Array.from({ length: 12 }, (_, index) => [index + 1, (index + 1) * 28]));

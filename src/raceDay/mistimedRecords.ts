@@ -30,6 +30,12 @@ function isBackdated(team: Team, record: Handoff, previous: Handoff | undefined)
   return getPlanDistanceSec(record) > getPlanDistanceSec(previous);
 }
 
+/** Whether several phones timed a plausible race before `earliestAt`, which one slow clock or trial taps cannot explain. */
+function isScheduledStartWrong(team: Team, records: readonly Handoff[], earliestAt: number): boolean {
+  const devices = new Set(records.filter(({ at }) => at < earliestAt).map(({ device }) => device));
+  return devices.size > 1 && projectTeam(team).trend.legCount > 0;
+}
+
 /**
  * In course order, the real records that are timed after `now`, and those beyond the last trusted one that are timed
  * far before it or before the start.
@@ -40,9 +46,11 @@ export function listMistimedRecords(team: Team, now: number): Handoff[] {
   if (now < startAt || getRaceStatus(team, now) === 'finished')
     return records.filter(({ at }) => isFutureTime(at, now));
 
+  const earliestAt = startAt - START_TOLERANCE_MS;
+  const ignoresStart = isScheduledStartWrong(team, records, earliestAt);
   let lastTrusted: Handoff | undefined;
   for (const record of records) {
-    const isInRange = record.at >= startAt - START_TOLERANCE_MS && !isFutureTime(record.at, now);
+    const isInRange = (ignoresStart || record.at >= earliestAt) && !isFutureTime(record.at, now);
     if (isInRange && !isBackdated(team, record, lastTrusted)) lastTrusted = record;
   }
   const lastTrustedNumber = lastTrusted?.exchangeNumber ?? -1;

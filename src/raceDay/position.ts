@@ -70,10 +70,14 @@ export function hasLegBegun(position: RacePosition | null, { number }: Leg): boo
   return number < currentNumber || (number === currentNumber && position?.heldUntil === null);
 }
 
+/** The real or expected start of a leg, which no mistimed record moves. Null after a gap. */
+export const getLegStartAt = (team: Team, legNumber: number, now: number): number | null =>
+  projectTeam(clampMistimedRecords(team, now)).legs[legNumber - 1]?.startAt ?? null;
+
 /** The legs that an incident may concern, likeliest first: the other van's come last once they should be long over. */
 export function listLegsAhead(team: Team, van: Van, now: number): Leg[] {
   const isPresumedRun = (plan: LegPlan) => plan.van !== van && isLegOverdue(plan, now - REPORT_DELAY_MS);
-  const plans = listUnrecordedLegs(team);
+  const plans = listUnrecordedLegs(clampMistimedRecords(team, now));
   return [...plans.filter((plan) => !isPresumedRun(plan)), ...plans.filter(isPresumedRun)].map(
     ({ leg }) => leg,
   );

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Field, Segmented } from '@/components/ui';
 import { buildLegStartPatches, findStartConflict } from '@/domain/incidents/adjustments';
 import { useFormat } from '@/hooks/useFormat';
-import { projectTeam } from '@/projection';
+import { getLegStartAt } from '@/raceDay';
 import { describeOrderConflict } from './describeOrderConflict';
 import { DelayForm } from './DelayForm';
 import { LegField } from './LegField';
 import { EmptyIncident } from './IncidentFrame';
-import { useLegsAhead, usePreview, useIncidentTeam } from './useIncidentTeam';
+import { useLegsAhead, useOpenedAt, usePreview, useIncidentTeam } from './useIncidentTeam';
 
 const START_KINDS = ['hold', 'restart'] as const;
 
@@ -18,6 +18,7 @@ export function HoldScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const team = useIncidentTeam();
+  const openedAt = useOpenedAt();
   // A hold can also be entered once its leg is over, so those legs follow, latest first.
   const legs = [...new Set([...useLegsAhead(), ...team.legs.filter(({ skipped }) => !skipped).reverse()])];
   const [legId, setLegId] = useState(legs[0]?.id);
@@ -26,7 +27,7 @@ export function HoldScreen() {
   const teamWithoutOverride = usePreview(leg ? buildLegStartPatches(leg, {}) : []);
   if (!leg) return <EmptyIncident title={t('incidents.Hold.title')} lacking="course" />;
   const { number } = leg;
-  const dueAt = projectTeam(teamWithoutOverride).legs[number - 1]?.startAt ?? null;
+  const dueAt = getLegStartAt(teamWithoutOverride, number, openedAt);
 
   /** The user's selection, else the saved kind, else 'hold' if `at` delays the leg. Null if the user must choose. */
   const getKind = (at: number): StartKind | null => {

@@ -8,8 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { getExchangeLabels } from '@/i18n/exchange';
 import { joinWithDots } from '@/i18n/roster';
 import { MINUTE_MS } from '@/lib/time';
-import { projectTeam } from '@/projection';
-import { hasLegBegun } from '@/raceDay';
+import { getLegStartAt, hasLegBegun } from '@/raceDay';
 import { LegField } from './LegField';
 import { IncidentFrame, EmptyIncident } from './IncidentFrame';
 import { useLegsAhead, useOpenedAt, useIncidentTeam, useOpeningPosition } from './useIncidentTeam';
@@ -37,7 +36,7 @@ export function SkipLegScreen() {
   const { short, place } = getExchangeLabels(team, (getExchange(team, number).outgoing?.number ?? 1) - 1);
   const values = {
     span: format.span(driveMin * 60),
-    time: format.clock(projectTeam(team).legs[number - 1]?.startAt),
+    time: format.clock(getLegStartAt(team, number, now)),
   };
   return (
     <IncidentFrame
