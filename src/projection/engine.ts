@@ -94,7 +94,7 @@ export function project(race: RaceInput): Projection {
     const earlyArrivalAt = getTimeAfter(anchor, toEnd, earlyShare);
     const isFinished = arrivedAt !== null && !skipped;
     const isTimed = isFinished && anchor.trust !== 'noRealStart' && arrivedAt > anchor.at;
-    const actualSec = isTimed ? (arrivedAt - anchor.at) / SECOND_MS : null;
+    const actualSec = isTimed ? ((leg.typedArrivalAt ?? arrivedAt) - anchor.at) / SECOND_MS : null;
     const unadjustedSec = time?.breakdown?.unadjustedSec;
     const projected: LegProjection = {
       number,

@@ -9,6 +9,8 @@ export interface LegInput extends Terrain {
   distanceKm: number | null;
   /** The real time at the leg's end. An estimate is not one. */
   arrivedAt: number | null;
+  /** Replaces `arrivedAt` in the leg's running time, but not as the next leg's start. */
+  typedArrivalAt?: number;
   leftAt?: number | null;
   holdEndsAt?: number | null;
   paceSecPerKm?: number | null;

@@ -1,6 +1,14 @@
 import { atMinute, createEvenRace, deriveEvenRace } from '@dev/testing/evenRace';
 import { MINUTE_MS } from '@/lib/time';
-import { getDepartureAt, getLegStartAt, getVanStatus, listLegsAhead, listMistimedRecords } from '.';
+import { projectTeam } from '@/projection';
+import {
+  clampMistimedRecords,
+  getDepartureAt,
+  getLegStartAt,
+  getVanStatus,
+  listLegsAhead,
+  listMistimedRecords,
+} from '.';
 
 const HALF_DAY_MIN = 12 * 60;
 
@@ -78,4 +86,24 @@ test('a tap from a fast clock does not postpone the wake-up of a team that is ah
     getDepartureAt(getVan2Status({ taps: each }, 470).stop),
   );
   expect(actual - expected).toBeLessThan(MINUTE_MS);
+});
+
+describe('a time that is typed ahead of the clock', () => {
+  function projectAtMinute10(typedMinute) {
+    const { signer, credentials, record, derive } = createEvenRace();
+    signer.sign([record(1, atMinute(typedMinute), 'correction')], credentials[0]);
+    return projectTeam(clampMistimedRecords(derive(), atMinute(10)));
+  }
+
+  test('adds 10% to the later legs of a runner whom it makes 10% slow', () => {
+    expect(projectAtMinute10(44).legs[12].bestSec).toBeCloseTo(44 * 60);
+  });
+
+  test('does not delay the next leg’s start', () => {
+    expect(projectAtMinute10(44).legs[1].startAt).toBe(atMinute(10));
+  });
+
+  test('leaves form alone if it is in the wrong half of the day', () => {
+    expect(projectAtMinute10(44 + HALF_DAY_MIN).legs[12].bestSec).toBeCloseTo(40 * 60);
+  });
 });

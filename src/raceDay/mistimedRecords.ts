@@ -17,6 +17,8 @@ const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
 const ORDER_TOLERANCE_MS = HOUR_MS;
 /** Larger, because the scheduled start may itself be hours wrong. */
 const START_TOLERANCE_MS = 6 * HOUR_MS;
+/** A correction up to this far in the future still gives its leg's running time. Beyond it, its am/pm may be wrong. */
+const MAX_TYPED_AHEAD_MS = 2 * HOUR_MS;
 
 export const isFutureTime = (at: number, now: number): boolean => at > now + CLOCK_SKEW_TOLERANCE_MS;
 
@@ -68,7 +70,7 @@ function getEarliestArrivalAt(team: Team, exchangeNumber: number): number | null
 
 /**
  * `team` for projecting from at `now`; the same object if it has no mistimed record. Such a record proves only that its
- * exchange has been reached, so it is retimed to the sooner of `now` and the earliest arrival, and delays nothing.
+ * exchange has been reached, so it is retimed to the sooner of `now` and the earliest arrival, and delays no start.
  */
 export function clampMistimedRecords(team: Team, now: number): Team {
   const mistimedRecords = new Set<Handoff | null>(listMistimedRecords(team, now));
@@ -79,10 +81,15 @@ export function clampMistimedRecords(team: Team, now: number): Team {
   if (!latest || !mistimedRecords.has(latest)) return trustedTeam;
 
   const { exchangeNumber } = latest;
-  const clamped = { ...latest, at: Math.min(now, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? now) };
+  const at = Math.min(now, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? now);
+  const isTypedAhead =
+    latest.kind === 'correction' && latest.at > now && latest.at <= now + MAX_TYPED_AHEAD_MS;
+  const clamped = { ...latest, at, typedAt: isTypedAhead ? latest.at : undefined };
   return {
     ...team,
     handoffs: handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
-    legs: team.legs.map((leg) => (leg.number === exchangeNumber ? { ...leg, outOfForm: true } : leg)),
+    legs: team.legs.map((leg) =>
+      leg.number === exchangeNumber && !isTypedAhead ? { ...leg, outOfForm: true } : leg,
+    ),
   };
 }
