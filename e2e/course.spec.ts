@@ -211,7 +211,7 @@ test('three loops become 24 named legs, with no drive times for a team without v
   for (const [index, distance] of ['5.6', '7.4', '10.5'].entries())
     await field(page.getByRole('group', { name: `Loop ${index + 1}` }), 'Distance').fill(distance);
   await press(page, 'Save');
-  await expect(shown(page, '188.0')).toBeVisible();
+  await expect(shown(page, '188.0', { exact: true })).toBeVisible();
   await expect(legCard(page, 4)).toContainText(/Leg 4 · Green.*5\.6/);
   await expect(legCard(page, 4)).not.toContainText('drive');
   await legCard(page, 1).click();

@@ -46,9 +46,19 @@ test('a double tap on Save does not press the button beneath it on the next scre
   await page.getByRole('textbox', { name: 'Name' }).fill('Ana Silva');
   await page.getByRole('button', { name: 'Save' }).hover();
 
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await page.waitForTimeout(100);
-  await page.mouse.click(x + width / 2, y + height / 2);
+  // A real second tap would race the guard's timeout, so the page is hit-tested in the frame that closes the form.
+  const point = [x + width / 2, y + height / 2];
+  await page.getByRole('textbox', { name: 'Name' }).evaluate((input, point) => {
+    globalThis.isButtonExposed = new Promise((resolve) => {
+      const hitTest = () => resolve(!!document.elementFromPoint(...point).closest('[role=button]'));
+      new MutationObserver(() => input.isConnected || hitTest()).observe(document.body, {
+        childList: true,
+        subtree: true,
+      });
+    });
+  }, point);
+  await page.mouse.click(...point);
+  expect(await page.evaluate(() => globalThis.isButtonExposed)).toBe(false);
   await expect(page.getByRole('group', { name: 'Ana Silva' })).toHaveCount(1);
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
 });

@@ -34,7 +34,7 @@ function Introduction({ state }: { state: CourseImport }) {
     <Card raised gap="md">
       <Row gap="md">
         <IconDisc icon="map-marker-path" size={48} />
-        <Text role="heading" aria-level={2} variant="subheading" grow>
+        <Text role="heading" variant="subheading" grow>
           {t('imports.source.title')}
         </Text>
       </Row>
