@@ -38,6 +38,15 @@ async function createBackedUpTeam(plan = {}) {
   };
 }
 
+/** Resolves with a function that inserts the phone's account into Auth again. */
+async function backUpAccount(phone) {
+  const { sql } = supabase;
+  const [user] = await sql`
+    select id, aud, role, email, email_confirmed_at, created_at, last_sign_in_at
+    from auth.users where id = ${phone.account().identity.userId}`;
+  return () => sql`insert into auth.users ${sql(user)}`;
+}
+
 /** The restore has deleted the phone's account, so its address gets a new one. */
 async function signInWithNewAccount(phone) {
   const { email } = phone.account().identity;
@@ -259,6 +268,22 @@ describeWithSupabase('after a restore', () => {
     expect(members.map(({ role }) => role)).toEqual(['captain', 'runner']);
   });
 
+  test('nobody is promoted if a batch ends between a captain’s departure and the successor’s promotion', async () => {
+    const { captain, phones, teamId, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const [, successor, nextCaptain] = phones;
+    const restoreAccount = await backUpAccount(captain);
+    await succeed(captain.actions.deleteAccount());
+    await successor.sync();
+    await saveAndSync(successor, buildMemberEdit(2, { role: 'captain' }));
+    await saveAndSync(successor, buildMemberEdit(1, { role: 'runner' }));
+    await restoreAccount();
+    await restore();
+    const departure = successor.team.changes.find(({ patches }) => patches[0].set.deleted);
+    await successor.host.cloud.push({ teamId, changes: [base64.encode(departure.bytes)] });
+    const { members } = await assertConverged(supabase, [successor, nextCaptain]);
+    expect(members.map(({ role }) => role)).toEqual(['runner', 'captain']);
+  });
+
   test.each([1, 2, 3, 4, 5, 6, 7])(
     'a phone that is killed after request %i of recreating its team finishes on restart',
     async (requestNumber) => {
@@ -357,13 +382,11 @@ describeWithSupabase('after a restore, a former captain whose phone syncs first'
 describeWithSupabase('after a restore, an account that was deleted since the backup', () => {
   async function createFixture() {
     const fixture = await createBackedUpTeam({ people: 2 });
-    const { userId, email } = fixture.phones[1].account().identity;
-    const { sql } = supabase;
-    const [user] = await sql`
-      select id, aud, role, email, email_confirmed_at, created_at, last_sign_in_at from auth.users where id = ${userId}`;
+    const { email } = fixture.phones[1].account().identity;
+    const restoreAccount = await backUpAccount(fixture.phones[1]);
     await succeed(fixture.phones[1].actions.deleteAccount());
     await fixture.captain.sync();
-    await sql`insert into auth.users ${sql(user)}`;
+    await restoreAccount();
     await fixture.restore();
     return { ...fixture, email };
   }
