@@ -66,7 +66,7 @@ export const handoff = {
     future: '{{time}} has not come yet.',
     confirm: {
       title: 'Is that time right?',
-      text: '{{warning}} Every later time is worked out from this one.',
+      text: '{{warning}} A wrong time here can move every later one.',
       save: 'Save it anyway',
     },
     saved: '{{exchange}} is now {{time}}.',

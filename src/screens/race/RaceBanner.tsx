@@ -27,8 +27,8 @@ export function RaceBanner(race: RaceNow) {
     useRestartBanner(race),
     useOverdueBanner(race),
     useMistimedRecordBanner(race),
-    useVanChangeBanner(race.now),
     useGapBanner(),
+    useVanChangeBanner(race.now),
   ];
   const orphanedRecord = useOrphanedRecord();
   if (orphanedRecord) return <OrphanedRecordBanner record={orphanedRecord} />;
