@@ -36,3 +36,14 @@ test('a finish that is typed in hours later still has an hour to spread', async 
   const team = await createTeamWithRecord(3, 20, 23);
   expect(getRacePeriod(team, toInstant(23.9))).toBe('justFinished');
 });
+
+test('a start recorded by a clock that is a year fast does not end race hours', async () => {
+  expect(getRacePeriod(await createTeamWithRecord(0, 365 * 24), toInstant(1))).toBe('running');
+});
+
+test('a handoff from a clock that is a year fast does not end them on the second day', () => {
+  const { signer, record, derive } = createTestTeam({ people: 2, legs: 3 });
+  signer.sign([record(1, toInstant(25))]);
+  signer.sign([record(2, toInstant(365 * 24))]);
+  expect(getRacePeriod(derive(), toInstant(26))).toBe('running');
+});

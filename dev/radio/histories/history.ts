@@ -23,7 +23,11 @@ const getTestTeam = memoize((size: number) => {
   });
   const erased = team.signer.changes.find(({ patches }) => patches[0]?.table === 'names');
   team.signer.sign([{ table: 'voids', id: erased?.id ?? '', set: { reason: 'erased' } }]);
-  return { team, retainedChanges: team.signer.changes.filter((change) => change !== erased) };
+  return {
+    team,
+    plan: team.derive(),
+    retainedChanges: team.signer.changes.filter((change) => change !== erased),
+  };
 });
 
 const serializeChanges = (changes: readonly Change[]) =>
@@ -43,7 +47,7 @@ export async function runHistory(seed: number) {
   const random = seeded(`history ${seed}`);
   // A history's cost grows with the square of its size, so small ones are the commoner.
   const size = 2 + Math.floor(11 * random.fraction() ** 4);
-  const { team, retainedChanges } = getTestTeam(size);
+  const { team, plan, retainedChanges } = getTestTeam(size);
   const scene = createScene({ team, seed, hostile: random.below(4) === 0, quick: seed % 50 !== 0 });
   const informed = random.below(size);
   const phones = await scene.phones((person) => ({
@@ -60,13 +64,13 @@ export async function runHistory(seed: number) {
   }
 
   for (const phone of phones) {
-    const { handset, replica } = phone;
+    const { handset } = phone;
     handset.moveTo('finish');
     handset.setBluetooth(true);
-    // An Android phone stays locked if its race service is running and its clock is within race hours.
+    // An Android phone stays locked if its race service is running and its clock is within the planned race hours.
     const { host, app } = handset;
     const syncsLocked =
-      app.isAlive() && host.raceService?.holdsWakeLock() && getRadioMode(host, replica.team) === 'active';
+      app.isAlive() && host.raceService?.holdsWakeLock() && getRadioMode(host, plan) === 'active';
     if (!syncsLocked) await phone.open();
   }
   const settleSec = await scene.waitUntil(() => areAllSynced(phones), SETTLE_LIMIT_SEC);
