@@ -30,8 +30,8 @@ export interface Change extends Draft {
 }
 
 // The first use of a key builds a table in one blocking call. On Hermes that takes 170 ms with the default window size
-// of 6, and 70 ms with 4, which makes each signature 2 ms slower.
-ed25519.Point.BASE.precompute(4);
+// of 6, and 60 ms with 3, which makes each signature 5 ms slower.
+ed25519.Point.BASE.precompute(3);
 
 const encoder = new Encoder();
 const decoder = new Decoder({ maxArrayLength: 4096, maxMapLength: 4096 });
