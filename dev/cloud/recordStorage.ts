@@ -1,7 +1,8 @@
 // Prints all that a captain's phone stores in the middle of a race, as the fixture for today's storage format.
-import { newRow } from '@shared/ids';
+import { newRow, ONLY_ROW } from '@shared/ids';
 import { MINUTE_MS } from '@/lib/time';
 import { SESSION_KEY } from '@/services/cloud/connection';
+import { createUpdateLink } from '@/sync/update';
 import { connect, type LocalSupabase } from '../supabase/connect';
 import { startSupabase } from '../supabase/lifecycle';
 import { getPhoneContents } from '../testing/storedPhone';
@@ -11,7 +12,7 @@ import { createCloudTeam } from './cloudTeam';
 const legs = [
   { endName: 'Café Müller', endLat: 45.33, endLon: -121.71, gainM: 40.5, profile: [900, 940, 910] },
   { typedTempC: 24, driveMin: 12, note: 'Park on the left', outOfForm: true },
-  { paceSecPerKm: 390 },
+  { paceSecPerKm: 390, name: 'Red loop', van1DriveMin: 45, closesAt: Date.UTC(2030, 0) },
   { skipped: true },
 ];
 
@@ -27,7 +28,18 @@ async function record(supabase: LocalSupabase) {
 
   captain.network.setSignal(false);
   await captain.save([record(2, after(80), 'correction')]);
-  await captain.save([{ table: 'members', id: newRow(), set: { van: 2 } }]);
+  const preferences = { maxKm: 20, avoidsClimbs: true, avoidsDescents: false, rideWithId: null };
+  await captain.save([
+    { table: 'members', id: newRow(), set: { van: 2, isPinned: true } },
+    { table: 'contacts', id: newRow(), set: { phone: '555 0100', note: 'Vegetarian' } },
+    { table: 'preferences', id: newRow(), set: preferences },
+    {
+      table: 'race',
+      id: ONLY_ROW,
+      set: { runningOrder: [newRow()], delayedStartAt: after(1), terrain: 'trail' },
+    },
+  ]);
+  await createUpdateLink(captain.replica);
   await captain.stores.settings.getState().change({ units: 'imperial', appearance: 'dark', wakeLeadMin: 30 });
   await captain.account().noteTeam(captain.replica);
   const holds = getPhoneContents(captain);
