@@ -1,5 +1,6 @@
 import { newRow } from '@shared/ids';
 import { createCloudTeam } from '@dev/cloud/cloudTeam';
+import { deleteTeams } from '@dev/supabase/deleteTeams';
 import { assertTablesMatchLog } from '@dev/supabase/tablesMatchLog';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { enterCode, getSyncBadge, moveToBrowser } from './support/cloud';
@@ -32,10 +33,10 @@ test('a captain whose account and team a restore has lost signs in again, and th
   const { captain, teamId } = await createCloudTeam(supabase, { people: 1 });
   const { userId, email } = captain.account().identity;
   const page = await moveToBrowser(openPhone, supabase, captain);
-  await supabase.sql.begin((sql) => [
-    sql`delete from teams where id = ${teamId}`,
-    sql`delete from auth.users where id = ${userId}`,
-  ]);
+  await supabase.sql.begin(async (transaction) => {
+    await deleteTeams(transaction, [teamId]);
+    await transaction`delete from auth.users where id = ${userId}`;
+  });
   await expect(getSyncBadge(page)).toContainText('Sign in to sync');
   await getSyncBadge(page).click();
   await press(page, /^Sign in again$/);

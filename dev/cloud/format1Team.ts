@@ -5,6 +5,7 @@ import type { Sql } from 'postgres';
 import { SESSION_KEY } from '@/services/cloud/connection';
 import recordedFixture from '@/store/fixtures/midRace.format1.json';
 import type { LocalSupabase } from '../supabase/connect';
+import { deleteTeams } from '../supabase/deleteTeams';
 import { dumpTeam, insertDump, type TeamDump } from '../supabase/teamDump';
 import type { MemoryHost } from '../testing/memoryHost';
 import { restoreHost, type StoredPhone } from '../testing/storedPhone';
@@ -50,7 +51,7 @@ export async function upgradeFormat1Team(
   /** Restores the backup from before the upgrade, and migrates it again. */
   async function restoreFormat1Backup(): Promise<void> {
     await supabase.sql.begin(async (transaction) => {
-      await transaction`delete from teams where id = ${teamId}`;
+      await deleteTeams(transaction, [teamId]);
       await insertDump(transaction, upgradedDump);
     });
   }

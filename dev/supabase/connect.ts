@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import postgres from 'postgres';
 import { signInWithCode } from './account';
 import { FORECAST_PORT, type Status } from './cli';
+import { deleteTeams } from './deleteTeams';
 import { startSupabase } from './lifecycle';
 import { sentCodes } from './mail';
 
@@ -45,11 +46,13 @@ export function connect(status: Status) {
     },
     /** The data survives, and requests in flight do not. With null, the server has no forecast source. */
     restart: (forecastPort: number | null = FORECAST_PORT) => startSupabase(forecastPort),
+    /** Leaves no record of the team, like a restore from before its creation. */
+    deleteTeam: (teamId: string) => sql.begin((transaction) => deleteTeams(transaction, [teamId])),
     /** Also deletes the teams of the accounts that `newEmail` named. */
     async close(): Promise<void> {
-      await sql`
-        delete from teams using memberships, users
-        where team_id = teams.id and user_id = users.id and starts_with(email, ${RUN})`;
+      const teamIds = await sql`
+        select team_id from memberships join users on user_id = users.id where starts_with(email, ${RUN})`.values();
+      await sql.begin((transaction) => deleteTeams(transaction, teamIds.flat()));
       await sql.end();
     },
   };

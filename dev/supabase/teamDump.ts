@@ -1,5 +1,6 @@
 // One team's rows in every table, read and written as JSON.
 import type { JSONValue, Sql, TransactionSql } from 'postgres';
+import { deleteTeams } from './deleteTeams';
 
 export type TeamDump = Record<string, JSONValue[]>;
 
@@ -41,7 +42,7 @@ export async function backUpTeam(sql: Sql, teamId: string): Promise<() => Promis
   return async () => {
     const userIds = await sql`select user_id from memberships where team_id = ${teamId}`.values();
     await sql.begin(async (transaction) => {
-      await transaction`delete from teams where id = ${teamId}`;
+      await deleteTeams(transaction, [teamId]);
       await transaction`
         delete from auth.users where id in ${sql(userIds.flat())} and created_at > ${backup?.created_at}::text::timestamptz`;
       await insertDump(transaction, dump);

@@ -7,6 +7,13 @@ import { newRow, rowId } from '@shared/ids';
 import { limits } from '@shared/limits';
 import { EFFORT, patch, pushAll, pushInSql, tap, teamWith, times } from './support';
 
+/** Resolves once another connection waits for a lock that `transaction` holds. */
+async function waitUntilBlocking(transaction) {
+  const listBlocked = () =>
+    transaction`select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))`;
+  while ((await listBlocked()).length === 0) await transaction`select pg_sleep(0.02)`;
+}
+
 describeWithSupabase('many at once', () => {
   test('twelve phones with tied and backward stamps end equal to each other and to the tables', async () => {
     const roles = ['captain', 'captain', 'vanLead', ...times(8, () => 'runner')];
@@ -78,14 +85,26 @@ describeWithSupabase('many at once', () => {
     await supabase.sql.begin(async (sql) => {
       await pushInSql(sql, captain, [slow]);
       pushed = captain.save([tap(null)]);
-      const waiting = () =>
-        sql`select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))`;
-      while ((await waiting()).length === 0) await sql`select pg_sleep(0.02)`;
+      await waitUntilBlocking(sql);
       expect((await captain.pull()).records).toEqual([]);
     });
     await pushed;
     expect((await captain.pull()).records).toHaveLength(2);
     await settled();
+  });
+
+  test('deleteTeam waits for a push in progress without a deadlock', async () => {
+    const { teamId, captain } = await teamWith();
+    let deletion;
+    await supabase.sql.begin(async (transaction) => {
+      await transaction`select private.lock_team(${teamId})`;
+      deletion = supabase.deleteTeam(teamId);
+      await waitUntilBlocking(transaction);
+      const verdicts = await pushInSql(transaction, captain, [captain.sign([tap(null)])]);
+      expect(verdicts).toMatchObject([{ verdict: 'applied' }]);
+    });
+    await deletion;
+    expect(await supabase.sql`select from teams where id = ${teamId}`).toHaveLength(0);
   });
 
   test('an idle pull reads no more of the database with 1,000 teams in it than with 10', async () => {

@@ -129,7 +129,7 @@ describeWithSupabase('after a restore', () => {
   test('a team that was created after the backup is recreated, and can be joined', async () => {
     const { captain, phones, teamId, saveAndSync, buildTap, joinTeam } = await createBackedUpTeam();
     await saveAndSync(captain, buildTap(1));
-    await supabase.sql`delete from teams where id = ${teamId}`;
+    await supabase.deleteTeam(teamId);
     await saveAndSync(phones[2], buildTap(2));
     const team = await assertConverged(supabase, [...phones, await joinTeam('Ana')]);
     expect([team.members.length, listRecordedExchanges(team)]).toEqual([4, [1, 2]]);
@@ -138,7 +138,7 @@ describeWithSupabase('after a restore', () => {
   test('a team that is not open is recreated too', async () => {
     const { captain, teamId } = await createBackedUpTeam({ people: 1 });
     await captain.stores.team.getState().close();
-    await supabase.sql`delete from teams where id = ${teamId}`;
+    await supabase.deleteTeam(teamId);
     captain.actions.refreshTeams();
     await captain.network.quiet();
     expect(await captain.host.cloud.listTeams()).toMatchObject([{ teamId, teamName: 'Night Owls' }]);
@@ -217,13 +217,13 @@ describeWithSupabase('after a restore', () => {
     const proof = createMembershipProof(captain.replica, captain.account().identity.userId);
     const pushAsStranger = async () => (await newPhone()).host.cloud.push({ teamId, changes: [], proof });
     await expect(pushAsStranger()).rejects.toThrow('notMember');
-    await supabase.sql`delete from teams where id = ${teamId}`;
+    await supabase.deleteTeam(teamId);
     await expect(pushAsStranger()).rejects.toThrow('teamMissing');
   });
 
   test('a push without a proof is not answered with the code on which release 1.0.0 erases its team', async () => {
     const { captain, teamId } = await createBackedUpTeam({ people: 1 });
-    await supabase.sql`delete from teams where id = ${teamId}`;
+    await supabase.deleteTeam(teamId);
     await expect(captain.host.cloud.push({ teamId, changes: [] })).rejects.toThrow('teamMissing');
   });
 
@@ -249,7 +249,7 @@ describeWithSupabase('after a restore', () => {
   test('a runner who deletes their account while the team is half recreated does not delete the team', async () => {
     const { captain, phones, teamId } = await createBackedUpTeam();
     const [, runner] = phones;
-    await supabase.sql`delete from teams where id = ${teamId}`;
+    await supabase.deleteTeam(teamId);
     runner.network.failOnce('/push', 'lostReply');
     await runner.stores.online.syncNow();
     await runner.host.cloud.deleteAccount();
@@ -291,7 +291,7 @@ describeWithSupabase('after a restore', () => {
       const [, runner] = phones;
       await saveAndSync(runner, buildTap(1));
       const expected = runner.team;
-      await supabase.sql`delete from teams where id = ${teamId}`;
+      await supabase.deleteTeam(teamId);
       let requestCount = 0;
       runner.network.incident = () => (++requestCount >= requestNumber ? 'lostReply' : null);
       await runner.stores.online.syncNow();
