@@ -15,6 +15,12 @@ export interface Stop extends Waypoint, Pass {
   isExchange: boolean;
 }
 
+/**
+ * What identifies the suggested exchanges. `positions` means that they are only named as places, as landmarks are.
+ * `conflicting` means that the waypoints point to another choice too.
+ */
+type Evidence = 'labels' | 'positions' | 'conflicting';
+
 /** A pass that is this much further from a waypoint than the nearest pass is on another road. */
 const PASS_TOLERANCE_M = 30;
 
@@ -70,29 +76,29 @@ function mergeClusters(stops: readonly Stop[]): Stop[] {
   return merged;
 }
 
-/** The exchanges among `candidates`, which are in track order. `isComplete` is false if their names leave doubt. */
-function selectExchanges(candidates: Stop[]): { suggested: Stop[]; isComplete: boolean } {
+/** The exchanges among `candidates`, which are in track order. */
+function selectExchanges(candidates: Stop[]): { suggested: Stop[]; evidence: Evidence } {
+  const select = (suggested: Stop[], isComplete: boolean, evidence: Evidence = 'labels') => ({
+    suggested,
+    evidence: isComplete ? evidence : 'conflicting',
+  });
   const labelled = candidates.filter(({ name }) => isExchangeName(name));
   const exchangeNumbers = labelled.map(({ name }) => findExchangeNumber(name));
-  if (exchangeNumbers.some((number) => number !== null))
-    return {
-      suggested: labelled,
-      isComplete: exchangeNumbers.every((number, index) => number === index + 1),
-    };
-  if (labelled.length * 2 > candidates.length)
-    return { suggested: labelled, isComplete: labelled.length === candidates.length };
+  const isConsecutive = exchangeNumbers.every((number, index) => number === index + 1);
+  if (exchangeNumbers.some((number) => number !== null)) return select(labelled, isConsecutive);
+  if (labelled.length * 2 > candidates.length) return select(labelled, labelled.length === candidates.length);
 
   // In any language, a series counts from 1, or from 2 if it numbers the legs that start there.
   const numbered = candidates.filter(({ name }) => listNumbers(name).length > 0);
   const isSeries = [1, 2].some((first) =>
     numbered.every(({ name }, index) => listNumbers(name)[0] === first + index),
   );
-  if (isSeries && numbered.length > 1)
-    return { suggested: numbered, isComplete: numbered.length * 2 >= candidates.length };
-  return { suggested: candidates, isComplete: isSeries || numbered.length * 2 <= candidates.length };
+  const isMostlyNumbered = numbered.length * 2 > candidates.length;
+  if (isSeries && numbered.length > 1) return select(numbered, isMostlyNumbered);
+  return select(candidates, isSeries || !isMostlyNumbered, 'positions');
 }
 
-/** `isCertain` is false if the waypoints allow another choice of exchanges. The user's choices do not affect it. */
+/** The user's `choices` affect only `stops`. */
 export function findStops(track: Track, waypoints: readonly Waypoint[], choices: Answers['isExchange']) {
   const lengthM = getLengthM(track);
   const isInside = ({ distanceM }: Pass) => Math.min(distanceM, lengthM - distanceM) > EXCHANGE_RADIUS_M;
@@ -120,19 +126,18 @@ export function findStops(track: Track, waypoints: readonly Waypoint[], choices:
   }
 
   const stops = mergeClusters(placed.sort((a, b) => a.distanceM - b.distanceM));
-  const { suggested, isComplete } = selectExchanges(stops.filter(({ name }) => !isPointOfInterest(name)));
+  const { suggested, evidence } = selectExchanges(stops.filter(({ name }) => !isPointOfInterest(name)));
   const mayBeExchange = ({ name, point }: Waypoint) =>
     isExchangeName(name) ||
     (!isPointOfInterest(name) &&
       !isLandmarkName(name) &&
       !suggested.some((stop) => isExchangeName(stop.name)) &&
       findPasses(track, point, SAME_PLACE_RADIUS_M).length > 0);
+  const hasConflict =
+    offTrack.some(mayBeExchange) || suggested.some(({ index }) => repeatedIndexes.has(index));
   return {
     stops: stops.map((stop) => ({ ...stop, isExchange: choices?.[stop.index] ?? suggested.includes(stop) })),
     suggested,
-    isCertain:
-      isComplete &&
-      !offTrack.some(mayBeExchange) &&
-      !suggested.some(({ index }) => repeatedIndexes.has(index)),
+    evidence: hasConflict ? 'conflicting' : evidence,
   };
 }

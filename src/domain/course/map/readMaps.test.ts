@@ -369,6 +369,40 @@ describe('one track for the whole course', () => {
     expect(listOpenTopics(await readShapes([...waypoints, COURSE], {}, course))).toEqual(['exchanges']),
   );
 
+  describe('with waypoints that are only named as places', () => {
+    const PLACES = [['Start', 0], ['Mill', 12], ['Ferry', 21], ['Finish', 35], COURSE];
+
+    test.each([3, 6, 16, 28, 32])('asks about them if a landmark lies on the track at km %d', async (km) =>
+      expect(listOpenTopics(await readShapes([['Water tower', km], ...PLACES]))).toEqual(['exchanges']),
+    );
+
+    test('asks about them if one lies 80 m from the track, however even the legs are', async () => {
+      const gpx = buildGpx(['School', 9], ['Mill', 18], ['Ferry', 27], COURSE);
+      const reading = await readCourseFiles({ 'course.gpx': gpx.replace('lon="-121"', 'lon="-121.001"') });
+      expect(listOpenTopics(reading)).toEqual(['exchanges']);
+    });
+
+    test('asks about them if as many landmarks form a numbered series', async () => {
+      const reading = await readShapes([['Bridge 1', 7], ['Bridge 2', 27], ...PLACES]);
+      expect(listOpenTopics(reading)).toEqual(['exchanges']);
+    });
+
+    test('asks whether a short track that passes one landmark is one leg', async () => {
+      const reading = await readShapes([
+        ['Start', 0],
+        ['School', 4],
+        ['Finish', 9],
+        ['Route', 0, 9],
+      ]);
+      expect(listOpenTopics(reading)).toEqual(['split']);
+    });
+
+    test('is split into uneven legs if the course has that many', async () => {
+      const reading = await readShapes([['Kiln', 16], ...PLACES], {}, buildCourse(null, null, null, null));
+      expect(summarize(reading)).toEqual(['1: 12', '2: 4', '3: 5', '4: 14']);
+    });
+  });
+
   test('is not split at a waypoint that the user turns off', async () => {
     const shapes = [['Mill', 12], ['Bridge', 12.5], ['Ferry', 21], COURSE];
     expect(summarize(await readShapes(shapes, { isExchange: { 1: false }, exchanges: 'confirmed' }))).toEqual(

@@ -28,11 +28,28 @@ interface Split {
 const MIN_PLAUSIBLE_LEG_M = 800;
 /** The entered legs describe this track if their total is within this share of its length. */
 const TOTAL_TOLERANCE = 0.05;
+/** A waypoint that is further than this from the track is beside the road, not on it. */
+const MAX_ROADSIDE_OFFSET_M = 50;
+/** Two adjacent legs may be one, unless together they are this many times the longest leg. */
+const MIN_LEG_PAIR_RATIO = 1.4;
+
+const listLengthsM = (boundariesM: readonly number[], legCount = 1): number[] =>
+  boundariesM.slice(legCount).map((endM, index) => endM - (boundariesM[index] ?? 0));
 
 function hasPlausibleLegs(boundariesM: readonly number[]): boolean {
-  const lengthsM = boundariesM.slice(1).map((endM, index) => endM - (boundariesM[index] ?? 0));
+  const lengthsM = listLengthsM(boundariesM);
   const minM = Math.max(MIN_PLAUSIBLE_LEG_M, getMedian(lengthsM) / 5);
   return lengthsM.length > 1 && lengthsM.every((lengthM) => lengthM >= minM && lengthM <= MAX_LEG_M);
+}
+
+/** Whether one of `stops` lies as a landmark would: beside the track, or part of the way along a leg. */
+function mayIncludeLandmark(stops: readonly Stop[], boundariesM: readonly number[]): boolean {
+  const minPairM = MIN_LEG_PAIR_RATIO * Math.max(...listLengthsM(boundariesM));
+  return (
+    stops.length < 2 ||
+    stops.some(({ offsetM }) => offsetM > MAX_ROADSIDE_OFFSET_M) ||
+    listLengthsM(boundariesM, 2).some((pairM) => pairM < minPairM)
+  );
 }
 
 /** Boundaries that divide `totalM` in the proportions of `lengths`. */
@@ -47,7 +64,7 @@ export function planSplit(
   answers: Answers,
 ): Split {
   const lengthM = getLengthM(track);
-  const { stops, suggested, isCertain } = findStops(track, waypoints, answers.isExchange);
+  const { stops, suggested, evidence } = findStops(track, waypoints, answers.isExchange);
   const listBoundaries = (exchanges: readonly Stop[]) => [
     0,
     ...exchanges.map(({ distanceM }) => distanceM),
@@ -67,8 +84,12 @@ export function planSplit(
     none: lengthM <= MAX_LEG_M,
   };
   const modes = (['waypoints', 'distances', 'parts', 'none'] as const).filter((mode) => isAvailable[mode]);
-  const matchesCourse = legDistancesKm.length === 0 || legDistancesKm.length === suggested.length + 1;
-  const areExchangesCertain = isCertain && matchesCourse && hasPlausibleLegs(listBoundaries(suggested));
+  const suggestedM = listBoundaries(suggested);
+  const isLegCountCertain =
+    legDistancesKm.length > 0
+      ? legDistancesKm.length === suggested.length + 1
+      : evidence === 'labels' || !mayIncludeLandmark(suggested, suggestedM);
+  const areExchangesCertain = evidence !== 'conflicting' && isLegCountCertain && hasPlausibleLegs(suggestedM);
 
   function suggestMode(): SplitMode | undefined {
     const isMarkedAsCourse =
