@@ -199,6 +199,7 @@ export const imports = {
     warning: {
       noHeights: 'This file has no heights, so gain and loss stay as they are.',
       repairedHeights: 'Some heights were missing or jumpy, so they were evened out.',
+      noisyHeights: 'The heights jump up and down, so the real gain and loss may be smaller.',
       sparse: 'The points are far apart, so the real distance may be longer.',
       duplicate: 'The same track is in the file twice. It was counted once.',
       reversed: 'It was drawn from end to start, so it was turned round.',

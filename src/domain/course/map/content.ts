@@ -5,7 +5,8 @@ import { isNullIsland, getDistanceM, type Point } from '../coordinates';
 import { type ReadOptions, reportProgress } from '../fileBytes';
 import { rejectInput } from '../rejection';
 import { removeDuplicateSegments } from './duplicates';
-import { heightFilters } from './heights';
+import { removeDropouts, removeJumps } from './heights';
+import { removeJitter, removeNoise } from './noise';
 import { getLengthM, type Segment, type Track } from './track';
 
 export interface Waypoint {
@@ -24,6 +25,9 @@ export type MapBuilder = ReturnType<typeof createMapBuilder>;
 export const MAX_TRACKS = 2 * limits.legs;
 /** A file with more waypoints is a gazetteer, not a list of exchanges, so none of them is used. */
 export const MAX_WAYPOINTS = 5 * limits.legs;
+
+/** Applied in this order, with a yield to the event loop after each. */
+const heightFilters = [removeDropouts, removeJumps, removeNoise, removeJitter];
 
 /** Null for 0, 0, which devices write when they have no position. */
 export function validatePoint(lat: number, lon: number): Point | null {

@@ -1,6 +1,8 @@
 import { createGpx, createPickedFile, createPoints, createTrack } from '@dev/testing/gpxFiles';
 import { seeded } from '@dev/testing/seeded';
-import { readGpx } from '../gpx/readGpx';
+import { parseGpx, readGpx } from '../gpx/readGpx';
+import { getMedian } from '../series';
+import { measureRoute } from './route';
 
 const measure = (heightsM, stepM = 20) =>
   readGpx(createPickedFile(createGpx(createTrack(createPoints(heightsM, { stepM })))));
@@ -39,8 +41,8 @@ test('a dropout between sparse points on low ground adds no climb', async () =>
   expect((await measure([20, 22, 0, 0, 28, 30], 200)).hills).toMatchObject({ gainM: 10, lossM: 0 }));
 
 /** Level ground with an error of which `persistence` (0 to 1) carries over to the next point. */
-function buildNoisyHeights(count, noiseM, persistence) {
-  const { below } = seeded(1);
+function buildNoisyHeights(count, noiseM, persistence, seed = 1) {
+  const { below } = seeded(seed);
   let errorM = 0;
   return Array.from({ length: count }, () => {
     errorM = persistence * errorM + (below(201) / 100 - 1) * noiseM;
@@ -95,4 +97,46 @@ describe.each([
     const heightsM = addNoise((distanceM) => 100 + 100 * Math.sin((distanceM / 5000) * Math.PI) ** 2);
     expect((await measure(heightsM, stepM)).hills.gainM).toBeCloseTo(100, -1);
   });
+});
+
+describe.each([60, 80, 100])('5 km with a point every %d m', (stepM) => {
+  const pointCount = Math.round(5000 / stepM) + 1;
+  const seeds = Array.from({ length: 20 }, (_, index) => index + 1);
+  const measureNoise = (noiseM, persistence) =>
+    Promise.all(
+      seeds.map((seed) => measure(buildNoisyHeights(pointCount, noiseM, persistence, seed), stepM)),
+    );
+  const buildHills = (heightM, pointsPerHill, hillCount) =>
+    Array.from(
+      { length: pointsPerHill * hillCount + 1 },
+      (_, index) => 100 + heightM * Math.sin((index / pointsPerHill) * Math.PI) ** 2,
+    );
+
+  test.each([3, 5])('typically gains under 15 m from noise of ±%d m', async (noiseM) => {
+    const routes = await measureNoise(noiseM, 0);
+    expect(getMedian(routes.map(({ hills }) => hills.gainM))).toBeLessThan(15);
+  });
+
+  test.each([0, 0.5])('warns if noise with a persistence of %d adds 30 m', async (persistence) => {
+    const routes = await measureNoise(4, persistence);
+    expect(routes.filter(({ hills, warnings }) => hills.gainM >= 30 && warnings.length === 0)).toHaveLength(
+      0,
+    );
+  });
+
+  test('keeps the climb of small rolling hills, with no warning', async () =>
+    expect(await measure(buildHills(10, 6, 8), stepM)).toMatchObject({ hills: { gainM: 80 }, warnings: [] }));
+
+  test('keeps a short hill that follows the noise', async () => {
+    const level = buildNoisyHeights(pointCount, 2, 0);
+    const { hills } = await measure([...level, ...buildHills(40, 8, 1)], stepM);
+    expect(Math.abs(hills.gainM - 40)).toBeLessThan(15);
+  });
+});
+
+test('a split track warns only of the legs with jagged heights', async () => {
+  const heightsM = [...Array(100).fill(100), ...Array(4).fill([104, 100]).flat(), ...Array(13).fill(100)];
+  const { tracks } = await parseGpx(Buffer.from(createGpx(createTrack(createPoints(heightsM)))), {});
+  const legs = [measureRoute(tracks[0], 0, 6000), measureRoute(tracks[0], 6000)];
+  expect(legs.map(({ warnings }) => warnings)).toEqual([[], ['noisyHeights']]);
 });

@@ -1,4 +1,4 @@
-// Removes recording errors from a segment's heights, and measures its climb. Clean heights pass through unchanged.
+// Removes dropouts and jumps from a segment's heights, and measures its climb. Clean heights pass through unchanged.
 import { findFloorIndex, getMedian } from '../series';
 
 export interface HeightSeries {
@@ -9,7 +9,7 @@ export interface HeightSeries {
 }
 
 /** A rise or fall counts once it reaches this, so that jitter does not add up to a hill. */
-const HYSTERESIS_M = 2;
+export const HYSTERESIS_M = 2;
 /** A run of placeholders is a missing fix if the steps into and out of it are at least this abrupt. */
 const DROPOUT_STEP = { riseM: 8, grade: 0.2 };
 /** Between sparse samples a dropout has a low grade, but one this many times that of the adjacent step. */
@@ -18,15 +18,6 @@ const DROPOUT_GRADE_RATIO = 5;
 const SPIKE_STEP = { riseM: 20, grade: 0.8 };
 /** No ground that is run on has such a step. */
 const IMPOSSIBLE_STEP = { riseM: 80, grade: 0.8 };
-/** Heights are noisy where they reverse `count` times within `spanM`. Rolling ground reverses about half as often. */
-const NOISE_PATTERNS = [
-  { count: 6, spanM: 250 },
-  { count: 12, spanM: 1000 },
-  { count: 20, spanM: 2500 },
-];
-/** Smoothing extends this far beyond a noisy stretch, since noise has quiet spells. */
-const NOISE_MARGIN_M = 1000;
-const SMOOTHING_RADIUS = { minM: 80, sampleCount: 4 };
 
 type Step = typeof DROPOUT_STEP;
 
@@ -54,7 +45,7 @@ function isSpike(series: HeightSeries, index: number): boolean {
 }
 
 /** Removes spikes and runs of placeholders. Zeros that the ground descends to are kept. */
-function removeDropouts(series: HeightSeries): HeightSeries {
+export function removeDropouts(series: HeightSeries): HeightSeries {
   const { distancesM, heightsM } = series;
   const isDropped = new Uint8Array(heightsM.length);
   for (let start = 0, end = 1; start < heightsM.length; start = end++) {
@@ -80,7 +71,7 @@ function removeDropouts(series: HeightSeries): HeightSeries {
 }
 
 /** Levels out altimeter resets and longer spikes, relative to the majority of the samples. */
-function removeJumps(series: HeightSeries): HeightSeries {
+export function removeJumps(series: HeightSeries): HeightSeries {
   const isJump = (index: number) => index > 0 && isAbrupt(series, index, IMPOSSIBLE_STEP);
   if (!series.heightsM.some((_, index) => isJump(index))) return series;
   let offsetM = 0;
@@ -94,64 +85,6 @@ function removeJumps(series: HeightSeries): HeightSeries {
   const heightsM = series.heightsM.map((heightM, index) => heightM - (offsetsM[index] ?? 0) + baseM);
   return { ...series, heightsM, isRepaired: true };
 }
-
-/** The distances of the peaks and troughs that count towards the climb. */
-function listReversalsM({ distancesM, heightsM }: HeightSeries): number[] {
-  const reversalsM: number[] = [];
-  let direction = 0;
-  let extremeIndex = 0;
-  for (let index = 1; index < heightsM.length; index++) {
-    const riseM = (heightsM[index] ?? 0) - (heightsM[extremeIndex] ?? 0);
-    if (riseM * direction <= 0) {
-      if (Math.abs(riseM) < HYSTERESIS_M) continue;
-      if (direction !== 0) reversalsM.push(distancesM[extremeIndex] ?? 0);
-      direction = Math.sign(riseM);
-    }
-    extremeIndex = index;
-  }
-  return reversalsM;
-}
-
-/** The noisy stretches with their margins, in order of `fromM`. They may overlap. */
-function listNoisyRanges(series: HeightSeries): { fromM: number; toM: number }[] {
-  return listReversalsM(series).flatMap((fromM, index, reversalsM) => {
-    const getEndM = (count: number) => reversalsM[index + count] ?? Infinity;
-    const pattern = NOISE_PATTERNS.findLast(({ count, spanM }) => getEndM(count) - fromM <= spanM);
-    return pattern ? { fromM: fromM - NOISE_MARGIN_M, toM: getEndM(pattern.count) + NOISE_MARGIN_M } : [];
-  });
-}
-
-/** A moving average over distance. */
-function smoothHeights({ distancesM, heightsM }: HeightSeries): HeightSeries {
-  const meanStepM = ((distancesM.at(-1) ?? 0) - (distancesM[0] ?? 0)) / distancesM.length;
-  const radiusM = Math.max(SMOOTHING_RADIUS.minM, SMOOTHING_RADIUS.sampleCount * meanStepM);
-  let start = 0;
-  let end = 0;
-  let sumM = 0;
-  const meansM = distancesM.map((distanceM) => {
-    while ((distancesM[end] ?? Infinity) <= distanceM + radiusM) sumM += heightsM[end++] ?? 0;
-    while ((distancesM[start] ?? Infinity) < distanceM - radiusM) sumM -= heightsM[start++] ?? 0;
-    return sumM / (end - start);
-  });
-  return { distancesM, heightsM: meansM, isRepaired: true };
-}
-
-function removeNoise(series: HeightSeries): HeightSeries {
-  const ranges = listNoisyRanges(series);
-  if (ranges.length === 0) return series;
-  // Two passes give a triangular window, which leaves far less ripple than one wider pass.
-  const smoothed = smoothHeights(smoothHeights(series));
-  let rangeIndex = 0;
-  const heightsM = series.distancesM.map((distanceM, index) => {
-    while ((ranges[rangeIndex]?.toM ?? Infinity) < distanceM) rangeIndex++;
-    const isNoisy = (ranges[rangeIndex]?.fromM ?? Infinity) <= distanceM;
-    return (isNoisy ? smoothed : series).heightsM[index] ?? 0;
-  });
-  return { ...smoothed, heightsM };
-}
-
-/** To be applied in this order. They are separate so that the caller can yield between them. */
-export const heightFilters = [removeDropouts, removeJumps, removeNoise];
 
 /** Beyond the first or last sample, the height is that sample's. */
 export function interpolateHeight({ distancesM, heightsM }: HeightSeries, distanceM: number): number {

@@ -5,9 +5,11 @@ import type { Point } from '../coordinates';
 import { rejectInput, type Rejection } from '../rejection';
 import { sumValues } from '../series';
 import { interpolateHeight, measureClimb } from './heights';
+import { mayBeNoisy } from './noise';
 import { getLengthM, getSegmentLengthM, locateInSegment, type Segment, type Track } from './track';
 
-export type RouteWarning = 'noHeights' | 'repairedHeights' | 'sparse' | 'duplicate' | 'reversed';
+export type RouteWarning =
+  'noHeights' | 'repairedHeights' | 'noisyHeights' | 'sparse' | 'duplicate' | 'reversed';
 
 export interface Route {
   distanceKm: number;
@@ -75,6 +77,8 @@ export function measureRoute(track: Track, startM = 0, endM = getLengthM(track))
   const warnings: RouteWarning[] = [];
   if (!hills) warnings.push('noHeights');
   else if (spans.some(({ segment }) => segment.heights.isRepaired)) warnings.push('repairedHeights');
+  if (spans.some(({ segment, fromM, toM }) => mayBeNoisy(segment.heights, fromM, toM)))
+    warnings.push('noisyHeights');
   if (getLengthM(track) / pointCount > SPARSE_STEP_M) warnings.push('sparse');
   if (track.hadDuplicate) warnings.push('duplicate');
   if (track.isReversed) warnings.push('reversed');
