@@ -14,9 +14,12 @@ import { holdsPlacePairs } from './places';
 import { parseHills, parseLegNumber, parseMinutes, parseValues } from './quantities';
 import { isCounter, isRunningTotalOf } from './relations';
 import type { Meaning, SheetColumn } from './types';
-import { hasWord, namesLeg } from './words';
+import { getMeaning, hasWord, namesLeg } from './words';
+
+const climbRoles = ['gain', 'loss'] as const;
 
 function countsLegs({ samples }: SheetColumn): boolean {
+  if (isMostly(samples, (cell) => namesLeg(cell) && parseLegNumber(cell) !== null)) return true;
   const numbers = new Set(samples.map(parseLegNumber));
   return (
     numbers.size > samples.length * 0.8 &&
@@ -41,6 +44,10 @@ const chains = (from: SheetColumn, to: SheetColumn) =>
   isMostly(to.samples.slice(0, -1), (place, index) => from.samples.slice(index, index + 2).includes(place)) &&
   from.samples.at(-1) !== to.samples.at(-1);
 
+/** The same words in every row label the value beside them, as in "max 1020 ft". */
+const holdsLabel = ({ samples }: SheetColumn): boolean =>
+  samples.length > 1 && isMostly(samples, (cell) => isWords(cell) && cell === samples[0]);
+
 export function detectByCells(columns: SheetColumn[]): Layout {
   const meanings = new Map<Meaning, SheetColumn>();
   let free = columns;
@@ -51,6 +58,8 @@ export function detectByCells(columns: SheetColumn[]): Layout {
     return column;
   }
 
+  for (const role of climbRoles)
+    take(role, (column) => getMeaning(column.heading) === role && isNumeric(column));
   take(
     'number',
     (column) =>
@@ -92,15 +101,23 @@ export function detectByCells(columns: SheetColumn[]): Layout {
   const hasBoth = !!distance && !!total && !isRunningTotalOf(total, distance);
   if (distance) meanings.delete('runningTotal');
   const getSigns = ({ samples }: SheetColumn) => new Set(parseValues(samples).map(Math.sign));
-  if (!meanings.has('hills')) {
-    take('gain', (column) => !getSigns(column).has(-1));
-    take('loss', (column) => !getSigns(column).has(-1) || !getSigns(column).has(1));
-  }
-  const hasLoneClimb = meanings.has('gain') !== meanings.has('loss');
-  const gain = meanings.get('gain');
-  const isClimbGuessed = !!gain?.heading && getStatedUnit(gain) === null;
+  const openRoles = meanings.has('hills') ? [] : climbRoles.filter((role) => !meanings.has(role));
+  const guessedClimbs = openRoles.flatMap(
+    (role) =>
+      take(role, (column) => !getSigns(column).has(-1) || (role === 'loss' && !getSigns(column).has(1))) ??
+      [],
+  );
+  const hasUnknownLabel = (column: SheetColumn) =>
+    (!!column.heading && getStatedUnit(column) === null) ||
+    (!isMostly(column.samples, (cell) => /^\D/.test(cell)) &&
+      columns.some((other) => Math.abs(other.index - column.index) === 1 && holdsLabel(other)));
   return {
     meanings,
-    isUnsure: !!drive || hasBoth || hasLoneClimb || isClimbGuessed || distance !== firstNumeric,
+    isUnsure:
+      !!drive ||
+      hasBoth ||
+      guessedClimbs.length === 1 ||
+      guessedClimbs.some(hasUnknownLabel) ||
+      distance !== firstNumeric,
   };
 }

@@ -19,7 +19,7 @@ export const metresPerUnit: Record<Unit, number> = {
 };
 
 const MAX_QUANTITY_CHARS = 48;
-const QUANTITY = /^'?[~≈↑↓▲▼]? ?([+-]?) ?([.,]?\d(?:[\d.,]*\d)?(?:e[+-]?\d+)?) ?([a-zè]+|['′’])?\.?$/i;
+const QUANTITY = /^'?[~≈↑▲]? ?([+-]?) ?([.,]?\d(?:[\d.,]*\d)?(?:e[+-]?\d+)?) ?([a-zè]+|['′’])?\.?$/i;
 /** The same quantity in another unit, or the mark of a footnote. */
 const ASIDE = /([a-z]) ?\/ ?[\d.,]+ ?[a-z]+$|(.) ?\(.*\)$|\*+$/i;
 /** A leg's difficulty after its distance, as in "6.4 Hard" or "6.4 mi / Easy". */
@@ -34,6 +34,7 @@ export function parseQuantity(cell: string): Quantity | null {
   if (cell.length > MAX_QUANTITY_CHARS) return null;
   const text = normalizeCell(cell)
     .replace(/^\((.*)\)$/, '-$1')
+    .replace(/^[↓▼] ?-?/, '-')
     .replace(RATING, '')
     .replace(ASIDE, '$1$2')
     .replace(/(\d)[ '’](?=\d{3}(?!\d))/g, '$1');

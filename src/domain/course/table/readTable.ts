@@ -8,7 +8,7 @@ import { climbRoles, createCellReader, MIN_LEG_METRES } from './cells';
 import { getStatedUnit } from './columns';
 import { assertOneLegPerRow, findGrid, unrollGrid } from './grid';
 import { detectLayout } from './layout';
-import { parseValues } from './quantities';
+import { parseQuantity, parseValues } from './quantities';
 import { readLegs } from './readLegs';
 import { assignRoles, findEvidentSide, findUnplacedSample, listUnreadColumns, mayBeNeeded } from './roles';
 import { findSheet } from './sheet';
@@ -34,12 +34,27 @@ export interface TableReading {
 /** A table without distances updates the course if it has one of these. */
 const updateRoles: readonly Role[] = ['drive', 'closesAt', 'note', 'legName', ...climbRoles];
 
-const findNonZeroSample = (columns: readonly SheetColumn[]) =>
-  columns.flatMap(({ samples }) => samples).find((cell) => /[1-9]/.test(cell));
+const isBareNumber = (cell: string) => parseQuantity(cell)?.unit === null;
+
+/** Prefers a cell that has no unit of its own. */
+function findNonZeroSample(columns: readonly SheetColumn[]): string | undefined {
+  const cells = columns.flatMap(({ samples }) => samples).filter((cell) => /[1-9]/.test(cell));
+  return cells.find(isBareNumber) ?? cells[0];
+}
 
 function getHeightUnit(column: SheetColumn | undefined): HeightUnit | null {
   const unit = column && getStatedUnit(column);
   return unit === 'm' || unit === 'ft' ? unit : null;
+}
+
+/** Whether neither the heading nor most cells give the bare numbers a unit. One "10K" among them does not. */
+function hasUnexplainedNumbers(column: SheetColumn): boolean {
+  const unit = getStatedUnit(column);
+  return (
+    column.samples.some(isBareNumber) &&
+    getStatedUnit({ ...column, samples: [] }) === null &&
+    !isMostly(column.samples, (cell) => parseQuantity(cell)?.unit === unit)
+  );
 }
 
 function getDistanceUnits(column: SheetColumn): { stated: DistanceUnit | null; choices: DistanceUnit[] } {
@@ -49,7 +64,7 @@ function getDistanceUnits(column: SheetColumn): { stated: DistanceUnit | null; c
   const first = column.samples.slice(0, 3);
   const isBelievable = unit !== 'ft' && (unit !== 'm' || isMostly(parseValues(first, 'thousands'), isLarge));
   return {
-    stated: isBelievable ? unit : null,
+    stated: isBelievable && !hasUnexplainedNumbers(column) ? unit : null,
     choices: isMostly(parseValues(first), isLarge) ? ['m', 'km', 'mi'] : ['km', 'mi'],
   };
 }

@@ -105,7 +105,8 @@ export function mayBeNeeded(
   columns: ReadonlyMap<Role, SheetColumn>,
 ): boolean {
   if (isIrrelevantHeading(heading)) return false;
-  const hasDistance = columns.has('distance') || columns.has('runningTotal');
+  const distance = columns.get('distance') ?? columns.get('runningTotal');
+  const hasHeadedDistance = getMeaning(distance?.heading ?? '') !== null;
   const hasHills =
     columns.has('hills') || (columns.has('gain') && (columns.has('loss') || columns.has('net')));
   const mayBeDrive =
@@ -114,12 +115,5 @@ export function mayBeNeeded(
       (value) =>
         Number.isInteger(value) && value >= PLAUSIBLE_DRIVE_MIN.min && value <= PLAUSIBLE_DRIVE_MIN.max,
     );
-  const areRolesGuessed = [...columns.values()].every((column) => getMeaning(column.heading) === null);
-  return (
-    !hasDistance ||
-    !hasHills ||
-    mayBeDrive ||
-    areRolesGuessed ||
-    measuredMeanings.includes(getMeaning(heading))
-  );
+  return !hasHeadedDistance || !hasHills || mayBeDrive || measuredMeanings.includes(getMeaning(heading));
 }

@@ -2,11 +2,13 @@
 import type { CellRow } from '@/lib/cells';
 import { rejectInput } from '../rejection';
 import { getMedian, isMostly } from '../series';
+import { extractLabelledClimbs } from './labelledClimbs';
 import {
   findDecimalMarks,
   getValue,
   hasQuantity,
   isBlank,
+  isQuantityCell,
   parseLegNumber,
   parseQuantity,
 } from './quantities';
@@ -21,8 +23,10 @@ const getWidth = (rows: readonly CellRow[]) => Math.max(0, ...rows.map(({ cells 
 
 function scoreHeadings(row: CellRow): number {
   const cells = listFilled(row);
-  if (cells.filter(parseQuantity).length * 4 >= cells.length) return 0;
-  const meanings = new Set(cells.flatMap((cell) => (/^\W*\d/.test(cell) ? [] : (getMeaning(cell) ?? []))));
+  if (cells.filter(isQuantityCell).length * 4 >= cells.length) return 0;
+  const meanings = new Set(
+    cells.flatMap((cell) => (/^\W*\d|\d[.,]\d/.test(cell) ? [] : (getMeaning(cell) ?? []))),
+  );
   const hasMainValue = (['distance', 'runningTotal', 'drive', 'closesAt'] as const).some((each) =>
     meanings.has(each),
   );
@@ -185,7 +189,9 @@ function findLabelRow(rows: readonly CellRow[]): CellRow | undefined {
   const above = rows.slice(0, Math.max(0, index)).findLast((row) => listFilled(row).length > 1);
   const isLabelled = (cell: string, column: number) =>
     column === 0 || !parseQuantity(cell) || !isBlank(above?.cells[column] ?? '');
-  return rows[index]?.cells.every(isLabelled) ? above : undefined;
+  // A first leg whose distance is unreadable has no quantities either.
+  const isLeg = above?.cells.findLastIndex((cell) => parseLegNumber(cell) !== null) === 0;
+  return !isLeg && rows[index]?.cells.every(isLabelled) ? above : undefined;
 }
 
 export function findSheet(allRows: CellRow[]): Sheet {
@@ -195,6 +201,8 @@ export function findSheet(allRows: CellRow[]): Sheet {
     cells: cells.slice(0, MAX_COLUMNS),
   }));
   const headingRows = findHeadingRows(rows);
+  const labelled = headingRows.length > 0 ? null : extractLabelledClimbs(rows);
+  if (labelled) return createSheet([], labelled.rows, labelled.labelRow);
   const labelRow = headingRows.length > 0 ? undefined : findLabelRow(rows);
   const lastHeadingNumber = (headingRows.at(-1) ?? labelRow)?.number ?? 0;
   const stacked = stackRounds(

@@ -5,7 +5,8 @@ import { assertSize, fileLimitsMB } from '../fileBytes';
 import { rejectInput } from '../rejection';
 import { isMostly } from '../series';
 import { isGarbled } from './encodings';
-import { hasQuantity, parseLegNumber, parseQuantity } from './quantities';
+import { hasQuantity, parseLegNumber, parseQuantity, splitLabel } from './quantities';
+import { joinStackedCells } from './stackedCells';
 import { findUnit, hasWord } from './words';
 
 export const SAMPLE_ROWS = 60;
@@ -21,12 +22,24 @@ const BRACKETED =
 /** The second line of a cell such as "6.4\nL1", which a browser copies without quotation marks. */
 const WRAPPED_LABEL = /\r?\n(\(?(?:l|leg ?)\d{1,3}\)?)(?=\t|\r?\n|$)/gi;
 const PAGE_FOOTER = /^ *page \d+(?: (?:of|\/) \d+)? *$/gim;
-const HEIGHT = String.raw`[+-]?(?<![\d.,])(\d[\d.,]{0,8} ?(?:(?:ft|feet|m)\b|['’′]))`;
-const DIRECTION = String.raw`\b(?:elev(?:ation)? )?(?:gain|up|climb|ascent|loss|down|descent)\b`;
-const LABEL_BEFORE_HEIGHT = new RegExp(`${DIRECTION}:? ${HEIGHT}`, 'gi');
-const LABEL_AFTER_HEIGHT = new RegExp(`${HEIGHT} (?:of )?${DIRECTION}`, 'gi');
+/** Between digits, it groups thousands. */
+const NO_BREAK_SPACE = /(?<!\d)\u00a0|\u00a0(?!\d)/g;
+/** A list's bullet, or the asterisks of bold text. */
+const LIST_MARKUP = /^ *[-–•*] +(?=[a-z*])|\*\*/gi;
+/** The "Leg 1:" or "1." before a sentence. */
+const SENTENCE_LABEL = /^(\D{0,16}\d{1,3}) ?[.:)]? +[^\s,;|]/;
+/** An aside or a fraction, which belongs to the quantity before it. */
+const CONTINUATION = /^\(|^(?:[13]\/[24]|[¼½¾])$/;
+const DISTANCE = /\d ?(?:km?|mi|miles?|kilomet[a-z]*)\b/i;
+/** Two values in brackets after a distance, as in "5.2 mi (+120 ft, -80 ft)". One alone is an aside. */
+const BRACKETED_PAIR = /(?<=(?:km|mi|miles) )\(([^()]{0,30}\d[^()\d]{2,20}\d[^()]{0,30})\)/i;
+/** A comma between digits is part of a number. */
+const CLAUSE_BREAK = /[;|]|,(?!\d)|(?<!\d),/g;
 
 export const isPlainText = (text: string): boolean => !NOT_TEXT.test(text);
+
+export const trimPunctuation = (cell: string): string =>
+  cell.replace(/^(?:[ ,;|·•]|[-–—.](?!\S)){1,8}|(?:[ ,;|·•]|(?<!\S)[-–—]){1,8}$/g, '');
 
 /** Text copied from a PDF or typed in a message has only spaces between its cells. */
 function isSpaced(line: string): boolean {
@@ -38,24 +51,47 @@ function isSpaced(line: string): boolean {
   );
 }
 
+/** Lines such as "Leg 1: 5.2 mi, gain 120 ft", whose commas separate cells only if a line of headings has as many. */
+function areSentences(lines: readonly string[]): boolean {
+  const splitClauses = (line = '') => line.split(CLAUSE_BREAK, MAX_COLUMNS);
+  const isSentence = (line: string) =>
+    !line.includes('\t') &&
+    DISTANCE.test(line) &&
+    splitClauses(line).filter(splitLabel).length < 2 &&
+    parseLegNumber(SENTENCE_LABEL.exec(line.replace(LIST_MARKUP, ''))?.[1] ?? '') !== null;
+  const firstIndex = lines.findIndex(isSentence);
+  const [above, first] = [splitClauses(lines[firstIndex - 1]), splitClauses(lines[firstIndex])];
+  const hasHeadings = above.length > 1 && above.length >= first.length;
+  return (
+    !hasHeadings &&
+    isMostly(
+      lines.filter((line) => DISTANCE.test(line)),
+      isSentence,
+    )
+  );
+}
+
 /** Each quantity, with its unit, is a cell, and so is each run of words. In a heading, each word is. */
 function insertTabs(line: string): string {
-  const shortLine = line.trim().split(/ +/, MAX_COLUMNS).join(' ');
-  const words = signHeights(shortLine)
-    .replace(/\b(ft|feet|m), /g, '$1 ')
-    .split(' ');
+  const words = line
+    .replace(LIST_MARKUP, '')
+    .replace(BRACKETED_PAIR, '$1')
+    .replace(CLAUSE_BREAK, '$& ')
+    .replace(' :', ':')
+    .trim()
+    .split(/ +/, MAX_COLUMNS);
   const isQuantity = (word = '') => /^[+−–-]?[\d.,]*\d/.test(word);
-  const isUnit = (index: number) =>
-    isQuantity(words[index - 1]) &&
-    (!!parseQuantity(`1 ${words[index]}`)?.unit || hasWord(words[index] ?? '', 'minutes'));
+  const isUnit = (index: number, word = trimPunctuation(words[index] ?? '')) =>
+    isQuantity(words[index - 1]) && (!!parseQuantity(`1 ${word}`)?.unit || hasWord(word, 'minutes'));
   const isHeading = !words.some(isQuantity);
   const cells = words.reduce((text, word, index) => {
-    const isLabelled = index === 1 && !isQuantity(text) && parseLegNumber(`${text} ${word}`) !== null;
-    const joins = isLabelled || word.startsWith('(') || (!isQuantity(word) && isUnit(index));
+    const isLabelled =
+      index === 1 && !isQuantity(text) && (/^van$/i.test(text) || parseLegNumber(`${text} ${word}`) !== null);
+    const joins = isLabelled || CONTINUATION.test(word) || (!isQuantity(word) && isUnit(index));
     const breaks = isHeading || isQuantity(word) || isQuantity(words[index - 1]) || isUnit(index - 1);
     return text + (breaks && !joins ? '\t' : ' ') + word;
   });
-  return cells.replace(/\t[-–—] | [-–—]\t/g, '\t');
+  return cells.split('\t').map(trimPunctuation).join('\t');
 }
 
 /** "8,4" over "6,1" is one column with decimal commas. "1,8" over "2,6" is legs and their distances. */
@@ -70,21 +106,11 @@ function isLoneColumn(lines: readonly string[]): boolean {
   );
 }
 
-/** Rewrites "538 ft down" and "loss: 538 ft" as "-538 ft", since running text has no headings to tell gain from loss. */
-function signHeights(line: string): string {
-  const countMatches = (pattern: RegExp) => line.match(pattern)?.length ?? 0;
-  const isLabelAfter = countMatches(LABEL_AFTER_HEIGHT) > countMatches(LABEL_BEFORE_HEIGHT);
-  return line.replace(
-    isLabelAfter ? LABEL_AFTER_HEIGHT : LABEL_BEFORE_HEIGHT,
-    (phrase, height) => `${hasWord(phrase, 'loss') ? '-' : '+'}${height}`,
-  );
-}
-
 function splitBracketed(line: string): string {
   const [, label, before = '', inside = '', after = ''] = BRACKETED.exec(line) ?? [];
   if (!label) return line;
   const [title, remark] = [before, after].map((text) => text.replace(/^[\s:–—-]+/, ''));
-  return [label, title, ...signHeights(inside).split(/[,;] /), remark].join('\t');
+  return [label, title, ...inside.split(/[,;] /), remark].join('\t');
 }
 
 function splitSpaced(lines: readonly string[], isAligned: boolean): CellRow[] {
@@ -99,7 +125,9 @@ function splitSpaced(lines: readonly string[], isAligned: boolean): CellRow[] {
       .slice(1)
       .map(({ cells }) => cells.length),
   );
-  return rows.filter((row) => widths.has(row.cells.length) || hasQuantity(row));
+  return rows.filter(
+    (row) => widths.has(row.cells.length) || hasQuantity(row) || parseLegNumber(row.cells[0] ?? '') !== null,
+  );
 }
 
 /** A row's last cell leaves its label alone on a line, which never happens where labels start the rows. */
@@ -115,14 +143,15 @@ export function splitText(input: string): CellRow[] {
   if (!isPlainText(input)) rejectInput('unknownFormat');
   if (isGarbled(input)) rejectInput('garbled');
   if (input.split(FILLED_LINE, MAX_LINES).length === MAX_LINES) rejectInput('tooManyLegs');
-  const text = unwrapLabels(input).replace(PAGE_FOOTER, '');
+  const text = joinStackedCells(unwrapLabels(input).replace(NO_BREAK_SPACE, ' ').replace(PAGE_FOOTER, ''));
   const firstLines = text.split(/[\r\n]+/, SAMPLE_ROWS);
   if (text.includes(',') && isLoneColumn(firstLines)) return splitCells(text, '\t');
   const sample = firstLines.filter((line) => /\d/.test(line));
   const splitLines = () => text.split(/\r\n?|\n/);
   if (isMostly(sample, (line) => /\d/.test(BRACKETED.exec(line)?.[3] ?? '')))
     return splitCells(splitLines().map(splitBracketed).join('\n'), '\t');
-  if (!isMostly(sample, isSpaced)) return splitCells(text);
+  if (!isMostly(sample, isSpaced))
+    return areSentences(firstLines) ? splitSpaced(splitLines(), false) : splitCells(text);
   return splitSpaced(
     splitLines(),
     isMostly(sample, (line) => /\S {2,}\S/.test(line)),
