@@ -201,6 +201,7 @@ export const imports = {
       repairedHeights: 'Some heights were missing or jumpy, so they were evened out.',
       noisyHeights: 'The heights jump up and down, so the real gain and loss may be smaller.',
       sparse: 'The points are far apart, so the real distance may be longer.',
+      jump: 'The track jumps a long way between two points, so check its distance.',
       duplicate: 'The same track is in the file twice. It was counted once.',
       reversed: 'It was drawn from end to start, so it was turned round.',
     },

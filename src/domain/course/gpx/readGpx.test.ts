@@ -109,6 +109,12 @@ test('keeps the ends and a small profile, and marks a route of turn cues', async
   ]);
 });
 
+test('warns of a stray point far from the track', async () => {
+  const strayPoint = createPoints([100], { fromM: -6000 });
+  const { warnings } = await read(createGpx(createTrack(strayPoint + createPoints(Array(80).fill(100)))));
+  expect(warnings).toEqual(['jump']);
+});
+
 test.each([
   ['emptyFile', ''],
   ['notGpx', 'Leg,km\n1,8'],

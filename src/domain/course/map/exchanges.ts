@@ -16,10 +16,10 @@ export interface Stop extends Waypoint, Pass {
 }
 
 /**
- * What identifies the suggested exchanges. `positions` means that they are only named as places, as landmarks are.
+ * What identifies the suggested exchanges. Only `numbers` show that there is no landmark among them.
  * `conflicting` means that the waypoints point to another choice too.
  */
-type Evidence = 'labels' | 'positions' | 'conflicting';
+type Evidence = 'numbers' | 'names' | 'conflicting';
 
 /** A pass that is this much further from a waypoint than the nearest pass is on another road. */
 const PASS_TOLERANCE_M = 30;
@@ -78,15 +78,16 @@ function mergeClusters(stops: readonly Stop[]): Stop[] {
 
 /** The exchanges among `candidates`, which are in track order. */
 function selectExchanges(candidates: Stop[]): { suggested: Stop[]; evidence: Evidence } {
-  const select = (suggested: Stop[], isComplete: boolean, evidence: Evidence = 'labels') => ({
+  const select = (suggested: Stop[], isComplete: boolean, evidence: Evidence) => ({
     suggested,
     evidence: isComplete ? evidence : 'conflicting',
   });
   const labelled = candidates.filter(({ name }) => isExchangeName(name));
   const exchangeNumbers = labelled.map(({ name }) => findExchangeNumber(name));
   const isConsecutive = exchangeNumbers.every((number, index) => number === index + 1);
-  if (exchangeNumbers.some((number) => number !== null)) return select(labelled, isConsecutive);
-  if (labelled.length * 2 > candidates.length) return select(labelled, labelled.length === candidates.length);
+  if (exchangeNumbers.some((number) => number !== null)) return select(labelled, isConsecutive, 'numbers');
+  if (labelled.length * 2 > candidates.length)
+    return select(labelled, labelled.length === candidates.length, 'names');
 
   // In any language, a series counts from 1, or from 2 if it numbers the legs that start there.
   const numbered = candidates.filter(({ name }) => listNumbers(name).length > 0);
@@ -94,8 +95,8 @@ function selectExchanges(candidates: Stop[]): { suggested: Stop[]; evidence: Evi
     numbered.every(({ name }, index) => listNumbers(name)[0] === first + index),
   );
   const isMostlyNumbered = numbered.length * 2 > candidates.length;
-  if (isSeries && numbered.length > 1) return select(numbered, isMostlyNumbered);
-  return select(candidates, isSeries || !isMostlyNumbered, 'positions');
+  if (isSeries && numbered.length > 1) return select(numbered, isMostlyNumbered, 'numbers');
+  return select(candidates, isSeries || !isMostlyNumbered, 'names');
 }
 
 /** The user's `choices` affect only `stops`. */

@@ -364,6 +364,26 @@ describe('one track for the whole course', () => {
         ['Ferry', 35.5],
       ],
     ],
+    [
+      'the last exchange has no number',
+      [
+        ['Exchange 1', 9],
+        ['Exchange 2', 17],
+        ['High School', 26],
+      ],
+    ],
+    [
+      'a landmark is called an exchange',
+      [
+        ['Mill exchange', 12],
+        ['Corn Exchange', 16],
+        ['Ferry exchange', 21],
+      ],
+    ],
+    [
+      'they are numbered mile markers',
+      Array.from({ length: 21 }, (_, index) => [`MM ${index + 1}`, (index + 1) * 1.609]),
+    ],
     ['the course has another number of legs', [['Mill', 12]], buildCourse(null, null, null)],
   ])('asks about the waypoints if %s', async (...[, waypoints, course]) =>
     expect(listOpenTopics(await readShapes([...waypoints, COURSE], {}, course))).toEqual(['exchanges']),

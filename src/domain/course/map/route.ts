@@ -3,13 +3,13 @@ import { bounds } from '@shared/limits';
 import { roundTo } from '@/lib/number';
 import type { Point } from '../coordinates';
 import { rejectInput, type Rejection } from '../rejection';
-import { sumValues } from '../series';
+import { findFloorIndex, sumValues } from '../series';
 import { interpolateHeight, measureClimb } from './heights';
 import { mayBeNoisy } from './noise';
 import { getLengthM, getSegmentLengthM, locateInSegment, type Segment, type Track } from './track';
 
 export type RouteWarning =
-  'noHeights' | 'repairedHeights' | 'noisyHeights' | 'sparse' | 'duplicate' | 'reversed';
+  'noHeights' | 'repairedHeights' | 'noisyHeights' | 'sparse' | 'jump' | 'duplicate' | 'reversed';
 
 export interface Route {
   distanceKm: number;
@@ -32,6 +32,8 @@ export const MAX_LEG_M = bounds.legKm.max * 1000;
 const PROFILE_POINTS = 40;
 /** Points further apart than this, on average, are turn cues, and the lines between them cut every bend. */
 const SPARSE_STEP_M = 300;
+/** A longer step is more often a stray point or a paused recording than a straight road. */
+const MAX_STEP_M = 2000;
 /** A shorter overlap with a segment is rounding error at a cut between two segments. */
 const MIN_SPAN_M = 0.001;
 
@@ -46,6 +48,12 @@ function listSpans({ segments }: Track, startM: number, endM: number): Span[] {
   }
   const overlapping = spans.filter(({ fromM, toM }) => toM - fromM >= MIN_SPAN_M);
   return overlapping.length > 0 ? overlapping : spans.slice(0, 1);
+}
+
+function hasJump({ segment: { distancesM }, fromM, toM }: Span): boolean {
+  for (let index = findFloorIndex(distancesM, fromM); (distancesM[index] ?? toM) < toM; index++)
+    if ((distancesM[index + 1] ?? 0) - (distancesM[index] ?? 0) > MAX_STEP_M) return true;
+  return false;
 }
 
 function measureHills(spans: readonly Span[], startM: number, endM: number): Route['hills'] {
@@ -80,6 +88,7 @@ export function measureRoute(track: Track, startM = 0, endM = getLengthM(track))
   if (spans.some(({ segment, fromM, toM }) => mayBeNoisy(segment.heights, fromM, toM)))
     warnings.push('noisyHeights');
   if (getLengthM(track) / pointCount > SPARSE_STEP_M) warnings.push('sparse');
+  else if (spans.some(hasJump)) warnings.push('jump');
   if (track.hadDuplicate) warnings.push('duplicate');
   if (track.isReversed) warnings.push('reversed');
   return {

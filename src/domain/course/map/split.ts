@@ -26,11 +26,13 @@ interface Split {
 }
 
 const MIN_PLAUSIBLE_LEG_M = 800;
+/** Waypoints that are typically closer together may be kilometre or mile markers. */
+const MIN_TYPICAL_LEG_M = 2000;
 /** The entered legs describe this track if their total is within this share of its length. */
 const TOTAL_TOLERANCE = 0.05;
 /** A waypoint that is further than this from the track is beside the road, not on it. */
 const MAX_ROADSIDE_OFFSET_M = 50;
-/** Two adjacent legs may be one, unless together they are this many times the longest leg. */
+/** A stretch that is this many times the longest leg is probably two legs. A shorter one may be one. */
 const MIN_LEG_PAIR_RATIO = 1.4;
 
 const listLengthsM = (boundariesM: readonly number[], legCount = 1): number[] =>
@@ -40,6 +42,13 @@ function hasPlausibleLegs(boundariesM: readonly number[]): boolean {
   const lengthsM = listLengthsM(boundariesM);
   const minM = Math.max(MIN_PLAUSIBLE_LEG_M, getMedian(lengthsM) / 5);
   return lengthsM.length > 1 && lengthsM.every((lengthM) => lengthM >= minM && lengthM <= MAX_LEG_M);
+}
+
+/** Consecutive numbers rule out neither distance markers nor a missing last exchange. */
+function hasTypicalLegs(boundariesM: readonly number[]): boolean {
+  const lengthsM = listLengthsM(boundariesM);
+  const lastM = lengthsM.pop() ?? 0;
+  return getMedian(lengthsM) >= MIN_TYPICAL_LEG_M && lastM < MIN_LEG_PAIR_RATIO * Math.max(...lengthsM);
 }
 
 /** Whether one of `stops` lies as a landmark would: beside the track, or part of the way along a leg. */
@@ -88,7 +97,7 @@ export function planSplit(
   const isLegCountCertain =
     legDistancesKm.length > 0
       ? legDistancesKm.length === suggested.length + 1
-      : evidence === 'labels' || !mayIncludeLandmark(suggested, suggestedM);
+      : hasTypicalLegs(suggestedM) && (evidence === 'numbers' || !mayIncludeLandmark(suggested, suggestedM));
   const areExchangesCertain = evidence !== 'conflicting' && isLegCountCertain && hasPlausibleLegs(suggestedM);
 
   function suggestMode(): SplitMode | undefined {
