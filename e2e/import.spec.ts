@@ -98,6 +98,16 @@ test('a pasted table asks for its units, names a bad row, and lets a column be c
   await expect(page.getByRole('button', { name: /^Finish/ })).toContainText('The Pier');
 });
 
+test('a typed list imports with no question', async ({ openPhone }) => {
+  const page = await openCourse(openPhone, { plan: { legs: drafts(2) } });
+  await press(page, 'Import the course');
+  await field(page, 'Your table').fill(
+    'Leg 1: 5.2 mi, gain 120 ft, loss 80 ft\nLeg 2: 4.1 mi, loss 210 ft, gain 1,250 ft',
+  );
+  await press(page, IMPORT);
+  await expect(page.getByTestId(/^course-leg/)).toHaveText([/8\.4.km.*37.m up/, /6\.6.km.*381.m up/]);
+});
+
 test('a file that is not UTF-8 asks for its spelling, and one past the limit is refused', async ({
   openPhone,
 }) => {

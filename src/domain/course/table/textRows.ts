@@ -13,6 +13,8 @@ export const SAMPLE_ROWS = 60;
 export const MAX_COLUMNS = 100;
 /** Leaves room for totals, repeated headings and notes of several lines. */
 export const MAX_LINES = 20 * limits.legs;
+/** Lower, because each word of such a line is examined. */
+const MAX_SPACED_LINES = 2 * limits.legs;
 
 /** An archive, a PDF, markup or binary data. */
 const NOT_TEXT = /^(?:PK\x03|%PDF|\s*<[?!a-z])|\0[^\0\n]{1,3}\0/i;
@@ -39,7 +41,9 @@ const CLAUSE_BREAK = /[;|]|,(?!\d)|(?<!\d),/g;
 export const isPlainText = (text: string): boolean => !NOT_TEXT.test(text);
 
 export const trimPunctuation = (cell: string): string =>
-  cell.replace(/^(?:[ ,;|·•]|[-–—.](?!\S)){1,8}|(?:[ ,;|·•]|(?<!\S)[-–—]){1,8}$/g, '');
+  cell.replace(/^(?:[ ,;|/·•]|[-–—.](?!\S)){1,8}|(?:[ ,;|/·•]|(?<!\S)[-–—]){1,8}$/g, '');
+
+const hasSeveralNumbers = (line: string): boolean => /\d\D+\d/.test(line);
 
 /** Text copied from a PDF or typed in a message has only spaces between its cells. */
 function isSpaced(line: string): boolean {
@@ -62,13 +66,7 @@ function areSentences(lines: readonly string[]): boolean {
   const firstIndex = lines.findIndex(isSentence);
   const [above, first] = [splitClauses(lines[firstIndex - 1]), splitClauses(lines[firstIndex])];
   const hasHeadings = above.length > 1 && above.length >= first.length;
-  return (
-    !hasHeadings &&
-    isMostly(
-      lines.filter((line) => DISTANCE.test(line)),
-      isSentence,
-    )
-  );
+  return !hasHeadings && isMostly(lines.filter(hasSeveralNumbers), isSentence);
 }
 
 /** Each quantity, with its unit, is a cell, and so is each run of words. In a heading, each word is. */
@@ -114,6 +112,7 @@ function splitBracketed(line: string): string {
 }
 
 function splitSpaced(lines: readonly string[], isAligned: boolean): CellRow[] {
+  if (lines.filter(hasSeveralNumbers).length > MAX_SPACED_LINES) rejectInput('tooManyLegs');
   const rows = splitCells(
     lines.map((line) => (isAligned ? line.trim().replace(/ {2,}/g, '\t') : insertTabs(line))).join('\n'),
   );

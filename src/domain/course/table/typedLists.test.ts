@@ -29,6 +29,8 @@ test.each([
   'Leg {N}: {D} km, +{G}/-{L} m',
   'Leg {N}: {D} km (+{G} m / -{L} m)',
   'Leg {N}: {D} km (loss {L} m, gain {G} m)',
+  'Leg {N} ({D} km, {L} m loss / {G} m gain)',
+  'Leg {N} ({D} km, loss {L} m gain {G} m)',
   'Leg {N}: {D} km, Hard, gain {G} m, loss {L} m',
   'Leg {N}: Distance: {D} km, Elevation Loss: {L} m, Elevation Gain: {G} m',
   'Leg {N}: {D} km with {L} metres of descent and {G} metres of climbing',
@@ -76,6 +78,16 @@ test('keeps a place that stands among the values', () => {
 test('a word in a place’s name is no label', () => {
   const text = '1\t8.4 km\tBag Drop\t1200 m\t80 m\n2\t6.1 km\tMill\t35 m\t210 m\n3\t7 km\tSea\t0 m\t15 m';
   expect(listValues(read(text, { placeSide: 'end' }))).toEqual(LEGS);
+});
+
+test('a word that describes each leg is no label', () =>
+  expect(read('1\t8.4\tUphill\n2\t6.1\tDownhill\n3\t7\tUphill', { distanceUnit: 'km' }).legs).toMatchObject(
+    LEGS.map(([number, distanceKm]) => ({ number, distanceKm, gainM: undefined })),
+  ));
+
+test('a remark that reads like a leg does not turn a table into a list', () => {
+  const table = `Leg\tkm\tLoss (m)\tGain (m)\n${buildList('{N}\t{D}\t{L}\t{G}')}`;
+  expect(listValues(read(`Leg 3 is now 7 km, on gravel\n${table}`))).toEqual(LEGS);
 });
 
 test('rows that start like a sentence keep their headings', () => {
