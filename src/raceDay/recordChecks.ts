@@ -4,6 +4,7 @@ import { findOrderConflict, listRecordableExchanges } from '@/domain/handoffs';
 import { getRaceStartAt, getLatestRealHandoff, getRealHandoff } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
+import { projectWithoutGaps } from '@/projection/assumed';
 import { getLegPlan } from './legPlans';
 import { getLastKnownAt, getRecorderTarget, MAX_UNRECORDED_MS } from './recorderTarget';
 
@@ -39,15 +40,16 @@ export const getExpectedAt = (team: Team, exchangeNumber: number): number | null
     ? getRaceStartAt(team)
     : (projectTeam(team).legs[exchangeNumber - 1]?.bestArrivalAt ?? null);
 
-function getOffsetMs(team: Team, exchangeNumber: number, at: number): number | null {
-  const referenceAt = getRealHandoff(team, exchangeNumber)?.at ?? getExpectedAt(team, exchangeNumber);
-  return referenceAt === null ? null : at - referenceAt;
-}
+/** The exchange's recorded time, else its expected one, which after a gap is assumed. */
+const getReferenceAt = (team: Team, exchangeNumber: number): number =>
+  getRealHandoff(team, exchangeNumber)?.at ??
+  projectWithoutGaps(team).legs[exchangeNumber - 1]?.bestArrivalAt ??
+  getRaceStartAt(team);
 
-/** `exchangeNumbers` by how near their recorded or expected time is to `at`. Those with neither come last. */
+/** `exchangeNumbers` by how near their recorded, expected or assumed time is to `at`. */
 export const sortByProximity = (team: Team, exchangeNumbers: readonly number[], at: number): number[] =>
   exchangeNumbers
-    .map((number) => ({ number, distanceMs: Math.abs(getOffsetMs(team, number, at) ?? Number.MAX_VALUE) }))
+    .map((number) => ({ number, distanceMs: Math.abs(at - getReferenceAt(team, number)) }))
     .sort((a, b) => a.distanceMs - b.distanceMs || a.number - b.number)
     .map(({ number }) => number);
 
@@ -81,24 +83,32 @@ function isPlausible(team: Team, exchangeNumber: number, at: number, isBestFit: 
 }
 
 /** The check that needs no projection. It also catches a fast clock, whose time fits a later exchange. */
-function checkInterval(team: Team, exchangeNumber: number, at: number): RecordWarning | null {
+function checkInterval(
+  team: Team,
+  exchangeNumber: number,
+  at: number,
+  isBestFit: boolean,
+): RecordWarning | null {
   const offsetMs = at - getLastKnownAt(team, exchangeNumber);
   const times = getLegPlan(team, exchangeNumber)?.times;
   const isUnprojected = times?.bestArrivalAt === null;
   if (isUnprojected && offsetMs < MIN_ELAPSED_MS) return { kind: 'shortInterval', offsetMs };
   const maxOffsetMs = isUnprojected && times.isStartKnown ? MAX_ELAPSED_MS : MAX_UNRECORDED_MS;
-  return offsetMs > maxOffsetMs ? { kind: 'longInterval', offsetMs } : null;
+  const assumedOverdueAt = projectWithoutGaps(team).legs[exchangeNumber - 1]?.likely?.to ?? Infinity;
+  const fitsLaterExchange = isUnprojected && !isBestFit && at > assumedOverdueAt;
+  return offsetMs > maxOffsetMs || fitsLaterExchange ? { kind: 'longInterval', offsetMs } : null;
 }
 
 /** Why `at` may be wrong at `exchangeNumber`, or null. `team` must not contain the record in question. */
 export function checkRecordTime(team: Team, exchangeNumber: number, at: number): RecordWarning | null {
-  const offsetMs = getOffsetMs(team, exchangeNumber, at) ?? 0;
+  const offsetMs =
+    at - (getRealHandoff(team, exchangeNumber)?.at ?? getExpectedAt(team, exchangeNumber) ?? at);
   if (findOrderConflict(team, exchangeNumber, at)) return { kind: 'outOfOrder', offsetMs };
   if (exchangeNumber > 0 && at < getRaceStartAt(team)) return { kind: 'beforeStart', offsetMs };
   const isBestFit = findBestExchange(team, at) === exchangeNumber;
   const isRecorded = getRealHandoff(team, exchangeNumber) !== null;
   if (isRecorded && isBestFit) return null;
-  const intervalWarning = checkInterval(team, exchangeNumber, at);
+  const intervalWarning = checkInterval(team, exchangeNumber, at, isBestFit);
   if (intervalWarning && Math.abs(offsetMs) < CLOCK_ERROR_MS) return intervalWarning;
   if (isPlausible(team, exchangeNumber, at, isBestFit)) return null;
   if (isRecorded && offsetMs > 0) return { kind: 'alreadyRecorded', offsetMs };

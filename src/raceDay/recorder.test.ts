@@ -118,6 +118,7 @@ describe('with exchanges 1 and 2 recorded', () => {
 
 test.each([
   [-DAY_MS, 'tooEarly'],
+  [-20 * MINUTE_MS, undefined],
   [12 * MINUTE_MS, undefined],
   [LEG_MS, 'tooLate'],
 ])('a start at %d ms from the planned one has the warning %s', (offsetMs, expectedKind) => {
@@ -139,6 +140,35 @@ test.each([
 ])('a tap %d ms into a leg with no projection has the warning %s', (elapsedMs, expectedKind) => {
   const team = buildTeam({ 1: 1 }, { legs: [{}, { runner: null }] });
   expect(checkRecordTime(team, 2, getInstant(1) + elapsedMs).kind).toBe(expectedKind);
+});
+
+describe.each([
+  ['no runner', { legs: [{}, { runner: null }, {}, {}] }],
+  ['no distance', { legs: [{}, { distanceKm: null }, {}, {}] }],
+  ['no effort', { people: [{}, { effort: null }, {}, {}], legs: 4 }],
+])('when leg 2 has %s', (_, plan) => {
+  const team = buildTeam({ 1: 1 }, plan);
+
+  test('a tap at exchange 2 when exchange 3 would be due gets a warning', () => {
+    expect(checkRecordTime(team, 2, getInstant(3))).toMatchObject({ kind: 'longInterval' });
+  });
+
+  test('that tap fits best at exchange 3', () => {
+    expect(findBestExchange(team, getInstant(3))).toBe(3);
+  });
+
+  test.each([1.4, 2, 2.4])('a tap at exchange 2 after %d legs’ time gets no warning', (legCount) => {
+    expect(checkRecordTime(team, 2, getInstant(legCount))).toBeNull();
+  });
+
+  test('a tap at exchange 1 when exchange 2 would be due gets a warning', () => {
+    expect(checkRecordTime(buildTeam({}, plan), 1, getInstant(1.9))).toMatchObject({ kind: 'tooLate' });
+  });
+});
+
+test('on a course with no distances, a tap at exchange 1 after 100 minutes gets a warning', () => {
+  const team = buildTeam({}, { legs: Array(4).fill({ distanceKm: null }) });
+  expect(checkRecordTime(team, 1, RACE_START + 100 * MINUTE_MS)).toMatchObject({ kind: 'longInterval' });
 });
 
 describe.each([
