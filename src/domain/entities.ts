@@ -50,8 +50,8 @@ export interface Handoff extends Pick<Row<'handoffs'>, 'legId' | 'at' | 'kind'> 
   device: number;
   /** When the record was entered, by its author's clock. */
   createdAt: number;
-  /** Set only by `clampMistimedRecords`: the typed time that `at` replaces. */
-  typedAt?: number;
+  /** Set only by `clampMistimedRecords`, which replaces `at`: the handoff's real time, or null if that is unknown. */
+  actualAt?: number | null;
 }
 
 /** A live record whose leg does not exist, because the change that added the leg was rejected or has not arrived. */

@@ -51,6 +51,7 @@ function getFormUse(
   isEndOutOfOrder: boolean,
   unadjustedSec = 0,
 ): FormUse {
+  if (leg.actualArrivalAt === null) return 'mistimed';
   if (isEndOutOfOrder) return 'outOfOrder';
   if (trust !== 'counted') return trust;
   if (leg.firstPart) return 'shared';
@@ -75,6 +76,7 @@ export function project(race: RaceInput): Projection {
 
   const legs = race.legs.map((leg, index): LegProjection => {
     const { runnerId, arrivedAt, leftAt = null, holdEndsAt = null, skipped = false } = leg;
+    const { actualArrivalAt = arrivedAt } = leg;
     const number = index + 1;
     if (leftAt !== null) {
       anchor = { at: leftAt, trust: 'counted' };
@@ -94,7 +96,7 @@ export function project(race: RaceInput): Projection {
     const earlyArrivalAt = getTimeAfter(anchor, toEnd, earlyShare);
     const isFinished = arrivedAt !== null && !skipped;
     const isTimed = isFinished && anchor.trust !== 'noRealStart' && arrivedAt > anchor.at;
-    const actualSec = isTimed ? ((leg.typedArrivalAt ?? arrivedAt) - anchor.at) / SECOND_MS : null;
+    const actualSec = isTimed && actualArrivalAt !== null ? (actualArrivalAt - anchor.at) / SECOND_MS : null;
     const unadjustedSec = time?.breakdown?.unadjustedSec;
     const projected: LegProjection = {
       number,
@@ -113,7 +115,8 @@ export function project(race: RaceInput): Projection {
       earlyArrivalAt,
       bestArrivalAt: getTimeAfter(anchor, toEnd),
       likely: null,
-      actualArrivalAt: arrivedAt,
+      arrivedAt,
+      actualArrivalAt,
       actualSec,
       actualPaceSecPerKm: actualSec && leg.distanceKm ? actualSec / leg.distanceKm : null,
       varianceSec: actualSec !== null && time ? actualSec - time.sec : null,
@@ -144,7 +147,7 @@ export function project(race: RaceInput): Projection {
   const { arrivals, trend } = estimateLikelyArrivals(race, legs);
   legs.forEach((leg, index) => (leg.likely = arrivals[index] ?? null));
 
-  const reached = legs.findLast(({ actualArrivalAt }) => actualArrivalAt !== null)?.number ?? 0;
+  const reached = legs.findLast(({ arrivedAt }) => arrivedAt !== null)?.number ?? 0;
   const finish = legs.findLast(({ skipped }) => !skipped) ?? null;
   return { startAt: race.startAt, legs, reached, finish, forms, gaps, trend };
 }

@@ -25,9 +25,9 @@ const nightOf = cachePerTeam((team) => {
   const spans: Span[] = [];
   const legNumbers = new Set<number>();
   let open: Span | null = null;
-  for (const { number, startAt, actualArrivalAt, bestArrivalAt, skipped } of projectTeam(team).legs) {
+  for (const { number, startAt, arrivedAt, bestArrivalAt, skipped } of projectTeam(team).legs) {
     const isDark: IsDark = (at) => isDarkOnLeg(team, number, at);
-    const endAt = actualArrivalAt ?? bestArrivalAt;
+    const endAt = arrivedAt ?? bestArrivalAt;
     if (skipped || endAt === null) continue;
     const dark = darkPartOf({ from: Math.min(startAt ?? endAt, endAt), to: endAt }, isDark);
     if (dark) {

@@ -17,6 +17,7 @@ export const projectPlan = cachePerTeam((team) => {
   const legs = input.legs.map((leg) => ({
     ...leg,
     arrivedAt: null,
+    actualArrivalAt: null,
     leftAt: null,
     holdEndsAt: null,
     paceSecPerKm: null,
@@ -24,7 +25,7 @@ export const projectPlan = cachePerTeam((team) => {
   return project({ ...input, legs });
 });
 
-/** By leg index. Null for a skipped leg, after a gap in the plan, and where a handoff was missed. */
+/** By leg index. Null for a skipped leg, after a gap in the plan, and where a handoff was missed or mistimed. */
 export const listPlanOffsets = cachePerTeam((team): readonly (PlanOffset | null)[] => {
   const plan = projectPlan(team);
   const { legs, reached } = projectTeam(team);

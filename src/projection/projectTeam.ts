@@ -41,7 +41,7 @@ export const buildRaceInput = (team: Team): RaceInput => ({
     lossM: leg.lossM,
     tempC: getLegTempC(leg),
     arrivedAt: getRealHandoff(team, leg.number)?.at ?? null,
-    typedArrivalAt: team.handoffs[leg.number]?.typedAt,
+    actualArrivalAt: team.handoffs[leg.number]?.actualAt,
     ...getStartOverrides(team, leg),
     paceSecPerKm: leg.paceSecPerKm,
     firstPart: getFirstPart(team, leg),

@@ -27,7 +27,7 @@ export function temperatureAtHour(hour: number, lowC: number, highC: number): nu
 /** A finished leg keeps the temperature it had, so it is not among these. */
 export function legsToCome(team: Team): TimedLeg[] {
   const projection = projectTeam(team);
-  let endAt = projection.legs[projection.reached - 1]?.actualArrivalAt ?? projection.startAt;
+  let endAt = projection.legs[projection.reached - 1]?.arrivedAt ?? projection.startAt;
   return listLegsToRun(team).map((leg) => {
     const { startAt = null, bestArrivalAt = null, bestSec } = projection.legs[leg.number - 1] ?? {};
     const fromAt = startAt ?? endAt;

@@ -9,8 +9,8 @@ export interface LegInput extends Terrain {
   distanceKm: number | null;
   /** The real time at the leg's end. An estimate is not one. */
   arrivedAt: number | null;
-  /** Replaces `arrivedAt` in the leg's running time, but not as the next leg's start. */
-  typedArrivalAt?: number;
+  /** Set if `arrivedAt` only stands in for a mistimed record: the real time, or null if that is unknown. */
+  actualArrivalAt?: number | null;
   leftAt?: number | null;
   holdEndsAt?: number | null;
   paceSecPerKm?: number | null;
@@ -74,6 +74,7 @@ export type FormUse =
   | 'setPace'
   | 'noRealStart'
   | 'outOfOrder'
+  | 'mistimed'
   | 'noProjection'
   | 'tappedAtHoldEnd';
 
@@ -100,6 +101,9 @@ export interface LegProjection {
   earlyArrivalAt: number | null;
   bestArrivalAt: number | null;
   likely: LikelyArrival | null;
+  /** The recorded time that later legs chain from. For a mistimed record it is a stand-in, so it is never shown. */
+  arrivedAt: number | null;
+  /** The recorded time to show. Null for a mistimed record. */
   actualArrivalAt: number | null;
   /** Needs a real time at the leg's own start, and an arrival after it. */
   actualSec: number | null;

@@ -31,9 +31,7 @@ function getShortestRestSec(team: Team, turns: readonly Leg[][]): number | null 
   const getTimes = (leg: Leg | undefined) => leg && projectTeam(team).legs[leg.number - 1];
   const restsMs = turns.slice(1).map(([firstLeg], index) => {
     const previous = getTimes(turns[index]?.at(-1));
-    return (
-      (getTimes(firstLeg)?.startAt ?? NaN) - (previous?.actualArrivalAt ?? previous?.bestArrivalAt ?? NaN)
-    );
+    return (getTimes(firstLeg)?.startAt ?? NaN) - (previous?.arrivedAt ?? previous?.bestArrivalAt ?? NaN);
   });
   const shortestMs = Math.min(...restsMs);
   return Number.isFinite(shortestMs) ? Math.max(0, shortestMs / SECOND_MS) : null;

@@ -9,7 +9,7 @@ export function getLegDaylight(
   { leg, times, start, overdueAt }: LegPlan,
 ): 'dark' | 'mayBeDark' | 'daylight' {
   if (isNightLeg(team, leg.number)) return 'dark';
-  if (times.actualArrivalAt !== null) return 'daylight';
+  if (times.arrivedAt !== null) return 'daylight';
   const instants = [start.readyByAt, times.likely?.at ?? null, overdueAt];
   return instants.some((at) => at !== null && isDarkOnLeg(team, leg.number, at)) ? 'mayBeDark' : 'daylight';
 }

@@ -30,7 +30,7 @@ const MIN_FORM_CHANGE = 0.005;
 function getArrivalAt(team: Team, exchangeNumber: number): number | null {
   const { legs, startAt } = projectTeam(team);
   const leg = legs[exchangeNumber - 1];
-  return exchangeNumber === 0 ? startAt : (leg?.actualArrivalAt ?? leg?.bestArrivalAt ?? null);
+  return exchangeNumber === 0 ? startAt : (leg?.arrivedAt ?? leg?.bestArrivalAt ?? null);
 }
 
 export function getEffect(recordedBefore: Team, recordedAfter: Team, now: number): Effect {

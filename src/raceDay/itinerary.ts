@@ -36,7 +36,7 @@ function getDueAt(team: Team, incoming: LegPlan | null, drop: LegPlan | null, co
   const { reason, holdEndsAt, restartAt } = drop.start;
   const { earlyStartAt } = drop.times;
   // Once the other van's runner is in, only the held or restarted runner's own start matters.
-  if (!collects && incoming?.times.actualArrivalAt && (holdEndsAt ?? restartAt)) return earlyStartAt;
+  if (!collects && incoming?.times.arrivedAt && (holdEndsAt ?? restartAt)) return earlyStartAt;
   const arrivalAt = reason === 'start' ? getRaceStartAt(team) : (incoming?.times.earlyArrivalAt ?? null);
   if (arrivalAt === null || earlyStartAt === null) return arrivalAt ?? earlyStartAt;
   return Math.min(arrivalAt, earlyStartAt);
@@ -98,7 +98,7 @@ export const listActiveVans = (team: Team): Van[] =>
 
 /** The leg whose runner is still to arrive at `stop` and when; or with none, the start of the van's own runner. */
 export function getNextEvent({ incoming, drop, expectedAt }: VanStop) {
-  if (!incoming?.times.actualArrivalAt || !drop) return { awaited: incoming, at: expectedAt };
+  if (!incoming?.times.arrivedAt || !drop) return { awaited: incoming, at: expectedAt };
   return { awaited: null, at: drop.start.expectedAt };
 }
 

@@ -62,7 +62,7 @@ function getStartOverrides(legs: Leg[], { startAt, earlyStartAt }: LegProjection
 
 /** The likely end of the drive around the skipped legs that follow `leg`. */
 function getTransferEndAt(team: Team, { leg, times }: LegPlan, holdEndsAt: number | null): number | null {
-  const arrivalAt = times.actualArrivalAt ?? times.likely?.at;
+  const arrivalAt = times.arrivedAt ?? times.likely?.at;
   if (arrivalAt === undefined) return null;
   return Math.max(arrivalAt + getTransferMin(team, leg) * MINUTE_MS, holdEndsAt ?? 0);
 }
@@ -116,7 +116,7 @@ export const getLegPlan = (team: Team, legNumber: number): LegPlan | null =>
   listLegPlans(team).find(({ leg }) => leg.number === legNumber) ?? null;
 
 export const isLegOverdue = ({ times, overdueAt }: LegPlan, now: number): boolean =>
-  times.actualArrivalAt === null && overdueAt !== null && now > overdueAt;
+  times.arrivedAt === null && overdueAt !== null && now > overdueAt;
 
 /** The end of the hold, or the restart time, for which the runner is still waiting at `now`. */
 export function getHeldUntil({ holdEndsAt, restartAt }: LegStart, now: number): number | null {

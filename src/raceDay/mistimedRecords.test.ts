@@ -67,6 +67,19 @@ describe('taps by both vans on the day before the scheduled start', () => {
   });
 });
 
+test.each([-HALF_DAY_MIN, HALF_DAY_MIN])(
+  'a tap whose clock is off by %i minutes gives its leg no actual values',
+  (skewMin) => {
+    const team = deriveEvenRace({ done: 2, taps: { 3: 120 + skewMin } });
+    expect(projectTeam(clampMistimedRecords(team, atMinute(121))).legs[2]).toMatchObject({
+      actualArrivalAt: null,
+      actualSec: null,
+      varianceSec: null,
+      formUse: 'mistimed',
+    });
+  },
+);
+
 test('a tap from a slow clock leaves the leg under way as an incident’s first choice', () => {
   const team = deriveEvenRace({ done: 13, taps: { 14: 560 - HALF_DAY_MIN } });
   expect(listLegsAhead(team, 2, atMinute(561))[0].number).toBe(15);
@@ -97,6 +110,10 @@ describe('a time that is typed ahead of the clock', () => {
 
   test('adds 10% to the later legs of a runner whom it makes 10% slow', () => {
     expect(projectAtMinute10(44).legs[12].bestSec).toBeCloseTo(44 * 60);
+  });
+
+  test('is the leg’s actual arrival', () => {
+    expect(projectAtMinute10(44).legs[0].actualArrivalAt).toBe(atMinute(44));
   });
 
   test('does not delay the next leg’s start', () => {

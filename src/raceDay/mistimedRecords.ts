@@ -68,11 +68,7 @@ function getEarliestArrivalAt(team: Team, exchangeNumber: number): number | null
   return times ? (times.likely?.safeAt ?? times.earlyArrivalAt) : startAt;
 }
 
-/**
- * `team` for projecting from at `now`; the same object if it has no mistimed record. Such a record proves only that its
- * exchange has been reached, so it is retimed to the sooner of `now` and the earliest arrival, and delays no start.
- */
-export function clampMistimedRecords(team: Team, now: number): Team {
+function buildClampedTeam(team: Team, now: number): Team {
   const mistimedRecords = new Set<Handoff | null>(listMistimedRecords(team, now));
   if (mistimedRecords.size === 0) return team;
   const handoffs = team.handoffs.map((handoff) => (mistimedRecords.has(handoff) ? null : handoff));
@@ -84,12 +80,23 @@ export function clampMistimedRecords(team: Team, now: number): Team {
   const at = Math.min(now, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? now);
   const isTypedAhead =
     latest.kind === 'correction' && latest.at > now && latest.at <= now + MAX_TYPED_AHEAD_MS;
-  const clamped = { ...latest, at, typedAt: isTypedAhead ? latest.at : undefined };
+  const clamped = { ...latest, at, actualAt: isTypedAhead ? latest.at : null };
   return {
     ...team,
     handoffs: handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
-    legs: team.legs.map((leg) =>
-      leg.number === exchangeNumber && !isTypedAhead ? { ...leg, outOfForm: true } : leg,
-    ),
   };
+}
+
+/** Callers with the same `team` and `now` get one object, and so share its cached projection. */
+const latestResults = new WeakMap<Team, { now: number; clampedTeam: Team }>();
+
+/**
+ * `team` for projecting from at `now`; the same object if it has no mistimed record. Such a record proves only that its
+ * exchange has been reached, so it is retimed to the sooner of `now` and the earliest arrival, and delays no start.
+ */
+export function clampMistimedRecords(team: Team, now: number): Team {
+  const cached = latestResults.get(team);
+  const clampedTeam = cached?.now === now ? cached.clampedTeam : buildClampedTeam(team, now);
+  latestResults.set(team, { now, clampedTeam });
+  return clampedTeam;
 }

@@ -20,7 +20,7 @@ export function getMeetingVan(team: Team, van: Van, now: number): Van | null {
 
   function isMeetingNow({ exchange, reason, incoming, dueAt }: VanStop): boolean {
     if (reason === 'finish' || !otherVanExchanges.has(exchange.number)) return false;
-    const arrivedAt = incoming?.times.actualArrivalAt ?? null;
+    const arrivedAt = incoming?.times.arrivedAt ?? null;
     if (arrivedAt !== null) return Math.abs(now - arrivedAt) < PARKED_AFTER_HANDOFF_MS;
     return exchange.number === nextExchangeNumber && dueAt !== null && now >= dueAt;
   }

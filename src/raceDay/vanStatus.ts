@@ -74,7 +74,7 @@ function mayHaveEndedWithoutVan({ reason, incoming, drop, drive }: VanStop): boo
   // After a skip, the leg's own `leftAt` is how a lead states that the runner has set off.
   if (reason === 'skippedLeg') return drop?.leg.leftAt === null;
   if (reason === 'restart' || drop?.start.holdEndsAt) return true;
-  return (incoming?.times.actualArrivalAt ?? Infinity) < (incoming?.times.earlyArrivalAt ?? 0);
+  return (incoming?.times.arrivedAt ?? Infinity) < (incoming?.times.earlyArrivalAt ?? 0);
 }
 
 /** The stop where the van was to drop the runner whom it collects at `next`, if it may never have got there. */

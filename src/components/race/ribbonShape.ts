@@ -43,7 +43,7 @@ export function getRibbonShape(team: Team): RibbonShape {
       van: getLegRunner(team, leg)?.van ?? null,
       isDone: leg.number <= projection.reached,
       startAt: times?.startAt ?? null,
-      endAt: times?.actualArrivalAt ?? times?.bestArrivalAt ?? null,
+      endAt: times?.arrivedAt ?? times?.bestArrivalAt ?? null,
     };
   });
   function placeOf(at: number): number {

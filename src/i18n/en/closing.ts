@@ -21,7 +21,7 @@ export const closing = {
     late: 'Likely there {{time}}, which is {{span}} too late. Ask the organiser what your options are.',
     made: 'In at {{time}}, with {{span}} to spare.',
     missed: 'In at {{time}}, {{span}} after it closed.',
-    passed: 'The race has gone past here, and no time was recorded.',
+    passed: 'The race has gone past here, at a time that isn’t known.',
     unrecorded: 'The runner was due {{time}}, and this phone has no record of them arriving.',
     unknown: 'Every leg up to here needs a runner, a distance and a recent effort.',
   },

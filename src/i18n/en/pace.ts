@@ -3,6 +3,7 @@ export const pace = {
   projectedFinish: 'Projected finish {{time}}',
   likelyFinish: 'Likely {{time}} ({{range}})',
   finished: 'Finished {{time}}',
+  finishFlagged: 'Finished, at a time that is flagged',
   toCurrent: 'Go to the current leg',
   print: 'Print a sheet for the van',
   printWithoutVans: 'Print a sheet for the team',
@@ -90,6 +91,7 @@ export const pace = {
     slower: 'slower',
     faster: 'faster',
     estimate: 'estimate',
+    flagged: 'flagged',
     stale: 'stale',
     setPace: 'set',
     key: 'Early tells the van when to leave. Best is for planning the finish. Tap a leg to see why it takes that long.',
@@ -169,6 +171,8 @@ export const pace = {
       noRealStart: 'This leg doesn’t count toward form, as its start wasn’t recorded.',
       outOfOrder:
         'This leg doesn’t count toward form, as the times around it are out of order. A lead can correct them.',
+      mistimed:
+        'This leg doesn’t count toward form, as its time is flagged: a phone’s clock may be wrong. A lead can correct the time.',
       tappedAtHoldEnd:
         'This leg doesn’t count toward form, as it was tapped when the hold ended and may include the wait. A lead can correct the time.',
       noProjection: 'This leg doesn’t count toward form, as there is no projection to compare it with.',

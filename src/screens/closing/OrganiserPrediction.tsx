@@ -15,7 +15,7 @@ export function OrganiserPrediction({ team }: { team: Team }) {
   const format = useFormat();
   const { notices } = useStores();
   const { startAt, finish } = projectTeam(team);
-  if (!finish?.likely || finish.actualArrivalAt !== null) return null;
+  if (!finish?.likely || finish.arrivedAt !== null) return null;
 
   // `format.span` would round two days or more to whole days.
   function formatTimeTo(at: number): string {

@@ -10,9 +10,10 @@ import { Card, Text } from '@/components/ui';
 import type { Team } from '@/domain/entities';
 import { getLegRunner } from '@/domain/race';
 import { hasTwoVans, listVans } from '@/domain/roster/vans';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useMe, useTeam } from '@/hooks/useTeam';
+import { useMe } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
 import { isNightLeg } from '@/projection';
 import { getRacePosition, listLegPlans } from '@/raceDay';
@@ -32,7 +33,7 @@ function listVanChanges(team: Team): number[] {
 export function CourseOverview() {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useClampedTeam();
   const position = getRacePosition(team, useMe().van, useNow(MINUTE_MS));
   const outline = useMemo(() => buildOutline(team), [team]);
   const profile = useMemo(() => buildProfile(team.legs), [team.legs]);

@@ -9,6 +9,7 @@ import { getPlaceValues } from '@/domain/course/edits';
 import type { Leg, Team } from '@/domain/entities';
 import { getLegTempC, getRealHandoff, getLegRunner } from '@/domain/race';
 import { hasTwoVans } from '@/domain/roster/vans';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
 import { useCan, useTeam } from '@/hooks/useTeam';
 import { joinWithDots } from '@/i18n/roster';
@@ -27,7 +28,7 @@ function getPlaceText(team: Team, exchangeNumber: number): string {
 function LegFacts({ leg }: { leg: Leg }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useClampedTeam();
   const { number, gainM, lossM, driveMin, note } = leg;
   const tempC = getLegTempC(leg);
   const closing = getClosingTime(team, number);

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { TemperatureCurve } from '@/components/course/TemperatureCurve';
 import { FormMeasure, useSchemaForm } from '@/components/forms';
 import { Button, DetailScreen, EmptyState, Fact, FormScreen, Row, Section, Text } from '@/components/ui';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
-import { useSave, useTeam } from '@/hooks/useTeam';
+import { useSave } from '@/hooks/useTeam';
 import { legsToCome, spreadTemperatures, temperaturePatches } from '@/projection/temperatures';
 import { temperaturesSchema } from './form/schemas';
 
@@ -16,7 +17,7 @@ export function TemperaturesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useClampedTeam();
   const { reached } = useProjection();
   const save = useSave();
   const [schema] = useState(() => temperaturesSchema(format));

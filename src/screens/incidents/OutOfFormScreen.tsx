@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { buildAdjustPatches, canAdjustLeg } from '@/domain/incidents/adjustments';
 import { useMe } from '@/hooks/useTeam';
 import { projectTeam } from '@/projection';
+import { clampMistimedRecords } from '@/raceDay';
 import { LegField } from './LegField';
 import { IncidentFrame, EmptyIncident } from './IncidentFrame';
-import { useIncidentTeam } from './useIncidentTeam';
+import { useIncidentTeam, useOpenedAt } from './useIncidentTeam';
 
 export function OutOfFormScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const team = useIncidentTeam();
+  const team = clampMistimedRecords(useIncidentTeam(), useOpenedAt());
   const legs = team.legs
     .filter(
       (leg) =>

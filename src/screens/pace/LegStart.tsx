@@ -16,7 +16,9 @@ export function LegStart({ team, now, plan }: RaceNow & { plan: LegPlan }) {
   const { leg, times, start } = plan;
   const override = describeStartOverride(plan, format);
   const hasStarted = (start.expectedAt ?? Infinity) <= now;
-  const state = !times.isStartKnown ? 'expected' : hasStarted ? 'past' : 'fixed';
+  const isRetimed =
+    start.restartAt === null && team.handoffs[start.previousLeg?.number ?? 0]?.actualAt !== undefined;
+  const state = !times.isStartKnown || isRetimed ? 'expected' : hasStarted ? 'past' : 'fixed';
   const stop =
     start.van && listRemainingStops(team, start.van, now).find(({ drop }) => drop?.leg.id === leg.id);
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -13,14 +13,15 @@ import {
 } from '@/components/ui';
 import type { Team, Van } from '@/domain/entities';
 import { hasTwoVans } from '@/domain/roster/vans';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useCan, useMe, useTeam } from '@/hooks/useTeam';
+import { useCan, useMe } from '@/hooks/useTeam';
 import { MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { isForecastStale } from '@/raceDay/forecast';
 import { listScheduledLegs } from '@/raceDay/schedule';
-import { clampMistimedRecords, getRacePosition } from '@/raceDay';
+import { getRacePosition } from '@/raceDay';
 import { getVanTone } from '@/theme';
 import { GapBanner } from '../race/GapBanner';
 import { ChartCard } from './ChartCard';
@@ -82,9 +83,8 @@ export function PaceChartScreen() {
   const navigation = useNavigation();
   const format = useFormat();
   const me = useMe();
-  const recordedTeam = useTeam();
+  const team = useClampedTeam();
   const now = useNow(MINUTE_MS);
-  const team = useMemo(() => clampMistimedRecords(recordedTeam, now), [recordedTeam, now]);
   const table = useRef<PaceTableHandle>(null);
   const { rows, chips } = useLegFilter(team);
   if (rows.length === 0) return <NoLegs />;

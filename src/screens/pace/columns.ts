@@ -51,19 +51,20 @@ function variance(format: Format, sec: number | null): Cell {
   return { text: format.variance(sec), note, tone: getVarianceTone(sec) };
 }
 
+function getActualArrivalCell({ times, estimatedAt }: ScheduledLeg, format: Format): Cell {
+  if (times.formUse === 'mistimed')
+    return { text: DASH, note: i18n.t('pace.table.flagged'), tone: 'warning' };
+  if (estimatedAt === null) return clock(format, times.actualArrivalAt);
+  return clock(format, estimatedAt, { note: i18n.t('pace.table.estimate'), tone: 'faint' });
+}
+
 export const COLUMNS: Column[] = [
   {
     key: 'earlyArrival',
     cell: ({ times }, format) => clock(format, times.earlyArrivalAt, { tone: 'secondary' }),
   },
   { key: 'bestArrival', cell: ({ times }, format) => clock(format, times.bestArrivalAt) },
-  {
-    key: 'actualArrival',
-    cell: ({ times, estimatedAt }, format) =>
-      estimatedAt === null
-        ? clock(format, times.actualArrivalAt)
-        : clock(format, estimatedAt, { note: i18n.t('pace.table.estimate'), tone: 'faint' }),
-  },
+  { key: 'actualArrival', cell: getActualArrivalCell },
   { key: 'variance', cell: ({ times }, format) => variance(format, times.varianceSec) },
 
   {

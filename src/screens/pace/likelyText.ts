@@ -28,7 +28,8 @@ export function describeTrend(trend: Trend): string {
 }
 
 export function describeFinish({ finish }: Projection, format: Format): string {
-  const { actualArrivalAt = null, bestArrivalAt, likely } = finish ?? {};
+  const { actualArrivalAt = null, bestArrivalAt, likely, formUse } = finish ?? {};
+  if (formUse === 'mistimed') return t('pace.finishFlagged');
   const time = format.clock(actualArrivalAt ?? bestArrivalAt, { weekday: true });
   if (actualArrivalAt !== null) return t('pace.finished', { time });
   const projected = t('pace.projectedFinish', { time });

@@ -33,7 +33,7 @@ export function WholeRace({ now, team, status, position }: RaceNow) {
     night: legs.filter(({ number }) => isNightLeg(team, number)).length,
   };
   const running = shape.legs.find(({ number }) => number === position?.current.leg.number);
-  const endAt = finish.actualArrivalAt ?? finish.bestArrivalAt;
+  const endAt = status === 'finished' ? finish.actualArrivalAt : finish.bestArrivalAt;
   const { at: likelyAt = null, from, to } = finish.likely ?? {};
   const figures = {
     legs: `${counts.total}`,

@@ -117,9 +117,10 @@ function describeVan(context: TextContext, van: Van): string {
 }
 
 export function buildPlanText(context: TextContext): string {
-  const { team, now, format } = context;
+  const { now, format } = context;
+  const team = clampMistimedRecords(context.team, now);
   const startAt = getRaceStartAt(team);
-  const plans = listLegPlans(clampMistimedRecords(team, now));
+  const plans = listLegPlans(team);
   const finishAt = plans.at(-1)?.times.bestArrivalAt;
   const start = t('share.plan.start', { time: format.clock(startAt), date: format.date(startAt) });
   const finish = t('share.plan.finish', {
@@ -145,7 +146,7 @@ export function buildRunnerText(context: TextContext, runner: Member): string {
         t('share.runner.leg', { number: leg.number }),
         leg.name,
         describeTerrain([leg], format),
-        isNightLeg(team, leg.number) && t('share.runner.dark'),
+        isNightLeg(clampMistimedRecords(team, now), leg.number) && t('share.runner.dark'),
       ),
       t('share.runner.route', {
         start: describeExchange(team, start.exchange.number),

@@ -5,9 +5,10 @@ import { asRow, getMemberOption } from '@/components/roster/options';
 import { Unavailable } from '@/components/roster/Unavailable';
 import { Banner, DetailScreen, ListGroup, ListRow } from '@/components/ui';
 import { listRosterMembers } from '@/domain/roster/rotation';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjection } from '@/hooks/useProjection';
-import { useCan, useTeam } from '@/hooks/useTeam';
+import { useCan } from '@/hooks/useTeam';
 import { joinWithDots, startText, describeTerrain } from '@/i18n/roster';
 import { useAssign } from './useAssign';
 
@@ -15,7 +16,7 @@ export function AssignLegScreen({ route: { params } }: { route: { params: { legI
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useClampedTeam();
   const projection = useProjection();
   const canEdit = useCan('editRoster');
   const assign = useAssign();

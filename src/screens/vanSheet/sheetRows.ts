@@ -58,7 +58,7 @@ function describeLeaveWithin({ incoming, collects, drop, drive, dueAt }: VanStop
 function describeBreak(team: Team, stop: VanStop, format: Format): string {
   const stops = listVanStops(team, stop.van);
   const previous = stops[stops.indexOf(stop) - 1];
-  const freeFrom = previous?.incoming?.times.actualArrivalAt ?? previous?.expectedAt;
+  const freeFrom = previous?.incoming?.times.arrivedAt ?? previous?.expectedAt;
   if (stop.collects || !freeFrom || stop.expectedAt === null || stop.expectedAt <= freeFrom) return '';
   const span = format.span((stop.expectedAt - freeFrom) / SECOND_MS);
   return t(stop.drop ? 'vanSheet.break' : 'vanSheet.lastBreak', { number: stop.exchange.number, span });

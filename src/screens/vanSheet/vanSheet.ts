@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { joinWithDots } from '@/i18n/roster';
 import { isNightLeg, projectTeam } from '@/projection';
-import { clampMistimedRecords, listActiveVans, listMistimedRecords, listLegPlans } from '@/raceDay';
+import { clampMistimedRecords, listActiveVans, listLegPlans } from '@/raceDay';
 import { buildSheetRows, type SheetRow } from './sheetRows';
 
 const { t } = i18n;
@@ -52,9 +52,6 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
   const travel = team.race.vanCount === 0 ? 'noDrive' : 'drive';
   const zone = team.race.timeZone.replace(/.*\//, '').replaceAll('_', ' ');
   const rows = buildSheetRows(team, scope === 'team' ? listActiveVans(team) : [scope], format);
-  const mistimedExchanges = new Set(
-    listMistimedRecords(recordedTeam, now).map((record) => record.exchangeNumber),
-  );
   return {
     fileName: t('vanSheet.fileName', { team: team.name, scope: scopeName }),
     scopeName,
@@ -74,8 +71,7 @@ export function buildVanSheet(recordedTeam: Team, scope: SheetScope, format: For
       },
     ],
     travel,
-    // A retimed record is not an actual time.
-    rows: rows.map((row) => (mistimedExchanges.has(row.number) ? { ...row, actual: '' } : row)),
+    rows,
     contacts: listContacts(team, format),
     key: `${t(`vanSheet.key.${travel}`, { percent: team.race.bufferPct })} ${t('vanSheet.zone', { zone })}`,
     printed: t('vanSheet.printed', { date: format.date(now), time: format.clock(now) }),

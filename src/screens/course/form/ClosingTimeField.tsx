@@ -7,7 +7,7 @@ import type { Team } from '@/domain/entities';
 import { getExchange } from '@/domain/exchange';
 import { getRaceStartAt } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
-import { useTeam } from '@/hooks/useTeam';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { DAY_MS, findNearestInstant, HOUR_MS, MINUTE_MS, toWallTime } from '@/lib/time';
 import { projectTeam } from '@/projection';
 
@@ -35,7 +35,7 @@ export function ClosingTimeField<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { t } = useTranslation();
   const { timeZone, weekday } = useFormat();
-  const referenceAt = getReferenceAt(useTeam(), exchangeNumber);
+  const referenceAt = getReferenceAt(useClampedTeam(), exchangeNumber);
   const { value, onChange } = useController(binding).field;
 
   function createDayOption(dayOffset: number) {
