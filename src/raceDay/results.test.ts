@@ -1,4 +1,5 @@
 import { into, deriveTeamAfter, createTestTeamAfter } from '@dev/testing/teamAfter';
+import { buildCoverPatches } from '@/domain/incidents/runnerOut';
 import { getResults } from './results';
 
 /** Each leg of 10 km is projected at 3,000 seconds. */
@@ -45,6 +46,21 @@ test.each([
 test('a hold that was tapped at its end is not part of the incoming runner’s time', () => {
   const team = deriveTeamAfter(buildPlan({}, { holdEndsAt: into(6600) }), [[1, 6600]]);
   expect(getResults(team).runners).toMatchObject([{ distanceKm: 10, actualSec: null, varianceSec: null }]);
+});
+
+test('a leg that changed runner twice credits only the first runner with a distance', () => {
+  const fixture = createTestTeamAfter({ ...buildPlan({}), people: 3 }, []);
+  for (const index of [0, 1]) {
+    const { members, legs } = fixture.derive();
+    const cover = new Map([[legs[0], members[index + 1].id]]);
+    fixture.signer.sign(buildCoverPatches(members[index], cover, { leg: legs[0], distanceKm: 3 }));
+  }
+  fixture.signer.sign([fixture.record(1, into(3300))]);
+  const { runners } = getResults(fixture.derive());
+  expect(runners.map(({ runner, legs }) => [runner.name, legs[0].distanceKm])).toEqual([
+    ['Runner 1', 3],
+    ['Runner 3', null],
+  ]);
 });
 
 describe('a shared leg', () => {

@@ -1,7 +1,7 @@
 // How the team and each runner did, against what was projected.
 import type { Leg, Member, Team } from '@/domain/entities';
 import { getRaceStartAt, getLegRunner } from '@/domain/race';
-import { getRunnerLegKm } from '@/domain/roster/assignments';
+import { getLegParts } from '@/domain/roster/assignments';
 import { addTo } from '@/lib/collections';
 import { SECOND_MS } from '@/lib/time';
 import { cachePerTeam } from '@/projection/perTeam';
@@ -11,17 +11,18 @@ import { type LegPlan, listLegPlans } from './legPlans';
 /** A finished leg, or one runner's part of a shared one. */
 export interface LegResult {
   leg: Leg;
-  distanceKm: number;
+  /** Null for the last part of a leg that changed runner twice. */
+  distanceKm: number | null;
   isPart: boolean;
   /** Null if the running time is not known, as for a part, whose changeover has no record. */
   actualSec: number | null;
   varianceSec: number | null;
 }
 
-/** Times cover only the timed legs, and are null with none. `distanceKm` covers all. */
+/** Times cover only the timed legs, and `distanceKm` only the known distances. Each is null with none. */
 interface Totals {
   legs: readonly LegResult[];
-  distanceKm: number;
+  distanceKm: number | null;
   actualSec: number | null;
   paceSecPerKm: number | null;
   varianceSec: number | null;
@@ -49,12 +50,12 @@ function sumKnown(values: readonly (number | null)[]): number | null {
 }
 
 function getTotals(legs: readonly LegResult[]): Totals {
-  const timedLegs = legs.filter(({ actualSec, distanceKm }) => actualSec !== null && distanceKm > 0);
+  const timedLegs = legs.filter(({ actualSec, distanceKm }) => actualSec !== null && !!distanceKm);
   const actualSec = sumKnown(timedLegs.map((leg) => leg.actualSec));
   const timedKm = sumKnown(timedLegs.map((leg) => leg.distanceKm));
   return {
     legs,
-    distanceKm: sumKnown(legs.map((leg) => leg.distanceKm)) ?? 0,
+    distanceKm: sumKnown(legs.map((leg) => leg.distanceKm)),
     actualSec,
     paceSecPerKm: actualSec && timedKm && actualSec / timedKm,
     varianceSec: sumKnown(timedLegs.map((leg) => leg.varianceSec)),
@@ -80,9 +81,9 @@ function listRunnerResults(team: Team, plans: readonly LegPlan[]): RunnerResult[
     const finisher = getLegRunner(team, plan.leg);
     if (starter && starter !== finisher) {
       const part = { ...result, ...UNTIMED, isPart: true };
-      const starterKm = getRunnerLegKm(plan.leg, starter.id);
-      addTo(legsByRunner, starter, { ...part, distanceKm: starterKm });
-      addTo(legsByRunner, finisher, { ...part, distanceKm: result.distanceKm - starterKm });
+      const { firstKm, lastKm } = getLegParts(plan.leg);
+      addTo(legsByRunner, starter, { ...part, distanceKm: firstKm });
+      addTo(legsByRunner, finisher, { ...part, distanceKm: lastKm });
     } else {
       addTo(legsByRunner, finisher, result);
     }

@@ -14,13 +14,20 @@ export const listLegsToRun = (team: Team): Leg[] =>
 export const sumDistanceKm = (legs: readonly Leg[]): number =>
   legs.reduce((sum, leg) => sum + (leg.distanceKm ?? 0), 0);
 
-/** The part of `leg` that `runnerId` runs. On a shared leg, `firstRunnerId` runs `firstRunnerKm` and `runnerId` the rest. */
-export function getRunnerLegKm(leg: Leg, runnerId: string): number {
+/**
+ * How far `firstRunnerId` and `runnerId` each run. A shared leg gets `outOfForm` when its runner changes a second time.
+ * That change has no stored distance, so `lastKm` is then unknown.
+ */
+export function getLegParts(leg: Leg): { firstKm: number; lastKm: number | null } {
   const distanceKm = leg.distanceKm ?? 0;
   const firstKm = Math.min(leg.firstRunnerKm ?? 0, distanceKm);
-  return (
-    (leg.firstRunnerId === runnerId ? firstKm : 0) + (leg.runnerId === runnerId ? distanceKm - firstKm : 0)
-  );
+  return { firstKm, lastKm: firstKm > 0 && leg.outOfForm ? null : distanceKm - firstKm };
+}
+
+/** The distance of `leg` that `runnerId` is known to run. */
+function getRunnerLegKm(leg: Leg, runnerId: string): number {
+  const { firstKm, lastKm } = getLegParts(leg);
+  return (leg.firstRunnerId === runnerId ? firstKm : 0) + (leg.runnerId === runnerId ? (lastKm ?? 0) : 0);
 }
 
 /** The legs that `runnerId` runs, whole or in part. */

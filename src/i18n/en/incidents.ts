@@ -64,7 +64,7 @@ export const incidents = {
     underWay:
       'Leg {{number}} has begun. Whoever takes it over finishes it, and it counts toward nobody’s form.',
     alreadyShared:
-      'Leg {{number}} has changed runner once already. Whoever takes it over is credited with all of it since then.',
+      'Leg {{number}} has changed runner once already. The rest of it counts toward the team’s distance, but no runner’s.',
     distance: 'How far they got',
     about: 'About {{distance}}',
     distanceHint: 'Of {{total}}. Leave it empty to use this estimate.',

@@ -16,6 +16,7 @@ export const results = {
   partlyTimed: 'for {{timed}} of {{total}} legs',
   notTimed: 'Not timed',
   part: 'Ran {{distance}} of a shared leg',
+  unknownPart: 'Shared, distance not known',
   shareText: 'Share as text',
   shareCsv: 'Export CSV',
   fileName: '{{team}} results',

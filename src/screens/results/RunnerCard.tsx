@@ -21,6 +21,10 @@ function LegLine({ leg, distanceKm, isPart, actualSec, varianceSec }: LegResult)
   const format = useFormat();
   const tone = getVarianceTone(varianceSec ?? 0);
   const lean = varianceSec && actualSec ? varianceSec / (actualSec - varianceSec) / FULL_LEAN : 0;
+  const partText =
+    distanceKm === null
+      ? t('results.unknownPart')
+      : t('results.part', { distance: format.distance(distanceKm) });
   return (
     <Tappable onPress={() => navigation.navigate('LegBreakdown', { legId: leg.id })} style={styles.line}>
       <Text variant="small" tone="secondary" style={styles.column}>
@@ -28,7 +32,7 @@ function LegLine({ leg, distanceKm, isPart, actualSec, varianceSec }: LegResult)
       </Text>
       {actualSec === null ? (
         <Text variant="small" tone="faint">
-          {isPart ? t('results.part', { distance: format.distance(distanceKm) }) : t('results.notTimed')}
+          {isPart ? partText : t('results.notTimed')}
         </Text>
       ) : (
         <>

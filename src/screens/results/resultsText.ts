@@ -16,7 +16,7 @@ export function describeProgress(team: Team, format: Format): string {
     : t('results.afterLeg', { number: reached, total: team.legs.length });
 }
 
-function describeRun(distanceKm: number, durationSec: number | null, format: Format): string {
+function describeRun(distanceKm: number | null, durationSec: number | null, format: Format): string {
   const distance = format.distance(distanceKm);
   return durationSec === null
     ? distance
