@@ -36,6 +36,34 @@ test('race day: seconds before the gun, the recorder offers the start', async ({
   await expectHeading(page, 'Exchange 1');
 });
 
+test('race day: a trial tap on Start is questioned, and Race home leads back to planning', async ({
+  openPhone,
+}) => {
+  const page = await openRecorder(openPhone, { atSec: -3 * 24 * 3600 });
+  await press(page, 'Start now');
+  await press(page, 'Yes, we’ve started');
+  await press(page, 'Close');
+  await press(page, 'Put it right');
+  await shown(page, 'It was only a trial').click();
+  await expect(shown(page, 'Your team starts')).toBeVisible();
+});
+
+test('race day: a tap after a missed handoff on a leg with no runner is questioned and moved', async ({
+  openPhone,
+}) => {
+  const page = await openRecorder(openPhone, {
+    plan: { legs: plan.legs.with(1, { distanceKm: 10, runner: null }) },
+    records: listOnTimeTaps(1),
+    atSec: 3 * LEG_SEC,
+  });
+  await press(page, 'Handoff now');
+  await expect(shown(page, /Did you miss a handoff\?$/)).toBeVisible();
+  await press(page, 'Move it');
+  await press(page, 'Exchange 3 · end of leg 3');
+  await press(page, 'Record both');
+  await expect(shown(page, /^Exchange 3 recorded at 08:30/)).toBeVisible();
+});
+
 test('race day: a recorder left open through a missed handoff files the next tap correctly', async ({
   openPhone,
 }) => {

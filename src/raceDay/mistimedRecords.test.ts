@@ -67,6 +67,25 @@ describe('taps by both vans on the day before the scheduled start', () => {
   });
 });
 
+describe('plausible legs that one phone timed on the day before the scheduled start', () => {
+  const taps = Object.fromEntries(
+    Array.from({ length: 13 }, (_, exchange) => [exchange, exchange * 40 - 2 * HALF_DAY_MIN]),
+  );
+
+  test('are trusted if they took longer than the time since the scheduled start', () => {
+    expect(listExchanges({ taps }, 1)).toEqual([]);
+  });
+
+  test('are mistimed if a slow clock explains them', () => {
+    expect(listExchanges({ taps }, 12 * 40)).toHaveLength(13);
+  });
+});
+
+test('a trial tap on the start does not count toward the first runner’s form', () => {
+  const team = deriveEvenRace({ done: 1, taps: { 0: -6 * HALF_DAY_MIN } });
+  expect(projectTeam(clampMistimedRecords(team, atMinute(41))).legs[12].bestSec).toBeCloseTo(40 * 60);
+});
+
 test.each([-HALF_DAY_MIN, HALF_DAY_MIN])(
   'a tap whose clock is off by %i minutes gives its leg no actual values',
   (skewMin) => {

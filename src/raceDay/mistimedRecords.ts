@@ -1,22 +1,16 @@
 // Records whose time cannot be right, because the clock of this phone or of the recording one is wrong.
 import type { Handoff, Team } from '@/domain/entities';
-import {
-  getLegStartTimes,
-  getRaceStatus,
-  getScheduledStartAt,
-  getLatestRealHandoff,
-  getRealHandoff,
-} from '@/domain/race';
+import { getLegStartTimes, getRaceStatus, getScheduledStartAt, getLatestRealHandoff } from '@/domain/race';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { listPlanOffsets } from '@/projection/plan';
+import { type EarlyRecords, findEarlyRecords, listRealHandoffs } from './earlyRecords';
+import { CLOCK_ERROR_MS, MAX_EARLY_START_MS } from './recordBounds';
 
 /** Phones whose clocks differ by up to this are treated as agreeing. */
 const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
 /** A record that precedes the previous one by less than this only makes a van early, so it is trusted. */
 const ORDER_TOLERANCE_MS = HOUR_MS;
-/** Larger, because the scheduled start may itself be hours wrong. */
-const START_TOLERANCE_MS = 6 * HOUR_MS;
 /** A correction up to this far in the future still gives its leg's running time. Beyond it, its am/pm may be wrong. */
 const MAX_TYPED_AHEAD_MS = 2 * HOUR_MS;
 
@@ -32,32 +26,42 @@ function isBackdated(team: Team, record: Handoff, previous: Handoff | undefined)
   return getPlanDistanceSec(record) > getPlanDistanceSec(previous);
 }
 
-/** Whether several phones timed a plausible race before `earliestAt`, which one slow clock or trial taps cannot explain. */
-function isScheduledStartWrong(team: Team, records: readonly Handoff[], earliestAt: number): boolean {
-  const devices = new Set(records.filter(({ at }) => at < earliestAt).map(({ device }) => device));
-  return devices.size > 1 && projectTeam(team).trend.legCount > 0;
+/** Whether early records time a race that one slow clock cannot explain: on several phones, or for too long by `now`. */
+function isScheduledStartWrong(
+  team: Team,
+  { records, plausibleRunningMs }: EarlyRecords,
+  now: number,
+): boolean {
+  const deviceCount = new Set(records.map(({ device }) => device)).size;
+  if (deviceCount > 1) return plausibleRunningMs > 0;
+  return plausibleRunningMs > now - getScheduledStartAt(team.race) + MAX_EARLY_START_MS;
 }
 
 /**
- * In course order, the real records that are timed after `now`, and those beyond the last trusted one that are timed
- * far before it or before the start.
+ * In course order, the real records that are timed after `now`, those beyond the last trusted one that are timed far
+ * before it or before the start, and trial taps from far before the start.
  */
 export function listMistimedRecords(team: Team, now: number): Handoff[] {
-  const records = team.handoffs.flatMap((_, number) => getRealHandoff(team, number) ?? []);
+  const records = listRealHandoffs(team);
   const startAt = getScheduledStartAt(team.race);
   if (now < startAt || getRaceStatus(team, now) === 'finished')
     return records.filter(({ at }) => isFutureTime(at, now));
 
-  const earliestAt = startAt - START_TOLERANCE_MS;
-  const ignoresStart = isScheduledStartWrong(team, records, earliestAt);
+  const earlyRecords = findEarlyRecords(team);
+  const ignoresStart = earlyRecords !== null && isScheduledStartWrong(team, earlyRecords, now);
+  const earliestAt = ignoresStart ? -Infinity : startAt - CLOCK_ERROR_MS;
   let lastTrusted: Handoff | undefined;
   for (const record of records) {
-    const isInRange = (ignoresStart || record.at >= earliestAt) && !isFutureTime(record.at, now);
+    const isInRange = record.at >= earliestAt && !isFutureTime(record.at, now);
     if (isInRange && !isBackdated(team, record, lastTrusted)) lastTrusted = record;
   }
   const lastTrustedNumber = lastTrusted?.exchangeNumber ?? -1;
+  const trialTaps = earlyRecords?.plausibleRunningMs === 0 ? earlyRecords.records : [];
   return records.filter(
-    ({ at, exchangeNumber }) => isFutureTime(at, now) || exchangeNumber > lastTrustedNumber,
+    (record) =>
+      isFutureTime(record.at, now) ||
+      record.exchangeNumber > lastTrustedNumber ||
+      (record.at < earliestAt && trialTaps.includes(record)),
   );
 }
 

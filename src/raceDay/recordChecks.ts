@@ -6,17 +6,13 @@ import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { projectWithoutGaps } from '@/projection/assumed';
 import { getLegPlan } from './legPlans';
+import { CLOCK_ERROR_MS, MAX_EARLY_START_MS, MAX_ELAPSED_RATIO, MIN_ELAPSED_RATIO } from './recordBounds';
 import { getLastKnownAt, getRecorderTarget, MAX_UNRECORDED_MS } from './recorderTarget';
 
-/** The bounds of a plausible running time, as a ratio to the projected one. */
-const MIN_ELAPSED_RATIO = 0.5;
-const MAX_ELAPSED_RATIO = 2;
-const MAX_START_OFFSET_MS = 2 * HOUR_MS;
+const MAX_LATE_START_MS = 2 * HOUR_MS;
 /** The bounds of a plausible running time for a leg that has no projection. */
 const MIN_ELAPSED_MS = 3 * MINUTE_MS;
 const MAX_ELAPSED_MS = 3 * HOUR_MS;
-/** A time this far from the expected one suggests a wrong phone clock. */
-export const CLOCK_ERROR_MS = 6 * HOUR_MS;
 
 export interface RecordWarning {
   kind:
@@ -74,7 +70,8 @@ function getElapsedRatio(team: Team, exchangeNumber: number, at: number): number
 
 function isPlausible(team: Team, exchangeNumber: number, at: number, isBestFit: boolean): boolean {
   const plan = getLegPlan(team, exchangeNumber);
-  if (!plan) return isBestFit && Math.abs(at - getRaceStartAt(team)) <= MAX_START_OFFSET_MS;
+  const startAt = getRaceStartAt(team);
+  if (!plan) return isBestFit && at >= startAt - MAX_EARLY_START_MS && at <= startAt + MAX_LATE_START_MS;
   const { likely } = plan.times;
   if (!likely) return true;
   const ratio = getElapsedRatio(team, exchangeNumber, at);

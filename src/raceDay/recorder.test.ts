@@ -2,7 +2,8 @@ import { listMissingExchanges, findOrderConflict } from '@/domain/handoffs';
 import { createTestTeam, RACE_START } from '@dev/testing/testTeam';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { estimateMissingTimes } from './estimates';
-import { checkRecordTime, CLOCK_ERROR_MS, findBestExchange, getNearestExchange } from './recordChecks';
+import { CLOCK_ERROR_MS } from './recordBounds';
+import { checkRecordTime, findBestExchange, getNearestExchange } from './recordChecks';
 import { getRecorderTarget } from './recorderTarget';
 
 const LEG_MS = 3000 * 0.8 ** 1.06 * 1000;
@@ -118,6 +119,7 @@ describe('with exchanges 1 and 2 recorded', () => {
 
 test.each([
   [-DAY_MS, 'tooEarly'],
+  [-HOUR_MS, 'tooEarly'],
   [-20 * MINUTE_MS, undefined],
   [12 * MINUTE_MS, undefined],
   [LEG_MS, 'tooLate'],

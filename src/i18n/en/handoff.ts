@@ -50,6 +50,15 @@ export const handoff = {
     alreadyRecorded: '{{exchange}} was already recorded, {{span}} before your tap at {{time}}.',
   },
   checkClock: 'Is this phone’s clock right?',
+  checkStart: 'Your start is set for {{start}}. Is that right, and is this phone’s clock?',
+  checkMissed: 'Did you miss a handoff?',
+  earlyTime: '{{exchange}} is recorded on {{time}}, but your team is due to start on {{start}}.',
+  started: {
+    title: 'Has your race started?',
+    text: '{{earlyTime}}\n\nIf you keep the tap, every phone’s times and alarms go by it.',
+    undo: 'No, undo the tap',
+    confirm: 'Yes, we’ve started',
+  },
   fix: {
     exchange: 'Exchange',
     mode: { label: 'What is wrong', time: 'Wrong time', exchange: 'Wrong exchange' },

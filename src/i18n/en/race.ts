@@ -134,6 +134,22 @@ export const race = {
       'Its time is {{span}} ago, so a phone’s clock is probably wrong. This screen and your alarms don’t go by it.',
     fixTime: 'Fix the time',
   },
+  early: {
+    trialTitle: 'Was that a trial tap?',
+    startTitle: 'Is your start date right?',
+    askCaptain: 'Your captain can put it right.',
+    fix: 'Put it right',
+    question: 'What happened?',
+    trial: {
+      label: 'It was only a trial',
+      detail_one: 'Delete the tap and go back to the plan',
+      detail_other: 'Delete all {{count}} taps and go back to the plan',
+    },
+    start: { label: 'The start date or time is wrong', detail: 'Correct it in Race setup' },
+    clock: { label: 'A phone’s clock was wrong', detail: 'Fix the recorded time' },
+    deleted_one: 'The trial tap is deleted.',
+    deleted_other: '{{count}} trial taps are deleted.',
+  },
   result: {
     time: 'Your team’s time',
     text: 'Over the line {{time}}. Well run!',

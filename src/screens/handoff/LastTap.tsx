@@ -35,15 +35,15 @@ interface Props {
 }
 
 /** The warning about the tap if it has one, and otherwise, once Undo has gone, that it is saved. */
-export function LastTap({ tap: { record, warning, step }, onMove, onFix }: Props) {
+export function LastTap({ tap: { record, warning, step, teamBefore }, onMove, onFix }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { short: exchange } = useExchangeLabels(record.exchangeNumber);
   const handoff = getRealHandoff(useTeam(), record.exchangeNumber) ?? record;
   const isCorrected = handoff.kind === 'correction' && handoff.createdAt >= record.createdAt;
-  // The estimate question covers this line, and shows the warning itself.
-  if (warning && !isCorrected && step !== 'askToEstimate') {
-    const text = describeTapWarning(warning, exchange, record.at, format);
+  // These two questions cover this line, and state the warning themselves.
+  if (warning && !isCorrected && step !== 'askToEstimate' && step !== 'askIfStarted') {
+    const text = describeTapWarning(warning, teamBefore, record, format);
     return <PressNote text={text} tone="warning" label={t('handoff.last.move')} onPress={onMove} />;
   }
   if (step !== 'settled') return null;

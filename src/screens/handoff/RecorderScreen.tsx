@@ -121,8 +121,8 @@ export function RecorderScreen() {
           )}
         </View>
       </SafeAreaView>
-      {(tap?.step === 'askToEstimate' || tap?.step === 'askExchange') && (
-        <TapQuestions tap={tap} recorder={recorder} />
+      {tap && tap.step !== 'undoable' && tap.step !== 'settled' && (
+        <TapQuestions tap={tap} step={tap.step} recorder={recorder} />
       )}
     </ThemeScope>
   );

@@ -7,11 +7,11 @@ import { listRecordableExchanges } from '@/domain/handoffs';
 import { useExchangeLabels } from '@/hooks/useExchangeLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useTeam } from '@/hooks/useTeam';
-import { describeTapWarning } from '@/i18n/describeRecordWarning';
+import { describeEarlyTime, describeTapWarning } from '@/i18n/describeRecordWarning';
 import { estimateMissingTimes } from '@/raceDay/estimates';
 import { sortByProximity } from '@/raceDay/recordChecks';
 import { listPendingStops } from '@/raceDay/vanStatus';
-import type { Recorder, Tap } from './useRecorder';
+import type { QuestionStep, Recorder, Tap } from './useRecorder';
 
 const SUGGESTION_COUNT = 3;
 
@@ -22,7 +22,20 @@ interface Props {
   recorder: Recorder;
 }
 
-function useEstimateQuestion({ tap: { record, warning }, recorder }: Props): Question {
+function useStartQuestion({ tap: { record, teamBefore }, recorder }: Props): Question {
+  const { t } = useTranslation();
+  const earlyTime = describeEarlyTime(teamBefore, record, useFormat());
+  return {
+    title: t('handoff.started.title'),
+    text: t('handoff.started.text', { earlyTime }),
+    actions: [
+      { label: t('handoff.started.undo'), onPress: recorder.undoUnlessDoubleTap },
+      { label: t('handoff.started.confirm'), onPress: recorder.confirmTap },
+    ],
+  };
+}
+
+function useEstimateQuestion({ tap: { record, teamBefore, warning }, recorder }: Props): Question {
   const { t } = useTranslation();
   const format = useFormat();
   const estimates = estimateMissingTimes(useTeam(), record.exchangeNumber);
@@ -39,7 +52,7 @@ function useEstimateQuestion({ tap: { record, warning }, recorder }: Props): Que
     title: t('handoff.missing.title', values),
     text: t('handoff.missing.text', values),
     children: warning && (
-      <Banner tone="warning" text={describeTapWarning(warning, exchange, record.at, format)} />
+      <Banner tone="warning" text={describeTapWarning(warning, teamBefore, record, format)} />
     ),
     actions: [
       { label: t('handoff.missing.confirm', values), onPress: recorder.saveEstimates },
@@ -87,9 +100,11 @@ function useExchangeQuestion({ tap: { record, teamBefore, warning }, recorder }:
   };
 }
 
-export function TapQuestions(props: Props) {
-  const estimateQuestion = useEstimateQuestion(props);
-  const exchangeQuestion = useExchangeQuestion(props);
-  const question = props.tap.step === 'askExchange' ? exchangeQuestion : estimateQuestion;
-  return <Dialog {...question} onClose={() => props.recorder.setStep('undoable')} />;
+export function TapQuestions({ step, ...props }: Props & { step: QuestionStep }) {
+  const questions = {
+    askIfStarted: useStartQuestion(props),
+    askToEstimate: useEstimateQuestion(props),
+    askExchange: useExchangeQuestion(props),
+  };
+  return <Dialog {...questions[step]} onClose={() => props.recorder.setStep('undoable')} />;
 }

@@ -32,10 +32,12 @@ export interface Press {
   at: number;
 }
 
+export type QuestionStep = 'askIfStarted' | 'askToEstimate' | 'askExchange';
+
 interface TapState {
   recordId: string;
   /** The undo period starts once any question is answered. */
-  step: 'askToEstimate' | 'askExchange' | 'undoable' | 'settled';
+  step: QuestionStep | 'undoable' | 'settled';
   warning: RecordWarning | null;
   /** The team without the tap, against which its time is judged. */
   teamBefore: Team;
@@ -85,10 +87,11 @@ export function useRecorder() {
     }
     haptics.success();
     const teamBefore = clampMistimedRecords(team, at);
+    const warning = checkRecordTime(teamBefore, number, at);
     setTapState({
       recordId: rowId(saved.change),
-      step: getFirstStep(number),
-      warning: checkRecordTime(teamBefore, number, at),
+      step: number === 0 && warning?.kind === 'tooEarly' ? 'askIfStarted' : getFirstStep(number),
+      warning,
       teamBefore,
       moves: [],
     });

@@ -11,7 +11,9 @@ import { getExchangeLabels } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { findConflictingRestart, listMistimedRecords } from '@/raceDay';
+import { type EarlyRecords, findEarlyRecords, isRaceUnderWay } from '@/raceDay/earlyRecords';
 import { useVanChangeBanner } from '../updates/useVanChangeBanner';
+import { EarlyRecordsBanner } from './EarlyRecordsBanner';
 import { useGapBanner } from './GapBanner';
 import { OrphanedRecordBanner, useOrphanedRecord } from './OrphanedRecordBanner';
 import { useConfirmReset } from './useConfirmReset';
@@ -22,17 +24,22 @@ type Candidate = ComponentProps<typeof Banner> | null;
 const STALE_PRACTICE_MS = 3 * HOUR_MS;
 
 export function RaceBanner(race: RaceNow) {
+  const recordedTeam = useTeam();
+  const earlyRecords = findEarlyRecords(recordedTeam);
   const candidates: Candidate[] = [
     useStalePracticeBanner(race),
     useRestartBanner(race),
     useOverdueBanner(race),
-    useMistimedRecordBanner(race),
+    useMistimedRecordBanner(race, earlyRecords),
     useGapBanner(),
     useVanChangeBanner(race.now),
   ];
   const orphanedRecord = useOrphanedRecord();
   if (orphanedRecord) return <OrphanedRecordBanner record={orphanedRecord} />;
   const banner = candidates.find(Boolean);
+  // Unless the race is under way, early records are the cause of whatever the other banners report.
+  if (earlyRecords && (!banner || !isRaceUnderWay(recordedTeam, earlyRecords, race.now)))
+    return <EarlyRecordsBanner earlyRecords={earlyRecords} />;
   return banner ? <Banner {...banner} /> : null;
 }
 
@@ -111,13 +118,13 @@ function useOverdueBanner({ now, team, vanStatus }: RaceNow): Candidate {
   };
 }
 
-function useMistimedRecordBanner({ now }: RaceNow): Candidate {
+function useMistimedRecordBanner({ now }: RaceNow, earlyRecords: EarlyRecords | null): Candidate {
   const { t } = useTranslation();
   const format = useFormat();
   const recordedTeam = useTeam();
   const createAction = useFixTimeAction();
   const record = listMistimedRecords(recordedTeam, now).at(-1);
-  if (!record) return null;
+  if (!record || earlyRecords?.records.includes(record)) return null;
   const kind = record.at > now ? 'future' : 'past';
   return {
     tone: 'warning',

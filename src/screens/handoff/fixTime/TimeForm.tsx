@@ -14,7 +14,7 @@ import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { MINUTE_MS } from '@/lib/time';
-import { CLOCK_ERROR_MS } from '@/raceDay/recordChecks';
+import { CLOCK_ERROR_MS } from '@/raceDay/recordBounds';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
 import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
 import { usePlausibility } from './usePlausibility';

@@ -1,0 +1,79 @@
+// Records from before the scheduled start. Only the team knows their cause, so each cause is offered with its fix.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, PickerSheet } from '@/components/ui';
+import { can, canWrite } from '@/domain/roles';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe, useSave, useTeam } from '@/hooks/useTeam';
+import { describeEarlyTime } from '@/i18n/describeRecordWarning';
+import { buildDeleteEarlyRecordPatches, type EarlyRecords } from '@/raceDay/earlyRecords';
+
+export function EarlyRecordsBanner({ earlyRecords }: { earlyRecords: EarlyRecords }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const me = useMe();
+  const save = useSave();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const { exchangeNumber } = earlyRecords.first;
+  const deletePatches = buildDeleteEarlyRecordPatches(team, earlyRecords);
+  const count = deletePatches.length;
+  const isProbablyTrial = earlyRecords.plausibleRunningMs === 0;
+  // Restoring a deleted record needs `editLog`, so without it only probable trial taps are offered for deletion.
+  const canRestore = can(me.role, 'editLog');
+  const canDelete =
+    canRestore || (isProbablyTrial && deletePatches.every((patch) => canWrite(team, me, patch)));
+  const undoText = canRestore ? t('race.early.deleted', { count }) : undefined;
+  const causes = [
+    {
+      name: 'trial',
+      icon: 'trash-can-outline',
+      isAllowed: canDelete,
+      run: () => save(deletePatches, undoText),
+    },
+    {
+      name: 'start',
+      icon: 'calendar-edit',
+      isAllowed: can(me.role, 'editRace'),
+      run: () => navigate('RaceSetup'),
+    },
+    {
+      name: 'clock',
+      icon: 'clock-edit-outline',
+      isAllowed: can(me.role, 'correctTimes'),
+      run: () => navigate('FixTime', { exchangeNumber }),
+    },
+  ] as const;
+  const options = causes
+    .filter(({ isAllowed }) => isAllowed)
+    .map(({ name, icon }) => ({
+      value: name,
+      icon,
+      label: t(`race.early.${name}.label`),
+      detail: t(`race.early.${name}.detail`, { count }),
+    }));
+
+  const text = describeEarlyTime(team, earlyRecords.first, format);
+  const action = { label: t('race.early.fix'), onPress: () => setIsChoosing(true) };
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon="clock-alert-outline"
+        title={t(isProbablyTrial ? 'race.early.trialTitle' : 'race.early.startTitle')}
+        text={canDelete ? text : `${text} ${t('race.early.askCaptain')}`}
+        action={options.length > 0 ? action : undefined}
+      />
+      <PickerSheet
+        visible={isChoosing}
+        title={t('race.early.question')}
+        options={options}
+        onPick={(picked) => causes.find(({ name }) => name === picked)?.run()}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  );
+}
