@@ -20,6 +20,8 @@ export interface LegStart {
   /** `runner` arrives here from the previous leg and runs on. */
   isContinuation: boolean;
   expectedAt: number | null;
+  /** `expectedAt` is neither a projection nor the stand-in for a mistimed record. */
+  isExact: boolean;
   /** The early start, or the previous leg's `saferArrivalAt` where that applies. */
   readyByAt: number | null;
   restartAt: number | null;
@@ -73,6 +75,7 @@ function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: Leg
   const { restartAt, holdEndsAt } = getStartOverrides([...skippedLegs, leg], times);
   const reason = getStartReason(previous, skippedLegs, restartAt !== null);
   const runner = getStartingRunner(team, leg);
+  const isRetimed = restartAt === null && team.handoffs[previous?.leg.number ?? 0]?.actualAt !== undefined;
   const hasFixedTime = !previous || restartAt !== null;
   const saferStartAt = hasFixedTime ? null : previous.saferArrivalAt;
   const transferEndAt =
@@ -85,6 +88,7 @@ function buildLegStart(team: Team, leg: Leg, times: LegProjection, previous: Leg
     previousLeg: previous?.leg ?? null,
     isContinuation: reason === 'handoff' && runner !== null && runner.id === previous?.leg.runnerId,
     expectedAt: startAt,
+    isExact: times.isStartKnown && !isRetimed,
     readyByAt: saferStartAt === null ? earlyStartAt : Math.max(saferStartAt, holdEndsAt ?? 0),
     restartAt,
     holdEndsAt,

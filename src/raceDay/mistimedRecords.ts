@@ -72,13 +72,20 @@ function getEarliestArrivalAt(team: Team, exchangeNumber: number): number | null
   return times ? (times.likely?.safeAt ?? times.earlyArrivalAt) : startAt;
 }
 
-function buildClampedTeam(team: Team, now: number): Team {
+/** The same object if `team` has no mistimed record at `now`. */
+export function omitMistimedRecords(team: Team, now: number): Team {
   const mistimedRecords = new Set<Handoff | null>(listMistimedRecords(team, now));
   if (mistimedRecords.size === 0) return team;
-  const handoffs = team.handoffs.map((handoff) => (mistimedRecords.has(handoff) ? null : handoff));
-  const trustedTeam = { ...team, handoffs };
+  return {
+    ...team,
+    handoffs: team.handoffs.map((handoff) => (mistimedRecords.has(handoff) ? null : handoff)),
+  };
+}
+
+function buildClampedTeam(team: Team, now: number): Team {
+  const trustedTeam = omitMistimedRecords(team, now);
   const latest = getLatestRealHandoff(team);
-  if (!latest || !mistimedRecords.has(latest)) return trustedTeam;
+  if (!latest || trustedTeam.handoffs.includes(latest)) return trustedTeam;
 
   const { exchangeNumber } = latest;
   const at = Math.min(now, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? now);
@@ -87,7 +94,7 @@ function buildClampedTeam(team: Team, now: number): Team {
   const clamped = { ...latest, at, actualAt: isTypedAhead ? latest.at : null };
   return {
     ...team,
-    handoffs: handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
+    handoffs: trustedTeam.handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
   };
 }
 

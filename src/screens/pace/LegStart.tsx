@@ -13,12 +13,10 @@ import { LeaveByFigure } from './LeaveByFigure';
 export function LegStart({ team, now, plan }: RaceNow & { plan: LegPlan }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { leg, times, start } = plan;
+  const { leg, start } = plan;
   const override = describeStartOverride(plan, format);
   const hasStarted = (start.expectedAt ?? Infinity) <= now;
-  const isRetimed =
-    start.restartAt === null && team.handoffs[start.previousLeg?.number ?? 0]?.actualAt !== undefined;
-  const state = !times.isStartKnown || isRetimed ? 'expected' : hasStarted ? 'past' : 'fixed';
+  const state = !start.isExact ? 'expected' : hasStarted ? 'past' : 'fixed';
   const stop =
     start.van && listRemainingStops(team, start.van, now).find(({ drop }) => drop?.leg.id === leg.id);
   return (

@@ -23,7 +23,7 @@ export function MyLegs({ now, team, myLegs, nearLeg }: RaceNow) {
     <Section title={t(nearLeg ? 'race.mine.laterTitle' : 'race.mine.title')}>
       <ListGroup>
         {legs.map(({ state, plan: { leg, times, start } }) => {
-          const startedKey = times.isStartKnown ? 'started' : 'probablyStarted';
+          const startedKey = start.isExact ? 'started' : 'probablyStarted';
           const upcomingKey = (start.expectedAt ?? now) < now ? 'wasDue' : 'starts';
           return (
             <ListRow

@@ -33,3 +33,15 @@ test('the leg is not offered for leaving out of form', async () => {
   await press(/^Leave a leg out/);
   expect(screen.getByText('Leg 2 · Runner 2')).toBeOnTheScreen();
 });
+
+test('the next leg’s page gives its start as expected', async () => {
+  await press(/^Pace/);
+  await press(/^Leg 4,/);
+  expect(screen.getByText('Expected start')).toBeOnTheScreen();
+});
+
+test('the results so far end at the last trusted record', async () => {
+  await press(/^Share/);
+  await press(/results/i);
+  expect(screen.getByText('After leg 2 of 36')).toBeOnTheScreen();
+});

@@ -18,7 +18,6 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useShareFeedback } from '@/hooks/useShareFeedback';
-import { useTeam } from '@/hooks/useTeam';
 import { joinWithDots } from '@/i18n/roster';
 import { getResults } from '@/raceDay/results';
 import { shareText, shareTextFile } from '@/services/device/share';
@@ -26,13 +25,14 @@ import { describeVariance, getVarianceTone } from '../pace/legLook';
 import { buildResultsCsv } from './resultsCsv';
 import { buildResultsText, describeProgress } from './resultsText';
 import { RunnerCard } from './RunnerCard';
+import { useResultsTeam } from './useResultsTeam';
 
 const FIRST_CARDS = 2;
 
 function ShareButtons() {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useResultsTeam();
   const showOutcome = useShareFeedback();
   const shareAsText = () => shareText(buildResultsText(team, format)).then(showOutcome);
   const shareAsCsv = () =>
@@ -61,7 +61,7 @@ function ShareButtons() {
 export function ResultsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useResultsTeam();
   const { isFinal, elapsedSec, planVarianceSec, distanceKm, paceSecPerKm, legs, runners } = getResults(team);
   const drawn = useDeferredValue(runners, runners.slice(0, FIRST_CARDS));
   if (runners.length === 0)

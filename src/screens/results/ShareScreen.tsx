@@ -22,6 +22,7 @@ import {
   buildRunnerText,
   listRunnersWithoutEffort,
 } from './shareTexts';
+import { useResultsTeam } from './useResultsTeam';
 
 const TEXT_ICONS = {
   position: 'map-marker-radius-outline',
@@ -56,6 +57,7 @@ export function ShareScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const team = useTeam();
+  const resultsTeam = useResultsTeam();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const showOutcome = useShareFeedback();
@@ -66,7 +68,7 @@ export function ShareScreen() {
   const runners = listRosterMembers(team).filter((member) => listRemainingLegs(team, member, now).length > 0);
   const namesWithoutEffort = listRunnersWithoutEffort(team).map(format.name);
   const isFinished = getRaceStatus(team, now) === 'finished';
-  const hasResults = getResults(team).runners.length > 0;
+  const hasResults = getResults(resultsTeam).runners.length > 0;
 
   const share = (text: string) => shareText(text).then(showOutcome);
   function shareRunnerLegs(runnerId: string) {
@@ -110,7 +112,7 @@ export function ShareScreen() {
             <TextRow
               kind="results"
               detail={t('share.results.detail')}
-              onPress={() => share(buildResultsText(team, format))}
+              onPress={() => share(buildResultsText(resultsTeam, format))}
             />
           )}
         </ListGroup>
