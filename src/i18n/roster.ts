@@ -27,14 +27,14 @@ export const describeLegNumbers = (legs: readonly Leg[], format: Format): string
     ? i18n.t('roster.noLegs')
     : i18n.t('roster.legs', { count: legs.length, numbers: formatLegNumbers(legs, format) });
 
-/** "24.0 km · 310 m up · 95 m down", and nothing for no legs. */
+/** "24.0 km · 310 m up · 95 m down", and nothing for no legs. A height of 0 is omitted, since it may be unknown. */
 export function describeTerrain(legs: readonly Leg[], format: Format): string {
   if (legs.length === 0) return '';
   const { distanceKm, gainM, lossM } = sumLoad(legs);
   return joinWithDots(
     format.distance(distanceKm || null),
-    i18n.t('roster.climb', { height: format.height(gainM) }),
-    lossM > 0 && i18n.t('roster.descent', { height: format.height(lossM) }),
+    gainM > 0 && i18n.t('course.card.gain', { height: format.height(gainM) }),
+    lossM > 0 && i18n.t('course.card.loss', { height: format.height(lossM) }),
   );
 }
 

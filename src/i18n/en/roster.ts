@@ -16,8 +16,6 @@ export const roster = {
   legs_other: 'Legs {{numbers}}',
   moreLegs: '{{count}} more',
   effort: '{{distance}} in {{time}}',
-  climb: '{{height}} up',
-  descent: '{{height}} down',
   longest_one: '{{distance}} longest leg',
   longest_other: '{{distance}} longest turn',
   sketchNote: 'Dashed profiles are sketched from total climb and descent.',

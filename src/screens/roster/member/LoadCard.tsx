@@ -1,7 +1,8 @@
 // A member's whole race: the totals, and the profile of each leg.
 import { useTranslation } from 'react-i18next';
+import { HillFacts } from '@/components/course/HillFacts';
 import { LegProfiles, SketchNote } from '@/components/roster/LegProfiles';
-import { Card, Fact, IconDisc, Row, Stack, Text } from '@/components/ui';
+import { Card, IconDisc, Row, Stack, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useTeam } from '@/hooks/useTeam';
@@ -51,8 +52,7 @@ export function LoadCard({ member }: { member: Member }) {
           </Row>
         </Stack>
         <Stack gap="xs">
-          <Fact icon="trending-up" text={t('roster.climb', { height: format.height(gainM) })} />
-          <Fact icon="trending-down" text={t('roster.descent', { height: format.height(lossM) })} />
+          <HillFacts gainM={gainM} lossM={lossM} />
         </Stack>
       </Row>
       <LegProfiles
