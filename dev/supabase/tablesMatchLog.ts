@@ -21,6 +21,8 @@ function getExpectedCourse(team: Team, rows: Rows): { race: object; legs: Expect
   const [start, finish] = [getExchange(team, 0), getExchange(team, team.legs.length)];
   const race = {
     ...rows.race,
+    // Only phones merge running orders.
+    runningOrder: rows.runningOrderWrites.at(-1)?.runningOrder ?? [],
     ...{ startName: start.name, startLat: start.lat, startLon: start.lon },
     ...{ finishName: finish.name, finishLat: finish.lat, finishLon: finish.lon },
   };

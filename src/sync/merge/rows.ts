@@ -1,9 +1,11 @@
-// Folds changes, taken in logical timestamp order, into rows: the last writer of each field wins.
+// Folds changes, taken in logical timestamp order, into rows: the last writer of each field wins, except that
+// running orders are merged.
 import type { Change } from '@shared/change';
 import { isCreatedBy } from '@shared/ids';
 import { failsPrecondition } from '@shared/patches';
 import type { Patch, Row } from '@shared/tables';
 import { blankLeg, blankMember, blankRace } from '@/domain/blanks';
+import { mergeRunningOrders, type RunningOrderWrite } from './runningOrder';
 
 export type Authored<T> = T & Pick<Change, 'device' | 'logicalTimestamp' | 'createdAt'>;
 
@@ -24,6 +26,7 @@ export interface Rows {
   removalTimestamps: Map<string, number>;
   /** By member id, the logical timestamp at which a current driver became one. */
   driverTimestamps: Map<string, number>;
+  runningOrderWrites: RunningOrderWrite[];
   /** Every setting of a temperature, so that a finished leg can keep the one it had. */
   temperatures: { logicalTimestamp: number; patch: Patch<'legs'> }[];
 }
@@ -53,9 +56,14 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
   const ifNew = <T>(blank: T) => (isCreatedBy(id, change) ? blank : null);
   switch (patch.table) {
     case 'team':
-    case 'race':
-      Object.assign(rows[patch.table], patch.set);
+      Object.assign(rows.team, patch.set);
       break;
+    case 'race': {
+      const { runningOrder, legsPerTurn } = patch.set;
+      if (runningOrder) rows.runningOrderWrites.push({ device, runningOrder, isRotation: !!legsPerTurn });
+      Object.assign(rows.race, patch.set);
+      break;
+    }
     case 'members':
       trackMembership(rows, patch, logicalTimestamp);
       update(rows.members, id, patch.set, ifNew(blankMember));
@@ -119,8 +127,10 @@ export function foldRows(changes: readonly Change[]): Rows {
     claimedEntryIds: new Map(),
     removalTimestamps: new Map(),
     driverTimestamps: new Map(),
+    runningOrderWrites: [],
     temperatures: [],
   };
   for (const change of changes) for (const patch of change.patches) apply(rows, patch, change);
+  rows.race.runningOrder = mergeRunningOrders(rows.runningOrderWrites);
   return rows;
 }
