@@ -75,6 +75,25 @@ if (Platform.OS === 'android')
       expect(getParams('TextUpdate')).toBeNull();
     });
 
+    // expo-sharing gives no payload for a `text/plain` intent that has a stream and no text.
+    test('refuses a text file with a message', async () => {
+      await renderApp(await team.phone(0));
+      share();
+      await openUrl('legwork://expo-sharing');
+      expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
+    });
+
+    test('refuses a text file that launches the app after an earlier share did', async () => {
+      const phone = await team.phone(0);
+      share('Leg 6 is in');
+      Linking.getInitialURL.mockResolvedValue('legwork://expo-sharing');
+      await renderApp(phone);
+      screen.unmount();
+      share();
+      await renderApp(phone);
+      expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
+    });
+
     test('delivers several files as one import', async () => {
       await renderApp(await team.phone(0));
       share('content://mail/1.gpx', 'content://mail/2.gpx');
