@@ -161,6 +161,30 @@ begin
   ]);
 end $$;
 
+drop function public.unclaim_entry;
+
+-- The claimer returns to `van_before_claim`, if the team still has two vans.
+create function public.unclaim_entry(caller uuid, team uuid, entry_id text, van_before_claim integer default 1)
+returns void language plpgsql set search_path = '' as $$
+declare
+  claimer text;
+begin
+  if (private.lock_as_member(caller, team)).role <> 'captain' then
+    raise 'notCaptain';
+  end if;
+  select claimed_by into claimer from public.memberships
+  where team_id = team and id = entry_id and not has_account and not erased;
+  if not found then
+    raise 'notOnRoster';
+  elsif claimer is not null then
+    perform private.issue_within_limits(team, private.patch('members', entry_id, '{"claimedBy": null}') || array(
+      select private.patch('members', claimer, jsonb_build_object('van', van_before_claim))
+      from public.memberships join public.races using (team_id)
+      where team_id = team and memberships.id = claimer and not deleted and van <> van_before_claim and van_count = 2
+    ));
+  end if;
+end $$;
+
 create or replace view public.my_teams with (security_invoker = true) as
 select
   teams.id as "teamId",

@@ -1,6 +1,7 @@
 import { admitPhone, createTeam, joinTeam, newKey } from '@dev/supabase/barePhone';
 import { describeWithSupabase, supabase } from '@dev/supabase/testWithSupabase';
 import { selectProfile, selectTeams } from '@shared/api';
+import { foldRows } from '@/sync/merge/rows';
 import { addEntry, EFFORT, patch, tap, teamWith, times } from './support';
 
 const RACE = { name: 'Relay', startAt: 1_819_371_600_000, teamStartAt: null, timeZone: 'UTC', bufferPct: 8 };
@@ -168,6 +169,45 @@ describeWithSupabase('claims', () => {
     await Promise.all(times(2, () => captain.account.act('unclaim', { teamId, entryId })));
     expect((await settled()).legs[0].runnerId).toBe(entryId);
     expect(await tryEdits()).toEqual(['role', 'role', 'role']);
+  });
+
+  describe('undoing a claim', () => {
+    async function createFixture(ownVan, entryVan) {
+      const { teamId, captain, others, settled } = await teamWith(['runner']);
+      const [{ account, memberId }] = others;
+      const entryId = await addEntry(captain, 'Sam', { van: entryVan });
+      if (ownVan === 2) await captain.save([patch('members', memberId, { van: 2 })]);
+      await account.act('claim', { teamId, entryId });
+      await captain.pull();
+      /** Resolves with the stored vans of the member and the entry. */
+      async function undoClaim() {
+        await captain.account.act('unclaim', { teamId, entryId });
+        const { members } = foldRows((await settled()).changes);
+        return [memberId, entryId].map((id) => members.get(id).van);
+      }
+      const setVan = (van) => captain.save([entryId, memberId].map((id) => patch('members', id, { van })));
+      return { captain, setVan, undoClaim };
+    }
+
+    test.each([
+      [1, 2],
+      [2, 1],
+    ])('returns the member to van %i, and leaves the entry in van %i', async (ownVan, entryVan) => {
+      const { undoClaim } = await createFixture(ownVan, entryVan);
+      expect(await undoClaim()).toEqual([ownVan, entryVan]);
+    });
+
+    test('leaves a van that was planned since the claim with the entry', async () => {
+      const { setVan, undoClaim } = await createFixture(1, 1);
+      await setVan(2);
+      expect(await undoClaim()).toEqual([1, 2]);
+    });
+
+    test('does not return the member to a van that the team no longer has', async () => {
+      const { captain, undoClaim } = await createFixture(2, 1);
+      await captain.save([patch('race', '', { vanCount: 1 })]);
+      expect(await undoClaim()).toEqual([1, 1]);
+    });
   });
 
   test('of claims at the same moment one wins', async () => {

@@ -76,7 +76,7 @@ interface Procedures {
   replace_invite_code(args: InTeam & { old_code: string }): { inviteCode: string };
   rename_person(args: { person: Person }): void;
   claim_entry(args: InTeam & { entry_id: string; member_id?: string }): void;
-  unclaim_entry(args: InTeam & { entry_id: string }): void;
+  unclaim_entry(args: InTeam & { entry_id: string; van_before_claim?: number }): void;
   leave_team(args: InTeam): void;
   erase_account(args: { caller: string }): void;
   erase_audit_trail(args: { caller: string }): void;

@@ -2,10 +2,12 @@
 import type { User } from '@supabase/supabase-js';
 import { call } from '../_server/database.ts';
 import { ApiError } from '../_server/apiError.ts';
+import { readLog } from '../_server/readLog.ts';
 import { serve } from '../_server/serve.ts';
 import { signDrafts } from '../_server/signDrafts.ts';
 import { deriveTeamKeys } from '../_server/teamKeys.ts';
 import type { JoinReply, JoinRequest } from '../_shared/api.ts';
+import { findVanBeforeClaim } from './claims.ts';
 import { joinSchema } from './schema.ts';
 
 async function performAction(request: JoinRequest, { id: caller, email }: User): Promise<JoinReply> {
@@ -32,9 +34,12 @@ async function performAction(request: JoinRequest, { id: caller, email }: User):
       await call('claim_entry', { caller, team: teamId, entry_id: entryId, member_id: memberId });
       return {};
     }
-    case 'unclaim':
-      await call('unclaim_entry', { caller, team: request.teamId, entry_id: request.entryId });
+    case 'unclaim': {
+      const { teamId, entryId } = request;
+      const van = findVanBeforeClaim(await readLog(teamId), entryId);
+      await call('unclaim_entry', { caller, team: teamId, entry_id: entryId, van_before_claim: van });
       return {};
+    }
     case 'leave':
       await call('leave_team', { caller, team: request.teamId });
       return {};

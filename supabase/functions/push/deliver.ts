@@ -1,17 +1,16 @@
 // Has SQL judge authenticated changes, then does what SQL cannot: decoding the log, ranking handoffs and signing.
-import { base64 } from '@scure/base';
 import { call, type Pushed } from '../_server/database.ts';
 import { deleteUser } from '../_server/deleteUser.ts';
+import { readLog } from '../_server/readLog.ts';
 import { signDrafts } from '../_server/signDrafts.ts';
 import type { PushReply, PushRequest, Verdict } from '../_shared/api.ts';
-import { type Change, readChange } from '../_shared/change.ts';
+import type { Change } from '../_shared/change.ts';
 import { toDelivered } from './authenticate.ts';
 import { markDuplicates } from './duplicates.ts';
 
 /** Recomputes the rows that were written by a change which a delivered tombstone has deleted. */
 async function replayLog(team: string, { pushNumber }: Pushed): Promise<void> {
-  const { changes: texts } = await call('read_log', { team });
-  const changes = texts.flatMap((text) => readChange(base64.decode(text)) ?? []).map(toDelivered);
+  const changes = (await readLog(team)).map(toDelivered);
   await call('replay_log', { team, push_number: pushNumber, log: { changes } });
 }
 
