@@ -293,20 +293,6 @@ begin
   perform private.issue(team, tombstones);
 end $$;
 
--- True if the team's last accepted promotion, demotion or departure was redelivered, and not judged by this database.
-create function private.is_last_role_change_redelivered(team uuid) returns boolean
-language sql stable set search_path = '' as $$
-  select coalesce((
-    select accepted_at is not null and required_role is null
-    from public.memberships
-    cross join unnest(array[stamps->'role', stamps->'deleted']) as role_stamp
-    join public.changes on changes.team_id = team and jsonb_build_array(stamp, device, seq) = role_stamp
-    where memberships.team_id = team and role_stamp <> stamps->'created'
-    order by coalesce(accepted_at, made_at) desc
-    limit 1
-  ), false)
-$$;
-
 create function public.read_log(team uuid) returns jsonb
 language sql stable set search_path = '' as $$
   select jsonb_build_object('changes', coalesce(jsonb_agg(bytes order by stamp, device, seq), '[]'))

@@ -200,11 +200,9 @@ begin
   if has_redelivery then
     perform private.reject_stale_role_edits(team);
   end if;
-  -- One captain may have stepped down before a restore, and the other after it. If only redelivered changes leave no
-  -- captain, the successor's promotion is in a later batch.
-  if not private.has_captain(team) and not private.is_last_role_change_redelivered(team)
-    and not (select needs_replay from private.ledgers where team_id = team)
-  then
+  -- One captain may have stepped down before a restore, and the other after it. Roles are stale while a replay is due,
+  -- and another push follows it.
+  if not (select needs_replay from private.ledgers where team_id = team) then
     perform private.promote_successor(team);
   end if;
   perform private.process_departures(team);

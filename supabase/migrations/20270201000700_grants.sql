@@ -15,7 +15,7 @@ begin
     'private.parse_change', 'public.derive_team_keys', 'public.insert_team', 'public.link_membership',
     'public.read_log', 'public.replay_log', 'public.get_team_access', 'private.has_signed_in_since',
     'private.create_acceptance_token', 'private.get_earlier_acceptance', 'private.reject_stale_role_edits',
-    'private.get_required_role', 'public.unclaim_entry', 'private.is_last_role_change_redelivered'
+    'private.get_required_role', 'public.unclaim_entry', 'private.build_succession_patches'
   ] loop
     execute format('revoke all on function %s from public, anon, authenticated', function_name);
     execute format('grant execute on function %s to service_role', function_name);

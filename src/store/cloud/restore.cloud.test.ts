@@ -268,7 +268,35 @@ describeWithSupabase('after a restore', () => {
     expect(members.map(({ role }) => role)).toEqual(['captain', 'runner']);
   });
 
-  test('nobody is promoted if a batch ends between a captain’s departure and the successor’s promotion', async () => {
+  test('a team keeps a captain if both step-downs are redelivered after a second restore', async () => {
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit } = await createBackedUpTeam({ people: 2 });
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'captain' }));
+    await assertConverged(supabase, phones);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    for (const [index, phone] of phones.entries()) {
+      await saveAndSync(phone, buildMemberEdit(index, { role: 'runner' }));
+      await phone.network.quiet();
+      await restore();
+    }
+    const { members } = await assertConverged(supabase, phones);
+    expect(members.map(({ role }) => role)).toEqual(['captain', 'runner']);
+  });
+
+  test('a team has a captain if redelivery stops after the last captain’s departure', async () => {
+    const { captain, phones, teamId, restore } = await createBackedUpTeam();
+    const [, successor, runner] = phones;
+    const restoreAccount = await backUpAccount(captain);
+    await succeed(captain.actions.deleteAccount());
+    await successor.sync();
+    await restoreAccount();
+    await restore();
+    const departure = successor.team.changes.find(({ patches }) => patches[0].set.deleted);
+    await successor.host.cloud.push({ teamId, changes: [base64.encode(departure.bytes)] });
+    const { members } = await assertConverged(supabase, [runner]);
+    expect(members.map(({ role }) => role)).toEqual(['captain', 'runner']);
+  });
+
+  test('a successor who has stepped down is not promoted again if a batch ends with the captain’s departure', async () => {
     const { captain, phones, teamId, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
     const [, successor, nextCaptain] = phones;
     const restoreAccount = await backUpAccount(captain);
