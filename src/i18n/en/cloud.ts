@@ -1,5 +1,6 @@
 export const cloud = {
   removed: 'You are no longer on {{team}}, so it has been cleared from this phone.',
+  gone: '{{team}} was deleted, or the server has lost your place on it. If the team still exists, join again with its code.',
   left: 'You have left {{team}}.',
   rejection: {
     mine: 'Your change was rolled back: “{{what}}”. {{why}}',

@@ -2,9 +2,10 @@
 import { base64 } from '@scure/base';
 import { MAX_CHANGES_PER_PUSH } from '@shared/api';
 import { isTapOrUndo } from '@shared/patches';
+import { i18n } from '@/i18n';
 import { HOUR_MS } from '@/lib/time';
 import { createReconciler, type MembershipStatus } from '@/sync/cloud/reconciler';
-import { hasErrorCode, isConnectionError } from '@/sync/cloud/server';
+import { hasErrorCode, isConnectionError, isTeamGoneError } from '@/sync/cloud/server';
 import { createKeyring, type Credentials } from '@/sync/credentials';
 import { openReplica, type Replica } from '@/sync/replica';
 import { loadUnsentChanges } from '@/sync/storedLog';
@@ -38,13 +39,15 @@ export function createClosedTeams(context: CloudContext) {
   const cancelRoundByTeam = new Map<string, () => Promise<void>>();
   const syncedAtByTeam = new Map<string, number>();
   const lockedTeamIds = new Set<string>();
+  /** These are synced again only once the server lists them, or after a restart. */
+  const goneTeamIds = new Set<string>();
+  const findCard = (teamId: string) => account.getState().teams?.find((card) => card.teamId === teamId);
   const listStoredTeamIds = async () => (await keyring.teamIds()).filter((id) => id !== PRACTICE_TEAM_ID);
 
   /** Reading a log takes time from the race that is open, so a team with nothing to send waits an hour. */
   function isSyncDue(teamId: string): boolean {
-    const card = account.getState().teams?.find((other) => other.teamId === teamId);
     const ageMs = Math.abs(host.clock.now() - (syncedAtByTeam.get(teamId) ?? 0));
-    return card?.unsentCount !== 0 || ageMs >= HOUR_MS;
+    return findCard(teamId)?.unsentCount !== 0 || ageMs >= HOUR_MS;
   }
 
   /** Opens a replica for the duration of `runRounds`. */
@@ -89,18 +92,29 @@ export function createClosedTeams(context: CloudContext) {
     await account.getState().dropTeam(teamId);
   }
 
-  /** A log without its key cannot be opened. Once the server confirms the removal and has its taps, it is erased. */
+  /**
+   * For a team that the server does not list. Its log cannot be opened without the key, and is erased once the server
+   * confirms the removal and has its taps. If the team is gone, it leaves the list, and the log stays until sign-out.
+   */
   async function syncKeylessTeam(teamId: string): Promise<void> {
+    const card = findCard(teamId);
+    const showNotice = (key: 'cloud.removed' | 'cloud.gone') =>
+      card && context.showNotice({ text: i18n.t(key, { team: card.teamName }), isProblem: true });
     const taps = (await loadUnsentChanges(host, teamId)).filter(isTapOrUndo);
     const changes = taps.slice(0, MAX_CHANGES_PER_PUSH).map(({ bytes }) => base64.encode(bytes));
-    const { isMember, verdicts } = await context
-      .getServer()
-      .push({ teamId, changes })
-      .catch((error: unknown) =>
-        hasErrorCode(error, 'teamDeleted') ? { isMember: false, verdicts: [] } : Promise.reject(error),
-      );
-    const appliedCount = verdicts.filter(({ verdict }) => verdict === 'applied').length;
-    if (!isMember && appliedCount === taps.length) await erase(teamId);
+    try {
+      const { isMember, verdicts } = await context.getServer().push({ teamId, changes });
+      const appliedCount = verdicts.filter(({ verdict }) => verdict === 'applied').length;
+      if (isMember || appliedCount < taps.length) return;
+      await erase(teamId);
+      showNotice('cloud.removed');
+    } catch (error) {
+      if (!isTeamGoneError(error)) throw error;
+      goneTeamIds.add(teamId);
+      const canErase = hasErrorCode(error, 'teamDeleted') && taps.length === 0;
+      await (canErase ? erase(teamId) : account.getState().dropTeam(teamId));
+      showNotice('cloud.gone');
+    }
   }
 
   async function syncTeam(teamId: string, isListed: boolean, handleRemoval: RemovalHandler): Promise<void> {
@@ -135,8 +149,12 @@ export function createClosedTeams(context: CloudContext) {
       const errors: unknown[] = [];
       for (const teamId of await listStoredTeamIds()) {
         const isListed = listedIds.has(teamId);
-        if (!isListed || isSyncDue(teamId))
-          await syncTeam(teamId, isListed, handleRemoval).catch((error: unknown) => errors.push(error));
+        if (isListed) goneTeamIds.delete(teamId);
+        if (isListed ? !isSyncDue(teamId) : goneTeamIds.has(teamId)) continue;
+        await syncTeam(teamId, isListed, handleRemoval).catch((error: unknown) => {
+          if (isTeamGoneError(error)) goneTeamIds.add(teamId);
+          else errors.push(error);
+        });
       }
       if (errors.length > 0) throw errors[0];
     },

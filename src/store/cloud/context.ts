@@ -20,6 +20,8 @@ const transientErrorCodes: CloudErrorCode[] = [
   'signedOut',
   'deletionUnconfirmed',
   'storage',
+  'teamDeleted',
+  'teamMissing',
 ];
 
 function getErrorCode(error: unknown): CloudErrorCode {

@@ -3,7 +3,7 @@ import { getErrorText } from '@/i18n/errorText';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { createPoller } from '@/sync/cloud/poller';
 import { createReconciler, type MembershipStatus } from '@/sync/cloud/reconciler';
-import { CloudError } from '@/sync/cloud/server';
+import { CloudError, isTeamGoneError } from '@/sync/cloud/server';
 import type { Replica } from '@/sync/replica';
 import { runWhileRealTeamOpen } from '../teamStore';
 import type { CloudContext } from './context';
@@ -37,7 +37,8 @@ function startSyncing(
   function handleSyncError(error: unknown): void {
     if (context.team.getState().replica !== replica) return;
     const errorCode = context.reportError('syncFailed', error);
-    if (errorCode === 'storage' && context.status.getState().errorCode !== errorCode)
+    const needsNotice = errorCode === 'storage' || isTeamGoneError(error);
+    if (needsNotice && context.status.getState().errorCode !== errorCode)
       context.showNotice({ text: getErrorText(errorCode), isProblem: true });
     tracker.recordFailure(errorCode);
   }
@@ -56,12 +57,12 @@ function startSyncing(
       void context.tryAction(async () => (await forecaster.refresh()) && poller.trigger());
   }
 
-  const poller = createPoller(host, sync, () =>
+  const getIntervalMs = () =>
     getPollIntervalMs(replica.team, host.clock.now(), {
       isForeground: host.foreground.isForeground(),
       isActive: isActive(),
-    }),
-  );
+    });
+  const poller = createPoller(host, sync, getIntervalMs, isTeamGoneError);
   const unsubscribe = replica.subscribe(({ source }) => {
     changedAt = host.clock.now();
     // The screen shows a tap before any time goes on sending it.

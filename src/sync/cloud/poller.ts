@@ -9,10 +9,12 @@ const MAX_RETRY_MS = 30 * SECOND_MS;
 
 export type Poller = ReturnType<typeof createPoller>;
 
+/** After an error that `isPermanentError` accepts, the task runs again only when it is triggered. */
 export function createPoller(
   { clock, randomBytes }: Pick<Host, 'clock' | 'randomBytes'>,
   task: () => Promise<void>,
   getIntervalMs: () => number,
+  isPermanentError: (error: unknown) => boolean = () => false,
 ) {
   const enqueue = createQueue();
   let next: Promise<void> | null = null;
@@ -26,6 +28,10 @@ export function createPoller(
     return full * (1 - (randomBytes(1)[0] ?? 0) / 512);
   }
 
+  function scheduleRun(getDelayMs: () => number): void {
+    if (!isStopped) cancelTimer = clock.after(getDelayMs(), trigger);
+  }
+
   async function runTask(): Promise<void> {
     next = null;
     cancelTimer?.();
@@ -33,11 +39,11 @@ export function createPoller(
     try {
       await task();
       failureCount = 0;
+      scheduleRun(getIntervalMs);
     } catch (error) {
       failureCount++;
+      if (!isPermanentError(error)) scheduleRun(getBackoffMs);
       throw error;
-    } finally {
-      if (!isStopped) cancelTimer = clock.after(failureCount > 0 ? getBackoffMs() : getIntervalMs(), trigger);
     }
   }
 

@@ -50,6 +50,9 @@ export const hasErrorCode = (error: unknown, ...errorCodes: CloudErrorCode[]): b
 
 export const isConnectionError = (error: unknown): boolean => hasErrorCode(error, ...connectionErrorCodes);
 
+/** The server has deleted the team, or cannot take it back. A retry gets the same answer. */
+export const isTeamGoneError = (error: unknown): boolean => hasErrorCode(error, 'teamDeleted', 'teamMissing');
+
 interface Identity {
   userId: string;
   email: string;
