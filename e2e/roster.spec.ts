@@ -284,6 +284,7 @@ test('a newcomer claims an entry once online, and the captain undoes that and li
   await expect(shown(captain, '10.0 km in 50:00')).toBeVisible();
   await press(captain, 'Back');
   await expectEverywhere('Ana', /Not joined yet.*Leg 2/);
+  await expectEverywhere('Runner 2', /Van 1/);
 
   await openMember(captain, 'Ana');
   await press(captain, 'Link to a teammate');
