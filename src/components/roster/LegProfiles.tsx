@@ -17,6 +17,8 @@ const MIN_SPAN_M = 120;
 const MAX_LEGS_WITH_DISTANCE = 3;
 const MAX_LEGS_WITH_NUMBER = 8;
 
+const hasElevation = ({ profile, gainM, lossM }: Leg): boolean => profile !== null || gainM + lossM > 0;
+
 /** A leg with no measured profile is drawn as its whole climb followed by its whole descent. */
 function getProfilePoints({ profile, gainM, lossM }: Leg): [fraction: number, heightM: number][] {
   if (profile && profile.length > 1)
@@ -56,14 +58,16 @@ function Profile({ leg, spanM, color }: { leg: Leg; spanM: number; color: string
   return (
     <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${VIEW_WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
       <Path d={area().y0(HEIGHT).curve(curveMonotoneX)(points) ?? ''} fill={color} fillOpacity={0.16} />
-      <Path
-        d={line().curve(curveMonotoneX)(points) ?? ''}
-        fill="none"
-        stroke={color}
-        strokeWidth={STROKE_WIDTH}
-        strokeDasharray={leg.profile ? undefined : [4, 3]}
-        vectorEffect="non-scaling-stroke"
-      />
+      {hasElevation(leg) && (
+        <Path
+          d={line().curve(curveMonotoneX)(points) ?? ''}
+          fill="none"
+          stroke={color}
+          strokeWidth={STROKE_WIDTH}
+          strokeDasharray={leg.profile ? undefined : [4, 3]}
+          vectorEffect="non-scaling-stroke"
+        />
+      )}
     </Svg>
   );
 }
@@ -109,7 +113,7 @@ export function LegProfiles({ legs, tone, isNight, scale = getProfileScale([legs
 /** Explains the dashed profiles, if `legs` has any. */
 export function SketchNote({ legs }: Pick<Props, 'legs'>) {
   const { t } = useTranslation();
-  if (!legs.some(({ distanceKm, profile }) => distanceKm !== null && !profile)) return null;
+  if (!legs.some((leg) => leg.distanceKm !== null && !leg.profile && hasElevation(leg))) return null;
   return (
     <Text variant="caption" tone="faint">
       {t('roster.sketchNote')}
