@@ -45,6 +45,8 @@ async function createPair(platform, { hostile = false, mtu = 185 } = {}) {
       ...link,
       write: (length) =>
         manager.writeCharacteristicWithResponseForDevice(link.id, 'service', 'write', zeros(length)),
+      writeWithoutResponse: (length) =>
+        manager.writeCharacteristicWithoutResponseForDevice(link.id, 'service', 'write', zeros(length)),
       notify: (length) => target.module.notify(link.centralId, zeros(length)),
     };
   }
@@ -73,6 +75,12 @@ test.each([
   expect([link.frameBytes, link.arrived]).toEqual([limit, [limit]]);
   expect(await measureCall(link.write(limit))).toEqual(['done', 60]);
   expect(await measureCall(link.write(limit + 1))).toEqual(['writeFailed', 0]);
+});
+
+test('an unacknowledged write takes one interval, like a notification', async () => {
+  const { subscribe, measureCall } = await createPair('android');
+  const link = await subscribe();
+  expect(await measureCall(link.writeWithoutResponse(20))).toEqual(['done', 30]);
 });
 
 test('Android takes one operation at a time, one connection attempt at a time, and seven links', async () => {

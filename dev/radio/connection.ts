@@ -11,6 +11,8 @@ import {
   SERVICE_DISCOVERY_ROUND_TRIPS,
 } from './model';
 
+const WRITE_CHARACTERISTIC = { isWritableWithoutResponse: true };
+
 const decodeBase64 = (value: string) => new Uint8Array(Buffer.from(value, 'base64'));
 
 export class Connection {
@@ -85,19 +87,19 @@ export class Connection {
     });
   }
 
-  async write(service: string, characteristic: string, value: string): Promise<void> {
-    const served = this.discovered;
-    const bytes = decodeBase64(value);
-    if (served?.uuid !== service || served.writeUuid !== characteristic)
-      throw createRadioError('serviceNotFound');
-    if (bytes.length > this.getFrameBytes()) {
-      this.medium.misuses.push('a write larger than a frame');
-      throw createRadioError('writeFailed');
-    }
-    await this.sendRequest(served, bytes.length, () => {
-      for (const arrived of this.carry(this.central, bytes))
-        served.emit('onWrite', { centralId: this.centralId, value: arrived });
+  async write(service: string, characteristic: string, value: string) {
+    const { served, byteCount, deliver } = this.prepareWrite(service, characteristic, value);
+    await this.sendRequest(served, byteCount, deliver);
+    return WRITE_CHARACTERISTIC;
+  }
+
+  /** Takes the airtime of a notification. Nothing reports that the service has gone. */
+  async writeWithoutResponse(service: string, characteristic: string, value: string) {
+    const { served, byteCount, deliver } = this.prepareWrite(service, characteristic, value);
+    await this.runOperation({ byteCount, hasResponse: false }, () => {
+      if (served === this.peripheral.served) deliver();
     });
+    return WRITE_CHARACTERISTIC;
   }
 
   /** Resolves when the frame has been sent. Nothing reports whether it arrived, or that an oversize one was truncated. */
@@ -123,6 +125,22 @@ export class Connection {
     return this.isCut ? [] : arrived.map((frame) => Buffer.from(frame).toString('base64'));
   }
 
+  private prepareWrite(service: string, characteristic: string, value: string) {
+    const served = this.discovered;
+    const bytes = decodeBase64(value);
+    if (served?.uuid !== service || served.writeUuid !== characteristic)
+      throw createRadioError('serviceNotFound');
+    if (bytes.length > this.getFrameBytes()) {
+      this.medium.misuses.push('a write larger than a frame');
+      throw createRadioError('writeFailed');
+    }
+    const deliver = () => {
+      for (const arrived of this.carry(this.central, bytes))
+        served.emit('onWrite', { centralId: this.centralId, value: arrived });
+    };
+    return { served, byteCount: bytes.length, deliver };
+  }
+
   /** A central learns that a service has gone only when a request to it fails. */
   private async sendRequest(served: Served, byteCount: number, onArrival: () => void): Promise<void> {
     let isAnswered = false;
@@ -134,7 +152,10 @@ export class Connection {
   }
 
   /** iOS queues operations, and Android rejects a concurrent one. `onArrival` runs when the last request arrives. */
-  private async runOperation({ byteCount = 0, roundTripCount = 1 }, onArrival?: () => void): Promise<void> {
+  private async runOperation(
+    { byteCount = 0, roundTripCount = 1, hasResponse = true },
+    onArrival?: () => void,
+  ): Promise<void> {
     const { medium, central, peripheral } = this;
     const now = medium.clock.now();
     if (this.operationsEndAt > now && central.platform === 'android') {
@@ -145,7 +166,7 @@ export class Connection {
     let endAt = Math.max(now, this.operationsEndAt);
     for (let index = 0; index < roundTripCount; index++) {
       arrivalAt = scheduleFrame(medium, central, peripheral, endAt, byteCount);
-      endAt = scheduleFrame(medium, peripheral, central, arrivalAt, 0);
+      endAt = hasResponse ? scheduleFrame(medium, peripheral, central, arrivalAt, 0) : arrivalAt;
     }
     this.operationsEndAt = endAt;
     if (onArrival) medium.clock.after(arrivalAt - now, () => this.isCut || onArrival());

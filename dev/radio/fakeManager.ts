@@ -137,6 +137,9 @@ export function createFakeManager(medium: Medium, station: Station, app: App): C
     writeCharacteristicWithResponseForDevice: (id, ...args) =>
       runOnConnection(id, (connection) => connection.write(...args)),
 
+    writeCharacteristicWithoutResponseForDevice: (id, ...args) =>
+      runOnConnection(id, (connection) => connection.writeWithoutResponse(...args)),
+
     monitorCharacteristicForDevice(id, service, characteristic, listener) {
       let isRemoved = false;
       const emit: typeof listener = (...args) => app.deliverEvent(() => isRemoved || listener(...args));

@@ -55,11 +55,8 @@ export async function openEndpoint(role: Role, log: readonly Uint8Array[]) {
   const connect = (service: string, accept: AcceptPipe) =>
     clock.after(0, () => {
       end.service = service;
-      listener = accept({
-        getFrameBytes: () => FRAME_BYTES,
-        send: async (frame) => void end.sentFrames.push(frame),
-        close() {},
-      });
+      const send = async (frame: Uint8Array) => void end.sentFrames.push(frame);
+      listener = accept({ getFrameBytes: () => FRAME_BYTES, send, sendUnacknowledged: send, close() {} });
     });
   const radio: Radio = {
     central: {

@@ -13,6 +13,12 @@ import { clampFrameBytes, NOTIFY_UUID, WRITE_UUID } from './gatt';
 
 type BleError = { errorCode: BleErrorCode };
 type Listener<T> = (error: BleError | null, value: T | null) => void;
+type WriteCharacteristic = (
+  id: string,
+  service: string,
+  characteristic: string,
+  value: string,
+) => Promise<{ isWritableWithoutResponse: boolean }>;
 
 /** The part of ble-plx's `BleManager` that is used. */
 export interface CentralManager {
@@ -35,12 +41,8 @@ export interface CentralManager {
     characteristic: string,
     listener: Listener<{ value: string | null }>,
   ): Subscription;
-  writeCharacteristicWithResponseForDevice(
-    id: string,
-    service: string,
-    characteristic: string,
-    value: string,
-  ): Promise<unknown>;
+  writeCharacteristicWithResponseForDevice: WriteCharacteristic;
+  writeCharacteristicWithoutResponseForDevice: WriteCharacteristic;
 }
 
 /** ble-plx's constructor. Despite its name, `connectedPeripherals` includes those with a pending connect. */
@@ -143,6 +145,8 @@ export function createCentral(createManager: CreateManager, diagnostics: Diagnos
       const subscriptions: Subscription[] = [];
       let pipeListener: PipeListener | null = null;
       let isClosed = false;
+      /** Read from the result of a write. It is false for a peer on release 1.0.0. */
+      let isWritableWithoutResponse = false;
 
       const disconnect = () => trackDisconnection(address, cancelConnection(address));
 
@@ -162,7 +166,19 @@ export function createCentral(createManager: CreateManager, diagnostics: Diagnos
 
       async function send(frame: Uint8Array): Promise<void> {
         const value = base64.encode(frame);
-        await manager.writeCharacteristicWithResponseForDevice(address, service, WRITE_UUID, value);
+        const result = await manager.writeCharacteristicWithResponseForDevice(
+          address,
+          service,
+          WRITE_UUID,
+          value,
+        );
+        isWritableWithoutResponse = result.isWritableWithoutResponse;
+      }
+
+      async function sendUnacknowledged(frame: Uint8Array): Promise<void> {
+        if (!isWritableWithoutResponse) return send(frame);
+        const value = base64.encode(frame);
+        await manager.writeCharacteristicWithoutResponseForDevice(address, service, WRITE_UUID, value);
       }
 
       async function openPipe(): Promise<void> {
@@ -187,7 +203,8 @@ export function createCentral(createManager: CreateManager, diagnostics: Diagnos
             else if (notified?.value && !isClosed) pipeListener?.onFrame(base64.decode(notified.value));
           }),
         );
-        pipeListener = accept({ getFrameBytes: () => clampFrameBytes(mtu - ATT_HEADER_BYTES), send, close });
+        const getFrameBytes = () => clampFrameBytes(mtu - ATT_HEADER_BYTES);
+        pipeListener = accept({ getFrameBytes, send, sendUnacknowledged, close });
       }
 
       openPipe().catch(handleFailure);

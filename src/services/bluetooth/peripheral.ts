@@ -89,9 +89,11 @@ export function createPeripheral(
       function addSubscriber(centralId: string, subscriber: Subscriber): void {
         removeSubscriber(centralId);
         subscribers.set(centralId, subscriber);
+        const send = (frame: Uint8Array) => module.notify(centralId, base64.encode(frame));
         subscriber.listener = accept({
           getFrameBytes: () => clampFrameBytes(subscriber.frameBytes),
-          send: (frame) => module.notify(centralId, base64.encode(frame)),
+          send,
+          sendUnacknowledged: send,
           // iOS cannot disconnect a central, so its later writes are ignored.
           close() {
             if (subscribers.get(centralId) === subscriber) subscribers.delete(centralId);

@@ -30,6 +30,8 @@ export interface AddressEntry {
   seenAt: number;
   /** A connect to it is in progress, or has produced a link that is open. */
   isInUse: boolean;
+  /** A link that this phone made to it has been lost, has timed out or has carried a damaged message. */
+  hasFailedLink: boolean;
   failureCount: number;
   retryAt: number;
 }
@@ -45,6 +47,7 @@ export function createAddressBook(getElapsedMs: () => number, addJitter: (ms: nu
       address,
       device: null,
       isInUse: false,
+      hasFailedLink: false,
       failureCount: 0,
       retryAt: 0,
     };
@@ -97,7 +100,10 @@ export function createAddressBook(getElapsedMs: () => number, addJitter: (ms: nu
       const cooldownMs = COOLDOWN_MS[reason] ?? 0;
       const entry = device === null ? null : [...entries.values()].find((other) => other.device === device);
       if (entry && reason === 'lost') entry.failureCount = 0;
-      if (connectedEntry) backOff(connectedEntry, cooldownMs);
+      if (connectedEntry) {
+        backOff(connectedEntry, cooldownMs);
+        connectedEntry.hasFailedLink ||= reason === 'lost' || reason === 'silent' || reason === 'broken';
+      }
       if (device === null || reason === 'duplicate') return;
       lastLinks.set(device, { closedAt: getElapsedMs(), retryAt: getElapsedMs() + cooldownMs });
       if (entry && cooldownMs === 0) setStatus(entry.address, reason === 'leaving' ? 'absent' : 'lost');

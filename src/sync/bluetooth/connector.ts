@@ -49,7 +49,11 @@ export function createConnector(options: ConnectorOptions) {
         onConnected: () => void (attempt.deadline = createDeadline()),
         accept(pipe) {
           attempts.delete(entry);
-          return options.accept(pipe, entry);
+          // Unacknowledged writes can stall or be dropped, so they may have caused the failure.
+          return options.accept(
+            entry.hasFailedLink ? { ...pipe, sendUnacknowledged: pipe.send } : pipe,
+            entry,
+          );
         },
         onError(error) {
           host.diagnostics.logError('connect.failed', error, { device: entry.device });
@@ -93,6 +97,9 @@ export function createConnector(options: ConnectorOptions) {
   function selectEntry(entries: readonly AddressEntry[], peers: readonly Peer[]): AddressEntry | undefined {
     const isRotationDue = getElapsedMs() - lastConnectAt >= (isRelay(peers) ? ROTATION_MS.relay : rotationMs);
     if (peers.length < LINK_COUNT.min || isRotationDue) return entries[0];
+    // A connect would take airtime from the backlog.
+    if (peers.some((peer) => peer.isDeliveringBacklog())) return undefined;
+    if (peers.length < LINK_COUNT.target && peers.some((peer) => peer.hasSmallFrames())) return entries[0];
     if (!peers.some(({ device }) => isInOtherVan(device)))
       return entries.find(({ device }) => device === null || isInOtherVan(device));
     const isProbeDue = getElapsedMs() - lastConnectAt >= PROBE_INTERVAL_MS;

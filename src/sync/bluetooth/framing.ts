@@ -2,10 +2,14 @@
 // new frame. Frames carry no numbers: the pipe keeps their order, and decryption fails if it ever does not.
 import { decodeMulti, Encoder } from '@msgpack/msgpack';
 import { concatBytes } from '@noble/hashes/utils.js';
+import { SIGNATURE_BYTES } from '@shared/change';
 import { isCount } from '@shared/fields';
 import { assertProtocol } from './protocolError';
 
 const encoder = new Encoder();
+
+/** True if even a signature needs several frames. */
+export const isSmallFrame = (frameBytes: number): boolean => frameBytes < SIGNATURE_BYTES;
 
 export function splitIntoFrames(message: Uint8Array, frameBytes: number): Uint8Array[] {
   const whole = concatBytes(encoder.encode(message.length), message);

@@ -5,7 +5,6 @@ import { buildProofText, buildRegistrationMessage, storeRegistration, verifyHell
 import type { Curves } from './curves';
 import { type CloseReason, decodeMessage, encodeMessage, type Message, WIRE_VERSION } from './messages';
 import { createHandshake, KEY_BYTES, type NoiseSession } from './noise';
-import { shouldRequestOffers } from './offers';
 import { createPeer, type Peer, type PeerContext } from './peer';
 import { assertProtocol } from './protocolError';
 import type { LinkRole, Pipe, PipeListener } from './radio';
@@ -98,15 +97,8 @@ export function openLink(pipe: Pipe, role: LinkRole, context: LinkContext, liste
     const noise = current.handshake.split();
     const { device, secretKey } = replica.credentials;
     const proof = curves.sign(buildProofText(noise.handshakeHash, role), secretKey);
-    const info = context.getOwnInfo();
-    const ownHello: Message<'hello'> = {
-      kind: 'hello',
-      device,
-      proof,
-      ...info,
-      linkCount: info.linkCount + 1,
-      requestsOffers: shouldRequestOffers(pipe.getFrameBytes()) || undefined,
-    };
+    const info = context.getOwnInfo({ newLinkCount: 1 });
+    const ownHello: Message<'hello'> = { kind: 'hello', device, proof, ...info };
     state = { status: 'authenticating', noise, ownHello };
     send(ownHello);
   }
@@ -164,7 +156,10 @@ export function openLink(pipe: Pipe, role: LinkRole, context: LinkContext, liste
     if (reason === 'lost' || (role === 'central' && !informsPeer)) return disconnect(reason, error);
     // Before the handshake completes, an empty message serves: it fails the peer's handshake.
     const noise = state.status === 'handshaking' ? null : state.noise;
-    transport.sendAndClose(() => noise?.seal(encodeMessage({ kind: 'goodbye', reason })) ?? new Uint8Array());
+    const encodeGoodbye = () => noise?.seal(encodeMessage({ kind: 'goodbye', reason })) ?? new Uint8Array();
+    // The goodbye may be queued behind a write that never completes.
+    const cancelTimeout = host.clock.after(TIMEOUT_MS.response, pipe.close);
+    void transport.sendAndClose(encodeGoodbye).then(cancelTimeout);
     enterClosedState(reason, error);
   }
 

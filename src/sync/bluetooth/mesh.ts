@@ -8,7 +8,7 @@ import { createConnector } from './connector';
 import type { Curves } from './curves';
 import { createInventory } from './inventory';
 import { type Link, type LinkContext, openLink } from './link';
-import { selectDuplicate, selectSurplus } from './linkPolicy';
+import { LINK_COUNT, selectDuplicate, selectSurplus } from './linkPolicy';
 import type { CloseReason } from './messages';
 import type { Peer } from './peer';
 import type { Central, Pipe, PipeListener, RadioMode } from './radio';
@@ -57,12 +57,21 @@ export function createMesh(options: MeshOptions) {
     ...options,
     inventory,
     addChunk: createChunkAssembler(),
-    listAcceptedRanges: () => listPeers().flatMap(({ syncSession }) => syncSession.getAcceptedRanges() ?? []),
-    getOwnInfo: () => ({
-      clock: Math.round(host.clock.now()),
-      linkCount: new Set(listPeers().map(({ device }) => device)).size,
-      isHidden: isHidden(),
-    }),
+    listAcceptedRanges: () => listPeers().flatMap(({ syncSession }) => syncSession.listAcceptedRanges()),
+    isCongested() {
+      const peers = listPeers();
+      return peers.some((peer) => peer.isDeliveringBacklog()) && peers.every((peer) => peer.hasSmallFrames());
+    },
+    getOwnInfo({ newLinkCount = 0 } = {}) {
+      const linkCount = new Set(listPeers().map(({ device }) => device)).size + newLinkCount;
+      return {
+        clock: Math.round(host.clock.now()),
+        // Each change of this count is sent on every link, and peers compare it only with `LINK_COUNT.min`.
+        linkCount: Math.min(linkCount, LINK_COUNT.min + 1),
+        isHidden: isHidden(),
+        requestsOffers: linkCount > 1 || undefined,
+      };
+    },
   };
 
   /** `entry` is null for an incoming connection. */

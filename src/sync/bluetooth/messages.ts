@@ -16,18 +16,18 @@ const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
 const defineFixedBytes = (length: number) => bytes.refine((value) => value.length === length);
 
 const goodbyeReason = z.enum(['duplicate', 'crowded', 'leaving', 'refused', 'silent', 'broken']);
-/** `isHidden` marks a locked iPhone, which only an iPhone in use can discover. */
-const senderInfo = { clock: z.int(), linkCount: count, isHidden: z.boolean() };
+const senderInfo = {
+  clock: z.int(),
+  linkCount: count,
+  /** Marks a locked iPhone, which only an iPhone in use can discover. */
+  isHidden: z.boolean(),
+  requestsOffers: z.literal(true).optional(),
+};
 
 export const packedRangesSchema = z.array(z.union([count, z.array(count)]));
 
 const schemas = {
-  hello: z.object({
-    device: count,
-    proof: defineFixedBytes(SIGNATURE_BYTES),
-    ...senderInfo,
-    requestsOffers: z.literal(true).optional(),
-  }),
+  hello: z.object({ device: count, proof: defineFixedBytes(SIGNATURE_BYTES), ...senderInfo }),
   registrationRequest: z.object({}),
   registration: z.object({ change: bytes }),
   info: z.object(senderInfo),
@@ -41,7 +41,8 @@ const schemas = {
   stored: z.object({}),
   storeFailed: z.object({}),
   offer: z.object({ runs: z.array(count) }),
-  accept: z.object({ runs: z.array(count) }),
+  accept: z.object({ index: count, count }),
+  acceptedBatch: z.object({ packed: bytes }),
 };
 
 type Kind = keyof typeof schemas;
@@ -50,7 +51,7 @@ export type Message<K extends Kind = Kind> = {
   [T in K]: { kind: T } & Fields<(typeof schemas)[T]['shape']>;
 }[K];
 export type SendMessage = (message: Message) => void;
-export type SenderInfo = z.output<typeof schemas.info>;
+export type SenderInfo = Fields<typeof senderInfo>;
 /** `lost` means that the radio connection ended. The other reasons are sent in a goodbye. */
 export type CloseReason = z.output<typeof goodbyeReason> | 'lost';
 

@@ -1,31 +1,34 @@
-// With small frames, a phone's radio is the bottleneck, and its peers would fill it with the same changes. So each
-// peer first offers the numbers of its backlog, and the phone accepts a few that no other link is about to deliver.
+// A phone's links share one radio, and its peers would fill it with the same changes. So each peer first offers the
+// numbers of its backlog, and the phone accepts, one batch at a time, those that no other link is delivering.
 import type { ChangeNumber } from '@shared/ids';
 import type { Message } from './messages';
 import { assertProtocol } from './protocolError';
 
-/** Below this frame size, one handoff needs several frames. */
-const SMALL_FRAME_BYTES = 64;
+/**
+ * An index below `offeredCount` takes one byte, so an `accept` fits the smallest frame. Accepted changes are never
+ * sent in chunks, so only those of up to `changeBytes` are offered.
+ */
+export const OFFER_LIMITS = { offeredCount: 128, changeBytes: 160 };
 
-/** The accepted changes travel as one batch, so only changes of up to `changeBytes` are offered. */
-export const OFFER_LIMITS = { offeredCount: 128, acceptedCount: 6, changeBytes: 160 };
+type PackedRuns = Message<'offer'>['runs'];
 
-type Runs = Message<'offer'>['runs'];
-
-export const shouldRequestOffers = (frameBytes: number): boolean => frameBytes < SMALL_FRAME_BYTES;
-
-/** Runs are in the order of their first number in `numbers`, which is the order of priority. */
-export function packRuns(numbers: readonly ChangeNumber[]): Runs {
-  const runs: { device: number; from: number; count: number }[] = [];
-  for (const { device, seq } of numbers) {
-    const run = runs.find((other) => other.device === device && other.from + other.count === seq);
-    if (run) run.count++;
-    else runs.push({ device, from: seq, count: 1 });
+/** Groups consecutive numbers. Runs are in the order of their first number in `numbers`, which is that of priority. */
+export function groupIntoRuns<T extends ChangeNumber>(numbers: readonly T[]): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  for (const number of numbers) {
+    const run = runs.find(
+      (other) => other[0].device === number.device && other[0].seq + other.length === number.seq,
+    );
+    if (run) run.push(number);
+    else runs.push([number]);
   }
-  return runs.flatMap(({ device, from, count }) => [device, from, count]);
+  return runs;
 }
 
-export function unpackRuns(runs: Runs): ChangeNumber[] {
+export const packRuns = (runs: readonly [ChangeNumber, ...ChangeNumber[]][]): PackedRuns =>
+  runs.flatMap((run) => [run[0].device, run[0].seq, run.length]);
+
+export function unpackRuns(runs: PackedRuns): ChangeNumber[] {
   const numbers: ChangeNumber[] = [];
   for (let index = 0; index < runs.length; index += 3) {
     const [device = 0, from = 0, count = 0] = runs.slice(index, index + 3);

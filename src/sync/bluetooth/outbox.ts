@@ -1,18 +1,22 @@
-// Sends one peer the changes that it lacks. One small batch is in flight at a time and is stored before the next
-// is sent, so a disconnection loses about a second's transfer and a new tap never waits behind a backlog.
+// Sends one peer the changes that it lacks. Batches are small and each waits for a response to the one before, so a
+// disconnection loses about a second's transfer and a new tap never waits behind a backlog.
 import { type Change, compareChanges } from '@shared/change';
+import { takeWhile } from '@/lib/collections';
 import type { Replica } from '../replica';
 import { MAX_BATCH_CHANGES, packBatch } from './batches';
 import type { Inventory } from './inventory';
 import type { Message, SendMessage } from './messages';
-import { OFFER_LIMITS, packRuns, unpackRuns } from './offers';
+import { groupIntoRuns, OFFER_LIMITS, packRuns } from './offers';
 import { assertProtocol } from './protocolError';
 import { addNumbers, hasNumber, type Ranges } from './ranges';
 import { sortForSending } from './sendOrder';
 
-/** At two 30 ms intervals for each write, this many frames take a second. */
+/** At two 30 ms intervals for each acknowledged write, this many frames take a second. */
 const BATCH_FRAMES = 16;
 const MAX_BATCH_BYTES = 4096;
+
+/** A congested phone that offered each batch to every peer as it arrived would have little airtime for the next. */
+const MIN_CONGESTED_OFFER_COUNT = 24;
 
 /** A tap is sent on every link, and a course in many chunks. Either is deflated once. */
 const packedChanges = new WeakMap<Change, Uint8Array>();
@@ -32,14 +36,19 @@ function selectBatch(changes: readonly Change[], maxBytes: number): Change[] {
 }
 
 /** The first of `changes`, up to one that is too large to offer. */
-function selectOffer(changes: readonly Change[]): Change[] {
-  const candidates = changes.slice(0, OFFER_LIMITS.offeredCount);
-  const endIndex = candidates.findIndex(({ bytes }) => bytes.length > OFFER_LIMITS.changeBytes);
-  return endIndex < 0 ? candidates : candidates.slice(0, endIndex);
-}
+const selectOffer = (changes: readonly Change[]): Change[] =>
+  takeWhile(
+    changes.slice(0, OFFER_LIMITS.offeredCount),
+    ({ bytes }) => bytes.length <= OFFER_LIMITS.changeBytes,
+  );
 
-/** What to do with a backlog of several small changes. A single change, such as a new tap, is always sent at once. */
-export type BacklogAction = 'send' | 'offer' | 'wait';
+const packChanges = (changes: readonly Change[]): Uint8Array =>
+  packBatch([...changes].sort(compareChanges).map(({ bytes }) => bytes));
+
+export interface FlushOptions {
+  shouldOffer: boolean;
+  isCongested: boolean;
+}
 
 export function createOutbox(
   inventory: Inventory,
@@ -50,9 +59,9 @@ export function createOutbox(
   /** `changes` is in send order, and is valid while the inventory still equals `ownRanges`. */
   let backlog: { changes: Change[]; ownRanges: Ranges } | null = null;
   let inFlight: Change[] | null = null;
-  let offered: Change[] | null = null;
-  /** What the peer has declined since it last reported its ranges. */
-  let declinedRanges: Ranges = new Map();
+  let openOffer: Change[] | null = null;
+  /** `openOffer`, and all that has been offered since the peer last reported its ranges. */
+  let offeredRanges: Ranges = new Map();
   let chunkCursor: { change: Change; offset: number } | null = null;
   /** The peer could not store the last batch. */
   let isPaused = false;
@@ -62,9 +71,9 @@ export function createOutbox(
     const sorted =
       backlog?.ownRanges === ownRanges
         ? backlog.changes
-        : sortForSending(inventory.listMissing(peerRanges), log, credentials.device);
+        : sortForSending(inventory.listMissing(peerRanges), log);
     const changes = sorted.filter(
-      (change) => !hasNumber(peerRanges, change) && !hasNumber(declinedRanges, change),
+      (change) => !hasNumber(peerRanges, change) && !hasNumber(offeredRanges, change),
     );
     backlog = { changes, ownRanges };
     return changes;
@@ -78,45 +87,51 @@ export function createOutbox(
   }
 
   const getMaxBatchBytes = () => Math.min(BATCH_FRAMES * getFrameBytes(), MAX_BATCH_BYTES);
-  const isAwaitingResponse = (): boolean => inFlight !== null || offered !== null;
 
   function sendBatch(batch: Change[]): void {
-    const [first] = batch.sort(compareChanges);
+    const [first] = batch;
     if (!first) return;
     inFlight = batch;
-    if (batch.length > 1) return send({ kind: 'batch', packed: packBatch(batch.map(({ bytes }) => bytes)) });
+    if (batch.length > 1) return send({ kind: 'batch', packed: packChanges(batch) });
     const packed = packSingleChange(first);
     if (packed.length <= getMaxBatchBytes()) send({ kind: 'batch', packed });
     else sendChunk(first, packed, getMaxBatchBytes());
   }
 
-  return {
-    isAwaitingResponse,
+  function sendOffer(changes: readonly Change[]): void {
+    const runs = groupIntoRuns(changes);
+    openOffer = runs.flat();
+    offeredRanges = addNumbers(offeredRanges, changes);
+    send({ kind: 'offer', runs: packRuns(runs) });
+  }
 
-    flush(peerRanges: Ranges, action: BacklogAction): void {
-      if (isAwaitingResponse() || isPaused) return;
+  return {
+    isAwaitingResponse: (): boolean => inFlight !== null || openOffer !== null,
+
+    /** A lone change needs no offer, and the one that this phone has just made never waits for an offer. */
+    flush(peerRanges: Ranges, { shouldOffer, isCongested }: FlushOptions): void {
+      if (inFlight || isPaused) return;
       const unsent = listUnsent(peerRanges);
-      const offer = action === 'send' ? [] : selectOffer(unsent);
-      if (offer.length <= 1) return sendBatch(selectBatch(unsent, getMaxBatchBytes()));
-      if (action === 'wait') return;
-      offered = offer;
-      send({ kind: 'offer', runs: packRuns(offer) });
+      const offer = shouldOffer ? selectOffer(unsent) : [];
+      const [first] = offer;
+      if (!first) sendBatch(selectBatch(unsent, getMaxBatchBytes()));
+      else if (offer.length === 1 && !isCongested) sendBatch([first]);
+      else if (!openOffer && (!isCongested || offer.length >= MIN_CONGESTED_OFFER_COUNT)) sendOffer(offer);
+      else if (first.device === credentials.device && first === log.changes.at(-1)) sendBatch([first]);
     },
 
-    /** Accepting nothing declines the whole offer. Otherwise the remainder is offered again after the batch. */
-    handleAccept({ runs }: Message<'accept'>): void {
-      assertProtocol(offered !== null, 'unexpectedOfferResponse');
-      const acceptedRanges = addNumbers(new Map(), unpackRuns(runs).slice(0, MAX_BATCH_CHANGES));
-      const batch = offered.filter((change) => hasNumber(acceptedRanges, change));
-      if (batch.length === 0) declinedRanges = addNumbers(declinedRanges, offered);
-      offered = null;
-      sendBatch(batch);
+    /** A `count` of 0 closes the offer. */
+    handleAccept({ index, count }: Message<'accept'>): void {
+      assertProtocol(openOffer !== null, 'unexpectedOfferResponse');
+      assertProtocol(count <= MAX_BATCH_CHANGES && index + count <= openOffer.length, 'invalidAccept');
+      if (count === 0) openOffer = null;
+      else send({ kind: 'acceptedBatch', packed: packChanges(openOffer.slice(index, index + count)) });
     },
 
     /** Call when the peer has reported its ranges. It also retries after a `storeFailed`. */
     reset(): void {
       backlog = null;
-      declinedRanges = new Map();
+      offeredRanges = addNumbers(new Map(), openOffer ?? []);
       isPaused = false;
     },
 

@@ -1,5 +1,6 @@
 // A link in its `syncing` state: the authenticated phone, its sync session, and the heartbeat.
 import type { Host } from '@/lib/ports';
+import { isSmallFrame } from './framing';
 import type { CloseReason, Message, SenderInfo, SendMessage } from './messages';
 import { createSyncSession, type SyncContext } from './syncSession';
 import { TIMEOUT_MS } from './timeouts';
@@ -15,7 +16,9 @@ export interface PeerContext extends SyncContext {
   host: Pick<Host, 'clock' | 'foreground' | 'diagnostics'>;
   /** Milliseconds that never decrease. */
   getElapsedMs(): number;
-  getOwnInfo(): SenderInfo;
+  getOwnInfo(options?: { newLinkCount?: number }): SenderInfo;
+  /** This phone is receiving a backlog, and all its links have small frames. */
+  isCongested(): boolean;
 }
 
 interface AuthenticatedLink {
@@ -36,10 +39,11 @@ export function createPeer(
   const syncSession = createSyncSession(context, hello.device, send, transport.getFrameBytes);
   const authenticatedAt = getElapsedMs();
   const isLeader = ownHello.device < hello.device;
-  const readInfo = ({ clock, linkCount, isHidden }: SenderInfo) => ({
+  const readInfo = ({ clock, linkCount, isHidden, requestsOffers }: SenderInfo) => ({
     clockOffsetMs: clock - host.clock.now(),
     linkCount,
     isHidden,
+    requestsOffers,
   });
   let info = readInfo(hello);
   let sentInfo: SenderInfo = ownHello;
@@ -70,6 +74,8 @@ export function createPeer(
     authenticatedAt,
     syncSession,
     close,
+    hasSmallFrames: (): boolean => isSmallFrame(transport.getFrameBytes()),
+    isDeliveringBacklog: (): boolean => syncSession.listAcceptedRanges().length > 0,
     getIdleMs: transport.getIdleMs,
     getInfo: () => info,
     getLastMessageAt: (): number => lastMessageAt,
@@ -84,7 +90,7 @@ export function createPeer(
     tick(): void {
       if (syncSession.isAwaitingResponse() && transport.getIdleMs() >= TIMEOUT_MS.response)
         return close('silent');
-      syncSession.flush({ shouldOffer: hello.requestsOffers === true && info.linkCount > 1 });
+      syncSession.flush({ shouldOffer: info.requestsOffers === true, isCongested: context.isCongested() });
       // Each frame wakes a locked iPhone, so background heartbeats would keep two of them awake indefinitely.
       if (host.foreground.isForeground()) sendHeartbeatIfDue();
       const { linkCount, isHidden } = getOwnInfo();

@@ -13,6 +13,8 @@ export interface Pipe {
   getFrameBytes(): number;
   /** Await each frame before sending the next. */
   send(frame: Uint8Array): Promise<void>;
+  /** As `send`, but a central does not wait for a response. On iOS it may never resolve. */
+  sendUnacknowledged(frame: Uint8Array): Promise<void>;
   /** The listener gets no call after this, not even `onClose`. */
   close(): void;
 }

@@ -1,34 +1,25 @@
 // Reconciles the logs of two authenticated phones. One sends its digest; the other confirms a match, or responds
 // with its ranges and gets ranges back. A digest never causes another digest, so a mismatch cannot loop.
 import { equalBytes } from '@noble/curves/utils.js';
-import { type Change, readChange } from '@shared/change';
+import { readChange } from '@shared/change';
+import type { ChangeNumber } from '@shared/ids';
 import type { Host } from '@/lib/ports';
 import { SaveError } from '../drafting';
 import type { Replica } from '../replica';
 import { unpackBatch } from './batches';
 import type { AddChunk } from './chunks';
-import { type Inventory, listFilledNumbers } from './inventory';
+import { listFilledNumbers } from './inventory';
 import type { Message, SendMessage } from './messages';
-import { OFFER_LIMITS, packRuns, unpackRuns } from './offers';
-import { createOutbox } from './outbox';
+import { createOfferReceiver, type OfferContext } from './offerReceiver';
+import { unpackRuns } from './offers';
+import { createOutbox, type FlushOptions } from './outbox';
 import { assertProtocol } from './protocolError';
-import {
-  areEqual,
-  countMissing,
-  hasNumber,
-  packRanges,
-  type Ranges,
-  unpackRanges,
-  addNumbers,
-} from './ranges';
+import { areEqual, countMissing, packRanges, type Ranges, unpackRanges, addNumbers } from './ranges';
 
-export interface SyncContext {
+export interface SyncContext extends OfferContext {
   replica: Replica;
   host: Pick<Host, 'diagnostics'>;
-  inventory: Inventory;
   addChunk: AddChunk;
-  /** What this phone has accepted, on any link, and has yet to store. */
-  listAcceptedRanges(): Ranges[];
 }
 
 export function createSyncSession(
@@ -38,22 +29,19 @@ export function createSyncSession(
   getFrameBytes: () => number,
 ) {
   const outbox = createOutbox(inventory, replica, send, getFrameBytes);
+  const offerReceiver = createOfferReceiver({ inventory, listAcceptedRanges }, send, getFrameBytes);
   /** What the peer is known to have stored. Null until the first comparison. */
   let peerRanges: Ranges | null = null;
-  /** What the peer knows this phone to have stored. */
+  /** What the peer will not send unasked: it has offered it, or knows this phone to have stored it. */
   let reportedRanges: Ranges = new Map();
   /** What this phone held when it sent the digest that awaits a response. */
   let digestRanges: Ranges | null = null;
-  /** What this phone has accepted from the peer's latest offer, until it is stored. */
-  let acceptedRanges: Ranges | null = null;
-  /** The peer offers a declined change again only after it has received this phone's ranges. */
-  let hasDeclined = false;
   let hasConflict = false;
 
   /** The peer responds with its own ranges unless `isFinal`. */
   function sendRanges(isFinal: boolean): void {
     reportedRanges = inventory.getRanges();
-    hasDeclined = false;
+    offerReceiver.recordRangesSent();
     send({ kind: 'ranges', isFinal, ranges: packRanges(reportedRanges) });
   }
 
@@ -68,8 +56,7 @@ export function createSyncSession(
     hasConflict = false;
   }
 
-  function recordTransfer(changes: readonly Change[]): void {
-    const numbers = listFilledNumbers(changes);
+  function recordTransfer(numbers: readonly ChangeNumber[]): void {
     peerRanges &&= addNumbers(peerRanges, numbers);
     reportedRanges = addNumbers(reportedRanges, numbers);
   }
@@ -86,50 +73,40 @@ export function createSyncSession(
     peerRanges !== null &&
     countMissing(peerRanges, reportedRanges) > countMissing(peerRanges, inventory.getRanges());
 
-  function handleOffer({ runs }: Message<'offer'>): void {
-    const offered = unpackRuns(runs);
-    const excludedRanges = [inventory.getRanges(), ...listAcceptedRanges()];
-    const accepted = offered
-      .filter((number) => !excludedRanges.some((ranges) => hasNumber(ranges, number)))
-      .slice(0, OFFER_LIMITS.acceptedCount);
-    peerRanges &&= addNumbers(peerRanges, offered);
-    hasDeclined ||= accepted.length === 0;
-    acceptedRanges = accepted.length > 0 ? addNumbers(new Map(), accepted) : null;
-    send({ kind: 'accept', runs: packRuns(accepted) });
-  }
-
-  async function storeBatch(packed: Uint8Array): Promise<void> {
+  /** Resolves with false if the storage fails. */
+  async function storeBatch(packed: Uint8Array): Promise<boolean> {
     const batch = unpackBatch(packed);
-    recordTransfer(batch.map(readChange).filter((change) => change !== null));
+    recordTransfer(listFilledNumbers(batch.map(readChange).filter((change) => change !== null)));
     try {
       const receipts = await replica.receiveFromPeer(batch);
       assertProtocol(!receipts.includes('forged') && !receipts.includes('unreadable'), 'invalidChange');
       const addedCount = receipts.filter((receipt) => receipt === 'added').length;
       if (addedCount > 0) host.diagnostics.logEvent('peer.received', { device: peerDevice, addedCount });
-      if (!acceptedRanges && isReportStale()) sendRanges(true);
-      send({ kind: 'stored' });
+      return true;
     } catch (error) {
       if (!(error instanceof SaveError)) throw error;
       host.diagnostics.logError('peer.storeFailed', error, { device: peerDevice });
-      send({ kind: 'storeFailed' });
+      return false;
     }
-    acceptedRanges = null;
+  }
+
+  async function storeAndRespond(packed: Uint8Array): Promise<void> {
+    if (!(await storeBatch(packed))) return send({ kind: 'storeFailed' });
+    if (isReportStale()) sendRanges(true);
+    send({ kind: 'stored' });
   }
 
   return {
     getPeerRanges: (): Ranges | null => peerRanges,
-    getAcceptedRanges: (): Ranges | null => acceptedRanges,
+    listAcceptedRanges: offerReceiver.listAcceptedRanges,
     hasConflict: (): boolean => hasConflict,
     isAwaitingResponse: (): boolean =>
-      digestRanges !== null || acceptedRanges !== null || outbox.isAwaitingResponse(),
+      digestRanges !== null || offerReceiver.listAcceptedRanges().length > 0 || outbox.isAwaitingResponse(),
     isSynced: (): boolean => peerRanges !== null && areEqual(peerRanges, inventory.getRanges()),
 
-    flush({ shouldOffer }: { shouldOffer: boolean }): void {
-      const isReceiving = listAcceptedRanges().length > 0;
-      if (hasDeclined && !isReceiving) sendRanges(true);
-      // Peers usually get the same backlog sooner from a phone with large frames, so receiving comes first.
-      const offerAction = isReceiving ? 'wait' : 'offer';
-      if (peerRanges) outbox.flush(peerRanges, shouldOffer ? offerAction : 'send');
+    flush(options: FlushOptions): void {
+      if (offerReceiver.areRangesDue()) sendRanges(true);
+      if (peerRanges) outbox.flush(peerRanges, options);
     },
 
     sendDigest(): void {
@@ -154,21 +131,28 @@ export function createSyncSession(
           if (areEqual(takeDigestRanges(), ranges)) hasConflict = true;
           return sendRanges(true);
         }
-        case 'offer':
-          return handleOffer(message);
+        case 'offer': {
+          const numbers = unpackRuns(message.runs);
+          recordTransfer(numbers);
+          return offerReceiver.handleOffer(numbers);
+        }
         case 'accept':
           return outbox.handleAccept(message);
+        case 'acceptedBatch':
+          return offerReceiver.receiveBatch(() => storeBatch(message.packed));
         case 'batch':
-          return storeBatch(message.packed);
+          return storeAndRespond(message.packed);
         case 'chunk': {
           if (replica.log.get(message.id)) return send({ kind: 'stored' });
           const result = addChunk(peerDevice, message);
-          return typeof result === 'number' ? send({ kind: 'resume', offset: result }) : storeBatch(result);
+          return typeof result === 'number'
+            ? send({ kind: 'resume', offset: result })
+            : storeAndRespond(result);
         }
         case 'stored':
         case 'resume':
         case 'storeFailed':
-          return recordTransfer(outbox.handleResponse(message));
+          return recordTransfer(listFilledNumbers(outbox.handleResponse(message)));
         default:
           assertProtocol(false, 'alreadyAuthenticated');
       }

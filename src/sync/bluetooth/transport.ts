@@ -1,6 +1,6 @@
 // Carries whole messages over a pipe's frames. Each direction handles one message at a time, in order.
 import { createQueue } from '@/lib/queue';
-import { createAssembler, splitIntoFrames } from './framing';
+import { createAssembler, isSmallFrame, splitIntoFrames } from './framing';
 import type { CloseReason } from './messages';
 import type { Pipe } from './radio';
 
@@ -40,9 +40,15 @@ export function createTransport(pipe: Pipe, getElapsedMs: () => number, owner: T
   const outbound = createBoundedQueue(owner, 'lost');
   let lastActivityAt = getElapsedMs();
 
+  /**
+   * Acknowledgements would double the airtime of small frames. The last frame of a message keeps its own, because a
+   * failed write is how a central learns that the peer's app has gone.
+   */
   async function transmit(encode: () => Uint8Array): Promise<void> {
-    for (const frame of splitIntoFrames(encode(), pipe.getFrameBytes())) {
-      await pipe.send(frame);
+    const frames = splitIntoFrames(encode(), pipe.getFrameBytes());
+    for (const frame of frames) {
+      const needsAcknowledgement = frame === frames.at(-1) || !isSmallFrame(frame.length);
+      await (needsAcknowledgement ? pipe.send(frame) : pipe.sendUnacknowledged(frame));
       lastActivityAt = getElapsedMs();
     }
   }
@@ -70,8 +76,7 @@ export function createTransport(pipe: Pipe, getElapsedMs: () => number, owner: T
     },
 
     /** Closes the pipe whether or not the message could be sent. */
-    sendAndClose(encode: () => Uint8Array): void {
-      outbound.addFinalTask(() => transmit(encode)).then(pipe.close, pipe.close);
-    },
+    sendAndClose: (encode: () => Uint8Array): Promise<void> =>
+      outbound.addFinalTask(() => transmit(encode)).then(pipe.close, pipe.close),
   };
 }

@@ -1,0 +1,77 @@
+// Responds to one peer's offers. An offer is open until this phone accepts nothing more of it.
+import type { ChangeNumber } from '@shared/ids';
+import { takeWhile } from '@/lib/collections';
+import { MAX_BATCH_CHANGES } from './batches';
+import { isSmallFrame } from './framing';
+import type { Inventory } from './inventory';
+import type { SendMessage } from './messages';
+import { assertProtocol } from './protocolError';
+import { addNumbers, hasNumber, type Ranges } from './ranges';
+
+/** About a second's transfer in small frames. */
+const SMALL_FRAME_BATCH_CHANGES = 6;
+
+export interface OfferContext {
+  inventory: Inventory;
+  /** What this phone has accepted, on any link, and has yet to store. */
+  listAcceptedRanges(): Ranges[];
+}
+
+export function createOfferReceiver(
+  { inventory, listAcceptedRanges }: OfferContext,
+  send: SendMessage,
+  getFrameBytes: () => number,
+) {
+  let offered: readonly ChangeNumber[] = [];
+  /** Oldest first. One batch may be in transit while the one before it is stored. */
+  const acceptedBatches: Ranges[] = [];
+  /** What this link has accepted since this phone last sent its ranges. */
+  let acceptedNumbers = new Set<ChangeNumber>();
+  let hasClosedOffer = false;
+
+  const isStored = (number: ChangeNumber): boolean => hasNumber(inventory.getRanges(), number);
+
+  /** Accepts the first consecutive entries of `offered` that are still needed. */
+  function acceptNextBatch(): void {
+    const excludedRanges = [inventory.getRanges(), ...listAcceptedRanges()];
+    const isNeeded = (number: ChangeNumber) =>
+      !acceptedNumbers.has(number) && !excludedRanges.some((ranges) => hasNumber(ranges, number));
+    const index = Math.max(0, offered.findIndex(isNeeded));
+    const maxCount = isSmallFrame(getFrameBytes()) ? SMALL_FRAME_BATCH_CHANGES : MAX_BATCH_CHANGES;
+    const batch = takeWhile(offered.slice(index, index + maxCount), isNeeded);
+    batch.forEach((number) => acceptedNumbers.add(number));
+    if (batch.length > 0) acceptedBatches.push(addNumbers(new Map(), batch));
+    else hasClosedOffer = true;
+    send({ kind: 'accept', index, count: batch.length });
+  }
+
+  return {
+    listAcceptedRanges: (): readonly Ranges[] => acceptedBatches,
+
+    handleOffer(numbers: readonly ChangeNumber[]): void {
+      assertProtocol(acceptedBatches.length === 0, 'offerAlreadyOpen');
+      offered = numbers;
+      acceptNextBatch();
+    },
+
+    /** Accepts the next batch first, so that the link is busy while `storeBatch` verifies signatures. */
+    async receiveBatch(storeBatch: () => Promise<unknown>): Promise<void> {
+      assertProtocol(acceptedBatches.length > 0, 'unexpectedAcceptedBatch');
+      acceptNextBatch();
+      await storeBatch();
+      acceptedBatches.shift();
+    },
+
+    /**
+     * Ranges confirm what was stored, and make the peer offer again whatever a lost link did not deliver. They are
+     * withheld after a failure to store, which would otherwise repeat without a pause.
+     */
+    areRangesDue: (): boolean =>
+      hasClosedOffer && listAcceptedRanges().length === 0 && [...acceptedNumbers].every(isStored),
+
+    recordRangesSent(): void {
+      hasClosedOffer = false;
+      acceptedNumbers = new Set();
+    },
+  };
+}
