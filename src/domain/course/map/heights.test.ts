@@ -1,7 +1,7 @@
 import { createGpx, createPickedFile, createPoints, createTrack } from '@dev/testing/gpxFiles';
 import { seeded } from '@dev/testing/seeded';
 import { parseGpx, readGpx } from '../gpx/readGpx';
-import { getMedian } from '../series';
+import { getMedian, sumValues } from '../series';
 import { measureRoute } from './route';
 
 const measure = (heightsM, stepM = 20) =>
@@ -133,6 +133,20 @@ describe.each([60, 80, 100])('5 km with a point every %d m', (stepM) => {
     expect(Math.abs(hills.gainM - 40)).toBeLessThan(15);
   });
 });
+
+test.each([50, 80, 100, 120, 140, 160, 200])(
+  'clean hills of 8 m every 330 m keep their climb with a point every %d m',
+  async (stepM) => {
+    const heightsM = Array.from(
+      { length: Math.round(8000 / stepM) },
+      (_, index) => 100 + 8 * Math.sin(((index * stepM) / 330) * Math.PI) ** 2,
+    );
+    const sampledGainM = sumValues(
+      heightsM.slice(1).map((heightM, index) => Math.max(0, heightM - heightsM[index])),
+    );
+    expect((await measure(heightsM, stepM)).hills.gainM).toBeGreaterThan(0.8 * sampledGainM);
+  },
+);
 
 test('a split track warns only of the legs with jagged heights', async () => {
   const heightsM = [...Array(100).fill(100), ...Array(4).fill([104, 100]).flat(), ...Array(13).fill(100)];

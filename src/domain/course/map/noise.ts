@@ -20,13 +20,12 @@ const SMOOTHING_RADIUS = { minM: 80, sampleCount: 4 };
 /**
  * Between sparse samples, noise reverses no more often than rolling ground does. It is told by the correlation of
  * each step with the next over `count` reversals: -0.5 for independent errors, and above 0 for a slope.
+ * Hills with about three samples each correlate like errors, so `maxStepM` limits the mean distance between samples.
  */
-const CERTAIN_JITTER = { count: 8, maxCorrelation: -0.3 };
-const POSSIBLE_JITTER = { count: 6, maxCorrelation: 0 };
+const CERTAIN_JITTER = { count: 8, maxCorrelation: -0.3, maxStepM: 105 };
+const POSSIBLE_JITTER = { count: 6, maxCorrelation: 0, maxStepM: 150 };
 /** Reversals that are further apart are hills, even if the steps between them alternate. */
 const MAX_SAMPLES_PER_REVERSAL = 6;
-/** A real hill fits between samples that are further apart. */
-const MAX_JITTER_STEP_M = 150;
 
 /** The indexes of the peaks and troughs that count towards the climb. */
 function listReversals({ heightsM }: HeightSeries, startIndex = 0, endIndex = heightsM.length - 1): number[] {
@@ -65,14 +64,14 @@ function getStepCorrelation(heightsM: readonly number[]): number {
 function listJitterRanges(
   { distancesM, heightsM }: HeightSeries,
   reversals: readonly number[],
-  { count, maxCorrelation }: typeof CERTAIN_JITTER,
+  { count, maxCorrelation, maxStepM }: typeof CERTAIN_JITTER,
 ): Range[] {
   return reversals.slice(count).flatMap((end, index) => {
     const start = reversals[index] ?? 0;
     const [fromM = 0, toM = 0] = [distancesM[start], distancesM[end]];
     const isJitter =
       end - start <= count * MAX_SAMPLES_PER_REVERSAL &&
-      toM - fromM <= (end - start) * MAX_JITTER_STEP_M &&
+      toM - fromM <= (end - start) * maxStepM &&
       getStepCorrelation(heightsM.slice(start, end + 1)) < maxCorrelation;
     return isJitter ? { fromM, toM } : [];
   });
