@@ -19,7 +19,7 @@ const MAX_ROW_CHARS = 500;
 const LABEL = String.raw`(?:elev[a-z.]* )?([a-zà-ž]{1,20}[+-]?)`;
 const NUMBER = String.raw`[+−-]?\d(?:[^\S\t]\d{3}|[\d.,]{0,8}\d)?`;
 /** Not the start of a longer number, a time, a grade or a distance. */
-const HEIGHT = String.raw`(${NUMBER}(?: ?(?:ft|feet|met[er]{2}s?|m|['’′]))?)(?!\w|[.,:]\d| ?(?:%|km|mi))`;
+const HEIGHT = String.raw`(${NUMBER}(?: ?(?:ft\.?|feet|met[er]{2}s?|m|['’′]))?)(?!\w|[.,:]\d| ?(?:%|km|mi))`;
 const LABEL_FIRST = new RegExp(String.raw`(?<![^\s/])${LABEL}:?\s${HEIGHT}`, 'gi');
 const LABEL_LAST = new RegExp(String.raw`(?<![^\s/])${HEIGHT}\s(?:of )?${LABEL}`, 'gi');
 /** Marks where a phrase was removed. Cells hold no control characters. */

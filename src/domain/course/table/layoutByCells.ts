@@ -11,7 +11,7 @@ import {
   looksLikeRunningTotal,
 } from './columns';
 import { holdsPlacePairs } from './places';
-import { parseHills, parseLegNumber, parseMinutes, parseValues } from './quantities';
+import { parseHills, parseLegNumber, parseMinutes, parseQuantity, parseValues } from './quantities';
 import { isCounter, isRunningTotalOf } from './relations';
 import type { Meaning, SheetColumn } from './types';
 import { getMeaning, hasWord, namesLeg } from './words';
@@ -44,9 +44,10 @@ const chains = (from: SheetColumn, to: SheetColumn) =>
   isMostly(to.samples.slice(0, -1), (place, index) => from.samples.slice(index, index + 2).includes(place)) &&
   from.samples.at(-1) !== to.samples.at(-1);
 
-/** The same words in every row label the value beside them, as in "max 1020 ft". */
+/** The same words in every row label the value beside them, as in "max 1020 ft", unless they are its unit. */
 const holdsLabel = ({ samples }: SheetColumn): boolean =>
-  samples.length > 1 && isMostly(samples, (cell) => isWords(cell) && cell === samples[0]);
+  samples.length > 1 &&
+  isMostly(samples, (cell) => isWords(cell) && cell === samples[0] && !parseQuantity(`1 ${cell}`));
 
 export function detectByCells(columns: SheetColumn[]): Layout {
   const meanings = new Map<Meaning, SheetColumn>();

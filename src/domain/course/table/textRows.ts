@@ -5,9 +5,9 @@ import { assertSize, fileLimitsMB } from '../fileBytes';
 import { rejectInput } from '../rejection';
 import { isMostly } from '../series';
 import { isGarbled } from './encodings';
-import { hasQuantity, parseLegNumber, parseQuantity, splitLabel } from './quantities';
+import { hasQuantity, isBlank, parseLegNumber, parseQuantity, splitLabel } from './quantities';
 import { joinStackedCells } from './stackedCells';
-import { findUnit, hasWord } from './words';
+import { findUnit, getMeaning, hasWord } from './words';
 
 export const SAMPLE_ROWS = 60;
 export const MAX_COLUMNS = 100;
@@ -37,6 +37,8 @@ const DISTANCE = /\d ?(?:km?|mi|miles?|kilomet[a-z]*)\b/i;
 const BRACKETED_PAIR = /(?<=(?:km|mi|miles) )\(([^()]{0,30}\d[^()\d]{2,20}\d[^()]{0,30})\)/i;
 /** A comma between digits is part of a number. */
 const CLAUSE_BREAK = /[;|]|,(?!\d)|(?<!\d),/g;
+const QUOTED_CELL = /"[^"]*"/g;
+const SPACED_ARROW = /([↑↓▲▼]) /g;
 
 export const isPlainText = (text: string): boolean => !NOT_TEXT.test(text);
 
@@ -57,39 +59,47 @@ function isSpaced(line: string): boolean {
 
 /** Lines such as "Leg 1: 5.2 mi, gain 120 ft", whose commas separate cells only if a line of headings has as many. */
 function areSentences(lines: readonly string[]): boolean {
-  const splitClauses = (line = '') => line.split(CLAUSE_BREAK, MAX_COLUMNS);
+  const splitClauses = (line = '') => line.replace(QUOTED_CELL, '').split(CLAUSE_BREAK, MAX_COLUMNS);
   const isSentence = (line: string) =>
     !line.includes('\t') &&
     DISTANCE.test(line) &&
     splitClauses(line).filter(splitLabel).length < 2 &&
     parseLegNumber(SENTENCE_LABEL.exec(line.replace(LIST_MARKUP, ''))?.[1] ?? '') !== null;
+  if (!isMostly(lines.filter(hasSeveralNumbers), isSentence)) return false;
   const firstIndex = lines.findIndex(isSentence);
-  const [above, first] = [splitClauses(lines[firstIndex - 1]), splitClauses(lines[firstIndex])];
-  const hasHeadings = above.length > 1 && above.length >= first.length;
-  return !hasHeadings && isMostly(lines.filter(hasSeveralNumbers), isSentence);
+  const minWidth = Math.max(2, splitClauses(lines[firstIndex]).length);
+  const areHeadings = (cells: readonly string[], index: number) =>
+    cells.length >= minWidth &&
+    (index === firstIndex - 1 || cells.some((cell) => getMeaning(cell) === 'distance'));
+  return !lines.slice(0, firstIndex).map(splitClauses).some(areHeadings);
 }
+
+const isRowLabel = (text: string): boolean => /^van \d/i.test(text) || parseLegNumber(text) !== null;
 
 /** Each quantity, with its unit, is a cell, and so is each run of words. In a heading, each word is. */
 function insertTabs(line: string): string {
   const words = line
     .replace(LIST_MARKUP, '')
     .replace(BRACKETED_PAIR, '$1')
+    .replace(SPACED_ARROW, '$1')
     .replace(CLAUSE_BREAK, '$& ')
     .replace(' :', ':')
     .trim()
     .split(/ +/, MAX_COLUMNS);
-  const isQuantity = (word = '') => /^[+−–-]?[\d.,]*\d/.test(word);
+  const isQuantity = (word = '') => /^[↑↓▲▼+−–-]?[\d.,]*\d/.test(word);
   const isUnit = (index: number, word = trimPunctuation(words[index] ?? '')) =>
     isQuantity(words[index - 1]) && (!!parseQuantity(`1 ${word}`)?.unit || hasWord(word, 'minutes'));
   const isHeading = !words.some(isQuantity);
   const cells = words.reduce((text, word, index) => {
-    const isLabelled =
-      index === 1 && !isQuantity(text) && (/^van$/i.test(text) || parseLegNumber(`${text} ${word}`) !== null);
+    const isLabelled = index === 1 && !isQuantity(text) && isRowLabel(`${text} ${word}`);
     const joins = isLabelled || CONTINUATION.test(word) || (!isQuantity(word) && isUnit(index));
     const breaks = isHeading || isQuantity(word) || isQuantity(words[index - 1]) || isUnit(index - 1);
     return text + (breaks && !joins ? '\t' : ' ') + word;
   });
-  return cells.split('\t').map(trimPunctuation).join('\t');
+  return cells
+    .split('\t')
+    .map((cell) => (isBlank(cell) ? cell : trimPunctuation(cell)))
+    .join('\t');
 }
 
 /** "8,4" over "6,1" is one column with decimal commas. "1,8" over "2,6" is legs and their distances. */
@@ -124,9 +134,11 @@ function splitSpaced(lines: readonly string[], isAligned: boolean): CellRow[] {
       .slice(1)
       .map(({ cells }) => cells.length),
   );
-  return rows.filter(
-    (row) => widths.has(row.cells.length) || hasQuantity(row) || parseLegNumber(row.cells[0] ?? '') !== null,
-  );
+  const getLegNumber = ({ cells }: CellRow) => parseLegNumber(cells[0] ?? '');
+  const listedNumbers = new Set(rows.filter(hasQuantity).map(getLegNumber));
+  // "Leg 3: TBD" is kept, to be rejected. With another row for leg 3, it would be a remark.
+  const isUnlistedLeg = (row: CellRow) => getLegNumber(row) !== null && !listedNumbers.has(getLegNumber(row));
+  return rows.filter((row) => widths.has(row.cells.length) || hasQuantity(row) || isUnlistedLeg(row));
 }
 
 /** A row's last cell leaves its label alone on a line, which never happens where labels start the rows. */

@@ -38,12 +38,24 @@ test.each([
   'Leg {N} | {D} km | loss {L} m | gain {G} m',
   'Leg {N}\t{D} km\t{L} m loss, {G} m gain',
   '{N}\t{D} km\t↓{L} m\t↑{G} m',
+  'Leg {N} {D} km ↑ {G} m ↓ {L} m',
   '{N}. {D} km, {L} m down, {G} m up',
   '- **Leg {N}**: {D} km, gain {G} m, loss {L} m.',
   'Etappe {N}: {D} km Abstieg {L} m Aufstieg {G} m',
   'Étape {N} : {D} km, D- {L} m, D+ {G} m',
   '{N}\n{D} km\n+{G} m\n-{L} m',
 ])('reads %j with no question', (template) => expect(listValues(read(buildList(template)))).toEqual(LEGS));
+
+test('reads a label after an abbreviated unit', () =>
+  expect(
+    listValues(read('Leg 1 5.2 mi. 120 ft. gain 80 ft. loss\nLeg 2 4.1 mi. 1,250 ft. gain 210 ft. loss')),
+  ).toEqual([
+    [1, 8.369, 36.6, 24.4],
+    [2, 6.598, 381, 64],
+  ]));
+
+test('a column of units is no unknown label', () =>
+  expect(listValues(read(buildList('{N}\t{D} km\t{G}\tm\t{L}\tm'), { heightUnit: 'm' }))).toEqual(LEGS));
 
 test('reads labelled heights that have no unit, once the unit is given', () =>
   expect(listValues(read(buildList('Leg {N}: {D} km loss {L} gain {G}'), { heightUnit: 'm' }))).toEqual(
@@ -130,3 +142,43 @@ test.each([
   ['notDistance', 'Leg 1\tTBD\nLeg 2\t4 mi\nLeg 3\t6 mi'],
   ['notDistance', 'Leg 1: 5 1/2 mi\nLeg 2: 4 mi\nLeg 3: 6 mi'],
 ])('rejects as %s the list %j', (cause, text) => expect(read(text).rejection).toMatchObject({ cause }));
+
+describe('a table that is split by spaces', () => {
+  const HEADINGS = 'Leg km Gain Loss';
+  const ROWS = buildList('{N} {D} {G} {L}');
+  const LATER_ROWS = '4 5.5 10 20\n5 6.5 30 40\n6 7.5 50 60';
+  const readValues = (text) => listValues(read(text, { heightUnit: 'm' }));
+
+  test.each(['Leg 3 is on gravel', 'Exchange 2', 'Exchange 2 Sandy High School'])(
+    'leaves out the remark %j',
+    (remark) => expect(readValues(`${HEADINGS}\n${ROWS}\n${remark}`)).toEqual(LEGS),
+  );
+
+  test('leaves out section titles that are evenly spaced', () =>
+    expect(readValues(`${HEADINGS}\nSection 1\n${ROWS}\nSection 2\n${LATER_ROWS}`)).toHaveLength(6));
+
+  test('is rejected at a page number, which is no distance', () =>
+    expect(read(`${HEADINGS}\n${ROWS}\n1\n${LATER_ROWS}\n2`, { heightUnit: 'm' }).rejection).toMatchObject({
+      cause: 'noDistance',
+    }));
+
+  test('may have “Van” as its first heading', () =>
+    expect(readValues(`Van ${HEADINGS}\n${buildList('1 {N} {D} {G} {L}')}`)).toEqual(LEGS));
+});
+
+test('leaves out a remark that starts with the number of a listed leg', () =>
+  expect(listValues(read(`${buildList('Leg {N}: {D} km +{G} m -{L} m')}\nLeg 2 has no van support`))).toEqual(
+    LEGS,
+  ));
+
+test('a year in the title of a list with dashes is no column', () =>
+  expect(listValues(read(`Coast Relay 2027\n${buildList('Leg {N} - {D} km - {G} m - {L} m')}`))).toEqual(
+    LEGS,
+  ));
+
+test.each([
+  ['commas in a quoted cell', buildList('{N} - Mill,{D} km,{G},{L},"Park left, be quiet, no dogs"')],
+  ['a van’s title below its headings', `Van 1\n${buildList('{N} - Mill,{D} km,{G},{L},Quiet')}`],
+])('a CSV file with %s is no list', (_, rows) =>
+  expect(listValues(read(`Leg,Distance,Gain (m),Loss (m),Note\n${rows}`))).toEqual(LEGS),
+);
