@@ -8,6 +8,7 @@ import type { SlotDetails } from '@/projection/runningOrder/slots';
 import type { Goal, Suggestion } from '@/projection/runningOrder/suggest';
 import { i18n } from '.';
 import type { Format } from './format';
+import { describeHeightChange, listHeightChanges } from './hills';
 
 const MAX_NUMBERS = 6;
 
@@ -27,14 +28,13 @@ export const describeLegNumbers = (legs: readonly Leg[], format: Format): string
     ? i18n.t('roster.noLegs')
     : i18n.t('roster.legs', { count: legs.length, numbers: formatLegNumbers(legs, format) });
 
-/** "24.0 km · 310 m up · 95 m down", and nothing for no legs. A height of 0 is omitted, since it may be unknown. */
+/** "24.0 km · 310 m up · 95 m down", and nothing for no legs. */
 export function describeTerrain(legs: readonly Leg[], format: Format): string {
   if (legs.length === 0) return '';
-  const { distanceKm, gainM, lossM } = sumLoad(legs);
+  const load = sumLoad(legs);
   return joinWithDots(
-    format.distance(distanceKm || null),
-    gainM > 0 && i18n.t('course.card.gain', { height: format.height(gainM) }),
-    lossM > 0 && i18n.t('course.card.loss', { height: format.height(lossM) }),
+    format.distance(load.distanceKm || null),
+    ...listHeightChanges(load).map((change) => describeHeightChange(change, format)),
   );
 }
 

@@ -191,7 +191,6 @@ export const race = {
     readyBy: 'Be ready by',
     readyWhy: 'In case they’re early',
     distance: 'Distance',
-    hills: '{{gain}} up, {{loss}} down',
     dark: 'In the dark',
     daylight: 'Daylight',
     vanLeavesBy: 'Van leaves by {{time}}',

@@ -2,6 +2,8 @@
 import type { Leg, Member } from '@/domain/entities';
 import { i18n } from '@/i18n';
 import type { Format } from '@/i18n/format';
+import { listHeightChanges } from '@/i18n/hills';
+import { joinWithDots } from '@/i18n/roster';
 import { type Tone, getVanTone } from '@/theme/colors';
 
 export const getRunnerName = (runner: Member | null, format: Format): string =>
@@ -17,6 +19,13 @@ export const describeVariance = (sec: number, format: Format): string =>
     time: format.elapsed(Math.round(Math.abs(sec))),
   });
 
+const HEIGHT_SIGNS = { gain: '+', loss: '−' };
+
 /** "8.0 km · +100 −40 m". */
-export const describeTerrain = ({ distanceKm, gainM, lossM }: Leg, format: Format): string =>
-  `${format.distance(distanceKm)} · +${format.height(gainM, { bare: true })} −${format.height(lossM)}`;
+export function describeTerrain(leg: Leg, format: Format): string {
+  const heights = listHeightChanges(leg).map(
+    ({ direction, heightM }, index, changes) =>
+      HEIGHT_SIGNS[direction] + format.height(heightM, { bare: index < changes.length - 1 }),
+  );
+  return joinWithDots(format.distance(leg.distanceKm), heights.join(' '));
+}

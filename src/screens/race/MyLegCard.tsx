@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DaylightTag } from '@/components/pace/DaylightTag';
 import { Button, Card, Divider, Fact, Row } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { describeHeightChange, listHeightChanges } from '@/i18n/hills';
 import { describeStartOverride, describeTakeover } from '@/i18n/stops';
 import { getDepartureAt, type LegPlan, type VanStatus } from '@/raceDay';
 import { ExchangePlace } from './ExchangePlace';
@@ -25,7 +26,7 @@ export function MyLegCard({ now, team, vanStatus, plan }: RaceNow & { plan: LegP
   const format = useFormat();
   const { leg, start } = plan;
   const override = describeStartOverride(plan, format);
-  const hills = { gain: format.height(leg.gainM), loss: format.height(leg.lossM) };
+  const hills = listHeightChanges(leg).map((change) => describeHeightChange(change, format));
   return (
     <Card raised gap="md" accessibilityLabel={t('race.mine.next')}>
       <HeroClock
@@ -48,7 +49,7 @@ export function MyLegCard({ now, team, vanStatus, plan }: RaceNow & { plan: LegP
         <Figure
           name={leg.name || t('race.mine.distance')}
           value={format.distance(leg.distanceKm)}
-          detail={leg.gainM > 0 || leg.lossM > 0 ? t('race.mine.hills', hills) : ''}
+          detail={hills.join(', ')}
         />
       </Row>
       <Row justify="space-between">

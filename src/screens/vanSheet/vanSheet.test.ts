@@ -81,3 +81,13 @@ test('no text that a user typed reaches the page as markup', () => {
   expect(html).not.toContain('<script>');
   expect(html).toContain('<h1>&quot;&gt;&lt;/title&gt;&lt;script&gt;</h1>');
 });
+
+test.each([
+  [0, 0, '8.0 km'],
+  [100, 0, '8.0 km · +100 m'],
+  [0, 40, '8.0 km · −40 m'],
+  [100, 40, '8.0 km · +100 −40 m'],
+])('a leg with gainM %i and lossM %i reads "%s"', (gainM, lossM, expected) => {
+  const { terrain } = findRow(deriveEvenRace({ legs: { 1: { gainM, lossM } } }), 1, 1);
+  expect(terrain.replaceAll('\u00a0', ' ')).toBe(expected);
+});
