@@ -4,11 +4,10 @@ import { Banner, ListGroup, ListRow, Section, Stack, Text, TextDisc } from '@/co
 import { runProblem } from '@/domain/effort';
 import type { Member } from '@/domain/entities';
 import { listLegsToRun } from '@/domain/roster/assignments';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjection } from '@/hooks/useProjection';
-import { useTeam } from '@/hooks/useTeam';
 import { SECOND_MS } from '@/lib/time';
-import { projectWithEffort, type RecentEffort } from '@/projection';
+import { projectTeam, projectWithEffort, type RecentEffort } from '@/projection';
 import { getVanTone } from '@/theme';
 import { getVarianceTone } from '../pace/legLook';
 
@@ -32,8 +31,8 @@ function Outcome({ text, changeSec }: { text: string; changeSec: number }) {
 export function EffortEffect({ runner, typed }: { runner: Member; typed: RecentEffort | null }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
-  const before = useProjection();
+  const team = useClampedTeam();
+  const before = projectTeam(team);
   const after = typed && !runProblem(typed) ? projectWithEffort(team, runner.id, typed) : before;
   const coming = listLegsToRun(team).filter((leg) => leg.runnerId === runner.id);
   // Form offsets a change of effort only while its factor is within its bounds.

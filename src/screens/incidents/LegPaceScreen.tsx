@@ -13,8 +13,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useTeam';
 import { joinWithDots, describeRunner, describeTerrain } from '@/i18n/roster';
 import { projectTeam } from '@/projection';
+import { clampMistimedRecords } from '@/raceDay';
 import { IncidentFrame } from './IncidentFrame';
-import { usePreview, useIncidentTeam } from './useIncidentTeam';
+import { usePreview, useIncidentTeam, useOpenedAt } from './useIncidentTeam';
 
 const SLOWER_PERCENTS = [10, 25];
 const WALK_SEC_PER_KM = 690;
@@ -35,8 +36,9 @@ function PaceForm({ leg }: { leg: Leg }) {
   const format = useFormat();
   const team = useIncidentTeam();
   const { number } = leg;
-  const projected = projectTeam(usePreview(buildClearPatches(leg, 'paceSecPerKm'))).legs[number - 1]
-    ?.bestPaceSecPerKm;
+  const teamWithoutPace = usePreview(buildClearPatches(leg, 'paceSecPerKm'));
+  const { legs } = projectTeam(clampMistimedRecords(teamWithoutPace, useOpenedAt()));
+  const projected = legs[number - 1]?.bestPaceSecPerKm;
   const error = t('incidents.LegPace.bounds', {
     fastest: format.pace(allowed.min),
     slowest: format.pace(allowed.max),

@@ -45,3 +45,31 @@ test('the results so far end at the last trusted record', async () => {
   await press(/results/i);
   expect(screen.getByText('After leg 2 of 36')).toBeOnTheScreen();
 });
+
+test('My fitness projects the same finish as Race home', async () => {
+  await press(/^My fitness/);
+  expect(screen.getByText('Sat 05:56')).toBeOnTheScreen();
+});
+
+test('the roster marks a leg as at night by its time on Race home', async () => {
+  await press(/^Roster/);
+  expect(screen.getByLabelText(/^Leg 25,/)).toHaveAccessibleName(/night/i);
+});
+
+test('the roster gives the shortest rest by the times on Race home', async () => {
+  await press(/^Roster/);
+  expect(screen.getAllByLabelText('Runner 1')[0]).toHaveTextContent(/7 ?h 17 ?m\w* shortest rest/);
+});
+
+test('a member’s page starts their legs at the times on Race home', async () => {
+  await press(/^Roster/);
+  await press('You');
+  expect(screen.getByText('Leg 13 · Fri 13:56')).toBeOnTheScreen();
+});
+
+test('a slower pace is offered from a projection that the record does not slow', async () => {
+  await press(/^Something went wrong/);
+  await press(/^A slower pace/);
+  await press(/^Leg 15 /);
+  expect(screen.getByText('Projected: 5:00/km')).toBeOnTheScreen();
+});

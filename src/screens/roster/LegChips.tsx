@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
 import type { Leg } from '@/domain/entities';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjection } from '@/hooks/useProjection';
-import { useCan, useTeam } from '@/hooks/useTeam';
+import { useCan } from '@/hooks/useTeam';
+import { projectTeam } from '@/projection';
 import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { layout, radius, space, tint, type Tone, useTheme } from '@/theme';
 import { LegDragContext } from './drag/legDrag';
 import { LegGrid } from './drag/LegGrid';
 
 export function LegChips({ legs, tone }: { legs: readonly Leg[]; tone: Tone }) {
-  const team = useTeam();
-  const { reached } = useProjection();
+  const team = useClampedTeam();
+  const { reached } = projectTeam(team);
   function renderLeg({ id, number, name, distanceKm }: Leg) {
     const mark = number <= reached ? 'finished' : isPlannedNightLeg(team, number) && 'atNight';
     return <LegChip {...{ id, number, name, distanceKm, mark, tone }} />;

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, Stack, Tappable, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
-import { useTeam } from '@/hooks/useTeam';
 import { getWorkload } from '@/projection/workload';
 import { radius, space, getVanTone } from '@/theme';
 import { DropTarget } from './drag/DragArea';
@@ -15,7 +15,7 @@ import { WorkloadFacts } from './WorkloadFacts';
 export const MemberCard = memo(function MemberCard({ member }: { member: Member }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const workload = getWorkload(useTeam(), member.id);
+  const workload = getWorkload(useClampedTeam(), member.id);
   const hasLegs = workload.legs.length > 0;
   const tone = getVanTone(member.van);
   const card = (

@@ -4,8 +4,8 @@ import { HillFacts } from '@/components/course/HillFacts';
 import { LegProfiles, SketchNote } from '@/components/roster/LegProfiles';
 import { Card, IconDisc, Row, Stack, Text } from '@/components/ui';
 import type { Member } from '@/domain/entities';
+import { useClampedTeam } from '@/hooks/useClampedTeam';
 import { useFormat } from '@/hooks/useFormat';
-import { useTeam } from '@/hooks/useTeam';
 import { describeLegNumbers } from '@/i18n/roster';
 import { isPlannedNightLeg } from '@/projection/runningOrder/slots';
 import { getWorkload } from '@/projection/workload';
@@ -15,7 +15,7 @@ import { WorkloadFacts } from '../WorkloadFacts';
 export function LoadCard({ member }: { member: Member }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const team = useTeam();
+  const team = useClampedTeam();
   const workload = getWorkload(team, member.id);
   const { legs, distanceKm, gainM, lossM } = workload;
 

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createEvenRace } from '@dev/testing/evenRace';
 import { enterText, press, renderApp } from '@dev/testing/renderApp';
 import { createTestTeam } from '@dev/testing/testTeam';
+import { MINUTE_MS } from '@/lib/time';
 
 const plan = { people: [{ name: 'Sam' }, { name: 'Ana' }], legs: [{ distanceKm: 6 }, { distanceKm: 12 }] };
 
@@ -26,4 +28,13 @@ test('an applied suggestion gives the faster runner the longer leg', async () =>
   expect(screen.getByText('Fastest runner, most distance')).toBeTruthy();
   await press('Apply');
   expect(phone.team.legs[1].runnerId).toBe(phone.team.members[0].id);
+});
+
+test('a record from a clock that is 12 hours fast does not move a night leg into the day', async () => {
+  const fixture = createEvenRace({ done: 13, taps: { 14: 560 + 12 * 60 } });
+  await fixture.clock.advance(561 * MINUTE_MS);
+  await renderApp(await fixture.phone(0));
+  await press(/^Roster/);
+  await press('Running order');
+  expect(screen.getByTestId('slot-1')).toHaveTextContent(/1 night leg/);
 });
