@@ -73,7 +73,11 @@ test('a leg is dragged to another runner, and undo brings it back', async ({ ope
 test('a leg dropped outside every card keeps its runner', async ({ openPhone }) => {
   const page = await openRoster(openPhone);
   await lift(page, 1);
+  const { x, y } = await getCard(page, 'Runner 2').boundingBox();
+  await page.mouse.move(x + 100, y + 40, { steps: 8 });
+  await expect(shown(page, 'Leg 1 to Runner 2')).toBeVisible();
   await page.mouse.move(200, 20, { steps: 8 });
+  await expect(shown(page, /^Leg 1 to /)).toBeHidden();
   await page.mouse.up();
   await expectLegs(page, 'Runner 1', [1, 13, 25]);
 });
