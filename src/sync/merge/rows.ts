@@ -5,6 +5,7 @@ import { isCreatedBy } from '@shared/ids';
 import { failsPrecondition } from '@shared/patches';
 import type { Patch, Row } from '@shared/tables';
 import { blankLeg, blankMember, blankRace } from '@/domain/blanks';
+import { resolveRunner } from './roster';
 import { mergeRunningOrders, type RunningOrderWrite } from './runningOrder';
 
 export type Authored<T> = T & Pick<Change, 'device' | 'logicalTimestamp' | 'createdAt'>;
@@ -47,6 +48,23 @@ function trackMembership(rows: Rows, { id, set }: Patch<'members'>, logicalTimes
   if (claimerId && !rows.members.get(claimerId)?.deleted) rows.claimedEntryIds.delete(claimerId);
 }
 
+const hasAssignedLeg = (rows: Rows): boolean =>
+  [...rows.legs.values()].some(({ deleted, runnerId }) => !deleted && resolveRunner(rows, runnerId) !== null);
+
+function trackRunningOrder(rows: Rows, { set }: Patch<'race'>, change: Change): void {
+  const { runningOrder, legsPerTurn } = set;
+  if (!runningOrder) return;
+  const isRotation = !!legsPerTurn;
+  const isRosterEdit = !isRotation && change.patches.every(({ table }) => table !== 'legs');
+  rows.runningOrderWrites.push({
+    device: change.device,
+    runningOrder,
+    isRotation,
+    isStale: isRosterEdit && hasAssignedLeg(rows),
+    createsRunners: runningOrder.some((id) => isCreatedBy(id, change)),
+  });
+}
+
 // The casts rest on the format: personal rows and new handoffs are unpacked whole or not at all, and the server
 // registers a device with all its fields.
 function apply(rows: Rows, patch: Patch, change: Change): void {
@@ -58,12 +76,10 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
     case 'team':
       Object.assign(rows.team, patch.set);
       break;
-    case 'race': {
-      const { runningOrder, legsPerTurn } = patch.set;
-      if (runningOrder) rows.runningOrderWrites.push({ device, runningOrder, isRotation: !!legsPerTurn });
+    case 'race':
+      trackRunningOrder(rows, patch, change);
       Object.assign(rows.race, patch.set);
       break;
-    }
     case 'members':
       trackMembership(rows, patch, logicalTimestamp);
       update(rows.members, id, patch.set, ifNew(blankMember));
