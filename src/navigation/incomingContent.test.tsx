@@ -83,15 +83,24 @@ if (Platform.OS === 'android')
       expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
     });
 
-    test('refuses a text file that launches the app after an earlier share did', async () => {
+    test('refuses a text file that launches the app', async () => {
+      const phone = await team.phone(0);
+      await renderApp(phone);
+      screen.unmount();
+      share();
+      Linking.getInitialURL.mockResolvedValue('legwork://expo-sharing');
+      await renderApp(phone);
+      expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
+    });
+
+    test('does not refuse a delivered text when the app is remounted', async () => {
       const phone = await team.phone(0);
       share('Leg 6 is in');
       Linking.getInitialURL.mockResolvedValue('legwork://expo-sharing');
       await renderApp(phone);
       screen.unmount();
-      share();
       await renderApp(phone);
-      expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
+      expect(screen.queryByText(/can’t read a text file/)).not.toBeOnTheScreen();
     });
 
     test('delivers several files as one import', async () => {

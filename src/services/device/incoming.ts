@@ -11,7 +11,7 @@ export type IncomingContent =
 type UnreadableShare = { kind: 'unreadable' };
 
 const FILE_URI = /^(file|content):\/\//;
-/** expo-sharing signals each share with this link. */
+/** expo-sharing signals each share with this link. When `getInitialURL` repeats it, the share is already cleared. */
 const SHARE_LINK = /:\/\/expo-sharing$/;
 
 /** Android mounts the app again for each new activity, and `getInitialURL` may then repeat its result. */
@@ -45,7 +45,7 @@ export function subscribeToIncomingContent(
 ): Unsubscribe {
   void Linking.getInitialURL().then((url) => {
     const content = readContent(url === deliveredLaunchLink ? null : url);
-    if (content?.kind === 'link') deliveredLaunchLink = url;
+    deliveredLaunchLink = url && !FILE_URI.test(url) ? url : null;
     if (content) listener(content);
   });
   const subscription = Linking.addEventListener('url', ({ url }) => {
