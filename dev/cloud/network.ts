@@ -2,6 +2,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { createSignal } from '@/lib/signal';
 import { SECOND_MS } from '@/lib/time';
+import { fetchLocally } from '../supabase/fetchLocally';
 import { createVirtualClock } from '../testing/virtualClock';
 
 /** Replies that come from something between the phone and the server. */
@@ -33,7 +34,7 @@ async function deliver(
   if (incident instanceof Response) return incident;
   if (incident === 'lostRequest') throw createNetworkError();
   if (incident && incident !== 'lostReply') return substituteReplies[incident]();
-  const response = await fetch(url, options);
+  const response = await fetchLocally(url, options);
   const body = await response.text();
   if (incident === 'lostReply') throw createNetworkError();
   return new Response(body || null, response);

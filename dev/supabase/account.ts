@@ -3,11 +3,13 @@ import { createClient, FunctionsHttpError, type SupabaseClient } from '@supabase
 import WebSocket from 'ws';
 import type { Functions, JoinAction, JoinActions, JoinReply } from '@shared/api';
 import type { ServerSettings } from '@/config/server';
+import { fetchLocally } from './fetchLocally';
 
 /** Node 20 has no WebSocket, and the SDK wants one even where Realtime is never used. */
 export const newClient = ({ url, publishableKey }: ServerSettings): SupabaseClient =>
   createClient(url, publishableKey, {
     auth: { persistSession: false, autoRefreshToken: false },
+    global: { fetch: fetchLocally },
     realtime: { transport: WebSocket as never },
   });
 
