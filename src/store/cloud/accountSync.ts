@@ -58,6 +58,7 @@ export function createAccountSync(
     });
     if (!listedIds) return;
     if (!open.current) context.clearTransientErrors();
+    else if (listedIds.has(open.current.teamId)) open.current.resumeIfGone();
     const results = await Promise.allSettled([
       getAccount().isNameUnsent && sendName(),
       closed.syncAll(listedIds, handleRemoval),

@@ -25,7 +25,7 @@ async function createFixture() {
     }
     return network.requests.filter(({ path }) => path.endsWith('/push')).length;
   }
-  return { phone, countPushesInAnHour, restore: () => insertDump(supabase.sql, dump) };
+  return { phone, clock, countPushesInAnHour, restore: () => insertDump(supabase.sql, dump) };
 }
 
 async function reconnect(phone) {
@@ -77,5 +77,14 @@ describeWithSupabase('a phone that holds a deleted team', () => {
     await restore();
     await reconnect(phone);
     expect([await phone.actions.countUnsent(), phone.noticeTexts()]).toEqual([0, []]);
+  });
+
+  test('resumes syncing the open team without a touch once the server lists it again', async () => {
+    const { phone, clock, restore } = await createFixture();
+    await reconnect(phone);
+    await restore();
+    await clock.advance(15 * MINUTE_MS);
+    await phone.network.quiet();
+    expect(phone.status()).toMatchObject({ isOnline: true, unsentCount: 0 });
   });
 });

@@ -3,7 +3,7 @@ import { getErrorText } from '@/i18n/errorText';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { createPoller } from '@/sync/cloud/poller';
 import { createReconciler, type MembershipStatus } from '@/sync/cloud/reconciler';
-import { CloudError, isTeamGoneError } from '@/sync/cloud/server';
+import { CloudError, isTeamGoneCode, isTeamGoneError } from '@/sync/cloud/server';
 import type { Replica } from '@/sync/replica';
 import { runWhileRealTeamOpen } from '../teamStore';
 import type { CloudContext } from './context';
@@ -79,6 +79,10 @@ function startSyncing(
     resume(): void {
       tracker.expireLastSync();
       poller.trigger();
+    },
+    /** For when the server lists the team. Polling stops for one that it lacked, as during a restore. */
+    resumeIfGone(): void {
+      if (isTeamGoneCode(context.status.getState().errorCode)) poller.trigger();
     },
     recordTouch(): void {
       if (!isActive()) void host.yieldToEventLoop().then(poller.trigger);

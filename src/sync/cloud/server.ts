@@ -50,8 +50,12 @@ export const hasErrorCode = (error: unknown, ...errorCodes: CloudErrorCode[]): b
 
 export const isConnectionError = (error: unknown): boolean => hasErrorCode(error, ...connectionErrorCodes);
 
-/** The server has deleted the team, or cannot take it back. A retry gets the same answer. */
-export const isTeamGoneError = (error: unknown): boolean => hasErrorCode(error, 'teamDeleted', 'teamMissing');
+/** The server has deleted the team, or cannot take it back. Only a restore changes that answer. */
+export const isTeamGoneCode = (errorCode: CloudErrorCode | null): boolean =>
+  errorCode === 'teamDeleted' || errorCode === 'teamMissing';
+
+export const isTeamGoneError = (error: unknown): boolean =>
+  error instanceof CloudError && isTeamGoneCode(error.errorCode);
 
 interface Identity {
   userId: string;
