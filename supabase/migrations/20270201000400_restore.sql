@@ -271,7 +271,8 @@ begin
 end $$;
 
 -- A restored database judges by the backup's roles until a phone delivers the newer ones. This then rejects each edit
--- that was accepted after its author had been removed, or demoted below its required role.
+-- that was accepted after its author had been removed, or demoted below its required role. An edit that
+-- returns without its token is accepted anew, so one from before its author left, which the server signs, is kept.
 create function private.reject_stale_role_edits(team uuid) returns void
 language plpgsql set search_path = '' as $$
 declare
@@ -286,7 +287,10 @@ declare
     join public.devices on devices.team_id = team and member_id = author.id
     join public.changes as edit on edit.team_id = team and edit.device = number
     where author.team_id = team and edit.bytes is not null and edit.accepted_at > role_change.accepted_at
-      and edit.required_role is not null and (author.deleted or author.role < edit.required_role)
+      and edit.required_role is not null and (
+        author.role < edit.required_role
+        or (author.deleted and (role_change.device <> 0 or edit.stamp > role_change.stamp))
+      )
   );
 begin
   perform private.restore_tombstone(team, tombstone) from unnest(tombstones) as tombstone;

@@ -312,6 +312,20 @@ describeWithSupabase('after a restore', () => {
     expect(members.map(({ role }) => role)).toEqual(['runner', 'captain']);
   });
 
+  test('the captain to whom a leaver handed over keeps the role if the promotion returns without its token', async () => {
+    const { captain, phones, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const [, courier, nextCaptain] = phones;
+    courier.network.setSignal(false);
+    await saveAndSync(captain, buildMemberEdit(2, { role: 'captain' }));
+    await captain.stores.online.leaveTeam();
+    await nextCaptain.sync();
+    await passOn(nextCaptain, courier);
+    await restore();
+    courier.network.setSignal(true, false);
+    const { members } = await assertConverged(supabase, [courier, nextCaptain]);
+    expect(members.map(({ role }) => role)).toEqual(['runner', 'captain']);
+  });
+
   test.each([1, 2, 3, 4, 5, 6, 7])(
     'a phone that is killed after request %i of recreating its team finishes on restart',
     async (requestNumber) => {
