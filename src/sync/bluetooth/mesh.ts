@@ -34,6 +34,7 @@ export function createMesh(options: MeshOptions) {
   const { replica, central, keys, host, getElapsedMs, requestTick, onPeerLost } = options;
   /** Oldest first. */
   let links: readonly Link[] = [];
+  let interruptedLinkCount = 0;
 
   const listPeers = (): Peer[] => links.map((link) => link.getPeer()).filter((peer) => peer !== null);
   const isHidden = () => host.platform === 'ios' && !host.foreground.isForeground();
@@ -58,6 +59,7 @@ export function createMesh(options: MeshOptions) {
     inventory,
     addChunk: createChunkAssembler(),
     listAcceptedRanges: () => listPeers().flatMap(({ syncSession }) => syncSession.listAcceptedRanges()),
+    getInterruptedLinkCount: () => interruptedLinkCount,
     isCongested() {
       const peers = listPeers();
       return peers.some((peer) => peer.isDeliveringBacklog()) && peers.every((peer) => peer.hasSmallFrames());
@@ -85,6 +87,7 @@ export function createMesh(options: MeshOptions) {
       onMessage: requestTick,
       onClosed(reason, peer) {
         links = links.filter((other) => other !== link);
+        if (peer?.isDeliveringBacklog()) interruptedLinkCount++;
         addressBook.recordClose(reason, peer?.device ?? null, entry);
         if (reason === 'duplicate' || reason === 'crowded' || reason === 'refused') requestTick();
         else onPeerLost();

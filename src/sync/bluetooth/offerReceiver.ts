@@ -15,10 +15,12 @@ export interface OfferContext {
   inventory: Inventory;
   /** What this phone has accepted, on any link, and has yet to store. */
   listAcceptedRanges(): Ranges[];
+  /** How many links have closed with an accepted batch outstanding. */
+  getInterruptedLinkCount(): number;
 }
 
 export function createOfferReceiver(
-  { inventory, listAcceptedRanges }: OfferContext,
+  { inventory, listAcceptedRanges, getInterruptedLinkCount }: OfferContext,
   send: SendMessage,
   getFrameBytes: () => number,
 ) {
@@ -28,6 +30,8 @@ export function createOfferReceiver(
   /** What this link has accepted since this phone last sent its ranges. */
   let acceptedNumbers = new Set<ChangeNumber>();
   let hasClosedOffer = false;
+  /** The value of `getInterruptedLinkCount` when this phone last sent its ranges. */
+  let interruptedLinkCount = getInterruptedLinkCount();
 
   const isStored = (number: ChangeNumber): boolean => hasNumber(inventory.getRanges(), number);
 
@@ -64,14 +68,18 @@ export function createOfferReceiver(
 
     /**
      * Ranges confirm what was stored, and make the peer offer again whatever a lost link did not deliver. They are
-     * withheld after a failure to store, which would otherwise repeat without a pause.
+     * withheld while an accepted change is not stored, which would otherwise repeat without a pause, unless a link
+     * has been interrupted: that change may need a registration from the lost batch.
      */
     areRangesDue: (): boolean =>
-      hasClosedOffer && listAcceptedRanges().length === 0 && [...acceptedNumbers].every(isStored),
+      hasClosedOffer &&
+      listAcceptedRanges().length === 0 &&
+      ([...acceptedNumbers].every(isStored) || getInterruptedLinkCount() > interruptedLinkCount),
 
     recordRangesSent(): void {
       hasClosedOffer = false;
       acceptedNumbers = new Set();
+      interruptedLinkCount = getInterruptedLinkCount();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { connectAs } from '@dev/radio/rogue';
 import { areAllSynced, createScene } from '@dev/radio/scene';
 import { countBytes } from '@dev/radio/wireCounts';
+import { registersDevice } from '../changeLog';
 import { groupIntoRuns, packRuns, unpackRuns } from './offers';
 import { addNumbers, hasNumber, packRanges, unpackRanges } from './ranges';
 
@@ -77,6 +78,45 @@ test.each([0, 1, 2])(
     expect(await scene.waitUntil(() => receiver.holds(...taps))).toBeLessThan(10);
   },
 );
+
+describe('accepted taps that arrive before their author’s registration, with no heartbeat', () => {
+  /** `receiver` is linked to a scripted peer. It lacks the taps of a new teammate, which `sender` holds. */
+  async function createUnregisteredTaps({ senderHoldsRegistration }) {
+    const scene = createScene({ people: 3 });
+    const { signer, record, credentials } = scene.team;
+    const receiver = await scene.phone(0, { platform: 'android' });
+    const author = signer.addMember({ name: 'Dee', role: 'runner', van: 1, platform: 'ios' });
+    const registration = signer.changes.find((change) => registersDevice(change, author.device));
+    const taps = [1, 2, 3].map((exchange) => signer.sign([record(exchange, scene.clock.now())], author));
+    const download = signer.changes.filter((change) => senderHoldsRegistration || change !== registration);
+    const sender = await scene.phone(1, { platform: 'android', place: 'road', download });
+    const scriptedPeer = await connectAs(scene, receiver, credentials[2]);
+    for (const { handset } of [receiver, sender]) handset.setLocked(true);
+    return { scene, receiver, sender, scriptedPeer, registration, taps };
+  }
+
+  test('are stored although the link that was to deliver the registration times out', async () => {
+    const { scene, receiver, sender, scriptedPeer, registration, taps } = await createUnregisteredTaps({
+      senderHoldsRegistration: true,
+    });
+    await scriptedPeer.send({ kind: 'offer', runs: packRuns([[registration]]) });
+    sender.handset.moveTo('van');
+    expect(await scene.waitUntil(() => receiver.holds(...taps))).toBeLessThan(15);
+  });
+
+  test('are not downloaded in a loop if no peer holds the registration', async () => {
+    const { scene, sender, scriptedPeer } = await createUnregisteredTaps({
+      senderHoldsRegistration: false,
+    });
+    const ranges = packRanges(addNumbers(new Map(), scene.team.signer.changes));
+    await scriptedPeer.send({ kind: 'ranges', isFinal: false, ranges });
+    sender.handset.moveTo('van');
+    await scene.clock.advance(30_000);
+    const frames = scene.air.capture();
+    await scene.clock.advance(10_000);
+    expect([frames.length, scriptedPeer.closeReason]).toEqual([0, null]);
+  });
+});
 
 describe('what a sender believes that the receiver holds', () => {
   function countConfirmedTaps({ phones, receiver, taps }) {

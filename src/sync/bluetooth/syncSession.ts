@@ -23,13 +23,14 @@ export interface SyncContext extends OfferContext {
 }
 
 export function createSyncSession(
-  { replica, host, inventory, addChunk, listAcceptedRanges }: SyncContext,
+  context: SyncContext,
   peerDevice: number,
   send: SendMessage,
   getFrameBytes: () => number,
 ) {
+  const { replica, host, inventory, addChunk } = context;
   const outbox = createOutbox(inventory, replica, send, getFrameBytes);
-  const offerReceiver = createOfferReceiver({ inventory, listAcceptedRanges }, send, getFrameBytes);
+  const offerReceiver = createOfferReceiver(context, send, getFrameBytes);
   /** What the peer is known to have stored. Null until the first comparison. */
   let peerRanges: Ranges | null = null;
   /** What the peer will not send unasked: it has offered it, or knows this phone to have stored it. */
