@@ -24,7 +24,7 @@ export interface PeerContext extends SyncContext {
 interface AuthenticatedLink {
   hello: Message<'hello'>;
   ownHello: Message<'hello'>;
-  transport: Pick<Transport, 'getFrameBytes' | 'getIdleMs'>;
+  transport: Pick<Transport, 'getFrameBytes' | 'getIdleMs' | 'isSending'>;
   send: SendMessage;
   close(reason: CloseReason): void;
 }
@@ -86,10 +86,10 @@ export function createPeer(
       else await syncSession.handleMessage(message);
     },
 
-    /** Silence is a timeout only while a response is due, so a link between two suspended phones stays open. */
+    /** Silence is a timeout only while a write or a response is due, so two suspended phones stay linked. */
     tick(): void {
-      if (syncSession.isAwaitingResponse() && transport.getIdleMs() >= TIMEOUT_MS.response)
-        return close('silent');
+      const isWaiting = transport.isSending() || syncSession.isAwaitingResponse();
+      if (isWaiting && transport.getIdleMs() >= TIMEOUT_MS.response) return close('silent');
       syncSession.flush({ shouldOffer: info.requestsOffers === true, isCongested: context.isCongested() });
       // Each frame wakes a locked iPhone, so background heartbeats would keep two of them awake indefinitely.
       if (host.foreground.isForeground()) sendHeartbeatIfDue();

@@ -22,6 +22,7 @@ function createBoundedQueue(owner: TransportOwner, failureReason: CloseReason) {
   return {
     /** Runs `task` even though `owner` is closed. */
     addFinalTask: enqueue,
+    isEmpty: (): boolean => length === 0,
     addTask(task: () => Promise<void>): void {
       if (++length > MAX_QUEUE_LENGTH) return owner.close('broken');
       void enqueue(async () => {
@@ -57,6 +58,7 @@ export function createTransport(pipe: Pipe, getElapsedMs: () => number, owner: T
     getFrameBytes: pipe.getFrameBytes,
     /** The time since a frame was last received, sent or queued. */
     getIdleMs: (): number => getElapsedMs() - lastActivityAt,
+    isSending: (): boolean => !outbound.isEmpty(),
 
     handleFrame(frame: Uint8Array): void {
       if (owner.isClosed()) return;

@@ -62,6 +62,22 @@ describe.each([
   });
 });
 
+test.each([5, 6, 7, 8])(
+  'a locked central gets its peer’s tap if unacknowledged writes stall after %i',
+  async (writeCount) => {
+    const scene = createScene({ team: getTestTeam(2), quick: true });
+    const [central, peripheral] = await scene.phones((person) => ({ mtu: 23, canAdvertise: person === 1 }));
+    const tap = await scene.tap(peripheral, 1);
+    const { manager } = central.handset;
+    const write = manager.writeCharacteristicWithoutResponseForDevice;
+    let writeIndex = 0;
+    manager.writeCharacteristicWithoutResponseForDevice = (...args) =>
+      writeIndex++ < writeCount ? write(...args) : stallForever();
+    for (const { handset } of [central, peripheral]) handset.setLocked(true);
+    expect(await scene.waitUntil(() => central.holds(tap))).toBeLessThan(20);
+  },
+);
+
 test('a connection closes although its goodbye is queued behind a stalled write', async () => {
   const { scene, central, unacknowledgedWrite, measureDeliverySec } = await createPair();
   await measureDeliverySec();
