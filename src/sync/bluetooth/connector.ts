@@ -19,7 +19,7 @@ interface ConnectorOptions {
   central: Central;
   service: string;
   addressBook: AddressBook;
-  host: Pick<Host, 'diagnostics'>;
+  host: Pick<Host, 'diagnostics' | 'foreground'>;
   getElapsedMs(): number;
   addJitter(ms: number): number;
   isInOtherVan(device: number): boolean;
@@ -99,7 +99,9 @@ export function createConnector(options: ConnectorOptions) {
     if (peers.length < LINK_COUNT.min || isRotationDue) return entries[0];
     // A connect would take airtime from the backlog.
     if (peers.some((peer) => peer.isDeliveringBacklog())) return undefined;
-    if (peers.length < LINK_COUNT.target && peers.some((peer) => peer.hasSmallFrames())) return entries[0];
+    // Two phones can take a fourth link from each other indefinitely, which would keep locked iPhones awake.
+    const needsExtraLink = host.foreground.isForeground() && peers.some((peer) => peer.hasSmallFrames());
+    if (peers.length < LINK_COUNT.target && needsExtraLink) return entries[0];
     if (!peers.some(({ device }) => isInOtherVan(device)))
       return entries.find(({ device }) => device === null || isInOtherVan(device));
     const isProbeDue = getElapsedMs() - lastConnectAt >= PROBE_INTERVAL_MS;

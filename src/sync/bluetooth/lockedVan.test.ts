@@ -6,11 +6,15 @@ import { MINUTE_MS } from '@/lib/time';
 const VAN_SIZE = 6;
 const LEG_MS = 20 * MINUTE_MS;
 
-async function createLockedVan(androidIndexes) {
-  const scene = createScene({ team: getTestTeam(2 * VAN_SIZE), quick: true });
+async function createLockedVan(androidIndexes, { seed = 1, androidOptions = {} } = {}) {
+  const scene = createScene({ team: getTestTeam(2 * VAN_SIZE), quick: true, seed });
   const phones = [];
-  for (let index = 0; index < VAN_SIZE; index++)
-    phones.push(await scene.phone(index, { platform: androidIndexes.includes(index) ? 'android' : 'ios' }));
+  for (let index = 0; index < VAN_SIZE; index++) {
+    const options = androidIndexes.includes(index)
+      ? { platform: 'android', ...androidOptions }
+      : { platform: 'ios' };
+    phones.push(await scene.phone(index, options));
+  }
   await scene.clock.advance(MINUTE_MS);
   for (const { handset } of phones) handset.setLocked(true);
   await scene.clock.advance(MINUTE_MS);
@@ -35,6 +39,16 @@ test.each([
     await clock.advance(MINUTE_MS);
   }
 });
+
+test.each([1, 2, 3, 4])(
+  'two locked Android phones at MTU 23 each connect about once a minute (seed %i)',
+  async (seed) => {
+    const { air, clock } = await createLockedVan([1, 5], { seed, androidOptions: { mtu: 23 } });
+    const frames = air.capture();
+    await clock.advance(20 * MINUTE_MS);
+    expect(new Set(frames.map(({ connection }) => connection)).size).toBeLessThan(60);
+  },
+);
 
 test('six locked iPhones do not wake each other', async () => {
   const { air, clock } = await createLockedVan([]);
