@@ -98,7 +98,7 @@ export function createTeamStore(host: Host, notices: NoticeStore) {
         await closeReplica();
         throw error;
       }
-      // The signer's first use takes a quarter of a second on Hermes. Spend that now, not on the first tap.
+      // The signer's first use takes about 60 ms on Hermes. Spend that now, not on the first tap.
       host.clock.after(WARM_UP_AFTER_MS, () => getPublicKey(credentials.secretKey));
     }
 

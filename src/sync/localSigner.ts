@@ -39,8 +39,8 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
     return change;
   }
 
-  /** Adds a member together with their phone. */
-  function addMember({ name, role, van, platform }: NewMember): Credentials {
+  /** Adds a member together with their phone, in one change. */
+  function registerMember({ role, van, platform }: Omit<NewMember, 'name'>): Credentials {
     const device = lastSeqs.push(0) - 1;
     const secretKey = randomBytes(SECRET_KEY_BYTES);
     const registration = sign([
@@ -51,10 +51,14 @@ export function createLocalSigner(teamId: string, randomBytes: RandomBytes, now:
         set: { memberId: newRow(), publicKey: getPublicKey(secretKey), platform },
       },
     ]);
-    const memberId = rowId(registration);
-    sign([{ table: 'names', id: memberId, set: { name } }]);
-    return { ...shared, memberId, device, secretKey };
+    return { ...shared, memberId: rowId(registration), device, secretKey };
   }
 
-  return { changes: changes as readonly Change[], sign, addMember };
+  function addMember({ name, ...member }: NewMember): Credentials {
+    const credentials = registerMember(member);
+    sign([{ table: 'names', id: credentials.memberId, set: { name } }]);
+    return credentials;
+  }
+
+  return { changes: changes as readonly Change[], sign, registerMember, addMember };
 }
