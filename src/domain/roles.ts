@@ -71,19 +71,23 @@ export interface Author {
   role: Role;
 }
 
+function isNeedMet(need: Need, { id, role }: Author, patch: Patch, ownership: Ownership): boolean {
+  if (need === 'server') return false;
+  if (typeof need === 'string') return can(role, need);
+  if ('van' in need) return can(role, need.unlessInVan) || ownership.isInVan(id, need.van);
+  return can(role, need.unlessOwn) || isOwnRow(ownership, id, patch);
+}
+
 export function isPatchAllowed(author: Author, patch: Patch, ownership: Ownership): boolean {
-  const { id, role } = author;
+  const { role } = author;
   if (patch.table === 'handoffs' && !can(role, getRecordCapability(patch))) return false;
   if (patch.table === 'summaries' && outranks(patch.set.role ?? 'captain', role)) return false;
   const table: { rest: Need } & Partial<Record<string, Need>> = needs[patch.table];
-  return Object.entries(patch.set).every(([field, value]) => {
-    if (value === undefined) return true;
-    const need = table[field] ?? table.rest;
-    if (need === 'server') return false;
-    if (typeof need === 'string') return can(role, need);
-    if ('van' in need) return can(role, need.unlessInVan) || ownership.isInVan(id, need.van);
-    return can(role, need.unlessOwn) || isOwnRow(ownership, id, patch);
-  });
+  const set: Record<string, unknown> = patch.set;
+  for (const field in set)
+    if (set[field] !== undefined && !isNeedMet(table[field] ?? table.rest, author, patch, ownership))
+      return false;
+  return true;
 }
 
 /** Whether `author` may save `patch` to the team as it stands. */

@@ -41,7 +41,7 @@ function getWeatherByLeg(rows: Rows): Map<string, Weather> {
   const weather = new Map<string, Weather>();
   for (const { logicalTimestamp, patch } of rows.temperatures) {
     if (logicalTimestamp < (finishTimestamps.get(patch.id) ?? Infinity))
-      weather.set(patch.id, { ...weather.get(patch.id), ...patch.set });
+      weather.set(patch.id, Object.assign(weather.get(patch.id) ?? {}, patch.set));
   }
   return weather;
 }

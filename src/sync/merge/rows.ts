@@ -32,11 +32,23 @@ export interface Rows {
   temperatures: { logicalTimestamp: number; patch: Patch<'legs'> }[];
 }
 
+const addAuthor = <T>(row: T, { device, logicalTimestamp, createdAt }: Change): Authored<T> => ({
+  ...row,
+  device,
+  logicalTimestamp,
+  createdAt,
+});
+
 /** A patch to a row whose creation has not arrived waits: the log is folded afresh when it does. */
-function update<K, T extends object>(table: Map<K, T>, id: K, set: Partial<T>, created: T | null): void {
+function upsertRow<T extends object>(
+  table: Map<string, T>,
+  { id, set }: { id: string; set: Partial<NoInfer<T>> },
+  change: Change,
+  defaults: T,
+): void {
   const row = table.get(id);
   if (row) Object.assign(row, set);
-  else if (created) table.set(id, { ...created, ...set });
+  else if (isCreatedBy(id, change)) table.set(id, { ...defaults, ...set });
 }
 
 function trackMembership(rows: Rows, { id, set }: Patch<'members'>, logicalTimestamp: number): void {
@@ -67,11 +79,9 @@ function trackRunningOrder(rows: Rows, { set }: Patch<'race'>, change: Change): 
 
 // The casts rest on the format: personal rows and new handoffs are unpacked whole or not at all, and the server
 // registers a device with all its fields.
-function apply(rows: Rows, patch: Patch, change: Change): void {
+function applyPatch(rows: Rows, patch: Patch, change: Change): void {
   const { id } = patch;
-  const { device, logicalTimestamp, createdAt } = change;
-  const author = { device, logicalTimestamp, createdAt };
-  const ifNew = <T>(blank: T) => (isCreatedBy(id, change) ? blank : null);
+  const { logicalTimestamp } = change;
   switch (patch.table) {
     case 'team':
       Object.assign(rows.team, patch.set);
@@ -82,45 +92,39 @@ function apply(rows: Rows, patch: Patch, change: Change): void {
       break;
     case 'members':
       trackMembership(rows, patch, logicalTimestamp);
-      update(rows.members, id, patch.set, ifNew(blankMember));
+      upsertRow(rows.members, patch, change, blankMember);
       break;
     case 'names':
       rows.names.set(id, patch.set as Row<'names'>);
       break;
     case 'fitness':
-      rows.fitness.set(id, { ...(patch.set as Row<'fitness'>), ...author });
+      rows.fitness.set(id, addAuthor(patch.set as Row<'fitness'>, change));
       break;
     case 'contacts':
-      rows.contacts.set(id, { ...(patch.set as Row<'contacts'>), ...author });
+      rows.contacts.set(id, addAuthor(patch.set as Row<'contacts'>, change));
       break;
     case 'preferences':
-      rows.preferences.set(id, { ...(patch.set as Row<'preferences'>), ...author });
+      rows.preferences.set(id, addAuthor(patch.set as Row<'preferences'>, change));
       break;
     case 'legs':
-      update(rows.legs, id, patch.set, ifNew(blankLeg));
+      upsertRow(rows.legs, patch, change, blankLeg);
       if ('typedTempC' in patch.set || 'forecastTempC' in patch.set)
         rows.temperatures.push({ logicalTimestamp, patch });
       break;
     case 'handoffs': {
       const existing = rows.handoffs.get(id);
       if (existing && failsPrecondition(patch, existing)) break;
-      const defaults = { deleted: false, reopened: false, sourceId: null };
-      update(
-        rows.handoffs,
-        id,
-        patch.set,
-        ifNew({ ...(patch.set as Row<'handoffs'>), ...author, ...defaults }),
-      );
+      const defaults = { ...(patch.set as Row<'handoffs'>), deleted: false, reopened: false, sourceId: null };
+      upsertRow(rows.handoffs, patch, change, addAuthor(defaults, change));
       break;
     }
-    case 'devices':
-      update(
-        rows.devices,
-        Number(id),
-        patch.set,
-        patch.set.publicKey ? { ...(patch.set as Row<'devices'>), revoked: false } : null,
-      );
+    case 'devices': {
+      const existing = rows.devices.get(Number(id));
+      if (existing) Object.assign(existing, patch.set);
+      else if (patch.set.publicKey)
+        rows.devices.set(Number(id), { revoked: false, ...patch.set } as Row<'devices'>);
       break;
+    }
     case 'voids':
     case 'summaries':
       // These remove or add whole changes, which is done before the fold.
@@ -146,7 +150,7 @@ export function foldRows(changes: readonly Change[]): Rows {
     runningOrderWrites: [],
     temperatures: [],
   };
-  for (const change of changes) for (const patch of change.patches) apply(rows, patch, change);
+  for (const change of changes) for (const patch of change.patches) applyPatch(rows, patch, change);
   rows.race.runningOrder = mergeRunningOrders(rows.runningOrderWrites);
   return rows;
 }
