@@ -1,5 +1,5 @@
 // How this release reads a change that a later release has extended.
-import { encode } from '@msgpack/msgpack';
+import { encode, ExtData } from '@msgpack/msgpack';
 import { FORMAT, readChange, SIGNATURE_BYTES } from '@shared/change';
 import { newRow } from '@shared/ids';
 import { packPatch } from '@shared/patches';
@@ -38,6 +38,10 @@ test('an update of only unknown fields is valid and writes nothing', () => {
 
 test('a patch with more values than its mask has bits is invalid', () => {
   expect(readPackedPatches([...packPatch(legPatch, origin), 'extra']).errorCode).toBe('invalid');
+});
+
+test('bytes with a MessagePack extension type are not a change', () => {
+  expect(readPackedPatches([...unknownTablePatch, new ExtData(0x62, new Uint8Array(4))])).toBeNull();
 });
 
 test('a retired field cannot be written', () => {

@@ -1,10 +1,11 @@
 // One change as it is stored: base64 of a checksum, a flags byte, and the change's bytes. An acceptance token follows
 // after a dot. It is outside the checksum, since the server verifies it.
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
 import { buf as crc32 } from 'crc-32';
-import { type Change, readChange } from '@shared/change';
+import { Unpackr } from 'msgpackr/unpack';
+import { type Change, decodeChange } from '@shared/change';
 
 export interface Entry {
   change: Change;
@@ -18,24 +19,27 @@ const CONFIRMED_FLAG = 1;
 /** Without it the checksum is format 1's truncated SHA-256, which takes ten times as long on Hermes. */
 const CRC32_FLAG = 2;
 
+/** On Hermes it is three times as fast as the decoder of `readChange`, whose checks every stored change has passed. */
+const fastDecoder = new Unpackr({ int64AsType: 'number' });
+
 const readInt32 = (bytes: Uint8Array): number => new DataView(bytes.buffer, bytes.byteOffset).getInt32(0);
 
 export function encodeEntry({ change, confirmed, acceptanceToken }: Entry): string {
   const payload = concatBytes(Uint8Array.of(CRC32_FLAG | (confirmed ? CONFIRMED_FLAG : 0)), change.bytes);
   const checksum = new Uint8Array(CHECKSUM_BYTES);
   new DataView(checksum.buffer).setInt32(0, crc32(payload));
-  return base64.encode(concatBytes(checksum, payload)) + (acceptanceToken ? `.${acceptanceToken}` : '');
+  return toBase64(concatBytes(checksum, payload)) + (acceptanceToken ? `.${acceptanceToken}` : '');
 }
 
 /** Null if `text` is damaged. */
 export function decodeEntry(text: string): Entry | null {
   try {
     const [encodedBytes = '', acceptanceToken] = text.split('.');
-    const bytes = base64.decode(encodedBytes);
+    const bytes = fromBase64(encodedBytes);
     const payload = bytes.subarray(CHECKSUM_BYTES);
     const flags = payload[0] ?? 0;
     const checksum = flags & CRC32_FLAG ? crc32(payload) : readInt32(sha256(payload));
-    const change = checksum === readInt32(bytes) ? readChange(payload.subarray(1)) : null;
+    const change = checksum === readInt32(bytes) ? decodeChange(payload.subarray(1), fastDecoder) : null;
     return change && { change, confirmed: (flags & CONFIRMED_FLAG) !== 0, acceptanceToken };
   } catch {
     return null;

@@ -7,8 +7,8 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { decimal, assertValid, instant, isCount, type Origin } from './fields.ts';
 import { changeId } from './ids.ts';
 import { bounds, limits } from './limits.ts';
-import { hasRetiredField, packPatch, unpackPatches } from './patches.ts';
-import type { Patch } from './tables.ts';
+import { packPatch, unpackPatches } from './patches.ts';
+import { hasRetiredField, type Patch } from './tables.ts';
 
 /** The format that is written. Appending a table or a field does not raise it, because readers skip those. */
 export const FORMAT = 2;
@@ -34,7 +34,15 @@ export interface Change extends Draft {
 ed25519.Point.BASE.precompute(3);
 
 const encoder = new Encoder();
-const decoder = new Decoder({ maxArrayLength: 4096, maxMapLength: 4096 });
+/** For bytes from outside. It rejects extension types, because MessagePack libraries interpret them differently. */
+const strictDecoder = new Decoder({
+  maxArrayLength: 4096,
+  maxMapLength: 4096,
+  extensionCodec: {
+    tryToEncode: () => null,
+    decode: (_, extensionType) => assertValid(false, extensionType),
+  },
+});
 const timestampField = decimal(bounds.instant);
 
 /** A hybrid logical clock in one number: the time, unless that would not be after every timestamp seen. */
@@ -61,8 +69,14 @@ export const getPublicKey = (secretKey: Uint8Array): Uint8Array => ed25519.getPu
 const signedText = (teamId: string, body: Uint8Array) =>
   concatBytes(utf8ToBytes(`legwork change ${teamId} `), body);
 
-/** Null for bytes that are not a change at all. Every format starts with the same four values. */
-export function readChange(bytes: Uint8Array): Change | null {
+/** Null for bytes that are not a change at all. */
+export const readChange = (bytes: Uint8Array): Change | null => decodeChange(bytes, strictDecoder);
+
+/** `readChange` with the MessagePack `decoder` as a parameter. Every format starts with the same four values. */
+export function decodeChange(
+  bytes: Uint8Array,
+  decoder: { decode(body: Uint8Array): unknown },
+): Change | null {
   let change: Change | null = null;
   try {
     assertValid(bytes.length <= limits.changeBytes, bytes.length);

@@ -17,8 +17,9 @@ export function assertValid(isValid: boolean, value: unknown): asserts isValid {
     throw new RangeError('A change holds a value that its field does not allow', { cause: value });
 }
 
+/** True for a signed 32-bit integer that is not negative. */
 export const isCount = (raw: unknown): raw is number =>
-  typeof raw === 'number' && Number.isInteger(raw) && raw >= 0 && raw < 2 ** 31;
+  typeof raw === 'number' && (raw | 0) === raw && raw >= 0;
 
 export const isWithin = (value: number, { min, max }: Bounds): boolean => value >= min && value <= max;
 
@@ -64,8 +65,8 @@ export function decimal({ min, max }: Bounds, places = 0): Field<number> {
   return {
     pack: (value) => Math.round(value * scale),
     unpack(raw) {
-      const value = whole(raw) / scale;
-      assertValid(value >= min && value <= max, value);
+      const value = Number.isSafeInteger(raw) ? (raw as number) / scale : NaN;
+      assertValid(value >= min && value <= max, raw);
       return value;
     },
   };
@@ -112,5 +113,13 @@ const existingRow = dottedId(3);
 /** A row that the change itself creates travels as its index alone. */
 export const row: Field<string> = {
   pack: (id, origin) => (isNewRow(id) ? Number(id) : existingRow.pack(id, origin)),
-  unpack: (raw, origin) => (isCount(raw) ? rowId(origin, raw) : existingRow.unpack(raw, origin)),
+  // Nearly every patch has a row id, and `existingRow.unpack` takes twice as long on Hermes.
+  unpack(raw, origin) {
+    if (isCount(raw)) return rowId(origin, raw);
+    assertValid(
+      Array.isArray(raw) && raw.length === 3 && isCount(raw[0]) && isCount(raw[1]) && isCount(raw[2]),
+      raw,
+    );
+    return `${raw[0]}.${raw[1]}.${raw[2]}`;
+  },
 };

@@ -3,11 +3,13 @@
 import { assertValid, type Field, isCount, type Origin } from './fields.ts';
 import { isCreatedBy, getOrigin } from './ids.ts';
 import { bounds } from './limits.ts';
-import { isRetiredField, type Patch, personalTables, type Table, tables } from './tables.ts';
+import { type Patch, personalTables, type Table, tables } from './tables.ts';
 
 const layouts = Object.entries(tables).map(([table, { id, fields }]) => ({
   table: table as Table,
   id,
+  // Personal data travels alone, so that erasing it takes nothing else along.
+  mustBeAlone: table === 'summaries' || personalTables.includes(table as Table),
   fields: Object.entries(fields as Record<string, Field<unknown>>).map(([name, codec]) => ({ name, codec })),
 }));
 
@@ -28,7 +30,7 @@ export function packPatch(patch: Patch, origin: Origin): unknown[] {
 }
 
 /** Null if the patch's table is unknown, or if it only updates unknown fields. */
-function unpackPatch(raw: unknown, origin: Origin): Patch | null {
+function unpackPatch(raw: unknown, origin: Origin, isAlone: boolean): Patch | null {
   assertValid(Array.isArray(raw), raw);
   const [tableIndex, rawId, mask]: unknown[] = raw;
   assertValid(isCount(tableIndex), tableIndex);
@@ -37,19 +39,24 @@ function unpackPatch(raw: unknown, origin: Origin): Patch | null {
   assertValid(typeof mask === 'number' && Number.isSafeInteger(mask) && mask > 0, mask);
   const set: Record<string, unknown> = {};
   let valueIndex = 3;
-  for (let bits = mask, bit = 0; bits > 0; bits = Math.floor(bits / 2), bit++) {
-    if (bits % 2 === 0) continue;
+  let hasKnownField = false;
+  for (let bits = mask, bit = 0; bits >= 1; bits /= 2, bit++) {
+    // `&` drops the fraction, and reads the lowest bit of any safe integer.
+    if ((bits & 1) === 0) continue;
     const field = layout.fields[bit];
-    if (field) set[field.name] = field.codec.unpack(raw[valueIndex], origin);
-    valueIndex++;
+    const rawValue = raw[valueIndex++];
+    if (!field) continue;
+    set[field.name] = field.codec.unpack(rawValue, origin);
+    hasKnownField = true;
   }
   assertValid(valueIndex === raw.length, raw);
   const id = layout.id.unpack(rawId, origin);
-  const hasKnownField = mask % 2 ** layout.fields.length > 0;
   if (!hasKnownField && !isCreatedBy(id, origin)) return null;
   // Setting an effort restores one that was deleted.
   if (layout.table === 'fitness') set.deleted ??= false;
-  return { table: layout.table, id, set };
+  const patch: Patch = { table: layout.table, id, set };
+  assertValid((isAlone || !layout.mustBeAlone) && hasValidFields(patch, origin), patch);
+  return patch;
 }
 
 /** Compared in whole metres, as stored, so that a pace exactly on a bound is inside it. */
@@ -87,9 +94,6 @@ function hasValidFields(patch: Patch, origin: Origin): boolean {
 export const failsPrecondition = ({ set }: Patch<'handoffs'>, record: { at: number }): boolean =>
   set.at !== undefined && set.at !== record.at;
 
-export const hasRetiredField = ({ table, set }: Patch): boolean =>
-  Object.keys(set).some((field) => isRetiredField(table, field));
-
 export const isPersonalPatch = ({ table }: Patch): boolean => personalTables.includes(table);
 
 /** The member whose personal data the patches hold, if any. Erasure goes by this. */
@@ -110,11 +114,12 @@ export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] 
 
 /** Throws unless every value is allowed. */
 export function unpackPatches(raws: unknown[], origin: Origin): Patch[] {
-  const patches = raws.map((raw) => unpackPatch(raw, origin)).filter((patch) => patch !== null);
-  assertValid(raws.length > 0 && patches.every((patch) => hasValidFields(patch, origin)), patches);
-  // Personal data travels alone, so that erasing it takes nothing else along.
-  const mustBeAlone = patches.some((patch) => isPersonalPatch(patch) || patch.table === 'summaries');
-  assertValid(raws.length === 1 || !mustBeAlone, patches);
+  assertValid(raws.length > 0, raws);
+  const patches: Patch[] = [];
+  for (const raw of raws) {
+    const patch = unpackPatch(raw, origin, raws.length === 1);
+    if (patch) patches.push(patch);
+  }
   return patches;
 }
 

@@ -201,6 +201,11 @@ const retiredFields: Partial<Record<Table, readonly string[]>> = {
 export const isRetiredField = (table: Table, field: string): boolean =>
   retiredFields[table]?.includes(field) ?? false;
 
+export function hasRetiredField({ table, set }: Patch): boolean {
+  for (const field of retiredFields[table] ?? []) if (field in set) return true;
+  return false;
+}
+
 type Fields<T extends Table> = (typeof tables)[T]['fields'];
 
 export type Row<T extends Table> = {
