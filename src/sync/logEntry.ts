@@ -12,6 +12,8 @@ export interface Entry {
   /** The server holds it. */
   confirmed: boolean;
   acceptanceToken?: string | null;
+  /** Set by `decodeEntry`. `encodeEntry` always writes the current checksum. */
+  hasFormat1Checksum?: boolean;
 }
 
 const CHECKSUM_BYTES = 4;
@@ -38,9 +40,12 @@ export function decodeEntry(text: string): Entry | null {
     const bytes = fromBase64(encodedBytes);
     const payload = bytes.subarray(CHECKSUM_BYTES);
     const flags = payload[0] ?? 0;
-    const checksum = flags & CRC32_FLAG ? crc32(payload) : readInt32(sha256(payload));
+    const hasFormat1Checksum = (flags & CRC32_FLAG) === 0;
+    const checksum = hasFormat1Checksum ? readInt32(sha256(payload)) : crc32(payload);
     const change = checksum === readInt32(bytes) ? decodeChange(payload.subarray(1), fastDecoder) : null;
-    return change && { change, confirmed: (flags & CONFIRMED_FLAG) !== 0, acceptanceToken };
+    return (
+      change && { change, confirmed: (flags & CONFIRMED_FLAG) !== 0, acceptanceToken, hasFormat1Checksum }
+    );
   } catch {
     return null;
   }

@@ -48,6 +48,13 @@ export function createLogStorage(
       return { entries, damagedIds };
     },
 
+    /** Rewrites the loaded `entries` that have format 1's slow checksum. After a failure they stay readable. */
+    async migrateChecksums(entries: readonly Entry[]): Promise<void> {
+      const format1Entries = entries.filter((entry) => entry.hasFormat1Checksum);
+      if (format1Entries.length === 0) return;
+      await save(format1Entries).catch((error) => diagnostics.logError('log.migrationFailed', error));
+    },
+
     /** May be cut short between any two of `entries`. */
     save,
 

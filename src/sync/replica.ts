@@ -80,6 +80,7 @@ export async function openReplica(credentials: Credentials, host: ReplicaHost) {
 
   const { entries: storedEntries, damagedIds } = await logStorage.load();
   let reservedSeq = Math.max(await keyring.loadReservedSeq(credentials), getMaxOwnSeq(damagedIds));
+  await logStorage.migrateChecksums(storedEntries);
   addToLog(storedEntries);
   await eraseTombstoned([...storedEntries.map(({ change }) => change.id), ...damagedIds]);
   let team = deriveTeam(log.changes);
