@@ -1,31 +1,18 @@
 // What can be known of the native modules without a compiler: they parse, they link, and their names agree.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
-import { extname, join } from 'node:path';
-import kotlin from '@ast-grep/lang-kotlin';
-import swift from '@ast-grep/lang-swift';
-import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { join } from 'node:path';
+import { listSyntaxErrors, listSyntaxNodes } from '@dev/testing/syntaxTree';
 
-registerDynamicLanguage({ kotlin, swift });
-
-const languages = { '.kt': 'kotlin', '.swift': 'swift', '.ts': 'TypeScript' };
 const read = (file) => readFileSync(file, 'utf8');
-const flatten = (node) => [node, ...node.children().flatMap(flatten)];
-const nodesOf = (file, text = read(file)) => flatten(parse(languages[extname(file)], text).root());
 const sourcesIn = (folder, extension) =>
   readdirSync(folder, { recursive: true })
     .filter((file) => file.endsWith(extension) && !file.includes('build'))
     .map((file) => join(folder, file));
 
-/** The parser marks what it could not read, and fills in a missing token with an empty one. */
-const faultsIn = (file, text) =>
-  nodesOf(file, text)
-    .filter((node) => node.kind() === 'ERROR' || node.text() === '')
-    .map((node) => `line ${node.range().start.line + 1}: ${node.kind()}`);
-
 test.each([...sourcesIn('modules', '.swift'), ...sourcesIn('modules', '.kt')])('%s parses', (file) => {
-  expect(faultsIn(file)).toEqual([]);
-  expect(faultsIn(file, read(file).replace(/(func? \w+\([^)]*)\)/, '$1'))).not.toEqual([]);
+  expect(listSyntaxErrors(file)).toEqual([]);
+  expect(listSyntaxErrors(file, read(file).replace(/(func? \w+\([^)]*)\)/, '$1'))).not.toEqual([]);
 });
 
 const quoted = (text) => [...text.matchAll(/["'](\w+)["']/g)].map((match) => match[1]);
@@ -58,7 +45,7 @@ function nativeSurface(folder, extension) {
 }
 
 function scriptSurface(...files) {
-  const nodes = files.flatMap((file) => nodesOf(file));
+  const nodes = files.flatMap((file) => listSyntaxNodes(file));
   const methodsOf = (typeName) =>
     nodes
       .filter((node) => node.kind() === 'method_signature')

@@ -4,6 +4,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, wri
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
+import { listSyntaxErrors } from '@dev/testing/syntaxTree';
 import { palettes } from '@/theme/colors';
 
 const folder = mkdtempSync(join(tmpdir(), 'legwork-prebuild-'));
@@ -130,10 +131,24 @@ describe('Android', () => {
     expect(mimeTypes).toEqual(expect.arrayContaining(expected));
   });
 
-  test('discards the intent of a recreated activity before React Native reads it', () => {
+  describe('MainActivity', () => {
     const path = join(folder, 'android/app/src/main/java/app/legwork/relay/MainActivity.kt');
-    expect(readFileSync(path, 'utf8')).toMatch(
-      /savedInstanceState != null[^]*setIntent[^]*super\.onCreate\(null\)/,
+    const readFunction = (name) => readFileSync(path, 'utf8').match(`fun ${name}\\([^]*?\n  }`)[0];
+
+    test('parses', () => expect(listSyntaxErrors(path)).toEqual([]));
+
+    test('discards the intent of a recreated activity before React Native reads it', () => {
+      expect(readFunction('onCreate')).toMatch(
+        /savedInstanceState != null[^]*setIntent[^]*super\.onCreate\(null\)/,
+      );
+    });
+
+    test.each(['onCreate', 'onNewIntent'])(
+      'normalizes a share in %s before expo-sharing reads it',
+      (name) => {
+        const [beforeSuperCall] = readFunction(name).split(`super.${name}(`);
+        expect(beforeSuperCall).toContain('normalizeShareIntent(intent)');
+      },
     );
   });
 

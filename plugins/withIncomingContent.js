@@ -66,8 +66,20 @@ const infoPlist = {
 
 const ON_CREATE = '  override fun onCreate(savedInstanceState: Bundle?) {\n';
 
-const INTENT_HANDLING = `  // React Native drops an intent that arrives before JavaScript has started, unless getInitialURL can read it.
+const INTENT_HANDLING = `  // expo-sharing reads only the text of a text/plain share, if that is a String, and only the file of any other type.
+  // This sets the type from the extras, so that a text file is read too. A file takes precedence over its caption.
+  @Suppress("DEPRECATION")
+  private fun normalizeShareIntent(intent: android.content.Intent) {
+    if (intent.action != android.content.Intent.ACTION_SEND) return
+    val hasFile = intent.extras?.get(android.content.Intent.EXTRA_STREAM) is android.net.Uri
+    val text: String? = intent.getCharSequenceExtra(android.content.Intent.EXTRA_TEXT)?.toString()
+    intent.setType(if (hasFile) "application/octet-stream" else "text/plain")
+    intent.putExtra(android.content.Intent.EXTRA_TEXT, text)
+  }
+
+  // React Native drops an intent that arrives before JavaScript has started, unless getInitialURL can read it.
   override fun onNewIntent(intent: android.content.Intent) {
+    normalizeShareIntent(intent)
     setIntent(intent)
     super.onNewIntent(intent)
   }
@@ -77,6 +89,7 @@ ${ON_CREATE}    // A recreated activity is given its original intent again, whos
     if (savedInstanceState != null || isFromHistory) {
       setIntent(android.content.Intent(android.content.Intent.ACTION_MAIN))
     }
+    normalizeShareIntent(intent)
 `;
 
 const withIntentHandling = (config) =>

@@ -75,32 +75,25 @@ if (Platform.OS === 'android')
       expect(getParams('TextUpdate')).toBeNull();
     });
 
-    // expo-sharing gives no payload for a `text/plain` intent that has a stream and no text.
-    test('refuses a text file with a message', async () => {
+    test('delivers a file to an activity that Android recreates for it, which has no launch link', async () => {
+      share('content://mail/legs.txt');
       await renderApp(await team.phone(0));
-      share();
-      await openUrl('legwork://expo-sharing');
-      expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
+      expect(getParams('ImportCourse')).toEqual({
+        files: [{ uri: 'content://mail/legs.txt', name: 'legs.txt' }],
+      });
     });
 
-    test('refuses a text file that launches the app', async () => {
+    test('delivers the file of a second launch, whose link equals that of the first', async () => {
       const phone = await team.phone(0);
-      await renderApp(phone);
-      screen.unmount();
-      share();
       Linking.getInitialURL.mockResolvedValue('legwork://expo-sharing');
-      await renderApp(phone);
-      expect(screen.getByText(/can’t read a text file/)).toBeOnTheScreen();
-    });
-
-    test('does not refuse a delivered text when the app is remounted', async () => {
-      const phone = await team.phone(0);
       share('Leg 6 is in');
-      Linking.getInitialURL.mockResolvedValue('legwork://expo-sharing');
       await renderApp(phone);
       screen.unmount();
+      share('content://mail/legs.txt');
       await renderApp(phone);
-      expect(screen.queryByText(/can’t read a text file/)).not.toBeOnTheScreen();
+      expect(getParams('ImportCourse')).toEqual({
+        files: [{ uri: 'content://mail/legs.txt', name: 'legs.txt' }],
+      });
     });
 
     test('delivers several files as one import', async () => {

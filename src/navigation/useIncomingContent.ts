@@ -25,8 +25,6 @@ export function useIncomingContent(navigator: NavigationContainerRefWithCurrent<
       subscribeToIncomingContent((content) => {
         if (content.kind === 'link' && !hasUpdateLink(content.text)) return;
         diagnostics.logEvent('incoming.received', { kind: content.kind });
-        if (content.kind === 'unreadable')
-          return notices.getState().show({ text: i18n.t('common.unreadableShare'), isProblem: true });
         pendingContent.current = content;
         if (!team.getState().replica) {
           const text = i18n.t(content.kind === 'files' ? 'common.openTeamToImport' : 'updates.openTeamFirst');

@@ -7,8 +7,6 @@ export const common = {
   dismiss: 'Dismiss',
   loading: 'Loading…',
   openTeamToImport: 'Open your team, and the file will be ready to import.',
-  unreadableShare:
-    'Legwork can’t read a text file that is shared to it. Copy its text and paste it, or choose the file under Import the course.',
   clearSearch: 'Clear the search',
   noMatches: 'Nothing matches. Try fewer letters.',
   van: 'Van {{van}}',

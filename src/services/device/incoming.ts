@@ -7,12 +7,7 @@ import type { Unsubscribe } from '@/lib/ports';
 export type IncomingContent =
   { kind: 'link' | 'text'; text: string } | { kind: 'files'; files: SharedFile[] };
 
-/** A share whose content expo-sharing does not expose. Of a `text/plain` intent it reads the text, and never the file. */
-type UnreadableShare = { kind: 'unreadable' };
-
 const FILE_URI = /^(file|content):\/\//;
-/** expo-sharing signals each share with this link. When `getInitialURL` repeats it, the share is already cleared. */
-const SHARE_LINK = /:\/\/expo-sharing$/;
 
 /** Android mounts the app again for each new activity, and `getInitialURL` may then repeat its result. */
 let deliveredLaunchLink: string | null = null;
@@ -32,17 +27,14 @@ function takeSharedContent(): IncomingContent | null {
   return isFiles ? createFileContent(values) : { kind: 'text', text: values.join('\n') };
 }
 
-function readContent(url: string | null): IncomingContent | UnreadableShare | null {
+function readContent(url: string | null): IncomingContent | null {
   const sharedContent = takeSharedContent();
   if (sharedContent || !url) return sharedContent;
-  if (SHARE_LINK.test(url)) return { kind: 'unreadable' };
   return FILE_URI.test(url) ? createFileContent([url]) : { kind: 'link', text: url };
 }
 
 /** Calls `listener` once for the content that launched the app, and once for each that arrives afterwards. */
-export function subscribeToIncomingContent(
-  listener: (content: IncomingContent | UnreadableShare) => void,
-): Unsubscribe {
+export function subscribeToIncomingContent(listener: (content: IncomingContent) => void): Unsubscribe {
   void Linking.getInitialURL().then((url) => {
     const content = readContent(url === deliveredLaunchLink ? null : url);
     deliveredLaunchLink = url && !FILE_URI.test(url) ? url : null;

@@ -4,9 +4,12 @@ import { buildKml, buildZip } from '@dev/testing/courseFiles';
 import { renderApp, runAndSettle } from '@dev/testing/renderApp';
 import { createTestTeam } from '@dev/testing/testTeam';
 
+const encodeAscii = (text) => Uint8Array.from(text, (character) => character.charCodeAt(0));
+
 const mockContentsByUri = {
   'content://mail/1': buildZip({ 'doc.kml': buildKml(['Leg 2', 12, 21], ['Leg 1', 0, 12]) }),
-  'content://mail/2': Uint8Array.from('km\n5', (character) => character.charCodeAt(0)),
+  'content://mail/2': encodeAscii('km\n5'),
+  'content://downloads/legs.txt': encodeAscii('Leg,km\n1,6.5\n2,7'),
 };
 
 jest.mock('expo-file-system', () => ({
@@ -31,6 +34,9 @@ async function importDistances(phone) {
 
 test('a file shared from mail is previewed and imported', async () =>
   expect(await importDistances(await openSharedFiles('content://mail/1'))).toEqual([12, 9]));
+
+test('a table in a shared .txt file is imported', async () =>
+  expect(await importDistances(await openSharedFiles('content://downloads/legs.txt'))).toEqual([6.5, 7]));
 
 test('a second shared file replaces the one in the preview', async () =>
   expect(await importDistances(await openSharedFiles('content://mail/1', 'content://mail/2'))).toEqual([
