@@ -117,6 +117,17 @@ test('declining the estimate asks which exchange the tap was for, and keeps its 
   await expect(shown(page, 'Exchange 1 recorded at 06:41:00')).toBeVisible();
 });
 
+test('at 320 wide the button’s label is one line, with a margin on each side', async ({ openPhone }) => {
+  const { page } = await openRace(openPhone, { at: 40 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await press(page, 'Record a handoff');
+  const button = page.getByRole('button', { name: 'Handoff now' });
+  const buttonBox = await button.boundingBox();
+  const labelBox = await button.getByText('Handoff now').boundingBox();
+  await expect(button.getByText('Handoff now')).toHaveCSS('line-height', `${labelBox.height}px`);
+  expect((buttonBox.width - labelBox.width) / 2).toBeGreaterThanOrEqual(24);
+});
+
 test('a long press opens a correction, which must keep the exchanges in order', async ({ openPhone }) => {
   const { page } = await openRace(openPhone, { taps: [40, 80], at: 90, person: 6 });
   await press(page, 'Record a handoff');

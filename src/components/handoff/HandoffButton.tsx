@@ -23,7 +23,8 @@ export function HandoffButton({ label, onPress, onLongPress }: Props) {
       style={({ pressed }) => [styles.button, { backgroundColor: pressed ? colors.warning : colors.urgent }]}
     >
       <Icon name="run-fast" size={64} tone="onFill" />
-      <Text variant="title" tone="onFill" align="center" maxFontSizeMultiplier={1.15} style={styles.label}>
+      {/* The label is already larger than body text at 200%, and is as wide as a 320-point window allows. */}
+      <Text variant="title" tone="onFill" align="center" maxFontSizeMultiplier={1} style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    paddingHorizontal: space.lg,
     borderRadius: 2 * radius.xl,
   },
   label: { fontSize: 40, lineHeight: 52, userSelect: 'none' },

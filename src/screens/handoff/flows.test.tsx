@@ -28,6 +28,11 @@ describe('recording', () => {
     expect(screen.getByText('Exchange 1 recorded at 06:40:00')).toBeTruthy();
   });
 
+  test('the button’s label does not grow with the system’s text size', async () => {
+    await openRecorder();
+    expect(screen.getByText('Handoff now')).toHaveProp('maxFontSizeMultiplier', 1);
+  });
+
   test('a runner with two legs in a row is named once', async () => {
     await openRecorder({ legs: [{ runner: 0 }, { runner: 0 }] });
     expect(screen.getByText('Comes in and runs on')).toBeTruthy();
