@@ -5,6 +5,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { type ReactNode, useLayoutEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { guardLastTouch } from '@/components/ui';
 import { useIsSignedIn } from '@/hooks/useAccount';
@@ -17,9 +18,24 @@ import { useIncomingContent } from './useIncomingContent';
 
 const Stack = createNativeStackNavigator();
 
-/** A screen that slides up is dismissed by a swipe down. iOS would otherwise slide it out to the right. */
-const addDismissGesture = (options: NativeStackNavigationOptions = {}): NativeStackNavigationOptions =>
-  options.animation === 'slide_from_bottom' ? { gestureDirection: 'vertical', ...options } : options;
+/** Covers the title bar, and the distance that a swipe from it travels before iOS recognizes it. */
+const DISMISS_AREA_HEIGHT = 96;
+
+/**
+ * A screen that slides up is dismissed by a swipe down on its title bar. iOS would otherwise slide it out to the right.
+ * Without `gestureResponseDistance`, a pan anywhere and in any direction competes with scrolling and cancels presses.
+ */
+function addDismissGesture(
+  options: NativeStackNavigationOptions | undefined,
+  topInset: number,
+): NativeStackNavigationOptions | undefined {
+  if (options?.animation !== 'slide_from_bottom') return options;
+  return {
+    gestureDirection: 'vertical',
+    gestureResponseDistance: { bottom: topInset + DISMISS_AREA_HEIGHT },
+    ...options,
+  };
+}
 
 function StackLayout({ topRouteKey, children }: { topRouteKey: string | undefined; children: ReactNode }) {
   useLayoutEffect(() => guardLastTouch(), [topRouteKey]);
@@ -31,6 +47,7 @@ export function RootNavigator() {
   const isSignedIn = useIsSignedIn();
   const screens = screensWhen[teamId ? 'inTeam' : isSignedIn ? 'choosingTeam' : 'signedOut'];
   const theme = useTheme().navigation;
+  const insets = useSafeAreaInsets();
   const navigator = useNavigationContainerRef<Routes>();
   const openPendingContent = useIncomingContent(navigator);
   return (
@@ -54,7 +71,7 @@ export function RootNavigator() {
             navigationKey={teamId}
             name={name}
             component={screen}
-            options={addDismissGesture(options)}
+            options={addDismissGesture(options, insets.top)}
           />
         ))}
       </Stack.Navigator>

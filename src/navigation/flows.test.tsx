@@ -57,6 +57,12 @@ describe('My fitness', () => {
       swipeDirection: 'vertical',
     });
   });
+
+  test('recognizes that swipe only near its title bar', async () => {
+    await openFitness();
+    const { gestureResponseDistance } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props;
+    expect(gestureResponseDistance).toEqual({ bottom: 96 });
+  });
 });
 
 test('a leg is assigned to another runner with two taps', async () => {
