@@ -1,8 +1,8 @@
 // Main flows, driven through the navigator and the screens under each phone's preset.
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
-import { enterText, press, renderApp } from '@dev/testing/renderApp';
+import { enterText, press, renderApp, runAndSettle } from '@dev/testing/renderApp';
 import { createTestTeam } from '@dev/testing/testTeam';
 
 async function renderCaptainApp() {
@@ -12,6 +12,8 @@ async function renderCaptainApp() {
 }
 
 const listRunnerNames = ({ team }) => team.legs.map(({ runnerId }) => team.membersById.get(runnerId).name);
+
+afterEach(() => jest.useRealTimers());
 
 describe('My fitness', () => {
   async function openFitness() {
@@ -62,6 +64,17 @@ describe('My fitness', () => {
     await openFitness();
     const { gestureResponseDistance } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props;
     expect(gestureResponseDistance).toEqual({ bottom: 96 });
+  });
+
+  test('covers the position of Save on the next screen, so that a second tap presses nothing', async () => {
+    await openFitness();
+    await enterText('Time', '4800');
+    fireEvent(screen.getByText('Save'), 'touchStart', { nativeEvent: { pageX: 340, pageY: 80 } });
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    await press('Save');
+    expect(screen.getByTestId('double-tap-guard')).toHaveStyle({ left: 308, top: 48, width: 64, height: 64 });
+    await runAndSettle(() => jest.advanceTimersByTime(400));
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
   });
 });
 

@@ -35,3 +35,8 @@ test('a change of the phone’s format applies when the app returns to the foreg
   host.setForeground(true);
   expect(formatAfternoon(settings)).toBe('13:05');
 });
+
+test('units start as the locale’s', async () => {
+  const settings = await openSettings({ ...create12HourHost(), localUnits: 'imperial' });
+  expect(settings.getState().units).toBe('imperial');
+});

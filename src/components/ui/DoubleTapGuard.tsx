@@ -40,7 +40,9 @@ function Guard() {
 
   if (!point) return null;
   const position = { left: point.pageX - GUARD_SIZE / 2, top: point.pageY - GUARD_SIZE / 2 };
-  return <Animated.View collapsable={false} style={[animatedStyles.guard, position]} />;
+  return (
+    <Animated.View testID="double-tap-guard" collapsable={false} style={[animatedStyles.guard, position]} />
+  );
 }
 
 /** Must fill the window, because touches are recorded in page coordinates. */
