@@ -1,5 +1,5 @@
 // Four suites: the headless core, the same screens under each phone's preset, and a real local Supabase.
-const esmOnly = ['@noble', '@scure', '@exodus', 'd3-', 'internmap', 'suncalc'];
+const esmOnly = ['@noble', '@scure', '@exodus', 'd3-', 'internmap', 'msgpackr', 'suncalc'];
 const native = [
   '(jest-)?react-native',
   '@react-native',
