@@ -1,5 +1,5 @@
 // Main flows, driven through the navigator and the screens under each phone's preset.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { enterText, press, renderApp, runAndSettle } from '@dev/testing/renderApp';
@@ -77,6 +77,20 @@ describe('My fitness', () => {
     expect(screen.queryByTestId('double-tap-guard')).toBeNull();
   });
 });
+
+test.each([
+  { path: ['Drive times'], exitLabel: 'Close', swipeDirection: 'vertical' },
+  { path: [/^Record/, 'Fix a time'], exitLabel: 'Back', swipeDirection: 'horizontal' },
+])(
+  'a form with $exitLabel is dismissed by a $swipeDirection swipe',
+  async ({ path, exitLabel, swipeDirection }) => {
+    await renderCaptainApp();
+    for (const label of path) await press(label);
+    const topScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+    expect(within(topScreen).getByLabelText(exitLabel)).toBeOnTheScreen();
+    expect(topScreen.props).toMatchObject({ swipeDirection });
+  },
+);
 
 test('a leg is assigned to another runner with two taps', async () => {
   const phone = await renderCaptainApp();

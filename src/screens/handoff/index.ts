@@ -12,5 +12,5 @@ export type HandoffRoutes = {
 export const handoffScreens: Screens<HandoffRoutes> = {
   // A swipe here moves between exchanges, so it must not also close the screen.
   Recorder: { screen: RecorderScreen, options: { animation: 'fade', gestureEnabled: false } },
-  FixTime: { screen: FixTimeScreen, options: { animation: 'slide_from_bottom' } },
+  FixTime: { screen: FixTimeScreen },
 };

@@ -9,6 +9,6 @@ export type RaceRoutes = { Practice: undefined; DriveTimes: DriveTimesParams; Va
 
 export const raceScreens: Screens<RaceRoutes> = {
   Practice: { screen: PracticeScreen },
-  DriveTimes: { screen: DriveTimesScreen },
+  DriveTimes: { screen: DriveTimesScreen, options: { animation: 'slide_from_bottom' } },
   VanSheet: { screen: VanSheetScreen },
 };
