@@ -63,8 +63,11 @@ export function createOutbox(
   /** `openOffer`, and all that has been offered since the peer last reported its ranges. */
   let offeredRanges: Ranges = new Map();
   let chunkCursor: { change: Change; offset: number } | null = null;
-  /** The peer could not store the last batch. */
-  let isPaused = false;
+  /**
+   * The authors of the changes that the peer could not store. It may lack only their registrations, so other authors'
+   * changes are still sent.
+   */
+  const pausedDevices = new Set<number>();
 
   function listUnsent(peerRanges: Ranges): Change[] {
     const ownRanges = inventory.getRanges();
@@ -73,7 +76,10 @@ export function createOutbox(
         ? backlog.changes
         : sortForSending(inventory.listMissing(peerRanges), log);
     const changes = sorted.filter(
-      (change) => !hasNumber(peerRanges, change) && !hasNumber(offeredRanges, change),
+      (change) =>
+        !hasNumber(peerRanges, change) &&
+        !hasNumber(offeredRanges, change) &&
+        !pausedDevices.has(change.device),
     );
     backlog = { changes, ownRanges };
     return changes;
@@ -110,7 +116,7 @@ export function createOutbox(
 
     /** A lone change needs no offer, and the one that this phone has just made never waits for an offer. */
     flush(peerRanges: Ranges, { shouldOffer, isCongested }: FlushOptions): void {
-      if (inFlight || isPaused) return;
+      if (inFlight) return;
       const unsent = listUnsent(peerRanges);
       const offer = shouldOffer ? selectOffer(unsent) : [];
       const [first] = offer;
@@ -132,15 +138,16 @@ export function createOutbox(
     reset(): void {
       backlog = null;
       offeredRanges = addNumbers(new Map(), openOffer ?? []);
-      isPaused = false;
+      pausedDevices.clear();
     },
 
     /** Returns the changes that `response` confirms as stored. */
-    handleResponse(response: Message<'stored' | 'resume' | 'storeFailed'>): Change[] {
+    handleResponse(response: Message<'stored' | 'resume' | 'storeFailed'>, peerRanges: Ranges): Change[] {
       const batch = inFlight;
       assertProtocol(batch !== null, 'unexpectedBatchResponse');
       inFlight = null;
-      isPaused = response.kind === 'storeFailed';
+      if (response.kind === 'storeFailed')
+        for (const change of batch) if (!hasNumber(peerRanges, change)) pausedDevices.add(change.device);
       if (response.kind === 'resume' && chunkCursor) chunkCursor.offset = response.offset;
       return response.kind === 'stored' ? batch : [];
     },

@@ -63,6 +63,8 @@ export function subtractRanges(
 export const countMissing = (ranges: Ranges, other: Ranges): number =>
   subtractRanges(ranges, other).reduce((sum, { from, to }) => sum + to - from + 1, 0);
 
+export const hasOverlap = (a: Ranges, b: Ranges): boolean => countMissing(a, b) < countMissing(a, new Map());
+
 export const areEqual = (a: Ranges, b: Ranges): boolean =>
   a === b || (subtractRanges(a, b).length === 0 && subtractRanges(b, a).length === 0);
 

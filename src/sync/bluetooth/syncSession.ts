@@ -14,7 +14,16 @@ import { createOfferReceiver, type OfferContext } from './offerReceiver';
 import { unpackRuns } from './offers';
 import { createOutbox, type FlushOptions } from './outbox';
 import { assertProtocol } from './protocolError';
-import { areEqual, countMissing, packRanges, type Ranges, unpackRanges, addNumbers } from './ranges';
+import {
+  addNumbers,
+  areEqual,
+  countMissing,
+  hasNumber,
+  hasOverlap,
+  packRanges,
+  type Ranges,
+  unpackRanges,
+} from './ranges';
 
 export interface SyncContext extends OfferContext {
   replica: Replica;
@@ -35,13 +44,20 @@ export function createSyncSession(
   let peerRanges: Ranges | null = null;
   /** What the peer will not send unasked: it has offered it, or knows this phone to have stored it. */
   let reportedRanges: Ranges = new Map();
+  /** What this phone has responded to with `storeFailed` since it last reported its ranges. */
+  let failedRanges: Ranges = new Map();
   /** What this phone held when it sent the digest that awaits a response. */
   let digestRanges: Ranges | null = null;
   let hasConflict = false;
 
+  function recordReport(ranges: Ranges): void {
+    reportedRanges = ranges;
+    failedRanges = new Map();
+  }
+
   /** The peer responds with its own ranges unless `isFinal`. */
   function sendRanges(isFinal: boolean): void {
-    reportedRanges = inventory.getRanges();
+    recordReport(inventory.getRanges());
     offerReceiver.recordRangesSent();
     send({ kind: 'ranges', isFinal, ranges: packRanges(reportedRanges) });
   }
@@ -53,7 +69,7 @@ export function createSyncSession(
 
   function recordMatch(ranges: Ranges): void {
     setPeerRanges(ranges);
-    reportedRanges = ranges;
+    recordReport(ranges);
     hasConflict = false;
   }
 
@@ -74,27 +90,35 @@ export function createSyncSession(
     peerRanges !== null &&
     countMissing(peerRanges, reportedRanges) > countMissing(peerRanges, inventory.getRanges());
 
-  /** Resolves with false if the storage fails. */
-  async function storeBatch(packed: Uint8Array): Promise<boolean> {
+  /** Resolves with the numbers of the batch's changes, stored or not. */
+  async function storeBatch(packed: Uint8Array): Promise<ChangeNumber[]> {
     const batch = unpackBatch(packed);
-    recordTransfer(listFilledNumbers(batch.map(readChange).filter((change) => change !== null)));
+    const changes = batch.map(readChange).filter((change) => change !== null);
+    recordTransfer(listFilledNumbers(changes));
     try {
       const receipts = await replica.receiveFromPeer(batch);
       assertProtocol(!receipts.includes('forged') && !receipts.includes('unreadable'), 'invalidChange');
       const addedCount = receipts.filter((receipt) => receipt === 'added').length;
       if (addedCount > 0) host.diagnostics.logEvent('peer.received', { device: peerDevice, addedCount });
-      return true;
     } catch (error) {
       if (!(error instanceof SaveError)) throw error;
       host.diagnostics.logError('peer.storeFailed', error, { device: peerDevice });
-      return false;
     }
+    return changes;
   }
 
+  /** A change stays out of the inventory if its write fails, or while it waits for its author's registration. */
   async function storeAndRespond(packed: Uint8Array): Promise<void> {
-    if (!(await storeBatch(packed))) return send({ kind: 'storeFailed' });
-    if (isReportStale()) sendRanges(true);
-    send({ kind: 'stored' });
+    const numbers = await storeBatch(packed);
+    const unstored = numbers.filter((number) => !hasNumber(inventory.getRanges(), number));
+    if (unstored.length === 0) {
+      if (isReportStale()) sendRanges(true);
+      return send({ kind: 'stored' });
+    }
+    // Only ranges can confirm a part of a batch.
+    if (unstored.length < numbers.length) sendRanges(true);
+    failedRanges = addNumbers(failedRanges, unstored);
+    send({ kind: 'storeFailed' });
   }
 
   return {
@@ -106,7 +130,8 @@ export function createSyncSession(
     isSynced: (): boolean => peerRanges !== null && areEqual(peerRanges, inventory.getRanges()),
 
     flush(options: FlushOptions): void {
-      if (offerReceiver.areRangesDue()) sendRanges(true);
+      const hasStoredFailedChange = hasOverlap(failedRanges, inventory.getRanges());
+      if (hasStoredFailedChange || offerReceiver.areRangesDue()) sendRanges(true);
       if (peerRanges) outbox.flush(peerRanges, options);
     },
 
@@ -153,7 +178,8 @@ export function createSyncSession(
         case 'stored':
         case 'resume':
         case 'storeFailed':
-          return recordTransfer(listFilledNumbers(outbox.handleResponse(message)));
+          assertProtocol(peerRanges !== null, 'unexpectedBatchResponse');
+          return recordTransfer(listFilledNumbers(outbox.handleResponse(message, peerRanges)));
         default:
           assertProtocol(false, 'alreadyAuthenticated');
       }
