@@ -6,7 +6,7 @@ import { isSmallFrame } from './framing';
 import type { Inventory } from './inventory';
 import type { SendMessage } from './messages';
 import { assertProtocol } from './protocolError';
-import { addNumbers, hasNumber, type Ranges } from './ranges';
+import { addNumbers, addPeerNumbers, countMissing, hasNumber, type Ranges } from './ranges';
 
 /** About a second's transfer in small frames. */
 const SMALL_FRAME_BATCH_CHANGES = 6;
@@ -28,22 +28,19 @@ export function createOfferReceiver(
   /** Oldest first. One batch may be in transit while the one before it is stored. */
   const acceptedBatches: Ranges[] = [];
   /** What this link has accepted since this phone last sent its ranges. */
-  let acceptedNumbers = new Set<ChangeNumber>();
+  let acceptedRanges: Ranges = new Map();
   let hasClosedOffer = false;
   /** The value of `getInterruptedLinkCount` when this phone last sent its ranges. */
   let interruptedLinkCount = getInterruptedLinkCount();
 
-  const isStored = (number: ChangeNumber): boolean => hasNumber(inventory.getRanges(), number);
-
   /** Accepts the first consecutive entries of `offered` that are still needed. */
   function acceptNextBatch(): void {
-    const excludedRanges = [inventory.getRanges(), ...listAcceptedRanges()];
-    const isNeeded = (number: ChangeNumber) =>
-      !acceptedNumbers.has(number) && !excludedRanges.some((ranges) => hasNumber(ranges, number));
+    const excludedRanges = [inventory.getRanges(), acceptedRanges, ...listAcceptedRanges()];
+    const isNeeded = (number: ChangeNumber) => !excludedRanges.some((ranges) => hasNumber(ranges, number));
     const index = Math.max(0, offered.findIndex(isNeeded));
     const maxCount = isSmallFrame(getFrameBytes()) ? SMALL_FRAME_BATCH_CHANGES : MAX_BATCH_CHANGES;
     const batch = takeWhile(offered.slice(index, index + maxCount), isNeeded);
-    batch.forEach((number) => acceptedNumbers.add(number));
+    acceptedRanges = addPeerNumbers(acceptedRanges, batch);
     if (batch.length > 0) acceptedBatches.push(addNumbers(new Map(), batch));
     else hasClosedOffer = true;
     send({ kind: 'accept', index, count: batch.length });
@@ -74,11 +71,12 @@ export function createOfferReceiver(
     areRangesDue: (): boolean =>
       hasClosedOffer &&
       listAcceptedRanges().length === 0 &&
-      ([...acceptedNumbers].every(isStored) || getInterruptedLinkCount() > interruptedLinkCount),
+      (countMissing(acceptedRanges, inventory.getRanges()) === 0 ||
+        getInterruptedLinkCount() > interruptedLinkCount),
 
     recordRangesSent(): void {
       hasClosedOffer = false;
-      acceptedNumbers = new Set();
+      acceptedRanges = new Map();
       interruptedLinkCount = getInterruptedLinkCount();
     },
   };

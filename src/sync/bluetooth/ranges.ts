@@ -1,5 +1,6 @@
 // A set of change numbers. A log can have gaps, so each device has a list of runs: [from, to, from, to, …].
 import type { ChangeNumber } from '@shared/ids';
+import { limits } from '@shared/limits';
 import { assertProtocol } from './protocolError';
 import type { Message } from './messages';
 
@@ -36,6 +37,19 @@ export function addNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): Ra
     runs.splice(start, end - start, Math.min(seq, ...touching), Math.max(seq, ...touching));
   }
   return new Map([...ranges, ...changed]);
+}
+
+/** Each run takes a change and a gap, so a full log needs only half of the allowed runs. */
+export function assertRunCount(ranges: Ranges): void {
+  const runCount = [...ranges.values()].reduce((sum, runs) => sum + runs.length / 2, 0);
+  assertProtocol(runCount <= limits.changes, 'tooManyRuns');
+}
+
+/** As `addNumbers`, for `numbers` that a peer has chosen. Throws if the result has too many runs. */
+export function addPeerNumbers(ranges: Ranges, numbers: readonly ChangeNumber[]): Ranges {
+  const extended = addNumbers(ranges, numbers);
+  assertRunCount(extended);
+  return extended;
 }
 
 /** The runs of `ranges` that `other` lacks. The work depends on the number of runs, never on their length. */

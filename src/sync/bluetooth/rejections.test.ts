@@ -5,7 +5,11 @@ import { seeded } from '@dev/testing/seeded';
 import { createTestTeam } from '@dev/testing/testTeam';
 import { signChange } from '@shared/change';
 import { newRow } from '@shared/ids';
+import { limits } from '@shared/limits';
+import { MAX_BATCH_CHANGES, packBatch } from './batches';
 import { splitIntoFrames } from './framing';
+import { createInventory } from './inventory';
+import { OFFER_LIMITS } from './offers';
 
 const ASK_FOR_ALL = { kind: 'ranges', isFinal: true, ranges: [] };
 const listReceivedKinds = ({ received }) => received.map(({ kind }) => kind);
@@ -266,6 +270,81 @@ describe('which bytes are rejected', () => {
     }));
     expect([recording, victim.getStatus().peers]).toEqual([[], []]);
     await expectUnharmed();
+  });
+});
+
+describe('the runs of change numbers that a link remembers', () => {
+  const { offeredCount } = OFFER_LIMITS;
+  /** No two are consecutive, so each is a run of its own. */
+  const listOddSeqs = (startIndex, count) =>
+    Array.from({ length: count }, (_, index) => 2 * (startIndex + index) + 1);
+  const buildOffer = (seqs) => ({ kind: 'offer', runs: seqs.flatMap((seq) => [999, seq, 1]) });
+  const buildRanges = (runCount) => ({
+    ...ASK_FOR_ALL,
+    ranges: [[999, ...listOddSeqs(0, runCount).flatMap((seq) => [seq, seq])]],
+  });
+
+  async function connectRogue() {
+    const { scene, victim, runner } = await setUp();
+    const rogue = await connectAs(scene, victim, runner);
+    async function sendAndAwaitResponse(message) {
+      const receivedCount = rogue.received.length;
+      await rogue.send(message);
+      await scene.waitUntil(() => rogue.received.length > receivedCount || rogue.closeReason !== null);
+    }
+    const packed = packBatch([victim.replica.log.get('0.2').bytes]);
+    /** Responses to the accepts of a full offer, each with a change that was not offered. */
+    const heldBatches = Array(offeredCount / MAX_BATCH_CHANGES).fill({ kind: 'acceptedBatch', packed });
+    return { victim, runner, rogue, heldBatches, sendAndAwaitResponse };
+  }
+
+  test.each([
+    ['', false],
+    [', though a matching digest precedes each', true],
+  ])('offers that are never delivered close the link past the limit%s', async (_, sendsDigests) => {
+    const { victim, rogue, heldBatches } = await connectRogue();
+    const digest = { kind: 'digest', digest: createInventory(victim.replica.log).getDigest() };
+    const closeReasons = [];
+    for (let count = 0; count <= limits.changes; count += offeredCount) {
+      if (sendsDigests) await rogue.send(digest);
+      await rogue.send(buildOffer(listOddSeqs(count, offeredCount)), ...heldBatches);
+      closeReasons.push(rogue.closeReason);
+    }
+    expect(closeReasons.slice(-2)).toEqual([null, 'broken']);
+  });
+
+  test('an undelivered offer that is repeated is not accepted again', async () => {
+    const { rogue, heldBatches } = await connectRogue();
+    const offer = buildOffer(listOddSeqs(0, offeredCount));
+    await rogue.send(offer, ...heldBatches);
+    await rogue.send(offer);
+    expect(rogue.received.findLast(({ kind }) => kind === 'accept').count).toBe(0);
+  });
+
+  test('tombstones in a change that is not verified, since its number is held, close the link past the limit', async () => {
+    const { victim, runner, rogue, sendAndAwaitResponse } = await connectRogue();
+    const closeReasons = [];
+    for (const startIndex of [0, 4000, 8000]) {
+      const patches = listOddSeqs(startIndex, 4000).map((seq) => ({
+        table: 'voids',
+        id: `999.${seq}`,
+        set: { reason: 'erased' },
+      }));
+      const draft = { ...victim.replica.log.get('0.1'), patches };
+      const { bytes } = signChange(draft, runner.teamId, runner.secretKey);
+      await sendAndAwaitResponse({ kind: 'batch', packed: packBatch([bytes]) });
+      closeReasons.push(rogue.closeReason);
+    }
+    expect(closeReasons).toEqual([null, null, 'broken']);
+  });
+
+  test.each([
+    [limits.changes, null],
+    [limits.changes + 1, 'broken'],
+  ])('ranges of %i runs give the close reason %s', async (runCount, expected) => {
+    const { rogue, sendAndAwaitResponse } = await connectRogue();
+    await sendAndAwaitResponse(buildRanges(runCount));
+    expect(rogue.closeReason).toBe(expected);
   });
 });
 

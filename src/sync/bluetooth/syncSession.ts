@@ -15,8 +15,9 @@ import { unpackRuns } from './offers';
 import { createOutbox, type FlushOptions } from './outbox';
 import { assertProtocol } from './protocolError';
 import {
-  addNumbers,
+  addPeerNumbers,
   areEqual,
+  assertRunCount,
   countMissing,
   hasNumber,
   hasOverlap,
@@ -74,8 +75,8 @@ export function createSyncSession(
   }
 
   function recordTransfer(numbers: readonly ChangeNumber[]): void {
-    peerRanges &&= addNumbers(peerRanges, numbers);
-    reportedRanges = addNumbers(reportedRanges, numbers);
+    peerRanges &&= addPeerNumbers(peerRanges, numbers);
+    reportedRanges = addPeerNumbers(reportedRanges, numbers);
   }
 
   function takeDigestRanges(): Ranges {
@@ -117,7 +118,7 @@ export function createSyncSession(
     }
     // Only ranges can confirm a part of a batch.
     if (unstored.length < numbers.length) sendRanges(true);
-    failedRanges = addNumbers(failedRanges, unstored);
+    failedRanges = addPeerNumbers(failedRanges, unstored);
     send({ kind: 'storeFailed' });
   }
 
@@ -151,6 +152,7 @@ export function createSyncSession(
           return recordMatch(takeDigestRanges());
         case 'ranges': {
           const ranges = unpackRanges(message.ranges);
+          assertRunCount(ranges);
           setPeerRanges(ranges);
           if (message.isFinal) return;
           // Equal ranges with different digests: two changes share one number.
