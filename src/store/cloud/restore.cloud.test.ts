@@ -386,6 +386,140 @@ describeWithSupabase(
   },
 );
 
+const listRoles = ({ members }) => members.map(({ role }) => role);
+
+/** Delivers `changes` alone, with their acceptance tokens, as a phone with a partial log does. */
+const pushOnly = ({ host, replica }, ...changes) =>
+  host.cloud.push({
+    teamId: replica.credentials.teamId,
+    changes: changes.map(({ bytes }) => base64.encode(bytes)),
+    acceptanceTokens: Object.fromEntries(changes.map(({ id }) => [id, replica.getAcceptanceToken(id) ?? ''])),
+  });
+
+const findDeparture = ({ team }) => team.changes.find(({ patches }) => patches[0].set.deleted);
+
+describeWithSupabase('after a restore, a successor who is promoted because a handover is missing', () => {
+  /** The captain hands over to the third member and leaves. `successor`, the second, has received neither change. */
+  async function createFixture({ beforeRestore = async () => {} } = {}) {
+    const fixture = await createBackedUpTeam({ people: 4 });
+    const { captain, phones, restore, saveAndSync, buildMemberEdit } = fixture;
+    const [, successor, nextCaptain] = phones;
+    const handover = await saveAndSync(captain, buildMemberEdit(2, { role: 'captain' }));
+    await captain.stores.online.leaveTeam();
+    await nextCaptain.sync();
+    await beforeRestore({ ...fixture, nextCaptain });
+    await restore();
+    await pushOnly(nextCaptain, findDeparture(nextCaptain));
+    await successor.sync();
+    return { ...fixture, successor, nextCaptain, handover };
+  }
+
+  test('is the captain until the handover returns', async () => {
+    const { successor } = await createFixture();
+    expect(listRoles(await assertConverged(supabase, [successor]))).toEqual(['captain', 'runner', 'runner']);
+  });
+
+  test('loses the role when the handover returns', async () => {
+    const { successor, nextCaptain } = await createFixture();
+    const team = await assertConverged(supabase, [nextCaptain, successor]);
+    expect(listRoles(team)).toEqual(['runner', 'captain', 'runner']);
+  });
+
+  test('keeps the edits that they made as captain', async () => {
+    const { successor, nextCaptain, saveAndSync, buildMemberEdit } = await createFixture();
+    await saveAndSync(successor, buildMemberEdit(3, { role: 'vanLead' }));
+    const team = await assertConverged(supabase, [nextCaptain, successor]);
+    expect(listRoles(team)).toEqual(['runner', 'captain', 'vanLead']);
+  });
+
+  test.each(['vanLead', 'captain'])(
+    'gets the role %s that they were given before the restore, though it returns after the handover',
+    async (role) => {
+      const { successor, nextCaptain, handover } = await createFixture({
+        beforeRestore: ({ nextCaptain, saveAndSync, buildMemberEdit }) =>
+          saveAndSync(nextCaptain, buildMemberEdit(1, { role })),
+      });
+      await pushOnly(nextCaptain, handover);
+      const team = await assertConverged(supabase, [nextCaptain, successor]);
+      expect(listRoles(team)).toEqual([role, 'captain', 'runner']);
+    },
+  );
+
+  test('stays the captain if the member whom the handover names is off the team by then', async () => {
+    const { successor, nextCaptain, handover, saveAndSync, buildMemberEdit } = await createFixture();
+    await saveAndSync(successor, buildMemberEdit(2, { deleted: true }));
+    await pushOnly(nextCaptain, handover);
+    expect(listRoles(await assertConverged(supabase, [successor]))).toEqual(['captain', 'runner']);
+  });
+
+  test('loses the role if their promotion returns after the handover, following a second restore', async () => {
+    const { successor, nextCaptain, restore } = await createFixture();
+    await restore();
+    const team = await assertConverged(supabase, [nextCaptain, successor]);
+    expect(listRoles(team)).toEqual(['runner', 'captain', 'runner']);
+  });
+
+  test('is the only captain if the handover returns without its token, since a leaver could have backdated it', async () => {
+    const { successor, nextCaptain } = await createFixture();
+    await passOn(nextCaptain, successor);
+    const team = await assertConverged(supabase, [successor, nextCaptain]);
+    expect(listRoles(team)).toEqual(['captain', 'runner', 'runner']);
+  });
+
+  test('is a van lead again if the captain had only stepped down', async () => {
+    const { captain, phones, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const promotion = await saveAndSync(captain, buildMemberEdit(1, { role: 'vanLead' }));
+    await saveAndSync(captain, buildMemberEdit(2, { role: 'captain' }));
+    const stepDown = await saveAndSync(captain, buildMemberEdit(0, { role: 'runner' }));
+    await restore();
+    await pushOnly(captain, promotion, stepDown);
+    expect(listRoles(await assertConverged(supabase, phones))).toEqual(['runner', 'vanLead', 'captain']);
+  });
+
+  test('loses the role if the captain deleted their account after the restore', async () => {
+    const { captain, phones, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const [, successor, nextCaptain] = phones;
+    await saveAndSync(captain, buildMemberEdit(2, { role: 'captain' }));
+    await nextCaptain.sync();
+    await restore();
+    await captain.host.cloud.deleteAccount();
+    expect(listRoles(await assertConverged(supabase, [nextCaptain, successor]))).toEqual([
+      'runner',
+      'captain',
+    ]);
+  });
+});
+
+describeWithSupabase('after a restore, a successor from before it', () => {
+  test('keeps the role while another captain’s demotion is missing', async () => {
+    const { captain, phones, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const [, successor, formerCaptain] = phones;
+    const restoreAccount = await backUpAccount(captain);
+    const promotion = await saveAndSync(captain, buildMemberEdit(2, { role: 'captain' }));
+    await saveAndSync(captain, buildMemberEdit(2, { role: 'runner' }));
+    await succeed(captain.actions.deleteAccount());
+    await successor.sync();
+    await restoreAccount();
+    await restore();
+    await pushOnly(successor, promotion, findDeparture(successor));
+    expect(listRoles(await assertConverged(supabase, [formerCaptain]))[0]).toBe('captain');
+  });
+
+  test('keeps the role when their own promotion of a second captain returns', async () => {
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const [, successor, secondCaptain] = phones;
+    await succeed(captain.actions.deleteAccount());
+    await successor.sync();
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await saveAndSync(successor, buildMemberEdit(2, { role: 'captain' }));
+    await restore();
+    expect(listRoles(await assertConverged(supabase, [successor, secondCaptain]))).toEqual([
+      'captain',
+      'captain',
+    ]);
+  });
+});
+
 describeWithSupabase('after a restore, a former captain whose phone syncs first', () => {
   async function createFixture(set) {
     const fixture = await createBackedUpTeam();
