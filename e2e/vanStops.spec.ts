@@ -1,6 +1,7 @@
 // Where Race home sends a van, and when, once the race departs from its plan.
 import { atMinute, createEvenRace } from '@dev/testing/evenRace';
-import { MINUTE_MS } from '@/lib/time';
+import { tapWithFastClock } from '@dev/testing/fastClock';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { expect, openTab, press, shown, test } from './support/fixtures';
 import { expectShown, expectValues, openRace } from './support/raceHome';
 
@@ -124,6 +125,18 @@ test('race day: a tap from a clock a year fast is flagged, and does not postpone
   const taps = { 3: 120 + 365 * 24 * 60 };
   const page = await openRace(openPhone, { person: VAN_2_RUNNER, done: 2, taps, minute: 121 });
   await expectShown(page, 'Sleep until 09:07', 'Exchange 3 is recorded in the future');
+});
+
+test('race day: a tap from a clock an hour fast stays flagged after its time has passed and the app restarts', async ({
+  openPhone,
+}) => {
+  const fixture = createEvenRace();
+  await fixture.clock.advance(40 * MINUTE_MS);
+  const phone = await fixture.phone(VAN_2_RUNNER);
+  await phone.replica.receiveFromPeer([(await tapWithFastClock(fixture, 1, HOUR_MS)).bytes]);
+  await fixture.clock.advance(65 * MINUTE_MS);
+  const page = await openPhone({ phone, time: fixture.clock.now() });
+  await expectShown(page, 'Sleep until 09:00', 'Exchange 1 may have the wrong time');
 });
 
 test('race day: a tap from a clock 12 hours slow is flagged, and the other van keeps its stop and wake-up', async ({

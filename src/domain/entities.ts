@@ -61,6 +61,13 @@ export interface Device extends Row<'devices'> {
   number: number;
 }
 
+/** How far the clock that made a record was ahead of this phone's. */
+export interface ClockSkew {
+  /** A lower bound unless `isExact`, since a delay in delivery hides as much of the skew. */
+  ms: number;
+  isExact: boolean;
+}
+
 export interface Team {
   name: string;
   inviteCode: string;
@@ -81,4 +88,6 @@ export interface Team {
   devices: ReadonlyMap<number, Device>;
   /** The changes that have effect, in logical timestamp order. A copy from a summary has no `bytes`. */
   changes: readonly Change[];
+  /** By record id. Local to this phone, and never derived from `changes`. `attachClockSkews` sets it on a copy. */
+  clockSkews?: ReadonlyMap<string, ClockSkew>;
 }

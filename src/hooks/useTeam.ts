@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Member, Team } from '@/domain/entities';
 import { can, type Capability } from '@/domain/roles';
+import { attachClockSkews } from '@/raceDay/clockSkews';
 import { useStores } from './useStores';
 
 export const TeamContext = createContext<{ team: Team; me: Member } | null>(null);
@@ -13,7 +14,10 @@ function useView() {
   return view;
 }
 
-export const useTeam = () => useView().team;
+export function useTeam(): Team {
+  const measuredSkews = useStore(useStores().clockSkews, (state) => state.measuredSkews);
+  return attachClockSkews(useView().team, measuredSkews);
+}
 
 export const useMe = () => useView().me;
 

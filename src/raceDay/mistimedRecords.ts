@@ -1,20 +1,17 @@
 // Records whose time cannot be right, because the clock of this phone or of the recording one is wrong.
 import type { Handoff, Team } from '@/domain/entities';
 import { getLegStartTimes, getRaceStatus, getScheduledStartAt, getLatestRealHandoff } from '@/domain/race';
-import { HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { listPlanOffsets } from '@/projection/plan';
+import { getClockSkewMs, hasClockSkew } from './clockSkews';
 import { type EarlyRecords, findEarlyRecords, listRealHandoffs } from './earlyRecords';
-import { CLOCK_ERROR_MS, MAX_EARLY_START_MS } from './recordBounds';
+import { CLOCK_ERROR_MS, isFutureTime, MAX_EARLY_START_MS } from './recordBounds';
 
-/** Phones whose clocks differ by up to this are treated as agreeing. */
-const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
 /** A record that precedes the previous one by less than this only makes a van early, so it is trusted. */
 const ORDER_TOLERANCE_MS = HOUR_MS;
 /** A correction up to this far in the future still gives its leg's running time. Beyond it, its am/pm may be wrong. */
 const MAX_TYPED_AHEAD_MS = 2 * HOUR_MS;
-
-export const isFutureTime = (at: number, now: number): boolean => at > now + CLOCK_SKEW_TOLERANCE_MS;
 
 /** Whether `record` is far earlier than `previous` with no restart between them, and is the further from the plan. */
 function isBackdated(team: Team, record: Handoff, previous: Handoff | undefined): boolean {
@@ -38,28 +35,28 @@ function isScheduledStartWrong(
 }
 
 /**
- * In course order, the real records that are timed after `now`, those beyond the last trusted one that are timed far
- * before it or before the start, and trial taps from far before the start.
+ * In course order, the real records that are timed after `now` or have a clock skew, those beyond the last trusted one
+ * that are timed far before it or before the start, and trial taps from far before the start.
  */
 export function listMistimedRecords(team: Team, now: number): Handoff[] {
   const records = listRealHandoffs(team);
   const startAt = getScheduledStartAt(team.race);
-  if (now < startAt || getRaceStatus(team, now) === 'finished')
-    return records.filter(({ at }) => isFutureTime(at, now));
+  const isPostdated = (record: Handoff) => isFutureTime(record.at, now) || hasClockSkew(team, record);
+  if (now < startAt || getRaceStatus(team, now) === 'finished') return records.filter(isPostdated);
 
   const earlyRecords = findEarlyRecords(team);
   const ignoresStart = earlyRecords !== null && isScheduledStartWrong(team, earlyRecords, now);
   const earliestAt = ignoresStart ? -Infinity : startAt - CLOCK_ERROR_MS;
   let lastTrusted: Handoff | undefined;
   for (const record of records) {
-    const isInRange = record.at >= earliestAt && !isFutureTime(record.at, now);
+    const isInRange = record.at >= earliestAt && !isPostdated(record);
     if (isInRange && !isBackdated(team, record, lastTrusted)) lastTrusted = record;
   }
   const lastTrustedNumber = lastTrusted?.exchangeNumber ?? -1;
   const trialTaps = earlyRecords?.plausibleRunningMs === 0 ? earlyRecords.records : [];
   return records.filter(
     (record) =>
-      isFutureTime(record.at, now) ||
+      isPostdated(record) ||
       record.exchangeNumber > lastTrustedNumber ||
       (record.at < earliestAt && trialTaps.includes(record)),
   );
@@ -72,28 +69,37 @@ function getEarliestArrivalAt(team: Team, exchangeNumber: number): number | null
   return times ? (times.likely?.safeAt ?? times.earlyArrivalAt) : startAt;
 }
 
-/** The same object if `team` has no mistimed record at `now`. */
-export function omitMistimedRecords(team: Team, now: number): Team {
-  const mistimedRecords = new Set<Handoff | null>(listMistimedRecords(team, now));
+/**
+ * `team` without its mistimed records; the same object if it has none at `now`. One with an exact clock skew is kept at
+ * its time on this phone's clock, unless it is the latest, so that a lasting skew does not discard the whole race.
+ */
+export function buildTrustedTeam(team: Team, now: number): Team {
+  const mistimedRecords = new Set(listMistimedRecords(team, now));
   if (mistimedRecords.size === 0) return team;
-  return {
-    ...team,
-    handoffs: team.handoffs.map((handoff) => (mistimedRecords.has(handoff) ? null : handoff)),
-  };
+  const latest = getLatestRealHandoff(team);
+  const handoffs = team.handoffs.map((handoff) => {
+    if (!handoff || !mistimedRecords.has(handoff)) return handoff;
+    const skew = team.clockSkews?.get(handoff.id);
+    return skew?.isExact && handoff !== latest ? { ...handoff, at: handoff.at - skew.ms } : null;
+  });
+  // A retimed record keeps its id, so its skew must not apply to it again.
+  return { ...team, handoffs, clockSkews: undefined };
 }
 
 function buildClampedTeam(team: Team, now: number): Team {
-  const trustedTeam = omitMistimedRecords(team, now);
+  const trustedTeam = buildTrustedTeam(team, now);
   const latest = getLatestRealHandoff(team);
   if (!latest || trustedTeam.handoffs.includes(latest)) return trustedTeam;
 
   const { exchangeNumber } = latest;
-  const at = Math.min(now, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? now);
+  const skewMs = getClockSkewMs(team, latest);
+  const reachedByAt = skewMs > 0 ? Math.min(now, latest.at - skewMs) : now;
+  const at = Math.min(reachedByAt, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? reachedByAt);
   const isTypedAhead =
-    latest.kind === 'correction' && latest.at > now && latest.at <= now + MAX_TYPED_AHEAD_MS;
+    latest.kind === 'correction' && skewMs === 0 && latest.at > now && latest.at <= now + MAX_TYPED_AHEAD_MS;
   const clamped = { ...latest, at, actualAt: isTypedAhead ? latest.at : null };
   return {
-    ...team,
+    ...trustedTeam,
     handoffs: trustedTeam.handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
   };
 }
@@ -103,7 +109,8 @@ const latestResults = new WeakMap<Team, { now: number; clampedTeam: Team }>();
 
 /**
  * `team` for projecting from at `now`; the same object if it has no mistimed record. Such a record proves only that its
- * exchange has been reached, so it is retimed to the sooner of `now` and the earliest arrival, and delays no start.
+ * exchange has been reached, so it is retimed to the soonest of `now`, its time less any clock skew, and the earliest
+ * arrival. It therefore delays no start.
  */
 export function clampMistimedRecords(team: Team, now: number): Team {
   const cached = latestResults.get(team);

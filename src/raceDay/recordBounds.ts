@@ -8,3 +8,7 @@ export const MAX_ELAPSED_RATIO = 2;
 export const MAX_EARLY_START_MS = 30 * MINUTE_MS;
 /** A time this far from the expected one suggests a wrong phone clock or a wrong scheduled start. */
 export const CLOCK_ERROR_MS = 6 * HOUR_MS;
+/** Phones whose clocks differ by up to this are treated as agreeing. */
+const CLOCK_SKEW_TOLERANCE_MS = 2 * MINUTE_MS;
+
+export const isFutureTime = (at: number, now: number): boolean => at > now + CLOCK_SKEW_TOLERANCE_MS;

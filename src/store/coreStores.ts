@@ -1,5 +1,6 @@
 // The stores that every other store builds on.
 import type { Services } from '@/services';
+import { createClockSkewStore } from './clockSkewStore';
 import { createNoticeStore } from './noticeStore';
 import { createSettingsStore } from './settingsStore';
 import { createTeamStore } from './teamStore';
@@ -8,6 +9,7 @@ export type CoreStores = ReturnType<typeof createCoreStores>;
 
 export function createCoreStores(services: Services) {
   const notices = createNoticeStore();
+  const team = createTeamStore(services, notices);
   return {
     clock: services.clock,
     foreground: services.foreground,
@@ -15,6 +17,7 @@ export function createCoreStores(services: Services) {
     diagnostics: services.diagnostics,
     notices,
     settings: createSettingsStore(services, notices),
-    team: createTeamStore(services, notices),
+    team,
+    clockSkews: createClockSkewStore(services, team),
   };
 }

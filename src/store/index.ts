@@ -28,6 +28,7 @@ export async function createStores(services: Services) {
       services.diagnostics.logError('app.openTeamFailed', error);
       core.notices.getState().show({ text: i18n.t('storage.unreadable'), isProblem: true });
     });
+  await core.clockSkews.getState().waitUntilLoaded();
   // Created last, because it cancels every alarm while no team is open.
   return { ...stores, ...createAlarmStores(services, core) };
 }

@@ -16,6 +16,7 @@ export const log = {
   kind: { tap: 'Handoff', estimate: 'Estimate', correction: 'Correction', heard: 'Heard' },
   recordStatus: { duplicate: 'duplicate', replaced: 'replaced', deleted: 'deleted', reopened: 'reopened' },
   inFuture: 'in the future',
+  clockSkew: 'clocks differed',
   actions: {
     correct: 'Edit the time',
     delete: 'Delete this record',

@@ -134,6 +134,24 @@ export const race = {
       'Its time is {{span}} ago, so a phone’s clock is probably wrong. This screen and your alarms don’t go by it.',
     fixTime: 'Fix the time',
   },
+  skew: {
+    title_one: '{{exchange}} may have the wrong time',
+    title_other: '{{count}} times may be wrong, from {{exchange}} on',
+    text_one:
+      'The clock that recorded it was at least {{span}} ahead of this phone’s. Your alarms don’t go by it.',
+    text_other:
+      'The clock that recorded them was at least {{span}} ahead of this phone’s. Your alarms don’t go by them.',
+    askLead_one: 'A van lead can fix it.',
+    askLead_other: 'A van lead can fix them.',
+    fix: 'Put it right',
+    askOwnClock: 'Was it my clock?',
+    question: 'Which clock was wrong?',
+    fast: { label: 'The one that recorded it was fast', detail: 'Fix the time of {{exchange}}' },
+    slow: {
+      label: 'Mine was slow, and is right now',
+      detail: 'Go by the recorded times. Alarms may move later',
+    },
+  },
   early: {
     trialTitle: 'Was that a trial tap?',
     startTitle: 'Is your start date right?',

@@ -8,7 +8,8 @@ import { useTeam } from '@/hooks/useTeam';
 import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { MINUTE_MS } from '@/lib/time';
 import { clampMistimedRecords } from '@/raceDay';
-import { isFutureTime } from '@/raceDay/mistimedRecords';
+import { hasClockSkew } from '@/raceDay/clockSkews';
+import { isFutureTime } from '@/raceDay/recordBounds';
 import { getExpectedAt } from '@/raceDay/recordChecks';
 import { RivalTap } from './RivalTap';
 
@@ -25,7 +26,8 @@ export function ExchangeStatus({ exchangeNumber, isTarget }: { exchangeNumber: n
   });
 
   function getNote(): string | null {
-    if (handoff) return isFutureTime(handoff.at, now) ? t('handoff.inFuture') : null;
+    if (handoff && isFutureTime(handoff.at, now)) return t('handoff.inFuture');
+    if (handoff) return hasClockSkew(team, handoff) ? t('handoff.clockSkew') : null;
     return isTarget && firstMissing ? t('handoff.passedOver', { number: firstMissing }) : null;
   }
   const note = getNote();

@@ -34,5 +34,6 @@ export const useOpeningPosition = (): RacePosition | null =>
 export function usePreview(patches: readonly Patch[]): Team {
   const team = useIncidentTeam();
   const now = useOpenedAt();
-  return patches.length > 0 ? previewTeam(team, patches, now) : team;
+  const { attachTo } = useStores().clockSkews.getState();
+  return patches.length > 0 ? attachTo(previewTeam(team, patches, now)) : team;
 }

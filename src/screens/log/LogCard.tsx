@@ -8,7 +8,8 @@ import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/hooks/useTeam';
 import { describeAuthor, describeChange } from '@/i18n/describeChange';
 import { MINUTE_MS } from '@/lib/time';
-import { isFutureTime } from '@/raceDay/mistimedRecords';
+import { hasClockSkew } from '@/raceDay/clockSkews';
+import { isFutureTime } from '@/raceDay/recordBounds';
 import type { Tone } from '@/theme';
 
 const kindTones = { tap: 'primary', estimate: 'accent', correction: 'info', heard: 'info' } satisfies Record<
@@ -25,6 +26,7 @@ function RecordSummary({ record }: { record: Handoff }) {
   const { title, runners } = useExchangeLabels(record.exchangeNumber);
   const { recordStatus } = record;
   const isInFuture = isFutureTime(record.at, useNow(MINUTE_MS));
+  const isFlagged = hasClockSkew(useTeam(), record) || isInFuture;
   return (
     <>
       <Row wrap justify="space-between">
@@ -36,7 +38,9 @@ function RecordSummary({ record }: { record: Handoff }) {
               tone={recordStatus === 'deleted' ? 'error' : 'warning'}
             />
           )}
-          {recordStatus === 'winner' && isInFuture && <Tag label={t('log.inFuture')} tone="warning" />}
+          {recordStatus === 'winner' && isFlagged && (
+            <Tag label={t(isInFuture ? 'log.inFuture' : 'log.clockSkew')} tone="warning" />
+          )}
         </Row>
         <Text variant="subheading" tone={getRecordTone(record)}>
           {format.clock(record.at, { seconds: true, weekday: true })}

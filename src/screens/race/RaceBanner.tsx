@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Action, Banner } from '@/components/ui';
-import { getLegRunner } from '@/domain/race';
+import { getLatestRealHandoff, getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
 import { useCan, useIsPractice, useTeam } from '@/hooks/useTeam';
@@ -11,8 +11,16 @@ import { getExchangeLabels } from '@/i18n/exchange';
 import { describeStartOverride, getLeaveByLabel } from '@/i18n/stops';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { findConflictingRestart, listMistimedRecords } from '@/raceDay';
-import { type EarlyRecords, findEarlyRecords, isRaceUnderWay } from '@/raceDay/earlyRecords';
+import { hasClockSkew } from '@/raceDay/clockSkews';
+import {
+  type EarlyRecords,
+  findEarlyRecords,
+  isRaceUnderWay,
+  listRealHandoffs,
+} from '@/raceDay/earlyRecords';
+import { isFutureTime } from '@/raceDay/recordBounds';
 import { useVanChangeBanner } from '../updates/useVanChangeBanner';
+import { ClockSkewBanner } from './ClockSkewBanner';
 import { EarlyRecordsBanner } from './EarlyRecordsBanner';
 import { useGapBanner } from './GapBanner';
 import { OrphanedRecordBanner, useOrphanedRecord } from './OrphanedRecordBanner';
@@ -23,16 +31,26 @@ type Candidate = ComponentProps<typeof Banner> | null;
 
 const STALE_PRACTICE_MS = 3 * HOUR_MS;
 
+const renderBanner = (candidate: Candidate) => candidate && <Banner {...candidate} />;
+
 export function RaceBanner(race: RaceNow) {
   const recordedTeam = useTeam();
   const earlyRecords = findEarlyRecords(recordedTeam);
-  const candidates: Candidate[] = [
-    useStalePracticeBanner(race),
-    useRestartBanner(race),
-    useOverdueBanner(race),
-    useMistimedRecordBanner(race, earlyRecords),
-    useGapBanner(),
-    useVanChangeBanner(race.now),
+  const skewedRecords = listRealHandoffs(recordedTeam).filter((record) => hasClockSkew(recordedTeam, record));
+  const skewBanner = skewedRecords[0] && (
+    <ClockSkewBanner firstRecord={skewedRecords[0]} recordCount={skewedRecords.length} />
+  );
+  const overdueBanner = renderBanner(useOverdueBanner(race));
+  const isLatestSkewed = skewedRecords.at(-1) === getLatestRealHandoff(recordedTeam);
+  const candidates = [
+    renderBanner(useStalePracticeBanner(race)),
+    renderBanner(useRestartBanner(race)),
+    // A runner who is timed from a skewed record's stand-in may only seem overdue.
+    overdueBanner && (isLatestSkewed ? skewBanner : overdueBanner),
+    renderBanner(useMistimedRecordBanner(race, earlyRecords)),
+    renderBanner(useGapBanner()),
+    renderBanner(useVanChangeBanner(race.now)),
+    skewBanner,
   ];
   const orphanedRecord = useOrphanedRecord();
   if (orphanedRecord) return <OrphanedRecordBanner record={orphanedRecord} />;
@@ -40,7 +58,7 @@ export function RaceBanner(race: RaceNow) {
   // Unless the race is under way, early records are the cause of whatever the other banners report.
   if (earlyRecords && (!banner || !isRaceUnderWay(recordedTeam, earlyRecords, race.now)))
     return <EarlyRecordsBanner earlyRecords={earlyRecords} />;
-  return banner ? <Banner {...banner} /> : null;
+  return banner ?? null;
 }
 
 /** Returns a factory for the action that opens an exchange's time, for those who may correct one. */
@@ -123,7 +141,9 @@ function useMistimedRecordBanner({ now }: RaceNow, earlyRecords: EarlyRecords | 
   const format = useFormat();
   const recordedTeam = useTeam();
   const createAction = useFixTimeAction();
-  const record = listMistimedRecords(recordedTeam, now).at(-1);
+  const record = listMistimedRecords(recordedTeam, now).findLast(
+    (each) => isFutureTime(each.at, now) || !hasClockSkew(recordedTeam, each),
+  );
   if (!record || earlyRecords?.records.includes(record)) return null;
   const kind = record.at > now ? 'future' : 'past';
   return {

@@ -37,7 +37,7 @@ interface AlarmState {
 export const canRing = (obstacles: AlarmState['obstacles']): boolean =>
   !!obstacles && !obstacles.includes('unasked') && !obstacles.includes('blocked');
 
-export function createAlarmStore(services: Services, { team, settings, notices }: CoreStores) {
+export function createAlarmStore(services: Services, { team, clockSkews, settings, notices }: CoreStores) {
   const { alarms, clock, diagnostics, foreground, yieldToEventLoop } = services;
   const scheduler = alarms && createScheduler(alarms, services);
   const { show } = notices.getState();
@@ -120,7 +120,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
     const format = createUserFormat(settings.getState(), open.race.timeZone);
     const horizon = isPractice ? clock.now() + PRACTICE_HORIZON_MS : Infinity;
     const prefix = isPractice ? i18n.t('alarms.practice') : '';
-    return planAlarms(open, me, wakeLeadMin, clock.now())
+    return planAlarms(clockSkews.getState().attachTo(open), me, wakeLeadMin, clock.now())
       .filter(({ at }) => at === null || at <= horizon)
       .map((alarm) => ({
         ...alarm,
@@ -157,6 +157,7 @@ export function createAlarmStore(services: Services, { team, settings, notices }
 
   if (alarms) {
     team.subscribe(refresh);
+    clockSkews.subscribe(refresh);
     settings.subscribe(refresh);
     foreground.subscribe((isForeground) => {
       if (isForeground) void enqueue(readObstacles);

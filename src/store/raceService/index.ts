@@ -10,8 +10,9 @@ import { buildServiceNotification } from './notification';
 export function startRaceService(services: Services, core: CoreStores): void {
   function getNotification() {
     const { team, me } = core.team.getState();
+    const { attachTo } = core.clockSkews.getState();
     const format = createUserFormat(core.settings.getState(), team.race.timeZone);
-    return buildServiceNotification(team, me.van, services.clock.now(), format);
+    return buildServiceNotification(attachTo(team), me.van, services.clock.now(), format);
   }
   runWhileRealTeamOpen(core.team, (replica) => controlRaceService(services, replica, getNotification));
 }

@@ -16,7 +16,7 @@ export interface PreparedUpdate {
 function getOpenTeam(stores: Stores) {
   const { replica, team, me } = stores.team.getState();
   if (!replica) throw new SaveError('closed');
-  return { replica, team, me };
+  return { replica, team: stores.clockSkews.getState().attachTo(team), me };
 }
 
 /** Null if there is nothing to send. */
@@ -44,7 +44,11 @@ export async function createUpdateCode(stores: Stores): Promise<PreparedUpdate |
 export async function receiveUpdate(stores: Stores, text: string): Promise<UpdateResult> {
   const result = await applyUpdate(getOpenTeam(stores).replica, text);
   const { logEvent } = stores.diagnostics;
-  if (result.status === 'rejected') logEvent('update.rejected', { errorCode: result.errorCode });
-  else logEvent('update.applied', { changeCount: result.newChanges.length });
-  return result;
+  if (result.status === 'rejected') {
+    logEvent('update.rejected', { errorCode: result.errorCode });
+    return result;
+  }
+  logEvent('update.applied', { changeCount: result.newChanges.length });
+  const { attachTo } = stores.clockSkews.getState();
+  return { ...result, before: attachTo(result.before), after: attachTo(result.after) };
 }

@@ -7,7 +7,7 @@ import { useIsPractice } from '@/hooks/useTeam';
 import { describeRecordWarning } from '@/i18n/describeRecordWarning';
 import { getExchangeLabels } from '@/i18n/exchange';
 import { clampMistimedRecords } from '@/raceDay';
-import { isFutureTime } from '@/raceDay/mistimedRecords';
+import { isFutureTime } from '@/raceDay/recordBounds';
 import { checkRecordTime, getExpectedAt } from '@/raceDay/recordChecks';
 import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
 
