@@ -1,6 +1,6 @@
 import { atMinute, createEvenRace, deriveEvenRace } from '@dev/testing/evenRace';
 import { getRaceStartAt } from '@/domain/race';
-import { buildDeleteEarlyRecordPatches, findEarlyRecords, isRaceUnderWay } from './earlyRecords';
+import { buildDeleteEarlyRecordPatches, findEarlyRecords, getRaceActivity } from './earlyRecords';
 
 const DAY_MIN = 24 * 60;
 
@@ -17,13 +17,14 @@ test.each([
 });
 
 test.each([
-  ['just after a lone early start', false, { 0: -DAY_MIN }, 1 - DAY_MIN],
-  ['just after a plausible early leg', true, { 0: -DAY_MIN, 1: 40 - DAY_MIN }, 41 - DAY_MIN],
-  ['a day after a plausible early leg', false, { 0: -DAY_MIN, 1: 40 - DAY_MIN }, 0],
-  ['after a record that is on schedule', true, { 0: -DAY_MIN, 1: 40 }, 41],
-])('%s, isRaceUnderWay is %s', (_, expected, taps, minute) => {
+  ['just after a lone early start', 'unconfirmed', { 0: -DAY_MIN }, 1 - DAY_MIN],
+  ['six hours after a lone early start', 'inactive', { 0: -DAY_MIN }, 360 - DAY_MIN],
+  ['just after a plausible early leg', 'underWay', { 0: -DAY_MIN, 1: 40 - DAY_MIN }, 41 - DAY_MIN],
+  ['at the scheduled start, a day after a plausible leg', 'unconfirmed', { 0: -DAY_MIN, 1: 40 - DAY_MIN }, 0],
+  ['after a record that is on schedule', 'underWay', { 0: -DAY_MIN, 1: 40 }, 41],
+])('%s, the race is %s', (_, expected, taps, minute) => {
   const team = deriveEvenRace({ taps });
-  expect(isRaceUnderWay(team, findEarlyRecords(team), atMinute(minute))).toBe(expected);
+  expect(getRaceActivity(team, findEarlyRecords(team), atMinute(minute))).toBe(expected);
 });
 
 test('deleting two trial taps on the start leaves the real one', () => {

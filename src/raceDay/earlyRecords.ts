@@ -42,15 +42,19 @@ export function findEarlyRecords(team: Team): EarlyRecords | null {
   return isEarlyStart ? null : { records, first, plausibleRunningMs };
 }
 
-/** Whether the race is evidently being run: it has a later record, or the early ones are plausible and recent. */
-export function isRaceUnderWay(
+/**
+ * What the records show about the race at `now`. `underWay`: it has a later record or a plausible leg. `inactive`: it is
+ * not yet due, and nothing has been recorded for `CLOCK_ERROR_MS`. `unconfirmed`: a trial tap and a real start both fit.
+ */
+export function getRaceActivity(
   team: Team,
   { records, plausibleRunningMs }: EarlyRecords,
   now: number,
-): boolean {
+): 'underWay' | 'inactive' | 'unconfirmed' {
   const latest = getLatestRealHandoff(team);
-  if (!latest || !records.includes(latest)) return true;
-  return plausibleRunningMs > 0 && now - latest.at < CLOCK_ERROR_MS;
+  if (!latest || !records.includes(latest)) return 'underWay';
+  if (now - latest.at < CLOCK_ERROR_MS) return plausibleRunningMs > 0 ? 'underWay' : 'unconfirmed';
+  return now < getScheduledStartAt(team.race) ? 'inactive' : 'unconfirmed';
 }
 
 /** Early duplicates are deleted too, since one of them would count next. */

@@ -155,6 +155,7 @@ export const race = {
   early: {
     trialTitle: 'Was that a trial tap?',
     startTitle: 'Is your start date right?',
+    summary: '{{exchange}} is recorded {{span}} before your start time',
     askCaptain: 'Your captain can put it right.',
     fix: 'Put it right',
     question: 'What happened?',

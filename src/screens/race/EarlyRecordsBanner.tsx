@@ -2,14 +2,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, PickerSheet } from '@/components/ui';
+import { Banner, ListGroup, ListRow, PickerSheet } from '@/components/ui';
+import { getScheduledStartAt } from '@/domain/race';
 import { can, canWrite } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { describeEarlyTime } from '@/i18n/describeRecordWarning';
+import { getExchangeLabels } from '@/i18n/exchange';
+import { SECOND_MS } from '@/lib/time';
 import { buildDeleteEarlyRecordPatches, type EarlyRecords } from '@/raceDay/earlyRecords';
 
-export function EarlyRecordsBanner({ earlyRecords }: { earlyRecords: EarlyRecords }) {
+interface Props {
+  earlyRecords: EarlyRecords;
+  /** Renders one row, for use beneath another banner. */
+  isCompact: boolean;
+}
+
+export function EarlyRecordsBanner({ earlyRecords, isCompact }: Props) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
@@ -18,7 +27,7 @@ export function EarlyRecordsBanner({ earlyRecords }: { earlyRecords: EarlyRecord
   const save = useSave();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  const { exchangeNumber } = earlyRecords.first;
+  const { exchangeNumber, at } = earlyRecords.first;
   const deletePatches = buildDeleteEarlyRecordPatches(team, earlyRecords);
   const count = deletePatches.length;
   const isProbablyTrial = earlyRecords.plausibleRunningMs === 0;
@@ -57,16 +66,30 @@ export function EarlyRecordsBanner({ earlyRecords }: { earlyRecords: EarlyRecord
     }));
 
   const text = describeEarlyTime(team, earlyRecords.first, format);
-  const action = { label: t('race.early.fix'), onPress: () => setIsChoosing(true) };
+  const action =
+    options.length > 0 ? { label: t('race.early.fix'), onPress: () => setIsChoosing(true) } : undefined;
+  const heading = {
+    tone: 'warning',
+    icon: 'clock-alert-outline',
+    title: t(isProbablyTrial ? 'race.early.trialTitle' : 'race.early.startTitle'),
+  } as const;
+  const summary = t('race.early.summary', {
+    exchange: getExchangeLabels(team, exchangeNumber).short,
+    span: format.span((getScheduledStartAt(team.race) - at) / SECOND_MS),
+  });
   return (
     <>
-      <Banner
-        tone="warning"
-        icon="clock-alert-outline"
-        title={t(isProbablyTrial ? 'race.early.trialTitle' : 'race.early.startTitle')}
-        text={canDelete ? text : `${text} ${t('race.early.askCaptain')}`}
-        action={options.length > 0 ? action : undefined}
-      />
+      {isCompact ? (
+        <ListGroup>
+          <ListRow {...heading} detail={summary} onPress={action?.onPress} />
+        </ListGroup>
+      ) : (
+        <Banner
+          {...heading}
+          text={canDelete ? text : `${text} ${t('race.early.askCaptain')}`}
+          action={action}
+        />
+      )}
       <PickerSheet
         visible={isChoosing}
         title={t('race.early.question')}

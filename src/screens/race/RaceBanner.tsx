@@ -15,7 +15,7 @@ import { hasClockSkew } from '@/raceDay/clockSkews';
 import {
   type EarlyRecords,
   findEarlyRecords,
-  isRaceUnderWay,
+  getRaceActivity,
   listRealHandoffs,
 } from '@/raceDay/earlyRecords';
 import { isFutureTime } from '@/raceDay/recordBounds';
@@ -55,10 +55,19 @@ export function RaceBanner(race: RaceNow) {
   const orphanedRecord = useOrphanedRecord();
   if (orphanedRecord) return <OrphanedRecordBanner record={orphanedRecord} />;
   const banner = candidates.find(Boolean);
-  // Unless the race is under way, early records are the cause of whatever the other banners report.
-  if (earlyRecords && (!banner || !isRaceUnderWay(recordedTeam, earlyRecords, race.now)))
-    return <EarlyRecordsBanner earlyRecords={earlyRecords} />;
-  return banner ?? null;
+  if (!earlyRecords) return banner;
+
+  const activity = getRaceActivity(recordedTeam, earlyRecords, race.now);
+  // In an inactive race nobody is running, and only the early records make it live.
+  const shownBanner = activity === 'inactive' ? null : banner;
+  return (
+    <>
+      {shownBanner}
+      {(!shownBanner || activity === 'unconfirmed') && (
+        <EarlyRecordsBanner earlyRecords={earlyRecords} isCompact={!!shownBanner} />
+      )}
+    </>
+  );
 }
 
 /** Returns a factory for the action that opens an exchange's time, for those who may correct one. */
