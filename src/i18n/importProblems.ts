@@ -32,4 +32,7 @@ export const getRejectionText = (rejection: Rejection, format: Format): string =
   });
 
 export const getQuestionText = ({ about, subject = '' }: Question): string =>
-  i18n.t(`imports.question.${about}`, { subject: truncateQuote(subject) });
+  i18n.t(`imports.question.${about}`, {
+    subject: truncateQuote(subject),
+    context: subject ? 'subject' : undefined,
+  });

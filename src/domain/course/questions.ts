@@ -43,7 +43,7 @@ export interface Question {
   about: Exclude<keyof Choices, `leg${number}`> | 'conflict' | 'unreadColumns';
   /** Where the answer is stored, if not under `about`. */
   key?: keyof Choices;
-  /** The cell, heading or leg number that the question quotes. */
+  /** The cell, heading, leg number or waypoint that the question quotes. */
   subject?: string;
   choices: readonly Choice[];
   /** The user's answer, or the one that the input makes evident. Undefined while the question is open. */

@@ -74,6 +74,8 @@ export const imports = {
     order: 'The map does not make the order of its legs clear. Are the legs right?',
     split: 'Where should this track be split into legs?',
     exchanges: 'The waypoints on this track may not be exactly its exchanges. Are the right ones chosen?',
+    exchanges_subject:
+      '“{{subject}}” is marked differently from other waypoints, so it may be a landmark. Are the right exchanges chosen?',
   },
   choice: {
     km: 'Kilometres',
@@ -179,6 +181,10 @@ export const imports = {
     track: 'Track {{number}}',
     exchanges: 'Exchanges',
     exchangesChosen: '{{used}} of {{all}} waypoints',
+    assumedExchanges_one:
+      'This file doesn’t say which waypoints are exchanges. Check that your race has only one leg.',
+    assumedExchanges_other:
+      'This file doesn’t say which waypoints are exchanges, and a landmark would cut a leg in two. If your race has fewer than {{count}} legs, turn the landmark off under Exchanges.',
     waypoint: 'Unnamed waypoint',
     alongCourse: '{{distance}} from the start',
     leftOut: 'Left out',

@@ -48,8 +48,9 @@ function visitChildren(state: ParserState, parent: Element, depth = 0): void {
       const heightM = parseDecimal(getChildText(node, 'ele') ?? node.getAttribute('ele'));
       builder.addPoint(parsePosition(node), heightM);
     } else if (tag === 'wpt') {
+      const category = [getChildText(node, 'sym'), getChildText(node, 'type')].join();
       for (const each of [state.trk, state.rte])
-        each.addWaypoint(parsePosition(node), getChildText(node, 'name') ?? '');
+        each.addWaypoint(parsePosition(node), getChildText(node, 'name') ?? '', category);
     } else if (depth < MAX_CONTAINER_DEPTH && ['gpx', 'trk', 'rte', 'trkseg'].includes(tag)) {
       if (!state.isResuming) {
         if (tag === 'trk' || tag === 'rte') builder.startTrack(getChildText(node, 'name') ?? '');

@@ -12,6 +12,8 @@ import { getLengthM, type Segment, type Track } from './track';
 export interface Waypoint {
   name: string;
   point: Point;
+  /** Its symbol, type, style and folder, joined. Only compared for equality. */
+  category: string;
 }
 
 export interface MapContent {
@@ -81,8 +83,9 @@ export function createMapBuilder() {
       heights.distancesM.push(distanceM);
       heights.heightsM.push(heightM);
     },
-    addWaypoint(point: Point | null, name: string): void {
-      if (point && waypoints.length <= MAX_WAYPOINTS) waypoints.push({ name: cleanName(name), point });
+    addWaypoint(point: Point | null, name: string, category: string): void {
+      if (point && waypoints.length <= MAX_WAYPOINTS)
+        waypoints.push({ name: cleanName(name), point, category });
     },
     hasLength: (): boolean => tracks.some(hasLength),
     async build(options: ReadOptions): Promise<MapContent> {

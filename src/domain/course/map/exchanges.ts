@@ -2,6 +2,7 @@
 import { getDistanceM, type Point } from '../coordinates';
 import { SAME_PLACE_RADIUS_M } from '../importLegs';
 import type { Answers } from '../questions';
+import { isMostly } from '../series';
 import { namesLandmark } from '../table/words';
 import { EXCHANGE_RADIUS_M, isNearby } from './chain';
 import type { Waypoint } from './content';
@@ -97,6 +98,13 @@ function selectExchanges(candidates: Stop[]): { suggested: Stop[]; evidence: Evi
   const isMostlyNumbered = numbered.length * 2 > candidates.length;
   if (isSeries && numbered.length > 1) return select(numbered, isMostlyNumbered, 'numbers');
   return select(candidates, isSeries || !isMostlyNumbered, 'names');
+}
+
+/** The first of `stops` that lacks an exchange's name where another has one, or else whose category is not the majority's. */
+export function findOutlier(stops: readonly Stop[]): Stop | undefined {
+  const unlabelled = stops.filter(({ name }) => !isExchangeName(name));
+  if (unlabelled.length < stops.length) return unlabelled[0];
+  return stops.find((stop) => !isMostly(stops, ({ category }) => category === stop.category));
 }
 
 /** The user's `choices` affect only `stops`. */

@@ -8,6 +8,7 @@ type JsonObject = Record<string, unknown>;
 
 const POINTS_PER_PAUSE = 2000;
 const MAX_COLLECTION_DEPTH = 4;
+const CATEGORY_PROPERTIES = ['type', 'category', 'sym', 'icon', 'marker-symbol', 'styleUrl'];
 
 const toObject = (value: unknown): JsonObject => (typeof value === 'object' ? { ...value } : {});
 const toArray = (value: unknown): unknown[] => (Array.isArray(value) ? value : rejectInput('damaged'));
@@ -27,6 +28,13 @@ function getFeatureName(properties: JsonObject): string {
   const name = String(findProperty(/^(?:name|title|label)$/i));
   const legNumber = String(findProperty(/^(?:leg|stage)[ _-]?(?:n[or]|num|number)?$/i));
   return /^\d+$/.test(legNumber) && !/\d/.test(name) ? `Leg ${legNumber} ${name}` : name;
+}
+
+function getFeatureCategory(properties: JsonObject, folderName: string): string {
+  const values = CATEGORY_PROPERTIES.map((key) => properties[key]).filter(
+    (value) => typeof value === 'string',
+  );
+  return [folderName, ...values].join();
 }
 
 function flattenGeometry(value: unknown, depth = 0): JsonObject[] {
@@ -50,9 +58,10 @@ export async function addFeature(
 ): Promise<void> {
   const { geometry, properties } = toObject(feature);
   const name = getFeatureName(toObject(properties));
+  const category = getFeatureCategory(toObject(properties), folderName);
   const geometries = flattenGeometry(geometry);
   for (const { type, coordinates } of geometries)
-    if (type === 'Point') builder.addWaypoint(parsePosition(coordinates).point, name);
+    if (type === 'Point') builder.addWaypoint(parsePosition(coordinates).point, name, category);
   builder.startTrack(name, folderName);
   for (const positions of geometries.flatMap(listLines).map(toArray)) {
     builder.startSegment();

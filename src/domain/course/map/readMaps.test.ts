@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { buildGpx, buildKml, listOpenTopics, readCourseFiles } from '@dev/testing/courseFiles';
+import { buildGeoJson, buildGpx, buildKml, listOpenTopics, readCourseFiles } from '@dev/testing/courseFiles';
 import { createGpx, createPoints, createTrack } from '@dev/testing/gpxFiles';
 import { getDataPath } from '@dev/testing/referenceData';
 import { createTestTeam } from '@dev/testing/testTeam';
@@ -421,6 +421,55 @@ describe('one track for the whole course', () => {
       const reading = await readShapes([['Kiln', 16], ...PLACES], {}, buildCourse(null, null, null, null));
       expect(summarize(reading)).toEqual(['1: 12', '2: 4', '3: 5', '4: 14']);
     });
+  });
+
+  describe('with a landmark that halves a double-length leg', () => {
+    const SHAPES = [['Mill', 9], ['Water tower', 18], ['Ferry', 27], COURSE];
+    const listOpenQuestions = ({ questions }) => questions.filter(({ answer }) => answer === undefined);
+    const appendToLandmark = (xml, markup) => xml.replace('Water tower</name>', `$&${markup}`);
+
+    test.each([
+      ['GPX symbol', appendToLandmark(buildGpx(...SHAPES), '<sym>Scenic Area</sym>')],
+      ['GPX type', appendToLandmark(buildGpx(...SHAPES), '<type>Sight</type>')],
+      ['KML style', appendToLandmark(buildKml(...SHAPES), '<styleUrl>#camera</styleUrl>')],
+      [
+        'KML folder',
+        buildKml(...SHAPES).replace(/<Placemark><name>Water.*/, '<Folder><name>Sights</name>$&</Folder>'),
+      ],
+      ['GeoJSON symbol', buildGeoJson(...SHAPES).replace('"Water tower"', '$&,"marker-symbol":"monument"')],
+    ])('asks about it by name if its %s differs from the others’', async (_, content) => {
+      expect(listOpenQuestions(await readCourseFiles({ course: content }))).toMatchObject([
+        { about: 'exchanges', subject: 'Water tower' },
+      ]);
+    });
+
+    test('asks about it by name if another waypoint is named as an exchange', async () => {
+      const reading = await readShapes([['Mill exchange', 12], ['Water tower', 23.5], COURSE]);
+      expect(listOpenQuestions(reading)).toMatchObject([{ about: 'exchanges', subject: 'Water tower' }]);
+    });
+
+    test('reports its exchanges as assumed if nothing sets the landmark apart', async () => {
+      expect((await readShapes(SHAPES)).map.areExchangesAssumed).toBe(true);
+    });
+  });
+
+  test.each([
+    ['they are numbered', ['Växel 1', 'Växel 2'], buildCourse()],
+    ['they are named as exchanges', ['Mill exchange', 'Ferry exchange'], buildCourse()],
+    ['the course has that many legs', ['Mill', 'Ferry'], buildCourse(null, null, null)],
+  ])('does not report its exchanges as assumed if %s', async (_, [firstName, secondName], course) => {
+    const { map } = await readShapes([[firstName, 12], [secondName, 21], COURSE], {}, course);
+    expect(map.areExchangesAssumed).toBe(false);
+  });
+
+  test.each([
+    ['they are numbered', ['Växel 1', 'Växel 2', 'Växel 3'], buildCourse()],
+    ['they are named as exchanges', ['Mill exchange', 'Van exchange', 'Ferry exchange'], buildCourse()],
+    ['the course has that many legs', ['Mill', 'School', 'Ferry'], buildCourse(null, null, null, null)],
+  ])('is split unasked at waypoints with different symbols if %s', async (_, names, course) => {
+    const gpx = buildGpx(...names.map((name, index) => [name, (index + 1) * 9]), COURSE);
+    const files = { 'course.gpx': gpx.replace(`${names[1]}</name>`, '$&<sym>Flag</sym>') };
+    expect(listOpenTopics(await readCourseFiles(files, {}, course))).toEqual([]);
   });
 
   test('is not split at a waypoint that the user turns off', async () => {

@@ -33,6 +33,8 @@ export interface MapReading {
   matches: Match[];
   /** The waypoints at which a single line can be cut. */
   stops: Stop[];
+  /** The line is cut at `stops` with no question, though nothing marks them as exchanges. */
+  areExchangesAssumed: boolean;
   questions: Question[];
   rejection: Rejection | null;
   legs: ImportedLeg[];
@@ -40,7 +42,14 @@ export interface MapReading {
 
 type LegMatch = Match & { outcome: Route; legNumber: number };
 
-const emptyReading: MapReading = { matches: [], stops: [], questions: [], rejection: null, legs: [] };
+const emptyReading: MapReading = {
+  matches: [],
+  stops: [],
+  areExchangesAssumed: false,
+  questions: [],
+  rejection: null,
+  legs: [],
+};
 
 const fillsLeg = (match: Match): match is LegMatch => match.legNumber !== null && !('cause' in match.outcome);
 
@@ -122,7 +131,11 @@ export function readMaps(
   const track = orientTrack(joinTracks(usedLines.map((line) => line.track)), waypoints);
   const isJoined = usedLines.some((line) => line.isJoined);
   const split = planSplit({ track, isJoined, waypoints, legDistancesKm }, answers);
-  const details = { stops: split.stops, questions: [...questions, ...split.questions] };
+  const details = {
+    stops: split.stops,
+    areExchangesAssumed: split.areExchangesAssumed,
+    questions: [...questions, ...split.questions],
+  };
   if (split.mode === 'none') return complete(lineMatches, details);
   if (!split.mode && split.questions.length === 0)
     return { ...emptyReading, rejection: { cause: 'cannotSplit', distanceKm: getLengthM(track) / 1000 } };

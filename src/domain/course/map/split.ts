@@ -2,7 +2,7 @@
 import { type Answers, createConfirmation, type Question, type SplitMode, toChoices } from '../questions';
 import { getMedian, sumValues } from '../series';
 import type { Waypoint } from './content';
-import { findStops, isLandmarkName, type Stop } from './exchanges';
+import { findOutlier, findStops, isLandmarkName, type Stop } from './exchanges';
 import { isExchangeName } from './names';
 import { MAX_LEG_M } from './route';
 import { getLengthM, getSegmentLengthM, type Track } from './track';
@@ -22,6 +22,8 @@ interface Split {
   /** The distances along the track of the start, each exchange and the finish. */
   boundariesM: number[];
   stops: Stop[];
+  /** Only their spacing suggests that `stops` are exchanges, and a landmark that halves a double-length leg fits it too. */
+  areExchangesAssumed: boolean;
   questions: Question[];
 }
 
@@ -94,18 +96,22 @@ export function planSplit(
   };
   const modes = (['waypoints', 'distances', 'parts', 'none'] as const).filter((mode) => isAvailable[mode]);
   const suggestedM = listBoundaries(suggested);
-  const isLegCountCertain =
+  const outlier = evidence === 'names' ? findOutlier(suggested) : undefined;
+  const isLandmarkSuspected =
+    evidence !== 'numbers' && (!!outlier || mayIncludeLandmark(suggested, suggestedM));
+  const isLegCountPlausible =
     legDistancesKm.length > 0
       ? legDistancesKm.length === suggested.length + 1
-      : hasTypicalLegs(suggestedM) && (evidence === 'numbers' || !mayIncludeLandmark(suggested, suggestedM));
-  const areExchangesCertain = evidence !== 'conflicting' && isLegCountCertain && hasPlausibleLegs(suggestedM);
+      : hasTypicalLegs(suggestedM) && !isLandmarkSuspected;
+  const areExchangesPlausible =
+    evidence !== 'conflicting' && isLegCountPlausible && hasPlausibleLegs(suggestedM);
 
   function suggestMode(): SplitMode | undefined {
     const isMarkedAsCourse =
       suggested.some(({ name }) => isExchangeName(name)) ||
       (suggested.length > 0 && waypoints.filter(({ name }) => isLandmarkName(name)).length > 1);
     const isCourse = !isAvailable.none || isMarkedAsCourse;
-    if (isCourse && areExchangesCertain) return 'waypoints';
+    if (isCourse && areExchangesPlausible) return 'waypoints';
     if (isAvailable.distances) return 'distances';
     if (!isCourse && !(isJoined && isAvailable.parts)) return 'none';
     return modes.length === 1 ? modes[0] : undefined;
@@ -114,14 +120,20 @@ export function planSplit(
   const mode = modes.find((each) => each === answers.split) ?? suggestMode();
   const questions: Question[] = [];
   if (modes.length > 1) questions.push({ about: 'split', choices: toChoices(modes), answer: mode });
-  if (mode === 'waypoints' && !areExchangesCertain) questions.push(createConfirmation('exchanges', answers));
+  if (mode === 'waypoints' && !areExchangesPlausible)
+    questions.push({ ...createConfirmation('exchanges', answers), subject: outlier?.name });
   // A break in a recording looks the same as an exchange.
   if (mode === 'parts' && modes.length === 1 && track.segments.length !== legDistancesKm.length)
     questions.push(createConfirmation('order', answers));
+  const hasExchangeEvidence =
+    legDistancesKm.length > 0 ||
+    evidence === 'numbers' ||
+    suggested.every(({ name }) => isExchangeName(name));
   return {
     mode,
     boundariesM: mode ? boundaries[mode] : [],
     stops: mode === 'waypoints' ? stops : [],
+    areExchangesAssumed: mode === 'waypoints' && areExchangesPlausible && !hasExchangeEvidence,
     questions,
   };
 }

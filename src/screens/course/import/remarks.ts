@@ -35,7 +35,7 @@ function listTableRemarks(table: TableReading, hasMap: boolean, format: Format):
   ];
 }
 
-function listMapRemarks({ matches }: MapReading, format: Format): (Remark | false)[] {
+function listMapRemarks({ matches, areExchangesAssumed }: MapReading, format: Format): (Remark | false)[] {
   const legsByWarning = new Map<RouteWarning, number[]>();
   const gaps: { number: number; distance: string }[] = [];
   for (const { legNumber, outcome, gapKm } of matches) {
@@ -56,6 +56,7 @@ function listMapRemarks({ matches }: MapReading, format: Format): (Remark | fals
     (_, index) => first + index,
   ).filter((number) => !numbers.includes(number));
   return [
+    areExchangesAssumed && createWarning(i18n.t('imports.map.assumedExchanges', { count: numbers.length })),
     missingNumbers.length > 0 &&
       createWarning(i18n.t('imports.preview.missing', describeNumbers(missingNumbers, format))),
     ...(gaps.length > MAX_LISTED_GAPS
