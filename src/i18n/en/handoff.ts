@@ -19,7 +19,7 @@ export const handoff = {
   last: { text: '{{exchange}} is saved as {{time}}', change: 'Change', move: 'Move it' },
   unsaved: { text: 'Your press at {{time}} is not saved for {{exchange}}.', record: 'Record it' },
   inFuture: 'That time has not come yet on this phone, so one of the two clocks is wrong.',
-  clockSkew: 'The clock that recorded it was ahead of this phone’s, so one of the two was wrong.',
+  clockSkew: 'That clock was ahead of this phone’s.',
   passedOver:
     'Of your exchanges, this one is due nearest to now. There is no news of exchange {{number}} yet.',
   noCourse: { title: 'No course yet', text: 'Handoffs can be recorded once the captain has added the legs.' },

@@ -148,14 +148,14 @@ export const race = {
     question: 'Which clock was wrong?',
     fast: { label: 'The one that recorded it was fast', detail: 'Fix the time of {{exchange}}' },
     slow: {
-      label: 'Mine was slow, and is right now',
+      label: 'Mine was slow, and I’ve fixed it',
       detail: 'Go by the recorded times. Alarms may move later',
     },
   },
   early: {
     trialTitle: 'Was that a trial tap?',
     startTitle: 'Is your start date right?',
-    summary: '{{exchange}} is recorded {{span}} before your start time',
+    summary: 'Recorded {{span}} before your start time',
     askCaptain: 'Your captain can put it right.',
     fix: 'Put it right',
     question: 'What happened?',

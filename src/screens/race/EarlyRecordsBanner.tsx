@@ -8,7 +8,6 @@ import { can, canWrite } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSave, useTeam } from '@/hooks/useTeam';
 import { describeEarlyTime } from '@/i18n/describeRecordWarning';
-import { getExchangeLabels } from '@/i18n/exchange';
 import { SECOND_MS } from '@/lib/time';
 import { buildDeleteEarlyRecordPatches, type EarlyRecords } from '@/raceDay/earlyRecords';
 
@@ -74,7 +73,6 @@ export function EarlyRecordsBanner({ earlyRecords, isCompact }: Props) {
     title: t(isProbablyTrial ? 'race.early.trialTitle' : 'race.early.startTitle'),
   } as const;
   const summary = t('race.early.summary', {
-    exchange: getExchangeLabels(team, exchangeNumber).short,
     span: format.span((getScheduledStartAt(team.race) - at) / SECOND_MS),
   });
   return (

@@ -23,6 +23,13 @@ test('Race home keeps the resting van’s wake-up', async () => {
   expect(screen.getByText('Sleep until 09:00')).toBeOnTheScreen();
 });
 
+test('Fix a time opens on the recorded time less the skew', async () => {
+  await openRace(VAN_2_LEAD);
+  await press('Put it right');
+  await press(/^The one that recorded it was fast/);
+  expect(screen.getByLabelText('Time')).toHaveDisplayValue('06:40:00');
+});
+
 test('a lead’s correction removes the banner', async () => {
   await openRace(VAN_2_LEAD);
   await press('Put it right');

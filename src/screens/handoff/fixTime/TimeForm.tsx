@@ -14,6 +14,7 @@ import { describeRecordTime } from '@/i18n/describeRecordTime';
 import { getExchangeLabels } from '@/i18n/exchange';
 import type { Format } from '@/i18n/format';
 import { MINUTE_MS } from '@/lib/time';
+import { getClockSkewMs } from '@/raceDay/clockSkews';
 import { CLOCK_ERROR_MS } from '@/raceDay/recordBounds';
 import { IncidentFrame } from '../../incidents/IncidentFrame';
 import { useIncidentTeam, useOpenedAt } from '../../incidents/useIncidentTeam';
@@ -53,8 +54,10 @@ export function TimeForm({ exchangeNumber, pressedAt, wasHeard = false, onDone, 
   const openedAt = useOpenedAt();
   const { referenceAt, confirmTime } = usePlausibility(exchangeNumber);
   const handoff = getRealHandoff(team, exchangeNumber);
+  const unskewedAt = handoff && handoff.at - getClockSkewMs(team, handoff);
   // A record from a wrong clock is no basis for a correction: its day or am/pm may be wrong.
-  const recordedAt = handoff && Math.abs(handoff.at - referenceAt) < CLOCK_ERROR_MS ? handoff.at : undefined;
+  const recordedAt =
+    unskewedAt && Math.abs(unskewedAt - referenceAt) < CLOCK_ERROR_MS ? unskewedAt : undefined;
   const schema = createSchema(team, exchangeNumber, format);
   const { control, setValue, handleSubmit, formState } = useSchemaForm(schema, {
     at: recordedAt ?? pressedAt,
