@@ -1,6 +1,6 @@
 // The changes that a phone holds, in memory: by id, in logical timestamp order, and with the server's verdicts.
 import { compareChanges, type Change } from '@shared/change';
-import { getOrigin, SERVER_DEVICE } from '@shared/ids';
+import { type ChangeNumber, getOrigin, SERVER_DEVICE } from '@shared/ids';
 import type { Patch, Table, TombstoneReason } from '@shared/tables';
 
 /** The patches to `table` in `change`, if the server wrote it. */
@@ -58,6 +58,7 @@ export class ChangeLog implements ReadonlyLog {
   put(change: Change, confirmed: boolean): void {
     if (this.tombstones.has(change.id)) return;
     this.remove(change.id);
+    this.markSeqUsed(change);
     this.byId.set(change.id, change);
     // New changes nearly always belong at the end, so search from there.
     this.changes.splice(
@@ -68,17 +69,21 @@ export class ChangeLog implements ReadonlyLog {
     if (!confirmed) this.unconfirmed.add(change.id);
     for (const { id, set } of getServerPatches(change, 'voids')) {
       this.remove(id);
+      this.markSeqUsed(getOrigin(id));
       this.tombstones.set(id, set.reason ?? 'invalid');
     }
   }
 
-  /** Deletes the change `id`, if it is held, and marks its sequence number as used. */
+  /** Deletes the change `id`, if it is held. */
   private remove(id: string): void {
     const held = this.byId.get(id);
-    if (held) this.changes.splice(this.changes.lastIndexOf(held), 1);
+    if (!held) return;
+    this.changes.splice(this.changes.lastIndexOf(held), 1);
     this.byId.delete(id);
     this.unconfirmed.delete(id);
-    const { device, seq } = getOrigin(id);
+  }
+
+  private markSeqUsed({ device, seq }: ChangeNumber): void {
     this.lastSeqs.set(device, Math.max(seq, this.getLastSeq(device)));
   }
 }
