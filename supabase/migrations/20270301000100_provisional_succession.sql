@@ -8,46 +8,52 @@ language sql stable set search_path = '' as $$
   where team_id = team and not deleted and stamps->'role'->1 = '0' and stamps->'role' <> stamps->'created'
 $$;
 
--- `members` is an object of patch fields by member id.
-create function private.includes_captain(members jsonb) returns boolean
+-- `members` is a result of `merge_member_patches`. A captain whose `acceptedAt` is after `instant` does not count.
+create function private.includes_captain(members jsonb, instant bigint default null) returns boolean
 language sql immutable set search_path = '' as $$
   select exists (
     select from jsonb_each(members)
     where value @> '{"role": "captain", "hasAccount": true}' and not value @> '{"deleted": true}'
+      and ((value->'acceptedAt')::bigint > instant) is not true
   )
 $$;
 
--- True for a role that the server may have written while its log was incomplete. The succession in a redelivered
--- departure is not one, since it was decided before the restore.
-create function private.is_provisional_role(team uuid, delivered jsonb, patch jsonb) returns boolean
-language sql stable set search_path = '' as $$
-  select delivered->'device' = '0' and patch->'set' ? 'role' and not patch->'set' ? 'hasAccount' and not (
-    delivered->'patches' @> '[{"table": "members", "set": {"deleted": true}}]' and exists (
-      select from public.changes
-      where team_id = team and device = 0 and seq = (delivered->'seq')::integer and accepted_at is not null
-    )
-  )
-$$;
-
--- Merges the `members` patches of `log` into an object of fields by member id. A provisional role is skipped, unless
--- it is a promotion at a point in the log where the team has no captain.
+-- Merges the `members` patches of `log` into an object of fields by member id, without the successions that the server
+-- wrote only because its log was incomplete. Each member also gets `givenRole`, which ignores all successions, and
+-- `acceptedAt`, the acceptance time of the last patch to `role` or `deleted`.
 create function private.merge_member_patches(team uuid, log jsonb) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
   members jsonb := '{}';
+  member jsonb;
   entry record;
 begin
   for entry in
     select
-      patch->>'id' as id, patch->'set' as fields, private.is_provisional_role(team, delivered, patch) as is_provisional
-    from jsonb_array_elements(log->'changes') with ordinality as changes (delivered, change_index),
-      jsonb_array_elements(delivered->'patches') with ordinality as patches (patch, patch_index)
+      patch->>'id' as id, patch->'set' as fields, made_at, accepted_at,
+      device = 0 and patch->'set' ? 'role' and not patch->'set' ? 'hasAccount' as is_succession_or_correction,
+      accepted_at is not null and delivered->'patches' @> '[{"table": "members", "set": {"deleted": true}}]'
+        as is_redelivered_departure
+    from jsonb_array_elements(log->'changes') as delivered
+    cross join jsonb_array_elements(delivered->'patches') with ordinality as patches (patch, patch_index)
+    join public.changes on (team_id, device, seq) = (team, (delivered->'device')::integer, (delivered->'seq')::integer)
     where patch->>'table' = 'members'
-    order by change_index, patch_index
+    order by stamp, device, seq, patch_index
   loop
-    if not entry.is_provisional or (entry.fields->>'role' = 'captain' and not private.includes_captain(members)) then
-      members := members || jsonb_build_object(entry.id, coalesce(members->entry.id, '{}') || entry.fields);
+    member := coalesce(members->entry.id, '{}');
+    if not entry.is_succession_or_correction then
+      member := member || entry.fields || jsonb_strip_nulls(jsonb_build_object(
+        'givenRole', entry.fields->'role',
+        'acceptedAt', case when entry.fields ?| '{role, deleted}' then entry.accepted_at end
+      ));
+    elsif entry.fields->>'role' <> 'captain' then
+      -- A correction. The role in it is stale if an earlier patch has been redelivered since.
+      member := member || jsonb_build_object('role', member->'givenRole');
+    -- The succession in a redelivered departure was decided before the restore.
+    elsif entry.is_redelivered_departure or not private.includes_captain(members, entry.made_at) then
+      member := member || entry.fields;
     end if;
+    members := members || jsonb_build_object(entry.id, member);
   end loop;
   return members;
 end $$;
@@ -169,10 +175,8 @@ begin
 end $$;
 
 revoke all on function
-  private.list_successors, private.includes_captain, private.is_provisional_role, private.merge_member_patches,
-  private.correct_successor_roles
+  private.list_successors, private.includes_captain, private.merge_member_patches, private.correct_successor_roles
 from public, anon, authenticated;
 grant execute on function
-  private.list_successors, private.includes_captain, private.is_provisional_role, private.merge_member_patches,
-  private.correct_successor_roles
+  private.list_successors, private.includes_captain, private.merge_member_patches, private.correct_successor_roles
 to service_role;

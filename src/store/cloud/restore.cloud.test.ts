@@ -475,18 +475,32 @@ describeWithSupabase('after a restore, a successor who is promoted because a han
     await pushOnly(captain, promotion, stepDown);
     expect(listRoles(await assertConverged(supabase, phones))).toEqual(['runner', 'vanLead', 'captain']);
   });
+});
 
-  test('loses the role if the captain deleted their account after the restore', async () => {
+describeWithSupabase('after a restore, the successor of a captain who then deletes their account', () => {
+  /** The handover to `nextCaptain` is lost in the restore, and returns when their phone syncs. */
+  async function createFixture() {
     const { captain, phones, restore, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
     const [, successor, nextCaptain] = phones;
+    const restoreAccount = await backUpAccount(captain);
     await saveAndSync(captain, buildMemberEdit(2, { role: 'captain' }));
     await nextCaptain.sync();
     await restore();
     await captain.host.cloud.deleteAccount();
-    expect(listRoles(await assertConverged(supabase, [nextCaptain, successor]))).toEqual([
-      'runner',
-      'captain',
-    ]);
+    return { phones: [nextCaptain, successor], restore, restoreAccount };
+  }
+
+  test('loses the role when the handover returns', async () => {
+    const { phones } = await createFixture();
+    expect(listRoles(await assertConverged(supabase, phones))).toEqual(['runner', 'captain']);
+  });
+
+  test('does not regain the role in a second restore', async () => {
+    const { phones, restore, restoreAccount } = await createFixture();
+    await assertConverged(supabase, phones);
+    await restoreAccount();
+    await restore();
+    expect(listRoles(await assertConverged(supabase, phones))).toEqual(['runner', 'captain']);
   });
 });
 
@@ -503,6 +517,24 @@ describeWithSupabase('after a restore, a successor from before it', () => {
     await restore();
     await pushOnly(successor, promotion, findDeparture(successor));
     expect(listRoles(await assertConverged(supabase, [formerCaptain]))[0]).toBe('captain');
+  });
+
+  test('keeps the role if a promotion that they signed before the succession was accepted after it', async () => {
+    const { captain, phones, teamId, saveAndSync, buildMemberEdit } = await createBackedUpTeam();
+    const [, successor, secondCaptain] = phones;
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'captain' }));
+    await successor.sync();
+    successor.network.setSignal(false);
+    await successor.save(buildMemberEdit(2, { role: 'captain' }));
+    await saveAndSync(captain, buildMemberEdit(1, { role: 'vanLead' }));
+    await succeed(captain.actions.deleteAccount());
+    successor.network.setSignal(true);
+    await assertConverged(supabase, [successor, secondCaptain]);
+    const restore = await backUpTeam(supabase.sql, teamId);
+    await saveAndSync(successor, buildMemberEdit(2, { van: 2 }));
+    await restore();
+    const team = await assertConverged(supabase, [successor, secondCaptain]);
+    expect(listRoles(team)).toEqual(['captain', 'captain']);
   });
 
   test('keeps the role when their own promotion of a second captain returns', async () => {
