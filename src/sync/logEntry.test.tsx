@@ -1,4 +1,5 @@
 // Stored changes are decoded by another MessagePack library than received ones, and the two must agree.
+// This runs under the phone presets, because Node resolves another build of that library.
 import { encode } from '@msgpack/msgpack';
 import fc from 'fast-check';
 import { FORMAT, readChange, SIGNATURE_BYTES } from '@shared/change';
