@@ -2,7 +2,6 @@
 import { getDistanceM, type Point } from '../coordinates';
 import { SAME_PLACE_RADIUS_M } from '../importLegs';
 import type { Answers } from '../questions';
-import { isMostly } from '../series';
 import { namesLandmark } from '../table/words';
 import { EXCHANGE_RADIUS_M, isNearby } from './chain';
 import type { Waypoint } from './content';
@@ -24,6 +23,9 @@ type Evidence = 'numbers' | 'names' | 'conflicting';
 
 /** A pass that is this much further from a waypoint than the nearest pass is on another road. */
 const PASS_TOLERANCE_M = 30;
+/** The fewest legs between two van exchanges. */
+const MIN_VAN_LEG_COUNT = 3;
+const TYPICAL_VAN_LEG_COUNT = 6;
 
 export const isLandmarkName = (name: string): boolean =>
   namesLandmark(name, 'start') || namesLandmark(name, 'end');
@@ -100,12 +102,31 @@ function selectExchanges(candidates: Stop[]): { suggested: Stop[]; evidence: Evi
   return select(candidates, isSeries || !isMostlyNumbered, 'names');
 }
 
-/** The first of `stops` that lacks an exchange's name where another has one, or else whose category is not the majority's. */
-export function findOutlier(stops: readonly Stop[]): Stop | undefined {
-  const unlabelled = stops.filter(({ name }) => !isExchangeName(name));
-  if (unlabelled.length < stops.length) return unlabelled[0];
-  return stops.find((stop) => !isMostly(stops, ({ category }) => category === stop.category));
+const hasSameMarking = (a: Stop, b: Stop): boolean =>
+  a.category === b.category && isExchangeName(a.name) === isExchangeName(b.name);
+
+/** Whether the two stops nearest to `index` in order share a marking that the stop at `index` lacks. */
+function isMarkingIsolated(stops: readonly Stop[], stop: Stop, index: number): boolean {
+  const startIndex = Math.max(0, Math.min(index - 1, stops.length - 3));
+  const [first, second] = stops.slice(startIndex, startIndex + 3).filter((other) => other !== stop);
+  return !!first && !hasSameMarking(first, stop) && hasSameMarking(first, second ?? first);
 }
+
+/** Whether the marking of `stop` divides the course as van exchanges do: evenly, give or take one landmark. */
+function isMarkingPeriodic(stops: readonly Stop[], stop: Stop): boolean {
+  const numbers = stops.flatMap((other, index) => (hasSameMarking(other, stop) ? index + 1 : []));
+  const legCounts = [...numbers, stops.length + 1].map((number, index) => number - (numbers[index - 1] ?? 0));
+  if (numbers.length === 1) return legCounts.every((count) => count === TYPICAL_VAN_LEG_COUNT);
+  const minCount = Math.min(...legCounts);
+  return minCount >= MIN_VAN_LEG_COUNT && Math.max(...legCounts) - minCount <= 1;
+}
+
+/** The first of `stops` whose name or category sets it apart from its neighbors, other than a van exchange. */
+export const findOutlier = (stops: readonly Stop[]): Stop | undefined =>
+  stops.find(
+    (stop, index) =>
+      !isExchangeName(stop.name) && isMarkingIsolated(stops, stop, index) && !isMarkingPeriodic(stops, stop),
+  );
 
 /** The user's `choices` affect only `stops`. */
 export function findStops(track: Track, waypoints: readonly Waypoint[], choices: Answers['isExchange']) {

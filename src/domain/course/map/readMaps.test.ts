@@ -472,6 +472,48 @@ describe('one track for the whole course', () => {
     expect(listOpenTopics(await readCourseFiles(files, {}, course))).toEqual([]);
   });
 
+  describe('with even legs and place names for exchanges', () => {
+    /** `getMarks` returns the symbol and the name prefix of an exchange. */
+    function readMarked(getMarks, stopCount = 17) {
+      const stops = [...'ABCDEFGHIJKLMNOPQR'.slice(0, stopCount)].map((letter, index) => {
+        const { symbol = 'Pin', prefix = '' } = getMarks(index + 1);
+        return { name: `${prefix}Farm ${letter}`, symbol, distanceKm: (index + 1) * 8 };
+      });
+      const gpx = stops.reduce(
+        (xml, { name, symbol }) => xml.replace(`${name}</name>`, `$&<sym>${symbol}</sym>`),
+        buildGpx(...stops.map(({ name, distanceKm }) => [name, distanceKm]), [
+          'Course',
+          0,
+          (stopCount + 1) * 8,
+        ]),
+      );
+      return readCourseFiles({ 'course.gpx': gpx });
+    }
+
+    test.each([
+      ['every sixth has another symbol', (number) => (number % 6 ? {} : { symbol: 'Car' })],
+      ['every sixth is called an exchange', (number) => (number % 6 ? {} : { prefix: 'Van exchange ' })],
+      ['the symbol changes with the van', (number) => ({ symbol: `Van ${Math.ceil(number / 6) % 2}` })],
+      ['each has a symbol of its own', (number) => ({ symbol: `Pin ${number}` })],
+    ])('is split unasked if %s', async (_, getMarks) => {
+      expect(listOpenTopics(await readMarked(getMarks))).toEqual([]);
+    });
+
+    test.each([
+      [12, []],
+      [8, ['exchanges']],
+    ])('with %i legs and another symbol half way, leaves %j open', async (legCount, expected) => {
+      const getMarks = (number) => (number === legCount / 2 ? { symbol: 'Flag' } : {});
+      expect(listOpenTopics(await readMarked(getMarks, legCount - 1))).toEqual(expected);
+    });
+
+    test('asks about a landmark, and not a van exchange before it', async () => {
+      const symbols = { 6: 'Car', 9: 'Scenic Area', 13: 'Car' };
+      const { questions } = await readMarked((number) => ({ symbol: symbols[number] }), 18);
+      expect(questions).toMatchObject([{ about: 'exchanges', subject: 'Farm I' }]);
+    });
+  });
+
   test('is not split at a waypoint that the user turns off', async () => {
     const shapes = [['Mill', 12], ['Bridge', 12.5], ['Ferry', 21], COURSE];
     expect(summarize(await readShapes(shapes, { isExchange: { 1: false }, exchanges: 'confirmed' }))).toEqual(
