@@ -4,7 +4,7 @@ import { getLegStartTimes, getRaceStatus, getScheduledStartAt, getLatestRealHand
 import { HOUR_MS } from '@/lib/time';
 import { projectTeam } from '@/projection';
 import { listPlanOffsets } from '@/projection/plan';
-import { getClockSkewMs, hasClockSkew } from './clockSkews';
+import { getClockSkewMs, hasClockSkew, subtractClockSkew } from './clockSkews';
 import { type EarlyRecords, findEarlyRecords, listRealHandoffs } from './earlyRecords';
 import { CLOCK_ERROR_MS, isFutureTime, MAX_EARLY_START_MS } from './recordBounds';
 
@@ -40,9 +40,11 @@ function isScheduledStartWrong(
  */
 export function listMistimedRecords(team: Team, now: number): Handoff[] {
   const records = listRealHandoffs(team);
+  // No alarm remains after the finish, and the team's time must match the results on every phone.
+  if (getRaceStatus(team, now) === 'finished') return records.filter(({ at }) => isFutureTime(at, now));
   const startAt = getScheduledStartAt(team.race);
   const isPostdated = (record: Handoff) => isFutureTime(record.at, now) || hasClockSkew(team, record);
-  if (now < startAt || getRaceStatus(team, now) === 'finished') return records.filter(isPostdated);
+  if (now < startAt) return records.filter(isPostdated);
 
   const earlyRecords = findEarlyRecords(team);
   const ignoresStart = earlyRecords !== null && isScheduledStartWrong(team, earlyRecords, now);
@@ -62,46 +64,52 @@ export function listMistimedRecords(team: Team, now: number): Handoff[] {
   );
 }
 
-/** The soonest that `exchangeNumber` is expected to be reached. Null after a gap. */
-function getEarliestArrivalAt(team: Team, exchangeNumber: number): number | null {
+/** The sooner of `now` and the earliest arrival at `exchangeNumber`, which is unknown after a gap. */
+function getStandInLimitAt(team: Team, exchangeNumber: number, now: number): number {
   const { startAt, legs } = projectTeam(team);
   const times = legs[exchangeNumber - 1];
-  return times ? (times.likely?.safeAt ?? times.earlyArrivalAt) : startAt;
+  return Math.min(now, times ? (times.likely?.safeAt ?? times.earlyArrivalAt ?? now) : startAt);
 }
 
+const replaceHandoff = (team: Team, record: Handoff): Team => ({
+  ...team,
+  handoffs: team.handoffs.map((handoff, number) => (number === record.exchangeNumber ? record : handoff)),
+});
+
 /**
- * `team` without its mistimed records; the same object if it has none at `now`. One with an exact clock skew is kept at
- * its time on this phone's clock, unless it is the latest, so that a lasting skew does not discard the whole race.
+ * `team` without its mistimed records; the same object if it has none at `now`. Those that `subtractClockSkew` retimes
+ * are kept, so that a fast team's form is not lost. The latest is kept only if it is no later than its stand-in.
  */
 export function buildTrustedTeam(team: Team, now: number): Team {
   const mistimedRecords = new Set(listMistimedRecords(team, now));
-  if (mistimedRecords.size === 0) return team;
   const latest = getLatestRealHandoff(team);
-  const handoffs = team.handoffs.map((handoff) => {
-    if (!handoff || !mistimedRecords.has(handoff)) return handoff;
-    const skew = team.clockSkews?.get(handoff.id);
-    return skew?.isExact && handoff !== latest ? { ...handoff, at: handoff.at - skew.ms } : null;
-  });
+  if (!latest || mistimedRecords.size === 0) return team;
+  const handoffs = team.handoffs.map((handoff) => (handoff && mistimedRecords.has(handoff) ? null : handoff));
+  let previous = { exchangeNumber: 0, at: getScheduledStartAt(team.race) };
+  for (const record of listRealHandoffs(team).slice(0, -1)) {
+    const trusted = mistimedRecords.has(record) ? subtractClockSkew(team, record, previous) : record;
+    handoffs[record.exchangeNumber] = trusted;
+    previous = trusted ?? previous;
+  }
   // A retimed record keeps its id, so its skew must not apply to it again.
-  return { ...team, handoffs, clockSkews: undefined };
+  const trustedTeam = { ...team, handoffs, clockSkews: undefined };
+  const unskewed = mistimedRecords.has(latest) ? subtractClockSkew(team, latest, previous) : null;
+  return unskewed && unskewed.at <= getStandInLimitAt(trustedTeam, latest.exchangeNumber, now)
+    ? replaceHandoff(trustedTeam, unskewed)
+    : trustedTeam;
 }
 
 function buildClampedTeam(team: Team, now: number): Team {
   const trustedTeam = buildTrustedTeam(team, now);
   const latest = getLatestRealHandoff(team);
-  if (!latest || trustedTeam.handoffs.includes(latest)) return trustedTeam;
+  if (!latest || trustedTeam.handoffs[latest.exchangeNumber]) return trustedTeam;
 
-  const { exchangeNumber } = latest;
   const skewMs = getClockSkewMs(team, latest);
-  const reachedByAt = skewMs > 0 ? Math.min(now, latest.at - skewMs) : now;
-  const at = Math.min(reachedByAt, getEarliestArrivalAt(trustedTeam, exchangeNumber) ?? reachedByAt);
+  const limitAt = getStandInLimitAt(trustedTeam, latest.exchangeNumber, now);
+  const at = skewMs > 0 ? Math.min(limitAt, latest.at - skewMs) : limitAt;
   const isTypedAhead =
     latest.kind === 'correction' && skewMs === 0 && latest.at > now && latest.at <= now + MAX_TYPED_AHEAD_MS;
-  const clamped = { ...latest, at, actualAt: isTypedAhead ? latest.at : null };
-  return {
-    ...trustedTeam,
-    handoffs: trustedTeam.handoffs.map((handoff, number) => (number === exchangeNumber ? clamped : handoff)),
-  };
+  return replaceHandoff(trustedTeam, { ...latest, at, actualAt: isTypedAhead ? latest.at : null });
 }
 
 /** Callers with the same `team` and `now` get one object, and so share its cached projection. */

@@ -121,3 +121,16 @@ test('skews do not carry over to another team', async () => {
   await phone.stores.practice.start();
   expect(listSkewsMs(phone)).toEqual([]);
 });
+
+test.each(['[["1', '{}', '[["1",-5]]'])('the damaged stored value %s loads as no skews', async (json) => {
+  const { phone, restartAt } = await createFixture();
+  await phone.host.storage.set([[`${getTeamPrefix(phone.replica.credentials.teamId)}clockSkews`, json]]);
+  expect(listSkewsMs(await restartAt(590))).toEqual([]);
+});
+
+test('a tap in a race with no skew is not measured', async () => {
+  const { phone, record, clock } = createEvenRace();
+  const captainPhone = await phone(CAPTAIN);
+  await captainPhone.save([record(0, clock.now())]);
+  expect(listSkewsMs(captainPhone)).toEqual([]);
+});

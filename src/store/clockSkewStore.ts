@@ -11,7 +11,7 @@ import type { Replica } from '@/sync/replica';
 import type { TeamStore } from './teamStore';
 
 const NO_SKEWS: MeasuredSkews = new Map();
-const storedSchema = z.array(z.tuple([z.string(), z.number()]));
+const storedSchema = z.array(z.tuple([z.string(), z.number().nonnegative()]));
 
 interface ClockSkewState {
   measuredSkews: MeasuredSkews;
@@ -44,11 +44,12 @@ export function createClockSkewStore(host: Host, teamStore: TeamStore) {
   const getStoredSkews = ({ credentials }: Replica) =>
     createStoredValue(host, `${getTeamPrefix(credentials.teamId)}clockSkews`, storedSchema);
 
-  /** A record's first measurement is kept, since later ones are smaller by the time that has passed. */
+  /** A record's largest measurement is kept, since later ones are smaller by the time that has passed. */
   async function loadSkews(replica: Replica): Promise<void> {
-    const entries = await getStoredSkews(replica).read();
-    if (entries && isOpen(replica))
-      store.setState(({ measuredSkews }) => ({ measuredSkews: new Map([...measuredSkews, ...entries]) }));
+    const storedEntries = await getStoredSkews(replica).read();
+    if (!storedEntries || !isOpen(replica)) return;
+    const entries = [...store.getState().measuredSkews, ...storedEntries];
+    store.setState({ measuredSkews: new Map(entries.sort(([, aMs], [, bMs]) => aMs - bMs)) });
   }
 
   async function saveSkews(replica: Replica): Promise<void> {
@@ -65,12 +66,10 @@ export function createClockSkewStore(host: Host, teamStore: TeamStore) {
   async function updateSkews(): Promise<void> {
     const { replica, team } = teamStore.getState();
     if (!replica) return;
-    const { measuredSkews } = store.getState();
-    const newEntries = [...measureClockSkews(team, host.clock.now())].filter(
-      ([id]) => !measuredSkews.has(id),
-    );
-    if (newEntries.length > 0) {
-      store.setState({ measuredSkews: new Map([...measuredSkews, ...newEntries]) });
+    const knownSkews = store.getState().measuredSkews;
+    const measuredSkews = measureClockSkews(team, host.clock.now(), knownSkews);
+    if (measuredSkews !== knownSkews) {
+      store.setState({ measuredSkews });
       isDirty = true;
     }
     await enqueue(() => saveSkews(replica));
