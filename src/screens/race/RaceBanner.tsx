@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Action, Banner } from '@/components/ui';
+import type { Handoff, Team } from '@/domain/entities';
 import { getLatestRealHandoff, getLegRunner } from '@/domain/race';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
@@ -18,6 +19,7 @@ import {
   getRaceActivity,
   listRealHandoffs,
 } from '@/raceDay/earlyRecords';
+import { isLegOverdue } from '@/raceDay/legPlans';
 import { isFutureTime } from '@/raceDay/recordBounds';
 import { useVanChangeBanner } from '../updates/useVanChangeBanner';
 import { ClockSkewBanner } from './ClockSkewBanner';
@@ -36,21 +38,14 @@ const renderBanner = (candidate: Candidate) => candidate && <Banner {...candidat
 export function RaceBanner(race: RaceNow) {
   const recordedTeam = useTeam();
   const earlyRecords = findEarlyRecords(recordedTeam);
-  const skewedRecords = listRealHandoffs(recordedTeam).filter((record) => hasClockSkew(recordedTeam, record));
-  const skewBanner = skewedRecords[0] && (
-    <ClockSkewBanner firstRecord={skewedRecords[0]} recordCount={skewedRecords.length} />
-  );
-  const overdueBanner = renderBanner(useOverdueBanner(race));
-  const isLatestSkewed = skewedRecords.at(-1) === getLatestRealHandoff(recordedTeam);
   const candidates = [
     renderBanner(useStalePracticeBanner(race)),
     renderBanner(useRestartBanner(race)),
-    // A runner who is timed from a skewed record's stand-in may only seem overdue.
-    overdueBanner && (isLatestSkewed ? skewBanner : overdueBanner),
+    renderBanner(useOverdueBanner(race)),
     renderBanner(useMistimedRecordBanner(race, earlyRecords)),
     renderBanner(useGapBanner()),
     renderBanner(useVanChangeBanner(race.now)),
-    skewBanner,
+    useClockSkewBanner(race),
   ];
   const orphanedRecord = useOrphanedRecord();
   if (orphanedRecord) return <OrphanedRecordBanner record={orphanedRecord} />;
@@ -68,6 +63,12 @@ export function RaceBanner(race: RaceNow) {
       )}
     </>
   );
+}
+
+/** The latest real handoff, if it has a clock skew. */
+function findSkewedLatestRecord(team: Team): Handoff | null {
+  const latest = getLatestRealHandoff(team);
+  return latest && hasClockSkew(team, latest) ? latest : null;
 }
 
 /** Returns a factory for the action that opens an exchange's time, for those who may correct one. */
@@ -109,9 +110,15 @@ function useRestartBanner({ now, team, vanStatus }: RaceNow): Candidate {
 function useOverdueBanner({ now, team, vanStatus }: RaceNow): Candidate {
   const { t } = useTranslation();
   const format = useFormat();
+  const recordedTeam = useTeam();
   const createAction = useFixTimeAction();
   const stop = vanStatus?.presumedPassed ?? (vanStatus?.state === 'overdue' ? vanStatus.stop : null);
   if (!stop?.incoming) return null;
+  // A runner who is timed from a skewed record's stand-in must be overdue by the recorded time too.
+  const skewedRecord = findSkewedLatestRecord(recordedTeam);
+  const standIn = getLatestRealHandoff(team);
+  if (skewedRecord && standIn && !isLegOverdue(stop.incoming, now - (skewedRecord.at - standIn.at)))
+    return null;
 
   const { number } = stop.exchange;
   const action = createAction(t('race.banner.enterTime'), number);
@@ -164,4 +171,15 @@ function useMistimedRecordBanner({ now }: RaceNow, earlyRecords: EarlyRecords | 
     text: t(`race.banner.${kind}Text`, { span: format.span(Math.abs(record.at - now) / SECOND_MS) }),
     action: createAction(t('race.banner.fixTime'), record.exchangeNumber),
   };
+}
+
+/** No alarm is timed from a skewed record once a trusted one follows, so it then concerns only those who can correct it. */
+function useClockSkewBanner({ status }: RaceNow) {
+  const recordedTeam = useTeam();
+  const canCorrect = useCan('correctTimes');
+  const records = listRealHandoffs(recordedTeam).filter((record) => hasClockSkew(recordedTeam, record));
+  const isRelevant = status !== 'finished' && (canCorrect || findSkewedLatestRecord(recordedTeam) !== null);
+  return isRelevant && records[0] ? (
+    <ClockSkewBanner firstRecord={records[0]} recordCount={records.length} />
+  ) : null;
 }

@@ -1,6 +1,6 @@
 // What the screens show for a fast clock's tap after this phone's clock has passed it.
 import { screen } from '@testing-library/react-native';
-import { createEvenRace } from '@dev/testing/evenRace';
+import { atMinute, createEvenRace } from '@dev/testing/evenRace';
 import { tapWithFastClock } from '@dev/testing/fastClock';
 import { enterText, press, renderApp } from '@dev/testing/renderApp';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
@@ -8,13 +8,14 @@ import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 const [CAPTAIN, VAN_2_LEAD, VAN_2_RUNNER] = [0, 6, 7];
 const TITLE = 'Exchange 1 may have the wrong time';
 
-/** Exchange 1 is reached at 06:40 and recorded as 07:40. The app is shown at 07:45. */
-async function openRace(person, legs = {}) {
+/** Exchange 1 is reached at 06:40 and by default recorded as 07:40. The app is shown at 07:45, after `ownTap`. */
+async function openRace(person, { legs = {}, skewMs = HOUR_MS, ownTap = null } = {}) {
   const fixture = createEvenRace({ legs });
   await fixture.clock.advance(40 * MINUTE_MS);
   const phone = await fixture.phone(person);
-  await phone.replica.receiveFromPeer([(await tapWithFastClock(fixture, 1, HOUR_MS)).bytes]);
+  await phone.replica.receiveFromPeer([(await tapWithFastClock(fixture, 1, skewMs)).bytes]);
   await fixture.clock.advance(65 * MINUTE_MS);
+  if (ownTap) await phone.save([fixture.record(ownTap.exchange, atMinute(ownTap.minute))]);
   await renderApp(phone);
 }
 
@@ -47,13 +48,37 @@ test('a runner whose own clock was slow can go by the recorded time', async () =
 });
 
 test('the banner does not hide a gap', async () => {
-  await openRace(VAN_2_RUNNER, { 9: { runner: null } });
+  await openRace(VAN_2_RUNNER, { legs: { 9: { runner: null } } });
   expect(screen.getByText('Leg 9 has no runner')).toBeOnTheScreen();
 });
 
 test('the banner explains a runner who is overdue only by the stand-in', async () => {
   await openRace(CAPTAIN);
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
+
+test('the banner does not hide a runner who is overdue by the recorded time too', async () => {
+  await openRace(CAPTAIN, { skewMs: 3 * MINUTE_MS });
+  expect(screen.getByText('Runner 2 is past the likely range')).toBeOnTheScreen();
+});
+
+describe('once a trusted record follows', () => {
+  const ownTap = { exchange: 2, minute: 80 };
+
+  test('a runner, who cannot correct the time, has no banner', async () => {
+    await openRace(VAN_2_RUNNER, { ownTap });
+    expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+  });
+
+  test('a lead keeps the banner', async () => {
+    await openRace(VAN_2_LEAD, { ownTap });
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  });
+});
+
+test('a finished race has no banner', async () => {
+  await openRace(VAN_2_LEAD, { ownTap: { exchange: 36, minute: 105 } });
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
 test('the race log marks the record', async () => {
