@@ -108,7 +108,7 @@ function applyPatch(rows: Rows, patch: Patch, change: Change): void {
       break;
     case 'legs':
       upsertRow(rows.legs, patch, change, blankLeg);
-      if ('typedTempC' in patch.set || 'forecastTempC' in patch.set)
+      if (patch.set.typedTempC !== undefined || patch.set.forecastTempC !== undefined)
         rows.temperatures.push({ logicalTimestamp, patch });
       break;
     case 'handoffs': {

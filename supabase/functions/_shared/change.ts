@@ -8,7 +8,7 @@ import { decimal, assertValid, instant, isCount, type Origin } from './fields.ts
 import { changeId } from './ids.ts';
 import { bounds, limits } from './limits.ts';
 import { packPatch, unpackPatches } from './patches.ts';
-import { hasRetiredField, type Patch } from './tables.ts';
+import type { Patch } from './tables.ts';
 
 /** The format that is written. Appending a table or a field does not raise it, because readers skip those. */
 export const FORMAT = 2;
@@ -82,7 +82,7 @@ export function decodeChange(
     assertValid(bytes.length <= limits.changeBytes, bytes.length);
     const body = decoder.decode(bytes.subarray(0, -SIGNATURE_BYTES));
     assertValid(Array.isArray(body), body);
-    const [format, device, seq, rawTimestamp, lead, ...rawPatches]: unknown[] = body;
+    const [format, device, seq, rawTimestamp, lead]: unknown[] = body;
     assertValid(isCount(format) && format > 0 && isCount(device) && isCount(seq) && seq > 0, [
       format,
       device,
@@ -104,9 +104,7 @@ export function decodeChange(
     };
     assertValid(format <= FORMAT && typeof lead === 'number', [format, lead]);
     change.createdAt = instant.unpack(-lead, change);
-    const patches = unpackPatches(rawPatches, change);
-    assertValid(format === 1 || !patches.some(hasRetiredField), patches);
-    change.patches = patches;
+    change.patches = unpackPatches(body.slice(5), change, { allowsRetiredFields: format === 1 });
     change.errorCode = null;
   } catch {
     // `change` holds what was read before the error.

@@ -95,6 +95,19 @@ export const listOf = <T>(item: Field<T>, maxLength: number): Field<readonly T[]
   },
 });
 
+/** Rounds each item. Unlike `listOf`, it unpacks without a call for each item, which is slow on Hermes. */
+export const int32List = ({ min, max }: Bounds, maxLength: number): Field<readonly number[]> => ({
+  pack: (values) => values.map(Math.round),
+  unpack(raw) {
+    assertValid(Array.isArray(raw) && raw.length <= maxLength, raw);
+    let isValid = true;
+    for (const item of raw)
+      isValid &&= typeof item === 'number' && (item | 0) === item && item >= min && item <= max;
+    assertValid(isValid, raw);
+    return raw;
+  },
+});
+
 export const orNull = <T>(field: Field<T>): Field<T | null> => ({
   pack: (value, origin) => (value === null ? null : field.pack(value, origin)),
   unpack: (raw, origin) => (raw === null ? null : field.unpack(raw, origin)),

@@ -3,7 +3,7 @@
 import { assertValid, type Field, isCount, type Origin } from './fields.ts';
 import { isCreatedBy, getOrigin } from './ids.ts';
 import { bounds } from './limits.ts';
-import { type Patch, personalTables, type Table, tables } from './tables.ts';
+import { isRetiredField, type Patch, personalTables, type Table, tables } from './tables.ts';
 
 const layouts = Object.entries(tables).map(([table, { id, fields }]) => ({
   table: table as Table,
@@ -29,33 +29,48 @@ export function packPatch(patch: Patch, origin: Origin): unknown[] {
   return [tableIndex, layout.id.pack(patch.id, origin), mask, ...values];
 }
 
-/** Null if the patch's table is unknown, or if it only updates unknown fields. */
-function unpackPatch(raw: unknown, origin: Origin, isAlone: boolean): Patch | null {
-  assertValid(Array.isArray(raw), raw);
-  const [tableIndex, rawId, mask]: unknown[] = raw;
-  assertValid(isCount(tableIndex), tableIndex);
-  const layout = layouts[tableIndex];
-  if (!layout) return null;
+type Layout = (typeof layouts)[number];
+
+/** What `mask` selects in `layout`. Its higher bits are unknown fields, which count only toward `valueCount`. */
+function parseMask(layout: Layout, mask: unknown) {
   assertValid(typeof mask === 'number' && Number.isSafeInteger(mask) && mask > 0, mask);
-  const set: Record<string, unknown> = {};
-  let valueIndex = 3;
-  let hasKnownField = false;
-  for (let bits = mask, bit = 0; bits >= 1; bits /= 2, bit++) {
-    // `&` drops the fraction, and reads the lowest bit of any safe integer.
-    if ((bits & 1) === 0) continue;
+  const fields: Layout['fields'] = [];
+  let valueCount = 0;
+  for (let bits = mask, bit = 0; bits > 0; bits = Math.floor(bits / 2), bit++) {
+    if (bits % 2 === 0) continue;
     const field = layout.fields[bit];
-    const rawValue = raw[valueIndex++];
-    if (!field) continue;
-    set[field.name] = field.codec.unpack(rawValue, origin);
-    hasKnownField = true;
+    if (field) fields.push(field);
+    valueCount++;
   }
-  assertValid(valueIndex === raw.length, raw);
-  const id = layout.id.unpack(rawId, origin);
-  if (!hasKnownField && !isCreatedBy(id, origin)) return null;
+  const hasRetiredField = fields.some(({ name }) => isRetiredField(layout.table, name));
+  return { layout, mask, fields, valueCount, hasRetiredField };
+}
+
+/** Consecutive patches mostly set the same fields, so the latest result is reused. */
+let latestMask: ReturnType<typeof parseMask> | undefined;
+
+/** Null if the patch's table is unknown, or if it only updates unknown fields. */
+function unpackPatch(
+  raw: unknown,
+  origin: Origin,
+  rules: { isAlone: boolean; allowsRetiredFields: boolean },
+): Patch | null {
+  assertValid(Array.isArray(raw) && isCount(raw[0]), raw);
+  const layout = layouts[raw[0]];
+  if (!layout) return null;
+  const mask: unknown = raw[2];
+  if (latestMask?.layout !== layout || latestMask.mask !== mask) latestMask = parseMask(layout, mask);
+  const { fields, valueCount, hasRetiredField } = latestMask;
+  let valueIndex = 3;
+  assertValid(raw.length === valueIndex + valueCount && (rules.allowsRetiredFields || !hasRetiredField), raw);
+  const set: Record<string, unknown> = {};
+  for (const { name, codec } of fields) set[name] = codec.unpack(raw[valueIndex++], origin);
+  const id = layout.id.unpack(raw[1], origin);
+  if (fields.length === 0 && !isCreatedBy(id, origin)) return null;
   // Setting an effort restores one that was deleted.
   if (layout.table === 'fitness') set.deleted ??= false;
   const patch: Patch = { table: layout.table, id, set };
-  assertValid((isAlone || !layout.mustBeAlone) && hasValidFields(patch, origin), patch);
+  assertValid((rules.isAlone || !layout.mustBeAlone) && hasValidFields(patch, origin), patch);
   return patch;
 }
 
@@ -113,11 +128,12 @@ export const isTapOrUndo = (change: { device: number; patches: readonly Patch[] 
   );
 
 /** Throws unless every value is allowed. */
-export function unpackPatches(raws: unknown[], origin: Origin): Patch[] {
+export function unpackPatches(raws: unknown[], origin: Origin, { allowsRetiredFields = true } = {}): Patch[] {
   assertValid(raws.length > 0, raws);
+  const rules = { isAlone: raws.length === 1, allowsRetiredFields };
   const patches: Patch[] = [];
   for (const raw of raws) {
-    const patch = unpackPatch(raw, origin, raws.length === 1);
+    const patch = unpackPatch(raw, origin, rules);
     if (patch) patches.push(patch);
   }
   return patches;

@@ -8,6 +8,7 @@ import {
   type Field,
   flag,
   instant,
+  int32List,
   listOf,
   oneOf,
   orNull,
@@ -108,7 +109,7 @@ export const tables = {
       /** About the exchange where the leg ends. */
       note,
       /** Heights in metres at even steps along the leg. */
-      profile: orNull(listOf(decimal(bounds.heightM), limits.profilePoints)),
+      profile: orNull(int32List(bounds.heightM, limits.profilePoints)),
       typedTempC: temperature,
       forecastTempC: temperature,
       forecastFetchedAt: orNull(instant),
@@ -200,11 +201,6 @@ const retiredFields: Partial<Record<Table, readonly string[]>> = {
 
 export const isRetiredField = (table: Table, field: string): boolean =>
   retiredFields[table]?.includes(field) ?? false;
-
-export function hasRetiredField({ table, set }: Patch): boolean {
-  for (const field of retiredFields[table] ?? []) if (field in set) return true;
-  return false;
-}
 
 type Fields<T extends Table> = (typeof tables)[T]['fields'];
 
