@@ -1,4 +1,5 @@
 // The kit: React Native Paper, themed as LOOK.md describes.
+export { ActionSheet } from './ActionSheet';
 export { Divider } from 'react-native-paper';
 export { Banner } from './Banner';
 export { type Action, Button } from './Button';

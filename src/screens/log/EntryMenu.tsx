@@ -1,7 +1,7 @@
 // What a captain can do with one entry of the log.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { type IconName, PickerSheet } from '@/components/ui';
+import { ActionSheet, type IconName } from '@/components/ui';
 import type { Handoff } from '@/domain/entities';
 import { buildDeleteRecordPatch, isWithdrawn } from '@/domain/handoffs';
 import type { LogEntry } from '@/domain/raceLog';
@@ -70,12 +70,11 @@ export function EntryMenu({ entry: { change, record }, onClose }: { entry: LogEn
 
   const items = record ? listRecordItems(record) : listEditItems();
   return (
-    <PickerSheet
+    <ActionSheet
       title={
         record ? getExchangeLabels(team, record.exchangeNumber).title : describeChange(change, team, format)
       }
-      options={items.map(({ run, ...item }, value) => ({ ...item, value }))}
-      onPick={(index) => items[index]?.run()}
+      actions={items}
       onClose={onClose}
     />
   );

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, PickerSheet } from '@/components/ui';
+import { ActionSheet, Banner } from '@/components/ui';
 import type { Handoff } from '@/domain/entities';
 import { useFormat } from '@/hooks/useFormat';
 import { useStores } from '@/hooks/useStores';
@@ -37,11 +37,11 @@ export function ClockSkewBanner({ firstRecord, recordCount: count }: Props) {
     },
     { name: 'slow', icon: 'cellphone', isAllowed: true, run: () => clockSkews.getState().clearSkews() },
   ] as const;
-  const options = causes
+  const fixes = causes
     .filter(({ isAllowed }) => isAllowed)
-    .map(({ name, icon }) => ({
-      value: name,
+    .map(({ name, icon, run }) => ({
       icon,
+      run,
       label: t(`race.skew.${name}.label`),
       detail: t(`race.skew.${name}.detail`, { exchange }),
     }));
@@ -62,11 +62,10 @@ export function ClockSkewBanner({ firstRecord, recordCount: count }: Props) {
           onPress: () => setIsChoosing(true),
         }}
       />
-      <PickerSheet
+      <ActionSheet
         visible={isChoosing}
         title={t('race.skew.question')}
-        options={options}
-        onPick={(picked) => causes.find(({ name }) => name === picked)?.run()}
+        actions={fixes}
         onClose={() => setIsChoosing(false)}
       />
     </>

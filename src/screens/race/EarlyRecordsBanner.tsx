@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ListGroup, ListRow, PickerSheet } from '@/components/ui';
+import { ActionSheet, Banner, ListGroup, ListRow } from '@/components/ui';
 import { getScheduledStartAt } from '@/domain/race';
 import { can, canWrite } from '@/domain/roles';
 import { useFormat } from '@/hooks/useFormat';
@@ -55,18 +55,18 @@ export function EarlyRecordsBanner({ earlyRecords, isCompact }: Props) {
       run: () => navigate('FixTime', { exchangeNumber }),
     },
   ] as const;
-  const options = causes
+  const fixes = causes
     .filter(({ isAllowed }) => isAllowed)
-    .map(({ name, icon }) => ({
-      value: name,
+    .map(({ name, icon, run }) => ({
       icon,
+      run,
       label: t(`race.early.${name}.label`),
       detail: t(`race.early.${name}.detail`, { count }),
     }));
 
   const text = describeEarlyTime(team, earlyRecords.first, format);
   const action =
-    options.length > 0 ? { label: t('race.early.fix'), onPress: () => setIsChoosing(true) } : undefined;
+    fixes.length > 0 ? { label: t('race.early.fix'), onPress: () => setIsChoosing(true) } : undefined;
   const heading = {
     tone: 'warning',
     icon: 'clock-alert-outline',
@@ -88,11 +88,10 @@ export function EarlyRecordsBanner({ earlyRecords, isCompact }: Props) {
           action={action}
         />
       )}
-      <PickerSheet
+      <ActionSheet
         visible={isChoosing}
         title={t('race.early.question')}
-        options={options}
-        onPick={(picked) => causes.find(({ name }) => name === picked)?.run()}
+        actions={fixes}
         onClose={() => setIsChoosing(false)}
       />
     </>
